@@ -1,0 +1,31 @@
+import type { Timer } from './timer';
+
+export interface Contact {
+  deviceId: string;
+  /** The name that the peer chose during pairing. */
+  nickname: string | null;
+  /** The private name that the user gave this contact. It never leaves the device. */
+  localName: string | null;
+  /** The safety fingerprint: 20 hexadecimal characters, equal on both devices. */
+  fingerprint: string;
+  isVerified: boolean;
+  defaultTimer: Timer;
+  pairedAt: number;
+  lastActivityAt: number;
+  /** When the whole connection is deleted on both devices. */
+  connectionExpiresAt: number | null;
+  /** True once the relay has reported that the pairing no longer exists. */
+  hasEnded: boolean;
+  unreadCount: number;
+  pendingCount: number;
+  failedCount: number;
+  hasDraft: boolean;
+}
+
+export function getDeviceFingerprint(deviceId: string): string {
+  return deviceId.slice(0, 20);
+}
+
+export function getContactName(contact: Contact): string {
+  return contact.localName ?? contact.nickname ?? `Anonymous · ${contact.fingerprint.slice(0, 4)}`;
+}

@@ -1,0 +1,63 @@
+import type { Media, MediaKind } from './media';
+import type { Timer } from './timer';
+
+/** Counted in Unicode code points. */
+export const MAX_TEXT_LENGTH = 10_000;
+
+export const REACTIONS = ['👍', '❤️', '😂', '😮', '😢', '🙏'] as const;
+export type Reaction = (typeof REACTIONS)[number];
+
+export type Direction = 'in' | 'out';
+export type MessageStatus = 'pending' | 'sent' | 'delivered' | 'read' | 'failed';
+
+/** `unsupported` is a kind from a newer app version; `notice` is a local line without content. */
+export type MessageKind = 'text' | MediaKind | 'unsupported' | 'notice';
+
+export type NoticeKind =
+  'expiredBeforeDelivery' | 'deletionPending' | 'deletionConfirmed' | 'connectionExpirySet';
+
+/** The peer chooses its message IDs, so an ID is unique only within one conversation. */
+export interface MessageKey {
+  contactId: string;
+  id: string;
+}
+
+/** Read from the original message by each query; a reply stores only `replyToId`. */
+export interface Quote {
+  direction: Direction;
+  kind: MessageKind;
+  /** Null for media, and for an incoming original that is still unread. */
+  body: string | null;
+}
+
+export interface Message extends MessageKey {
+  direction: Direction;
+  kind: MessageKind;
+  /** The text, or the caption of a media message. */
+  body: string | null;
+  media: Media | null;
+  notice: NoticeKind | null;
+  replyToId: string | null;
+  /** Null when the message is not a reply or its original is gone. */
+  quote: Quote | null;
+  ownReaction: Reaction | null;
+  peerReaction: Reaction | null;
+  sentAt: number;
+  senderSeq: number;
+  /** An incoming message is `delivered` until it is `read`. */
+  status: MessageStatus;
+  timer: Timer;
+  readAt: number | null;
+  /** When the row is deleted. An `afterRead` countdown runs only once `readAt` is set. */
+  expiresAt: number;
+}
+
+export type MessageCursor = Pick<Message, 'sentAt' | 'senderSeq' | 'id'>;
+
+export function compareMessages(first: MessageCursor, second: MessageCursor): number {
+  return (
+    first.sentAt - second.sentAt ||
+    first.senderSeq - second.senderSeq ||
+    Number(first.id > second.id) - Number(first.id < second.id)
+  );
+}

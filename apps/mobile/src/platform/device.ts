@@ -1,0 +1,51 @@
+export type Unsubscribe = () => void;
+
+export interface NetworkMonitor {
+  isConnected(): boolean;
+  /** Fires when connectivity or the network interface changes. */
+  onChange(listener: () => void): Unsubscribe;
+}
+
+/** `inactive` is visible but not interactive: the app switcher or a system prompt is in front. */
+export type AppState = 'active' | 'inactive' | 'background';
+
+export interface AppStateMonitor {
+  getState(): AppState;
+  onChange(listener: (state: AppState) => void): Unsubscribe;
+}
+
+export type PermissionName = 'camera' | 'microphone' | 'notifications';
+
+export interface Permissions {
+  /** Prompts if the user has not decided yet, and resolves to whether access is granted. */
+  request(name: PermissionName): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+}
+
+/** `unavailable`: the device has neither biometrics nor a passcode. */
+export type AuthenticationResult = 'authenticated' | 'rejected' | 'unavailable';
+
+/** Biometrics or the device passcode, for the app lock. */
+export interface DeviceAuthenticator {
+  /** Creates the protected keystore entry and authenticates once. */
+  enroll(prompt: string): Promise<AuthenticationResult>;
+  authenticate(prompt: string): Promise<AuthenticationResult>;
+  unenroll(): Promise<void>;
+}
+
+export interface Clipboard {
+  writeText(text: string): Promise<void>;
+}
+
+/** Hands data to another app. Cancelling the system sheet resolves; other failures reject. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  openFile(file: { path: string; mime: string; fileName: string }): Promise<void>;
+  openUrl(url: string): Promise<void>;
+}
+
+export type HapticPattern = 'selection' | 'impact' | 'success' | 'warning';
+
+export interface Haptics {
+  play(pattern: HapticPattern): void;
+}

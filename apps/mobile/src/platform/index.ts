@@ -1,0 +1,62 @@
+import type {
+  AppStateMonitor,
+  Clipboard,
+  DeviceAuthenticator,
+  Haptics,
+  NetworkMonitor,
+  Permissions,
+  Sharing,
+} from './device';
+import type { Billing } from './billing';
+import type { Clock } from './clock';
+import type {
+  AudioPlayer,
+  AudioRecorder,
+  FragmentBodyCodec,
+  MediaCipher,
+  MediaCompressor,
+  MediaPicker,
+} from './media';
+import type { Notifier, PushGateway } from './push';
+import type { DatabaseDriver, FileSystem, KeyStore, PreferenceStore } from './storage';
+import type { PlatformViews } from './views';
+
+export type * from './billing';
+export type * from './clock';
+export type * from './device';
+export type * from './media';
+export type * from './push';
+export type * from './storage';
+export type * from './views';
+
+/** Everything that the app needs from the device. An entry point creates it. */
+export interface Platform {
+  relayUrl: string;
+  clock: Clock;
+
+  keyStore: KeyStore;
+  database: DatabaseDriver;
+  preferences: PreferenceStore;
+  files: FileSystem;
+
+  network: NetworkMonitor;
+  appState: AppStateMonitor;
+  permissions: Permissions;
+  authenticator: DeviceAuthenticator;
+  clipboard: Clipboard;
+  sharing: Sharing;
+  haptics: Haptics;
+
+  push: PushGateway;
+  notifier: Notifier;
+  billing: Billing;
+
+  mediaCipher: MediaCipher;
+  fragmentBodyCodec: FragmentBodyCodec;
+  picker: MediaPicker;
+  compressor: MediaCompressor;
+  recorder: AudioRecorder;
+  audioPlayer: AudioPlayer;
+
+  views: PlatformViews;
+}

@@ -1,0 +1,57 @@
+/** Holds the 32-byte identity seed, bound to this device. */
+export interface KeyStore {
+  /** Resolves to null only if no key exists. Rejects if the keystore cannot be read. */
+  readPrivateKey(): Promise<Uint8Array | null>;
+  writePrivateKey(privateKey: Uint8Array): Promise<void>;
+  deletePrivateKey(): Promise<void>;
+}
+
+export type SqlValue = string | number | Uint8Array | null;
+export type SqlRow = Record<string, SqlValue>;
+
+/** One SQLite connection. Pragmas and transactions are statements that the caller executes. */
+export interface SqlConnection {
+  /** Executes one statement with positional parameters. BLOB values are Uint8Array. */
+  execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseDriver {
+  exists(): Promise<boolean>;
+  /** Opens or creates the database, encrypted with the 32-byte `encryptionKey`. */
+  open(encryptionKey: Uint8Array): Promise<SqlConnection>;
+  /** Deletes the closed database and its journal, if they exist. */
+  delete(): Promise<void>;
+}
+
+/** Unencrypted key-value storage. Never holds message content, contacts or secret keys. */
+export interface PreferenceStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Paths are absolute, with no URI scheme. A write to a full disk rejects with DiskFullError. */
+export interface FileSystem {
+  /** Persistent and excluded from backups. Holds ciphertext only. */
+  mediaDirectory: string;
+  /** Holds plaintext while it is in use. */
+  temporaryDirectory: string;
+  /** Creates `path` and its parents. */
+  createDirectory(path: string): Promise<void>;
+  /** Returns entry names, or an empty list if `path` does not exist. */
+  listDirectory(path: string): Promise<string[]>;
+  getFileSize(path: string): Promise<number>;
+  readFile(path: string): Promise<Uint8Array>;
+  /** Returns fewer than `length` bytes only at the end of the file. */
+  readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Creates the file if it does not exist. */
+  appendFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Deletes a file or a directory tree, if it exists. */
+  deletePath(path: string): Promise<void>;
+  /** Empties `temporaryDirectory` and every location where a picker or codec leaves copies. */
+  deleteTemporaryFiles(): Promise<void>;
+  /** Returns a URI that image and video views can load. */
+  getFileUri(path: string): Promise<string>;
+}

@@ -1,0 +1,117 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const SOURCE = 'apps/mobile/src';
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+const NATIVE_ONLY_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@op-engineering/op-sqlite',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  'react-native-compressor',
+  'react-native-get-random-values',
+  'react-native-haptic-feedback',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-nitro-*',
+  'react-native-quick-*',
+  'react-native-share',
+  'react-native-video',
+  'react-native-vision-camera',
+];
+
+/** Each layer under src/ and the layers that it may import. */
+const LAYER_IMPORTS = {
+  navigation: ['screens', 'components', 'theme', 'store', 'model', 'platform'],
+  screens: ['navigation', 'components', 'theme', 'store', 'model', 'platform'],
+  components: ['theme', 'store', 'model', 'platform'],
+  theme: ['model'],
+  store: ['services', 'model', 'platform'],
+  services: ['db', 'api', 'crypto', 'model', 'platform'],
+  db: ['model', 'platform'],
+  api: ['model', 'platform'],
+  crypto: ['model', 'platform'],
+  native: ['crypto', 'model', 'platform'],
+  platform: ['model'],
+  model: [],
+};
+const LAYERS_WITHOUT_REACT = ['services', 'db', 'api', 'crypto', 'model'];
+
+const restrictDirectories = (directories, message) => ({
+  regex: `^\\.\\.?/(\\.\\./)*(${directories.join('|')})(/|$)`,
+  message,
+});
+
+function createImportRule(layer, forbiddenLayers) {
+  const patterns = [
+    restrictDirectories(['dev', 'test'], 'src/ must not import dev/ or test/.'),
+    restrictDirectories(forbiddenLayers, `${layer} must not import this layer.`),
+    { regex: '^(lucide-react-native|date-fns)$', message: 'Import a single module by its path.' },
+  ];
+  if (layer !== 'native') {
+    patterns.push({ group: NATIVE_ONLY_LIBRARIES, message: 'Only src/native/ imports this.' });
+  }
+  if (LAYERS_WITHOUT_REACT.includes(layer)) {
+    patterns.push({ regex: '^(react|react-native|zustand)$', message: `${layer} has no React.` });
+  }
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+const layerConfigs = Object.entries(LAYER_IMPORTS).map(([layer, allowedLayers]) => ({
+  files: [`${SOURCE}/${layer}/**`],
+  ignores: TEST_FILES,
+  rules: createImportRule(
+    layer,
+    Object.keys(LAYER_IMPORTS).filter((other) => other !== layer && !allowedLayers.includes(other)),
+  ),
+}));
+
+export default defineConfig(
+  globalIgnores(['**/build/', '**/.venv/', '**/generated/', 'apps/mobile/{android,ios}/']),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['apps/mobile/{src,dev}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [reactHooks.configs.flat.recommended],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: [`${SOURCE}/**`],
+    ignores: TEST_FILES,
+    rules: {
+      ...createImportRule('src', ['native']),
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'window', 'document', 'Buffer', 'TextDecoder'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+          message: 'src/ must not test for the browser; pass a stand-in from dev/.',
+        },
+      ],
+    },
+  },
+  layerConfigs,
+);
