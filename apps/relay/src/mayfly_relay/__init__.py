@@ -1,0 +1,1 @@
+"""The Mayfly relay: stores and forwards opaque bytes between paired devices."""

@@ -1,0 +1,1 @@
+"""Stateless authentication: a device signs a nonce that the relay issued."""

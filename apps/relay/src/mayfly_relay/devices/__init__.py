@@ -1,0 +1,1 @@
+"""Reporting and purging everything that the relay holds for one device."""

@@ -1,0 +1,1 @@
+"""Envelope queues: group commit, delivery and deletion."""

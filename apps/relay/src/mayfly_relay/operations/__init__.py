@@ -1,0 +1,1 @@
+"""Health checks, operator alerts and logging."""

@@ -1,0 +1,1 @@
+"""Pairing codes and the pairings that claiming them creates."""

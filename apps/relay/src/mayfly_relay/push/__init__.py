@@ -1,0 +1,1 @@
+"""Content-free wakes for recipients without a socket."""

@@ -1,0 +1,19 @@
+from fastapi import APIRouter
+
+from mayfly_relay.dependencies import Caller, ClientAddress, CurrentRelay
+from mayfly_relay.errors import ErrorCode, describe_authenticated_errors
+from mayfly_relay.push.schemas import PushTokenRequest
+
+router = APIRouter(tags=["device"])
+
+
+@router.put(
+    "/device/push-token",
+    status_code=204,
+    responses=describe_authenticated_errors(ErrorCode.PAYLOAD_TOO_LARGE),
+)
+async def register_push_token(
+    body: PushTokenRequest, caller: Caller, address: ClientAddress, relay: CurrentRelay
+) -> None:
+    """Store the caller's push token, replacing any earlier one."""
+    await relay.push.register_token(caller.device_id, address, body.token)

@@ -1,0 +1,91 @@
+"""Per-process limits. Their keys, client addresses included, exist only in memory."""
+
+import math
+from collections import Counter
+from collections.abc import Iterator
+from contextlib import contextmanager
+from ipaddress import IPv6Address, IPv6Network
+
+from cachetools import TTLCache
+from starlette.types import Scope
+
+from mayfly_relay.clock import SECOND_MS, Clock
+from mayfly_relay.errors import ErrorCode, RelayError
+
+MAX_TRACKED_KEYS = 100_000
+
+
+def get_address_key(scope: Scope) -> str:
+    """Return the client's IPv4 address, or its IPv6 /64, since one subscriber owns all of that."""
+    host: str = scope["client"][0] if scope.get("client") else ""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
+class RateLimiter:
+    """A token bucket per key: `limit` tokens per `period_ms`, holding at most `burst`."""
+
+    def __init__(
+        self, setting_name: str, limit: int, period_ms: int, clock: Clock, burst: int | None = None
+    ) -> None:
+        self._message = f"rate exceeds {setting_name}={limit}"
+        self._tokens_per_ms = limit / period_ms
+        self._capacity = burst or limit
+        self._clock = clock
+        # A bucket that has had time to refill equals a missing one, so it can be evicted.
+        self._buckets: TTLCache[str, tuple[float, int]] = TTLCache(
+            MAX_TRACKED_KEYS, ttl=self._capacity / self._tokens_per_ms, timer=clock.get_time_ms
+        )
+
+    def consume(self, key: str, cost: int = 1) -> None:
+        """Take `cost` tokens or raise `rate_limited`. A negative cost returns tokens."""
+        now = self._clock.get_time_ms()
+        tokens, updated_at = self._buckets.get(key, (self._capacity, now))
+        tokens = min(self._capacity, tokens + max(0, now - updated_at) * self._tokens_per_ms)
+        if tokens < cost:
+            retry_after_seconds = math.ceil((cost - tokens) / self._tokens_per_ms / SECOND_MS)
+            raise RelayError(
+                ErrorCode.RATE_LIMITED, self._message, retry_after_seconds=retry_after_seconds
+            )
+        self._buckets[key] = (tokens - cost, now)
+
+    @contextmanager
+    def count_failure(self, key: str) -> Iterator[None]:
+        """Charge a token if the block is refused.
+
+        The token is taken in advance, so that concurrent attempts cannot overdraw the bucket.
+        """
+        self.consume(key)
+        is_refused = False
+        try:
+            yield
+        except RelayError as error:
+            is_refused = error.body.code is not ErrorCode.RATE_LIMITED
+            raise
+        finally:
+            if not is_refused:
+                self.consume(key, -1)
+
+
+class ConcurrencyLimiter:
+    """Allows `limit` simultaneous operations per key."""
+
+    def __init__(self, setting_name: str, limit: int) -> None:
+        self._message = f"concurrency exceeds {setting_name}={limit}"
+        self._limit = limit
+        self._active_counts: Counter[str] = Counter()
+
+    @contextmanager
+    def hold_slot(self, key: str = "") -> Iterator[None]:
+        if self._active_counts[key] >= self._limit:
+            raise RelayError(ErrorCode.RATE_LIMITED, self._message, retry_after_seconds=1)
+        self._active_counts[key] += 1
+        try:
+            yield
+        finally:
+            self._active_counts[key] -= 1
+            if not self._active_counts[key]:
+                del self._active_counts[key]

@@ -1,0 +1,1 @@
+"""Scheduled deletion of expired data."""
