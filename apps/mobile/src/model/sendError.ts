@@ -1,0 +1,8 @@
+export type SendFailure = 'subscriptionRequired' | 'connectionEnded' | 'tooLong' | 'empty';
+
+export class SendError extends Error {
+  constructor(readonly reason: SendFailure) {
+    super(`Message was not queued: reason=${reason}`);
+    this.name = 'SendError';
+  }
+}

@@ -1,0 +1,28 @@
+/** Embeddings, overrides and isolates: each can reorder the text around it. */
+const BIDI_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
+
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+export function removeBidiControls(text: string): string {
+  return text.replace(BIDI_CONTROLS, '');
+}
+
+/** Wraps a name that is shown inside other text, so that it cannot reorder its neighbours. */
+export function isolateBidi(text: string): string {
+  return FIRST_STRONG_ISOLATE + removeBidiControls(text) + POP_DIRECTIONAL_ISOLATE;
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Removes what SQLite or UTF-8 cannot round-trip: control characters and lone surrogates. */
+export function removeUnprintableCharacters(text: string): string {
+  return text.replace(/(?![\t\n])[\p{Cc}\p{Cs}]/gu, '');
+}
+
+/** Reduces a name to one trimmed line without control characters. */
+export function normalizeSingleLine(text: string): string {
+  return removeUnprintableCharacters(removeBidiControls(text)).replace(/\s+/g, ' ').trim();
+}
