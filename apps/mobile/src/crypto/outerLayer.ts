@@ -1,0 +1,43 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { randomBytes } from '@noble/hashes/utils.js';
+
+import { decodeBase64, encodeBase64, encodeUtf8 } from '../model/encoding';
+import { NONCE_BYTES } from './ratchetPrimitives';
+
+/** The fields that the relay can read. Both layers authenticate them. */
+export interface EnvelopeMetadata {
+  from: string;
+  to: string;
+  id: string;
+  sentAt: number;
+}
+
+/** Bytes are base64. */
+export interface SealedEnvelope extends EnvelopeMetadata {
+  nonce: string;
+  ciphertext: string;
+}
+
+export function encodeMetadata({ from, to, id, sentAt }: EnvelopeMetadata): Uint8Array {
+  return encodeUtf8(`mayfly/v1/envelope|${from}|${to}|${id}|${sentAt}`);
+}
+
+export function encryptOuterLayer(
+  sharedKey: Uint8Array,
+  metadata: EnvelopeMetadata,
+  plaintext: Uint8Array,
+  nonce: Uint8Array = randomBytes(NONCE_BYTES),
+): SealedEnvelope {
+  const { from, to, id, sentAt } = metadata;
+  const ciphertext = xchacha20poly1305(sharedKey, nonce, encodeMetadata(metadata)).encrypt(
+    plaintext,
+  );
+  return { from, to, id, sentAt, nonce: encodeBase64(nonce), ciphertext: encodeBase64(ciphertext) };
+}
+
+/** Throws if authentication fails. */
+export function decryptOuterLayer(sharedKey: Uint8Array, envelope: SealedEnvelope): Uint8Array {
+  const nonce = decodeBase64(envelope.nonce);
+  const ciphertext = decodeBase64(envelope.ciphertext);
+  return xchacha20poly1305(sharedKey, nonce, encodeMetadata(envelope)).decrypt(ciphertext);
+}

@@ -1,0 +1,193 @@
+// The Double Ratchet algorithm: https://signal.org/docs/specifications/doubleratchet/
+// Comments give the specification's name for each variable and function. No function changes its
+// arguments, so a message that fails authentication cannot change the stored state.
+
+import { equalBytes } from '@noble/ciphers/utils.js';
+
+import {
+  advanceChainKey,
+  advanceRootKey,
+  deriveMessageKey,
+  generateKeyPair,
+  type KeyPair,
+} from './ratchetPrimitives';
+import {
+  appendSkippedKeys,
+  findSkippedKey,
+  MAX_STORED_SKIPPED_KEYS,
+  type SkippedKey,
+} from './skippedKeys';
+
+/** MAX_SKIP */
+export const MAX_SKIP = 20_000;
+
+export interface Chain {
+  /** CKs or CKr */
+  chainKey: Uint8Array;
+  /** Ns or Nr */
+  messageNumber: number;
+}
+
+export interface ReceivingChain extends Chain {
+  /** DHr */
+  ratchetKey: Uint8Array;
+}
+
+export interface RatchetState {
+  /** DHs */
+  keyPair: KeyPair;
+  /** RK */
+  rootKey: Uint8Array;
+  sendingChain: Chain | null;
+  receivingChain: ReceivingChain | null;
+  /** PN */
+  previousChainLength: number;
+  /** MKSKIPPED, oldest first */
+  skippedKeys: readonly SkippedKey[];
+}
+
+/** HEADER(dh_pair, pn, n) */
+export interface RatchetHeader {
+  ratchetKey: Uint8Array;
+  previousChainLength: number;
+  messageNumber: number;
+}
+
+export interface RatchetStep {
+  state: RatchetState;
+  messageKey: Uint8Array;
+}
+
+/** RatchetInitAlice */
+export function initializeSender(sharedSecret: Uint8Array, remoteKey: Uint8Array): RatchetState {
+  const keyPair = generateKeyPair();
+  const { rootKey, chainKey } = advanceRootKey(sharedSecret, keyPair, remoteKey);
+  return {
+    keyPair,
+    rootKey,
+    sendingChain: { chainKey, messageNumber: 0 },
+    receivingChain: null,
+    previousChainLength: 0,
+    skippedKeys: [],
+  };
+}
+
+/** RatchetInitBob */
+export function initializeReceiver(sharedSecret: Uint8Array, keyPair: KeyPair): RatchetState {
+  return {
+    keyPair,
+    rootKey: sharedSecret,
+    sendingChain: null,
+    receivingChain: null,
+    previousChainLength: 0,
+    skippedKeys: [],
+  };
+}
+
+/** RatchetEncrypt, up to its ENCRYPT call */
+export function deriveSendingKey(state: RatchetState): RatchetStep & { header: RatchetHeader } {
+  const chain = state.sendingChain;
+  if (!chain) {
+    throw new Error('sendingChain is null until the first message is received');
+  }
+  return {
+    state: { ...state, sendingChain: advanceChain(chain) },
+    messageKey: deriveMessageKey(chain.chainKey),
+    header: {
+      ratchetKey: state.keyPair.publicKey,
+      previousChainLength: state.previousChainLength,
+      messageNumber: chain.messageNumber,
+    },
+  };
+}
+
+/** RatchetDecrypt, up to its DECRYPT call. Keep the new state only if that call succeeds. */
+export function deriveReceivingKey(
+  state: RatchetState,
+  header: RatchetHeader,
+  now: number,
+): RatchetStep {
+  const skippedStep = takeSkippedKey(state, header);
+  if (skippedStep) {
+    return skippedStep;
+  }
+
+  let next = state;
+  if (!next.receivingChain || !equalBytes(header.ratchetKey, next.receivingChain.ratchetKey)) {
+    next = skipMessageKeys(next, header.previousChainLength, now);
+    next = performDhRatchet(next, header);
+  }
+  next = skipMessageKeys(next, header.messageNumber, now);
+
+  const chain = next.receivingChain;
+  if (chain?.messageNumber !== header.messageNumber) {
+    throw new Error(`The key of messageNumber=${header.messageNumber} has been erased`);
+  }
+  return {
+    state: { ...next, receivingChain: advanceChain(chain) },
+    messageKey: deriveMessageKey(chain.chainKey),
+  };
+}
+
+/** TrySkippedMessageKeys */
+function takeSkippedKey(state: RatchetState, header: RatchetHeader): RatchetStep | null {
+  const skippedKey = findSkippedKey(state.skippedKeys, header.ratchetKey, header.messageNumber);
+  if (!skippedKey) {
+    return null;
+  }
+  return {
+    state: { ...state, skippedKeys: state.skippedKeys.filter((key) => key !== skippedKey) },
+    messageKey: skippedKey.messageKey,
+  };
+}
+
+/** SkipMessageKeys */
+function skipMessageKeys(state: RatchetState, until: number, now: number): RatchetState {
+  let chain = state.receivingChain;
+  if (!chain || until <= chain.messageNumber) {
+    return state;
+  }
+  const skipCount = until - chain.messageNumber;
+  if (skipCount > MAX_SKIP) {
+    throw new Error(`skipCount=${skipCount} exceeds MAX_SKIP=${MAX_SKIP}`);
+  }
+
+  const newKeys: SkippedKey[] = [];
+  while (chain.messageNumber < until) {
+    const { ratchetKey, messageNumber, chainKey } = chain;
+    const willBeStored = until - messageNumber <= MAX_STORED_SKIPPED_KEYS;
+    if (willBeStored) {
+      const messageKey = deriveMessageKey(chainKey);
+      newKeys.push({ ratchetKey, messageNumber, messageKey, storedAt: now });
+    }
+    chain = advanceChain(chain);
+  }
+  return {
+    ...state,
+    receivingChain: chain,
+    skippedKeys: appendSkippedKeys(state.skippedKeys, newKeys),
+  };
+}
+
+/** DHRatchet */
+function performDhRatchet(state: RatchetState, { ratchetKey }: RatchetHeader): RatchetState {
+  const receiving = advanceRootKey(state.rootKey, state.keyPair, ratchetKey);
+  const keyPair = generateKeyPair();
+  const sending = advanceRootKey(receiving.rootKey, keyPair, ratchetKey);
+  return {
+    keyPair,
+    rootKey: sending.rootKey,
+    sendingChain: { chainKey: sending.chainKey, messageNumber: 0 },
+    receivingChain: { ratchetKey, chainKey: receiving.chainKey, messageNumber: 0 },
+    previousChainLength: state.sendingChain?.messageNumber ?? 0,
+    skippedKeys: state.skippedKeys,
+  };
+}
+
+function advanceChain<ChainType extends Chain>(chain: ChainType): ChainType {
+  return {
+    ...chain,
+    chainKey: advanceChainKey(chain.chainKey),
+    messageNumber: chain.messageNumber + 1,
+  };
+}
