@@ -1,0 +1,57 @@
+import type { MediaDescription, MediaKind } from './media';
+
+/** A plaintext file that is ready to be encrypted: within the limits and without metadata. */
+export interface Attachment extends Omit<MediaDescription, 'id' | 'fragmentCount'> {
+  kind: MediaKind;
+  path: string;
+  /** For image and video views. */
+  uri: string;
+}
+
+export type PickableKind = Exclude<MediaKind, 'voice'>;
+
+export type AttachmentFailure =
+  /** The caller's AbortSignal fired. */
+  | 'cancelled'
+  | 'permissionDenied'
+  | 'cameraUnavailable'
+  | 'microphoneUnavailable'
+  /** The file has 0 bytes, or the recording has no audio. */
+  | 'empty'
+  /** The file exceeds MAX_FILE_BYTES; an image or a video is measured after compression. */
+  | 'tooLarge'
+  /** The file cannot be read or decoded. */
+  | 'unreadable'
+  /** The file's metadata cannot be removed. */
+  | 'cannotClean'
+  | 'diskFull'
+  /** A fragment or the file's hash failed verification. */
+  | 'damaged'
+  /** The message was deleted, has expired or is not downloaded yet. */
+  | 'unavailable'
+  /** The player rejected a verified file. */
+  | 'unplayable';
+
+export class AttachmentError extends Error {
+  constructor(readonly reason: AttachmentFailure) {
+    super(`Attachment operation failed: reason=${reason}`);
+    this.name = 'AttachmentError';
+  }
+}
+
+/** `fraction` is from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+export interface Recording {
+  /** Resolves to the recording so far. The caller sends or discards it. */
+  stop(): Promise<Attachment>;
+  cancel(): Promise<void>;
+}
+
+/** A verified plaintext copy of a message's media. */
+export interface OpenedMedia {
+  path: string;
+  uri: string;
+  /** Deletes the copy and ends the viewing. Repeated calls have no effect. */
+  close(): Promise<void>;
+}
