@@ -1,0 +1,217 @@
+import mitt from 'mitt';
+
+import { SECOND_MS } from '../model/timer';
+import type { z } from '../model/zod';
+import type { Platform, Unsubscribe } from '../platform';
+import type { Authenticator } from './authenticator';
+import { RelayError } from './relayError';
+import * as schemas from './responseSchemas';
+import type { RelayTransport, SocketConnection } from './transport';
+import type { DeleteRequest, Envelope, PullAck, PullRequest, SocketAuth } from './types';
+
+export const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+export const ACK_TIMEOUT_MS = 10 * SECOND_MS;
+/** A page holds up to 1 MiB, which takes longer on a slow link. */
+export const PULL_TIMEOUT_MS = 60 * SECOND_MS;
+export const MIN_RECONNECT_DELAY_MS = SECOND_MS;
+export const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+
+export type RelaySocketEvents = {
+  /** Envelopes and claims may have been missed while the socket was down. */
+  connected: undefined;
+  /** An open connection has ended. */
+  disconnected: undefined;
+  /** A connection attempt has failed. */
+  connectFailed: undefined;
+  envelopeNew: Envelope;
+  codeClaimed: { code: string };
+};
+
+/**
+ * Between `connect` and `disconnect`, keeps one authenticated socket open: it reconnects with
+ * backoff, and at once when the network changes. A failed request rejects with RelayError.
+ */
+export class RelaySocket {
+  readonly events = mitt<RelaySocketEvents>();
+
+  private state: 'stopped' | 'waiting' | 'connecting' | 'connected' = 'stopped';
+  private connection: SocketConnection | null = null;
+  /** Aborted when the current attempt, or the connection that it opened, ends. */
+  private lifetime = new AbortController();
+  private failureCount = 0;
+  /** Cancels the connection timeout or the reconnection delay. */
+  private cancelTimer: (() => void) | null = null;
+  private unsubscribeFromNetwork: Unsubscribe | null = null;
+
+  constructor(
+    private readonly platform: Pick<Platform, 'clock' | 'network'>,
+    private readonly transport: RelayTransport,
+    private readonly authenticator: Authenticator,
+  ) {}
+
+  isConnected(): boolean {
+    return this.state === 'connected';
+  }
+
+  /** Starts an attempt at once, unless one is running or the socket is open. */
+  connect(): void {
+    this.unsubscribeFromNetwork ??= this.platform.network.onChange(() => this.reconnect());
+    if (this.state === 'stopped' || this.state === 'waiting') {
+      this.startAttempt();
+    }
+  }
+
+  disconnect(): void {
+    this.unsubscribeFromNetwork?.();
+    this.unsubscribeFromNetwork = null;
+    this.failureCount = 0;
+    this.closeConnection('stopped');
+  }
+
+  /** Resolves once the relay has committed the envelope. */
+  async sendEnvelope(envelope: Envelope): Promise<void> {
+    await this.request('envelope:send', envelope, schemas.acceptedAck, ACK_TIMEOUT_MS);
+  }
+
+  pullEnvelopes(limit: number): Promise<PullAck> {
+    const payload: PullRequest = { limit };
+    return this.request('envelope:pull', payload, schemas.pullAck, PULL_TIMEOUT_MS);
+  }
+
+  async deleteEnvelopes(ids: string[]): Promise<void> {
+    const payload: DeleteRequest = { ids };
+    await this.request('envelope:delete', payload, schemas.acceptedAck, ACK_TIMEOUT_MS);
+  }
+
+  private async request<Ack>(
+    name: string,
+    payload: object,
+    schema: z.ZodType<Ack>,
+    timeoutMs: number,
+  ): Promise<Ack> {
+    const ack = await this.emitWithAck(name, payload, timeoutMs);
+    const refusal = schemas.refusedAck.safeParse(ack);
+    if (refusal.success) {
+      throw new RelayError(refusal.data.code);
+    }
+    return schemas.parseResponse(schema, ack);
+  }
+
+  private emitWithAck(name: string, payload: object, timeoutMs: number): Promise<unknown> {
+    const { connection } = this;
+    const { signal } = this.lifetime;
+    if (!connection || !this.isConnected()) {
+      return Promise.reject(new RelayError('network'));
+    }
+    return new Promise((resolve, reject) => {
+      // A socket can stop responding without closing, so a missing acknowledgment ends it.
+      const cancelTimeout = this.platform.clock.schedule(timeoutMs, () => this.handleFailure());
+      const rejectRequest = () => {
+        cancelTimeout();
+        reject(new RelayError('network'));
+      };
+      signal.addEventListener('abort', rejectRequest);
+      connection.emit(name, payload, (ack) => {
+        cancelTimeout();
+        signal.removeEventListener('abort', rejectRequest);
+        resolve(ack);
+      });
+    });
+  }
+
+  private startAttempt(): void {
+    this.setTimer(null);
+    this.state = 'connecting';
+    this.lifetime = new AbortController();
+    const { signal } = this.lifetime;
+    // Each attempt takes a new nonce, so the clock is corrected before any envelope is processed.
+    this.authenticator
+      .fetchCredentials(signal)
+      .then((auth) => {
+        if (!signal.aborted) {
+          this.openConnection(auth);
+        }
+      })
+      .catch(() => {
+        if (!signal.aborted) {
+          this.handleFailure();
+        }
+      });
+  }
+
+  private openConnection(auth: SocketAuth): void {
+    this.setTimer(this.platform.clock.schedule(CONNECT_TIMEOUT_MS, () => this.handleFailure()));
+    this.connection = this.transport.openSocket(auth, {
+      onConnect: () => this.handleConnect(),
+      onClose: () => this.handleFailure(),
+      onEvent: (name, payload) => this.handleEvent(name, payload),
+    });
+  }
+
+  private handleConnect(): void {
+    this.setTimer(null);
+    this.failureCount = 0;
+    this.state = 'connected';
+    this.events.emit('connected');
+  }
+
+  private handleEvent(name: string, payload: unknown): void {
+    if (name === 'envelope:new') {
+      const envelope = schemas.envelope.safeParse(payload);
+      if (envelope.success) {
+        this.events.emit('envelopeNew', envelope.data);
+      }
+    } else if (name === 'code:claimed') {
+      const claim = schemas.codeClaimedEvent.safeParse(payload);
+      if (claim.success) {
+        this.events.emit('codeClaimed', claim.data);
+      }
+    }
+  }
+
+  private handleFailure(): void {
+    const wasConnecting = this.state === 'connecting';
+    this.closeConnection('waiting');
+    if (wasConnecting) {
+      this.events.emit('connectFailed');
+    }
+    // A listener may have called connect or disconnect. Without a network, its return reconnects.
+    if (this.state === 'waiting' && this.platform.network.isConnected()) {
+      const delayMs = computeReconnectDelay(this.failureCount);
+      this.failureCount += 1;
+      this.setTimer(this.platform.clock.schedule(delayMs, () => this.connect()));
+    }
+  }
+
+  /** A socket that was opened on the previous network interface is dead but does not close. */
+  private reconnect(): void {
+    this.failureCount = 0;
+    this.closeConnection('waiting');
+    if (this.state === 'waiting') {
+      this.startAttempt();
+    }
+  }
+
+  private closeConnection(nextState: 'stopped' | 'waiting'): void {
+    const wasConnected = this.isConnected();
+    this.state = nextState;
+    this.setTimer(null);
+    this.connection?.close();
+    this.connection = null;
+    this.lifetime.abort();
+    if (wasConnected) {
+      this.events.emit('disconnected');
+    }
+  }
+
+  private setTimer(cancelTimer: (() => void) | null): void {
+    this.cancelTimer?.();
+    this.cancelTimer = cancelTimer;
+  }
+}
+
+/** Exponential, with jitter so that clients do not all return together after a relay restart. */
+function computeReconnectDelay(failureCount: number): number {
+  const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return Math.round(delayMs * (0.5 + Math.random() / 2));
+}

@@ -1,0 +1,42 @@
+import type { SocketAuth } from './types';
+
+export interface HttpRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** Includes the query string. */
+  path: string;
+  headers?: Record<string, string>;
+  json?: object;
+  /** A value from FragmentBodyCodec, sent as it is. */
+  fragmentBody?: unknown;
+  /** Defaults to `json`. */
+  responseType?: 'json' | 'blob' | 'arraybuffer';
+  signal?: AbortSignal;
+}
+
+export interface HttpResponse {
+  status: number;
+  data: unknown;
+  /** The Retry-After header. */
+  retryAfter?: string;
+}
+
+/** A transport calls these asynchronously, and never after `close`. */
+export interface SocketListener {
+  onConnect(): void;
+  /** The connection failed, was refused, or has ended. */
+  onClose(): void;
+  onEvent(name: string, payload: unknown): void;
+}
+
+/** One connection, which never reconnects or buffers. */
+export interface SocketConnection {
+  emit(name: string, payload: object, onAck: (ack: unknown) => void): void;
+  close(): void;
+}
+
+/** Moves requests and events. Authentication, timeouts and validation are the callers' job. */
+export interface RelayTransport {
+  /** Resolves for every status. Rejects if no response arrives or `request.signal` fires. */
+  sendRequest(request: HttpRequest): Promise<HttpResponse>;
+  openSocket(auth: SocketAuth, listener: SocketListener): SocketConnection;
+}
