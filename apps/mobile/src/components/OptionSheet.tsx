@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+import { OptionCard, OptionGroup } from './Card';
+import type { IconComponent } from './Icon';
+import { Sheet, useCloseSheet } from './Sheet';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  title: string;
+  description?: string;
+  icon?: IconComponent;
+}
+
+interface OptionListProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  selectedValue?: Value;
+  /** Runs after the sheet has closed. */
+  onSelect: (value: Value) => void;
+}
+
+interface OptionSheetProps<Value> extends OptionListProps<Value> {
+  description?: string;
+  footnote?: string;
+  onClose: () => void;
+}
+
+/** A sheet with a single choice. */
+export function OptionSheet<Value>({
+  description,
+  footnote,
+  onClose,
+  ...listProps
+}: OptionSheetProps<Value>): ReactNode {
+  return (
+    <Sheet title={listProps.title} description={description} onClose={onClose}>
+      <OptionList {...listProps} />
+      {footnote !== undefined && (
+        <Text variant="caption" color="textSecondary" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+function OptionList<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+}: OptionListProps<Value>): ReactNode {
+  const closeSheet = useCloseSheet();
+  return (
+    <OptionGroup label={title}>
+      {options.map(({ value, ...content }) => (
+        <OptionCard
+          key={content.title}
+          {...content}
+          isSelected={value === selectedValue}
+          onPress={() => closeSheet(() => onSelect(value))}
+        />
+      ))}
+    </OptionGroup>
+  );
+}
+
+const styles = StyleSheet.create({ footnote: { marginTop: spacing.xs } });

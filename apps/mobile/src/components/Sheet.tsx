@@ -1,0 +1,113 @@
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useIsLocked } from '../store/hooks';
+import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
+import { Text } from './Text';
+
+/** `onClosed` runs after the sheet has left the screen: navigate or open another sheet there. */
+type CloseSheet = (onClosed?: () => void) => void;
+
+const CloseSheetContext = createContext<CloseSheet | null>(null);
+
+export function useCloseSheet(): CloseSheet {
+  const closeSheet = useContext(CloseSheetContext);
+  if (!closeSheet) throw new Error('useCloseSheet requires a Sheet ancestor');
+  return closeSheet;
+}
+
+export interface SheetProps {
+  title?: string;
+  description?: string;
+  /** The accessible name of a sheet that has no title. */
+  label?: string;
+  /** Called after the closing animation. The parent then unmounts the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that opens when it mounts: `{isOpen && <Sheet onClose={...} />}`. */
+export function Sheet(props: SheetProps): ReactNode {
+  // A sheet is a native modal, which would stay in front of the lock screen.
+  return useIsLocked() ? null : <OpenSheet {...props} />;
+}
+
+function OpenSheet({ title, description, label, onClose, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const onClosedRef = useRef<(() => void) | undefined>(undefined);
+
+  useEffect(() => sheetRef.current?.show(), []);
+
+  const closeSheet: CloseSheet = (onClosed) => {
+    onClosedRef.current = onClosed;
+    sheetRef.current?.hide();
+  };
+
+  const handleClose = (): void => {
+    onClose();
+    onClosedRef.current?.();
+  };
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      disableElevation
+      animated={!isMotionReduced}
+      drawUnderStatusBar={false}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={1}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      containerStyle={styles.container}
+      indicatorStyle={styles.grip}
+      onClose={handleClose}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="group"
+          aria-label={label ?? title}
+          style={styles.content}
+          onAccessibilityEscape={() => closeSheet()}
+        >
+          {title !== undefined && (
+            <View style={styles.header}>
+              <Text role="heading" variant="title" align="left">
+                {title}
+              </Text>
+              {description !== undefined && (
+                <Text variant="caption" color="textSecondary" align="left">
+                  {description}
+                </Text>
+              )}
+            </View>
+          )}
+          <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+        </View>
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    backgroundColor: colors.background,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.border,
+    // The library replaces a radius of 0 with its default of 10.
+    borderTopLeftRadius: 0.01,
+    borderTopRightRadius: 0.01,
+  },
+  grip: {
+    width: 36,
+    height: 3,
+    borderRadius: 0,
+    marginTop: spacing.md,
+    backgroundColor: colors.textSecondary,
+  },
+  content: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg, gap: spacing.sm },
+  header: { gap: spacing.sm, marginBottom: spacing.sm },
+}));

@@ -1,0 +1,97 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { getContactName, type Contact } from '../model/contact';
+import { isolateBidi } from '../model/text';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Timer } from '../model/timer';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+export const TIMER_LABELS: Record<Timer, string> = {
+  afterRead: 'After read',
+  '5m': '5 minutes',
+  '1h': '1 hour',
+  '1d': '1 day',
+  '7d': '7 days',
+};
+
+/** "Disappears after read", "Disappears after 1 hour". */
+export function formatTimerSummary(timer: Timer): string {
+  return `Disappears after ${timer === 'afterRead' ? 'read' : TIMER_LABELS[timer]}`;
+}
+
+/** The contact's name, isolated so that right-to-left text cannot reorder a sentence. */
+export function formatNameInSentence(contact: Contact): string {
+  return isolateBidi(getContactName(contact));
+}
+
+/** "1 contact", "5 contacts". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "3fa9 07c2 e81b 5d64 a0f7". */
+export function formatFingerprint(fingerprint: string): string {
+  return fingerprint.replace(/(.{4})(?=.)/g, '$1 ');
+}
+
+/** "14:02". */
+export function formatClockTime(time: number): string {
+  return format(time, 'HH:mm');
+}
+
+/** "3 Jan 2027". */
+export function formatDate(time: number): string {
+  return format(time, 'd MMM yyyy');
+}
+
+/** "now", "12m", "1h", "Tue", "3 Jan". */
+export function formatRelativeTime(time: number, now: number): string {
+  const elapsedMs = now - time;
+  if (elapsedMs < MINUTE_MS) return 'now';
+  if (elapsedMs < HOUR_MS) return `${Math.floor(elapsedMs / MINUTE_MS)}m`;
+  if (elapsedMs < DAY_MS) return `${Math.floor(elapsedMs / HOUR_MS)}h`;
+  return format(time, differenceInCalendarDays(now, time) < 7 ? 'EEE' : 'd MMM');
+}
+
+/** "0:42", "12:05". Rounds down, as a playback position does. */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.max(0, Math.floor(durationMs / SECOND_MS));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** "0:08", "4:59". Rounds up, so that it reads "0:00" only at the deadline. */
+export function formatCountdown(remainingMs: number): string {
+  return formatDuration(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
+}
+
+/** Rounds to the largest unit that the rounded value fills: 59.7 minutes is 1 hour. */
+function roundToLargestUnit(durationMs: number): { count: number; unit: string } {
+  const minutes = Math.round(durationMs / MINUTE_MS);
+  if (minutes < 60) return { count: minutes, unit: 'minute' };
+  const hours = Math.round(durationMs / HOUR_MS);
+  if (hours < 24) return { count: hours, unit: 'hour' };
+  return { count: Math.round(durationMs / DAY_MS), unit: 'day' };
+}
+
+/** "0:08" in the last 5 minutes, otherwise "42m", "23h" or "7d". */
+export function formatTimeLeft(remainingMs: number): string {
+  if (remainingMs <= 5 * MINUTE_MS) return formatCountdown(remainingMs);
+  const { count, unit } = roundToLargestUnit(remainingMs);
+  return `${count}${unit.charAt(0)}`;
+}
+
+/** "less than a minute", "42 minutes", "1 hour", "7 days". */
+export function formatTimeLeftInWords(remainingMs: number): string {
+  if (remainingMs < MINUTE_MS) return 'less than a minute';
+  const { count, unit } = roundToLargestUnit(remainingMs);
+  return formatCount(count, unit);
+}
+
+/** "1 byte", "12 KB", "8.4 MB", "100 MB". Units are binary, like the file size limit. */
+export function formatFileSize(sizeBytes: number): string {
+  if (sizeBytes < KILOBYTE) return formatCount(sizeBytes, 'byte');
+  const kilobytes = Math.round(sizeBytes / KILOBYTE);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  return `${Number((sizeBytes / MEGABYTE).toFixed(1))} MB`;
+}

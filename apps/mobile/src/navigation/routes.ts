@@ -1,0 +1,32 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { PickedFile } from '../platform';
+
+/** A route with a `contactId` parameter is removed from the stack when its contact is deleted. */
+export type RouteParams = {
+  Chats: undefined;
+  Pair: undefined;
+  ShowCode: { nickname: string | null };
+  Join: { nickname: string | null };
+  Paired: { contactId: string };
+  Chat: { contactId: string };
+  ContactDetails: { contactId: string };
+  Verify: { contactId: string };
+  AttachmentPreview: {
+    contactId: string;
+    kind: 'image' | 'video' | 'document';
+    file: PickedFile;
+    replyToId: string | null;
+  };
+  MediaViewer: { contactId: string; id: string };
+  Settings: undefined;
+  RelayData: undefined;
+  Paywall: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+/** The type argument of `useNavigation`. */
+export type Navigation = NativeStackNavigationProp<RouteParams>;

@@ -1,0 +1,12 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Services } from '../services';
+
+export interface ConnectionState {
+  status: ReturnType<Services['connection']['getStatus']>;
+}
+
+export function createConnectionStore({ connection, events }: Services): StoreApi<ConnectionState> {
+  const store = createStore<ConnectionState>(() => ({ status: connection.getStatus() }));
+  events.on('connectionChanged', (status) => store.setState({ status }));
+  return store;
+}

@@ -1,0 +1,72 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand';
+import type { Contact } from '../model/contact';
+import type { ConnectionLifetime, Timer } from '../model/timer';
+import type { Services } from '../services';
+
+export type ScanVerdict = Awaited<ReturnType<Services['contacts']['verifyScan']>>;
+
+export interface ContactsState {
+  status: 'loading' | 'ready' | 'failed';
+  contactsById: ReadonlyMap<string, Contact>;
+  /** Reads every contact. A failure sets `status` instead of rejecting. */
+  loadContacts: () => Promise<void>;
+  /** Reads the given contacts again. A failure sets `status` instead of rejecting. */
+  refreshContacts: (contactIds: string[]) => Promise<void>;
+  setTimer: (contactId: string, timer: Timer) => Promise<void>;
+  setLocalName: (contactId: string, input: string) => Promise<void>;
+  setVerified: (contactId: string, isVerified: boolean) => Promise<void>;
+  setConnectionLifetime: (contactId: string, lifetime: ConnectionLifetime) => Promise<void>;
+  removeContact: (contactId: string) => Promise<void>;
+  getVerificationPayload: (contactId: string) => string;
+  verifyScan: (contactId: string, payload: string) => Promise<ScanVerdict>;
+}
+
+export function createContactsStore({ contacts, events }: Services): StoreApi<ContactsState> {
+  // Reads run one at a time, so that an older result never overwrites a newer one.
+  const readMutex = new Mutex();
+  const runRead = (read: () => Promise<void>): Promise<void> =>
+    readMutex.runExclusive(read).catch(() => store.setState({ status: 'failed' }));
+
+  const store: StoreApi<ContactsState> = createStore<ContactsState>((set, get) => ({
+    status: 'loading',
+    contactsById: new Map(),
+    loadContacts: () =>
+      runRead(async () => {
+        const allContacts = await contacts.listContacts();
+        const contactsById = new Map(allContacts.map((contact) => [contact.deviceId, contact]));
+        set({ status: 'ready', contactsById });
+      }),
+    refreshContacts: (contactIds) =>
+      runRead(async () => {
+        const changedContacts = await contacts.getContacts(contactIds);
+        const contactsById = new Map(get().contactsById);
+        contactIds.forEach((contactId) => contactsById.delete(contactId));
+        changedContacts.forEach((contact) => contactsById.set(contact.deviceId, contact));
+        set({ contactsById });
+      }),
+    setTimer: (contactId, timer) => contacts.setTimer(contactId, timer),
+    setLocalName: (contactId, input) => contacts.setLocalName(contactId, input),
+    setVerified: (contactId, isVerified) => contacts.setVerified(contactId, isVerified),
+    setConnectionLifetime: (contactId, lifetime) =>
+      contacts.setConnectionLifetime(contactId, lifetime),
+    removeContact: (contactId) => contacts.removeContact(contactId),
+    getVerificationPayload: (contactId) => contacts.getVerificationPayload(contactId),
+    verifyScan: (contactId, payload) => contacts.verifyScan(contactId, payload),
+  }));
+
+  events.on(
+    'contactsChanged',
+    ({ contactIds }) => void store.getState().refreshContacts(contactIds),
+  );
+  void store.getState().loadContacts();
+  return store;
+}
+
+/** Most recent activity first. */
+export function sortContacts(contacts: Iterable<Contact>): Contact[] {
+  return [...contacts].sort(
+    (first, second) =>
+      second.lastActivityAt - first.lastActivityAt || second.pairedAt - first.pairedAt,
+  );
+}
