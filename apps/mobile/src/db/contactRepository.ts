@@ -1,0 +1,154 @@
+import type { Contact } from '../model/contact';
+import type { SqlValue } from '../platform';
+import { IN_JSON_ARRAY, type Reader, type Transaction } from './transaction';
+
+type BooleanField = 'isVerified' | 'hasEnded' | 'hasDraft';
+type ContactRow = Omit<Contact, BooleanField> & Record<BooleanField, number>;
+
+export type ContactSettings = Pick<Contact, 'defaultTimer' | 'connectionExpiresAt' | 'hasEnded'>;
+
+const EDITABLE_COLUMNS = {
+  localName: 'local_name',
+  isVerified: 'is_verified',
+  defaultTimer: 'default_timer',
+  hasEnded: 'has_ended',
+  lastActivityAt: 'last_activity_at',
+  draft: 'draft',
+} as const;
+
+type EditableFields = Contact & { draft: string };
+
+/** Takes the current time as its parameter. */
+export const IS_CONNECTION_LIVE = '(connection_expires_at IS NULL OR connection_expires_at > ?)';
+
+const countMessages = (index: string, condition: string): string =>
+  `(SELECT COUNT(*) FROM messages INDEXED BY ${index}
+    WHERE contact_id = device_id AND ${condition} AND expires_at > ?)`;
+
+const SELECT_CONTACTS = `
+  SELECT device_id AS deviceId, nickname, local_name AS localName, fingerprint,
+    is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
+    last_activity_at AS lastActivityAt, connection_expires_at AS connectionExpiresAt,
+    has_ended AS hasEnded, draft != '' AS hasDraft,
+    ${countMessages('messages_unread', "direction = 'in' AND status = 'delivered'")} AS unreadCount,
+    ${countMessages('messages_pending', "status = 'pending'")} AS pendingCount,
+    ${countMessages('messages_failed', "status = 'failed'")} AS failedCount
+  FROM contacts WHERE ${IS_CONNECTION_LIVE}`;
+
+async function selectContacts(
+  reader: Reader,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<Contact[]> {
+  const { now } = reader;
+  const rows = await reader.selectRows<ContactRow>(`${SELECT_CONTACTS} ${clauses}`, [
+    ...[now, now, now, now],
+    ...parameters,
+  ]);
+  return rows.map((row) => ({
+    ...row,
+    isVerified: row.isVerified === 1,
+    hasEnded: row.hasEnded === 1,
+    hasDraft: row.hasDraft === 1,
+  }));
+}
+
+/** Most recently active first. Expired connections are omitted, as in every query here. */
+export function listContacts(reader: Reader): Promise<Contact[]> {
+  return selectContacts(reader, 'ORDER BY last_activity_at DESC, device_id');
+}
+
+export function findContacts(reader: Reader, ids: readonly string[]): Promise<Contact[]> {
+  return selectContacts(reader, `AND device_id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]);
+}
+
+/** Cheaper than `findContacts`, which counts messages. */
+export async function findContactSettings(
+  reader: Reader,
+  contactId: string,
+): Promise<ContactSettings | null> {
+  const row = await reader.selectRow<Pick<ContactRow, keyof ContactSettings>>(
+    `SELECT default_timer AS defaultTimer, connection_expires_at AS connectionExpiresAt,
+       has_ended AS hasEnded
+     FROM contacts WHERE device_id = ? AND ${IS_CONNECTION_LIVE}`,
+    [contactId, reader.now],
+  );
+  return row && { ...row, hasEnded: row.hasEnded === 1 };
+}
+
+export async function hasContacts(reader: Reader): Promise<boolean> {
+  return (await reader.selectRow('SELECT 1 FROM contacts LIMIT 1')) !== null;
+}
+
+export async function readDraft(reader: Reader, contactId: string): Promise<string> {
+  const sql = 'SELECT draft FROM contacts WHERE device_id = ?';
+  return (await reader.selectValue<string>(sql, [contactId])) ?? '';
+}
+
+/** Pairing again keeps the conversation, the local name and any connection deadline. */
+export async function upsertContact(
+  transaction: Transaction,
+  contact: Pick<Contact, 'deviceId' | 'nickname' | 'fingerprint'>,
+): Promise<void> {
+  await transaction.execute(
+    `INSERT INTO contacts (device_id, nickname, fingerprint, paired_at, last_activity_at)
+     VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT (device_id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0,
+       paired_at = excluded.paired_at, last_activity_at = excluded.last_activity_at`,
+    [contact.deviceId, contact.nickname, contact.fingerprint, transaction.now, transaction.now],
+  );
+  transaction.changes.contactIds.add(contact.deviceId);
+}
+
+export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>(
+  transaction: Transaction,
+  contactId: string,
+  field: Field,
+  value: EditableFields[Field],
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE contacts SET ${EDITABLE_COLUMNS[field]} = ? WHERE device_id = ?`,
+    [typeof value === 'boolean' ? Number(value) : value, contactId],
+  );
+  transaction.changes.contactIds.add(contactId);
+}
+
+/** Returns false, and changes nothing, unless `expiresAt` is the earliest deadline so far. */
+export async function shortenConnection(
+  transaction: Transaction,
+  contactId: string,
+  expiresAt: number,
+): Promise<boolean> {
+  const row = await transaction.selectRow(
+    `UPDATE contacts SET connection_expires_at = ?, connection_expiry_set_at = ?
+     WHERE device_id = ? AND ${IS_CONNECTION_LIVE} RETURNING 1`,
+    [expiresAt, transaction.now, contactId, expiresAt],
+  );
+  transaction.changes.contactIds.add(contactId);
+  return row !== null;
+}
+
+export async function allocateSenderSeq(
+  transaction: Transaction,
+  contactId: string,
+): Promise<number> {
+  const senderSeq = await transaction.selectValue<number>(
+    `UPDATE contacts SET last_sender_seq = last_sender_seq + 1 WHERE device_id = ?
+     RETURNING last_sender_seq`,
+    [contactId],
+  );
+  if (senderSeq === null) throw new Error('Cannot allocate senderSeq: the contact does not exist');
+  return senderSeq;
+}
+
+/** Also deletes the contact's session, messages, media and tombstones. */
+export async function deleteContact(transaction: Transaction, contactId: string): Promise<void> {
+  const messageIds = await transaction.selectValues<string>(
+    'SELECT id FROM messages WHERE contact_id = ?',
+    [contactId],
+  );
+  await transaction.execute('DELETE FROM contacts WHERE device_id = ?', [contactId]);
+  transaction.changes.addMessages(contactId, messageIds);
+  transaction.changes.contactIds.add(contactId);
+  transaction.changes.hasMediaWork = true;
+}

@@ -1,0 +1,87 @@
+import { Mutex } from 'async-mutex';
+import mitt from 'mitt';
+
+import type { DatabaseDriver, SqlConnection } from '../platform';
+import { migrateDatabase } from './migrations';
+import { readSetting, writeSetting, type ClockState } from './settingsRepository';
+import { Reader, runInTransaction, Transaction, type ChangeSet } from './transaction';
+
+const PRAGMAS = [
+  'PRAGMA secure_delete = ON',
+  // A write-ahead log would keep deleted rows until its next checkpoint.
+  'PRAGMA journal_mode = DELETE',
+  'PRAGMA foreign_keys = ON',
+];
+
+/** Every commit stores the clock, so that after a restart it resumes no earlier than any row. */
+export interface PersistentClock {
+  getTime(): number;
+  getState(): ClockState;
+  restoreState(state: ClockState): void;
+}
+
+/**
+ * The only access to the connection. Reads and transactions run one at a time, so a reader never
+ * sees an uncommitted row. A callback must not call `read` or `write`, or wait for the network.
+ */
+export class Database {
+  readonly events = mitt<{ committed: ChangeSet }>();
+  private readonly mutex = new Mutex();
+  private isClosed = false;
+
+  private constructor(
+    private readonly connection: SqlConnection,
+    private readonly clock: PersistentClock,
+  ) {}
+
+  static async open(
+    driver: DatabaseDriver,
+    encryptionKey: Uint8Array,
+    clock: PersistentClock,
+  ): Promise<Database> {
+    const connection = await driver.open(encryptionKey);
+    try {
+      for (const pragma of PRAGMAS) await connection.execute(pragma);
+      await migrateDatabase(connection);
+      const clockState = await readSetting(new Reader(connection, clock.getTime()), 'clock');
+      if (clockState) clock.restoreState(clockState);
+      return new Database(connection, clock);
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+  }
+
+  read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
+    return this.runExclusive(() => work(new Reader(this.connection, this.clock.getTime())));
+  }
+
+  async write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const { result, changes } = await this.runExclusive(() =>
+      runInTransaction(this.connection, async () => {
+        const transaction = new Transaction(this.connection, this.clock.getTime());
+        const result = await work(transaction);
+        await writeSetting(transaction, 'clock', this.clock.getState());
+        return { result, changes: transaction.changes };
+      }),
+    );
+    this.events.emit('committed', changes);
+    return result;
+  }
+
+  /** Waits for the work that is already queued. Later reads and writes reject. */
+  close(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.isClosed) return;
+      this.isClosed = true;
+      await this.connection.close();
+    });
+  }
+
+  private runExclusive<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => {
+      if (this.isClosed) throw new Error('The database is closed');
+      return work();
+    });
+  }
+}

@@ -1,0 +1,77 @@
+import { MAX_CLOCK_SKEW_MS } from '../model/expiry';
+import type { Message, MessageKey } from '../model/message';
+import { TIMER_DURATIONS_MS } from '../model/timer';
+import type { Reader, Transaction } from './transaction';
+
+export type ExpiredMessage = MessageKey & Pick<Message, 'status' | 'sentAt' | 'senderSeq'>;
+
+export function listExpiredMessages(reader: Reader, limit: number): Promise<ExpiredMessage[]> {
+  return reader.selectRows(
+    `SELECT contact_id AS contactId, id, status, sent_at AS sentAt, sender_seq AS senderSeq
+     FROM messages WHERE expires_at <= ? ORDER BY expires_at LIMIT ?`,
+    [reader.now, limit],
+  );
+}
+
+export function listExpiredContactIds(reader: Reader): Promise<string[]> {
+  return reader.selectValues('SELECT device_id FROM contacts WHERE connection_expires_at <= ?', [
+    reader.now,
+  ]);
+}
+
+/** The earliest deadline of any message or connection. It can be in the past. */
+export function findNextDeadline(reader: Reader): Promise<number | null> {
+  return reader.selectValue(
+    `SELECT MIN(deadline) FROM (
+       SELECT MIN(expires_at) AS deadline FROM messages
+       UNION ALL
+       SELECT MIN(connection_expires_at) FROM contacts WHERE connection_expires_at IS NOT NULL)`,
+  );
+}
+
+/**
+ * After the clock has been corrected backwards by `deltaMs`, moves back the timestamps that it
+ * wrote while it was fast, with their deadlines. Returns the connections whose deadline moved.
+ */
+export async function shiftFutureTimestamps(
+  transaction: Transaction,
+  deltaMs: number,
+): Promise<{ contactId: string; expiresAt: number }[]> {
+  const { now } = transaction;
+  const sentMessages = await transaction.selectRows<MessageKey>(
+    `UPDATE messages SET sent_at = sent_at - ?, expires_at = expires_at - ?
+     WHERE direction = 'out' AND sent_at > ? RETURNING contact_id AS contactId, id`,
+    [deltaMs, deltaMs, now + MAX_CLOCK_SKEW_MS],
+  );
+  const readMessages = await transaction.selectRows<MessageKey>(
+    `UPDATE messages SET read_at = read_at - ?,
+       expires_at = CASE timer WHEN 'afterRead' THEN MIN(expires_at, read_at - ? + ?)
+         ELSE expires_at END
+     WHERE read_at > ? RETURNING contact_id AS contactId, id`,
+    [deltaMs, deltaMs, TIMER_DURATIONS_MS.afterRead, now],
+  );
+  for (const { contactId, id } of [...sentMessages, ...readMessages]) {
+    transaction.changes.addMessages(contactId, [id]);
+  }
+  await transaction.execute('UPDATE messages SET opened_at = opened_at - ? WHERE opened_at > ?', [
+    deltaMs,
+    now,
+  ]);
+  await transaction.execute('UPDATE outbox SET next_attempt_at = 0 WHERE next_attempt_at > 0');
+
+  const activeContactIds = await transaction.selectValues<string>(
+    'UPDATE contacts SET last_activity_at = ? WHERE last_activity_at > ? RETURNING device_id',
+    [now, now],
+  );
+  const connections = await transaction.selectRows<{ contactId: string; expiresAt: number }>(
+    `UPDATE contacts SET connection_expires_at = connection_expires_at - ?,
+       connection_expiry_set_at = connection_expiry_set_at - ?
+     WHERE connection_expiry_set_at > ?
+     RETURNING device_id AS contactId, connection_expires_at AS expiresAt`,
+    [deltaMs, deltaMs, now],
+  );
+  for (const contactId of [...activeContactIds, ...connections.map((row) => row.contactId)]) {
+    transaction.changes.contactIds.add(contactId);
+  }
+  return connections;
+}

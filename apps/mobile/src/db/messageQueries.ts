@@ -1,0 +1,181 @@
+import type {
+  Direction,
+  Message,
+  MessageCursor,
+  MessageKey,
+  MessageKind,
+  MessageStatus,
+  NoticeKind,
+  Reaction,
+} from '../model/message';
+import type { Timer } from '../model/timer';
+import type { SqlValue } from '../platform';
+import { parseMedia, type MediaColumns } from './mediaRepository';
+import { IN_JSON_ARRAY, type Reader } from './transaction';
+
+interface MessageRow extends Omit<MediaColumns, 'description'> {
+  contact_id: string;
+  id: string;
+  direction: Direction;
+  kind: MessageKind;
+  body: string | null;
+  notice: NoticeKind | null;
+  reply_to_id: string | null;
+  own_reaction: Reaction | null;
+  peer_reaction: Reaction | null;
+  sent_at: number;
+  sender_seq: number;
+  status: MessageStatus;
+  timer: Timer;
+  read_at: number | null;
+  expires_at: number;
+  description: string | null;
+  quote_direction: Direction | null;
+  quote_kind: MessageKind;
+  quote_body: string | null;
+}
+
+/** Quoting an unread incoming message would show its text without starting its timer. */
+const SELECT_MESSAGES = `
+  SELECT m.*, media.description, media.state, media.next_fragment_index, media.transfer_error,
+    original.direction AS quote_direction, original.kind AS quote_kind,
+    CASE WHEN original.kind = 'text' AND (original.direction = 'out' OR original.status = 'read')
+      THEN original.body END AS quote_body
+  FROM messages m
+  LEFT JOIN media ON media.contact_id = m.contact_id AND media.message_id = m.id
+  LEFT JOIN messages original
+    ON original.contact_id = m.contact_id AND original.id = m.reply_to_id
+    AND original.expires_at > ?
+  WHERE m.contact_id = ? AND m.expires_at > ?`;
+
+const SORT_KEY = '(m.sent_at, m.sender_seq, m.id)';
+
+function parseMessage(row: MessageRow): Message {
+  const { description } = row;
+  return {
+    contactId: row.contact_id,
+    id: row.id,
+    direction: row.direction,
+    kind: row.kind,
+    body: row.body,
+    media: description === null ? null : parseMedia({ ...row, description }),
+    notice: row.notice,
+    replyToId: row.reply_to_id,
+    quote: row.quote_direction && {
+      direction: row.quote_direction,
+      kind: row.quote_kind,
+      body: row.quote_body,
+    },
+    ownReaction: row.own_reaction,
+    peerReaction: row.peer_reaction,
+    sentAt: row.sent_at,
+    senderSeq: row.sender_seq,
+    status: row.status,
+    timer: row.timer,
+    readAt: row.read_at,
+    expiresAt: row.expires_at,
+  };
+}
+
+async function selectMessages(
+  reader: Reader,
+  contactId: string,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<Message[]> {
+  const rows = await reader.selectRows<MessageRow>(`${SELECT_MESSAGES} ${clauses}`, [
+    reader.now,
+    contactId,
+    reader.now,
+    ...parameters,
+  ]);
+  return rows.map(parseMessage);
+}
+
+/** Omits deleted and expired messages, like every query here. The order is unspecified. */
+export function findMessages(
+  reader: Reader,
+  contactId: string,
+  ids: readonly string[],
+): Promise<Message[]> {
+  return selectMessages(reader, contactId, `AND m.id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]);
+}
+
+export async function findMessage(reader: Reader, key: MessageKey): Promise<Message | null> {
+  return (await findMessages(reader, key.contactId, [key.id]))[0] ?? null;
+}
+
+/** Returns the nearest `limit` messages before `cursor`, or the latest ones, in ascending order. */
+export async function listMessagesBefore(
+  reader: Reader,
+  contactId: string,
+  cursor: MessageCursor | null,
+  limit: number,
+): Promise<Message[]> {
+  const order = 'ORDER BY m.sent_at DESC, m.sender_seq DESC, m.id DESC LIMIT ?';
+  const messages = await selectMessages(
+    reader,
+    contactId,
+    cursor ? `AND ${SORT_KEY} < (?, ?, ?) ${order}` : order,
+    cursor ? [cursor.sentAt, cursor.senderSeq, cursor.id, limit] : [limit],
+  );
+  return messages.reverse();
+}
+
+export function listMessagesAfter(
+  reader: Reader,
+  contactId: string,
+  cursor: MessageCursor,
+  limit: number,
+): Promise<Message[]> {
+  return selectMessages(
+    reader,
+    contactId,
+    `AND ${SORT_KEY} > (?, ?, ?) ORDER BY m.sent_at, m.sender_seq, m.id LIMIT ?`,
+    [cursor.sentAt, cursor.senderSeq, cursor.id, limit],
+  );
+}
+
+export async function findFirstUnreadMessage(
+  reader: Reader,
+  contactId: string,
+): Promise<Message | null> {
+  const [message] = await selectMessages(
+    reader,
+    contactId,
+    `AND m.direction = 'in' AND m.status = 'delivered'
+     ORDER BY m.sent_at, m.sender_seq, m.id LIMIT 1`,
+    [],
+  );
+  return message ?? null;
+}
+
+export function listPendingMessages(reader: Reader, contactId: string): Promise<Message[]> {
+  return selectMessages(
+    reader,
+    contactId,
+    `AND m.status = 'pending' ORDER BY m.sent_at, m.sender_seq, m.id`,
+    [],
+  );
+}
+
+export async function hasUnreadMessages(reader: Reader): Promise<boolean> {
+  const row = await reader.selectRow(
+    `SELECT 1 FROM messages INDEXED BY messages_unread
+     WHERE direction = 'in' AND status = 'delivered' AND expires_at > ? LIMIT 1`,
+    [reader.now],
+  );
+  return row !== null;
+}
+
+export function findLatestSentAt(reader: Reader, contactId: string): Promise<number | null> {
+  return reader.selectValue('SELECT MAX(sent_at) FROM messages WHERE contact_id = ?', [contactId]);
+}
+
+/** Media that was opened and whose first viewing has not ended. */
+export function listOpenedMessages(reader: Reader): Promise<(MessageKey & { openedAt: number })[]> {
+  return reader.selectRows(
+    `SELECT contact_id AS contactId, id, opened_at AS openedAt FROM messages
+     WHERE opened_at IS NOT NULL AND read_at IS NULL`,
+  );
+}

@@ -1,0 +1,177 @@
+import type { Message, MessageKey, MessageStatus, Reaction } from '../model/message';
+import { TIMER_DURATIONS_MS } from '../model/timer';
+import type { SqlValue } from '../platform';
+import { insertTombstones } from './tombstoneRepository';
+import { IN_JSON_ARRAY, type Transaction } from './transaction';
+
+export type NewMessage = Omit<
+  Message,
+  'media' | 'quote' | 'ownReaction' | 'peerReaction' | 'readAt'
+>;
+
+/** The statuses from which an outgoing message can reach each status. */
+const PRECEDING_STATUSES: Record<MessageStatus, MessageStatus[]> = {
+  pending: ['failed'],
+  failed: ['pending'],
+  sent: ['pending', 'failed'],
+  delivered: ['pending', 'failed', 'sent'],
+  read: ['pending', 'failed', 'sent', 'delivered'],
+};
+
+/** Returns the IDs of the rows that were updated. */
+async function updateMessages(
+  transaction: Transaction,
+  contactId: string,
+  ids: readonly string[],
+  update: { set: string; where?: string; parameters: SqlValue[] },
+): Promise<string[]> {
+  const updatedIds = await transaction.selectValues<string>(
+    `UPDATE messages SET ${update.set}
+     WHERE ${update.where ?? 'TRUE'} AND contact_id = ? AND id ${IN_JSON_ARRAY} AND expires_at > ?
+     RETURNING id`,
+    [...update.parameters, contactId, JSON.stringify(ids), transaction.now],
+  );
+  transaction.changes.addMessages(contactId, updatedIds);
+  return updatedIds;
+}
+
+/** A reply's quote is read from its original, so the reply changes with it. */
+export async function recordQuoteChanges(
+  transaction: Transaction,
+  contactId: string,
+  originalIds: readonly string[],
+): Promise<void> {
+  const replyIds = await transaction.selectValues<string>(
+    `SELECT id FROM messages INDEXED BY messages_by_original
+     WHERE contact_id = ? AND reply_to_id ${IN_JSON_ARRAY} AND reply_to_id IS NOT NULL`,
+    [contactId, JSON.stringify(originalIds)],
+  );
+  transaction.changes.addMessages(contactId, replyIds);
+}
+
+/** Returns false, and changes nothing, if the conversation already has a message with this ID. */
+export async function insertMessage(
+  transaction: Transaction,
+  message: NewMessage,
+): Promise<boolean> {
+  const insertedIds = await transaction.selectValues<string>(
+    `INSERT INTO messages (contact_id, id, direction, kind, body, notice, reply_to_id, sent_at,
+       sender_seq, status, timer, expires_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING RETURNING id`,
+    [
+      message.contactId,
+      message.id,
+      message.direction,
+      message.kind,
+      message.body,
+      message.notice,
+      message.replyToId,
+      message.sentAt,
+      message.senderSeq,
+      message.status,
+      message.timer,
+      message.expiresAt,
+    ],
+  );
+  transaction.changes.addMessages(message.contactId, insertedIds);
+  return insertedIds.length > 0;
+}
+
+/** Also deletes the messages' media and outbox entries. Returns the IDs that existed. */
+export async function deleteMessages(
+  transaction: Transaction,
+  contactId: string,
+  ids: readonly string[],
+): Promise<string[]> {
+  const rows = await transaction.selectRows<Pick<Message, 'id' | 'direction'>>(
+    `DELETE FROM messages WHERE contact_id = ? AND id ${IN_JSON_ARRAY} RETURNING id, direction`,
+    [contactId, JSON.stringify(ids)],
+  );
+  if (rows.length === 0) return [];
+
+  const deletedIds = rows.map((row) => row.id);
+  const incomingIds = rows.filter((row) => row.direction === 'in').map((row) => row.id);
+  await insertTombstones(transaction, contactId, incomingIds);
+  await recordQuoteChanges(transaction, contactId, deletedIds);
+  transaction.changes.addMessages(contactId, deletedIds);
+  transaction.changes.hasMediaWork = true;
+  return deletedIds;
+}
+
+/** Skips any message for which `status` would be a step backwards. */
+export function setOutgoingStatus(
+  transaction: Transaction,
+  contactId: string,
+  ids: readonly string[],
+  status: MessageStatus,
+): Promise<string[]> {
+  return updateMessages(transaction, contactId, ids, {
+    set: 'status = ?',
+    where: `direction = 'out' AND status ${IN_JSON_ARRAY}`,
+    parameters: [status, JSON.stringify(PRECEDING_STATUSES[status])],
+  });
+}
+
+/** Returns the IDs of the messages that were unread. */
+export function setIncomingOpened(
+  transaction: Transaction,
+  contactId: string,
+  ids: readonly string[],
+): Promise<string[]> {
+  return updateMessages(transaction, contactId, ids, {
+    set: `status = 'read', opened_at = ?`,
+    where: `direction = 'in' AND status = 'delivered'`,
+    parameters: [transaction.now],
+  });
+}
+
+/** Sets `readAt` once, on messages with the status `read`, and starts an `afterRead` countdown. */
+export function setReadAt(
+  transaction: Transaction,
+  contactId: string,
+  ids: readonly string[],
+  { direction, readAt }: { direction: Message['direction']; readAt: number },
+): Promise<string[]> {
+  return updateMessages(transaction, contactId, ids, {
+    set: `read_at = ?,
+      expires_at = CASE timer WHEN 'afterRead' THEN MIN(expires_at, ?) ELSE expires_at END`,
+    where: `direction = ? AND status = 'read' AND read_at IS NULL`,
+    parameters: [readAt, readAt + TIMER_DURATIONS_MS.afterRead, direction],
+  });
+}
+
+export async function setMessageTimes(
+  transaction: Transaction,
+  key: MessageKey,
+  { sentAt, expiresAt }: Pick<Message, 'sentAt' | 'expiresAt'>,
+): Promise<void> {
+  await updateMessages(transaction, key.contactId, [key.id], {
+    set: 'sent_at = ?, expires_at = ?',
+    parameters: [sentAt, expiresAt],
+  });
+}
+
+export async function setOwnReaction(
+  transaction: Transaction,
+  key: MessageKey,
+  reaction: Reaction | null,
+): Promise<void> {
+  await updateMessages(transaction, key.contactId, [key.id], {
+    set: 'own_reaction = ?',
+    parameters: [reaction],
+  });
+}
+
+/** Ignores a reaction that is older than the stored one. */
+export async function setPeerReaction(
+  transaction: Transaction,
+  key: MessageKey,
+  reaction: Reaction | null,
+  senderSeq: number,
+): Promise<void> {
+  await updateMessages(transaction, key.contactId, [key.id], {
+    set: 'peer_reaction = ?, peer_reaction_seq = ?',
+    where: 'peer_reaction_seq < ?',
+    parameters: [reaction, senderSeq, senderSeq],
+  });
+}

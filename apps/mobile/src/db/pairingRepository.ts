@@ -1,0 +1,55 @@
+import type { Reader, Transaction } from './transaction';
+
+export interface StoredCode {
+  code: string;
+  /** Null once the claim has been stored as a contact. */
+  prekeySecrets: Uint8Array | null;
+}
+
+export function listCodes(reader: Reader): Promise<StoredCode[]> {
+  return reader.selectRows(
+    'SELECT code, prekey_secrets AS prekeySecrets FROM pairing_codes ORDER BY rowid',
+  );
+}
+
+export function saveCode(transaction: Transaction, code: StoredCode): Promise<void> {
+  return transaction.execute('INSERT OR REPLACE INTO pairing_codes VALUES (?, ?)', [
+    code.code,
+    code.prekeySecrets,
+  ]);
+}
+
+export function deleteCode(transaction: Transaction, code: string): Promise<void> {
+  return transaction.execute('DELETE FROM pairing_codes WHERE code = ?', [code]);
+}
+
+/** An unpair is ready once the control messages queued for that device have been sent. */
+export function listPendingUnpairs(
+  reader: Reader,
+): Promise<{ deviceId: string; isReady: number }[]> {
+  return reader.selectRows(
+    `SELECT device_id AS deviceId,
+       NOT EXISTS (
+         SELECT 1 FROM outbox WHERE contact_id = device_id AND next_attempt_at IS NOT NULL
+       ) AS isReady
+     FROM pending_unpairs`,
+  );
+}
+
+export function insertPendingUnpair(transaction: Transaction, deviceId: string): Promise<void> {
+  transaction.changes.hasOutboxWork = true;
+  return transaction.execute('INSERT OR IGNORE INTO pending_unpairs VALUES (?)', [deviceId]);
+}
+
+/** Also deletes whatever is still queued for the removed contact. */
+export async function deletePendingUnpair(
+  transaction: Transaction,
+  deviceId: string,
+): Promise<void> {
+  await transaction.execute(
+    `DELETE FROM outbox
+     WHERE contact_id = (SELECT device_id FROM pending_unpairs WHERE device_id = ?)`,
+    [deviceId],
+  );
+  await transaction.execute('DELETE FROM pending_unpairs WHERE device_id = ?', [deviceId]);
+}

@@ -1,0 +1,33 @@
+import type { Reader, Transaction } from './transaction';
+
+export interface ClockState {
+  time: number;
+  /** Corrected time minus wall-clock time. */
+  offsetMs: number;
+}
+
+interface Settings {
+  clock: ClockState;
+  lockDelayMs: number | null;
+  pushToken: string;
+  hasRequestedNotifications: boolean;
+}
+
+export async function readSetting<Key extends keyof Settings>(
+  reader: Reader,
+  key: Key,
+): Promise<Settings[Key] | null> {
+  const json = await reader.selectValue<string>('SELECT value FROM settings WHERE key = ?', [key]);
+  return json === null ? null : JSON.parse(json);
+}
+
+export function writeSetting<Key extends keyof Settings>(
+  transaction: Transaction,
+  key: Key,
+  value: Settings[Key],
+): Promise<void> {
+  return transaction.execute('INSERT OR REPLACE INTO settings VALUES (?, ?)', [
+    key,
+    JSON.stringify(value),
+  ]);
+}

@@ -1,0 +1,31 @@
+import type { MessageKey } from '../model/message';
+import { DAY_MS } from '../model/timer';
+import type { Reader, Transaction } from './transaction';
+
+/** A sender can resend for 7 days, and the relay can then hold the envelope for 7 more. */
+const TOMBSTONE_LIFETIME_MS = 15 * DAY_MS;
+
+/** Records incoming message IDs that must not be stored again. */
+export async function insertTombstones(
+  transaction: Transaction,
+  contactId: string,
+  messageIds: readonly string[],
+): Promise<void> {
+  if (messageIds.length === 0) return;
+  await transaction.execute(
+    'INSERT OR REPLACE INTO tombstones SELECT ?, value, ? FROM json_each(?)',
+    [contactId, transaction.now + TOMBSTONE_LIFETIME_MS, JSON.stringify(messageIds)],
+  );
+}
+
+export async function hasTombstone(reader: Reader, key: MessageKey): Promise<boolean> {
+  const row = await reader.selectRow(
+    'SELECT 1 FROM tombstones WHERE contact_id = ? AND message_id = ?',
+    [key.contactId, key.id],
+  );
+  return row !== null;
+}
+
+export function deleteExpiredTombstones(transaction: Transaction): Promise<void> {
+  return transaction.execute('DELETE FROM tombstones WHERE expires_at <= ?', [transaction.now]);
+}

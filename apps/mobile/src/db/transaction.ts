@@ -1,0 +1,74 @@
+import type { SqlConnection, SqlValue } from '../platform';
+
+/** What a transaction changed. Repositories record it; Database publishes it after the commit. */
+export class ChangeSet {
+  readonly contactIds = new Set<string>();
+  readonly messageIdsByContact = new Map<string, Set<string>>();
+  hasOutboxWork = false;
+  hasMediaWork = false;
+
+  addMessages(contactId: string, ids: readonly string[]): void {
+    if (ids.length === 0) return;
+    const changedIds = this.messageIdsByContact.get(contactId) ?? new Set();
+    ids.forEach((id) => changedIds.add(id));
+    this.messageIdsByContact.set(contactId, changedIds);
+    // A contact carries message counts.
+    this.contactIds.add(contactId);
+  }
+}
+
+export class Reader {
+  constructor(
+    protected readonly connection: SqlConnection,
+    /** The corrected time at which this read or transaction began. */
+    readonly now: number,
+  ) {}
+
+  async selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+    return (await this.connection.execute(sql, parameters)) as Row[];
+  }
+
+  async selectRow<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row | null> {
+    return (await this.selectRows<Row>(sql, parameters))[0] ?? null;
+  }
+
+  /** Returns the only column of each row. */
+  async selectValues<Value>(sql: string, parameters: readonly SqlValue[] = []): Promise<Value[]> {
+    const rows = await this.selectRows<Record<string, Value>>(sql, parameters);
+    return rows.flatMap((row) => Object.values(row));
+  }
+
+  async selectValue<Value>(
+    sql: string,
+    parameters: readonly SqlValue[] = [],
+  ): Promise<Value | null> {
+    return (await this.selectValues<Value>(sql, parameters))[0] ?? null;
+  }
+}
+
+export class Transaction extends Reader {
+  readonly changes = new ChangeSet();
+
+  async execute(sql: string, parameters: readonly SqlValue[] = []): Promise<void> {
+    await this.connection.execute(sql, parameters);
+  }
+}
+
+/** Matches the values of one JSON array parameter, so that a list of any length is one binding. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
+export async function runInTransaction<Result>(
+  connection: SqlConnection,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await connection.execute('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await connection.execute('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back and refuses this.
+    await connection.execute('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

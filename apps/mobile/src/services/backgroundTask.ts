@@ -1,0 +1,99 @@
+import { MINUTE_MS, SECOND_MS } from '../model/timer';
+import type { Clock, Unsubscribe } from '../platform';
+
+const FIRST_RETRY_DELAY_MS = SECOND_MS;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+
+/** Lets the UI render and handle input before the caller continues. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Owns the timers and listeners of a group of services, so that they all stop together. */
+export class TaskScope {
+  private readonly cleanups = new Set<() => void>();
+  private hasStopped = false;
+
+  constructor(
+    private readonly clock: Pick<Clock, 'schedule'>,
+    readonly reportError: (error: unknown) => void,
+  ) {}
+
+  get isStopped(): boolean {
+    return this.hasStopped;
+  }
+
+  addCleanup(cleanup: Unsubscribe): void {
+    this.cleanups.add(cleanup);
+  }
+
+  /** Like Clock.schedule, but the timer is cancelled when the scope stops. */
+  schedule(delayMs: number, callback: () => void): () => void {
+    if (this.hasStopped) return () => undefined;
+    const cancelTimer = this.clock.schedule(delayMs, () => {
+      this.cleanups.delete(cancelTimer);
+      callback();
+    });
+    this.cleanups.add(cancelTimer);
+    return () => {
+      this.cleanups.delete(cancelTimer);
+      cancelTimer();
+    };
+  }
+
+  stop(): void {
+    this.hasStopped = true;
+    this.cleanups.forEach((cleanup) => cleanup());
+    this.cleanups.clear();
+  }
+}
+
+/**
+ * Runs `work` one call at a time. Requests during a run cause one more run, and a run that
+ * rejects is retried with exponential backoff.
+ */
+export class BackgroundTask {
+  private currentRun: Promise<void> | null = null;
+  private isRequested = false;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private cancelTimer?: () => void;
+
+  constructor(
+    private readonly scope: TaskScope,
+    private readonly work: () => Promise<void>,
+  ) {}
+
+  readonly request = (): void => {
+    void this.run();
+  };
+
+  /** Replaces any earlier delayed request. Starting a run cancels it. */
+  requestAfter(delayMs: number): void {
+    this.cancelTimer?.();
+    this.cancelTimer = this.scope.schedule(delayMs, this.request);
+  }
+
+  /** Resolves once a run that started after this call has ended. Never rejects. */
+  run(): Promise<void> {
+    this.isRequested = true;
+    this.currentRun ??= Promise.resolve().then(() => this.runWhileRequested());
+    return this.currentRun;
+  }
+
+  private async runWhileRequested(): Promise<void> {
+    while (this.isRequested && !this.scope.isStopped) {
+      this.isRequested = false;
+      this.cancelTimer?.();
+      try {
+        await this.work();
+        this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      } catch (error) {
+        if (this.scope.isStopped) break;
+        this.scope.reportError(error);
+        this.requestAfter(this.retryDelayMs);
+        this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+      }
+    }
+    this.currentRun = null;
+  }
+}
