@@ -16,7 +16,7 @@ export type MediaKind = (typeof MEDIA_KINDS)[number];
 export type MediaState = 'uploading' | 'uploaded' | 'downloading' | 'ready' | 'purged';
 
 /** Why a transfer stopped. `missing`: the relay no longer has the fragments. */
-export type TransferError = 'network' | 'quota' | 'diskFull' | 'missing' | 'damaged';
+export type TransferError = 'network' | 'quota' | 'diskFull' | 'missing' | 'damaged' | 'cancelled';
 
 /** What both devices know about a file and can show. */
 export interface MediaDescription {
