@@ -1,0 +1,92 @@
+import { persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { BillingFailure } from '../src/model/subscription';
+import type { AppState, AuthenticationResult, PermissionName } from '../src/platform';
+
+/** The conditions that the stand-ins simulate. The dashboard and the tests change them. */
+export interface DeviceSettings {
+  isOnline: boolean;
+  appState: AppState;
+  /** Added to this phone's wall clock only. */
+  clockSkewMs: number;
+  /** `slow` holds each request until this setting changes. */
+  billingResult: 'success' | 'slow' | BillingFailure;
+  /** The store account owns a subscription that this phone has not restored yet. */
+  hasEarlierPurchase: boolean;
+  authenticationResult: AuthenticationResult;
+  deniedPermissions: (PermissionName | 'library')[];
+  /** `simulated` sees only `cameraImageUrl`. */
+  camera: 'simulated' | 'webcam' | 'broken';
+  /** An image that is held in front of the camera. */
+  cameraImageUrl: string | null;
+  isKeyStoreFailing: boolean;
+  isDiskFull: boolean;
+}
+
+export interface DeviceState extends DeviceSettings {
+  subscription: { productId: string; expiresAt: number } | null;
+  /** The text of the notification that is showing. */
+  notification: string | null;
+  /** The last thing that the app handed to the operating system. */
+  systemEvent: {
+    kind: 'copy' | 'share' | 'openFile' | 'openUrl' | 'settings';
+    text: string;
+  } | null;
+}
+
+export type DeviceStore = StoreApi<DeviceState>;
+
+/** Each phone exposes this as `window.deviceControls`. */
+export interface DeviceControls {
+  store: DeviceStore;
+  /** Adopts the relay's clock offset and fires the timers that became due. */
+  setClockOffset(offsetMs: number): void;
+  /** Resolves when the app has handled the wake. */
+  fireWake(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    deviceControls?: DeviceControls;
+  }
+}
+
+/** These reset at each start of the app. */
+const TRANSIENT_STATE = { appState: 'active', cameraImageUrl: null, systemEvent: null } as const;
+
+const INITIAL_STATE: DeviceState = {
+  ...TRANSIENT_STATE,
+  isOnline: true,
+  clockSkewMs: 0,
+  billingResult: 'success',
+  hasEarlierPurchase: false,
+  authenticationResult: 'authenticated',
+  deniedPermissions: [],
+  camera: 'simulated',
+  isKeyStoreFailing: false,
+  isDiskFull: false,
+  subscription: null,
+  notification: null,
+};
+
+export function createDeviceStore(deviceName: string): DeviceStore {
+  return createStore<DeviceState>()(
+    persist(() => INITIAL_STATE, {
+      name: `mayfly-${deviceName}-state`,
+      partialize: (state) => ({ ...state, ...TRANSIENT_STATE }),
+    }),
+  );
+}
+
+/** Calls `listener` when the value of `key` changes, and returns a function that unsubscribes. */
+export function subscribeToKey<Key extends keyof DeviceState>(
+  store: DeviceStore,
+  key: Key,
+  listener: (value: DeviceState[Key]) => void,
+): () => void {
+  return store.subscribe((state, previousState) => {
+    if (state[key] !== previousState[key]) {
+      listener(state[key]);
+    }
+  });
+}

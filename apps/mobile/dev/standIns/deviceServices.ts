@@ -1,0 +1,65 @@
+import type { Platform } from '../../src/platform';
+import { subscribeToKey, type DeviceStore } from '../deviceState';
+import type { IndexedDbFileSystem } from './indexedDbFileSystem';
+
+type DeviceServices = Pick<
+  Platform,
+  'network' | 'appState' | 'permissions' | 'authenticator' | 'clipboard' | 'sharing' | 'haptics'
+>;
+
+export function createDeviceServices(
+  store: DeviceStore,
+  files: IndexedDbFileSystem,
+): DeviceServices {
+  return {
+    network: {
+      isConnected: () => store.getState().isOnline,
+      onChange: (listener) => subscribeToKey(store, 'isOnline', listener),
+    },
+
+    appState: {
+      getState: () => store.getState().appState,
+      onChange: (listener) => subscribeToKey(store, 'appState', listener),
+    },
+
+    permissions: {
+      request: async (name) => !store.getState().deniedPermissions.includes(name),
+      async openSystemSettings() {
+        store.setState({ systemEvent: { kind: 'settings', text: 'Mayfly' } });
+      },
+    },
+
+    authenticator: {
+      enroll: async () => store.getState().authenticationResult,
+      authenticate: async () => store.getState().authenticationResult,
+      unenroll: async () => {},
+    },
+
+    clipboard: {
+      async writeText(text) {
+        await navigator.clipboard.writeText(text);
+        store.setState({ systemEvent: { kind: 'copy', text } });
+      },
+    },
+
+    sharing: {
+      async shareText(text) {
+        store.setState({ systemEvent: { kind: 'share', text } });
+      },
+      async openFile({ path, fileName }) {
+        const link = document.createElement('a');
+        link.href = await files.getFileUri(path);
+        link.download = fileName;
+        link.click();
+        store.setState({ systemEvent: { kind: 'openFile', text: fileName } });
+      },
+      async openUrl(url) {
+        window.open(url, '_blank', 'noreferrer');
+        store.setState({ systemEvent: { kind: 'openUrl', text: url } });
+      },
+    },
+
+    // A desktop has no haptic engine.
+    haptics: { play: () => {} },
+  };
+}

@@ -1,0 +1,65 @@
+import type { Notifier, PushGateway, Unsubscribe } from '../../src/platform';
+import type { DevelopmentRelayClient } from '../developmentRelay';
+import type { DeviceStore } from '../deviceState';
+
+const POLL_INTERVAL_MS = 1000;
+
+/** Delivers the wakes that the development relay has recorded for this phone's token. */
+export class PollingPushGateway implements PushGateway {
+  private readonly handlers = new Set<() => Promise<void>>();
+  private token: string | null = null;
+  private deliveredWakeCount = 0;
+
+  constructor(
+    private readonly relay: DevelopmentRelayClient,
+    private readonly store: DeviceStore,
+  ) {
+    this.schedulePoll();
+  }
+
+  async register(token: string): Promise<'registered'> {
+    if (token !== this.token) {
+      // Wakes from before this start are already stale.
+      this.deliveredWakeCount = await this.relay.fetchWakeCount(token).catch(() => 0);
+      this.token = token;
+    }
+    return 'registered';
+  }
+
+  onWake(handler: () => Promise<void>): Unsubscribe {
+    this.handlers.add(handler);
+    return () => this.handlers.delete(handler);
+  }
+
+  async fireWake(): Promise<void> {
+    await Promise.all([...this.handlers].map((handler) => handler()));
+  }
+
+  private schedulePoll(): void {
+    window.setTimeout(() => void this.poll().finally(() => this.schedulePoll()), POLL_INTERVAL_MS);
+  }
+
+  private async poll(): Promise<void> {
+    if (this.token === null || !this.store.getState().isOnline) {
+      return;
+    }
+    const wakeCount = await this.relay.fetchWakeCount(this.token).catch(() => 0);
+    if (wakeCount > 0 && wakeCount !== this.deliveredWakeCount) {
+      this.deliveredWakeCount = wakeCount;
+      await this.fireWake();
+    }
+  }
+}
+
+export function createNotifier(store: DeviceStore): Notifier {
+  return {
+    async showNewMessage() {
+      if (!store.getState().deniedPermissions.includes('notifications')) {
+        store.setState({ notification: 'New message' });
+      }
+    },
+    async cancelAll() {
+      store.setState({ notification: null });
+    },
+  };
+}
