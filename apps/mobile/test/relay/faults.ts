@@ -1,0 +1,66 @@
+import type { ErrorCode, RefusalCode } from '../../src/api/types';
+import type { HttpRoute } from './httpRoutes';
+
+export type SocketEvent = 'envelope:send' | 'envelope:pull' | 'envelope:delete';
+
+export interface RecordedRequest {
+  operation: HttpRoute | SocketEvent;
+  deviceId: string | undefined;
+  /** Media routes only. */
+  fragmentIndex?: number;
+}
+
+export type FaultEffect =
+  /** The request is never applied or answered. */
+  | { effect: 'stall' }
+  /** The request is not applied, and its connection closes. */
+  | { effect: 'disconnect' }
+  /** The request is applied. Its acknowledgment never arrives, or its HTTP connection closes. */
+  | { effect: 'loseResponse' }
+  | { effect: 'refuse'; code: ErrorCode | RefusalCode }
+  /** The request is applied, and `alter` replaces its response body or acknowledgment. */
+  | { effect: 'alterResponse'; alter(body: never): unknown };
+
+export type Fault = FaultEffect &
+  Pick<RecordedRequest, 'operation'> &
+  Partial<RecordedRequest> & {
+    /** How many matching requests are affected. Defaults to 1. */
+    count?: number;
+  };
+
+/** An `alter` function for a fragment download. */
+export function flipFirstBit(bytes: Uint8Array): Uint8Array {
+  const altered = bytes.slice();
+  altered[0] ^= 1;
+  return altered;
+}
+
+export class FaultSchedule {
+  private readonly remainingCounts = new Map<Fault, number>();
+
+  add(fault: Fault): () => void {
+    this.remainingCounts.set(fault, fault.count ?? 1);
+    return () => this.remainingCounts.delete(fault);
+  }
+
+  clear(): void {
+    this.remainingCounts.clear();
+  }
+
+  /** Returns the oldest fault that matches `request`, and counts it as used. */
+  take(request: RecordedRequest): Fault | undefined {
+    for (const [fault, remainingCount] of this.remainingCounts) {
+      if (remainingCount > 0 && matchesRequest(fault, request)) {
+        this.remainingCounts.set(fault, remainingCount - 1);
+        return fault;
+      }
+    }
+    return undefined;
+  }
+}
+
+function matchesRequest(fault: Fault, request: RecordedRequest): boolean {
+  return (['operation', 'deviceId', 'fragmentIndex'] as const).every(
+    (field) => fault[field] === undefined || fault[field] === request[field],
+  );
+}

@@ -1,0 +1,272 @@
+import mitt from 'mitt';
+import { z } from 'zod';
+
+import type { HttpResponse, RelayTransport } from '../../src/api/transport';
+import type { Envelope, SocketAuth } from '../../src/api/types';
+import type { Clock } from '../../src/platform';
+import { type Caller, verifyNonceSignature, verifyPurgeSignature } from './authentication';
+import { type Fault, FaultSchedule, type RecordedRequest, type SocketEvent } from './faults';
+import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
+import { createInProcessTransport } from './inProcessTransport';
+import { startLoopbackServer } from './loopbackServer';
+import { Refusal } from './refusal';
+import { RelayState, RETENTION_MS } from './relayState';
+import type { IncomingRequest, RelayEndpoint, ServerSocket } from './relayEndpoint';
+
+const envelopeSchema = z.object({
+  id: z.uuid(),
+  from: z.string(),
+  to: z.string(),
+  nonce: z.base64().length(32),
+  ciphertext: z.base64().min(1).max(87_384),
+  sentAt: z.int().min(0),
+});
+
+/**
+ * The relay's behaviour without PostgreSQL, rate limits or quotas, plus fault injection.
+ * relayContract.test.ts keeps it equivalent to the real relay.
+ */
+export class InMemoryRelay implements RelayEndpoint {
+  readonly state = new RelayState();
+  readonly requests: RecordedRequest[] = [];
+  /** Every envelope that was ever stored, in order. */
+  readonly acceptedEnvelopes: Envelope[] = [];
+  /** `wake` fires when an envelope is stored for a device with a push token and no socket. */
+  readonly events = mitt<{ wake: { deviceId: string; token: string } }>();
+
+  private readonly faults = new FaultSchedule();
+  private readonly sockets = new Map<ServerSocket, { deviceId: string; isResponsive: boolean }>();
+  private isReachable = true;
+  private stopServer?: () => Promise<void>;
+
+  constructor(private readonly clock: Pick<Clock, 'getTime'>) {}
+
+  /** A connection through microtasks: no port and no real timer, so runs are deterministic. */
+  createTransport(): RelayTransport {
+    return createInProcessTransport(this);
+  }
+
+  /** Serves HTTP and Socket.IO on a free loopback port, and resolves to the URL. */
+  async listen(): Promise<string> {
+    const { url, stop } = await startLoopbackServer(this);
+    this.stopServer = stop;
+    return url;
+  }
+
+  async close(): Promise<void> {
+    await this.stopServer?.();
+  }
+
+  getEnvelopes(recipientId: string): Envelope[] {
+    return this.state.getEnvelopes(recipientId);
+  }
+
+  getFragmentCount(mediaId: string): number {
+    return this.state.media.find(({ id }) => id === mediaId)?.fragments.size ?? 0;
+  }
+
+  hasSocket(deviceId: string): boolean {
+    return this.getSockets(deviceId).length > 0;
+  }
+
+  /** Returns a function that removes the fault. */
+  injectFault(fault: Fault): () => void {
+    return this.faults.add(fault);
+  }
+
+  clearFaults(): void {
+    this.faults.clear();
+  }
+
+  /** While unreachable, the relay has no sockets and refuses every connection. */
+  setReachable(isReachable: boolean): void {
+    this.isReachable = isReachable;
+    if (!isReachable) {
+      [...this.sockets.keys()].forEach((socket) => this.closeSocket(socket));
+    }
+  }
+
+  closeSockets(deviceId: string): void {
+    this.getSockets(deviceId).forEach((socket) => this.closeSocket(socket));
+  }
+
+  /** The device's current sockets stay open but carry nothing. A new socket works. */
+  makeSocketsUnresponsive(deviceId: string): void {
+    for (const socket of this.getSockets(deviceId)) {
+      this.sockets.set(socket, { deviceId, isResponsive: false });
+    }
+  }
+
+  /** Stores and pushes `envelope` with no checks: a duplicate, a replay or a forgery. */
+  deliverEnvelope(envelope: Envelope): void {
+    const deviceId = envelope.to;
+    this.state.envelopes.push({ envelope, purgeAt: this.clock.getTime() + RETENTION_MS });
+    this.emitEvent(deviceId, 'envelope:new', envelope);
+    const token = this.state.pushTokens.get(deviceId);
+    if (token && !this.hasSocket(deviceId)) {
+      this.events.emit('wake', { deviceId, token });
+    }
+  }
+
+  /** Deletes every fragment, as the retention job does after 7 days. */
+  purgeMedia(): void {
+    this.state.media = [];
+  }
+
+  emitEvent(deviceId: string, name: string, payload: unknown): void {
+    this.getSockets(deviceId)
+      .filter((socket) => this.sockets.get(socket)?.isResponsive)
+      .forEach((socket) => socket.emit(name, payload));
+  }
+
+  handleRequest(request: IncomingRequest): HttpResponse | 'stall' | 'disconnect' {
+    if (!this.isReachable) {
+      return 'disconnect';
+    }
+    const { route, parameters } = matchRoute(request.method, request.path);
+    const fault = this.recordRequest({
+      operation: route,
+      deviceId: request.headers['x-device-id'] ?? request.json?.deviceId,
+      fragmentIndex: parameters.index === undefined ? undefined : Number(parameters.index),
+    });
+    if (fault?.effect === 'stall' || fault?.effect === 'disconnect') {
+      return fault.effect;
+    }
+    const result = runOperation(fault, () => this.applyRequest(route, parameters, request));
+    if (fault?.effect === 'loseResponse') {
+      return 'disconnect';
+    }
+    if (result instanceof Refusal) {
+      return result.toHttpResponse();
+    }
+    const statusWithBody = route === 'POST /codes' ? 201 : 200;
+    return { status: result === undefined ? 204 : statusWithBody, data: result };
+  }
+
+  acceptSocket(socket: ServerSocket, auth: SocketAuth): boolean {
+    const result = runOperation(undefined, () => verifyNonceSignature(auth, this.clock.getTime()));
+    if (!this.isReachable || result instanceof Refusal) {
+      return false;
+    }
+    this.sockets.set(socket, { deviceId: auth.deviceId, isResponsive: true });
+    return true;
+  }
+
+  removeSocket(socket: ServerSocket): void {
+    this.sockets.delete(socket);
+  }
+
+  handleEvent(socket: ServerSocket, name: string, payload: unknown): unknown {
+    const client = this.sockets.get(socket);
+    if (!client?.isResponsive) {
+      return undefined;
+    }
+    const fault = this.recordRequest({ operation: name as SocketEvent, deviceId: client.deviceId });
+    if (fault?.effect === 'disconnect') {
+      this.closeSocket(socket);
+    }
+    if (fault?.effect === 'stall' || fault?.effect === 'disconnect') {
+      return undefined;
+    }
+    const result = runOperation(fault, () => this.applyEvent(client.deviceId, name, payload));
+    if (fault?.effect === 'loseResponse') {
+      return undefined;
+    }
+    return result instanceof Refusal ? result.toAck() : result;
+  }
+
+  private recordRequest(request: RecordedRequest): Fault | undefined {
+    this.state.purgeExpiredData(this.clock.getTime());
+    this.requests.push(request);
+    return this.faults.take(request);
+  }
+
+  private applyRequest(
+    route: HttpRoute,
+    parameters: Record<string, string>,
+    request: IncomingRequest,
+  ): unknown {
+    const isPublic = route === 'POST /auth/nonce' || route === 'GET /health';
+    const context = {
+      state: this.state,
+      now: this.clock.getTime(),
+      caller: isPublic ? undefined : this.authenticate(route, request.headers),
+      parameters,
+      json: request.json,
+      fragment: request.fragment,
+      emit: this.emitEvent.bind(this),
+      closeSockets: this.closeSockets.bind(this),
+    };
+    return HTTP_ROUTES[route](context as RouteContext);
+  }
+
+  private authenticate(route: HttpRoute, headers: Record<string, string>): Caller {
+    const device = { deviceId: headers['x-device-id'], signingKey: headers['x-signing-key'] };
+    if (route === 'DELETE /device' && headers['x-purge-signature']) {
+      return verifyPurgeSignature({ ...device, signature: headers['x-purge-signature'] });
+    }
+    const auth = { ...device, nonce: headers['x-nonce'], signature: headers['x-signature'] };
+    return verifyNonceSignature(auth, this.clock.getTime());
+  }
+
+  private applyEvent(deviceId: string, name: string, payload: unknown): object {
+    switch (name) {
+      case 'envelope:send':
+        this.acceptEnvelope(deviceId, payload);
+        return { accepted: true };
+      case 'envelope:pull': {
+        const { limit } = payload as { limit: number };
+        const queue = this.getEnvelopes(deviceId);
+        return { accepted: true, envelopes: queue.slice(0, limit), hasMore: queue.length > limit };
+      }
+      case 'envelope:delete': {
+        const { ids } = payload as { ids: string[] };
+        this.state.deleteEnvelopes(({ id, to }) => to === deviceId && ids.includes(id));
+        return { accepted: true };
+      }
+      default:
+        throw new Refusal('invalid_request');
+    }
+  }
+
+  private acceptEnvelope(senderId: string, payload: unknown): void {
+    const envelope = envelopeSchema.safeParse(payload).data;
+    if (envelope?.from !== senderId) {
+      throw new Refusal('invalid_envelope');
+    }
+    if (!this.state.isPaired(senderId, envelope.to)) {
+      throw new Refusal('not_paired');
+    }
+    if (!this.getEnvelopes(envelope.to).some(({ id }) => id === envelope.id)) {
+      this.acceptedEnvelopes.push(envelope);
+      this.deliverEnvelope(envelope);
+    }
+  }
+
+  private getSockets(deviceId: string): ServerSocket[] {
+    return [...this.sockets.keys()].filter(
+      (socket) => this.sockets.get(socket)?.deviceId === deviceId,
+    );
+  }
+
+  private closeSocket(socket: ServerSocket): void {
+    this.removeSocket(socket);
+    socket.close();
+  }
+}
+
+/** Returns the result of `operation` as `fault` changes it, or the Refusal that it throws. */
+function runOperation(fault: Fault | undefined, operation: () => unknown): unknown {
+  if (fault?.effect === 'refuse') {
+    return new Refusal(fault.code);
+  }
+  try {
+    const result = operation();
+    return fault?.effect === 'alterResponse' ? fault.alter(result as never) : result;
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return error;
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,88 @@
+import type { ClaimResponse, Envelope, Peer } from '../../src/api/types';
+import { DAY_MS } from '../../src/model/timer';
+
+export const RETENTION_MS = 7 * DAY_MS;
+
+export interface StoredCode {
+  code: string;
+  initiator: ClaimResponse;
+  joiner: Peer | null;
+  isCollected: boolean;
+  expiresAt: number;
+  purgeAt: number;
+}
+
+export interface StoredEnvelope {
+  envelope: Envelope;
+  purgeAt: number;
+}
+
+export interface StoredMedia {
+  id: string;
+  ownerId: string;
+  recipientId: string;
+  fragments: Map<number, Uint8Array>;
+  purgeAt: number;
+}
+
+/** What the real relay keeps in PostgreSQL and on disk. */
+export class RelayState {
+  codes: StoredCode[] = [];
+  pairings: string[][] = [];
+  /** In order of acceptance. */
+  envelopes: StoredEnvelope[] = [];
+  media: StoredMedia[] = [];
+  readonly pushTokens = new Map<string, string>();
+
+  isPaired(deviceId: string, peerId: string): boolean {
+    return this.pairings.some((pairing) => isPairOf(pairing, deviceId, peerId));
+  }
+
+  getEnvelopes(recipientId: string): Envelope[] {
+    return this.envelopes.map(({ envelope }) => envelope).filter(({ to }) => to === recipientId);
+  }
+
+  deleteEnvelopes(predicate: (envelope: Envelope) => boolean): void {
+    this.envelopes = this.envelopes.filter(({ envelope }) => !predicate(envelope));
+  }
+
+  /** The envelopes from `deviceId` stay, so that its last deletion request arrives. */
+  deletePairing(deviceId: string, peerId: string): void {
+    const isThisPair = (ids: unknown[]) => isPairOf(ids, deviceId, peerId);
+    this.pairings = this.pairings.filter((pairing) => !isThisPair(pairing));
+    this.codes = this.codes.filter((code) => !isThisPair(getCodeDeviceIds(code)));
+    this.media = this.media.filter((media) => !isThisPair([media.ownerId, media.recipientId]));
+    this.deleteEnvelopes(({ from, to }) => from === peerId && to === deviceId);
+  }
+
+  deleteDevice(deviceId: string): void {
+    this.pairings = this.pairings.filter((pairing) => !pairing.includes(deviceId));
+    this.codes = this.codes.filter((code) => !getCodeDeviceIds(code).includes(deviceId));
+    this.media = this.media.filter((media) => !isMediaParty(media, deviceId));
+    this.deleteEnvelopes(({ from, to }) => from === deviceId || to === deviceId);
+    this.pushTokens.delete(deviceId);
+  }
+
+  purgeExpiredData(now: number): void {
+    for (const { initiator, joiner, isCollected, purgeAt } of this.codes) {
+      if (joiner && !isCollected && purgeAt <= now) {
+        this.deletePairing(initiator.deviceId, joiner.deviceId);
+      }
+    }
+    this.codes = this.codes.filter(({ purgeAt }) => purgeAt > now);
+    this.envelopes = this.envelopes.filter(({ purgeAt }) => purgeAt > now);
+    this.media = this.media.filter(({ purgeAt }) => purgeAt > now);
+  }
+}
+
+export function getCodeDeviceIds({ initiator, joiner }: StoredCode): (string | undefined)[] {
+  return [initiator.deviceId, joiner?.deviceId];
+}
+
+export function isMediaParty(media: StoredMedia, deviceId: string): boolean {
+  return media.ownerId === deviceId || media.recipientId === deviceId;
+}
+
+function isPairOf(ids: unknown[], firstId: string, secondId: string): boolean {
+  return firstId !== secondId && ids.includes(firstId) && ids.includes(secondId);
+}
