@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'uuid',
+  'mime/',
   'react-error-boundary',
   'lucide-react-native',
   '@shopify/flash-list',
