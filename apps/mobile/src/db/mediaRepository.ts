@@ -98,16 +98,86 @@ export async function setMediaState(
   recordMediaChange(transaction, key);
 }
 
-/** Queues the deletion of the relay's fragments, if `mediaId` is in this conversation. */
+export function listMediaIds(reader: Reader): Promise<string[]> {
+  return reader.selectValues('SELECT id FROM media');
+}
+
+export interface Transfer extends MessageKey {
+  mediaId: string;
+}
+
+/** The uploads and downloads that should be running, oldest first. */
+export function listTransfers(reader: Reader): Promise<Transfer[]> {
+  return reader.selectRows(
+    `SELECT media.id AS mediaId, m.contact_id AS contactId, m.id
+     FROM media CROSS JOIN messages m ON m.contact_id = media.contact_id AND m.id = media.message_id
+     WHERE media.state IN ('uploading', 'downloading') AND media.transfer_error IS NULL
+       AND m.status != 'failed' AND m.expires_at > ?
+     ORDER BY m.sent_at`,
+    [reader.now],
+  );
+}
+
+export async function setNextFragmentIndex(
+  transaction: Transaction,
+  key: MessageKey,
+  fragmentIndex: number,
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE media SET next_fragment_index = ? WHERE contact_id = ? AND message_id = ?',
+    [fragmentIndex, key.contactId, key.id],
+  );
+  transaction.changes.addMessages(key.contactId, [key.id]);
+}
+
+/** An error stops the transfer and null restarts it. A completed transfer is unaffected. */
+export async function setTransferError(
+  transaction: Transaction,
+  key: MessageKey,
+  error: TransferError | null,
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE media SET transfer_error = ?
+     WHERE contact_id = ? AND message_id = ? AND state IN ('uploading', 'downloading')`,
+    [error, key.contactId, key.id],
+  );
+  recordMediaChange(transaction, key);
+}
+
+/** The downloads that used all their retries. */
+export function listInterruptedDownloads(reader: Reader): Promise<MessageKey[]> {
+  return reader.selectRows(
+    `SELECT contact_id AS contactId, message_id AS id FROM media
+     WHERE state = 'downloading' AND transfer_error = 'network'`,
+  );
+}
+
+/**
+ * Queues the deletion of the relay's fragments, if `mediaId` is in this conversation. Deleting the
+ * message later sends no second request, whose time would tell the relay when it was read.
+ */
 export async function queueRelayMediaDeletion(
   transaction: Transaction,
   contactId: string,
   mediaId: string,
 ): Promise<void> {
-  await transaction.execute(
-    `INSERT OR IGNORE INTO media_deletions
-     SELECT id, 0 FROM media WHERE id = ? AND contact_id = ? AND state IN ('uploaded', 'ready')`,
+  const updatedRow = await transaction.selectRow(
+    `UPDATE media SET needs_relay_deletion = 0
+     WHERE id = ? AND contact_id = ? AND state IN ('uploaded', 'ready') RETURNING 1`,
     [mediaId, contactId],
   );
+  if (updatedRow === null) return;
+  await transaction.execute('INSERT OR IGNORE INTO media_deletions VALUES (?, 0, 1)', [mediaId]);
   transaction.changes.hasMediaWork = true;
+}
+
+/** Lets the peer still download a message that the relay accepted and the sender then deletes. */
+export async function retainRelayCopy(transaction: Transaction, key: MessageKey): Promise<void> {
+  await transaction.execute(
+    `UPDATE media SET needs_relay_deletion = 0
+     WHERE contact_id = ? AND message_id = ? AND state = 'uploaded' AND EXISTS (
+       SELECT 1 FROM messages m WHERE m.contact_id = media.contact_id AND m.id = media.message_id
+         AND m.status IN ('sent', 'delivered'))`,
+    [key.contactId, key.id],
+  );
 }

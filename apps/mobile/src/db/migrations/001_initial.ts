@@ -98,6 +98,8 @@ export const INITIAL_SCHEMA = [
     state TEXT NOT NULL,
     next_fragment_index INTEGER NOT NULL DEFAULT 0,
     transfer_error TEXT,
+    -- 0 once this device has no reason to delete the relay's fragments with the row.
+    needs_relay_deletion INTEGER NOT NULL DEFAULT 1,
     file_key BLOB NOT NULL,
     nonce_base BLOB NOT NULL,
     sha256 TEXT NOT NULL,
@@ -108,13 +110,14 @@ export const INITIAL_SCHEMA = [
   )`,
   `CREATE INDEX media_by_state ON media (state)`,
 
-  // Fragments that remain to be deleted: always the relay's, and the local ones if flagged.
+  // Fragments that remain to be deleted, on this device and on the relay.
   `CREATE TABLE media_deletions (
     media_id TEXT PRIMARY KEY,
-    has_local_files INTEGER NOT NULL
+    has_local_files INTEGER NOT NULL,
+    has_relay_copy INTEGER NOT NULL
   )`,
   `CREATE TRIGGER queue_media_deletion AFTER DELETE ON media BEGIN
-    INSERT INTO media_deletions VALUES (old.id, 1)
+    INSERT INTO media_deletions VALUES (old.id, 1, old.needs_relay_deletion)
       ON CONFLICT (media_id) DO UPDATE SET has_local_files = 1;
   END`,
 ];
