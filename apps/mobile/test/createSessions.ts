@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { openEnvelope, sealEnvelope } from '../src/crypto/envelope';
+import {
+  createInitiatorSession,
+  createJoinerSession,
+  createPrekeys,
+} from '../src/crypto/handshake';
+import { createIdentity, generatePrivateKey, type Identity } from '../src/crypto/keys';
+import type { SealedEnvelope } from '../src/crypto/outerLayer';
+import type { ActiveSession, Session } from '../src/crypto/session';
+import { decodeUtf8, encodeUtf8 } from '../src/model/encoding';
+
+export const SESSION_START_TIME = Date.UTC(2030, 0);
+
+/** One side of a conversation. It keeps the session that each successful operation returns. */
+export class SessionHolder {
+  constructor(
+    readonly identity: Identity,
+    readonly peerId: string,
+    public session: Session,
+  ) {}
+
+  seal(text: string): SealedEnvelope {
+    const from = this.identity.deviceId;
+    const metadata = { from, to: this.peerId, id: randomUUID(), sentAt: SESSION_START_TIME };
+    const result = sealEnvelope(this.session as ActiveSession, metadata, encodeUtf8(text));
+    this.session = result.session;
+    return result.envelope;
+  }
+
+  open(envelope: SealedEnvelope, now = SESSION_START_TIME): string {
+    const result = openEnvelope(this.session, envelope, now);
+    this.session = result.session;
+    return decodeUtf8(result.plaintext);
+  }
+
+  clone(): SessionHolder {
+    return new SessionHolder(this.identity, this.peerId, this.session);
+  }
+}
+
+/** Both sides directly after a claim: the initiator has not received a frame. */
+export function createSessions(
+  initiator = createIdentity(generatePrivateKey()),
+  joiner = createIdentity(generatePrivateKey()),
+) {
+  const { prekeyBundle, prekeySecrets } = createPrekeys(initiator);
+  const initiatorSession = createInitiatorSession(initiator, joiner.publicKey, prekeySecrets);
+  const joinerSession = createJoinerSession(joiner, { ...initiator, prekeyBundle });
+  return {
+    initiator: new SessionHolder(initiator, joiner.deviceId, initiatorSession),
+    joiner: new SessionHolder(joiner, initiator.deviceId, joinerSession),
+  };
+}
+
+/** Both sides after one message in each direction. */
+export function createEstablishedSessions() {
+  const { initiator, joiner } = createSessions();
+  initiator.open(joiner.seal('first'));
+  joiner.open(initiator.seal('reply'));
+  return { sender: joiner, recipient: initiator };
+}
+
+export function flipBit(bytes: Uint8Array, bitIndex: number): Uint8Array {
+  const altered = bytes.slice();
+  altered[Math.floor(bitIndex / 8) % bytes.length] ^= 1 << (bitIndex % 8);
+  return altered;
+}
