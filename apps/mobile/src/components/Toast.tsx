@@ -1,13 +1,11 @@
-import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-
-const MIN_DURATION_MS = 2000;
-const DURATION_PER_CHARACTER_MS = 50;
+import { useTransientMessage } from './useTransientMessage';
 
 type ShowToast = (message: string) => void;
 
@@ -22,27 +20,18 @@ export function useShowToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // An object, so that repeating a message restarts its timeout.
-  const [toast, setToast] = useState<{ message: string } | null>(null);
-  const showToast = useCallback((message: string) => setToast({ message }), []);
-  useAnnouncement(toast?.message ?? null);
-
-  useEffect(() => {
-    if (!toast) return;
-    const durationMs = MIN_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
-    const timeout = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timeout);
-  }, [toast]);
+  const [message, showToast] = useTransientMessage();
+  useAnnouncement(message);
 
   return (
     <ShowToastContext value={showToast}>
       {children}
-      {toast && (
+      {message !== null && (
         // Below the app bar, where neither the keyboard nor a footer covers it.
         <View style={[styles.overlay, { top: insets.top + sizes.appBar + spacing.sm }]}>
           <FadeIn style={styles.toast}>
             <Text role="status" variant="captionMedium" color="background" align="center">
-              {toast.message}
+              {message}
             </Text>
           </FadeIn>
         </View>

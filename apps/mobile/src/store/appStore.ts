@@ -6,7 +6,7 @@ import { createIdentityStores, type IdentityStores } from './identityStores';
 export type Lifecycle =
   Exclude<RuntimeState, { phase: 'ready' }> | { phase: 'ready'; stores: IdentityStores };
 
-export interface AppState {
+export interface AppStoreState {
   lifecycle: Lifecycle;
   appearance: Appearance;
   start: () => Promise<void>;
@@ -15,7 +15,7 @@ export interface AppState {
   setAppearance: (appearance: Appearance) => Promise<void>;
 }
 
-export type AppStore = StoreApi<AppState>;
+export type AppStore = StoreApi<AppStoreState>;
 
 function createLifecycle(state: RuntimeState): Lifecycle {
   return state.phase === 'ready'
@@ -25,7 +25,7 @@ function createLifecycle(state: RuntimeState): Lifecycle {
 
 /** The only store that outlives an identity. A wipe drops the others with their data. */
 export function createAppStore(runtime: Runtime): AppStore {
-  const store = createStore<AppState>(() => ({
+  const store = createStore<AppStoreState>(() => ({
     lifecycle: createLifecycle(runtime.getState()),
     appearance: runtime.getAppearance(),
     start: () => runtime.start(),

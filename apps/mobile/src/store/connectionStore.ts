@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { ConnectionStatus } from '../model/connection';
 import type { Services } from '../services';
 
 export interface ConnectionState {
-  status: ReturnType<Services['connection']['getStatus']>;
+  status: ConnectionStatus;
 }
 
 export function createConnectionStore({ connection, events }: Services): StoreApi<ConnectionState> {

@@ -2,9 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 import type { Contact } from '../model/contact';
 import type { ConnectionLifetime, Timer } from '../model/timer';
+import type { VerificationResult } from '../model/verification';
 import type { Services } from '../services';
-
-export type ScanVerdict = Awaited<ReturnType<Services['contacts']['verifyScan']>>;
 
 export interface ContactsState {
   status: 'loading' | 'ready' | 'failed';
@@ -19,7 +18,7 @@ export interface ContactsState {
   setConnectionLifetime: (contactId: string, lifetime: ConnectionLifetime) => Promise<void>;
   removeContact: (contactId: string) => Promise<void>;
   getVerificationPayload: (contactId: string) => string;
-  verifyScan: (contactId: string, payload: string) => Promise<ScanVerdict>;
+  verifyScan: (contactId: string, payload: string) => Promise<VerificationResult>;
 }
 
 export function createContactsStore({ contacts, events }: Services): StoreApi<ContactsState> {

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import type { Contact } from '../model/contact';
 import type { Platform } from '../platform';
 import type { AppLockState } from './appLockStore';
-import type { AppState } from './appStore';
+import type { AppStoreState } from './appStore';
 import type { ContactsState } from './contactsStore';
 import { AppStoreContext, PlatformContext, useIdentityStores, useRequiredContext } from './context';
 import type { ProfileState } from './profileStore';
@@ -12,7 +12,7 @@ export function usePlatform(): Platform {
   return useRequiredContext(PlatformContext, 'PlatformContext');
 }
 
-export function useAppStore<Value>(selector: (state: AppState) => Value): Value {
+export function useAppStore<Value>(selector: (state: AppStoreState) => Value): Value {
   return useStore(useRequiredContext(AppStoreContext, 'AppStoreContext'), selector);
 }
 

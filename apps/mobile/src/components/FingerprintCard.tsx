@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { getDeviceFingerprint, type Contact } from '../model/contact';
+import { useProfileStore } from '../store/hooks';
+import { createThemedStyles, sizes, spacing } from '../theme';
+import { formatFingerprint } from './format';
+import { Text, type TextProps } from './Text';
+
+/** Below this width, the large safety fingerprint does not fit on one line. */
+const MIN_WIDTH_FOR_LARGE_TEXT = 372;
+
+export function FingerprintCard({ contact }: { contact: Contact }): ReactNode {
+  const styles = useStyles();
+  const deviceId = useProfileStore((state) => state.deviceId);
+  const { width } = useWindowDimensions();
+  return (
+    <View style={styles.card}>
+      <View style={[styles.section, styles.divider]}>
+        <Fingerprint
+          label="Safety fingerprint"
+          value={contact.fingerprint}
+          testID="safety-fingerprint"
+          variant={width < MIN_WIDTH_FOR_LARGE_TEXT ? 'mono' : 'monoLarge'}
+          color="textAccent"
+        />
+      </View>
+      <View style={styles.section}>
+        <Fingerprint
+          label="Your device"
+          value={getDeviceFingerprint(deviceId)}
+          testID="own-device-fingerprint"
+        />
+        <Fingerprint
+          label="Their device"
+          value={getDeviceFingerprint(contact.deviceId)}
+          testID="peer-device-fingerprint"
+        />
+      </View>
+    </View>
+  );
+}
+
+export function Fingerprint({
+  label,
+  value,
+  align,
+  ...textProps
+}: TextProps & { label: string; value: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.fingerprint}>
+      <Text variant="label" color="textSecondary" align={align}>
+        {label}
+      </Text>
+      <Text variant="mono" align={align} {...textProps}>
+        {formatFingerprint(value)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { alignSelf: 'stretch', backgroundColor: colors.surface },
+  section: { padding: spacing.lg, gap: spacing.md },
+  divider: { borderBottomWidth: sizes.hairline, borderBottomColor: colors.border },
+  fingerprint: { gap: spacing.xs },
+}));

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { Contact } from '../model/contact';
+import { useContactsStore } from '../store/hooks';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { formatNameInSentence } from './format';
+import { useRunAction } from './useRunAction';
+
+export function MismatchSheet({
+  contact,
+  onClose,
+}: {
+  contact: Contact;
+  onClose: () => void;
+}): ReactNode {
+  const removeContact = useContactsStore((state) => state.removeContact);
+  const runAction = useRunAction();
+  const consequences = [
+    {
+      title: 'Check that it’s the right chat',
+      description: `Their screen must show their connection with you, and yours is for ${formatNameInSentence(contact)}.`,
+    },
+    {
+      title: 'If it is, send nothing private',
+      description: 'Someone in between could be reading this chat.',
+    },
+    {
+      title: 'Remove them and pair in person',
+      description: 'Removing deletes the contact and every message from this phone.',
+    },
+  ];
+  return (
+    <ConfirmationSheet
+      title="The fingerprints don’t match"
+      consequences={consequences}
+      cancelLabel="Check again"
+      confirmLabel="Remove contact"
+      isDestructive
+      onConfirm={() =>
+        runAction(removeContact(contact.deviceId), 'Couldn’t remove the contact. Try again.')
+      }
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { PairingFailure } from '../model/pairingCode';
+
+export const PAIRING_FAILURE_MESSAGES: Record<PairingFailure, string> = {
+  notFound: 'Code not found or expired',
+  alreadyUsed: 'Code already used',
+  offline: 'Offline',
+  ownCode: 'That’s your own code. Enter the one on their phone.',
+  rateLimited: 'Too many tries. Wait a minute, then try again.',
+  tooManyCodes: 'You have too many open codes. They expire within 10 minutes.',
+  keyMismatch:
+    'Their key doesn’t match this code. Someone may be in between, so you weren’t paired.',
+  relayError: 'Pairing didn’t work. Try again in a moment.',
+};

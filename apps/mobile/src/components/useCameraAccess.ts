@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { usePlatform } from '../store/hooks';
+import { useRunAction } from './useRunAction';
+
+export type CameraStatus = 'requesting' | 'granted' | 'denied' | 'failed';
+
+interface CameraAccess {
+  status: CameraStatus;
+  reportFailure: () => void;
+  /** Opens the system settings after a denial, and starts the camera again after a failure. */
+  recover: () => void;
+}
+
+/** Requests the camera permission when the caller mounts. */
+export function useCameraAccess(): CameraAccess {
+  const { permissions, appState } = usePlatform();
+  const runAction = useRunAction();
+  const [status, setStatus] = useState<CameraStatus>('requesting');
+  const [isInSystemSettings, setIsInSystemSettings] = useState(false);
+
+  useEffect(() => {
+    if (status !== 'requesting') return;
+    permissions.request('camera').then(
+      (isGranted) => setStatus(isGranted ? 'granted' : 'denied'),
+      () => setStatus('failed'),
+    );
+  }, [permissions, status]);
+
+  // Only a return from the settings asks again: Android's own prompt also changes the app state.
+  useEffect(() => {
+    if (!isInSystemSettings) return;
+    return appState.onChange((state) => {
+      if (state !== 'active') return;
+      setIsInSystemSettings(false);
+      setStatus('requesting');
+    });
+  }, [appState, isInSystemSettings]);
+
+  const recover = (): void => {
+    if (status === 'failed') return setStatus('requesting');
+    setIsInSystemSettings(true);
+    runAction(permissions.openSystemSettings());
+  };
+  return { status, reportFailure: () => setStatus('failed'), recover };
+}

@@ -1,0 +1,82 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AttachmentPreviewScreen } from '../screens/AttachmentPreview/AttachmentPreviewScreen';
+import { ChatScreen } from '../screens/Chat/ChatScreen';
+import { ChatsScreen } from '../screens/Chats/ChatsScreen';
+import { ContactDetailsScreen } from '../screens/ContactDetails/ContactDetailsScreen';
+import { JoinScreen } from '../screens/Join/JoinScreen';
+import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
+import { PairScreen } from '../screens/Pair/PairScreen';
+import { PairedScreen } from '../screens/Paired/PairedScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { RelayDataScreen } from '../screens/RelayData/RelayDataScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { ShowCodeScreen } from '../screens/ShowCode/ShowCodeScreen';
+import { VerifyScreen } from '../screens/Verify/VerifyScreen';
+import { BrandTheme, useTheme } from '../theme';
+import type { RouteParams } from './routes';
+import { useCloseDeletedContactRoutes } from './useCloseDeletedContactRoutes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+function renderBrandLayout({ children }: { children: ReactElement }): ReactElement {
+  return <BrandTheme>{children}</BrandTheme>;
+}
+
+/** No route uses a modal presentation, which iOS would draw in front of the lock screen. */
+export function Navigator(): ReactNode {
+  const { name, colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  useCloseDeletedContactRoutes(navigationRef);
+
+  const baseTheme = name === 'light' ? DefaultTheme : DarkTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  const animate = (animation: NativeStackNavigationOptions['animation']) => ({
+    animation: isMotionReduced ? 'none' : animation,
+  });
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...animate('default') }}>
+        <Stack.Screen name="Chats" component={ChatsScreen} />
+        <Stack.Screen name="Pair" component={PairScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="RelayData" component={RelayDataScreen} />
+        <Stack.Group screenLayout={renderBrandLayout}>
+          <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
+          <Stack.Screen name="Join" component={JoinScreen} />
+          <Stack.Screen name="Verify" component={VerifyScreen} />
+          <Stack.Screen name="Paired" component={PairedScreen} options={animate('fade')} />
+          <Stack.Screen
+            name="MediaViewer"
+            component={MediaViewerScreen}
+            options={animate('fade')}
+          />
+          <Stack.Screen
+            name="AttachmentPreview"
+            component={AttachmentPreviewScreen}
+            options={animate('fade')}
+          />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={animate('slide_from_bottom')}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { ToastProvider } from '../components/Toast';
+import { CrashScreen } from '../screens/Crash/CrashScreen';
+import { FirstLaunchScreen } from '../screens/FirstLaunch/FirstLaunchScreen';
+import { StartupFailureScreen } from '../screens/Startup/StartupFailureScreen';
+import { StartupScreen } from '../screens/Startup/StartupScreen';
+import { IdentityStoresContext } from '../store/context';
+import { useAppStore } from '../store/hooks';
+import { BrandTheme, ThemeProvider, type ThemeName } from '../theme';
+import { LockGate } from './LockGate';
+import { Navigator } from './Navigator';
+
+export function Root(): ReactNode {
+  return (
+    <BrandTheme>
+      {/* Stores and services live outside React, so a reset only remounts the screens. */}
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <LifecycleContent />
+      </ErrorBoundary>
+    </BrandTheme>
+  );
+}
+
+function useAppearanceTheme(): ThemeName {
+  const appearance = useAppStore((state) => state.appearance);
+  const systemTheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  return appearance === 'system' ? systemTheme : appearance;
+}
+
+function LifecycleContent(): ReactNode {
+  const lifecycle = useAppStore((state) => state.lifecycle);
+  const themeName = useAppearanceTheme();
+  switch (lifecycle.phase) {
+    case 'starting':
+      return <StartupScreen />;
+    case 'wiping':
+      return <StartupScreen message="Wiping this identity…" />;
+    case 'failed':
+      return <StartupFailureScreen reason={lifecycle.reason} />;
+    case 'firstLaunch':
+      return <FirstLaunchScreen />;
+    case 'ready':
+      return (
+        <IdentityStoresContext value={lifecycle.stores}>
+          <LockGate>
+            <ThemeProvider name={themeName}>
+              <ToastProvider>
+                <Navigator />
+              </ToastProvider>
+            </ThemeProvider>
+          </LockGate>
+        </IdentityStoresContext>
+      );
+  }
+}

@@ -1,0 +1,16 @@
+import { CommonActions } from '@react-navigation/native';
+import type { Navigation } from './routes';
+
+/** Replaces the pairing screens with one of the contact's, so that Back leads to Chats. */
+export function resetToContact(
+  navigation: Pick<Navigation, 'dispatch'>,
+  name: 'Paired' | 'Chat',
+  contactId: string,
+): void {
+  navigation.dispatch((state) =>
+    CommonActions.reset({
+      index: 1,
+      routes: [...state.routes.slice(0, 1), { name, params: { contactId } }],
+    }),
+  );
+}

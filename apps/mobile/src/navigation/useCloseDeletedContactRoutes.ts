@@ -1,0 +1,27 @@
+import { CommonActions, type NavigationContainerRef, type Route } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useContactsStore } from '../store/hooks';
+import type { RouteParams } from './routes';
+
+function getContactId({ params }: Route<string>): string | null {
+  return params && 'contactId' in params ? String(params.contactId) : null;
+}
+
+/** Pops the first route whose contact no longer exists, with every route above it. */
+export function useCloseDeletedContactRoutes(
+  navigation: NavigationContainerRef<RouteParams>,
+): void {
+  const contactsById = useContactsStore((state) => state.contactsById);
+
+  useEffect(() => {
+    if (!navigation.isReady()) return;
+    const state = navigation.getRootState();
+    const staleIndex = state.routes.findIndex((route) => {
+      const contactId = getContactId(route);
+      return contactId !== null && !contactsById.has(contactId);
+    });
+    if (staleIndex === -1) return;
+    const routes = state.routes.slice(0, staleIndex);
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+  }, [contactsById, navigation]);
+}

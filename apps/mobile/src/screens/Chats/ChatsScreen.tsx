@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppBar } from '../../components/AppBar';
+import { OfflineBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { Heading } from '../../components/Heading';
+import { IconButton } from '../../components/IconButton';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { sortContacts } from '../../store/contactsStore';
+import { useContactsStore } from '../../store/hooks';
+import { sizes, spacing } from '../../theme';
+import { ContactRow } from './ContactRow';
+
+type ChatsProps = Pick<ScreenProps<'Chats'>, 'navigation'>;
+
+export function ChatsScreen({ navigation }: ChatsProps): ReactNode {
+  return (
+    <Screen hasBottomInset={false}>
+      <AppBar
+        leading={
+          <View style={styles.brand}>
+            <Logo size={30} />
+            <Heading variant="title">mayfly</Heading>
+          </View>
+        }
+        trailing={
+          <IconButton
+            icon={Settings2}
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+      />
+      <OfflineBanner />
+      <ContactList navigation={navigation} />
+    </Screen>
+  );
+}
+
+function ContactList({ navigation }: ChatsProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const status = useContactsStore((state) => state.status);
+  const contactsById = useContactsStore((state) => state.contactsById);
+  const loadContacts = useContactsStore((state) => state.loadContacts);
+  const contacts = useMemo(() => sortContacts(contactsById.values()), [contactsById]);
+  const openChat = useCallback(
+    (contactId: string) => navigation.navigate('Chat', { contactId }),
+    [navigation],
+  );
+  const openPairing = (): void => navigation.navigate('Pair');
+
+  if (status === 'loading') return <LoadingState label="Loading chats" />;
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title="Your chats didn’t load"
+        description="Mayfly couldn’t read this phone’s storage. Nothing was deleted."
+        action={{ label: 'Retry', onPress: () => void loadContacts() }}
+      />
+    );
+  }
+  if (contacts.length === 0) {
+    return (
+      <EmptyState
+        title="No connections yet"
+        description="Swap a one-time code with someone to start a private chat."
+        action={{ label: 'Pair', onPress: openPairing }}
+      />
+    );
+  }
+
+  const buttonOffset = insets.bottom + spacing.lg;
+  return (
+    <>
+      <FlashList
+        data={contacts}
+        keyExtractor={(contact) => contact.deviceId}
+        renderItem={({ item }) => <ContactRow contact={item} onPress={openChat} />}
+        // A chat that moves to the top must come into view instead of hiding above the first row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: buttonOffset + sizes.button + spacing.xxl }}
+      />
+      <Button
+        icon={Plus}
+        label="Pair"
+        onPress={openPairing}
+        style={[styles.pairButton, { bottom: buttonOffset }]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
+  pairButton: { position: 'absolute', right: spacing.xxl },
+});

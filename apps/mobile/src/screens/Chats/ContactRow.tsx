@@ -1,0 +1,94 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { memo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { formatRelativeTime } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { getContactName, type Contact } from '../../model/contact';
+import { SECOND_MS } from '../../model/timer';
+import { useCurrentTime } from '../../store/useCurrentTime';
+import { createThemedStyles, fonts, sizes, spacing } from '../../theme';
+import { getContactStatus } from './contactStatus';
+
+const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+const MAX_SHOWN_UNREAD_COUNT = 99;
+
+interface ContactRowProps {
+  contact: Contact;
+  onPress: (contactId: string) => void;
+}
+
+export const ContactRow = memo(function ContactRow({
+  contact,
+  onPress,
+}: ContactRowProps): ReactNode {
+  const styles = useStyles();
+  const now = useCurrentTime(REFRESH_INTERVAL_MS);
+  const status = getContactStatus(contact, now);
+  const { unreadCount } = contact;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(contact.deviceId)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <Avatar deviceId={contact.deviceId} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="bodyMedium" numberOfLines={1} style={styles.name}>
+            {getContactName(contact)}
+          </Text>
+          {contact.isVerified && (
+            <Icon icon={BadgeCheck} size={15} color="textAccent" label="Verified" />
+          )}
+          {contact.connectionExpiresAt !== null && (
+            <Icon icon={Hourglass} size={14} color="textAccent" label="Expiring connection" />
+          )}
+          <Text variant="footnote" color="textSecondary" style={styles.time}>
+            {formatRelativeTime(contact.lastActivityAt, now)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color={status.color} numberOfLines={2} style={styles.status}>
+            {status.text}
+          </Text>
+          {unreadCount > 0 && (
+            <View aria-hidden style={styles.badge}>
+              <Text variant="footnote" color="onAccent" align="center" style={styles.badgeText}>
+                {unreadCount > MAX_SHOWN_UNREAD_COUNT ? `${MAX_SHOWN_UNREAD_COUNT}+` : unreadCount}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+    borderBottomWidth: sizes.hairline,
+    borderBottomColor: colors.border,
+  },
+  pressed: { backgroundColor: colors.surface },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  time: { marginLeft: 'auto', paddingLeft: spacing.sm, flexShrink: 0, fontSize: 12 },
+  status: { flex: 1 },
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.accent,
+  },
+  badgeText: { fontFamily: fonts.bold, fontSize: 12 },
+}));

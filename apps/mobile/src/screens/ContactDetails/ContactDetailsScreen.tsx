@@ -1,0 +1,109 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConnectionExpirySheet } from '../../components/ConnectionExpirySheet';
+import { FingerprintCard } from '../../components/FingerprintCard';
+import { formatDate } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { IdentityHeader } from '../../components/IdentityHeader';
+import { ListRow, SectionLabel } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { NameSheet } from '../../components/NameSheet';
+import { RemoveContactSheet } from '../../components/RemoveContactSheet';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useRunAction } from '../../components/useRunAction';
+import { getContactName } from '../../model/contact';
+import { isolateBidi } from '../../model/text';
+import type { ScreenProps } from '../../navigation/routes';
+import { useContact, useContactsStore } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { ConnectionExpiryRow } from './ConnectionExpiryRow';
+
+export function ContactDetailsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ContactDetails'>): ReactNode {
+  const { contactId } = route.params;
+  const contact = useContact(contactId);
+  const setLocalName = useContactsStore((state) => state.setLocalName);
+  const setVerified = useContactsStore((state) => state.setVerified);
+  const runAction = useRunAction();
+  const [openSheet, setOpenSheet] = useState<'name' | 'expiry' | 'remove' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  if (!contact) return <Screen />;
+
+  return (
+    <ListScreen title="Contact details" onBack={navigation.goBack}>
+      <IdentityHeader deviceId={contactId} name={getContactName(contact)}>
+        {contact.localName !== null && contact.nickname !== null && (
+          <Text variant="caption" color="textSecondary" align="center">
+            They go by “{isolateBidi(contact.nickname)}”
+          </Text>
+        )}
+        <View style={styles.status}>
+          {contact.isVerified && <Icon icon={BadgeCheck} size={15} color="textAccent" />}
+          <Text variant="caption" color="textSecondary" align="center" style={styles.statusText}>
+            {contact.isVerified ? 'Verified' : 'Not verified'} · Paired{' '}
+            {formatDate(contact.pairedAt)}
+          </Text>
+        </View>
+      </IdentityHeader>
+
+      <View style={styles.fingerprints}>
+        <FingerprintCard contact={contact} />
+      </View>
+      <ListRow
+        title="Verify"
+        description="Scan or compare to check that no one is in between"
+        onPress={() => navigation.navigate('Verify', { contactId })}
+      />
+      {contact.isVerified && (
+        <ListRow
+          title="Clear verification"
+          onPress={() => runAction(setVerified(contactId, false))}
+        />
+      )}
+
+      <SectionLabel>Connection</SectionLabel>
+      <ListRow
+        title="Private name"
+        value={contact.localName ?? 'None'}
+        onPress={() => setOpenSheet('name')}
+      />
+      {contact.hasEnded ? (
+        <ListRow title="This connection has ended" description="To talk again, pair again." />
+      ) : (
+        <ConnectionExpiryRow
+          expiresAt={contact.connectionExpiresAt}
+          onPress={() => setOpenSheet('expiry')}
+        />
+      )}
+      <ListRow title="Remove contact" isDestructive onPress={() => setOpenSheet('remove')} />
+
+      {openSheet === 'name' && (
+        <NameSheet
+          title="Name this contact"
+          description="Only you see this name. It never leaves your phone."
+          fieldLabel="Private name"
+          name={contact.localName}
+          onSave={(input) => setLocalName(contactId, input)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'expiry' && <ConnectionExpirySheet contact={contact} onClose={closeSheet} />}
+      {openSheet === 'remove' && <RemoveContactSheet contact={contact} onClose={closeSheet} />}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusText: { flexShrink: 1 },
+  fingerprints: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+});

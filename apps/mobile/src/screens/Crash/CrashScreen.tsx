@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { Button } from '../../components/Button';
+import { MessageScreen } from '../../components/MessageScreen';
+
+/** The error itself is not shown or reported, since it could contain message content. */
+export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <MessageScreen
+      title="Something went wrong"
+      description="Your contacts, messages and drafts are safe, and no report was sent anywhere."
+      footer={<Button label="Try again" onPress={() => resetErrorBoundary()} />}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BulletList } from '../../components/BulletList';
+import { Button } from '../../components/Button';
+import { FadeIn } from '../../components/FadeIn';
+import { Heading } from '../../components/Heading';
+import { Logo } from '../../components/Logo';
+import { NameField } from '../../components/NameField';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { Text } from '../../components/Text';
+import { isNicknameTooLong } from '../../model/nickname';
+import { useAppStore } from '../../store/hooks';
+import { spacing } from '../../theme';
+
+const MIN_HEIGHT_FOR_LOGO = 640;
+
+const PRINCIPLES = [
+  { title: 'Nothing is registered', description: 'No account, phone number or email.' },
+  { title: 'This phone is your identity', description: 'Your keys are made here and stay here.' },
+  { title: 'Read, then gone', description: 'No archive and no backup.' },
+];
+
+export function FirstLaunchScreen(): ReactNode {
+  const createIdentity = useAppStore((state) => state.createIdentity);
+  const { height } = useWindowDimensions();
+  const [nickname, setNickname] = useState('');
+  const [status, setStatus] = useState<'idle' | 'creating' | 'failed'>('idle');
+
+  const submit = (): void => {
+    setStatus('creating');
+    createIdentity(nickname).catch(() => setStatus('failed'));
+  };
+
+  const footer = (
+    <View style={styles.footer}>
+      <NameField
+        label="Nickname · optional"
+        placeholder="No name"
+        value={nickname}
+        error={status === 'failed' ? 'Couldn’t save your keys on this phone. Try again.' : null}
+        onChangeText={setNickname}
+      />
+      <Button
+        label="Get started"
+        busy={status === 'creating'}
+        disabled={isNicknameTooLong(nickname)}
+        onPress={submit}
+      />
+    </View>
+  );
+
+  return (
+    <Screen>
+      <ScreenBody footer={footer}>
+        <FadeIn style={styles.introduction}>
+          {height >= MIN_HEIGHT_FOR_LOGO && (
+            <View style={styles.logo}>
+              <Logo size={84} />
+            </View>
+          )}
+          <Heading variant="display">mayfly</Heading>
+          <Text color="textSecondary" style={styles.tagline}>
+            Messages that don’t stick around.
+          </Text>
+          <BulletList items={PRINCIPLES} />
+        </FadeIn>
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingTop: spacing.lg },
+  logo: { marginTop: spacing.xl, marginBottom: spacing.md },
+  tagline: { fontSize: 18, lineHeight: 24, marginTop: spacing.xs, marginBottom: spacing.xxxl },
+  footer: { gap: spacing.xxl },
+});

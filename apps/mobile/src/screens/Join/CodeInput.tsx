@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { PRIVATE_INPUT_PROPS } from '../../components/privateInputProps';
+import { Text } from '../../components/Text';
+import { CODE_LENGTH, parseCodeInput } from '../../model/pairingCode';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+
+const CELL_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
+
+interface CodeInputProps {
+  code: string;
+  isInvalid: boolean;
+  onChange: (code: string) => void;
+  onSubmit: () => void;
+}
+
+/** A complete code that is pasted after existing characters replaces them. */
+function readCode(text: string, previousCode: string): string {
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const appendedCode = parseCodeInput(appendedText).code;
+  return appendedCode.length === CODE_LENGTH ? appendedCode : parseCodeInput(text).code;
+}
+
+/** Draws one cell per character, under a transparent input that takes typing and pasting. */
+export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProps): ReactNode {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused ? Math.min(code.length, CODE_LENGTH - 1) : null;
+  return (
+    <View>
+      <View aria-hidden style={styles.cells}>
+        {CELL_INDEXES.map((index) => (
+          <View
+            key={index}
+            style={[
+              styles.cell,
+              index === CODE_LENGTH / 2 && styles.groupStart,
+              index === activeIndex && styles.activeCell,
+              isInvalid && styles.invalidCell,
+            ]}
+          >
+            <Text variant="code" style={styles.character}>
+              {code[index]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <TextInput
+        {...PRIVATE_INPUT_PROPS}
+        aria-label="Pairing code"
+        value={code}
+        autoCapitalize="characters"
+        keyboardType="ascii-capable"
+        keyboardAppearance="dark"
+        returnKeyType="join"
+        caretHidden
+        onChangeText={(text) => onChange(readCode(text, code))}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cells: { flexDirection: 'row', gap: 6 },
+  cell: {
+    flex: 1,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderBottomColor: colors.textSecondary,
+  },
+  groupStart: { marginLeft: spacing.md },
+  activeCell: { backgroundColor: colors.surface, borderBottomColor: colors.accent },
+  invalidCell: { borderBottomColor: colors.textError },
+  character: { fontSize: 28, lineHeight: 36 },
+  // The text is tiny, so that a tap anywhere puts the caret after its last character.
+  input: { position: 'absolute', inset: 0, padding: 0, fontSize: 1, color: 'transparent' },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AppBar } from '../../components/AppBar';
+import { Button } from '../../components/Button';
+import { InlineMessage } from '../../components/InlineMessage';
+import { Scanner } from '../../components/Scanner';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { CodeInput } from './CodeInput';
+import { useJoinForm } from './useJoinForm';
+
+export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
+  const form = useJoinForm(props);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return (
+    <Screen>
+      <AppBar title="Enter code" onBack={props.navigation.goBack} />
+      <ScreenBody
+        contentStyle={styles.content}
+        footer={<Button label="Join" busy={form.isClaiming} onPress={form.submitCode} />}
+      >
+        <Scanner
+          error={form.scanError}
+          cameraOffMessage="Camera off — type the code"
+          isHidden={isKeyboardVisible}
+          onScan={form.handleScan}
+          style={styles.scanner}
+        />
+        <View style={styles.form}>
+          <Text variant="label" color="textSecondary">
+            {isKeyboardVisible ? 'Type the code' : 'Or type the code'}
+          </Text>
+          <CodeInput
+            code={form.code}
+            isInvalid={form.notice !== null && form.notice.tone !== 'hint'}
+            onChange={form.changeCode}
+            onSubmit={form.submitCode}
+          />
+          {form.notice && <InlineMessage {...form.notice} />}
+        </View>
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, gap: spacing.xl },
+  scanner: { flexGrow: 1, maxHeight: 320 },
+  // Reserves room for the notice, so that the scanner keeps its size when one appears.
+  form: { minHeight: 132, gap: spacing.md },
+});

@@ -1,0 +1,69 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppBar } from '../../components/AppBar';
+import { BulletList } from '../../components/BulletList';
+import { Button } from '../../components/Button';
+import { Heading } from '../../components/Heading';
+import { InlineMessage } from '../../components/InlineMessage';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { Text } from '../../components/Text';
+import { usePurchase } from '../../components/usePurchase';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSubscriptionStore } from '../../store/hooks';
+import { spacing } from '../../theme';
+
+const BENEFITS = [
+  { title: 'You can always receive', description: 'Incoming messages never need a subscription.' },
+  { title: 'No ads and no tracking', description: 'Subscriptions are our only income.' },
+  { title: 'Not linked to your chats', description: 'The relay never learns who pays.' },
+];
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+  const isActive = useSubscriptionStore((state) => state.subscription.active);
+  const { runningAction, notice, runPurchase } = usePurchase();
+
+  useEffect(() => {
+    if (isActive) navigation.goBack();
+  }, [isActive, navigation]);
+
+  const footer = (
+    <>
+      {notice && <InlineMessage {...notice} />}
+      <Button
+        label="Subscribe"
+        busy={runningAction === 'subscribe'}
+        disabled={runningAction === 'restore'}
+        onPress={() => runPurchase('subscribe')}
+      />
+      <Button
+        variant="text"
+        label="Restore purchases"
+        busy={runningAction === 'restore'}
+        disabled={runningAction === 'subscribe'}
+        onPress={() => runPurchase('restore')}
+      />
+    </>
+  );
+
+  return (
+    <Screen>
+      <AppBar onClose={navigation.goBack} />
+      <ScreenBody footer={footer} contentStyle={styles.content}>
+        <Logo size={68} />
+        <Heading style={styles.heading}>Your free week is over</Heading>
+        <Text color="textSecondary" style={styles.description}>
+          Subscribe to keep sending. Your draft is still in the chat.
+        </Text>
+        <BulletList items={BENEFITS} />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg },
+  heading: { marginTop: spacing.lg },
+  description: { marginTop: spacing.md, marginBottom: spacing.xxxl },
+});

@@ -1,0 +1,93 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BulletList } from '../../components/BulletList';
+import { Button } from '../../components/Button';
+import { LoadingState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListRow, SectionLabel } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { Text } from '../../components/Text';
+import { MINUTE_MS } from '../../model/timer';
+import type { ScreenProps } from '../../navigation/routes';
+import { useIsOffline } from '../../store/hooks';
+import { useCurrentTime } from '../../store/useCurrentTime';
+import { useRelayReport } from '../../store/useRelayReport';
+import { spacing } from '../../theme';
+import { describeReport } from './describeReport';
+
+const VISIBLE_FACTS = [
+  {
+    title: 'Who is paired with whom',
+    description: 'As device IDs. One ID links all your connections.',
+  },
+  {
+    title: 'When you send, and how much',
+    description: 'The time and size of each encrypted item.',
+  },
+  { title: 'A nickname, during pairing', description: 'Only if you choose to share one.' },
+  { title: 'Your network address', description: 'While you’re connected. It isn’t stored.' },
+];
+
+const HIDDEN_FACTS = [
+  {
+    title: 'What you say or send',
+    description: 'Text, voice, photos, videos, files and their names.',
+  },
+  { title: 'Your name, number or email', description: 'Mayfly never asks for them.' },
+  { title: 'What you call your contacts', description: 'Private names stay on this phone.' },
+  { title: 'Whether you pay', description: 'Purchases stay between you and the store.' },
+];
+
+export function RelayDataScreen({ navigation }: ScreenProps<'RelayData'>): ReactNode {
+  const { status, refresh } = useRelayReport();
+  const isOffline = useIsOffline();
+  const now = useCurrentTime(MINUTE_MS);
+  return (
+    <ListScreen
+      title="What the relay holds"
+      onBack={navigation.goBack}
+      trailing={
+        <IconButton
+          icon={RefreshCw}
+          label="Refresh"
+          size={20}
+          disabled={status.kind === 'loading'}
+          onPress={refresh}
+        />
+      }
+    >
+      <Text color="textSecondary" style={styles.block}>
+        The relay is the server that passes encrypted messages between phones. This is its own
+        report of what it holds for you.
+      </Text>
+
+      <SectionLabel>Right now</SectionLabel>
+      {status.kind === 'loading' && <LoadingState label="Asking the relay" />}
+      {status.kind === 'ready' &&
+        describeReport(status.report, now).map((row) => <ListRow key={row.title} {...row} />)}
+      {status.kind === 'failed' && (
+        <ListRow
+          title={isOffline ? 'Offline' : 'The relay didn’t answer'}
+          description={
+            isOffline ? 'The report loads when you’re connected.' : 'Try again in a moment.'
+          }
+          trailing={<Button compact variant="outlined" label="Retry" onPress={refresh} />}
+        />
+      )}
+
+      <SectionLabel>It can see</SectionLabel>
+      <View style={styles.block}>
+        <BulletList items={VISIBLE_FACTS} />
+      </View>
+      <SectionLabel>It can’t see</SectionLabel>
+      <View style={styles.block}>
+        <BulletList items={HIDDEN_FACTS} />
+      </View>
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+});

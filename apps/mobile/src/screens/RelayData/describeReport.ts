@@ -1,0 +1,69 @@
+import { formatFileSize, formatTimeLeftInWords } from '../../components/format';
+import type { RelayReport } from '../../store/useRelayReport';
+
+export interface ReportRow {
+  title: string;
+  value: string;
+  description?: string;
+}
+
+interface Category {
+  key: keyof RelayReport;
+  title: string;
+  /** What deletes the items, apart from their expiry. */
+  deletion: string;
+  hasSize?: boolean;
+}
+
+const CATEGORIES: Category[] = [
+  {
+    key: 'connections',
+    title: 'Connections',
+    deletion: 'Kept until either of you ends the connection.',
+  },
+  { key: 'codes', title: 'Pairing codes', deletion: 'Held with any nickname shared through them.' },
+  {
+    key: 'incomingEnvelopes',
+    title: 'Messages waiting for you',
+    deletion: 'Deleted when this phone collects them.',
+    hasSize: true,
+  },
+  {
+    key: 'outgoingEnvelopes',
+    title: 'Messages waiting for others',
+    deletion: 'Includes receipts. Deleted when their phone collects them.',
+    hasSize: true,
+  },
+  {
+    key: 'incomingMedia',
+    title: 'Media waiting for you',
+    deletion: 'Deleted when this phone downloads it.',
+    hasSize: true,
+  },
+  {
+    key: 'outgoingMedia',
+    title: 'Media waiting for others',
+    deletion: 'Deleted when their phone downloads it.',
+    hasSize: true,
+  },
+  {
+    key: 'pushToken',
+    title: 'Push token',
+    deletion: 'A random value that wakes this phone. Kept until you wipe your identity.',
+  },
+];
+
+export function describeReport(report: RelayReport, now: number): ReportRow[] {
+  return CATEGORIES.map(({ key, title, deletion, hasSize }) => {
+    const { count, sizeBytes, lastExpiresAt } = report[key];
+    if (count === 0) return { title, value: 'None' };
+    return {
+      title,
+      value: hasSize ? `${count} · ${formatFileSize(sizeBytes)}` : String(count),
+      description:
+        lastExpiresAt === null
+          ? deletion
+          : `${deletion} Gone in ${formatTimeLeftInWords(lastExpiresAt - now)} at the latest.`,
+    };
+  });
+}

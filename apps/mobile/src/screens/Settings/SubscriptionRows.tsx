@@ -1,0 +1,48 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { InlineMessage } from '../../components/InlineMessage';
+import { ListRow } from '../../components/ListRow';
+import { usePurchase } from '../../components/usePurchase';
+import { MINUTE_MS } from '../../model/timer';
+import { useSubscriptionStore } from '../../store/hooks';
+import { useCurrentTime } from '../../store/useCurrentTime';
+import { spacing } from '../../theme';
+import { describeSubscription } from './subscriptionStatus';
+
+export function SubscriptionRows(): ReactNode {
+  const subscription = useSubscriptionStore((state) => state.subscription);
+  const now = useCurrentTime(MINUTE_MS);
+  const { runningAction, notice, runPurchase } = usePurchase();
+  const trailing = subscription.active ? (
+    <Icon icon={BadgeCheck} color="textAccent" />
+  ) : (
+    <Button
+      compact
+      label="Subscribe"
+      busy={runningAction === 'subscribe'}
+      onPress={() => runPurchase('subscribe')}
+    />
+  );
+  return (
+    <>
+      {notice && (
+        <View style={styles.notice}>
+          <InlineMessage {...notice} />
+        </View>
+      )}
+      <ListRow {...describeSubscription(subscription, now)} trailing={trailing} />
+      <ListRow
+        title="Restore purchases"
+        busy={runningAction === 'restore'}
+        onPress={() => runPurchase('restore')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,81 @@
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QrCode } from '../../components/QrCode';
+import { ScreenBody } from '../../components/ScreenBody';
+import { Text } from '../../components/Text';
+import { useCopyText } from '../../components/useCopyText';
+import { useRunAction } from '../../components/useRunAction';
+import { createShareSentence, formatCode } from '../../model/pairingCode';
+import { SECOND_MS } from '../../model/timer';
+import { usePlatform } from '../../store/hooks';
+import type { OpenCode } from '../../store/pairingCodeStore';
+import { useCurrentTime } from '../../store/useCurrentTime';
+import { spacing } from '../../theme';
+import { CodeCountdown } from './CodeCountdown';
+
+export function OpenCodeView({
+  openCode,
+  onNewCode,
+}: {
+  openCode: OpenCode;
+  onNewCode: () => void;
+}): ReactNode {
+  const { code, expiresAt, qrPayload } = openCode;
+  const { sharing } = usePlatform();
+  const copyText = useCopyText();
+  const runAction = useRunAction();
+  const remainingMs = expiresAt - useCurrentTime(SECOND_MS);
+
+  if (remainingMs <= 0) {
+    return (
+      <EmptyState
+        icon={TimerOff}
+        title="Code expired"
+        description="A code lasts 10 minutes. Make a new one when they’re ready."
+        action={{ label: 'New code', onPress: onNewCode }}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      <Button
+        variant="outlined"
+        label="Copy code"
+        onPress={() => copyText(formatCode(code), 'Code copied')}
+      />
+      <Button
+        label="Share code"
+        onPress={() => runAction(sharing.shareText(createShareSentence(code)))}
+      />
+    </>
+  );
+
+  return (
+    <ScreenBody footer={footer} contentStyle={styles.content}>
+      <View style={styles.code}>
+        <Text role="heading" variant="label" color="textSecondary" align="center">
+          Your pairing code
+        </Text>
+        {/* The label makes a screen reader spell the code. */}
+        <Text testID="pairing-code" variant="code" accessibilityLabel={[...code].join(' ')}>
+          {formatCode(code).replace('-', ' ')}
+        </Text>
+        <QrCode payload={qrPayload} label="Pairing QR code" />
+      </View>
+      <CodeCountdown remainingMs={remainingMs} />
+      <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
+        Works once. Show it in person or send it through another app. Going back cancels it.
+      </Text>
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
+  code: { alignItems: 'center', gap: spacing.md },
+  hint: { maxWidth: 290 },
+});

@@ -1,0 +1,49 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactNode } from 'react';
+import { AppBar } from '../../components/AppBar';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { PAIRING_FAILURE_MESSAGES } from '../../components/pairingMessages';
+import { Screen } from '../../components/Screen';
+import type { PairingFailure } from '../../model/pairingCode';
+import { resetToContact } from '../../navigation/resetToContact';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePairingCode } from '../../store/pairingCodeStore';
+import { OpenCodeView } from './OpenCodeView';
+
+function describeFailure(reason: PairingFailure) {
+  const message = PAIRING_FAILURE_MESSAGES[reason];
+  return reason === 'offline'
+    ? {
+        icon: WifiOff,
+        title: message,
+        description: 'Pairing needs a connection. Get back online, then try again.',
+      }
+    : { icon: CircleAlert, title: 'Couldn’t create a code', description: message };
+}
+
+export function ShowCodeScreen({ navigation, route }: ScreenProps<'ShowCode'>): ReactNode {
+  const { status, createCode, cancelCode } = usePairingCode(route.params.nickname);
+  const createNewCode = (): void => void createCode();
+
+  // Not on unmount: a shared code must stay valid when the user closes the app.
+  useEffect(() => navigation.addListener('beforeRemove', cancelCode), [navigation, cancelCode]);
+
+  useEffect(() => {
+    if (status.kind === 'paired') resetToContact(navigation, 'Paired', status.contactId);
+  }, [navigation, status]);
+
+  return (
+    <Screen>
+      <AppBar onBack={navigation.goBack} />
+      {status.kind === 'creating' && <LoadingState label="Creating a code" />}
+      {status.kind === 'open' && <OpenCodeView openCode={status} onNewCode={createNewCode} />}
+      {status.kind === 'failed' && (
+        <EmptyState
+          {...describeFailure(status.reason)}
+          action={{ label: 'Try again', onPress: createNewCode }}
+        />
+      )}
+    </Screen>
+  );
+}

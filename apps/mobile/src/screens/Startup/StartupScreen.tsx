@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+
+/** Continues the native splash screen, which centres the logo in the whole window. */
+export function StartupScreen({ message }: { message?: string }): ReactNode {
+  return (
+    <Screen>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={message ?? 'Opening Mayfly'}
+        style={styles.content}
+      >
+        <Logo size={96} />
+        {message !== undefined && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+  },
+});

@@ -1,0 +1,43 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Scanner } from '../../components/Scanner';
+import { useTransientMessage } from '../../components/useTransientMessage';
+import { useContactsStore } from '../../store/hooks';
+
+interface VerificationScannerProps {
+  contactId: string;
+  onResult: (result: 'verified' | 'mismatch') => void;
+}
+
+export function VerificationScanner({ contactId, onResult }: VerificationScannerProps): ReactNode {
+  const verifyScan = useContactsStore((state) => state.verifyScan);
+  const [error, showError] = useTransientMessage();
+  const isCheckingRef = useRef(false);
+
+  const checkPayload = async (payload: string): Promise<void> => {
+    if (isCheckingRef.current) return;
+    isCheckingRef.current = true;
+    try {
+      const result = await verifyScan(contactId, payload);
+      if (result === 'notVerificationCode') showError('Not a verification code');
+      else onResult(result);
+    } catch {
+      showError('Couldn’t save the result. Scan again.');
+    } finally {
+      isCheckingRef.current = false;
+    }
+  };
+
+  return (
+    <Scanner
+      error={error}
+      cameraOffMessage="Camera off — compare the fingerprints"
+      onScan={(payload) => void checkPayload(payload)}
+      style={styles.scanner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { alignSelf: 'stretch', flexGrow: 1, maxHeight: 320 },
+});

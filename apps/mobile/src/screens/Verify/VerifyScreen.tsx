@@ -1,0 +1,85 @@
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppBar } from '../../components/AppBar';
+import { Button } from '../../components/Button';
+import { FingerprintCard } from '../../components/FingerprintCard';
+import { formatNameInSentence } from '../../components/format';
+import { MismatchSheet } from '../../components/MismatchSheet';
+import { QrCode } from '../../components/QrCode';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { Text } from '../../components/Text';
+import { useShowToast } from '../../components/Toast';
+import { VerifyButton } from '../../components/VerifyButton';
+import type { ScreenProps } from '../../navigation/routes';
+import { useContact, useContactsStore, usePlatform } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { VerificationScanner } from './VerificationScanner';
+
+export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): ReactNode {
+  const { contactId } = route.params;
+  const contact = useContact(contactId);
+  const getVerificationPayload = useContactsStore((state) => state.getVerificationPayload);
+  const { haptics } = usePlatform();
+  const showToast = useShowToast();
+  const [mode, setMode] = useState<'showing' | 'scanning' | 'mismatch'>('showing');
+
+  if (!contact) return <Screen />;
+
+  const handleResult = (result: 'verified' | 'mismatch'): void => {
+    if (result === 'mismatch') {
+      haptics.play('warning');
+      setMode('mismatch');
+    } else {
+      haptics.play('success');
+      showToast('The codes match. Now let them scan yours.');
+      setMode('showing');
+    }
+  };
+
+  const footer = (
+    <>
+      <VerifyButton contact={contact} />
+      {mode === 'scanning' ? (
+        <Button icon={QrCodeIcon} label="Show my code" onPress={() => setMode('showing')} />
+      ) : (
+        <Button icon={ScanLine} label="Scan their code" onPress={() => setMode('scanning')} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen>
+      <AppBar title={`Verify ${formatNameInSentence(contact)}`} onBack={navigation.goBack} />
+      <ScreenBody footer={footer} contentStyle={styles.content}>
+        {mode === 'scanning' ? (
+          <VerificationScanner contactId={contactId} onResult={handleResult} />
+        ) : (
+          <QrCode payload={getVerificationPayload(contactId)} label="Verification QR code" />
+        )}
+        <Text variant="caption" color="textSecondary" align="center">
+          Open this screen on both phones. Scan each other’s code, or compare all three
+          fingerprints.
+        </Text>
+        <FingerprintCard contact={contact} />
+        {!contact.isVerified && (
+          <Button
+            compact
+            variant="text"
+            label="They don’t match"
+            onPress={() => setMode('mismatch')}
+          />
+        )}
+      </ScreenBody>
+      {mode === 'mismatch' && (
+        <MismatchSheet contact={contact} onClose={() => setMode('showing')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', gap: spacing.md, paddingBottom: 0 },
+});
