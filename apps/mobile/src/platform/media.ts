@@ -35,7 +35,9 @@ export interface PickedFile {
 
 export type PickResult =
   | { outcome: 'picked'; file: PickedFile }
-  | { outcome: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'unreadable' };
+  | { outcome: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'unreadable' }
+  /** A picker that knows the size beforehand can refuse a file without copying it. */
+  | { outcome: 'empty' | 'tooLarge' };
 
 export type CaptureSource = 'camera' | 'library';
 

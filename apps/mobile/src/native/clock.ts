@@ -1,0 +1,13 @@
+import type { Clock } from '../platform';
+
+/** React Native installs this global, but its types omit it. */
+declare const performance: { now(): number };
+
+export const clock: Clock = {
+  getTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+  schedule(delayMs, callback) {
+    const timeoutId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timeoutId);
+  },
+};

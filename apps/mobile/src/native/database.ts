@@ -1,0 +1,43 @@
+import { exists } from '@dr.pogodin/react-native-fs';
+import { isSQLCipher, open, type Scalar } from '@op-engineering/op-sqlite';
+import { encodeHex } from '../model/encoding';
+import type { DatabaseDriver, SqlRow, SqlValue } from '../platform';
+import { createDirectory, DATABASE_DIRECTORY, deletePath } from './directories';
+
+const DATABASE_NAME = 'mayfly.db';
+
+function convertRow(row: Record<string, Scalar>): SqlRow {
+  const convertedRow: SqlRow = {};
+  for (const [column, value] of Object.entries(row)) {
+    // op-sqlite returns a BLOB as an ArrayBuffer. Scalar's other extra types are for parameters.
+    convertedRow[column] =
+      value instanceof ArrayBuffer ? new Uint8Array(value) : (value as SqlValue);
+  }
+  return convertedRow;
+}
+
+export const database: DatabaseDriver = {
+  exists: () => exists(`${DATABASE_DIRECTORY}/${DATABASE_NAME}`),
+  delete: () => deletePath(DATABASE_DIRECTORY),
+
+  async open(encryptionKey) {
+    // A build without SQLCipher ignores encryptionKey and writes plaintext.
+    if (!isSQLCipher()) {
+      throw new Error('op-sqlite was built without SQLCipher: check "op-sqlite" in package.json');
+    }
+    await createDirectory(DATABASE_DIRECTORY);
+    const connection = open({
+      name: DATABASE_NAME,
+      location: DATABASE_DIRECTORY,
+      // The x'...' form is a raw key, which skips SQLCipher's passphrase derivation.
+      encryptionKey: `x'${encodeHex(encryptionKey)}'`,
+    });
+    return {
+      async execute(sql, parameters = []) {
+        const { rows } = await connection.execute(sql, [...parameters]);
+        return rows.map(convertRow);
+      },
+      close: () => connection.closeAsync(),
+    };
+  },
+};

@@ -1,0 +1,70 @@
+import { Platform as NativePlatform } from 'react-native';
+import QuickCrypto from 'react-native-quick-crypto';
+import { createNativeMediaCipher } from '../crypto/mediaCipher';
+import type { Platform } from '../platform';
+import { AndroidQrScanner } from './AndroidQrScanner';
+import { appState } from './appState';
+import { createAudioPlayer } from './audioPlayer';
+import { authenticator } from './authenticator';
+import { billing } from './billing';
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { database } from './database';
+import { pickDocument } from './documentPicker';
+import { files } from './files';
+import { fragmentBodyCodec } from './fragmentBodyCodec';
+import { haptics } from './haptics';
+import { compressImage } from './imageCompressor';
+import { pickImageOrVideo } from './imagePicker';
+import { IosQrScanner } from './IosQrScanner';
+import { keyStore } from './keyStore';
+import { createNetworkMonitor } from './network';
+import { notifier } from './notifier';
+import { permissions } from './permissions';
+import { preferences } from './preferences';
+import { push } from './push';
+import { createRecorder } from './recorder';
+import { getRelayUrl } from './relayUrl';
+import { sharing } from './sharing';
+import { compressVideo, extractVideoFrame } from './videoCompressor';
+import { VideoPlayer } from './VideoPlayer';
+
+export function createNativePlatform(): Platform {
+  return {
+    relayUrl: getRelayUrl(),
+    clock,
+
+    keyStore,
+    database,
+    preferences,
+    files,
+
+    network: createNetworkMonitor(),
+    appState,
+    permissions,
+    authenticator,
+    clipboard,
+    sharing,
+    haptics,
+
+    push,
+    notifier,
+    billing,
+
+    mediaCipher: createNativeMediaCipher(QuickCrypto),
+    fragmentBodyCodec,
+    picker: {
+      pickImage: (source) => pickImageOrVideo('photo', source),
+      pickVideo: (source) => pickImageOrVideo('video', source),
+      pickDocument,
+    },
+    compressor: { compressImage, compressVideo, extractVideoFrame },
+    recorder: createRecorder(),
+    audioPlayer: createAudioPlayer(),
+
+    views: {
+      QrScanner: NativePlatform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
+      VideoPlayer,
+    },
+  };
+}

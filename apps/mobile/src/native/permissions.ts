@@ -1,0 +1,28 @@
+import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import { Linking } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
+import type { PermissionName, Permissions } from '../platform';
+
+// Each status is read first: on Android a request can pause the activity even when it shows no
+// prompt, and React Native reports that as the app entering the background.
+const REQUESTERS: Record<PermissionName, () => Promise<boolean>> = {
+  camera: async () =>
+    VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission(),
+
+  microphone: async () =>
+    VisionCamera.microphonePermissionStatus === 'authorized' ||
+    VisionCamera.requestMicrophonePermission(),
+
+  notifications: async () =>
+    isAuthorized(await notifee.getNotificationSettings()) ||
+    isAuthorized(await notifee.requestPermission()),
+};
+
+function isAuthorized(settings: { authorizationStatus: AuthorizationStatus }): boolean {
+  return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+export const permissions: Permissions = {
+  request: (name) => REQUESTERS[name](),
+  openSystemSettings: () => Linking.openSettings(),
+};
