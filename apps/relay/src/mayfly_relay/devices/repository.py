@@ -1,0 +1,63 @@
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal, null, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mayfly_relay.devices.schemas import DeviceReport, StoredItems
+from mayfly_relay.envelopes.models import EnvelopeRow
+from mayfly_relay.media.models import FragmentRow, MediaRow
+from mayfly_relay.pairing.models import CodeRow, PairingRow
+from mayfly_relay.push.models import PushTokenRow
+
+
+async def get_report(session: AsyncSession, device_id: str) -> DeviceReport:
+    """Includes rows that have expired but are not purged yet, since the relay still holds them."""
+
+    async def summarize(
+        condition: ColumnElement[bool],
+        size_bytes: SQLColumnExpression[Any] | None = None,
+        expires_at: SQLColumnExpression[int] | None = None,
+    ) -> StoredItems:
+        statement: Select[int, Any, Any, Any] = select(
+            func.count(),
+            literal(0) if size_bytes is None else func.coalesce(func.sum(size_bytes), 0),
+            null() if expires_at is None else func.min(expires_at),
+            null() if expires_at is None else func.max(expires_at),
+        ).where(condition)
+        count, size, first_expires_at, last_expires_at = (await session.execute(statement)).one()
+        return StoredItems(
+            count=count,
+            size_bytes=int(size),
+            first_expires_at=first_expires_at,
+            last_expires_at=last_expires_at,
+        )
+
+    envelope_size = func.octet_length(EnvelopeRow.ciphertext)
+    media_size = (
+        select(func.sum(FragmentRow.size_bytes))
+        .where(FragmentRow.media_id == MediaRow.id)
+        .scalar_subquery()
+    )
+    return DeviceReport(
+        connections=await summarize(PairingRow.sender_id == device_id),
+        codes=await summarize(
+            or_(CodeRow.initiator_id == device_id, CodeRow.joiner_id == device_id),
+            func.octet_length(CodeRow.prekey_bundle),
+            CodeRow.purge_at,
+        ),
+        incoming_envelopes=await summarize(
+            EnvelopeRow.recipient_id == device_id, envelope_size, EnvelopeRow.expires_at
+        ),
+        outgoing_envelopes=await summarize(
+            EnvelopeRow.sender_id == device_id, envelope_size, EnvelopeRow.expires_at
+        ),
+        incoming_media=await summarize(
+            MediaRow.recipient_id == device_id, media_size, MediaRow.expires_at
+        ),
+        outgoing_media=await summarize(
+            MediaRow.owner_id == device_id, media_size, MediaRow.expires_at
+        ),
+        push_token=await summarize(
+            PushTokenRow.device_id == device_id, func.octet_length(PushTokenRow.token)
+        ),
+    )

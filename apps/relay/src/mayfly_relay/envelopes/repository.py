@@ -1,0 +1,117 @@
+from collections.abc import Sequence
+from typing import Any, NamedTuple
+
+from sqlalchemy import delete, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from mayfly_relay.envelopes.models import EnvelopeRow
+from mayfly_relay.envelopes.schemas import Envelope, PullAck
+from mayfly_relay.envelopes.statements import (
+    CIPHERTEXT_SIZE,
+    DELETE_ENVELOPES,
+    KEY_COLUMNS,
+    SELECT_ENVELOPES,
+    STORE_ENVELOPES,
+    WIRE_COLUMNS,
+    StoreOutcome,
+)
+
+MAX_PAGE_BYTES = 1024 * 1024
+
+
+class EnvelopeKey(NamedTuple):
+    recipient_id: str
+    id: str
+
+
+class QueueQuota(NamedTuple):
+    max_count: int
+    max_bytes: int
+
+
+def _build_arrays(items: Sequence[object], column_names: Sequence[str]) -> dict[str, Any]:
+    return {f"batch_{name}": [getattr(item, name) for item in items] for name in column_names}
+
+
+def build_envelope(row: object) -> Envelope:
+    return Envelope.model_validate(row, from_attributes=True, by_alias=False, by_name=True)
+
+
+async def store_envelopes(
+    connection: AsyncConnection,
+    envelopes: Sequence[Envelope],
+    *,
+    quota: QueueQuota,
+    expires_at: int,
+    process_id: str,
+) -> list[StoreOutcome]:
+    parameters = {
+        **_build_arrays(envelopes, WIRE_COLUMNS),
+        "max_count": quota.max_count,
+        "max_bytes": quota.max_bytes,
+        "expiry_time": expires_at,
+        "process_id": process_id,
+    }
+    outcomes = await connection.scalar(STORE_ENVELOPES, parameters)
+    return [StoreOutcome(outcome) for outcome in outcomes]
+
+
+async def delete_envelopes(connection: AsyncConnection, keys: Sequence[EnvelopeKey]) -> None:
+    await connection.execute(DELETE_ENVELOPES, _build_arrays(keys, KEY_COLUMNS))
+
+
+async def get_envelopes(connection: AsyncConnection, keys: Sequence[EnvelopeKey]) -> list[Envelope]:
+    rows = await connection.execute(SELECT_ENVELOPES, _build_arrays(keys, KEY_COLUMNS))
+    return [build_envelope(row) for row in rows]
+
+
+async def get_oldest_page(
+    session: AsyncSession, recipient_id: str, now: int, limit: int
+) -> PullAck:
+    """Return up to `limit` envelopes, stopping at the one that crosses `MAX_PAGE_BYTES`."""
+    order = EnvelopeRow.sequence
+    page = (
+        select(
+            EnvelopeRow,
+            (func.sum(CIPHERTEXT_SIZE).over(order_by=order) - CIPHERTEXT_SIZE).label("byte_offset"),
+            func.lead(order).over(order_by=order).is_not(None).label("has_next"),
+        )
+        .where(EnvelopeRow.recipient_id == recipient_id, EnvelopeRow.expires_at > now)
+        .order_by(order)
+        .limit(limit)
+        .subquery()
+    )
+    statement = select(page).where(page.c.byte_offset < MAX_PAGE_BYTES).order_by(page.c.sequence)
+    rows = (await session.execute(statement)).all()
+    return PullAck(
+        accepted=True,
+        envelopes=[build_envelope(row) for row in rows],
+        has_more=bool(rows) and rows[-1].has_next,
+    )
+
+
+async def get_expired_keys(session: AsyncSession, now: int, limit: int) -> list[EnvelopeKey]:
+    rows = await session.execute(
+        select(EnvelopeRow.recipient_id, EnvelopeRow.id)
+        .where(EnvelopeRow.expires_at <= now)
+        .limit(limit)
+    )
+    return [EnvelopeKey(*row) for row in rows]
+
+
+async def delete_queue(session: AsyncSession, *, sender_id: str, recipient_id: str) -> None:
+    """The pairing must be deleted first: its counters are not updated."""
+    await session.execute(
+        delete(EnvelopeRow).where(
+            EnvelopeRow.sender_id == sender_id, EnvelopeRow.recipient_id == recipient_id
+        )
+    )
+
+
+async def delete_for_device(session: AsyncSession, device_id: str) -> None:
+    """The device's pairings must be deleted first: their counters are not updated."""
+    await session.execute(
+        delete(EnvelopeRow).where(
+            or_(EnvelopeRow.sender_id == device_id, EnvelopeRow.recipient_id == device_id)
+        )
+    )

@@ -1,0 +1,195 @@
+"""The batch statements. Each takes one array per column and commits in a single round trip.
+
+They are built once, so that SQLAlchemy compiles them once and PostgreSQL plans them once per
+connection.
+"""
+
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import (
+    CTE,
+    BigInteger,
+    ColumnElement,
+    Executable,
+    Select,
+    TableValuedAlias,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    case,
+    column,
+    delete,
+    func,
+    or_,
+    select,
+    true,
+    tuple_,
+    update,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by, insert
+
+from mayfly_relay.envelopes.models import EnvelopeRow
+from mayfly_relay.notifications import Channel
+from mayfly_relay.pairing.models import PairingRow
+
+# A notification names each envelope in 102 bytes and must stay under 8,000.
+MAX_BATCH_SIZE = 75
+
+# The columns that correspond to the fields of `Envelope`.
+WIRE_COLUMNS = ("id", "sender_id", "recipient_id", "nonce", "ciphertext", "sent_at")
+KEY_COLUMNS = ("recipient_id", "id")
+
+envelopes = EnvelopeRow.__table__
+CIPHERTEXT_SIZE = func.octet_length(EnvelopeRow.ciphertext).label("size")
+
+
+class StoreOutcome(StrEnum):
+    STORED = "stored"
+    DUPLICATE = "duplicate"
+    NOT_PAIRED = "not_paired"
+    QUEUE_FULL = "queue_full"
+
+
+def unnest_batch(column_names: tuple[str, ...]) -> TableValuedAlias:
+    """Turn the array parameters `batch_{name}` into rows, numbered by `position`."""
+    types = {name: envelopes.c[name].type for name in column_names}
+    return (
+        func.unnest(*(bindparam(f"batch_{name}", type_=ARRAY(types[name])) for name in types))
+        .table_valued(*(column(name, types[name]) for name in types), with_ordinality="position")
+        .render_derived()
+    )
+
+
+def select_by_key(keys: TableValuedAlias | CTE, *columns: Any) -> Select[*tuple[Any, ...]]:
+    """A correlated subquery. LIMIT keeps it a primary key lookup, whatever the statistics say."""
+    return (
+        select(*columns)
+        .where(envelopes.c.id == keys.c.id, envelopes.c.recipient_id == keys.c.recipient_id)
+        .correlate(keys)
+        .limit(1)
+    )
+
+
+def lock_pairings(condition: ColumnElement[bool]) -> CTE:
+    return (
+        select(PairingRow)
+        .where(condition)
+        .order_by(PairingRow.sender_id, PairingRow.recipient_id)
+        .with_for_update(key_share=True)
+        .cte("locked")
+    )
+
+
+def update_queue_sizes(changed: CTE, sign: int) -> CTE:
+    """Add (`sign=1`) or subtract (`sign=-1`) the rows of `changed` in their pairings' counters."""
+    totals = (
+        select(
+            changed.c.pairing_id,
+            func.count().label("row_count"),
+            func.sum(changed.c.size).label("byte_count"),
+        )
+        .group_by(changed.c.pairing_id)
+        .subquery("totals")
+    )
+    return (
+        update(PairingRow)
+        .where(PairingRow.id == totals.c.pairing_id)
+        .values(
+            queued_count=PairingRow.queued_count + sign * totals.c.row_count,
+            queued_bytes=PairingRow.queued_bytes + sign * totals.c.byte_count,
+        )
+        .cte("counted")
+    )
+
+
+def classify_batch() -> CTE:
+    """Lock the batch's pairings and give each envelope its `StoreOutcome`."""
+    rows = unnest_batch(WIRE_COLUMNS)
+    is_duplicate = select_by_key(rows, envelopes.c.id).scalar_subquery().is_not(None)
+    batch = select(rows, is_duplicate.label("is_duplicate")).cte("batch")
+    locked = lock_pairings(
+        tuple_(PairingRow.sender_id, PairingRow.recipient_id).in_(
+            select(batch.c.sender_id, batch.c.recipient_id)
+        )
+    )
+
+    def accumulate(aggregate: Any) -> Any:
+        new_rows = aggregate.filter(~batch.c.is_duplicate)
+        return new_rows.over(partition_by=locked.c.id, order_by=batch.c.position)
+
+    queued_count = locked.c.queued_count + accumulate(func.count())
+    queued_bytes = locked.c.queued_bytes + accumulate(
+        func.sum(func.octet_length(batch.c.ciphertext))
+    )
+    is_full = or_(queued_count > bindparam("max_count"), queued_bytes > bindparam("max_bytes"))
+    outcome = case(
+        (locked.c.id.is_(None), StoreOutcome.NOT_PAIRED.value),
+        (batch.c.is_duplicate, StoreOutcome.DUPLICATE.value),
+        (is_full, StoreOutcome.QUEUE_FULL.value),
+        else_=StoreOutcome.STORED.value,
+    )
+    same_pair = and_(
+        locked.c.sender_id == batch.c.sender_id, locked.c.recipient_id == batch.c.recipient_id
+    )
+    return (
+        select(batch, locked.c.id.label("pairing_id"), outcome.label("outcome"))
+        .select_from(batch.outerjoin(locked, same_pair))
+        .cte("classified")
+    )
+
+
+def build_store_statement() -> Executable:
+    """Insert the storable envelopes in order, notify the other processes and return outcomes."""
+    classified = classify_batch()
+    copied_columns = (*WIRE_COLUMNS, "pairing_id")
+    storable = (
+        select(*classified.c[copied_columns], bindparam("expiry_time", type_=BigInteger))
+        .where(classified.c.outcome == StoreOutcome.STORED.value)
+        .order_by(classified.c.position)
+    )
+    inserted = (
+        insert(EnvelopeRow)
+        .from_select([*copied_columns, "expires_at"], storable)
+        .on_conflict_do_nothing()
+        .returning(*envelopes.c["id", "recipient_id", "pairing_id"], CIPHERTEXT_SIZE)
+        .cte("inserted")
+    )
+    keys = func.string_agg(func.concat(" ", inserted.c.recipient_id, " ", inserted.c.id), "")
+    payload = func.concat(bindparam("process_id", type_=Text), keys)
+    notification = select(func.pg_notify(Channel.ENVELOPES_STORED.value, payload)).having(
+        func.count(inserted.c.id) > 0
+    )
+    outcomes = func.array_agg(aggregate_order_by(classified.c.outcome, classified.c.position))
+    return select(outcomes, notification.scalar_subquery()).add_cte(update_queue_sizes(inserted, 1))
+
+
+def select_batch_by_key(*columns: Any) -> Select[*tuple[Any, ...]]:
+    keys = unnest_batch(KEY_COLUMNS)
+    found = select_by_key(keys, *columns).lateral("found")
+    return select(found).select_from(keys.join(found, true())).order_by(keys.c.position)
+
+
+def build_delete_statement() -> Executable:
+    """Delete envelopes by key and release their share of the quota."""
+    targets = select_batch_by_key(*envelopes.c["id", "recipient_id", "pairing_id"]).cte("targets")
+    pairing_ids = func.array(select(targets.c.pairing_id).scalar_subquery())
+    locked = lock_pairings(PairingRow.id == any_(pairing_ids))
+    deleted = (
+        delete(EnvelopeRow)
+        .where(
+            # Always true. PostgreSQL evaluates it first, so pairings are locked before envelopes.
+            select(func.count()).select_from(locked).scalar_subquery() >= 0,
+            EnvelopeRow.id == any_(func.array(select(targets.c.id).scalar_subquery())),
+            tuple_(*envelopes.c[KEY_COLUMNS]).in_(select(*targets.c[KEY_COLUMNS])),
+        )
+        .returning(EnvelopeRow.pairing_id, CIPHERTEXT_SIZE)
+        .cte("deleted")
+    )
+    return select(func.count()).select_from(deleted).add_cte(update_queue_sizes(deleted, -1))
+
+
+STORE_ENVELOPES = build_store_statement()
+DELETE_ENVELOPES = build_delete_statement()
+SELECT_ENVELOPES = select_batch_by_key(*envelopes.c[WIRE_COLUMNS])

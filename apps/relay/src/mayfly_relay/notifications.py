@@ -1,0 +1,87 @@
+"""Messages between relay processes, over PostgreSQL's LISTEN and NOTIFY."""
+
+import asyncio
+import logging
+from collections.abc import Callable, Mapping
+from contextlib import suppress
+from enum import StrEnum
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from mayfly_relay.database import DATABASE_ERRORS, open_connection
+
+logger = logging.getLogger(__name__)
+
+KEEPALIVE_INTERVAL_SECONDS = 10
+RECONNECT_DELAY_SECONDS = 0.5
+
+
+class Channel(StrEnum):
+    """Payloads are fields separated by spaces."""
+
+    # The storing process's ID, then the recipient ID and envelope ID of each envelope.
+    ENVELOPES_STORED = "envelopes_stored"
+    # The IDs of recipients whose sockets received forwarded envelopes.
+    ENVELOPES_FORWARDED = "envelopes_forwarded"
+    # The initiator's ID and the code.
+    CODE_CLAIMED = "code_claimed"
+    # The device's ID.
+    DEVICE_WIPED = "device_wiped"
+
+
+async def notify(
+    connection: AsyncSession | AsyncConnection, channel: Channel, *fields: str
+) -> None:
+    """Every process, this one included, receives `fields` when the transaction commits."""
+    await connection.execute(select(func.pg_notify(channel.value, " ".join(fields))))
+
+
+class NotificationListener:
+    """Calls a channel's handler with each payload's fields, and reconnects after a failure.
+
+    Notifications are lost while the connection is down. `on_listening` runs each time it is up.
+    """
+
+    def __init__(
+        self,
+        database_url: str,
+        handlers: Mapping[str, Callable[..., None]],
+        on_listening: Callable[[], None],
+    ) -> None:
+        self._database_url = database_url
+        self._handlers = handlers
+        self._on_listening = on_listening
+        self.listening = asyncio.Event()
+
+    async def run(self) -> None:
+        while True:
+            try:
+                await self._listen()
+            except DATABASE_ERRORS:
+                if self.listening.is_set():
+                    logger.warning("lost the database connection, reconnecting", exc_info=True)
+            self.listening.clear()
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _listen(self) -> None:
+        connection = await open_connection(self._database_url)
+        terminated = asyncio.Event()
+        try:
+            connection.add_termination_listener(lambda _connection: terminated.set())
+            for channel in self._handlers:
+                await connection.add_listener(channel, self._dispatch)
+            self._on_listening()
+            self.listening.set()
+            logger.info("listening for database notifications")
+            while True:
+                with suppress(TimeoutError):
+                    async with asyncio.timeout(KEEPALIVE_INTERVAL_SECONDS):
+                        await terminated.wait()
+                # Raises if the connection was terminated or has silently stopped responding.
+                await connection.execute("SELECT 1")
+        finally:
+            connection.terminate()
+
+    def _dispatch(self, _connection: object, _pid: int, channel: str, payload: object) -> None:
+        self._handlers[channel](*str(payload).split())

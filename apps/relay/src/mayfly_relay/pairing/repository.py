@@ -1,0 +1,90 @@
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mayfly_relay.pairing.models import CodeRow, PairingRow
+
+
+async def get_code(session: AsyncSession, code: str) -> CodeRow | None:
+    return await session.get(CodeRow, code)
+
+
+async def lock_code(session: AsyncSession, code: str) -> CodeRow | None:
+    """Read the code's current state and keep the purge away from it."""
+    return await session.get(CodeRow, code, with_for_update=True, populate_existing=True)
+
+
+async def get_open_code_expiry_times(
+    session: AsyncSession, initiator_id: str, now: int
+) -> Sequence[int]:
+    statement = select(CodeRow.expires_at).where(
+        CodeRow.initiator_id == initiator_id, CodeRow.joiner_id.is_(None), CodeRow.expires_at > now
+    )
+    return (await session.scalars(statement)).all()
+
+
+async def is_paired(session: AsyncSession, sender_id: str, recipient_id: str) -> bool:
+    has_row = exists().where(
+        PairingRow.sender_id == sender_id, PairingRow.recipient_id == recipient_id
+    )
+    return bool(await session.scalar(select(has_row)))
+
+
+def add_pairing(session: AsyncSession, device_id: str, peer_id: str) -> None:
+    session.add(PairingRow(sender_id=device_id, recipient_id=peer_id))
+    session.add(PairingRow(sender_id=peer_id, recipient_id=device_id))
+
+
+async def delete_pairing(session: AsyncSession, device_id: str, peer_id: str) -> None:
+    """Delete both directions of the pairing and the claimed code that created it."""
+    pair = (device_id, peer_id)
+    await _delete_pairings(
+        session, and_(PairingRow.sender_id.in_(pair), PairingRow.recipient_id.in_(pair))
+    )
+    await session.execute(
+        delete(CodeRow).where(CodeRow.initiator_id.in_(pair), CodeRow.joiner_id.in_(pair))
+    )
+
+
+async def delete_for_device(session: AsyncSession, device_id: str) -> None:
+    await _delete_pairings(
+        session, or_(PairingRow.sender_id == device_id, PairingRow.recipient_id == device_id)
+    )
+    await session.execute(
+        delete(CodeRow).where(
+            or_(CodeRow.initiator_id == device_id, CodeRow.joiner_id == device_id)
+        )
+    )
+
+
+async def _delete_pairings(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    # Waits for envelope batches that hold these rows, so later statements see their envelopes.
+    await session.execute(
+        select(PairingRow.id)
+        .where(condition)
+        .order_by(PairingRow.sender_id, PairingRow.recipient_id)
+        .with_for_update()
+    )
+    await session.execute(delete(PairingRow).where(condition))
+
+
+async def delete_expired_codes(session: AsyncSession, now: int, limit: int) -> int:
+    """Delete up to `limit` expired codes that are unclaimed or collected, and return the count."""
+    expired_codes = (
+        select(CodeRow.code)
+        .where(CodeRow.purge_at <= now, or_(CodeRow.joiner_id.is_(None), CodeRow.is_collected))
+        .limit(limit)
+        .with_for_update(skip_locked=True)
+    )
+    deleted = delete(CodeRow).where(CodeRow.code.in_(expired_codes)).returning(CodeRow.code).cte()
+    return (await session.execute(select(func.count()).select_from(deleted))).scalar_one()
+
+
+async def get_expired_claims(session: AsyncSession, now: int, limit: int) -> Sequence[CodeRow]:
+    statement = (
+        select(CodeRow)
+        .where(CodeRow.purge_at <= now, CodeRow.joiner_id.is_not(None), ~CodeRow.is_collected)
+        .limit(limit)
+    )
+    return (await session.scalars(statement)).all()

@@ -1,0 +1,122 @@
+"""Creating a pairing by claiming a code, and ending it."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mayfly_relay.auth.service import Device
+from mayfly_relay.clock import HOUR_MS, MINUTE_MS, Clock
+from mayfly_relay.database import Database, lock_devices
+from mayfly_relay.envelopes import repository as envelope_repository
+from mayfly_relay.errors import ErrorCode, RelayError
+from mayfly_relay.media import repository as media_repository
+from mayfly_relay.media.storage import FragmentStorage
+from mayfly_relay.notifications import Channel, notify
+from mayfly_relay.pairing import repository
+from mayfly_relay.pairing.codes import CodeAlreadyUsedError, CodeNotFoundError
+from mayfly_relay.pairing.models import CodeRow
+from mayfly_relay.pairing.schemas import ClaimRequest, ClaimResponse
+from mayfly_relay.rate_limits import RateLimiter
+from mayfly_relay.retention import RETENTION_MS
+from mayfly_relay.settings import Settings
+
+
+async def delete_pairing_rows(session: AsyncSession, device_id: str, peer_id: str) -> list[str]:
+    """End the pairing on behalf of `device_id`, and return the fragment files to remove.
+
+    Envelopes from `device_id` stay, so that its last deletion request still arrives.
+    """
+    await repository.delete_pairing(session, device_id, peer_id)
+    await envelope_repository.delete_queue(session, sender_id=peer_id, recipient_id=device_id)
+    return await media_repository.delete_for_pairing(session, device_id, peer_id)
+
+
+class PairingService:
+    def __init__(
+        self, settings: Settings, clock: Clock, database: Database, storage: FragmentStorage
+    ) -> None:
+        self._clock = clock
+        self._database = database
+        self._storage = storage
+        self._device_failure_rate = RateLimiter(
+            "FAILED_CLAIMS_PER_DEVICE_PER_MINUTE",
+            settings.failed_claims_per_device_per_minute,
+            MINUTE_MS,
+            clock,
+        )
+        self._address_failure_rate = RateLimiter(
+            "FAILED_CLAIMS_PER_ADDRESS_PER_MINUTE",
+            settings.failed_claims_per_address_per_minute,
+            MINUTE_MS,
+            clock,
+        )
+        self._address_pairing_rate = RateLimiter(
+            "PAIRINGS_PER_ADDRESS_PER_HOUR", settings.pairings_per_address_per_hour, HOUR_MS, clock
+        )
+
+    async def claim_code(
+        self, joiner: Device, address: str, code: str, request: ClaimRequest
+    ) -> ClaimResponse:
+        if request.public_key != joiner.public_key:
+            raise RelayError(
+                ErrorCode.INVALID_REQUEST, "publicKey does not hash to the caller's deviceId"
+            )
+        with (
+            self._device_failure_rate.count_failure(joiner.device_id),
+            self._address_failure_rate.count_failure(address),
+        ):
+            async with self._database.begin() as session:
+                row = await self._lock_code_for_claim(session, joiner.device_id, code)
+                if row.joiner_id != joiner.device_id:
+                    await self._check_claim(session, row, joiner.device_id)
+                    self._address_pairing_rate.consume(address)
+                    await self._record_claim(session, row, joiner, request.nickname)
+        return ClaimResponse(
+            device_id=row.initiator_id,
+            public_key=row.initiator_public_key,
+            signing_key=row.initiator_signing_key,
+            nickname=row.initiator_nickname,
+            prekey_bundle=row.prekey_bundle,
+        )
+
+    async def delete_pairing(self, device_id: str, peer_id: str) -> None:
+        async with self._database.begin() as session:
+            await lock_devices(session, device_id, peer_id)
+            file_names = await delete_pairing_rows(session, device_id, peer_id)
+        await self._storage.remove_files(file_names)
+
+    async def _lock_code_for_claim(
+        self, session: AsyncSession, joiner_id: str, code: str
+    ) -> CodeRow:
+        row = await repository.get_code(session, code)
+        if row is not None:
+            await lock_devices(session, row.initiator_id, joiner_id)
+            # Another claim, a cancellation or a wipe may have held the lock.
+            row = await repository.lock_code(session, code)
+        if row is None:
+            raise CodeNotFoundError
+        deadline = row.purge_at if row.joiner_id == joiner_id else row.expires_at
+        if deadline <= self._clock.get_time_ms():
+            raise CodeNotFoundError
+        return row
+
+    async def _check_claim(self, session: AsyncSession, row: CodeRow, joiner_id: str) -> None:
+        if row.initiator_id == joiner_id:
+            raise RelayError(ErrorCode.OWN_CODE, "the caller created this code")
+        if row.joiner_id is not None:
+            raise CodeAlreadyUsedError
+        if await repository.is_paired(session, joiner_id, row.initiator_id):
+            raise RelayError(
+                ErrorCode.ALREADY_PAIRED,
+                "the caller is already paired with the code's initiator",
+                device_id=row.initiator_id,
+            )
+
+    async def _record_claim(
+        self, session: AsyncSession, row: CodeRow, joiner: Device, nickname: str | None
+    ) -> None:
+        row.joiner_id = joiner.device_id
+        row.joiner_public_key = joiner.public_key
+        row.joiner_signing_key = joiner.signing_key
+        row.joiner_nickname = nickname
+        row.purge_at = self._clock.get_time_ms() + RETENTION_MS
+        repository.add_pairing(session, joiner.device_id, row.initiator_id)
+        await notify(session, Channel.CODE_CLAIMED, row.initiator_id, row.code)
