@@ -1,0 +1,1 @@
+"""Development tooling. The relay runs in production without this package."""
