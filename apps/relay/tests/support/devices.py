@@ -1,0 +1,174 @@
+"""Devices that use the relay's public API, as the app does."""
+
+import copy
+import hashlib
+import os
+import uuid
+from base64 import b64encode
+
+import httpx
+from nacl.signing import SigningKey
+
+from tests.support.socket_client import SocketClient, open_authenticated_websocket
+
+ACCEPTED = {"accepted": True}
+PREKEY_BUNDLE = b64encode(b"prekey bundle").decode()
+
+
+def encode_base64(data):
+    return b64encode(bytes(data)).decode()
+
+
+def create_uuid():
+    return str(uuid.uuid4())
+
+
+def build_refusal(code):
+    return {"accepted": False, "code": code}
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def build_auth_headers(auth):
+    return {
+        "X-Device-Id": auth["deviceId"],
+        "X-Signing-Key": auth["signingKey"],
+        "X-Nonce": auth["nonce"],
+        "X-Signature": auth["signature"],
+    }
+
+
+class RelayClient:
+    """Creates devices, and closes their connections on exit."""
+
+    def __init__(self, url):
+        self.url = url
+        self.http = httpx.AsyncClient(base_url=url, timeout=60, trust_env=False)
+        self.sockets = []
+
+    async def __aenter__(self):
+        return self
+
+    async def __aexit__(self, *_exception):
+        for socket in self.sockets:
+            await socket.close()
+        await self.http.aclose()
+
+    def create_device(self):
+        return Device(self)
+
+    async def create_pair(self):
+        initiator, joiner = self.create_device(), self.create_device()
+        await initiator.pair_with(joiner)
+        return initiator, joiner
+
+
+class Device:
+    def __init__(self, client):
+        self.client = client
+        self._key = SigningKey.generate()
+        public_key = bytes(self._key.verify_key.to_curve25519_public_key())
+        self.id = hashlib.sha256(public_key).hexdigest()
+        self.public_key = encode_base64(public_key)
+        self.signing_key = encode_base64(self._key.verify_key)
+
+    def route_to(self, client):
+        """Return the same identity, talking to another relay process."""
+        device = copy.copy(self)
+        device.client = client
+        return device
+
+    def sign(self, message):
+        return encode_base64(self._key.sign(message.encode()).signature)
+
+    def build_auth(self, nonce):
+        signature = self.sign(f"mayfly/v1/auth|{nonce}")
+        return {
+            "deviceId": self.id,
+            "signingKey": self.signing_key,
+            "nonce": nonce,
+            "signature": signature,
+        }
+
+    async def fetch_auth(self):
+        response = await self.client.http.post("/auth/nonce", json={"deviceId": self.id})
+        return self.build_auth(response.json()["nonce"])
+
+    async def request(self, method, path, headers=None, **options):
+        headers = build_auth_headers(await self.fetch_auth()) | (headers or {})
+        return await self.client.http.request(method, path, headers=headers, **options)
+
+    async def connect(self, **options):
+        auth = await self.fetch_auth()
+        socket = SocketClient(await open_authenticated_websocket(self.client.url, auth, **options))
+        self.client.sockets.append(socket)
+        return socket
+
+    async def post_code(self, nickname=None, **options):
+        body = {"nickname": nickname, "prekeyBundle": PREKEY_BUNDLE}
+        return await self.request("POST", "/codes", json=body, **options)
+
+    async def create_code(self, nickname=None):
+        return (await self.post_code(nickname)).raise_for_status().json()["code"]
+
+    async def claim(self, code, nickname=None, **options):
+        body = {"publicKey": self.public_key, "nickname": nickname}
+        return await self.request("POST", f"/codes/{code}/claim", json=body, **options)
+
+    async def pair_with(self, joiner):
+        code = await self.create_code()
+        (await joiner.claim(code)).raise_for_status()
+        (await self.request("POST", f"/codes/{code}/collect")).raise_for_status()
+
+    async def unpair(self, peer):
+        return await self.request("DELETE", f"/pairings/{peer.id}")
+
+    def build_envelope(self, recipient, size=32):
+        return {
+            "id": create_uuid(),
+            "from": self.id,
+            "to": recipient.id,
+            "nonce": encode_base64(os.urandom(24)),
+            "ciphertext": encode_base64(os.urandom(size)),
+            "sentAt": 1_800_000_000_000,
+        }
+
+    def build_envelopes(self, recipient, count, size=32):
+        return [self.build_envelope(recipient, size) for _ in range(count)]
+
+    async def send_to(self, recipient, size=32):
+        """Send one envelope over a new socket, and return the accepted envelope."""
+        envelope = self.build_envelope(recipient, size)
+        socket = await self.connect()
+        assert await socket.send(envelope) == ACCEPTED
+        await socket.close()
+        return envelope
+
+    async def pull(self):
+        return await (await self.connect()).pull()
+
+    async def upload(self, recipient, media_id, index=0, content=b"fragment"):
+        path = f"/media/{media_id}/{index}?to={recipient.id}"
+        return await self.request("PUT", path, content=content)
+
+    async def create_media(self, recipient, content=b"fragment"):
+        media_id = create_uuid()
+        (await self.upload(recipient, media_id, content=content)).raise_for_status()
+        return media_id
+
+    async def download(self, media_id, index=0):
+        return await self.request("GET", f"/media/{media_id}/{index}")
+
+    async def count_fragments(self, media_id):
+        return (await self.request("GET", f"/media/{media_id}")).json()["fragmentCount"]
+
+    async def register_push_token(self, token):
+        return await self.request("PUT", "/device/push-token", json={"token": token})
+
+    async def get_report(self):
+        return (await self.request("GET", "/device")).raise_for_status().json()
+
+    async def wipe(self):
+        return await self.request("DELETE", "/device")
