@@ -1,0 +1,68 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import * as plist from 'simple-plist';
+import xcode from 'xcode';
+import { parseXmlFile, resolveAppPath } from './projectFiles';
+
+const info = plist.readFileSync(resolveAppPath('ios/Mayfly/Info.plist'));
+const project = xcode.project(resolveAppPath('ios/Mayfly.xcodeproj/project.pbxproj')).parseSync();
+const { objects } = project.hash.project;
+
+/** Returns the paths, relative to ios/, of the files in the project's build phase. */
+function listBuildPhasePaths(phaseType) {
+  const [phase] = Object.values(objects[phaseType]);
+  return phase.files.map(
+    ({ value }) => objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path,
+  );
+}
+
+describe('iOS project', () => {
+  it.each(['PBXSourcesBuildPhase', 'PBXResourcesBuildPhase'])('finds every file of %s', (phase) => {
+    const paths = listBuildPhasePaths(phase);
+
+    expect(paths.filter((path) => existsSync(resolveAppPath('ios', path)))).toEqual(paths);
+  });
+
+  it('copies the fonts and the privacy manifest into the app', () => {
+    expect(listBuildPhasePaths('PBXResourcesBuildPhase')).toEqual(
+      expect.arrayContaining(['../assets/fonts', 'Mayfly/PrivacyInfo.xcprivacy']),
+    );
+  });
+
+  it('registers every font', () => {
+    const fontPaths = readdirSync(resolveAppPath('assets/fonts')).map((name) => `fonts/${name}`);
+
+    expect(info.UIAppFonts).toEqual(fontPaths.sort());
+  });
+
+  it.each(['Camera', 'Microphone', 'FaceID', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+    'explains the %s permission',
+    (permission) => {
+      expect(info[`NS${permission}UsageDescription`]).toMatch(/^Mayfly .+\.$/);
+    },
+  );
+
+  it('allows no cleartext traffic outside the Debug build phase', () => {
+    expect(info.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: false,
+    });
+  });
+
+  it('declares no tracking', () => {
+    const privacyManifest = plist.readFileSync(resolveAppPath('ios/Mayfly/PrivacyInfo.xcprivacy'));
+
+    expect(privacyManifest.NSPrivacyTracking).toBe(false);
+  });
+
+  it("has the launch screen's image in the asset catalog", () => {
+    const [storyboard] = parseXmlFile(
+      resolveAppPath('ios/Mayfly/LaunchScreen.storyboard'),
+    ).document;
+    const imageName = storyboard.resources[0].image[0].name;
+    const imageSet = resolveAppPath(`ios/Mayfly/Images.xcassets/${imageName}.imageset`);
+
+    const { images } = JSON.parse(readFileSync(`${imageSet}/Contents.json`, 'utf8'));
+
+    expect(readdirSync(imageSet)).toContain(images[0].filename);
+  });
+});
