@@ -1,0 +1,32 @@
+import { AttachmentError } from '../../model/attachment';
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new AttachmentError('cancelled');
+  }
+}
+
+/**
+ * Resolves when `subscribe` calls its listener, and rejects when `signal` aborts. `subscribe`
+ * returns the function that removes the listener.
+ */
+export function waitForEvent(
+  signal: AbortSignal,
+  subscribe: (listener: () => void) => () => void,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    throwIfAborted(signal);
+    const settle = (): void => {
+      unsubscribe();
+      signal.removeEventListener('abort', settle);
+      if (signal.aborted) {
+        reject(new AttachmentError('cancelled'));
+      } else {
+        resolve();
+      }
+    };
+    const unsubscribe = subscribe(settle);
+    signal.addEventListener('abort', settle);
+  });
+}

@@ -1,0 +1,64 @@
+import pLimit from 'p-limit';
+import { hasRelayErrorCode, RelayError } from '../../api/relayError';
+import { RETRY_DELAYS_MS } from '../../model/retry';
+import type { Clock, NetworkMonitor } from '../../platform';
+import { throwIfAborted, waitForEvent } from './cancellation';
+
+/** Across all transfers. It exceeds one transfer's window, so a small file passes a stalled one. */
+const MAX_CONCURRENT_REQUESTS = 4;
+
+type Request<Result> = (signal: AbortSignal) => Promise<Result>;
+
+function isRetryable(error: unknown): error is RelayError {
+  return (
+    error instanceof RelayError &&
+    !hasRelayErrorCode(error, 'not_paired', 'media_not_found', 'media_quota_exceeded')
+  );
+}
+
+/** Runs the relay requests of all transfers, with bounded concurrency and retries. */
+export class FragmentRequests {
+  private readonly limit = pLimit(MAX_CONCURRENT_REQUESTS);
+
+  constructor(
+    private readonly network: NetworkMonitor,
+    private readonly clock: Pick<Clock, 'schedule'>,
+  ) {}
+
+  /** Rejects with the last error once the retries are used. Time offline uses none. */
+  async run<Result>(signal: AbortSignal, request: Request<Result>): Promise<Result> {
+    const remainingDelaysMs = [...RETRY_DELAYS_MS];
+    for (;;) {
+      while (!this.network.isConnected()) {
+        await waitForEvent(signal, (listener) => this.network.onChange(listener));
+      }
+      try {
+        return await this.limit(() => this.runAttempt(signal, request));
+      } catch (error) {
+        throwIfAborted(signal);
+        if (!isRetryable(error)) throw error;
+        if (error.code === 'aborted' || !this.network.isConnected()) continue;
+
+        const backoffMs = remainingDelaysMs.shift();
+        if (backoffMs === undefined) throw error;
+        const delayMs = Math.max(backoffMs, error.retryAfterMs ?? 0);
+        await waitForEvent(signal, (listener) => this.clock.schedule(delayMs, listener));
+      }
+    }
+  }
+
+  private async runAttempt<Result>(signal: AbortSignal, request: Request<Result>): Promise<Result> {
+    throwIfAborted(signal);
+    const controller = new AbortController();
+    const abortAttempt = (): void => controller.abort();
+    signal.addEventListener('abort', abortAttempt);
+    // A request on the previous network would otherwise hang until its timeout.
+    const unsubscribe = this.network.onChange(abortAttempt);
+    try {
+      return await request(controller.signal);
+    } finally {
+      unsubscribe();
+      signal.removeEventListener('abort', abortAttempt);
+    }
+  }
+}

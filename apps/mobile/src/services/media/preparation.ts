@@ -1,0 +1,160 @@
+import mime from 'mime';
+import {
+  AttachmentError,
+  type Attachment,
+  type PickableKind,
+  type ProgressListener,
+} from '../../model/attachment';
+import { normalizeFileName } from '../../model/fileName';
+import type { CaptureSource, JpegOptions, PickedFile, PickResult, Platform } from '../../platform';
+import { toAttachmentError } from './attachmentErrors';
+import { throwIfAborted } from './cancellation';
+import { createCleanFile, getSendableSize } from './cleanFile';
+import { deleteTemporaryFile } from './temporaryFiles';
+import { createThumbnail } from './thumbnail';
+
+const IMAGE_OPTIONS: JpegOptions = { maxDimension: 2048, quality: 0.8 };
+
+/** The share of a video's progress that compression takes; metadata removal takes the rest. */
+const COMPRESSION_PROGRESS = 0.9;
+
+const MIME_PATTERN = /^[\w.+-]{1,32}\/[\w.+-]{1,94}$/;
+
+const NO_DETAILS = {
+  fileName: null,
+  durationMs: null,
+  width: null,
+  height: null,
+  waveform: null,
+  thumbnail: null,
+};
+
+export interface PreparationOptions {
+  signal: AbortSignal;
+  onProgress: ProgressListener;
+}
+
+type Codecs = Pick<Platform, 'files' | 'compressor'>;
+type PreparedFile = Pick<Attachment, 'path' | 'mime' | 'sizeBytes'> & Partial<Attachment>;
+
+function openPicker(
+  { picker }: Pick<Platform, 'picker'>,
+  kind: PickableKind,
+  source: CaptureSource,
+): Promise<PickResult> {
+  switch (kind) {
+    case 'image':
+      return picker.pickImage(source);
+    case 'video':
+      return picker.pickVideo(source);
+    case 'document':
+      return picker.pickDocument();
+  }
+}
+
+/** Resolves to null if the user cancels. */
+export async function pickFile(
+  platform: Pick<Platform, 'picker'>,
+  kind: PickableKind,
+  source: CaptureSource,
+): Promise<PickedFile | null> {
+  const result = await openPicker(platform, kind, source).catch((error: unknown) => {
+    throw toAttachmentError(error, 'unreadable');
+  });
+  switch (result.outcome) {
+    case 'picked':
+      return result.file;
+    case 'cancelled':
+      return null;
+    default:
+      throw new AttachmentError(result.outcome);
+  }
+}
+
+async function prepareImage({ files, compressor }: Codecs, path: string): Promise<PreparedFile> {
+  const { path: encodedPath, ...dimensions } = await compressor.compressImage(path, IMAGE_OPTIONS);
+  const image = await createCleanFile(files, 'image', encodedPath).finally(() =>
+    deleteTemporaryFile(files, encodedPath),
+  );
+  const thumbnail = await createThumbnail(files, (options) =>
+    compressor.compressImage(image.path, options),
+  );
+  return { ...image, ...dimensions, thumbnail };
+}
+
+async function prepareVideo(
+  { files, compressor }: Codecs,
+  path: string,
+  { signal, onProgress }: PreparationOptions,
+): Promise<PreparedFile> {
+  const encoded = await compressor.compressVideo(path, {
+    signal,
+    onProgress: (fraction) => onProgress(fraction * COMPRESSION_PROGRESS),
+  });
+  const video = await createCleanFile(files, 'video', encoded.path, (fraction) => {
+    throwIfAborted(signal);
+    onProgress(COMPRESSION_PROGRESS + fraction * (1 - COMPRESSION_PROGRESS));
+  }).finally(() => deleteTemporaryFile(files, encoded.path));
+  const thumbnail = await createThumbnail(files, (options) =>
+    compressor.extractVideoFrame(video.path, options),
+  );
+  const { width, height, durationMs } = encoded;
+  return { ...video, width, height, durationMs: Math.round(durationMs), thumbnail };
+}
+
+async function prepareDocument({ files }: Codecs, file: PickedFile): Promise<PreparedFile> {
+  const fileName = normalizeFileName(file.fileName);
+  const declaredMime = file.mime?.match(MIME_PATTERN)?.[0];
+  return {
+    path: file.path,
+    mime: declaredMime ?? mime.getType(fileName ?? '') ?? 'application/octet-stream',
+    sizeBytes: await getSendableSize(files, file.path),
+    fileName,
+  };
+}
+
+async function prepareFile(
+  codecs: Codecs,
+  kind: PickableKind,
+  file: PickedFile,
+  options: PreparationOptions,
+): Promise<PreparedFile> {
+  if ((await codecs.files.getFileSize(file.path)) === 0) {
+    throw new AttachmentError('empty');
+  }
+  switch (kind) {
+    case 'image':
+      return prepareImage(codecs, file.path);
+    case 'video':
+      return prepareVideo(codecs, file.path, options);
+    case 'document':
+      return prepareDocument(codecs, file);
+  }
+}
+
+/** Consumes `file` whatever the outcome: afterwards only the attachment's own file exists. */
+export async function prepareAttachment(
+  codecs: Codecs,
+  kind: PickableKind,
+  file: PickedFile,
+  options: PreparationOptions,
+): Promise<Attachment> {
+  const { files } = codecs;
+  let prepared: PreparedFile | undefined;
+  try {
+    prepared = await prepareFile(codecs, kind, file, options);
+    if (prepared.path !== file.path) {
+      await deleteTemporaryFile(files, file.path);
+    }
+    const uri = await files.getFileUri(prepared.path);
+    throwIfAborted(options.signal);
+    return { ...NO_DETAILS, ...prepared, kind, uri };
+  } catch (error) {
+    await deleteTemporaryFile(files, file.path);
+    if (prepared) {
+      await deleteTemporaryFile(files, prepared.path);
+    }
+    throwIfAborted(options.signal);
+    throw toAttachmentError(error, 'unreadable');
+  }
+}

@@ -1,0 +1,75 @@
+import { AttachmentError, type Attachment, type Recording } from '../../model/attachment';
+import { MAX_VOICE_DURATION_MS, MAX_WAVEFORM_LENGTH } from '../../model/media';
+import type { Platform } from '../../platform';
+import { toAttachmentError } from './attachmentErrors';
+import { createCleanFile } from './cleanFile';
+import { createTemporaryPath, deleteTemporaryFile } from './temporaryFiles';
+
+type RecordingPlatform = Pick<Platform, 'files' | 'recorder' | 'permissions'>;
+
+/** Reduces levels from 0 to 1 to at most MAX_WAVEFORM_LENGTH peaks from 0 to 100. */
+export function createWaveform(levels: number[]): number[] {
+  const length = Math.min(levels.length, MAX_WAVEFORM_LENGTH);
+  const getStartIndex = (barIndex: number): number =>
+    Math.floor((barIndex * levels.length) / length);
+  return Array.from({ length }, (_, barIndex) => {
+    const peak = Math.max(0, ...levels.slice(getStartIndex(barIndex), getStartIndex(barIndex + 1)));
+    return Math.round(100 * Math.min(peak, 1));
+  });
+}
+
+async function finishRecording(
+  { files, recorder }: RecordingPlatform,
+  path: string,
+  levels: number[],
+): Promise<Attachment> {
+  try {
+    const { durationMs } = await recorder.stop();
+    const file = await createCleanFile(files, 'voice', path);
+    return {
+      ...file,
+      kind: 'voice',
+      uri: await files.getFileUri(file.path),
+      // The recorder runs on for a moment after the limit has stopped it.
+      durationMs: Math.min(Math.round(durationMs), MAX_VOICE_DURATION_MS),
+      waveform: createWaveform(levels),
+      fileName: null,
+      width: null,
+      height: null,
+      thumbnail: null,
+    };
+  } catch (error) {
+    // Android's recorder fails to stop when it has captured no audio.
+    throw toAttachmentError(error, 'empty');
+  } finally {
+    await deleteTemporaryFile(files, path);
+  }
+}
+
+export async function startRecording(
+  platform: RecordingPlatform,
+  onLevel: (level: number) => void,
+): Promise<Recording> {
+  const { files, recorder, permissions } = platform;
+  if (!(await permissions.request('microphone'))) {
+    throw new AttachmentError('permissionDenied');
+  }
+  const levels: number[] = [];
+  const path = await createTemporaryPath(files, 'm4a');
+  try {
+    await recorder.start(path, (level) => {
+      levels.push(level);
+      onLevel(level);
+    });
+  } catch (error) {
+    await deleteTemporaryFile(files, path);
+    throw toAttachmentError(error, 'microphoneUnavailable');
+  }
+  return {
+    stop: () => finishRecording(platform, path, levels),
+    async cancel() {
+      await recorder.stop().catch(() => undefined);
+      await deleteTemporaryFile(files, path);
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import mime from 'mime';
+import { v4 as generateUuid } from 'uuid';
+import type { MediaDescription, MediaKind } from '../../model/media';
+import type { FileSystem } from '../../platform';
+
+export const QUICKTIME_MIME = 'video/quicktime';
+
+const FILE_NAME_EXTENSION = /\.([a-z0-9]{1,12})$/i;
+
+/**
+ * Players and other apps choose a decoder by extension. The peer controls `media`, so only a
+ * document's extension comes from it, and that is alphanumeric.
+ */
+export function getFileExtension(
+  kind: MediaKind,
+  media: Pick<MediaDescription, 'mime' | 'fileName'>,
+): string {
+  switch (kind) {
+    case 'voice':
+      return 'm4a';
+    case 'image':
+      return 'jpg';
+    case 'video':
+      return media.mime === QUICKTIME_MIME ? 'mov' : 'mp4';
+    case 'document':
+      return (
+        media.fileName?.match(FILE_NAME_EXTENSION)?.[1]?.toLowerCase() ??
+        mime.getExtension(media.mime) ??
+        'bin'
+      );
+  }
+}
+
+/** The system may remove the cache directory at any time, so each call creates it. */
+export async function createTemporaryPath(files: FileSystem, extension: string): Promise<string> {
+  await files.createDirectory(files.temporaryDirectory);
+  return `${files.temporaryDirectory}/${generateUuid()}.${extension}`;
+}
+
+/** A failure must not hide the caller's result; the next start deletes what remains. */
+export async function deleteTemporaryFile(files: FileSystem, path: string): Promise<void> {
+  await files.deletePath(path).catch(() => undefined);
+}

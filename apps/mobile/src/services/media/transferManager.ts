@@ -1,0 +1,96 @@
+import {
+  findMediaWithSecrets,
+  listInterruptedDownloads,
+  listTransfers,
+  setTransferError,
+} from '../../db/mediaRepository';
+import { findMessage } from '../../db/messageQueries';
+import { deleteMessages } from '../../db/messageRepository';
+import type { MessageKey } from '../../model/message';
+import { SECOND_MS } from '../../model/timer';
+import { BackgroundTask } from '../backgroundTask';
+import type { MediaContext } from './context';
+import { downloadMedia } from './download';
+import { uploadMedia } from './upload';
+
+/** The wait before a transfer whose outcome could not be committed runs again. */
+const RESTART_DELAY_MS = 10 * SECOND_MS;
+
+interface RunningTransfer {
+  controller: AbortController;
+  /** Never rejects. */
+  completion: Promise<void>;
+}
+
+/** Keeps the running transfers equal to those that the database lists, so a restart resumes them. */
+export class TransferManager {
+  readonly task: BackgroundTask;
+  private readonly runningByMediaId = new Map<string, RunningTransfer>();
+
+  constructor(private readonly context: MediaContext) {
+    this.task = new BackgroundTask(context.scope, () => this.reconcileTransfers());
+  }
+
+  /** An upload is deleted with its message; a download can be retried. */
+  cancelTransfer(key: MessageKey): Promise<void> {
+    return this.context.database.write(async (transaction) => {
+      const state = (await findMessage(transaction, key))?.media?.state;
+      if (state === 'uploading') await deleteMessages(transaction, key.contactId, [key.id]);
+      if (state === 'downloading') await setTransferError(transaction, key, 'cancelled');
+    });
+  }
+
+  retryDownload(key: MessageKey): Promise<void> {
+    return this.context.database.write((transaction) => setTransferError(transaction, key, null));
+  }
+
+  async retryInterruptedDownloads(): Promise<void> {
+    for (const key of await this.context.database.read(listInterruptedDownloads)) {
+      await this.retryDownload(key);
+    }
+  }
+
+  /** Resolves once the transfer no longer uses its files or the network. */
+  async abortTransfer(mediaId: string): Promise<void> {
+    const transfer = this.runningByMediaId.get(mediaId);
+    transfer?.controller.abort();
+    await transfer?.completion;
+  }
+
+  async abortAllTransfers(): Promise<void> {
+    await Promise.all([...this.runningByMediaId.keys()].map((id) => this.abortTransfer(id)));
+  }
+
+  private async reconcileTransfers(): Promise<void> {
+    const transfers = await this.context.database.read(listTransfers);
+    if (this.context.scope.isStopped) return;
+
+    const expectedIds = new Set(transfers.map((transfer) => transfer.mediaId));
+    for (const [mediaId, { controller }] of this.runningByMediaId) {
+      if (!expectedIds.has(mediaId)) controller.abort();
+    }
+    for (const { mediaId, ...key } of transfers) {
+      if (!this.runningByMediaId.has(mediaId)) this.startTransfer(mediaId, key);
+    }
+  }
+
+  private startTransfer(mediaId: string, key: MessageKey): void {
+    const { scope } = this.context;
+    const controller = new AbortController();
+    const completion = this.runTransfer(key, controller.signal)
+      .finally(() => this.runningByMediaId.delete(mediaId))
+      // The user may have retried it while it was ending.
+      .then(this.task.request, (error: unknown) => {
+        if (scope.isStopped) return;
+        scope.reportError(error);
+        scope.schedule(RESTART_DELAY_MS, this.task.request);
+      });
+    this.runningByMediaId.set(mediaId, { controller, completion });
+  }
+
+  private async runTransfer(key: MessageKey, signal: AbortSignal): Promise<void> {
+    const media = await this.context.database.read((reader) => findMediaWithSecrets(reader, key));
+    if (media?.state === 'uploading') await uploadMedia(this.context, key, media, signal);
+    if (media?.state === 'downloading') await downloadMedia(this.context, key, media, signal);
+  }
+}

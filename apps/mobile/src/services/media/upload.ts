@@ -1,0 +1,63 @@
+import { hasRelayErrorCode } from '../../api/relayError';
+import { setNextFragmentIndex, setTransferError } from '../../db/mediaRepository';
+import { setOutgoingStatus } from '../../db/messageRepository';
+import type { Media } from '../../model/media';
+import type { MessageKey } from '../../model/message';
+import type { MediaContext } from './context';
+import { transferFragments } from './fragmentWindow';
+
+async function uploadMissingFragments(
+  { database, http, requests, store }: MediaContext,
+  key: MessageKey,
+  { id: mediaId, fragmentCount, nextFragmentIndex }: Media,
+  signal: AbortSignal,
+): Promise<void> {
+  const uploadFrom = (startIndex: number): Promise<void> =>
+    transferFragments({
+      startIndex,
+      fragmentCount,
+      signal,
+      transferFragment: (index, windowSignal) =>
+        requests.run(windowSignal, (requestSignal) =>
+          http.uploadFragment({
+            mediaId,
+            index,
+            to: key.contactId,
+            path: store.getFragmentPath(mediaId, index),
+            signal: requestSignal,
+          }),
+        ),
+      saveProgress: (index) =>
+        database.write((transaction) => setNextFragmentIndex(transaction, key, index)),
+    });
+
+  await uploadFrom(nextFragmentIndex);
+  if (nextFragmentIndex === 0) return;
+
+  // The relay may have purged the fragments of an earlier attempt.
+  const stored = await requests.run(signal, (requestSignal) =>
+    http.getMedia(mediaId, requestSignal),
+  );
+  if (stored.fragmentCount < fragmentCount) await uploadFrom(0);
+}
+
+/** Uploads the stored ciphertext and queues the message, or marks the message as failed. */
+export async function uploadMedia(
+  context: MediaContext,
+  key: MessageKey,
+  media: Media,
+  signal: AbortSignal,
+): Promise<void> {
+  try {
+    await uploadMissingFragments(context, key, media, signal);
+  } catch (error) {
+    if (signal.aborted) return;
+    const reason = hasRelayErrorCode(error, 'media_quota_exceeded') ? 'quota' : 'network';
+    await context.database.write(async (transaction) => {
+      await setTransferError(transaction, key, reason);
+      await setOutgoingStatus(transaction, key.contactId, [key.id], 'failed');
+    });
+    return;
+  }
+  await context.messages.completeUpload(key);
+}

@@ -1,0 +1,119 @@
+import { findMediaWithSecrets } from '../../db/mediaRepository';
+import { findMessage } from '../../db/messageQueries';
+import type { Reader } from '../../db/transaction';
+import { AttachmentError, type OpenedMedia, type ProgressListener } from '../../model/attachment';
+import { MEDIA_KINDS, type Media, type MediaKind, type MediaSecrets } from '../../model/media';
+import type { MessageKey } from '../../model/message';
+import { toAttachmentError } from './attachmentErrors';
+import { throwIfAborted } from './cancellation';
+import type { MediaContext } from './context';
+import { createTemporaryPath, deleteTemporaryFile, getFileExtension } from './temporaryFiles';
+
+export interface OpenOptions {
+  signal?: AbortSignal;
+  onProgress?: ProgressListener;
+  /** The message was deleted or has expired, and the plaintext file is already gone. */
+  onRevoked?: () => void;
+}
+
+interface Viewing {
+  key: MessageKey;
+  controller: AbortController;
+  /** Resolves to the path of the plaintext. If it rejects, no file remains. */
+  decryption: Promise<string>;
+  /** Set once the caller has received the file. */
+  onRevoked?: () => void;
+}
+
+async function getLocalMedia(
+  reader: Reader,
+  key: MessageKey,
+): Promise<{ kind: MediaKind; media: Media & MediaSecrets }> {
+  const message = await findMessage(reader, key);
+  const kind = MEDIA_KINDS.find((mediaKind) => mediaKind === message?.kind);
+  const media = await findMediaWithSecrets(reader, key);
+  if (kind === undefined || media === null || media.state === 'downloading') {
+    throw new AttachmentError('unavailable');
+  }
+  return { kind, media };
+}
+
+/** Owns the plaintext files of open media. None outlives its viewer or its message. */
+export class ViewingManager {
+  private readonly viewings = new Set<Viewing>();
+
+  constructor(private readonly context: MediaContext) {}
+
+  async openMedia(key: MessageKey, options: OpenOptions): Promise<OpenedMedia> {
+    const { signal, onProgress, onRevoked } = options;
+    throwIfAborted(signal);
+    const controller = new AbortController();
+    const abortDecryption = (): void => controller.abort();
+    signal?.addEventListener('abort', abortDecryption);
+    const decryption = this.decryptMedia(key, { signal: controller.signal, onProgress });
+    const viewing: Viewing = { key, controller, decryption };
+    this.viewings.add(viewing);
+
+    try {
+      const path = await decryption;
+      const uri = await this.context.platform.files.getFileUri(path);
+      throwIfAborted(controller.signal);
+      await this.context.messages.markOpened(key);
+      if (!this.viewings.has(viewing)) throw new AttachmentError('unavailable');
+      viewing.onRevoked = onRevoked;
+      return { path, uri, close: () => this.closeViewing(viewing) };
+    } catch (error) {
+      const isRevoked = !this.viewings.has(viewing);
+      await this.deletePlaintext(viewing);
+      throw isRevoked ? new AttachmentError('unavailable') : toAttachmentError(error, 'unreadable');
+    } finally {
+      signal?.removeEventListener('abort', abortDecryption);
+    }
+  }
+
+  async revokeDeletedMedia(): Promise<void> {
+    for (const viewing of [...this.viewings]) {
+      const { key } = viewing;
+      const message = await this.context.database.read((reader) => findMessage(reader, key));
+      if (message === null) await this.revokeViewing(viewing);
+    }
+  }
+
+  async revokeAllMedia(): Promise<void> {
+    await Promise.all([...this.viewings].map((viewing) => this.revokeViewing(viewing)));
+  }
+
+  private async decryptMedia(key: MessageKey, options: OpenOptions): Promise<string> {
+    const { database, platform, store } = this.context;
+    const { kind, media } = await database.read((reader) => getLocalMedia(reader, key));
+    const path = await createTemporaryPath(platform.files, getFileExtension(kind, media));
+    try {
+      await store.decryptFile(media, path, options);
+      return path;
+    } catch (error) {
+      await deleteTemporaryFile(platform.files, path);
+      throw error;
+    }
+  }
+
+  private async closeViewing(viewing: Viewing): Promise<void> {
+    if (!this.viewings.has(viewing)) return;
+    await this.deletePlaintext(viewing);
+    // If this commit fails, the next start takes the time of opening as the read time.
+    const { messages, scope } = this.context;
+    await messages.markViewingEnded(viewing.key).catch(scope.reportError);
+  }
+
+  private async revokeViewing(viewing: Viewing): Promise<void> {
+    if (!this.viewings.has(viewing)) return;
+    await this.deletePlaintext(viewing);
+    viewing.onRevoked?.();
+  }
+
+  private async deletePlaintext(viewing: Viewing): Promise<void> {
+    this.viewings.delete(viewing);
+    viewing.controller.abort();
+    const path = await viewing.decryption.catch(() => null);
+    if (path !== null) await deleteTemporaryFile(this.context.platform.files, path);
+  }
+}
