@@ -13,23 +13,33 @@ const ES_MODULE_PACKAGES = [
   'react-native',
 ];
 
+const SOURCE_FILES = '\\.(m?js|tsx?)$';
+
 const transformOptions = {
-  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transform: { [SOURCE_FILES]: 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };
 
 const NATIVE_TESTS = '<rootDir>/(src/native|test/native)/';
 
+const coreProject = {
+  ...transformOptions,
+  displayName: 'core',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
+  testPathIgnorePatterns: [NATIVE_TESTS],
+  // Metro's profile for Hermes. It keeps classes, which makes hashing several times faster.
+  transform: {
+    [SOURCE_FILES]: ['babel-jest', { caller: { unstable_transformProfile: 'hermes-stable' } }],
+  },
+  // A global lookup is slow in Jest's sandbox, and the cryptography makes millions of them.
+  sandboxInjectedGlobals: ['ArrayBuffer', 'BigInt', 'DataView', 'Math', 'Number', 'Uint8Array'],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      ...transformOptions,
-      displayName: 'core',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
-      testPathIgnorePatterns: [NATIVE_TESTS],
-    },
+    coreProject,
     {
       ...transformOptions,
       displayName: 'ui',

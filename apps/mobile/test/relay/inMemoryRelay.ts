@@ -8,7 +8,6 @@ import { type Caller, verifyNonceSignature, verifyPurgeSignature } from './authe
 import { type Fault, FaultSchedule, type RecordedRequest, type SocketEvent } from './faults';
 import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
 import { createInProcessTransport } from './inProcessTransport';
-import { startLoopbackServer } from './loopbackServer';
 import { Refusal } from './refusal';
 import { RelayState, RETENTION_MS } from './relayState';
 import type { IncomingRequest, RelayEndpoint, ServerSocket } from './relayEndpoint';
@@ -24,7 +23,8 @@ const envelopeSchema = z.object({
 
 /**
  * The relay's behaviour without PostgreSQL, rate limits or quotas, plus fault injection.
- * relayContract.test.ts keeps it equivalent to the real relay.
+ * The tests in contract/ keep it equivalent to the real relay. Clients reach it through
+ * `createTransport`, or over real sockets through `startLoopbackServer`.
  */
 export class InMemoryRelay implements RelayEndpoint {
   readonly state = new RelayState();
@@ -37,24 +37,12 @@ export class InMemoryRelay implements RelayEndpoint {
   private readonly faults = new FaultSchedule();
   private readonly sockets = new Map<ServerSocket, { deviceId: string; isResponsive: boolean }>();
   private isReachable = true;
-  private stopServer?: () => Promise<void>;
 
   constructor(private readonly clock: Pick<Clock, 'getTime'>) {}
 
   /** A connection through microtasks: no port and no real timer, so runs are deterministic. */
   createTransport(): RelayTransport {
     return createInProcessTransport(this);
-  }
-
-  /** Serves HTTP and Socket.IO on a free loopback port, and resolves to the URL. */
-  async listen(): Promise<string> {
-    const { url, stop } = await startLoopbackServer(this);
-    this.stopServer = stop;
-    return url;
-  }
-
-  async close(): Promise<void> {
-    await this.stopServer?.();
   }
 
   getEnvelopes(recipientId: string): Envelope[] {

@@ -8,6 +8,7 @@ import { Server, type Socket } from 'socket.io';
 import type { SocketAuth } from '../../src/api/types';
 import type { RelayEndpoint, ServerSocket } from './relayEndpoint';
 
+/** Serves HTTP and Socket.IO on a free loopback port. */
 export async function startLoopbackServer(relay: RelayEndpoint) {
   const httpServer = createServer((request, response) => {
     buffer(request).then(

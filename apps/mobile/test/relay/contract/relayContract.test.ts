@@ -1,0 +1,18 @@
+import { setUpRelay, startInMemoryRelay, startRealRelay } from './contractRelay';
+import { describeDeviceContract } from './deviceContract';
+import { describeEnvelopeContract } from './envelopeContract';
+import { describeMediaContract } from './mediaContract';
+import { describePairingContract } from './pairingContract';
+
+// The app's own client runs the same tests against both relays, over real sockets.
+describe.each([
+  ['the in-memory relay', startInMemoryRelay],
+  ['the real relay', startRealRelay],
+])('%s', (_name, startRelay) => {
+  const relay = setUpRelay(startRelay);
+
+  describePairingContract(relay);
+  describeEnvelopeContract(relay);
+  describeMediaContract(relay);
+  describeDeviceContract(relay);
+});
