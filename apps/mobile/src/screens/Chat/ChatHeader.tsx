@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactNode } from 'react';
+import { AppBar } from '../../components/AppBar';
+import { Avatar } from '../../components/Avatar';
+import { formatTimerSummary } from '../../components/format';
+import { IconButton } from '../../components/IconButton';
+import type { Contact } from '../../model/contact';
+import type { Navigation } from '../../navigation/routes';
+import { useChat } from './chatContext';
+
+export function ChatHeader({ contact }: { contact: Contact }): ReactNode {
+  const navigation = useNavigation<Navigation>();
+  const { contactId, contactName, hasEnded, openSheet } = useChat();
+  return (
+    <AppBar
+      title={contactName}
+      subtitle={hasEnded ? 'Not connected' : formatTimerSummary(contact.defaultTimer)}
+      leading={<Avatar deviceId={contactId} size={36} />}
+      trailing={
+        <IconButton
+          icon={EllipsisVertical}
+          label="Chat menu"
+          onPress={() => openSheet({ type: 'menu' })}
+        />
+      }
+      onBack={() => navigation.goBack()}
+      onTitlePress={() => navigation.navigate('ContactDetails', { contactId })}
+    />
+  );
+}

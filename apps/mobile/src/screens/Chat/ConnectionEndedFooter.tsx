@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+import { useChat } from './chatContext';
+
+const TITLE = 'This connection has ended';
+
+/** Replaces the composer once the relay has reported that the pairing no longer exists. */
+export function ConnectionEndedFooter(): ReactNode {
+  const styles = useStyles();
+  const { openSheet } = useChat();
+  useAnnouncement(TITLE);
+  return (
+    <View style={styles.footer}>
+      <Text variant="barTitle" align="center">
+        {TITLE}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        Your messages no longer reach them. To talk again, you pair again.
+      </Text>
+      <Button
+        variant="outlined"
+        label="Remove contact"
+        style={styles.button}
+        onPress={() => openSheet({ type: 'removeContact' })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.border,
+  },
+  button: { marginTop: spacing.md },
+}));

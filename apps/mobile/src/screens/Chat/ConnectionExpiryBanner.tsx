@@ -1,0 +1,17 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { formatCountdown, formatTimeLeftInWords } from '../../components/format';
+import { MINUTE_MS, SECOND_MS } from '../../model/timer';
+import { useCurrentTime } from '../../store/useCurrentTime';
+
+const FINAL_COUNTDOWN_MS = 5 * MINUTE_MS;
+
+export function ConnectionExpiryBanner({ expiresAt }: { expiresAt: number }): ReactNode {
+  const remainingMs = expiresAt - useCurrentTime(SECOND_MS);
+  const isFinal = remainingMs <= FINAL_COUNTDOWN_MS;
+  const timeLeft = isFinal ? formatCountdown(remainingMs) : formatTimeLeftInWords(remainingMs);
+  return (
+    <Banner icon={Hourglass} isError={isFinal} message={`This connection ends in ${timeLeft}`} />
+  );
+}

@@ -1,0 +1,71 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatTimeLeft, formatTimeLeftInWords } from '../../../components/format';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { Text } from '../../../components/Text';
+import type { Message, MessageKind } from '../../../model/message';
+import { SECOND_MS, TIMER_DURATIONS_MS } from '../../../model/timer';
+import { useCurrentTime } from '../../../store/useCurrentTime';
+import { spacing, type ColorName, type TextVariant } from '../../../theme';
+
+const RING_STEP_COUNT = 60;
+
+const NOT_STARTED_LABELS: Partial<Record<MessageKind, string>> = {
+  voice: 'After played',
+  image: 'After viewed',
+  video: 'After viewed',
+  document: 'After opened',
+};
+
+interface CountdownProps {
+  message: Message;
+  variant: TextVariant;
+  color: ColorName;
+  ringColor: ColorName;
+  ringSize: number;
+}
+
+/** The time that a message has left, or what will start its countdown. */
+export function Countdown(props: CountdownProps): ReactNode {
+  const { message, variant, color } = props;
+  if (message.timer === 'afterRead' && message.readAt === null) {
+    return (
+      <Text variant={variant} color={color}>
+        {NOT_STARTED_LABELS[message.kind] ?? 'After read'}
+      </Text>
+    );
+  }
+  return <RunningCountdown {...props} />;
+}
+
+const MemoizedRing = memo(ProgressRing);
+
+/** The only part of a bubble that follows the clock, so a tick re-renders nothing else. */
+function RunningCountdown({
+  message,
+  variant,
+  color,
+  ringColor,
+  ringSize,
+}: CountdownProps): ReactNode {
+  const durationMs = TIMER_DURATIONS_MS[message.timer];
+  const remainingMs = Math.min(message.expiresAt - useCurrentTime(SECOND_MS), durationMs);
+  const fraction = Math.ceil((remainingMs / durationMs) * RING_STEP_COUNT) / RING_STEP_COUNT;
+  return (
+    <View
+      role="timer"
+      aria-label={`Disappears in ${formatTimeLeftInWords(remainingMs)}`}
+      style={styles.countdown}
+    >
+      <MemoizedRing fraction={fraction} size={ringSize} color={ringColor} />
+      <Text variant={variant} color={color} style={styles.digits}>
+        {formatTimeLeft(remainingMs)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  digits: { fontVariant: ['tabular-nums'] },
+});

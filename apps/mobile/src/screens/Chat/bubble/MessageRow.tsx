@@ -1,0 +1,68 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import type { Message } from '../../../model/message';
+import { useConversationActions } from '../../../store/conversation/context';
+import { sizes, spacing } from '../../../theme';
+import { useChat } from '../chatContext';
+import { useReportFailure } from '../useReportFailure';
+import { Bubble } from './Bubble';
+import { MessageGestures } from './MessageGestures';
+import { ReactionBadges } from './ReactionBadges';
+import { useMessageCommands } from './useMessageCommands';
+
+export const MessageRow = memo(function MessageRow({ message }: { message: Message }): ReactNode {
+  const commands = useMessageCommands(message);
+  const alignment = message.direction === 'out' ? styles.outgoing : styles.incoming;
+  return (
+    <View style={styles.row}>
+      <MessageGestures onLongPress={commands.openActions} onSwipe={commands.reply}>
+        <View style={alignment}>
+          <Bubble message={message} accessibilityProps={commands.accessibilityProps} />
+          <ReactionBadges message={message} />
+        </View>
+      </MessageGestures>
+      {message.status === 'failed' && <FailureLine messageId={message.id} />}
+    </View>
+  );
+});
+
+function FailureLine({ messageId }: { messageId: string }): ReactNode {
+  const { hasEnded } = useChat();
+  const { resend } = useConversationActions();
+  const reportFailure = useReportFailure();
+  return (
+    <Pressable
+      role="button"
+      disabled={hasEnded}
+      hitSlop={FAILURE_HIT_SLOP}
+      style={({ pressed }) => [styles.failure, pressed && styles.pressed]}
+      onPress={() => void resend(messageId).catch(reportFailure)}
+    >
+      <Icon icon={CircleAlert} size={14} color="textError" />
+      <Text variant="captionMedium" color="textError" style={styles.failureText}>
+        {hasEnded ? 'Not sent' : 'Not sent · Tap to resend'}
+      </Text>
+    </Pressable>
+  );
+}
+
+const FAILURE_HEIGHT = 28;
+const FAILURE_HIT_SLOP = (sizes.touchTarget - FAILURE_HEIGHT) / 2;
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  incoming: { alignItems: 'flex-start' },
+  outgoing: { alignItems: 'flex-end' },
+  failure: {
+    minHeight: FAILURE_HEIGHT,
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  failureText: { flexShrink: 1 },
+  pressed: { opacity: 0.6 },
+});

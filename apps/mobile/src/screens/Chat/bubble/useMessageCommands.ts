@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import type { ViewProps } from 'react-native';
+import type { Message } from '../../../model/message';
+import { useComposerStore } from '../../../store/conversation/context';
+import { usePlatform } from '../../../store/hooks';
+import { useChat } from '../chatContext';
+import { splitLinks } from './links';
+
+export type MessageAccessibilityProps = Pick<
+  ViewProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+interface MessageCommands {
+  openActions: () => void;
+  /** Null once the connection has ended. */
+  reply: (() => void) | null;
+  /** The gestures and the message's links, as screen reader actions. */
+  accessibilityProps: MessageAccessibilityProps;
+}
+
+export function useMessageCommands(message: Message): MessageCommands {
+  const { hasEnded, openSheet } = useChat();
+  const { haptics } = usePlatform();
+  const startReply = useComposerStore((state) => state.startReply);
+
+  return useMemo(() => {
+    const messageId = message.id;
+    const openActions = (): void => {
+      haptics.play('impact');
+      openSheet({ type: 'messageActions', messageId });
+    };
+    const reply = hasEnded ? null : () => startReply(message);
+    const urls = new Set(splitLinks(message.body ?? '').flatMap(({ url }) => url ?? []));
+    const actions = [
+      { name: 'longpress', label: 'Message actions', run: openActions },
+      ...(reply ? [{ name: 'reply', label: 'Reply', run: reply }] : []),
+      ...[...urls].map((url) => ({
+        name: url,
+        label: `Open ${url}`,
+        run: () => openSheet({ type: 'link', messageId, url }),
+      })),
+    ];
+    return {
+      openActions,
+      reply,
+      accessibilityProps: {
+        accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+        onAccessibilityAction: ({ nativeEvent }) =>
+          actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+      },
+    };
+  }, [message, hasEnded, haptics, openSheet, startReply]);
+}

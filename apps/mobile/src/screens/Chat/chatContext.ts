@@ -1,0 +1,27 @@
+import { createContext } from 'react';
+import { useRequiredContext } from '../../store/context';
+
+export type DeniedAccess = 'camera' | 'microphone' | 'library';
+
+export type ChatSheet =
+  | { type: 'menu' | 'timer' | 'connectionExpiry' | 'removeContact' | 'attach' }
+  /** The system's picker or camera, which covers the chat while the app stays active on iOS. */
+  | { type: 'systemPicker' }
+  | { type: 'messageActions'; messageId: string }
+  | { type: 'link'; messageId: string; url: string }
+  | { type: 'permission'; access: DeniedAccess };
+
+export interface Chat {
+  contactId: string;
+  contactName: string;
+  hasEnded: boolean;
+  openSheet: (sheet: ChatSheet) => void;
+  closeSheet: () => void;
+  jumpToLatest: () => void;
+}
+
+export const ChatContext = createContext<Chat | null>(null);
+
+export function useChat(): Chat {
+  return useRequiredContext(ChatContext, 'ChatContext');
+}

@@ -1,0 +1,87 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { MAX_TEXT_LENGTH } from '../../../model/message';
+import type { Timer } from '../../../model/timer';
+import { useComposerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
+import { usePlatform } from '../../../store/hooks';
+import { createThemedStyles, sizes, spacing } from '../../../theme';
+import { useChat } from '../chatContext';
+import { RecordingStopMessage } from '../media/RecordingBar';
+import { VoiceRecorder } from '../media/VoiceRecorder';
+import { useReportFailure } from '../useReportFailure';
+import { countExcessCharacters, LengthLimitMessage, MessageInput } from './MessageInput';
+import { ReplyBar } from './ReplyBar';
+import { SendButton } from './SendButton';
+import { TimerButton } from './TimerButton';
+
+export function Composer({ timer }: { timer: Timer }): ReactNode {
+  const styles = useStyles();
+  const { haptics } = usePlatform();
+  const { openSheet, jumpToLatest } = useChat();
+  const reportFailure = useReportFailure();
+  const { draft, reply, setDraft, cancelReply, sendDraft } = useComposerStore((state) => state);
+  const isRecorderOpen = useVoiceRecorderStore((state) => state.phase !== 'idle');
+  const inputRef = useRef<TextInput>(null);
+
+  const replyToId = reply?.id ?? null;
+  useEffect(() => {
+    if (replyToId !== null) inputRef.current?.focus();
+  }, [replyToId]);
+
+  const hasText = draft.trim() !== '';
+  const isTooLong = countExcessCharacters(draft, MAX_TEXT_LENGTH) > 0;
+
+  function handleSent(): void {
+    haptics.play('selection');
+    jumpToLatest();
+  }
+
+  function handleVoiceSent(): void {
+    cancelReply();
+    handleSent();
+  }
+
+  async function sendText(): Promise<void> {
+    if (await sendDraft()) handleSent();
+  }
+
+  return (
+    <View style={styles.composer}>
+      {reply && <ReplyBar quote={reply.quote} onCancel={cancelReply} />}
+      <LengthLimitMessage text={draft} maxLength={MAX_TEXT_LENGTH} />
+      <RecordingStopMessage />
+      <View style={styles.row}>
+        {/* Stays mounted under the recorder: closing the keyboard would move the held microphone. */}
+        <View aria-hidden={isRecorderOpen} style={styles.fields}>
+          <IconButton
+            icon={Plus}
+            label="Attach"
+            size={24}
+            disabled={isRecorderOpen}
+            onPress={() => openSheet({ type: 'attach' })}
+          />
+          <MessageInput ref={inputRef} label="Message" value={draft} onChangeText={setDraft} />
+          <TimerButton
+            timer={timer}
+            isCompact={hasText}
+            disabled={isRecorderOpen}
+            onPress={() => openSheet({ type: 'timer' })}
+          />
+        </View>
+        {hasText && !isRecorderOpen ? (
+          <SendButton disabled={isTooLong} onPress={() => void sendText().catch(reportFailure)} />
+        ) : (
+          <VoiceRecorder replyToId={replyToId} onSent={handleVoiceSent} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  composer: { borderTopWidth: sizes.hairline, borderTopColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'flex-end', margin: spacing.sm },
+  fields: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { InlineMessage } from '../../../components/InlineMessage';
+import { PRIVATE_INPUT_PROPS } from '../../../components/privateInputProps';
+import { MAX_FONT_SCALE } from '../../../components/Text';
+import { countCodePoints } from '../../../model/text';
+import { sizes, spacing, typography, useTheme } from '../../../theme';
+
+const MAX_LINE_COUNT = 5;
+const VERTICAL_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
+
+/** With large text and the keyboard open, five lines would leave no room for the messages. */
+const MAX_WINDOW_FRACTION = 0.25;
+
+interface MessageInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Has no `maxLength`, which would silently cut pasted text. */
+export function MessageInput({ label, ...props }: MessageInputProps): ReactNode {
+  const { name, colors } = useTheme();
+  const { fontScale, height: windowHeight } = useWindowDimensions();
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const maxHeight = Math.min(
+    MAX_LINE_COUNT * lineHeight + 2 * VERTICAL_PADDING,
+    windowHeight * MAX_WINDOW_FRACTION,
+  );
+  return (
+    <TextInput
+      {...PRIVATE_INPUT_PROPS}
+      {...props}
+      multiline
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accent}
+      keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, { color: colors.textPrimary, maxHeight }]}
+    />
+  );
+}
+
+export function countExcessCharacters(text: string, maxLength: number): number {
+  return Math.max(0, countCodePoints(text.trim()) - maxLength);
+}
+
+export function LengthLimitMessage(props: { text: string; maxLength: number }): ReactNode {
+  const excessCount = countExcessCharacters(props.text, props.maxLength);
+  if (excessCount === 0) return null;
+  const [limit, excess] = [props.maxLength, excessCount].map((count) => count.toLocaleString('en'));
+  return (
+    <View style={styles.limitMessage}>
+      <InlineMessage message={`The limit is ${limit} characters. Remove ${excess} to send.`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+    // iOS ignores `paddingVertical` on a multiline input.
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
+  },
+  limitMessage: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,52 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Spinner } from '../../../components/Spinner';
+import { createThemedStyles, sizes } from '../../../theme';
+
+interface SendButtonProps {
+  onPress: () => void;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+export function SendButton({
+  onPress,
+  disabled = false,
+  busy = false,
+}: SendButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label="Send"
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    >
+      {busy ? (
+        <Spinner color="onAccent" />
+      ) : (
+        <Icon icon={ArrowUp} color={disabled ? 'textSecondary' : 'onAccent'} strokeWidth={2} />
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accent,
+  },
+  pressed: { backgroundColor: colors.accentPressed },
+  disabled: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,94 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconComponent } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import type { NoticeKind } from '../../../model/message';
+import { MINUTE_MS } from '../../../model/timer';
+import { useCurrentTime } from '../../../store/useCurrentTime';
+import { createThemedStyles, sizes, spacing } from '../../../theme';
+import { NOTICE_LABELS } from '../messageLabels';
+
+const NOTICE_ICONS: Record<NoticeKind, IconComponent> = {
+  expiredBeforeDelivery: TimerOff,
+  deletionPending: Clock,
+  deletionConfirmed: CheckCheck,
+  connectionExpirySet: Hourglass,
+};
+
+function formatDay(dayStart: number, now: number): string {
+  const dayCount = differenceInCalendarDays(now, dayStart);
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  return format(dayStart, 'EEEE d MMM');
+}
+
+export function EncryptionLabel(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.firstRow]}>
+      <View style={styles.square} />
+      <Text variant="label" color="textSecondary" style={styles.text}>
+        End-to-end encrypted
+      </Text>
+    </View>
+  );
+}
+
+export function DateLabel({ dayStart }: { dayStart: number }): ReactNode {
+  const styles = useStyles();
+  const now = useCurrentTime(MINUTE_MS);
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant="label" color="textSecondary">
+        {formatDay(dayStart, now)}
+      </Text>
+    </View>
+  );
+}
+
+export function UnreadDivider(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.line} />
+      <Text role="heading" variant="label" color="textAccent">
+        New messages
+      </Text>
+      <View style={styles.line} />
+    </View>
+  );
+}
+
+export function NoticeLabel({ notice }: { notice: NoticeKind }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Icon icon={NOTICE_ICONS[notice]} size={14} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {NOTICE_LABELS[notice]}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  firstRow: { paddingTop: spacing.xl },
+  text: { flexShrink: 1 },
+  square: { width: 6, height: 6, backgroundColor: colors.accent },
+  line: { flex: 1, height: sizes.hairline, backgroundColor: colors.textAccent, opacity: 0.5 },
+}));

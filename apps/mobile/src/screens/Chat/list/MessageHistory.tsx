@@ -1,0 +1,56 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactNode, Ref } from 'react';
+import { EmptyState, LoadingState } from '../../../components/EmptyState';
+import { TIMER_LABELS } from '../../../components/format';
+import type { Contact } from '../../../model/contact';
+import type { Timer } from '../../../model/timer';
+import { useMessageListStore } from '../../../store/conversation/context';
+import { MessageList, type MessageListHandle } from './MessageList';
+
+interface MessageHistoryProps {
+  listRef: Ref<MessageListHandle>;
+  contact: Contact;
+  /** A sheet is in front of the list. */
+  isCovered: boolean;
+}
+
+function describeEmptyChat(timer: Timer): string {
+  const lifetime =
+    timer === 'afterRead' ? '30 seconds after they see it' : `after ${TIMER_LABELS[timer]}`;
+  return `This chat is end-to-end encrypted. What you send disappears ${lifetime}.`;
+}
+
+/** The message list, or its loading, failed or empty state. */
+export function MessageHistory({ listRef, contact, isCovered }: MessageHistoryProps): ReactNode {
+  const status = useMessageListStore((state) => state.status);
+  const isEmpty = useMessageListStore((state) => state.messages.length === 0);
+  const windowVersion = useMessageListStore((state) => state.windowVersion);
+  const loadInitialPage = useMessageListStore((state) => state.loadInitialPage);
+
+  if (status === 'loading') return <LoadingState label="Loading messages" />;
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title="Couldn’t load this chat"
+        description="Your messages are still on this phone."
+        action={{ label: 'Try again', onPress: () => void loadInitialPage() }}
+      />
+    );
+  }
+  if (isEmpty) {
+    const description = contact.hasEnded
+      ? 'Nothing is left of this chat.'
+      : describeEmptyChat(contact.defaultTimer);
+    return <EmptyState icon={LockKeyhole} title="No messages" description={description} />;
+  }
+  return (
+    <MessageList
+      key={windowVersion}
+      ref={listRef}
+      unreadCount={contact.unreadCount}
+      isCovered={isCovered}
+    />
+  );
+}

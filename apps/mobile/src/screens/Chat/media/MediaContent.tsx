@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useRunAction } from '../../../components/useRunAction';
+import type { Media } from '../../../model/media';
+import type { Message } from '../../../model/message';
+import type { Navigation } from '../../../navigation/routes';
+import { useConversationActions } from '../../../store/conversation/context';
+import { MediaCard } from './MediaCard';
+import { Thumbnail } from './Thumbnail';
+import { getThumbnailSize } from './thumbnailSize';
+import { getTransferStatus } from './transferStatus';
+import { VoicePlayer } from './VoicePlayer';
+
+/** The media part of a bubble. */
+export function MediaContent({ message, media }: { message: Message; media: Media }): ReactNode {
+  const { contactId, id } = message;
+  const navigation = useNavigation<Navigation>();
+  const { cancelTransfer, retryDownload } = useConversationActions();
+  const runAction = useRunAction();
+  const transfer = getTransferStatus(media, message.status);
+  const thumbnailSize = getThumbnailSize(message);
+
+  if (message.kind === 'voice' && transfer.type === 'available') {
+    return <VoicePlayer message={message} media={media} />;
+  }
+
+  function openViewer(): void {
+    Keyboard.dismiss();
+    navigation.navigate('MediaViewer', { contactId, id });
+  }
+
+  function getPressHandler(): (() => void) | null {
+    if (transfer.type === 'available') return openViewer;
+    if (transfer.type === 'stopped' && transfer.canRetry) return () => runAction(retryDownload(id));
+    return null;
+  }
+
+  const props = {
+    message,
+    media,
+    transfer,
+    onPress: getPressHandler(),
+    onCancel: () => runAction(cancelTransfer(id)),
+  };
+  return thumbnailSize && transfer.type !== 'stopped' ? (
+    <Thumbnail {...props} aspectRatio={thumbnailSize.aspectRatio} />
+  ) : (
+    <MediaCard {...props} />
+  );
+}

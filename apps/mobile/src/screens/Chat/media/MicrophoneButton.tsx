@@ -1,0 +1,131 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { FadeIn } from '../../../components/FadeIn';
+import { Icon } from '../../../components/Icon';
+import { createThemedStyles, sizes, spacing } from '../../../theme';
+
+const HOLD_DELAY_MS = 150;
+const CANCEL_DISTANCE = 100;
+const LOCK_DISTANCE = 72;
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+/** Each hold ends in exactly one of `onRelease`, `onSlideLeft`, `onSlideUp` and `onInterrupt`. */
+interface MicrophoneButtonProps {
+  isHeld: boolean;
+  onTap: () => void;
+  onHold: () => void;
+  /** A screen reader's activation, which cannot hold. */
+  onAccessibilityTap: () => void;
+  onRelease: () => void;
+  onSlideLeft: () => void;
+  onSlideUp: () => void;
+  /** The system took the touch away. */
+  onInterrupt: () => void;
+}
+
+export function MicrophoneButton(props: MicrophoneButtonProps): ReactNode {
+  const {
+    isHeld,
+    onTap,
+    onHold,
+    onAccessibilityTap,
+    onRelease,
+    onSlideLeft,
+    onSlideUp,
+    onInterrupt,
+  } = props;
+  const styles = useStyles();
+  /** Null unless a hold is in progress. */
+  const slide = useSharedValue<{ x: number; y: number } | null>(null);
+
+  function endHold(onEnd: () => void): void {
+    'worklet';
+    if (slide.get() === null) return;
+    slide.set(null);
+    scheduleOnRN(onEnd);
+  }
+
+  const hold = usePanGesture({
+    activateAfterLongPress: HOLD_DELAY_MS,
+    onActivate: () => {
+      slide.set({ x: 0, y: 0 });
+      scheduleOnRN(onHold);
+    },
+    onUpdate: ({ translationX, translationY }) => {
+      if (translationX <= -CANCEL_DISTANCE) endHold(onSlideLeft);
+      else if (translationY <= -LOCK_DISTANCE) endHold(onSlideUp);
+      else if (slide.get() !== null) slide.set({ x: translationX, y: translationY });
+    },
+    onDeactivate: ({ canceled }) => endHold(canceled ? onInterrupt : onRelease),
+  });
+  const tap = useTapGesture({ onActivate: () => scheduleOnRN(onTap) });
+  const gesture = useCompetingGestures(hold, tap);
+
+  // The button follows the finger along whichever axis it has moved further.
+  const slideStyle = useAnimatedStyle(() => {
+    const { x, y } = slide.get() ?? { x: 0, y: 0 };
+    return {
+      transform: [
+        { translateX: x < y ? clamp(x, -CANCEL_DISTANCE, 0) : 0 },
+        { translateY: x < y ? 0 : clamp(y, -LOCK_DISTANCE, 0) },
+      ],
+    };
+  });
+
+  return (
+    <View>
+      {isHeld && (
+        <FadeIn style={styles.lockHint}>
+          <Icon icon={LockKeyhole} size={18} color="textAccent" label="Slide up to lock" />
+          <Icon icon={ChevronUp} size={18} color="textSecondary" />
+        </FadeIn>
+      )}
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="button"
+          aria-label="Record voice message"
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={onAccessibilityTap}
+          onAccessibilityTap={onAccessibilityTap}
+        >
+          <Animated.View style={[styles.button, isHeld && styles.held, slideStyle]}>
+            <Icon icon={Mic} size={24} color={isHeld ? 'onAccent' : 'textPrimary'} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  held: { backgroundColor: colors.accent },
+  lockHint: {
+    position: 'absolute',
+    bottom: sizes.touchTarget + spacing.lg,
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surface,
+    borderWidth: sizes.hairline,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { formatDuration } from '../../../components/format';
+import { sizes } from '../../../theme';
+
+/** Below the distance that starts swipe to reply, so that scrubbing wins inside a bubble. */
+const DRAG_START_DISTANCE = 6;
+const ACCESSIBILITY_STEP = 0.1;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ScrubberProps {
+  positionMs: number;
+  durationMs: number;
+  /** Called on a tap and at the end of a drag. */
+  onSeek: (positionMs: number) => void;
+  /** Draws the track. During a drag, `fraction` follows the finger. */
+  renderTrack: (fraction: number) => ReactNode;
+}
+
+export function Scrubber({
+  positionMs,
+  durationMs,
+  onSeek,
+  renderTrack,
+}: ScrubberProps): ReactNode {
+  const [width, setWidth] = useState(1);
+  const [dragFraction, setDragFraction] = useState<number | null>(null);
+  const fraction = durationMs > 0 ? clamp(positionMs / durationMs, 0, 1) : 0;
+  const seekTo = (target: number): void => onSeek(Math.round(clamp(target, 0, 1) * durationMs));
+
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
+    onUpdate: ({ x }) => setDragFraction(clamp(x / width, 0, 1)),
+    onDeactivate: ({ x, canceled }) => {
+      if (!canceled) seekTo(x / width);
+      setDragFraction(null);
+    },
+  });
+  const tap = useTapGesture({ runOnJS: true, onActivate: ({ x }) => seekTo(x / width) });
+  const gesture = useCompetingGestures(drag, tap);
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    seekTo(fraction + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP);
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label="Playback position"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(fraction * 100)}
+        aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={styles.scrubber}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        {renderTrack(dragFraction ?? fraction)}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrubber: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,120 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { formatDuration } from '../../../components/format';
+import { Icon } from '../../../components/Icon';
+import { Spinner } from '../../../components/Spinner';
+import { Text } from '../../../components/Text';
+import type { Media } from '../../../model/media';
+import type { Message } from '../../../model/message';
+import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
+import { sizes, spacing, useTheme } from '../../../theme';
+import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
+import { useReportFailure } from '../useReportFailure';
+import { Scrubber } from './Scrubber';
+import { Waveform } from './Waveform';
+
+const UNLOADED_PLAYBACK = { phase: 'idle', positionMs: 0, rate: 1 } as const;
+
+export function VoicePlayer({ message, media }: { message: Message; media: Media }): ReactNode {
+  const { colors } = useTheme();
+  const reportFailure = useReportFailure();
+  const { phase, positionMs, rate } = useVoicePlayerStore(
+    useShallow(({ messageId, phase, positionMs, rate }) =>
+      messageId === message.id ? { phase, positionMs, rate } : UNLOADED_PLAYBACK,
+    ),
+  );
+  const play = useVoicePlayerStore((state) => state.play);
+  const pause = useVoicePlayerStore((state) => state.pause);
+  const selectNextRate = useVoicePlayerStore((state) => state.selectNextRate);
+  const isRecording = useVoiceRecorderStore((state) => state.phase === 'recording');
+
+  const { accent, secondary } = BUBBLE_COLORS[message.direction];
+  const durationMs = media.durationMs ?? 0;
+  const isPlaying = phase === 'playing';
+  const isLoaded = isPlaying || phase === 'paused';
+
+  function playFrom(startMs?: number): void {
+    if (!isRecording) play(message.id, startMs).catch(reportFailure);
+  }
+
+  return (
+    <View style={styles.player}>
+      <Pressable
+        role="button"
+        aria-label={isPlaying ? 'Pause voice message' : 'Play voice message'}
+        disabled={isRecording || phase === 'loading'}
+        style={({ pressed }) => [styles.button, (pressed || isRecording) && styles.dimmed]}
+        onPress={() => (isPlaying ? void pause() : playFrom())}
+      >
+        {phase === 'loading' ? (
+          <Spinner color={accent} />
+        ) : (
+          <Icon icon={isPlaying ? Pause : Play} color={accent} />
+        )}
+      </Pressable>
+      <Scrubber
+        positionMs={positionMs}
+        durationMs={durationMs}
+        onSeek={playFrom}
+        renderTrack={(fraction) => (
+          <Waveform
+            levels={media.waveform ?? []}
+            fit="all"
+            playedFraction={fraction}
+            color={accent}
+          />
+        )}
+      />
+      <Text
+        variant="monoSmall"
+        color={secondary}
+        maxFontSizeMultiplier={1.3}
+        style={styles.duration}
+      >
+        {formatDuration(isLoaded ? positionMs : durationMs)}
+      </Text>
+      {isLoaded && (
+        <Pressable
+          role="button"
+          aria-label={`Playback speed: ${rate}×`}
+          style={({ pressed }) => [styles.button, styles.rateButton, pressed && styles.dimmed]}
+          onPress={() => void selectNextRate().catch(reportFailure)}
+        >
+          <Text
+            variant="footnote"
+            color={accent}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.rate, { borderColor: colors[accent] }]}
+          >
+            {`${rate}×`}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -spacing.sm,
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingRight: BUBBLE_PADDING,
+  },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  duration: { marginLeft: spacing.sm },
+  rateButton: { alignItems: 'flex-end' },
+  rate: { minWidth: 36, paddingVertical: spacing.xs, borderWidth: sizes.hairline },
+  dimmed: { opacity: 0.5 },
+});

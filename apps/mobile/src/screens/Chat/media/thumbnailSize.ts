@@ -1,0 +1,19 @@
+import type { Message } from '../../../model/message';
+
+const WIDTH = 240;
+const MIN_ASPECT_RATIO = 3 / 4;
+const MAX_ASPECT_RATIO = 2;
+
+/** Null if the message shows no thumbnail. A very tall or wide picture is cropped. */
+export function getThumbnailSize({
+  kind,
+  timer,
+  media,
+}: Message): { width: number; aspectRatio: number } | null {
+  if ((kind !== 'image' && kind !== 'video') || timer === 'afterRead' || !media) return null;
+  const aspectRatio = media.width && media.height ? media.width / media.height : 1;
+  return {
+    width: WIDTH,
+    aspectRatio: Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO),
+  };
+}

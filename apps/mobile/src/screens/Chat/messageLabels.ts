@@ -1,0 +1,28 @@
+import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
+import { isolateBidi } from '../../model/text';
+
+export const KIND_LABELS: Record<MessageKind, string> = {
+  text: 'Message',
+  voice: 'Voice message',
+  image: 'Photo',
+  video: 'Video',
+  document: 'Document',
+  unsupported: 'Update Mayfly to see this message',
+  notice: 'Message gone',
+};
+
+export const NOTICE_LABELS: Record<NoticeKind, string> = {
+  expiredBeforeDelivery: 'Expired before delivery',
+  deletionPending: 'Waiting for their phone',
+  deletionConfirmed: 'Their phone confirmed the deletion',
+  connectionExpirySet: 'A countdown started for this connection',
+};
+
+export function getAuthorName(direction: Direction, contactName: string): string {
+  return direction === 'out' ? 'You' : isolateBidi(contactName);
+}
+
+export function getQuoteText(quote: Quote | null): string {
+  if (quote === null) return 'Message gone';
+  return quote.body ?? KIND_LABELS[quote.kind];
+}

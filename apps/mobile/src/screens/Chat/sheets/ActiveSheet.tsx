@@ -1,0 +1,53 @@
+import { useEffect, type ReactNode } from 'react';
+import { ConnectionExpirySheet } from '../../../components/ConnectionExpirySheet';
+import { RemoveContactSheet } from '../../../components/RemoveContactSheet';
+import type { Contact } from '../../../model/contact';
+import { useMessageListStore } from '../../../store/conversation/context';
+import type { ChatSheet } from '../chatContext';
+import { AttachMenuSheet } from '../media/AttachMenuSheet';
+import { PermissionSheet } from '../media/PermissionSheet';
+import { PickerProgress } from '../media/PickerProgress';
+import { ChatMenuSheet } from './ChatMenuSheet';
+import { LinkSheet } from './LinkSheet';
+import { MessageActionsSheet } from './MessageActionsSheet';
+import { TimerSheet } from './TimerSheet';
+
+interface ActiveSheetProps {
+  sheet: ChatSheet;
+  contact: Contact;
+  onClose: () => void;
+}
+
+export function ActiveSheet({ sheet, contact, onClose }: ActiveSheetProps): ReactNode {
+  const messageId = 'messageId' in sheet ? sheet.messageId : null;
+  const message = useMessageListStore(({ messages, removedIds }) =>
+    messages.find(({ id, kind }) => id === messageId && kind !== 'notice' && !removedIds.has(id)),
+  );
+
+  // A sheet that shows a message's content goes with that message.
+  const isMessageGone = messageId !== null && message === undefined;
+  useEffect(() => {
+    if (isMessageGone) onClose();
+  }, [isMessageGone, onClose]);
+
+  switch (sheet.type) {
+    case 'menu':
+      return <ChatMenuSheet contact={contact} onClose={onClose} />;
+    case 'timer':
+      return <TimerSheet contact={contact} onClose={onClose} />;
+    case 'connectionExpiry':
+      return <ConnectionExpirySheet contact={contact} onClose={onClose} />;
+    case 'removeContact':
+      return <RemoveContactSheet contact={contact} onClose={onClose} />;
+    case 'attach':
+      return <AttachMenuSheet onClose={onClose} />;
+    case 'systemPicker':
+      return <PickerProgress />;
+    case 'permission':
+      return <PermissionSheet access={sheet.access} onClose={onClose} />;
+    case 'messageActions':
+      return message && <MessageActionsSheet message={message} onClose={onClose} />;
+    case 'link':
+      return message && <LinkSheet url={sheet.url} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TimerIcon from 'lucide-react-native/icons/timer';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { ActionCard } from '../../../components/Card';
+import { formatTimeLeftInWords, TIMER_LABELS } from '../../../components/format';
+import { Sheet } from '../../../components/Sheet';
+import type { Contact } from '../../../model/contact';
+import { MINUTE_MS } from '../../../model/timer';
+import type { Navigation } from '../../../navigation/routes';
+import { useCurrentTime } from '../../../store/useCurrentTime';
+import { useChat } from '../chatContext';
+
+export function ChatMenuSheet(props: { contact: Contact; onClose: () => void }): ReactNode {
+  const { defaultTimer, isVerified, connectionExpiresAt } = props.contact;
+  const navigation = useNavigation<Navigation>();
+  const { contactId, hasEnded, openSheet } = useChat();
+  const now = useCurrentTime(MINUTE_MS);
+  return (
+    <Sheet label="Chat options" onClose={props.onClose}>
+      {!hasEnded && (
+        <ActionCard
+          icon={TimerIcon}
+          title="Disappearing timer"
+          description={TIMER_LABELS[defaultTimer]}
+          onPress={() => openSheet({ type: 'timer' })}
+        />
+      )}
+      <ActionCard
+        icon={ShieldCheck}
+        title="Safety fingerprint"
+        description={isVerified ? 'Verified' : 'Not verified yet'}
+        onPress={() => navigation.navigate('ContactDetails', { contactId })}
+      />
+      {!hasEnded && (
+        <ActionCard
+          icon={Hourglass}
+          title="Connection expiry"
+          description={
+            connectionExpiresAt === null
+              ? 'Off'
+              : `Ends in ${formatTimeLeftInWords(connectionExpiresAt - now)}`
+          }
+          onPress={() => openSheet({ type: 'connectionExpiry' })}
+        />
+      )}
+      <ActionCard
+        icon={UserX}
+        title="Remove contact"
+        isDestructive
+        onPress={() => openSheet({ type: 'removeContact' })}
+      />
+    </Sheet>
+  );
+}

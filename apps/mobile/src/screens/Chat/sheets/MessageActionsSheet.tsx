@@ -1,0 +1,126 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { ActionCard } from '../../../components/Card';
+import { Sheet, useCloseSheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useCopyText } from '../../../components/useCopyText';
+import { useRunAction } from '../../../components/useRunAction';
+import { REACTIONS, type Message, type Reaction } from '../../../model/message';
+import { useComposerStore, useConversationActions } from '../../../store/conversation/context';
+import { usePlatform } from '../../../store/hooks';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
+import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
+import { useChat } from '../chatContext';
+import { KIND_LABELS } from '../messageLabels';
+
+const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
+
+export function MessageActionsSheet(props: { message: Message; onClose: () => void }): ReactNode {
+  const { message, onClose } = props;
+  const { id, body, direction } = message;
+  const { hasEnded } = useChat();
+  const { deleteForMe, deleteForBoth } = useConversationActions();
+  const startReply = useComposerStore((state) => state.startReply);
+  const copyText = useCopyText();
+  const runAction = useRunAction();
+  return (
+    <Sheet label="Message actions" onClose={onClose}>
+      <MessageExcerpt message={message} />
+      {!hasEnded && <ReactionPicker message={message} />}
+      {!hasEnded && <ActionCard icon={Reply} title="Reply" onPress={() => startReply(message)} />}
+      {body !== null && <ActionCard icon={Copy} title="Copy" onPress={() => copyText(body)} />}
+      <ActionCard
+        icon={Trash}
+        title="Delete for me"
+        isDestructive
+        onPress={() => runAction(deleteForMe(id), DELETION_FAILURE)}
+      />
+      {direction === 'out' && !hasEnded && (
+        <ActionCard
+          icon={Trash}
+          title="Delete for both"
+          description="Their phone performs the deletion"
+          isDestructive
+          onPress={() => runAction(deleteForBoth(id), DELETION_FAILURE)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function MessageExcerpt({ message }: { message: Message }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fill, text } = BUBBLE_COLORS[message.direction];
+  return (
+    <View style={[styles.excerpt, { backgroundColor: colors[fill] }]}>
+      <Text color={text} numberOfLines={2}>
+        {message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
+      </Text>
+    </View>
+  );
+}
+
+function ReactionPicker({ message }: { message: Message }): ReactNode {
+  const styles = useStyles();
+  const { haptics } = usePlatform();
+  const { setReaction } = useConversationActions();
+  const closeSheet = useCloseSheet();
+  const runAction = useRunAction();
+
+  function toggleReaction(reaction: Reaction): void {
+    haptics.play('selection');
+    runAction(setReaction(message.id, reaction === message.ownReaction ? null : reaction));
+    closeSheet();
+  }
+
+  return (
+    <View style={styles.reactions}>
+      {REACTIONS.map((reaction) => {
+        const isSelected = reaction === message.ownReaction;
+        return (
+          <Pressable
+            key={reaction}
+            role="button"
+            aria-label={isSelected ? `Remove reaction ${reaction}` : `React with ${reaction}`}
+            style={({ pressed }) => [
+              styles.reaction,
+              isSelected && styles.selected,
+              pressed && styles.pressed,
+            ]}
+            onPress={() => toggleReaction(reaction)}
+          >
+            <Text variant="title" maxFontSizeMultiplier={1.3}>
+              {reaction}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  excerpt: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginBottom: spacing.sm,
+    paddingHorizontal: BUBBLE_PADDING,
+    paddingVertical: 10,
+    borderRadius: sizes.bubbleRadius,
+  },
+  reactions: { flexDirection: 'row', backgroundColor: colors.surface },
+  reaction: {
+    flex: 1,
+    minHeight: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: sizes.hairline,
+    borderColor: colors.surface,
+  },
+  selected: { borderColor: colors.textAccent, backgroundColor: colors.surfacePressed },
+  pressed: { backgroundColor: colors.surfacePressed },
+}));

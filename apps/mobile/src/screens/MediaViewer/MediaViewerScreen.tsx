@@ -1,0 +1,119 @@
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppBar } from '../../components/AppBar';
+import { Button } from '../../components/Button';
+import { formatClockTime } from '../../components/format';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useShowToast } from '../../components/Toast';
+import { useRunAction } from '../../components/useRunAction';
+import { getContactName } from '../../model/contact';
+import type { ScreenProps } from '../../navigation/routes';
+import { useContact } from '../../store/hooks';
+import { useMediaViewer } from '../../store/media/hooks';
+import type { MediaViewerState } from '../../store/media/mediaViewerStore';
+import { spacing } from '../../theme';
+import { Countdown } from '../Chat/bubble/Countdown';
+import { KIND_LABELS } from '../Chat/messageLabels';
+import { DocumentSummary, FailureState, ProgressState } from './MediaStates';
+import { VideoPlayback } from './VideoPlayback';
+import { ZoomableImage } from './ZoomableImage';
+
+export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactNode {
+  const contact = useContact(route.params.contactId);
+  const viewer = useMediaViewer(route.params);
+  const showToast = useShowToast();
+  const { message } = viewer;
+
+  const isRevoked = viewer.viewing.phase === 'revoked';
+  const hasContact = contact !== undefined;
+  useEffect(() => {
+    if (!isRevoked || !hasContact || !navigation.isFocused()) return;
+    showToast('This message is gone');
+    navigation.goBack();
+  }, [isRevoked, hasContact, navigation, showToast]);
+
+  if (!contact || isRevoked) return <Screen />;
+  const close = (): void => navigation.goBack();
+  return (
+    <Screen>
+      <AppBar
+        title={message?.direction === 'out' ? 'You' : getContactName(contact)}
+        subtitle={
+          message ? `${KIND_LABELS[message.kind]} · ${formatClockTime(message.sentAt)}` : undefined
+        }
+        trailing={
+          message && (
+            <View accessible style={styles.countdown}>
+              <Countdown
+                message={message}
+                variant="caption"
+                color="textSecondary"
+                ringColor="textAccent"
+                ringSize={18}
+              />
+            </View>
+          )
+        }
+        onClose={close}
+      />
+      <ViewerBody viewer={viewer} onClose={close} />
+    </Screen>
+  );
+}
+
+function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): ReactNode {
+  const { viewing, message, reportUnplayable, openWithAnotherApp } = props.viewer;
+  const runAction = useRunAction();
+
+  if (viewing.phase === 'opening')
+    return <ProgressState title="Decrypting" fraction={viewing.progress} />;
+  if (viewing.phase === 'failed')
+    return <FailureState error={viewing.error} onClose={props.onClose} />;
+  if (viewing.phase !== 'open' || !message?.media) return null;
+
+  const { uri } = viewing.file;
+  const caption = message.body !== null && (
+    <ScrollView tabIndex={0} style={styles.caption}>
+      <Text>{message.body}</Text>
+    </ScrollView>
+  );
+  switch (message.kind) {
+    case 'image':
+      return (
+        <>
+          <ZoomableImage uri={uri} size={message.media} onError={reportUnplayable} />
+          {caption}
+        </>
+      );
+    case 'video':
+      return <VideoPlayback uri={uri} autoPlay caption={caption} onError={reportUnplayable} />;
+    default:
+      return (
+        <>
+          <DocumentSummary file={message.media} />
+          {caption}
+          <View style={styles.footer}>
+            <Text variant="caption" color="textSecondary" align="center">
+              The app you choose can keep its own copy. Mayfly can’t make that one disappear.
+            </Text>
+            <Button
+              label="Open with…"
+              onPress={() => runAction(openWithAnotherApp(), 'No app could open this file.')}
+            />
+          </View>
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  countdown: { paddingHorizontal: spacing.sm },
+  caption: {
+    flexGrow: 0,
+    maxHeight: 110,
+    marginVertical: spacing.md,
+    paddingHorizontal: spacing.xxl,
+  },
+  footer: { gap: spacing.lg, paddingHorizontal: spacing.xxl, paddingBottom: spacing.lg },
+});

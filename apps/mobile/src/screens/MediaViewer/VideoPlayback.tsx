@@ -1,0 +1,108 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useRef, useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatDuration } from '../../components/format';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import type { VideoPlayerHandle } from '../../platform';
+import { usePlatform } from '../../store/hooks';
+import { createThemedStyles, spacing } from '../../theme';
+import { Scrubber } from '../Chat/media/Scrubber';
+import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
+
+const TOGGLE_BUTTONS = {
+  playing: { icon: Pause, label: 'Pause' },
+  paused: { icon: Play, label: 'Play' },
+  ended: { icon: RotateCcw, label: 'Play again' },
+};
+
+interface VideoPlaybackProps {
+  uri: string;
+  autoPlay?: boolean;
+  /** Shown between the picture and the controls. */
+  caption?: ReactNode;
+  onError: () => void;
+}
+
+export function VideoPlayback({
+  uri,
+  autoPlay = false,
+  caption,
+  onError,
+}: VideoPlaybackProps): ReactNode {
+  const styles = useStyles();
+  const { views } = usePlatform();
+  const playerRef = useRef<VideoPlayerHandle>(null);
+  const [phase, setPhase] = useState<keyof typeof TOGGLE_BUTTONS>(autoPlay ? 'playing' : 'paused');
+  const [positionMs, setPositionMs] = useState(0);
+  const [durationMs, setDurationMs] = useState(0);
+
+  // It stays paused after the user returns to the app.
+  const isVisible = useIsScreenVisible();
+  if (!isVisible && phase === 'playing') setPhase('paused');
+
+  function seek(targetMs: number): void {
+    playerRef.current?.seek(targetMs);
+    setPositionMs(targetMs);
+    if (phase === 'ended') setPhase('paused');
+  }
+
+  function togglePlayback(): void {
+    if (phase === 'ended') seek(0);
+    setPhase(phase === 'playing' ? 'paused' : 'playing');
+  }
+
+  return (
+    <>
+      <Pressable accessible={false} tabIndex={-1} style={styles.picture} onPress={togglePlayback}>
+        <views.VideoPlayer
+          ref={playerRef}
+          uri={uri}
+          paused={phase !== 'playing'}
+          onLoad={setDurationMs}
+          onProgress={setPositionMs}
+          onEnd={() => setPhase('ended')}
+          onError={onError}
+        />
+      </Pressable>
+      {caption}
+      <View style={styles.controls}>
+        <IconButton {...TOGGLE_BUTTONS[phase]} color="textAccent" onPress={togglePlayback} />
+        <Text variant="monoSmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {formatDuration(phase === 'ended' ? durationMs : positionMs)}
+        </Text>
+        <Scrubber
+          positionMs={phase === 'ended' ? durationMs : positionMs}
+          durationMs={durationMs}
+          onSeek={seek}
+          renderTrack={(fraction) => (
+            <View style={styles.track}>
+              <View style={[styles.playedTrack, { width: `${fraction * 100}%` }]} />
+              <View style={styles.thumb} />
+            </View>
+          )}
+        />
+        <Text variant="monoSmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {formatDuration(durationMs)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  picture: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xxl,
+    paddingVertical: spacing.sm,
+  },
+  track: { height: 3, flexDirection: 'row', alignItems: 'center', backgroundColor: colors.border },
+  playedTrack: { height: 3, backgroundColor: colors.accent },
+  thumb: { width: 10, height: 10, marginLeft: -5, backgroundColor: colors.accent },
+}));

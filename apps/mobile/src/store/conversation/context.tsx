@@ -1,0 +1,73 @@
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { Platform } from '../../platform';
+import type { Services } from '../../services';
+import { useRequiredContext, useServices } from '../context';
+import { usePlatform } from '../hooks';
+import { createVoicePlayerStore, type VoicePlayerState } from '../media/voicePlayerStore';
+import { createVoiceRecorderStore, type VoiceRecorderState } from '../media/voiceRecorderStore';
+import { createComposerStore, type ComposerState } from './composerStore';
+import { createConversationActions, type ConversationActions } from './conversationActions';
+import { createMessageListStore, type MessageListState } from './messageListStore';
+
+function createConversation(services: Services, platform: Platform, contactId: string) {
+  return {
+    actions: createConversationActions(services, contactId),
+    stores: {
+      messageList: createMessageListStore(services, platform.appState, contactId),
+      composer: createComposerStore(services, platform.appState, contactId),
+      voicePlayer: createVoicePlayerStore(services, platform.audioPlayer, contactId),
+      voiceRecorder: createVoiceRecorderStore(services, contactId),
+    },
+  };
+}
+
+type Conversation = ReturnType<typeof createConversation>;
+
+const ConversationContext = createContext<Conversation | null>(null);
+
+/** Holds one chat's stores, so that its messages leave memory when its screen closes. */
+export function ConversationProvider(props: { contactId: string; children: ReactNode }): ReactNode {
+  const { contactId, children } = props;
+  const services = useServices();
+  const platform = usePlatform();
+  const conversation = useMemo(
+    () => createConversation(services, platform, contactId),
+    [services, platform, contactId],
+  );
+
+  useEffect(() => {
+    const stopFunctions = Object.values(conversation.stores).map((store) =>
+      store.getState().start(),
+    );
+    return () => stopFunctions.forEach((stop) => stop());
+  }, [conversation]);
+
+  return <ConversationContext value={conversation}>{children}</ConversationContext>;
+}
+
+function useConversation(): Conversation {
+  return useRequiredContext(ConversationContext, 'ConversationContext');
+}
+
+export function useConversationActions(): ConversationActions {
+  return useConversation().actions;
+}
+
+export function useMessageListStore<Value>(selector: (state: MessageListState) => Value): Value {
+  return useStore(useConversation().stores.messageList, selector);
+}
+
+export function useComposerStore<Value>(selector: (state: ComposerState) => Value): Value {
+  return useStore(useConversation().stores.composer, selector);
+}
+
+export function useVoicePlayerStore<Value>(selector: (state: VoicePlayerState) => Value): Value {
+  return useStore(useConversation().stores.voicePlayer, selector);
+}
+
+export function useVoiceRecorderStore<Value>(
+  selector: (state: VoiceRecorderState) => Value,
+): Value {
+  return useStore(useConversation().stores.voiceRecorder, selector);
+}

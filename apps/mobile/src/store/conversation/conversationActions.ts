@@ -1,0 +1,38 @@
+import type { PickableKind } from '../../model/attachment';
+import type { Message, Reaction } from '../../model/message';
+import type { CaptureSource, PickedFile } from '../../platform';
+import type { Services } from '../../services';
+import { isReadWhenVisible } from './messageWindow';
+
+/** Commands on one conversation. Their results reach the list through `messagesChanged`. */
+export interface ConversationActions {
+  /** Marks as read those of `visibleMessages` that are read by being seen. */
+  markVisible: (visibleMessages: Message[]) => Promise<void>;
+  resend: (id: string) => Promise<void>;
+  deleteForMe: (id: string) => Promise<void>;
+  deleteForBoth: (id: string) => Promise<void>;
+  setReaction: (id: string, reaction: Reaction | null) => Promise<void>;
+  cancelTransfer: (id: string) => Promise<void>;
+  retryDownload: (id: string) => Promise<void>;
+  /** Resolves to null if the user cancels the picker. */
+  pickFile: (kind: PickableKind, source: CaptureSource) => Promise<PickedFile | null>;
+}
+
+export function createConversationActions(
+  { messages, media }: Services,
+  contactId: string,
+): ConversationActions {
+  return {
+    async markVisible(visibleMessages) {
+      const ids = visibleMessages.filter(isReadWhenVisible).map((message) => message.id);
+      if (ids.length > 0) await messages.markRead(contactId, ids);
+    },
+    resend: (id) => messages.resend({ contactId, id }),
+    deleteForMe: (id) => messages.deleteForMe({ contactId, id }),
+    deleteForBoth: (id) => messages.deleteForBoth({ contactId, id }),
+    setReaction: (id, reaction) => messages.setReaction({ contactId, id }, reaction),
+    cancelTransfer: (id) => media.cancelTransfer({ contactId, id }),
+    retryDownload: (id) => media.retryDownload({ contactId, id }),
+    pickFile: (kind, source) => media.pickFile(kind, source),
+  };
+}

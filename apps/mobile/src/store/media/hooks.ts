@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import type { MessageKey } from '../../model/message';
+import type { Unsubscribe } from '../../platform';
+import { useServices } from '../context';
+import { usePlatform } from '../hooks';
+import {
+  createAttachmentPreviewStore,
+  type AttachmentPreviewState,
+  type AttachmentSource,
+} from './attachmentPreviewStore';
+import { createMediaViewerStore, type MediaViewerState } from './mediaViewerStore';
+
+/** Creates a store once, runs it while the caller is mounted, and returns its state. */
+function useScreenStore<State extends { start: () => Unsubscribe }>(
+  create: () => StoreApi<State>,
+): State {
+  const [store] = useState(create);
+  useEffect(() => store.getState().start(), [store]);
+  return useStore(store);
+}
+
+export function useAttachmentPreview(source: AttachmentSource): AttachmentPreviewState {
+  const services = useServices();
+  return useScreenStore(() => createAttachmentPreviewStore(services, source));
+}
+
+export function useMediaViewer(key: MessageKey): MediaViewerState {
+  const services = useServices();
+  const { sharing } = usePlatform();
+  return useScreenStore(() => createMediaViewerStore(services, sharing, key));
+}

@@ -1,0 +1,107 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { AttachmentError, type OpenedMedia } from '../../model/attachment';
+import type { AudioPlayer, Unsubscribe } from '../../platform';
+import type { Services } from '../../services';
+
+const PLAYBACK_RATES = [1, 1.5, 2];
+
+export interface VoicePlayerState {
+  /** The voice message that is loaded. One plays at a time. */
+  messageId: string | null;
+  phase: 'idle' | 'loading' | 'playing' | 'paused';
+  positionMs: number;
+  rate: number;
+
+  /** The returned function ends playback and deletes the plaintext. */
+  start: () => Unsubscribe;
+  /** Plays from `positionMs`, or resumes if it is omitted. Rejects with AttachmentError. */
+  play: (messageId: string, positionMs?: number) => Promise<void>;
+  pause: () => Promise<void>;
+  selectNextRate: () => Promise<void>;
+}
+
+export function createVoicePlayerStore(
+  services: Pick<Services, 'media'>,
+  audioPlayer: AudioPlayer,
+  contactId: string,
+): StoreApi<VoicePlayerState> {
+  const mutex = new Mutex();
+  let openedMedia: OpenedMedia | null = null;
+
+  return createStore<VoicePlayerState>((set, get) => {
+    async function unload(): Promise<void> {
+      const media = openedMedia;
+      openedMedia = null;
+      set({ messageId: null, phase: 'idle', positionMs: 0 });
+      if (media === null) return;
+      // The plaintext must be deleted even if the player has already failed.
+      await audioPlayer.stop().catch(() => undefined);
+      await media.close();
+    }
+
+    function unloadMessage(messageId: string | null): void {
+      void mutex.runExclusive(async () => {
+        if (messageId === null || get().messageId === messageId) await unload();
+      });
+    }
+
+    async function load(messageId: string): Promise<void> {
+      await unload();
+      set({ messageId, phase: 'loading' });
+      const handleEnd = () => unloadMessage(messageId);
+      openedMedia = await services.media.openMedia(
+        { contactId, id: messageId },
+        { onRevoked: handleEnd },
+      );
+      await audioPlayer.start(openedMedia.path, {
+        onProgress: (positionMs) => set({ positionMs }),
+        onEnd: handleEnd,
+      });
+    }
+
+    function runCommand(command: () => Promise<void>): Promise<void> {
+      return mutex.runExclusive(async () => {
+        try {
+          await command();
+        } catch (error) {
+          await unload();
+          throw error instanceof AttachmentError ? error : new AttachmentError('unplayable');
+        }
+      });
+    }
+
+    return {
+      messageId: null,
+      phase: 'idle',
+      positionMs: 0,
+      rate: 1,
+
+      start: () => () => unloadMessage(null),
+
+      play: (messageId, positionMs) =>
+        runCommand(async () => {
+          if (get().messageId !== messageId) await load(messageId);
+          else if (get().phase === 'paused') await audioPlayer.resume();
+          await audioPlayer.setRate(get().rate);
+          if (positionMs !== undefined) await audioPlayer.seek(positionMs);
+          set({ phase: 'playing', positionMs: positionMs ?? get().positionMs });
+        }),
+
+      pause: () =>
+        mutex.runExclusive(async () => {
+          if (get().phase !== 'playing') return;
+          await audioPlayer.pause().then(() => set({ phase: 'paused' }), unload);
+        }),
+
+      selectNextRate: () =>
+        runCommand(async () => {
+          const rate = PLAYBACK_RATES[PLAYBACK_RATES.indexOf(get().rate) + 1] ?? 1;
+          set({ rate });
+          // Android's MediaPlayer starts playing when its rate is set, so a paused one waits.
+          if (get().phase === 'playing') await audioPlayer.setRate(rate);
+        }),
+    };
+  });
+}
