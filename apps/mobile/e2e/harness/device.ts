@@ -1,0 +1,210 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { DeviceSettings, DeviceState } from '../../dev/deviceState';
+import { captureScreenshot } from './screenshot';
+
+const READ_DELAY_MS = 1000;
+
+export type Visibility = 'With nickname' | 'Without name';
+
+/** One phone: a browser context that runs the preview at full size. */
+export class Device {
+  readonly pageErrors: string[] = [];
+  readonly requestedUrls: string[] = [];
+  /** Known once the app has contacted the relay. */
+  deviceId = '';
+
+  constructor(
+    readonly page: Page,
+    private readonly relayUrl: string,
+  ) {
+    page.on('pageerror', (error) => this.pageErrors.push(error.stack ?? error.message));
+    page.on('websocket', (socket) => this.requestedUrls.push(socket.url()));
+    page.context().on('request', (request) => {
+      this.requestedUrls.push(request.url());
+      if (request.url() === `${relayUrl}/auth/nonce`) {
+        this.deviceId = request.postDataJSON().deviceId;
+      }
+    });
+  }
+
+  // The process and its environment
+
+  /** Starts the app, or kills and restarts it. Storage and earlier settings are kept. */
+  async launch(settings: Partial<DeviceSettings> = {}): Promise<void> {
+    const parameters = new URLSearchParams({
+      device: 'test',
+      relay: this.relayUrl,
+      settings: JSON.stringify(settings),
+    });
+    await this.page.goto(`${process.env.PREVIEW_URL}?${parameters}`);
+    await this.page.waitForFunction(() => window.deviceControls !== undefined, null, {
+      timeout: 60_000,
+    });
+  }
+
+  async kill(): Promise<void> {
+    await this.page.goto('about:blank');
+  }
+
+  async configure(settings: Partial<DeviceSettings>): Promise<void> {
+    await this.page.evaluate((state) => window.deviceControls!.store.setState(state), settings);
+  }
+
+  getState(): Promise<DeviceState> {
+    return this.page.evaluate(() => window.deviceControls!.store.getState());
+  }
+
+  /** A killed app reads the offset from the relay at its next start. */
+  async setClockOffset(offsetMs: number): Promise<void> {
+    await this.page.evaluate((offset) => window.deviceControls?.setClockOffset(offset), offsetMs);
+  }
+
+  async fireWake(): Promise<void> {
+    await this.page.evaluate(() => window.deviceControls!.fireWake());
+  }
+
+  /** Restarts the app with a network but no route to the relay. The result restores the route. */
+  async blockRelay(): Promise<() => void> {
+    let isBlocked = true;
+    await this.page.route(`${this.relayUrl}/auth/nonce`, (route) =>
+      isBlocked ? route.abort() : route.continue(),
+    );
+    await this.launch();
+    return () => (isBlocked = false);
+  }
+
+  /** Holds the current screen of `other` in front of this phone's camera. */
+  async pointCameraAt(other: Device): Promise<void> {
+    const image = await other.page.screenshot({ scale: 'css' });
+    await this.configure({ cameraImageUrl: `data:image/png;base64,${image.toString('base64')}` });
+  }
+
+  /** Writes build/screenshots/NAME-{dark,light}.png and checks both with axe-core. */
+  captureScreenshot(name: string): Promise<void> {
+    return captureScreenshot(this.page, name);
+  }
+
+  // Elements. Screens lower in the stack stay in the DOM, so each locator is limited to visible ones.
+
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getTestId(testId: string): Locator {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  /** Finds a button, radio button or switch whose accessible name starts with `name`. */
+  getControl(name: string): Locator {
+    const pattern = new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(?!\\w)`);
+    return (['button', 'radio', 'switch', 'checkbox', 'link'] as const)
+      .map((role) => this.page.getByRole(role, { name: pattern }))
+      .reduce((first, second) => first.or(second));
+  }
+
+  getField(name: string | RegExp): Locator {
+    return this.page.getByRole('textbox', { name });
+  }
+
+  getBubble(text: string | RegExp): Locator {
+    return this.getTestId('message-bubble').filter({ hasText: text });
+  }
+
+  /** The whole row of a list whose title is `title`. */
+  getRow(title: string): Locator {
+    return this.getText(title).locator('../..');
+  }
+
+  /** `status` is "Pending", "Sent", "Delivered" or "Read". */
+  getStatusIcon(text: string, status: string): Locator {
+    return this.getBubble(text).getByLabel(status, { exact: true });
+  }
+
+  // Actions
+
+  /** Taps each control in turn. Of several matches, a sheet's is the last. */
+  async tap(...names: string[]): Promise<void> {
+    for (const name of names) {
+      await this.getControl(name).last().click();
+    }
+  }
+
+  /** Taps a button in the sheet titled `title`, and waits for the sheet to close. */
+  async confirm(title: string | RegExp, buttonName: string): Promise<void> {
+    const sheet = this.page.getByRole('group', { name: title });
+    await sheet.getByRole('button', { name: buttonName, exact: true }).click();
+    await expect(sheet).toBeHidden();
+  }
+
+  /** For a test that expects no read: waits longer than the chat takes to mark a message read. */
+  async waitPastReadDelay(): Promise<void> {
+    await this.page.waitForTimeout(READ_DELAY_MS);
+  }
+
+  async longPress(text: string): Promise<void> {
+    await this.getBubble(text).hover();
+    await this.page.mouse.down();
+    await expect(this.page.getByRole('group', { name: 'Message actions' })).toBeVisible();
+    await this.page.mouse.up();
+  }
+
+  /** From First launch to Chats. */
+  async onboard(nickname = ''): Promise<void> {
+    await this.getField(/nickname/i).fill(nickname);
+    await this.tap('Get started');
+    await expect(this.getText('No connections yet')).toBeVisible();
+  }
+
+  /** From Chats to Show Code. Resolves to the code. */
+  async createCode(visibility?: Visibility): Promise<string> {
+    await this.tap('Pair', ...(visibility ? [visibility] : []), 'Create code');
+    const code = this.getTestId('pairing-code');
+    await expect(code).toHaveText(/^\w{4}\W\w{4}$/);
+    return (await code.innerText()).replace(/\W/, '');
+  }
+
+  /** From Chats to Join, where it submits `code`. */
+  async enterCode(code: string): Promise<void> {
+    await this.tap('Pair', 'Enter code');
+    await this.getField(/code/i).fill(code);
+    await this.tap('Join');
+  }
+
+  /** From Chats to the new chat, on both devices. This device is the initiator. */
+  async pairWith(joiner: Device): Promise<void> {
+    await joiner.enterCode(await this.createCode());
+    await Promise.all([this.tap('Open chat'), joiner.tap('Open chat')]);
+    await expect(this.getField('Message')).toBeVisible();
+    await expect(joiner.getField('Message')).toBeVisible();
+  }
+
+  /** From Chats to the chat. */
+  async openChat(contactName: string): Promise<void> {
+    await this.tap(contactName);
+    await expect(this.getControl('Chat menu')).toBeVisible();
+  }
+
+  /** Kills the app, starts it again and opens the chat. */
+  async relaunchIntoChat(contactName: string, settings?: Partial<DeviceSettings>): Promise<void> {
+    await this.launch(settings);
+    await this.openChat(contactName);
+  }
+
+  async setTimer(label: string): Promise<void> {
+    await this.tap('Disappearing timer:', label);
+    await expect(this.getControl(`Disappearing timer: ${label}`)).toBeVisible();
+  }
+
+  async send(text: string): Promise<void> {
+    await this.getField('Message').fill(text);
+    await this.tap('Send');
+    await expect(this.getBubble(text)).toBeVisible();
+  }
+
+  /** Sends `text` and waits until `recipient`, whose chat is open, has read it. */
+  async sendUntilRead(text: string, recipient: Device): Promise<void> {
+    await this.send(text);
+    await expect(recipient.getBubble(text)).toBeVisible();
+    await expect(this.getStatusIcon(text, 'Read')).toBeVisible();
+  }
+}
