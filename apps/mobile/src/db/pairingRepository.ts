@@ -4,19 +4,29 @@ export interface StoredCode {
   code: string;
   /** Null once the claim has been stored as a contact. */
   prekeySecrets: Uint8Array | null;
+  isCancelled: 0 | 1;
 }
 
 export function listCodes(reader: Reader): Promise<StoredCode[]> {
   return reader.selectRows(
-    'SELECT code, prekey_secrets AS prekeySecrets FROM pairing_codes ORDER BY rowid',
+    `SELECT code, prekey_secrets AS prekeySecrets, is_cancelled AS isCancelled FROM pairing_codes
+     ORDER BY rowid`,
   );
 }
 
-export function saveCode(transaction: Transaction, code: StoredCode): Promise<void> {
-  return transaction.execute('INSERT OR REPLACE INTO pairing_codes VALUES (?, ?)', [
-    code.code,
-    code.prekeySecrets,
-  ]);
+export function saveCode(
+  transaction: Transaction,
+  code: string,
+  prekeySecrets: Uint8Array | null,
+): Promise<void> {
+  return transaction.execute(
+    'INSERT OR REPLACE INTO pairing_codes (code, prekey_secrets) VALUES (?, ?)',
+    [code, prekeySecrets],
+  );
+}
+
+export function markCodeCancelled(transaction: Transaction, code: string): Promise<void> {
+  return transaction.execute('UPDATE pairing_codes SET is_cancelled = 1 WHERE code = ?', [code]);
 }
 
 export function deleteCode(transaction: Transaction, code: string): Promise<void> {
@@ -26,7 +36,7 @@ export function deleteCode(transaction: Transaction, code: string): Promise<void
 /** An unpair is ready once the control messages queued for that device have been sent. */
 export function listPendingUnpairs(
   reader: Reader,
-): Promise<{ deviceId: string; isReady: number }[]> {
+): Promise<{ deviceId: string; isReady: 0 | 1 }[]> {
   return reader.selectRows(
     `SELECT device_id AS deviceId,
        NOT EXISTS (

@@ -1,48 +1,46 @@
 import type { Reader, Transaction } from './transaction';
 
 export interface StoredSession {
-  sharedKey: Uint8Array;
-  bundleHash: string | null;
-  state: Uint8Array;
-}
-
-interface SessionState {
   state: Uint8Array;
   canEncrypt: boolean;
+  skippedKeysExpireAt: number | null;
 }
 
-export function findSession(reader: Reader, contactId: string): Promise<StoredSession | null> {
-  return reader.selectRow(
-    `SELECT shared_key AS sharedKey, bundle_hash AS bundleHash, state FROM sessions
-     WHERE contact_id = ?`,
-    [contactId],
+export function findSessionState(reader: Reader, contactId: string): Promise<Uint8Array | null> {
+  return reader.selectValue('SELECT state FROM sessions WHERE contact_id = ?', [contactId]);
+}
+
+export function findBundleHash(reader: Reader, contactId: string): Promise<string | null> {
+  return reader.selectValue('SELECT bundle_hash FROM sessions WHERE contact_id = ?', [contactId]);
+}
+
+export function listContactIdsWithExpiredKeys(reader: Reader): Promise<string[]> {
+  return reader.selectValues('SELECT contact_id FROM sessions WHERE skipped_keys_expire_at <= ?', [
+    reader.now,
+  ]);
+}
+
+export function upsertSession(
+  transaction: Transaction,
+  contactId: string,
+  session: StoredSession,
+): Promise<void> {
+  return transaction.execute(
+    `INSERT INTO sessions (contact_id, can_encrypt, skipped_keys_expire_at, state)
+     VALUES (?, ?, ?, ?)
+     ON CONFLICT (contact_id) DO UPDATE SET can_encrypt = excluded.can_encrypt,
+       skipped_keys_expire_at = excluded.skipped_keys_expire_at, state = excluded.state`,
+    [contactId, Number(session.canEncrypt), session.skippedKeysExpireAt, session.state],
   );
 }
 
-export function listSessionContactIds(reader: Reader): Promise<string[]> {
-  return reader.selectValues('SELECT contact_id FROM sessions');
-}
-
-export async function replaceSession(
+export function setBundleHash(
   transaction: Transaction,
   contactId: string,
-  session: StoredSession & SessionState,
+  bundleHash: string | null,
 ): Promise<void> {
-  await transaction.execute(
-    `INSERT OR REPLACE INTO sessions (contact_id, shared_key, bundle_hash, can_encrypt, state)
-     VALUES (?, ?, ?, ?, ?)`,
-    [contactId, session.sharedKey, session.bundleHash, Number(session.canEncrypt), session.state],
-  );
-}
-
-export async function updateSessionState(
-  transaction: Transaction,
-  contactId: string,
-  { state, canEncrypt }: SessionState,
-): Promise<void> {
-  await transaction.execute('UPDATE sessions SET state = ?, can_encrypt = ? WHERE contact_id = ?', [
-    state,
-    Number(canEncrypt),
+  return transaction.execute('UPDATE sessions SET bundle_hash = ? WHERE contact_id = ?', [
+    bundleHash,
     contactId,
   ]);
 }

@@ -1,5 +1,6 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { encodeUtf8 } from './encoding';
 import { normalizeSingleLine } from './text';
 
 export { countGraphemes };
@@ -22,7 +23,7 @@ export function isNicknameTooLong(input: string): boolean {
   const nickname = normalizeNickname(input) ?? '';
   return (
     countGraphemes(nickname) > MAX_NICKNAME_LENGTH ||
-    new TextEncoder().encode(nickname).length > MAX_NICKNAME_BYTES
+    encodeUtf8(nickname).length > MAX_NICKNAME_BYTES
   );
 }
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../model/timer';
-import type { Clock, Unsubscribe } from '../platform';
+import type { AppStateMonitor, Clock, Unsubscribe } from '../platform';
 
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
@@ -9,6 +9,11 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Does not yield in the background, where there is no UI and timers may not run. */
+export async function yieldToUi(appState: AppStateMonitor): Promise<void> {
+  if (appState.getState() !== 'background') await yieldToEventLoop();
+}
+
 /** Owns the timers and listeners of a group of services, so that they all stop together. */
 export class TaskScope {
   private readonly cleanups = new Set<() => void>();
@@ -16,8 +21,13 @@ export class TaskScope {
 
   constructor(
     private readonly clock: Pick<Clock, 'schedule'>,
-    readonly reportError: (error: unknown) => void,
+    private readonly onError: (error: unknown) => void,
   ) {}
+
+  /** Work that the stop itself interrupted is not reported. */
+  readonly reportError = (error: unknown): void => {
+    if (!this.hasStopped) this.onError(error);
+  };
 
   get isStopped(): boolean {
     return this.hasStopped;
@@ -88,7 +98,6 @@ export class BackgroundTask {
         await this.work();
         this.retryDelayMs = FIRST_RETRY_DELAY_MS;
       } catch (error) {
-        if (this.scope.isStopped) break;
         this.scope.reportError(error);
         this.requestAfter(this.retryDelayMs);
         this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);

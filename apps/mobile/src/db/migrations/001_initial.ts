@@ -4,7 +4,8 @@ export const INITIAL_SCHEMA = [
   `CREATE TABLE pairing_codes (
     code TEXT PRIMARY KEY,
     -- NULL once the claim has been stored as a contact and only the collect call remains.
-    prekey_secrets BLOB
+    prekey_secrets BLOB,
+    is_cancelled INTEGER NOT NULL DEFAULT 0
   )`,
 
   `CREATE TABLE contacts (
@@ -27,10 +28,10 @@ export const INITIAL_SCHEMA = [
 
   `CREATE TABLE sessions (
     contact_id TEXT PRIMARY KEY REFERENCES contacts ON DELETE CASCADE,
-    shared_key BLOB NOT NULL,
     -- Identifies the prekey bundle that a joiner used. NULL for an initiator.
     bundle_hash TEXT,
     can_encrypt INTEGER NOT NULL,
+    skipped_keys_expire_at INTEGER,
     state BLOB NOT NULL
   )`,
 

@@ -1,0 +1,112 @@
+import type { ConnectionStatus } from '../../model/connection';
+import { SECOND_MS } from '../../model/timer';
+import type { ServiceContext } from '../context';
+
+/** How long a first attempt can take before the status becomes `offline`. */
+const CONNECTING_GRACE_MS = 3 * SECOND_MS;
+
+/** Keeps the socket open in the foreground, and in the background only during `keepConnected`. */
+export class ConnectionManager {
+  private status: ConnectionStatus = 'connecting';
+  private isEnabled = false;
+  private holdCount = 0;
+  private cancelGraceTimer?: () => void;
+  private attemptListeners: ((isConnected: boolean) => void)[] = [];
+
+  constructor(private readonly context: ServiceContext) {
+    const { events } = context.socket;
+    events.on('connected', () => this.finishAttempt(true));
+    events.on('connectFailed', () => this.finishAttempt(false));
+    events.on('disconnected', () => {
+      if (this.isEnabled) this.setStatus('offline');
+    });
+    context.scope.addCleanup(() => this.disconnect());
+  }
+
+  readonly getStatus = (): ConnectionStatus => this.status;
+
+  /** False without a network and while the socket is closed on purpose. */
+  canConnect(): boolean {
+    return this.isEnabled && this.context.platform.network.isConnected();
+  }
+
+  /** Opens or closes the socket to match the app state. */
+  update(): void {
+    const { platform, scope } = this.context;
+    const isNeeded = platform.appState.getState() !== 'background' || this.holdCount > 0;
+    if (isNeeded && !scope.isStopped) this.connect();
+    else this.disconnect();
+  }
+
+  /** Keeps the socket open until `work` settles or `timeoutMs` passes. */
+  async keepConnected(timeoutMs: number, work: () => Promise<void>): Promise<void> {
+    let cancelTimeout: (() => void) | undefined;
+    const timeout = new Promise<void>((resolve) => {
+      cancelTimeout = this.context.scope.schedule(timeoutMs, resolve);
+    });
+    this.holdCount += 1;
+    this.update();
+    try {
+      await Promise.race([work(), timeout]);
+    } finally {
+      cancelTimeout?.();
+      this.holdCount -= 1;
+      this.update();
+    }
+  }
+
+  /** Makes one attempt at once if the socket is closed, and resolves to whether it is open. */
+  async ensureConnected(): Promise<boolean> {
+    if (!this.canConnect()) return false;
+    if (this.verifyClock() && this.context.socket.isConnected()) return true;
+    return new Promise((resolve) => {
+      this.attemptListeners.push(resolve);
+      this.context.socket.connect();
+    });
+  }
+
+  /** If the wall clock has changed, returns false and reconnects, which fetches the relay's time. */
+  verifyClock(): boolean {
+    if (this.context.clock.isVerified()) return true;
+    if (this.context.socket.isConnected()) {
+      this.disconnect();
+      this.connect();
+    }
+    return false;
+  }
+
+  private connect(): void {
+    if (!this.isEnabled) {
+      this.isEnabled = true;
+      this.setStatus(this.canConnect() ? 'connecting' : 'offline');
+      this.cancelGraceTimer = this.context.scope.schedule(CONNECTING_GRACE_MS, () =>
+        this.setStatus('offline'),
+      );
+    }
+    this.context.socket.connect();
+  }
+
+  private disconnect(): void {
+    this.isEnabled = false;
+    this.context.socket.disconnect();
+    // The next foreground starts from this status, so the offline banner does not flash.
+    this.setStatus('connecting');
+    this.notifyAttemptListeners(false);
+  }
+
+  private finishAttempt(isConnected: boolean): void {
+    this.setStatus(isConnected ? 'online' : 'offline');
+    this.notifyAttemptListeners(isConnected);
+  }
+
+  private notifyAttemptListeners(isConnected: boolean): void {
+    this.attemptListeners.splice(0).forEach((listener) => listener(isConnected));
+  }
+
+  private setStatus(status: ConnectionStatus): void {
+    this.cancelGraceTimer?.();
+    if (status === this.status) return;
+    this.status = status;
+    this.context.events.emit('connectionChanged', status);
+  }
+}

@@ -1,0 +1,61 @@
+import { findMessage, hasUnreadMessages } from '../../db/messageQueries';
+import type { Reader } from '../../db/transaction';
+import type { MessageKey } from '../../model/message';
+import { BackgroundTask } from '../backgroundTask';
+import type { ServiceContext } from '../context';
+import type { Inbox } from '../inbox/inbox';
+
+/**
+ * Shows "New message" for a message that arrives in the background, and cancels it when the app is
+ * opened or no unread message remains.
+ */
+export class Notifications {
+  private readonly task: BackgroundTask;
+  private receivedMessages: MessageKey[] = [];
+  /** A notification can be left from an earlier process. */
+  private mayBeShowing = true;
+
+  constructor(
+    private readonly context: ServiceContext,
+    inbox: Inbox,
+  ) {
+    const { events, platform, scope } = context;
+    this.task = new BackgroundTask(scope, () => this.synchronize());
+    inbox.events.on('received', (messages) => {
+      this.receivedMessages = this.receivedMessages.concat(messages);
+      this.task.request();
+    });
+    events.on('contactsChanged', this.task.request);
+    scope.addCleanup(platform.appState.onChange(this.task.request));
+  }
+
+  update(): Promise<void> {
+    return this.task.run();
+  }
+
+  private async synchronize(): Promise<void> {
+    const { database, platform, scope } = this.context;
+    const messages = this.receivedMessages.splice(0);
+    const appState = platform.appState.getState();
+
+    const shouldNotify =
+      appState === 'background' && (await database.read((reader) => isAnyUnread(reader, messages)));
+    if (shouldNotify) {
+      if (scope.isStopped) return;
+      this.mayBeShowing = true;
+      await platform.notifier.showNewMessage();
+    } else if (this.mayBeShowing) {
+      if (appState !== 'active' && (await database.read(hasUnreadMessages))) return;
+      await platform.notifier.cancelAll();
+      this.mayBeShowing = false;
+    }
+  }
+}
+
+/** The pull that brought a message may also have deleted it. */
+async function isAnyUnread(reader: Reader, keys: MessageKey[]): Promise<boolean> {
+  for (const key of keys) {
+    if ((await findMessage(reader, key))?.status === 'delivered') return true;
+  }
+  return false;
+}

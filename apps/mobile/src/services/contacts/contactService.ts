@@ -1,0 +1,78 @@
+import {
+  findContacts,
+  listContacts,
+  readDraft,
+  shortenConnection,
+  updateContact,
+} from '../../db/contactRepository';
+import type { Contact } from '../../model/contact';
+import { parseNickname } from '../../model/nickname';
+import { removeUnprintableCharacters } from '../../model/text';
+import { TIMER_DURATIONS_MS, type ConnectionLifetime, type Timer } from '../../model/timer';
+import {
+  checkVerificationPayload,
+  createVerificationPayload,
+  type VerificationResult,
+} from '../../model/verification';
+import type { ServiceContext } from '../context';
+import { replaceConnectionExpiryNotice } from '../messages/notices';
+import { enqueueControl } from '../outbox/enqueue';
+import { removeContact } from './removeContact';
+
+export interface ContactService {
+  /** Most recently active first. */
+  listContacts(): Promise<Contact[]>;
+  getContacts(ids: string[]): Promise<Contact[]>;
+  setTimer(id: string, timer: Timer): Promise<void>;
+  setLocalName(id: string, input: string): Promise<void>;
+  setVerified(id: string, isVerified: boolean): Promise<void>;
+  /** The content of this device's verification QR code. */
+  getVerificationPayload(id: string): string;
+  /** A match sets the verified mark, and a mismatch removes it. */
+  verifyScan(id: string, payload: string): Promise<VerificationResult>;
+  /** Has no effect if the connection already ends sooner. */
+  setConnectionLifetime(id: string, lifetime: ConnectionLifetime): Promise<void>;
+  removeContact(id: string): Promise<void>;
+  getDraft(id: string): Promise<string>;
+  saveDraft(id: string, text: string): Promise<void>;
+}
+
+export function createContactService({ database, identity }: ServiceContext): ContactService {
+  const setVerified = (id: string, isVerified: boolean) =>
+    database.write((transaction) => updateContact(transaction, id, 'isVerified', isVerified));
+
+  return {
+    listContacts: () => database.read(listContacts),
+    getContacts: (ids) => database.read((reader) => findContacts(reader, ids)),
+    setTimer: (id, timer) =>
+      database.write((transaction) => updateContact(transaction, id, 'defaultTimer', timer)),
+    setLocalName: (id, input) =>
+      database.write((transaction) =>
+        updateContact(transaction, id, 'localName', parseNickname(input)),
+      ),
+    setVerified,
+    getVerificationPayload: (id) => createVerificationPayload(identity.deviceId, id),
+
+    async verifyScan(id, payload) {
+      const result = checkVerificationPayload(payload, identity.deviceId, id);
+      if (result !== 'notVerificationCode') await setVerified(id, result === 'verified');
+      return result;
+    },
+
+    setConnectionLifetime: (id, lifetime) =>
+      database.write(async (transaction) => {
+        const expiresAt = transaction.now + TIMER_DURATIONS_MS[lifetime];
+        if (!(await shortenConnection(transaction, id, expiresAt))) return;
+        await replaceConnectionExpiryNotice(transaction, id, 'out');
+        await enqueueControl(transaction, id, { kind: 'connectionExpiry', expiresAt });
+      }),
+
+    removeContact: (id) =>
+      database.write((transaction) => removeContact(transaction, identity, id)),
+    getDraft: (id) => database.read((reader) => readDraft(reader, id)),
+    saveDraft: (id, text) =>
+      database.write((transaction) =>
+        updateContact(transaction, id, 'draft', text.trim() && removeUnprintableCharacters(text)),
+      ),
+  };
+}

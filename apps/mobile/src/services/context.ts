@@ -1,0 +1,40 @@
+import type { Emitter } from 'mitt';
+
+import type { RelayHttpClient } from '../api/relayHttpClient';
+import type { RelaySocket } from '../api/relaySocket';
+import type { Identity } from '../crypto/keys';
+import type { Database } from '../db/database';
+import type { ConnectionStatus } from '../model/connection';
+import type { Subscription } from '../model/subscription';
+import type { Platform } from '../platform';
+import type { TaskScope } from './backgroundTask';
+import type { CorrectedClock } from './time/correctedClock';
+
+export type ServiceEvents = {
+  /** Added, changed (message counts included) or removed. */
+  contactsChanged: { contactIds: string[] };
+  /** Inserted, updated or deleted. Includes replies whose quote changed, and media progress. */
+  messagesChanged: { contactId: string; ids: string[] };
+  /** A peer has claimed one of this device's codes. */
+  paired: { contactId: string; code: string };
+  connectionChanged: ConnectionStatus;
+  subscriptionChanged: Subscription;
+  lockChanged: undefined;
+  nicknameChanged: string | null;
+  /** The relay has reported its time. `deltaMs` is negative if the clock was fast. */
+  clockCorrected: { deltaMs: number };
+  /** A background task has failed and will be retried. */
+  taskFailed: unknown;
+};
+
+/** The dependencies that all services of one identity share. */
+export interface ServiceContext {
+  platform: Platform;
+  identity: Identity;
+  database: Database;
+  clock: CorrectedClock;
+  scope: TaskScope;
+  events: Emitter<ServiceEvents>;
+  http: RelayHttpClient;
+  socket: RelaySocket;
+}

@@ -1,0 +1,83 @@
+import { shortenConnection } from '../../db/contactRepository';
+import { queueRelayMediaDeletion } from '../../db/mediaRepository';
+import { findMessage } from '../../db/messageQueries';
+import {
+  deleteMessages,
+  setOutgoingStatus,
+  setPeerReaction,
+  setReadAt,
+} from '../../db/messageRepository';
+import { insertTombstones } from '../../db/tombstoneRepository';
+import type { Transaction } from '../../db/transaction';
+import type { MessageKey } from '../../model/message';
+import { TIMER_DURATIONS_MS } from '../../model/timer';
+import {
+  confirmDeletionNotice,
+  deleteUndeliveredNotices,
+  replaceConnectionExpiryNotice,
+} from '../messages/notices';
+import type { Control } from '../messages/payloads';
+import { enqueueControl } from '../outbox/enqueue';
+
+const MAX_CONNECTION_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
+
+/** A control message affects only the conversation with `contactId`, its sender. */
+export async function applyControl(
+  transaction: Transaction,
+  contactId: string,
+  control: Control,
+): Promise<void> {
+  switch (control.kind) {
+    case 'sessionInit':
+      // Decrypting it has already activated the session.
+      return;
+    case 'delivered':
+    case 'read':
+      return applyReceipt(transaction, contactId, control);
+    case 'deleteRequest':
+      return applyDeleteRequest(transaction, { contactId, id: control.targetId });
+    case 'deleteAck':
+      return confirmDeletionNotice(transaction, { contactId, id: control.targetId });
+    case 'mediaAck':
+      return queueRelayMediaDeletion(transaction, contactId, control.mediaId);
+    case 'reaction': {
+      const key = { contactId, id: control.targetId };
+      return setPeerReaction(transaction, key, control.reaction, control.senderSeq);
+    }
+    case 'connectionExpiry':
+      return applyConnectionExpiry(transaction, contactId, control.expiresAt);
+  }
+}
+
+async function applyReceipt(
+  transaction: Transaction,
+  contactId: string,
+  receipt: Extract<Control, { ids: string[] }>,
+): Promise<void> {
+  await setOutgoingStatus(transaction, contactId, receipt.ids, receipt.kind);
+  await deleteUndeliveredNotices(transaction, contactId, receipt.ids);
+  if (receipt.kind === 'read' && receipt.readAt !== null) {
+    const readAt = Math.min(receipt.readAt, transaction.now);
+    await setReadAt(transaction, contactId, receipt.ids, { direction: 'out', readAt });
+  }
+}
+
+async function applyDeleteRequest(transaction: Transaction, key: MessageKey): Promise<void> {
+  const { contactId, id } = key;
+  if ((await findMessage(transaction, key))?.direction === 'out') return;
+  await deleteMessages(transaction, contactId, [id]);
+  // The request can arrive before its target.
+  await insertTombstones(transaction, contactId, [id]);
+  await enqueueControl(transaction, contactId, { kind: 'deleteAck', targetId: id });
+}
+
+async function applyConnectionExpiry(
+  transaction: Transaction,
+  contactId: string,
+  requestedExpiresAt: number,
+): Promise<void> {
+  const expiresAt = Math.min(requestedExpiresAt, transaction.now + MAX_CONNECTION_LIFETIME_MS);
+  if (await shortenConnection(transaction, contactId, expiresAt)) {
+    await replaceConnectionExpiryNotice(transaction, contactId, 'in');
+  }
+}

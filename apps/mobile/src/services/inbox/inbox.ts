@@ -1,0 +1,101 @@
+import mitt from 'mitt';
+
+import type { Envelope } from '../../api/types';
+import type { MessageKey } from '../../model/message';
+import { BackgroundTask, yieldToUi } from '../backgroundTask';
+import type { ConnectionManager } from '../connection/connectionManager';
+import type { ServiceContext } from '../context';
+import type { ClaimCollector } from '../pairing/claimCollector';
+import { InboxBatch } from './inboxBatch';
+
+const PULL_LIMIT = 200;
+const MAX_BATCH_SIZE = 50;
+/** Half of a 60 Hz frame. */
+const BATCH_BUDGET_MS = 8;
+
+/** Pulls envelopes in the relay's order, commits them, and then deletes them from the relay. */
+export class Inbox {
+  /** `received`: a pull has ended, and it stored these messages. */
+  readonly events = mitt<{ received: MessageKey[] }>();
+
+  private readonly task: BackgroundTask;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly connection: ConnectionManager,
+    private readonly claimCollector: ClaimCollector,
+  ) {
+    this.task = new BackgroundTask(context.scope, () => this.pullEnvelopes());
+    context.socket.events.on('envelopeNew', this.task.request);
+    context.socket.events.on('connected', () => {
+      // A claim can replace a session, so the envelopes of the old session are opened first.
+      void this.pull().then(() => claimCollector.request());
+    });
+  }
+
+  /** Resolves when a pull that started after this call has ended. Never rejects. */
+  pull(): Promise<void> {
+    return this.task.run();
+  }
+
+  private async pullEnvelopes(): Promise<void> {
+    const { socket } = this.context;
+    const newMessages: MessageKey[] = [];
+    try {
+      let hasMore = true;
+      while (hasMore && socket.isConnected()) {
+        const page = await socket.pullEnvelopes(PULL_LIMIT);
+        const committedIds: string[] = [];
+        try {
+          await this.processPage(page.envelopes, committedIds, newMessages);
+        } finally {
+          if (committedIds.length > 0) await socket.deleteEnvelopes(committedIds);
+        }
+        hasMore = page.hasMore && committedIds.length > 0;
+      }
+    } finally {
+      if (newMessages.length > 0) this.events.emit('received', newMessages);
+    }
+  }
+
+  /** Appends to `committedIds` and `newMessages`, so that both survive a failure midway. */
+  private async processPage(
+    envelopes: Envelope[],
+    committedIds: string[],
+    newMessages: MessageKey[],
+  ): Promise<void> {
+    let canDiscard = false;
+    // With a wrong clock, a live message would be discarded as expired.
+    while (committedIds.length < envelopes.length && this.connection.verifyClock()) {
+      const remaining = envelopes.slice(committedIds.length);
+      const result = await this.commitBatch(remaining.slice(0, MAX_BATCH_SIZE), canDiscard);
+      committedIds.push(...result.committedIds);
+      newMessages.push(...result.newMessages);
+
+      if (result.isBlocked) {
+        // A joiner's first envelopes can arrive before its claim has been collected.
+        await this.claimCollector.collectClaims();
+        canDiscard = true;
+      }
+      if (committedIds.length < envelopes.length) await yieldToUi(this.context.platform.appState);
+    }
+  }
+
+  /** Unless `canDiscard` is set, stops at the first envelope that cannot be opened. */
+  private commitBatch(envelopes: Envelope[], canDiscard: boolean) {
+    const { clock } = this.context.platform;
+    return this.context.database.write(async (transaction) => {
+      const deadline = clock.getMonotonicTime() + BATCH_BUDGET_MS;
+      const batch = new InboxBatch(transaction);
+      const committedIds: string[] = [];
+      let isBlocked = false;
+      for (const envelope of envelopes) {
+        isBlocked = !(await batch.applyEnvelope(envelope)) && !canDiscard;
+        if (isBlocked) break;
+        committedIds.push(envelope.id);
+        if (clock.getMonotonicTime() >= deadline) break;
+      }
+      return { committedIds, isBlocked, newMessages: await batch.finish() };
+    });
+  }
+}

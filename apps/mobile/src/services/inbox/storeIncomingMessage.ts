@@ -1,0 +1,56 @@
+import { insertMedia, isMediaIdInUse } from '../../db/mediaRepository';
+import { findMessage } from '../../db/messageQueries';
+import { insertMessage, setMessageTimes } from '../../db/messageRepository';
+import { hasTombstone } from '../../db/tombstoneRepository';
+import type { Transaction } from '../../db/transaction';
+import { clampSentAt, computeExpiresAt } from '../../model/expiry';
+import type { MessageKey } from '../../model/message';
+import type { MessagePayload } from '../messages/payloads';
+
+/** Returns whether the message is new and visible. */
+export async function storeIncomingMessage(
+  transaction: Transaction,
+  contactId: string,
+  payload: MessagePayload,
+  envelopeSentAt: number,
+): Promise<boolean> {
+  const { id, kind, body, replyToId, senderSeq, timer } = payload;
+  const key = { contactId, id };
+  const sentAt = clampSentAt(envelopeSentAt, transaction.now);
+  const expiresAt = computeExpiresAt('in', timer, sentAt);
+  if (expiresAt <= transaction.now || (await hasTombstone(transaction, key))) return false;
+
+  const media = 'media' in payload ? payload.media : null;
+  // Files are stored under their media ID, so a reused one would address another message's file.
+  const isInserted =
+    !(media && (await isMediaIdInUse(transaction, media.id))) &&
+    (await insertMessage(transaction, {
+      ...key,
+      direction: 'in',
+      kind,
+      body,
+      notice: null,
+      replyToId,
+      sentAt,
+      senderSeq,
+      status: 'delivered',
+      timer,
+      expiresAt,
+    }));
+
+  if (!isInserted) {
+    await followResend(transaction, key, sentAt);
+  } else if (media) {
+    const thumbnail = timer === 'afterRead' ? null : media.thumbnail;
+    await insertMedia(transaction, key, { ...media, thumbnail }, 'downloading');
+  }
+  return isInserted;
+}
+
+/** A resend moves the sender's copy, so this one moves too. Its deadline does not. */
+async function followResend(transaction: Transaction, key: MessageKey, sentAt: number) {
+  const stored = await findMessage(transaction, key);
+  if (stored?.direction === 'in' && sentAt > stored.sentAt) {
+    await setMessageTimes(transaction, key, { sentAt, expiresAt: stored.expiresAt });
+  }
+}

@@ -1,0 +1,31 @@
+import type { Emitter } from 'mitt';
+
+import type { DeviceReport } from '../api/types';
+import type { ConnectionManager } from './connection/connectionManager';
+import type { ContactService } from './contacts/contactService';
+import type { ServiceEvents } from './context';
+import type { AppLock } from './identity/appLock';
+import type { ProfileService } from './identity/profileService';
+import type { MediaService } from './media';
+import type { MessageService } from './messages';
+import type { PairingService } from './pairing/pairingService';
+import type { SubscriptionService } from './subscription/subscriptionService';
+import type { CorrectedClock } from './time/correctedClock';
+
+export type { DeviceReport, ServiceEvents };
+
+/** What the stores can use. It lives as long as one identity. */
+export interface Services {
+  events: Emitter<ServiceEvents>;
+  deviceId: string;
+  clock: Pick<CorrectedClock, 'getTime' | 'schedule'>;
+  profile: ProfileService;
+  connection: Pick<ConnectionManager, 'getStatus'>;
+  pairing: PairingService;
+  contacts: ContactService;
+  messages: MessageService;
+  media: MediaService;
+  subscription: SubscriptionService;
+  appLock: AppLock;
+  relayData: { fetchSummary(): Promise<DeviceReport> };
+}

@@ -1,0 +1,46 @@
+import { findContactSettings } from '../../db/contactRepository';
+import { retainRelayCopy } from '../../db/mediaRepository';
+import { findMessage } from '../../db/messageQueries';
+import { deleteMessages, setOwnReaction } from '../../db/messageRepository';
+import type { MessageKey, Reaction } from '../../model/message';
+import type { ServiceContext } from '../context';
+import { enqueueControl, enqueueReaction } from '../outbox/enqueue';
+import { insertDeletionNotice } from './notices';
+
+export interface MessageActions {
+  deleteForMe(key: MessageKey): Promise<void>;
+  /** For the user's own messages. Leaves a notice that follows the peer's confirmation. */
+  deleteForBoth(key: MessageKey): Promise<void>;
+  setReaction(key: MessageKey, reaction: Reaction | null): Promise<void>;
+}
+
+export function createMessageActions({ database }: ServiceContext): MessageActions {
+  return {
+    deleteForMe: (key) =>
+      database.write(async (transaction) => {
+        await retainRelayCopy(transaction, key);
+        await deleteMessages(transaction, key.contactId, [key.id]);
+      }),
+
+    deleteForBoth: (key) =>
+      database.write(async (transaction) => {
+        const { contactId, id } = key;
+        const message = await findMessage(transaction, key);
+        if (message?.direction !== 'out' || message.kind === 'notice') return;
+        await deleteMessages(transaction, contactId, [id]);
+
+        const contact = await findContactSettings(transaction, contactId);
+        if (!contact || contact.hasEnded) return;
+        await enqueueControl(transaction, contactId, { kind: 'deleteRequest', targetId: id });
+        await insertDeletionNotice(transaction, message);
+      }),
+
+    setReaction: (key, reaction) =>
+      database.write(async (transaction) => {
+        const message = await findMessage(transaction, key);
+        if (!message || message.kind === 'notice') return;
+        await setOwnReaction(transaction, key, reaction);
+        await enqueueReaction(transaction, key, reaction);
+      }),
+  };
+}

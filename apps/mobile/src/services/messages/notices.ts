@@ -1,0 +1,90 @@
+// A notice is a local row without content. Its ID is not a UUID, so a peer cannot address it.
+
+import { findMessage } from '../../db/messageQueries';
+import { deleteMessages, insertMessage } from '../../db/messageRepository';
+import type { Transaction } from '../../db/transaction';
+import type { Direction, Message, MessageKey, NoticeKind } from '../../model/message';
+import { TIMER_DURATIONS_MS, type Timer } from '../../model/timer';
+import { allocateSentAt } from '../outbox/enqueue';
+
+type MessagePosition = MessageKey & Pick<Message, 'sentAt' | 'senderSeq'>;
+
+const NOTICE_TIMERS: Record<NoticeKind, Timer> = {
+  expiredBeforeDelivery: '1d',
+  deletionPending: '7d',
+  deletionConfirmed: '1d',
+  connectionExpirySet: '1d',
+};
+
+const CONNECTION_EXPIRY_NOTICE_ID = 'connectionExpiry';
+const getUndeliveredNoticeId = (messageId: string) => `undelivered:${messageId}`;
+const getDeletionNoticeId = (messageId: string) => `deletion:${messageId}`;
+
+async function replaceNotice(
+  transaction: Transaction,
+  notice: NoticeKind,
+  { contactId, id, sentAt, senderSeq }: MessagePosition,
+  direction: Direction = 'out',
+): Promise<void> {
+  const timer = NOTICE_TIMERS[notice];
+  await deleteMessages(transaction, contactId, [id]);
+  await insertMessage(transaction, {
+    contactId,
+    id,
+    direction,
+    kind: 'notice',
+    notice,
+    body: null,
+    replyToId: null,
+    sentAt,
+    senderSeq,
+    status: 'read',
+    timer,
+    expiresAt: transaction.now + TIMER_DURATIONS_MS[timer],
+  });
+}
+
+export function insertUndeliveredNotice(
+  transaction: Transaction,
+  message: MessagePosition,
+): Promise<void> {
+  const id = getUndeliveredNoticeId(message.id);
+  return replaceNotice(transaction, 'expiredBeforeDelivery', { ...message, id });
+}
+
+export async function deleteUndeliveredNotices(
+  transaction: Transaction,
+  contactId: string,
+  messageIds: string[],
+): Promise<void> {
+  await deleteMessages(transaction, contactId, messageIds.map(getUndeliveredNoticeId));
+}
+
+export function insertDeletionNotice(
+  transaction: Transaction,
+  message: MessagePosition,
+): Promise<void> {
+  const id = getDeletionNoticeId(message.id);
+  return replaceNotice(transaction, 'deletionPending', { ...message, id });
+}
+
+export async function confirmDeletionNotice(
+  transaction: Transaction,
+  { contactId, id }: MessageKey,
+): Promise<void> {
+  const notice = await findMessage(transaction, { contactId, id: getDeletionNoticeId(id) });
+  if (notice?.notice === 'deletionPending') {
+    await replaceNotice(transaction, 'deletionConfirmed', notice);
+  }
+}
+
+/** `direction` tells which side set the deadline. */
+export async function replaceConnectionExpiryNotice(
+  transaction: Transaction,
+  contactId: string,
+  direction: Direction,
+): Promise<void> {
+  const sentAt = await allocateSentAt(transaction, contactId);
+  const position = { contactId, id: CONNECTION_EXPIRY_NOTICE_ID, sentAt, senderSeq: 0 };
+  await replaceNotice(transaction, 'connectionExpirySet', position, direction);
+}

@@ -1,0 +1,76 @@
+import { queueRelayMediaDeletion, setMediaState } from '../../db/mediaRepository';
+import { findMessage, findMessages, listOpenedMessages } from '../../db/messageQueries';
+import { recordQuoteChanges, setIncomingOpened, setReadAt } from '../../db/messageRepository';
+import type { Transaction } from '../../db/transaction';
+import type { MessageKey } from '../../model/message';
+import type { ServiceContext } from '../context';
+import type { AppLock } from '../identity/appLock';
+import { enqueueControl, enqueueReceipts } from '../outbox/enqueue';
+
+export interface MessageReading {
+  /** For text on screen. Ignored unless the app is active and unlocked. */
+  markRead(contactId: string, ids: string[]): Promise<void>;
+  /** Sets the media `ready` and acknowledges it. */
+  completeDownload(key: MessageKey): Promise<void>;
+  /** Sets the status of incoming media to `read`, without starting its countdown. */
+  markOpened(key: MessageKey): Promise<void>;
+  /** Sets `readAt`, the first time that it is called. */
+  markViewingEnded(key: MessageKey): Promise<void>;
+}
+
+async function finishReading(
+  transaction: Transaction,
+  contactId: string,
+  ids: string[],
+  readAt: number,
+): Promise<void> {
+  const readIds = await setReadAt(transaction, contactId, ids, { direction: 'in', readAt });
+  await enqueueReceipts(transaction, contactId, { kind: 'read', ids: readIds, readAt });
+}
+
+/** Media that was open when the process was killed counts as read when it was opened. */
+export async function finishInterruptedViewings({ database }: ServiceContext): Promise<void> {
+  const messages = await database.read(listOpenedMessages);
+  if (messages.length === 0) return;
+  await database.write(async (transaction) => {
+    for (const { contactId, id, openedAt } of messages) {
+      await finishReading(transaction, contactId, [id], openedAt);
+    }
+  });
+}
+
+export function createMessageReading(
+  { database, platform }: ServiceContext,
+  appLock: Pick<AppLock, 'isLocked'>,
+): MessageReading {
+  return {
+    async markRead(contactId, ids) {
+      if (platform.appState.getState() !== 'active' || appLock.isLocked()) return;
+      await database.write(async (transaction) => {
+        const messages = await findMessages(transaction, contactId, ids);
+        const textIds = messages.filter((message) => !message.media).map(({ id }) => id);
+        const readIds = await setIncomingOpened(transaction, contactId, textIds);
+        await finishReading(transaction, contactId, readIds, transaction.now);
+        await recordQuoteChanges(transaction, contactId, readIds);
+      });
+    },
+
+    completeDownload: (key) =>
+      database.write(async (transaction) => {
+        const media = (await findMessage(transaction, key))?.media;
+        if (media?.state !== 'downloading') return;
+        await setMediaState(transaction, key, 'ready');
+        await enqueueControl(transaction, key.contactId, { kind: 'mediaAck', mediaId: media.id });
+        await queueRelayMediaDeletion(transaction, key.contactId, media.id);
+      }),
+
+    markOpened: ({ contactId, id }) =>
+      database.write(async (transaction) => {
+        const ids = await setIncomingOpened(transaction, contactId, [id]);
+        await enqueueReceipts(transaction, contactId, { kind: 'read', ids, readAt: null });
+      }),
+
+    markViewingEnded: ({ contactId, id }) =>
+      database.write((transaction) => finishReading(transaction, contactId, [id], transaction.now)),
+  };
+}

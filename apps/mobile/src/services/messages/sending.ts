@@ -1,0 +1,139 @@
+import { v4 as createUuid } from 'uuid';
+
+import { allocateSenderSeq, findContactSettings, updateContact } from '../../db/contactRepository';
+import { insertMedia, setMediaState } from '../../db/mediaRepository';
+import { findMessage } from '../../db/messageQueries';
+import { insertMessage, setOutgoingStatus, type NewMessage } from '../../db/messageRepository';
+import type { Reader, Transaction } from '../../db/transaction';
+import { computeExpiresAt, MAX_OUTGOING_LIFETIME_MS } from '../../model/expiry';
+import {
+  MAX_CAPTION_LENGTH,
+  type MediaDescription,
+  type MediaKind,
+  type MediaSecrets,
+} from '../../model/media';
+import { MAX_TEXT_LENGTH, type MessageKey } from '../../model/message';
+import { SendError } from '../../model/sendError';
+import { countCodePoints, removeUnprintableCharacters } from '../../model/text';
+import type { ServiceContext } from '../context';
+import { allocateSentAt, enqueueMessage, requeueMessage } from '../outbox/enqueue';
+import type { SubscriptionService } from '../subscription/subscriptionService';
+
+export interface OutgoingText {
+  contactId: string;
+  body: string;
+  replyToId: string | null;
+}
+
+export interface OutgoingMedia {
+  contactId: string;
+  kind: MediaKind;
+  caption: string | null;
+  replyToId: string | null;
+  media: MediaDescription & MediaSecrets;
+}
+
+/** A refusal rejects with SendError and changes nothing. */
+export interface MessageSending {
+  assertCanSend(contactId: string): Promise<void>;
+  /** Commits the message and clears the draft. Encryption starts in a later task. */
+  sendText(text: OutgoingText): Promise<void>;
+  /** Commits the message with its media `uploading`. `completeUpload` then sends it. */
+  sendMedia(media: OutgoingMedia): Promise<void>;
+  completeUpload(key: MessageKey): Promise<void>;
+  /** Has no effect unless the message has failed. */
+  resend(key: MessageKey): Promise<void>;
+}
+
+type MessageContent = Pick<NewMessage, 'contactId' | 'kind' | 'body' | 'replyToId'>;
+
+/** Returns null for blank text. */
+function parseBody(input: string, maxLength: number): string | null {
+  const body = removeUnprintableCharacters(input.replace(/\r\n?/g, '\n')).trim();
+  if (countCodePoints(body) > maxLength) throw new SendError('tooLong');
+  return body || null;
+}
+
+export function createMessageSending(
+  { database }: ServiceContext,
+  subscription: Pick<SubscriptionService, 'canSend'>,
+): MessageSending {
+  async function findSendableContact(reader: Reader, contactId: string) {
+    const contact = await findContactSettings(reader, contactId);
+    if (!contact || contact.hasEnded) throw new SendError('connectionEnded');
+    if (!subscription.canSend()) throw new SendError('subscriptionRequired');
+    return contact;
+  }
+
+  async function insertOutgoingMessage(transaction: Transaction, content: MessageContent) {
+    const { contactId } = content;
+    const { defaultTimer: timer } = await findSendableContact(transaction, contactId);
+    const sentAt = await allocateSentAt(transaction, contactId);
+    const message: NewMessage = {
+      ...content,
+      id: createUuid(),
+      direction: 'out',
+      notice: null,
+      sentAt,
+      senderSeq: await allocateSenderSeq(transaction, contactId),
+      status: 'pending',
+      timer,
+      // The timer of a media message starts when its upload completes.
+      expiresAt:
+        content.kind === 'text'
+          ? computeExpiresAt('out', timer, sentAt)
+          : sentAt + MAX_OUTGOING_LIFETIME_MS,
+    };
+    await insertMessage(transaction, message);
+    await updateContact(transaction, contactId, 'lastActivityAt', transaction.now);
+    return message;
+  }
+
+  return {
+    async assertCanSend(contactId) {
+      await database.read((reader) => findSendableContact(reader, contactId));
+    },
+
+    sendText: ({ contactId, body: input, replyToId }) =>
+      database.write(async (transaction) => {
+        const body = parseBody(input, MAX_TEXT_LENGTH);
+        if (body === null) throw new SendError('empty');
+        const content = { contactId, kind: 'text' as const, body, replyToId };
+        await enqueueMessage(transaction, await insertOutgoingMessage(transaction, content));
+        await updateContact(transaction, contactId, 'draft', '');
+      }),
+
+    sendMedia: ({ contactId, kind, caption, replyToId, media }) =>
+      database.write(async (transaction) => {
+        const body = parseBody(caption ?? '', MAX_CAPTION_LENGTH);
+        const content = { contactId, kind, body, replyToId };
+        const message = await insertOutgoingMessage(transaction, content);
+        // A thumbnail would show the picture without starting the timer.
+        const thumbnail = message.timer === 'afterRead' ? null : media.thumbnail;
+        await insertMedia(transaction, message, { ...media, thumbnail }, 'uploading');
+      }),
+
+    completeUpload: (key) =>
+      database.write(async (transaction) => {
+        const message = await findMessage(transaction, key);
+        if (message?.media?.state !== 'uploading') return;
+        await setMediaState(transaction, key, 'uploaded');
+        // A receipt for an earlier attempt can arrive during a resend.
+        if (message.status === 'pending') await requeueMessage(transaction, message);
+      }),
+
+    resend: (key) =>
+      database.write(async (transaction) => {
+        const message = await findMessage(transaction, key);
+        if (message?.status !== 'failed') return;
+        await findSendableContact(transaction, key.contactId);
+        await setOutgoingStatus(transaction, key.contactId, [key.id], 'pending');
+        if (message.media) {
+          // The upload resumes, and checks that the relay still has the fragments.
+          await setMediaState(transaction, key, 'uploading');
+        } else {
+          await requeueMessage(transaction, message);
+        }
+      }),
+  };
+}

@@ -1,0 +1,61 @@
+import { allocateSenderSeq } from '../../db/contactRepository';
+import { findLatestSentAt } from '../../db/messageQueries';
+import { setMessageTimes } from '../../db/messageRepository';
+import { deleteMessageEntries, insertOutboxEntry } from '../../db/outboxRepository';
+import type { Reader, Transaction } from '../../db/transaction';
+import { computeExpiresAt } from '../../model/expiry';
+import type { Message, MessageKey, Reaction } from '../../model/message';
+import { MAX_RECEIPT_IDS, serializeControl, type Control } from '../messages/payloads';
+
+/** Later than every message of the conversation, so that a reply follows its question. */
+export async function allocateSentAt(reader: Reader, contactId: string): Promise<number> {
+  const latestSentAt = (await findLatestSentAt(reader, contactId)) ?? 0;
+  return Math.max(reader.now, latestSentAt + 1);
+}
+
+export function enqueueMessage(transaction: Transaction, key: MessageKey): Promise<void> {
+  const entry = { contactId: key.contactId, messageId: key.id, control: null };
+  return insertOutboxEntry(transaction, entry);
+}
+
+/** Gives the message a new `sentAt` and envelope. Its ID stays, so the peer can deduplicate. */
+export async function requeueMessage(transaction: Transaction, message: Message): Promise<void> {
+  const sentAt = await allocateSentAt(transaction, message.contactId);
+  const expiresAt = computeExpiresAt('out', message.timer, sentAt);
+  await setMessageTimes(transaction, message, { sentAt, expiresAt });
+  await deleteMessageEntries(transaction, message);
+  await enqueueMessage(transaction, message);
+  // The peer ignored any reaction that arrived before the message.
+  if (message.ownReaction) await enqueueReaction(transaction, message, message.ownReaction);
+}
+
+export function enqueueControl(
+  transaction: Transaction,
+  contactId: string,
+  control: Control,
+): Promise<void> {
+  const entry = { contactId, messageId: null, control: serializeControl(control) };
+  return insertOutboxEntry(transaction, entry);
+}
+
+export async function enqueueReceipts(
+  transaction: Transaction,
+  contactId: string,
+  receipt: Extract<Control, { ids: string[] }>,
+): Promise<void> {
+  for (let index = 0; index < receipt.ids.length; index += MAX_RECEIPT_IDS) {
+    const ids = receipt.ids.slice(index, index + MAX_RECEIPT_IDS);
+    await enqueueControl(transaction, contactId, { ...receipt, ids });
+  }
+}
+
+/** Unlike other control messages, a queued reaction is deleted with its target. */
+export async function enqueueReaction(
+  transaction: Transaction,
+  { contactId, id }: MessageKey,
+  reaction: Reaction | null,
+): Promise<void> {
+  const senderSeq = await allocateSenderSeq(transaction, contactId);
+  const control = serializeControl({ kind: 'reaction', targetId: id, reaction, senderSeq });
+  await insertOutboxEntry(transaction, { contactId, messageId: id, control });
+}

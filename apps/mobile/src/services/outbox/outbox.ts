@@ -1,0 +1,196 @@
+import mitt from 'mitt';
+
+import { hasRelayErrorCode } from '../../api/relayError';
+import type { Envelope } from '../../api/types';
+import {
+  listOutboxSchedule,
+  listSendableEntries,
+  resumeWaitingEntries,
+  type OutboxEntry,
+} from '../../db/outboxRepository';
+import type { Transaction } from '../../db/transaction';
+import { SECOND_MS } from '../../model/timer';
+import { BackgroundTask, yieldToUi } from '../backgroundTask';
+import type { ConnectionManager } from '../connection/connectionManager';
+import type { ServiceContext } from '../context';
+import { SessionCache } from '../pairing/sessionStore';
+import { recordAttemptResults, type AttemptOutcome, type AttemptResult } from './attemptResults';
+import { sealEntry } from './sealEntry';
+
+const SEAL_BATCH_SIZE = 10;
+const MAX_BATCHES_IN_FLIGHT = 10;
+const STORAGE_RETRY_DELAY_MS = 2 * SECOND_MS;
+
+/** SQLite's value for no LIMIT. */
+const NO_LIMIT = -1;
+
+interface Attempt {
+  entry: OutboxEntry;
+  envelope: Envelope;
+  isDue: boolean;
+}
+
+function isEntryDue({ nextAttemptAt }: OutboxEntry, now: number): boolean {
+  return nextAttemptAt !== null && nextAttemptAt <= now;
+}
+
+/**
+ * Sends queued entries in order, without waiting for each acknowledgment. When one entry of a
+ * contact is due, the contact's other entries go with it, so that none overtakes an earlier one.
+ */
+export class Outbox {
+  /** `idle`: nothing is due or in flight. */
+  readonly events = mitt<{ idle: undefined }>();
+
+  private readonly task: BackgroundTask;
+  private readonly positionsInFlight = new Set<number>();
+  private readonly batchesInFlight = new Set<Promise<void>>();
+  private isNewConnection = false;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly connection: ConnectionManager,
+  ) {
+    this.task = new BackgroundTask(context.scope, () => this.processEntries());
+    context.database.events.on('committed', (changes) => {
+      if (changes.hasOutboxWork) this.task.request();
+    });
+    context.socket.events.on('connectFailed', this.task.request);
+    context.socket.events.on('connected', () => {
+      this.isNewConnection = true;
+      this.task.request();
+    });
+  }
+
+  /** True while connected, once the entries that waited for this connection are queued again. */
+  isReady(): boolean {
+    return this.context.socket.isConnected() && !this.isNewConnection;
+  }
+
+  /** Resolves once every due entry has had an attempt. Never rejects. */
+  async flush(): Promise<void> {
+    await this.task.run();
+    await Promise.all(this.batchesInFlight);
+  }
+
+  private async processEntries(): Promise<void> {
+    const { clock, database, platform, socket } = this.context;
+    // A new bubble renders before its encryption starts.
+    await yieldToUi(platform.appState);
+    if (!this.connection.canConnect()) return;
+
+    const ignoresBackoff = this.isNewConnection && socket.isConnected();
+    if (ignoresBackoff) {
+      await database.write(resumeWaitingEntries);
+      this.isNewConnection = false;
+    }
+
+    const schedule = await database.read((reader) =>
+      listOutboxSchedule(reader, [...this.positionsInFlight]),
+    );
+    const now = clock.getTime();
+    const contactIds = schedule
+      .filter(({ dueAt }) => ignoresBackoff || dueAt <= now)
+      .map(({ contactId }) => contactId);
+
+    if (contactIds.length > 0) {
+      if (await this.connection.ensureConnected()) await this.sendEntries(contactIds);
+      else await this.recordUnreachableRelay(contactIds);
+      this.task.request();
+      return;
+    }
+    if (schedule.length > 0) {
+      this.task.requestAfter(Math.min(...schedule.map(({ dueAt }) => dueAt)) - now);
+    }
+    if (this.batchesInFlight.size === 0) this.events.emit('idle');
+  }
+
+  private async recordUnreachableRelay(contactIds: string[]): Promise<void> {
+    if (!this.connection.canConnect()) return;
+    await this.context.database.write(async (transaction) => {
+      const page = { contactIds, afterPosition: 0, limit: NO_LIMIT };
+      const results = (await listSendableEntries(transaction, page))
+        .filter((entry) => isEntryDue(entry, transaction.now) && !this.isInFlight(entry))
+        .map((entry): AttemptResult => ({ entry, outcome: 'failed' }));
+      await recordAttemptResults(transaction, results);
+    });
+  }
+
+  private async sendEntries(contactIds: string[]): Promise<void> {
+    const { database, platform, socket } = this.context;
+    const page = { contactIds, afterPosition: 0, limit: SEAL_BATCH_SIZE };
+    while (socket.isConnected()) {
+      const { entries, attempts } = await database.write(async (transaction) => {
+        const entries = await listSendableEntries(transaction, page);
+        return { entries, attempts: await this.sealEntries(transaction, entries) };
+      });
+      if (attempts.length > 0) this.startBatch(attempts);
+
+      const lastEntry = entries[SEAL_BATCH_SIZE - 1];
+      if (!lastEntry) return;
+      page.afterPosition = lastEntry.position;
+      if (this.batchesInFlight.size >= MAX_BATCHES_IN_FLIGHT) {
+        await Promise.race(this.batchesInFlight);
+      }
+      await yieldToUi(platform.appState);
+    }
+  }
+
+  private async sealEntries(transaction: Transaction, entries: OutboxEntry[]): Promise<Attempt[]> {
+    const sessions = new SessionCache(transaction);
+    const attempts: Attempt[] = [];
+    for (const entry of entries.filter((entry) => !this.isInFlight(entry))) {
+      const envelope = await sealEntry(
+        transaction,
+        sessions,
+        this.context.identity.deviceId,
+        entry,
+      );
+      if (!envelope) throw new Error(`Outbox entry position=${entry.position} cannot be sealed`);
+      attempts.push({
+        entry: { ...entry, envelope: entry.envelope ?? JSON.stringify(envelope) },
+        envelope,
+        isDue: isEntryDue(entry, transaction.now),
+      });
+    }
+    await sessions.save();
+    return attempts;
+  }
+
+  private startBatch(attempts: Attempt[]): void {
+    const { database, scope } = this.context;
+    attempts.forEach(({ entry }) => this.positionsInFlight.add(entry.position));
+    const release = () => {
+      attempts.forEach(({ entry }) => this.positionsInFlight.delete(entry.position));
+      this.task.request();
+    };
+
+    const batch = Promise.all(
+      attempts.map(async (attempt) => ({ ...attempt, outcome: await this.send(attempt) })),
+    )
+      .then((results) =>
+        database.write((transaction) => recordAttemptResults(transaction, results)),
+      )
+      .finally(() => this.batchesInFlight.delete(batch))
+      .then(release, (error) => {
+        // The entries are still due, so releasing them at once would resend them in a tight loop.
+        scope.reportError(error);
+        scope.schedule(STORAGE_RETRY_DELAY_MS, release);
+      });
+    this.batchesInFlight.add(batch);
+  }
+
+  private async send({ envelope, isDue }: Attempt): Promise<AttemptOutcome> {
+    try {
+      await this.context.socket.sendEnvelope(envelope);
+      return 'accepted';
+    } catch (error) {
+      if (hasRelayErrorCode(error, 'not_paired')) return 'notPaired';
+      return isDue && this.connection.canConnect() ? 'failed' : 'interrupted';
+    }
+  }
+
+  private isInFlight(entry: OutboxEntry): boolean {
+    return this.positionsInFlight.has(entry.position);
+  }
+}

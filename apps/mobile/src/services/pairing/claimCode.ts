@@ -1,0 +1,78 @@
+import { sha256 } from 'js-sha256';
+
+import { RelayError } from '../../api/relayError';
+import type { ClaimResponse } from '../../api/types';
+import { createJoinerSession } from '../../crypto/handshake';
+import { deriveDeviceId } from '../../crypto/keys';
+import { findContactSettings } from '../../db/contactRepository';
+import { findBundleHash } from '../../db/sessionRepository';
+import { decodeBase64, encodeBase64 } from '../../model/encoding';
+import { PairingError, type Invitation } from '../../model/pairingCode';
+import type { ServiceContext } from '../context';
+import { enqueueControl } from '../outbox/enqueue';
+import { storePairing } from './storePairing';
+
+export interface ClaimResult {
+  contactId: string;
+  wasAlreadyPaired: boolean;
+}
+
+/** The joiner's side of pairing. */
+export async function claimCode(
+  context: ServiceContext,
+  invitation: Invitation,
+  nickname: string | null,
+): Promise<ClaimResult> {
+  const { database, http, identity } = context;
+  const sendClaim = () =>
+    http.claimCode(invitation.code, { publicKey: encodeBase64(identity.publicKey), nickname });
+
+  try {
+    return await storeInitiator(context, invitation, await sendClaim());
+  } catch (error) {
+    const isPaired = error instanceof RelayError && error.code === 'already_paired';
+    if (!isPaired || error.deviceId === null) throw error;
+
+    const contactId = error.deviceId;
+    assertInvitedBy(invitation, contactId);
+    const contact = await database.read((reader) => findContactSettings(reader, contactId));
+    if (contact && !contact.hasEnded) return { contactId, wasAlreadyPaired: true };
+
+    // The relay holds a pairing for which this device has no usable session.
+    await http.deletePairing(contactId);
+    return storeInitiator(context, invitation, await sendClaim());
+  }
+}
+
+function assertInvitedBy({ initiatorId }: Invitation, deviceId: string): void {
+  if (initiatorId !== null && initiatorId !== deviceId) throw new PairingError('keyMismatch');
+}
+
+async function storeInitiator(
+  { database, identity }: ServiceContext,
+  invitation: Invitation,
+  initiator: ClaimResponse,
+): Promise<ClaimResult> {
+  const publicKey = decodeBase64(initiator.publicKey);
+  const contactId = deriveDeviceId(publicKey);
+  assertInvitedBy(invitation, contactId);
+
+  const prekeyBundle = decodeBase64(initiator.prekeyBundle);
+  const bundleHash = sha256(prekeyBundle);
+  if (bundleHash === (await database.read((reader) => findBundleHash(reader, contactId)))) {
+    return { contactId, wasAlreadyPaired: true };
+  }
+
+  const signingKey = decodeBase64(initiator.signingKey);
+  const session = createJoinerSession(identity, { publicKey, signingKey, prekeyBundle });
+  await database.write(async (transaction) => {
+    await storePairing(transaction, identity, {
+      peerPublicKey: publicKey,
+      peerNickname: initiator.nickname,
+      session,
+      bundleHash,
+    });
+    await enqueueControl(transaction, contactId, { kind: 'sessionInit' });
+  });
+  return { contactId, wasAlreadyPaired: false };
+}

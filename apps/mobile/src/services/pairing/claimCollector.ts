@@ -1,0 +1,107 @@
+import { Mutex } from 'async-mutex';
+
+import { hasRelayErrorCode } from '../../api/relayError';
+import type { Peer } from '../../api/types';
+import { HandshakeError } from '../../crypto/errors';
+import { createInitiatorSession } from '../../crypto/handshake';
+import {
+  deleteCode,
+  listCodes,
+  markCodeCancelled,
+  saveCode,
+  type StoredCode,
+} from '../../db/pairingRepository';
+import { decodeBase64 } from '../../model/encoding';
+import { MINUTE_MS } from '../../model/timer';
+import { BackgroundTask } from '../backgroundTask';
+import type { ServiceContext } from '../context';
+import { storePairing } from './storePairing';
+
+/** Catches a lost `code:claimed` event, and the expiry that lets the prekey secrets be erased. */
+const POLL_INTERVAL_MS = MINUTE_MS;
+
+/** Follows this device's codes until the relay reports each one claimed or ended. */
+export class ClaimCollector {
+  private readonly mutex = new Mutex();
+  private readonly task: BackgroundTask;
+
+  constructor(private readonly context: ServiceContext) {
+    this.task = new BackgroundTask(context.scope, async () => {
+      if (context.socket.isConnected()) await this.collectClaims();
+    });
+    context.socket.events.on('codeClaimed', this.task.request);
+  }
+
+  request(): void {
+    this.task.request();
+  }
+
+  async addCode(code: string, prekeySecrets: Uint8Array): Promise<void> {
+    await this.context.database.write((transaction) => saveCode(transaction, code, prekeySecrets));
+    this.task.requestAfter(POLL_INTERVAL_MS);
+  }
+
+  /** Offline, the code is cancelled at the next connection. A claim that came first still pairs. */
+  async cancelCode(code: string): Promise<void> {
+    await this.context.database.write((transaction) => markCodeCancelled(transaction, code));
+    await this.task.run();
+  }
+
+  /** Resolves once every claim that the relay held at the time of the call has been stored. */
+  collectClaims(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { database } = this.context;
+      for (const storedCode of await database.read(listCodes)) {
+        if (await this.synchronizeCode(storedCode)) {
+          await database.write((transaction) => deleteCode(transaction, storedCode.code));
+        } else {
+          this.task.requestAfter(POLL_INTERVAL_MS);
+        }
+      }
+    });
+  }
+
+  /** Returns whether the code has ended. */
+  private async synchronizeCode({ code, prekeySecrets, isCancelled }: StoredCode) {
+    const { http } = this.context;
+    try {
+      if (prekeySecrets) {
+        if (isCancelled && (await this.cancelOnRelay(code))) return true;
+        const { state, joiner } = await http.getCode(code);
+        if (!joiner) return state === 'expired';
+        await this.storeClaim(code, joiner, prekeySecrets);
+      }
+      await http.collectClaim(code);
+      return true;
+    } catch (error) {
+      // A joiner whose key is unusable is never collected, so the relay purges its pairing.
+      if (hasRelayErrorCode(error, 'code_not_found') || error instanceof HandshakeError) {
+        return true;
+      }
+      throw error;
+    }
+  }
+
+  /** Returns false if the code has already been claimed. */
+  private async cancelOnRelay(code: string): Promise<boolean> {
+    try {
+      await this.context.http.cancelCode(code);
+      return true;
+    } catch (error) {
+      if (hasRelayErrorCode(error, 'code_already_used')) return false;
+      throw error;
+    }
+  }
+
+  private async storeClaim(code: string, joiner: Peer, prekeySecrets: Uint8Array): Promise<void> {
+    const { database, events, identity } = this.context;
+    const peerPublicKey = decodeBase64(joiner.publicKey);
+    const session = createInitiatorSession(identity, peerPublicKey, prekeySecrets);
+    const contactId = await database.write(async (transaction) => {
+      await saveCode(transaction, code, null);
+      const pairing = { peerPublicKey, peerNickname: joiner.nickname, session, bundleHash: null };
+      return storePairing(transaction, identity, pairing);
+    });
+    events.emit('paired', { contactId, code });
+  }
+}

@@ -1,0 +1,80 @@
+import { Mutex } from 'async-mutex';
+
+import { RelayError, type RelayErrorCode } from '../../api/relayError';
+import { HandshakeError } from '../../crypto/errors';
+import { createPrekeys } from '../../crypto/handshake';
+import { encodeBase64 } from '../../model/encoding';
+import { parseNickname } from '../../model/nickname';
+import {
+  createQrPayload,
+  PairingError,
+  type Invitation,
+  type PairingFailure,
+} from '../../model/pairingCode';
+import type { ServiceContext } from '../context';
+import { claimCode, type ClaimResult } from './claimCode';
+import type { ClaimCollector } from './claimCollector';
+import type { UnpairQueue } from './unpairQueue';
+
+export interface CreatedCode {
+  code: string;
+  expiresAt: number;
+  qrPayload: string;
+}
+
+/** `createCode` and `claimCode` reject with PairingError when the relay or the peer is at fault. */
+export interface PairingService {
+  createCode(nickname: string | null): Promise<CreatedCode>;
+  cancelCode(code: string): Promise<void>;
+  claimCode(invitation: Invitation, nickname: string | null): Promise<ClaimResult>;
+}
+
+const FAILURES: Partial<Record<RelayErrorCode, PairingFailure>> = {
+  network: 'offline',
+  code_not_found: 'notFound',
+  code_already_used: 'alreadyUsed',
+  own_code: 'ownCode',
+  rate_limited: 'rateLimited',
+  too_many_codes: 'tooManyCodes',
+};
+
+function toPairingError(error: unknown): unknown {
+  if (error instanceof RelayError) return new PairingError(FAILURES[error.code] ?? 'relayError');
+  return error instanceof HandshakeError ? new PairingError('keyMismatch') : error;
+}
+
+export function createPairingService(
+  context: ServiceContext,
+  claimCollector: ClaimCollector,
+  unpairQueue: UnpairQueue,
+): PairingService {
+  const { http, identity } = context;
+  const mutex = new Mutex();
+
+  async function runPairingStep<Result>(step: () => Promise<Result>): Promise<Result> {
+    try {
+      return await mutex.runExclusive(async () => {
+        await unpairQueue.finishUnpairs();
+        return step();
+      });
+    } catch (error) {
+      throw toPairingError(error);
+    }
+  }
+
+  return {
+    createCode: (nickname) =>
+      runPairingStep(async () => {
+        const { prekeyBundle, prekeySecrets } = createPrekeys(identity);
+        const { code, expiresAt } = await http.createCode({
+          nickname: parseNickname(nickname ?? ''),
+          prekeyBundle: encodeBase64(prekeyBundle),
+        });
+        await claimCollector.addCode(code, prekeySecrets);
+        return { code, expiresAt, qrPayload: createQrPayload(code, identity.deviceId) };
+      }),
+    cancelCode: (code) => claimCollector.cancelCode(code),
+    claimCode: (invitation, nickname) =>
+      runPairingStep(() => claimCode(context, invitation, parseNickname(nickname ?? ''))),
+  };
+}

@@ -1,0 +1,142 @@
+import mitt from 'mitt';
+
+import type { Services } from '.';
+import { createRelayClient } from '../api/relayClient';
+import type { RelayTransport } from '../api/transport';
+import { deriveDatabaseKey, signAuthNonce, type Identity } from '../crypto/keys';
+import { Database } from '../db/database';
+import type { Platform } from '../platform';
+import { TaskScope } from './backgroundTask';
+import { followAppState, handleWake } from './connection/backgroundSync';
+import { ConnectionManager } from './connection/connectionManager';
+import { Notifications } from './connection/notifications';
+import { startPushRegistration } from './connection/pushRegistration';
+import { createContactService } from './contacts/contactService';
+import type { ServiceContext, ServiceEvents } from './context';
+import { createAppLock, type AppLock } from './identity/appLock';
+import { createProfileService } from './identity/profileService';
+import { Inbox } from './inbox/inbox';
+import { createMediaService, type MediaService } from './media';
+import { createMessageService } from './messages';
+import { finishInterruptedViewings } from './messages/reading';
+import { Outbox } from './outbox/outbox';
+import { ClaimCollector } from './pairing/claimCollector';
+import { createPairingService } from './pairing/pairingService';
+import { UnpairQueue } from './pairing/unpairQueue';
+import { createSubscriptionService } from './subscription/subscriptionService';
+import { CorrectedClock } from './time/correctedClock';
+import { Sweeper } from './time/sweeper';
+
+export interface RunningServices {
+  services: Services;
+  handleWake(): Promise<void>;
+  /** Afterwards no service writes to storage or opens a connection. */
+  stop(): Promise<void>;
+}
+
+/** Opens the identity's database and starts its services. */
+export async function startServices(
+  platform: Platform,
+  identity: Identity,
+  transport?: RelayTransport,
+): Promise<RunningServices> {
+  const context = await createContext(platform, identity, transport);
+  try {
+    return await connectServices(context);
+  } catch (error) {
+    context.scope.stop();
+    await context.database.close();
+    throw error;
+  }
+}
+
+async function createContext(
+  platform: Platform,
+  identity: Identity,
+  transport?: RelayTransport,
+): Promise<ServiceContext> {
+  const clock = new CorrectedClock(platform.clock);
+  const databaseKey = deriveDatabaseKey(identity.privateKey);
+  const database = await Database.open(platform.database, databaseKey, clock);
+  const events = mitt<ServiceEvents>();
+  const scope = new TaskScope(clock, (error) => events.emit('taskFailed', error));
+
+  // The first listener, so that all the others see the time that passed in the background.
+  const updateClock = () => clock.setForeground(platform.appState.getState() === 'active');
+  scope.addCleanup(platform.appState.onChange(updateClock));
+  updateClock();
+
+  database.events.on('committed', ({ contactIds, messageIdsByContact }) => {
+    for (const [contactId, ids] of messageIdsByContact) {
+      events.emit('messagesChanged', { contactId, ids: [...ids] });
+    }
+    if (contactIds.size > 0) events.emit('contactsChanged', { contactIds: [...contactIds] });
+  });
+
+  const relayClient = createRelayClient({
+    platform,
+    transport,
+    signer: { deviceId: identity.deviceId, signNonce: (nonce) => signAuthNonce(identity, nonce) },
+    onServerTime: (serverTime) => {
+      if (!scope.isStopped) events.emit('clockCorrected', { deltaMs: clock.correct(serverTime) });
+    },
+  });
+  return { platform, identity, database, clock, scope, events, ...relayClient };
+}
+
+async function connectServices(context: ServiceContext): Promise<RunningServices> {
+  const { clock, database, events, http, identity, scope } = context;
+  await finishInterruptedViewings(context);
+
+  const appLock = await createAppLock(context);
+  const profile = await createProfileService(context);
+  const subscription = await createSubscriptionService(context);
+  const messages = createMessageService(context, subscription, appLock);
+
+  const connection = new ConnectionManager(context);
+  const claimCollector = new ClaimCollector(context);
+  const outbox = new Outbox(context, connection);
+  const inbox = new Inbox(context, connection, claimCollector);
+  const notifications = new Notifications(context, inbox);
+  const sweeper = new Sweeper(context);
+  const pairing = createPairingService(context, claimCollector, new UnpairQueue(context, outbox));
+  const syncServices = { connection, inbox, outbox, sweeper, notifications };
+
+  const media = createMediaService({ ...context, messages });
+  await media.start();
+  sweeper.start();
+  startPushRegistration(context, appLock);
+  followAppState(context, syncServices);
+  void notifications.update();
+
+  return {
+    services: {
+      events,
+      deviceId: identity.deviceId,
+      clock,
+      profile,
+      connection,
+      pairing,
+      contacts: createContactService(context),
+      messages,
+      media: withSystemPrompts(media, appLock),
+      subscription,
+      appLock,
+      relayData: { fetchSummary: () => http.getDevice() },
+    },
+    handleWake: () => handleWake(syncServices),
+    async stop() {
+      scope.stop();
+      await media.stop().finally(() => database.close());
+    },
+  };
+}
+
+/** Picking and recording can open a system picker or a permission dialog. */
+function withSystemPrompts(media: MediaService, { runSystemPrompt }: AppLock): MediaService {
+  return {
+    ...media,
+    pickFile: (kind, source) => runSystemPrompt(() => media.pickFile(kind, source)),
+    startRecording: (onLevel) => runSystemPrompt(() => media.startRecording(onLevel)),
+  };
+}

@@ -1,0 +1,49 @@
+import type { Identity } from '../../crypto/keys';
+import { pruneSkippedKeys } from '../../crypto/session';
+import { listExpiredContactIds, listExpiredMessages } from '../../db/expiryRepository';
+import { deleteMessages } from '../../db/messageRepository';
+import { listContactIdsWithExpiredKeys } from '../../db/sessionRepository';
+import { deleteExpiredTombstones } from '../../db/tombstoneRepository';
+import type { Transaction } from '../../db/transaction';
+import type { MessageStatus } from '../../model/message';
+import { removeContact } from '../contacts/removeContact';
+import { insertUndeliveredNotice } from '../messages/notices';
+import { loadSession, saveSession } from '../pairing/sessionStore';
+
+const BATCH_SIZE = 200;
+const UNDELIVERED_STATUSES: MessageStatus[] = ['pending', 'failed', 'sent'];
+
+/** Deletes one batch, and returns whether more may remain. */
+export async function deleteExpiredData(
+  transaction: Transaction,
+  identity: Identity,
+): Promise<boolean> {
+  for (const contactId of await listExpiredContactIds(transaction)) {
+    await removeContact(transaction, identity, contactId);
+  }
+  await deleteExpiredKeys(transaction);
+  await deleteExpiredTombstones(transaction);
+  return (await deleteExpiredMessages(transaction)) === BATCH_SIZE;
+}
+
+async function deleteExpiredKeys(transaction: Transaction): Promise<void> {
+  for (const contactId of await listContactIdsWithExpiredKeys(transaction)) {
+    const session = await loadSession(transaction, contactId);
+    if (!session) continue;
+    await saveSession(transaction, contactId, pruneSkippedKeys(session, transaction.now));
+  }
+}
+
+async function deleteExpiredMessages(transaction: Transaction): Promise<number> {
+  const messages = await listExpiredMessages(transaction, BATCH_SIZE);
+  for (const contactId of new Set(messages.map((message) => message.contactId))) {
+    const ids = messages.filter((message) => message.contactId === contactId).map(({ id }) => id);
+    await deleteMessages(transaction, contactId, ids);
+  }
+  for (const message of messages) {
+    if (UNDELIVERED_STATUSES.includes(message.status)) {
+      await insertUndeliveredNotice(transaction, message);
+    }
+  }
+  return messages.length;
+}

@@ -1,0 +1,72 @@
+import { findNextDeadline, shiftFutureTimestamps } from '../../db/expiryRepository';
+import { SECOND_MS } from '../../model/timer';
+import { BackgroundTask, yieldToUi } from '../backgroundTask';
+import type { ServiceContext } from '../context';
+import { enqueueControl } from '../outbox/enqueue';
+import { deleteExpiredData } from './deleteExpiredData';
+
+export const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
+
+/** Deletes expired data at each deadline, every SWEEP_INTERVAL_MS and when the app state changes. */
+export class Sweeper {
+  private readonly sweepTask: BackgroundTask;
+  private readonly deadlineTask: BackgroundTask;
+  private cancelDeadlineTimer?: () => void;
+
+  constructor(private readonly context: ServiceContext) {
+    this.sweepTask = new BackgroundTask(context.scope, () => this.deleteInBatches());
+    this.deadlineTask = new BackgroundTask(context.scope, () => this.scheduleNextDeadline());
+  }
+
+  start(): void {
+    const { database, events, platform, scope } = this.context;
+    events.on('clockCorrected', ({ deltaMs }) => {
+      this.applyClockCorrection(deltaMs).catch(scope.reportError);
+    });
+    database.events.on('committed', (changes) => {
+      if (changes.contactIds.size > 0) this.deadlineTask.request();
+    });
+    scope.addCleanup(platform.appState.onChange(this.sweepTask.request));
+    this.sweepTask.request();
+  }
+
+  sweep(): Promise<void> {
+    return this.sweepTask.run();
+  }
+
+  /** Keeps a backward correction from extending the lifetimes that the fast clock had started. */
+  private async applyClockCorrection(deltaMs: number): Promise<void> {
+    if (deltaMs < 0) {
+      await this.context.database.write(async (transaction) => {
+        const connections = await shiftFutureTimestamps(transaction, -deltaMs);
+        for (const { contactId, expiresAt } of connections) {
+          await enqueueControl(transaction, contactId, { kind: 'connectionExpiry', expiresAt });
+        }
+      });
+    }
+    this.sweepTask.request();
+  }
+
+  private async deleteInBatches(): Promise<void> {
+    const { database, identity, platform } = this.context;
+    while (await database.write((transaction) => deleteExpiredData(transaction, identity))) {
+      await yieldToUi(platform.appState);
+    }
+    this.sweepTask.requestAfter(SWEEP_INTERVAL_MS);
+    this.deadlineTask.request();
+  }
+
+  private async scheduleNextDeadline(): Promise<void> {
+    const { clock, database, scope } = this.context;
+    const deadline = await database.read(findNextDeadline);
+    this.cancelDeadlineTimer?.();
+    if (deadline === null) return;
+
+    const delayMs = deadline - clock.getTime();
+    if (delayMs <= 0) {
+      this.sweepTask.request();
+    } else if (delayMs <= SWEEP_INTERVAL_MS) {
+      this.cancelDeadlineTimer = scope.schedule(delayMs, this.sweepTask.request);
+    }
+  }
+}
