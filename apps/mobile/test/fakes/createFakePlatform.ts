@@ -1,0 +1,52 @@
+import initSqlJs from 'sql.js';
+
+import { createSqlJsDriver, type DatabaseFileStore } from '../../dev/sqlJsDatabase';
+import type { DatabaseDriver, Platform } from '../../src/platform';
+import {
+  FakeAppState,
+  FakeAuthenticator,
+  FakeClipboard,
+  FakeNetwork,
+  FakeNotifier,
+  FakePermissions,
+  FakePushGateway,
+  FakeSharing,
+} from './deviceFakes';
+import { FakeBilling } from './fakeBilling';
+import { FakeClock } from './fakeClock';
+import { InMemoryFileSystem } from './inMemoryFileSystem';
+import { createMediaFakes } from './mediaFakes';
+import { FakeDatabaseFile, FakeKeyStore, FakePreferences } from './storageFakes';
+
+export type FakePlatform = Awaited<ReturnType<typeof createFakePlatform>>;
+
+export async function createDatabaseDriver(file: DatabaseFileStore): Promise<DatabaseDriver> {
+  return createSqlJsDriver(await initSqlJs(), file);
+}
+
+export async function createFakePlatform(clock = new FakeClock()) {
+  const files = new InMemoryFileSystem();
+  const databaseFile = new FakeDatabaseFile();
+  const platform = {
+    // Never resolved: tests reach the relay through a transport.
+    relayUrl: 'https://relay.invalid',
+    clock,
+    keyStore: new FakeKeyStore(),
+    database: await createDatabaseDriver(databaseFile),
+    preferences: new FakePreferences(),
+    files,
+    network: new FakeNetwork(),
+    appState: new FakeAppState(),
+    permissions: new FakePermissions(),
+    authenticator: new FakeAuthenticator(),
+    clipboard: new FakeClipboard(),
+    sharing: new FakeSharing(),
+    haptics: { play: () => undefined },
+    push: new FakePushGateway(),
+    notifier: new FakeNotifier(),
+    billing: new FakeBilling(),
+    ...createMediaFakes(files),
+    views: { QrScanner: () => null, VideoPlayer: () => null } as Platform['views'],
+  } satisfies Platform;
+  return { ...platform, databaseFile };
+}

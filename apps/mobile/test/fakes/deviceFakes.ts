@@ -1,0 +1,139 @@
+import type {
+  AppState,
+  AppStateMonitor,
+  AuthenticationResult,
+  Clipboard,
+  DeviceAuthenticator,
+  NetworkMonitor,
+  Notifier,
+  PermissionName,
+  Permissions,
+  PushGateway,
+  Sharing,
+} from '../../src/platform';
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export class FakeNetwork implements NetworkMonitor {
+  private connected = true;
+  private readonly listeners = new Set<() => void>();
+
+  isConnected = () => this.connected;
+  onChange = (listener: () => void) => addListener(this.listeners, listener);
+
+  /** Setting `true` while connected models a change of network interface. */
+  setConnected(isConnected: boolean): void {
+    this.connected = isConnected;
+    [...this.listeners].forEach((listener) => listener());
+  }
+}
+
+export class FakeAppState implements AppStateMonitor {
+  private state: AppState = 'active';
+  private readonly listeners = new Set<(state: AppState) => void>();
+
+  getState = () => this.state;
+  onChange = (listener: (state: AppState) => void) => addListener(this.listeners, listener);
+
+  setState(state: AppState): void {
+    this.state = state;
+    [...this.listeners].forEach((listener) => listener(state));
+  }
+}
+
+export class FakePermissions implements Permissions {
+  readonly denied = new Set<PermissionName>();
+  readonly requests: PermissionName[] = [];
+  openSettingsCount = 0;
+
+  async request(name: PermissionName): Promise<boolean> {
+    this.requests.push(name);
+    return !this.denied.has(name);
+  }
+
+  async openSystemSettings(): Promise<void> {
+    this.openSettingsCount += 1;
+  }
+}
+
+export class FakeAuthenticator implements DeviceAuthenticator {
+  result: AuthenticationResult = 'authenticated';
+  isEnrolled = false;
+  /** Runs while the prompt is open. */
+  onPrompt: () => void = () => undefined;
+
+  async enroll(): Promise<AuthenticationResult> {
+    const result = await this.authenticate();
+    this.isEnrolled = result === 'authenticated';
+    return result;
+  }
+
+  async authenticate(): Promise<AuthenticationResult> {
+    this.onPrompt();
+    return this.result;
+  }
+
+  async unenroll(): Promise<void> {
+    this.isEnrolled = false;
+  }
+}
+
+export class FakePushGateway implements PushGateway {
+  isAvailable = true;
+  token: string | null = null;
+  private readonly handlers = new Set<() => Promise<void>>();
+
+  onWake = (handler: () => Promise<void>) => addListener(this.handlers, handler);
+
+  async register(token: string): Promise<'registered' | 'unavailable'> {
+    if (!this.isAvailable) return 'unavailable';
+    this.token = token;
+    return 'registered';
+  }
+
+  /** Resolves when the app has handled the wake. */
+  async fireWake(): Promise<void> {
+    await Promise.all([...this.handlers].map((handler) => handler()));
+  }
+}
+
+export class FakeNotifier implements Notifier {
+  isShowing = false;
+
+  async showNewMessage(): Promise<void> {
+    this.isShowing = true;
+  }
+
+  async cancelAll(): Promise<void> {
+    this.isShowing = false;
+  }
+}
+
+export class FakeClipboard implements Clipboard {
+  text: string | null = null;
+
+  async writeText(text: string): Promise<void> {
+    this.text = text;
+  }
+}
+
+export class FakeSharing implements Sharing {
+  readonly texts: string[] = [];
+  readonly files: Parameters<Sharing['openFile']>[0][] = [];
+  readonly urls: string[] = [];
+
+  async shareText(text: string): Promise<void> {
+    this.texts.push(text);
+  }
+
+  async openFile(file: Parameters<Sharing['openFile']>[0]): Promise<void> {
+    this.files.push(file);
+  }
+
+  async openUrl(url: string): Promise<void> {
+    this.urls.push(url);
+  }
+}

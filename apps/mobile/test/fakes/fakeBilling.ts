@@ -1,0 +1,22 @@
+import { BillingError, type BillingFailure } from '../../src/model/subscription';
+import type { Billing, BillingStatus } from '../../src/platform';
+
+export class FakeBilling implements Billing {
+  status: BillingStatus = { active: false, productId: null, expiresAt: null };
+  /** While set, every request rejects with it. */
+  failure: BillingFailure | null = null;
+
+  async getStatus(): Promise<BillingStatus> {
+    if (this.failure) throw new BillingError(this.failure);
+    return this.status;
+  }
+
+  async subscribe(productId: string): Promise<BillingStatus> {
+    if (!this.failure) this.status = { active: true, productId, expiresAt: null };
+    return this.getStatus();
+  }
+
+  restore(): Promise<BillingStatus> {
+    return this.getStatus();
+  }
+}

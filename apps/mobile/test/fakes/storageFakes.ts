@@ -1,0 +1,57 @@
+import type { DatabaseFileStore } from '../../dev/sqlJsDatabase';
+import type { KeyStore, PreferenceStore } from '../../src/platform';
+
+export class FakeKeyStore implements KeyStore {
+  privateKey: Uint8Array | null = null;
+  /** How many of the next reads reject, as they do while the phone is locked. */
+  failingReadCount = 0;
+
+  async readPrivateKey(): Promise<Uint8Array | null> {
+    if (this.failingReadCount > 0) {
+      this.failingReadCount -= 1;
+      throw new Error('The keystore is locked');
+    }
+    return this.privateKey;
+  }
+
+  async writePrivateKey(privateKey: Uint8Array): Promise<void> {
+    this.privateKey = privateKey;
+  }
+
+  async deletePrivateKey(): Promise<void> {
+    this.privateKey = null;
+  }
+}
+
+export class FakePreferences implements PreferenceStore {
+  readonly items = new Map<string, string>();
+
+  async getItem(key: string): Promise<string | null> {
+    return this.items.get(key) ?? null;
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    this.items.set(key, value);
+  }
+
+  async removeItem(key: string): Promise<void> {
+    this.items.delete(key);
+  }
+}
+
+/** Holds the unencrypted database file, so that a test can search its bytes. */
+export class FakeDatabaseFile implements DatabaseFileStore {
+  bytes: Uint8Array | null = null;
+
+  async load(): Promise<Uint8Array | null> {
+    return this.bytes;
+  }
+
+  async save(bytes: Uint8Array | null): Promise<void> {
+    this.bytes = bytes;
+  }
+
+  includes(content: string | Uint8Array): boolean {
+    return Buffer.from(this.bytes ?? []).includes(Buffer.from(content));
+  }
+}

@@ -1,0 +1,91 @@
+import type { Message } from '../src/model/message';
+import type { Timer } from '../src/model/timer';
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from './createTestDevice';
+import { FakeClock } from './fakes/fakeClock';
+import { InMemoryRelay } from './relay/inMemoryRelay';
+import { waitForNextTask } from './waitUntil';
+
+/** More than the longest chain of yields that the app makes without touching storage. */
+const IDLE_TASK_COUNT = 4;
+const MAX_SETTLE_TASK_COUNT = 20_000;
+
+/** An in-memory relay and its devices. Each has its own clock, and `advance` moves them all. */
+export class TestEnvironment {
+  /** The true time. */
+  readonly clock = new FakeClock();
+  readonly relay = new InMemoryRelay(this.clock);
+  readonly devices: TestDevice[] = [];
+
+  async createDevice(options: Partial<TestDeviceOptions> = {}): Promise<TestDevice> {
+    const device = await createTestDevice({
+      transport: this.relay.createTransport(),
+      clock: new FakeClock(this.clock.getTime()),
+      ...options,
+    });
+    this.devices.push(device);
+    await this.settle();
+    return device;
+  }
+
+  /** `sender` is the initiator and `recipient` the joiner. `timer` applies to both. */
+  async createPairedDevices(timer: Timer = 'afterRead') {
+    const sender = await this.createDevice();
+    const recipient = await this.createDevice();
+    await this.pairDevices(sender, recipient);
+    await sender.services.contacts.setTimer(recipient.deviceId, timer);
+    await recipient.services.contacts.setTimer(sender.deviceId, timer);
+    return { sender, recipient, senderId: sender.deviceId, recipientId: recipient.deviceId };
+  }
+
+  async pairDevices(initiator: TestDevice, joiner: TestDevice): Promise<void> {
+    const { code } = await initiator.services.pairing.createCode(null);
+    await joiner.services.pairing.claimCode({ code, initiatorId: null }, null);
+    await this.settle();
+  }
+
+  /** Sends, lets the devices settle, and returns the message as it was when it was queued. */
+  async sendText(
+    sender: TestDevice,
+    contactId: string,
+    body: string,
+    replyToId: string | null = null,
+  ): Promise<Message> {
+    await sender.services.messages.sendText({ contactId, body, replyToId });
+    const { messages } = await sender.services.messages.loadPageBefore(contactId, null);
+    await this.settle();
+    return messages[messages.length - 1];
+  }
+
+  /** Resolves when nothing more happens until a clock advances. */
+  async settle(): Promise<void> {
+    let idleTaskCount = 0;
+    for (let taskCount = 0; idleTaskCount < IDLE_TASK_COUNT; taskCount += 1) {
+      if (taskCount > MAX_SETTLE_TASK_COUNT) throw new Error('The devices never became idle');
+      const previousCount = this.countOperations();
+      await waitForNextTask();
+      idleTaskCount = this.countOperations() === previousCount ? idleTaskCount + 1 : 0;
+    }
+  }
+
+  /** Settles, moves every clock in one step, and settles again. */
+  async advance(durationMs: number): Promise<void> {
+    await this.settle();
+    this.clock.advance(durationMs);
+    this.devices.forEach((device) => device.platform.clock.advance(durationMs));
+    await this.settle();
+  }
+
+  async setOnline(device: TestDevice, isOnline: boolean): Promise<void> {
+    device.platform.network.setConnected(isOnline);
+    await this.settle();
+  }
+
+  stop(): void {
+    this.devices.forEach((device) => device.kill());
+  }
+
+  private countOperations(): number {
+    const counts = this.devices.map((device) => device.operationCount);
+    return counts.reduce((total, count) => total + count, this.relay.requests.length);
+  }
+}
