@@ -1,0 +1,57 @@
+import { Buffer } from 'node:buffer';
+
+export const VIDEO_SAMPLE_BYTE = 0x56;
+export const METADATA_SAMPLE = Buffer.from('SecretSample');
+
+interface Options {
+  sampleCount: number;
+  sampleSize: number;
+  codec?: string;
+  /** Follows each video sample with a sample of an Apple timed-metadata track. */
+  hasMetadataTrack?: boolean;
+}
+
+function encodeUint32(values: number[]): Buffer {
+  const bytes = Buffer.alloc(4 * values.length);
+  values.forEach((value, index) => bytes.writeUInt32BE(value, 4 * index));
+  return bytes;
+}
+
+export function createBox(type: string, ...parts: Uint8Array[]): Buffer {
+  const payload = Buffer.concat(parts);
+  return Buffer.concat([encodeUint32([8 + payload.length]), Buffer.from(type), payload]);
+}
+
+function createTrack(handler: string, codec: string, offsets: number[], size: number): Buffer {
+  const table = createBox(
+    'stbl',
+    createBox('stsd', encodeUint32([0, 1]), createBox(codec, Buffer.alloc(78))),
+    createBox('stsc', encodeUint32([0, 1, 1, 1, 1])),
+    createBox('stsz', encodeUint32([0, 0, offsets.length, ...offsets.map(() => size)])),
+    createBox('co64', encodeUint32([0, offsets.length, ...offsets.flatMap((low) => [0, low])])),
+  );
+  const handlerBox = createBox('hdlr', Buffer.alloc(8), Buffer.from(handler), Buffer.alloc(13));
+  return createBox('trak', createBox('mdia', handlerBox, createBox('minf', table)));
+}
+
+/** An MP4 of any size with 64-bit offsets and one sample per chunk. It does not decode. */
+export function createSyntheticMp4(options: Options): Buffer {
+  const { sampleCount, sampleSize, codec = 'avc1', hasMetadataTrack = false } = options;
+  const fileType = createBox('ftyp', Buffer.from('isom\0\0\0\0isom'));
+  const videoSample = Buffer.alloc(sampleSize, VIDEO_SAMPLE_BYTE);
+  const period = hasMetadataTrack ? Buffer.concat([videoSample, METADATA_SAMPLE]) : videoSample;
+  const getOffsets = (firstOffset: number) =>
+    Array.from({ length: sampleCount }, (_, index) => firstOffset + index * period.length);
+
+  const firstOffset = fileType.length + 8;
+  const tracks = [createTrack('vide', codec, getOffsets(firstOffset), sampleSize)];
+  if (hasMetadataTrack) {
+    const offsets = getOffsets(firstOffset + sampleSize);
+    tracks.push(createTrack('meta', 'mebx', offsets, METADATA_SAMPLE.length));
+  }
+  return Buffer.concat([
+    fileType,
+    createBox('mdat', Buffer.alloc(sampleCount * period.length, period)),
+    createBox('moov', ...tracks),
+  ]);
+}

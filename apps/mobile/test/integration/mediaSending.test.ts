@@ -1,0 +1,175 @@
+import { Buffer } from 'node:buffer';
+import { randomBytes } from 'node:crypto';
+import { FRAGMENT_BYTES, MAX_FILE_BYTES } from '../../src/model/media';
+import { DAY_MS } from '../../src/model/timer';
+import { createConversation } from '../createTestEnvironment';
+import { readMediaFixture } from '../fakes/mediaFakes';
+import {
+  getMessage,
+  hashBytes,
+  listFragmentFiles,
+  listRequestedIndexes,
+  listTemporaryFiles,
+  prepareFile,
+  readOpenedFile,
+  sendAttachment,
+  sendFile,
+  UPLOAD,
+} from './mediaActions';
+
+const DOCUMENT = { bytes: Buffer.from('SecretDocument') };
+
+describe('file sizes', () => {
+  it.each([1, FRAGMENT_BYTES, FRAGMENT_BYTES + 1, MAX_FILE_BYTES])(
+    'delivers %i bytes intact',
+    async (sizeBytes) => {
+      const conversation = await createConversation();
+      const bytes = randomBytes(sizeBytes);
+      const { incomingKey } = await sendFile(conversation, { bytes });
+
+      const received = await readOpenedFile(conversation.recipient, incomingKey);
+      expect(hashBytes(received)).toBe(hashBytes(bytes));
+    },
+  );
+
+  it.each([
+    [0, 'empty'],
+    [MAX_FILE_BYTES + 1, 'tooLarge'],
+  ])('refuses %i bytes as %s before any upload', async (sizeBytes, reason) => {
+    const conversation = await createConversation();
+    const sending = sendFile(conversation, { bytes: new Uint8Array(sizeBytes) });
+
+    await expect(sending).rejects.toMatchObject({ reason });
+    expect(listRequestedIndexes(conversation.environment, UPLOAD)).toEqual([]);
+  });
+});
+
+describe('file names', () => {
+  it.each([
+    ['报告 #1 100%.pdf', '报告 #1 100%.pdf', 'pdf'],
+    ['../../a.db', '../../a.db', 'db'],
+    ['a.pdf/../../b', 'a.pdf/../../b', 'bin'],
+    ['invoice\u202Efdp.exe', 'invoicefdp.exe', 'exe'],
+    ['تقرير.DOCX', 'تقرير.DOCX', 'docx'],
+    [`${'a'.repeat(296)}.txt`, `${'a'.repeat(234)}…${'a'.repeat(16)}.txt`, 'txt'],
+    [null, null, 'bin'],
+  ])('shows %s as text and keeps it out of paths', async (fileName, expectedName, extension) => {
+    const conversation = await createConversation();
+    const { recipient } = conversation;
+    const { incomingKey, mediaId } = await sendFile(conversation, { ...DOCUMENT, fileName });
+    await recipient.services.media.openMedia(incomingKey);
+
+    expect((await getMessage(recipient, incomingKey)).media.fileName).toBe(expectedName);
+    expect(recipient.platform.files.listFiles()).toEqual([
+      `/media/${mediaId}/0`,
+      expect.stringMatching(`^/temporary/[0-9a-f-]{36}\\.${extension}$`),
+    ]);
+  });
+
+  it('takes the extension of an unnamed document from its type', async () => {
+    const conversation = await createConversation();
+    const { incomingKey } = await sendFile(conversation, { ...DOCUMENT, mime: 'application/pdf' });
+
+    const { path } = await conversation.recipient.services.media.openMedia(incomingKey);
+    expect(path).toMatch(/\.pdf$/);
+  });
+});
+
+describe('metadata', () => {
+  it.each([
+    ['image', 'gps-orientation-6.jpg'],
+    ['video', 'location.mp4'],
+    ['video', 'timed-metadata.mov'],
+  ])('delivers the %s %s without its metadata or name', async (kind, fixtureName) => {
+    const conversation = await createConversation('1h');
+    const selection = { kind, bytes: readMediaFixture(fixtureName), fileName: 'IMG_0042' };
+    const { incomingKey } = await sendFile(conversation, selection);
+
+    const { media } = await getMessage(conversation.recipient, incomingKey);
+    const received = await readOpenedFile(conversation.recipient, incomingKey);
+    expect(media.fileName).toBeNull();
+    expect(received.toString('latin1')).not.toMatch(/Secret|Exif|48\.858/);
+    expect(Buffer.from(media.thumbnail, 'base64').toString('latin1')).not.toMatch(/Secret|Exif/);
+  });
+
+  it('delivers a document unchanged', async () => {
+    const conversation = await createConversation();
+    const bytes = Buffer.from(readMediaFixture('gps-orientation-6.jpg'));
+    const { incomingKey } = await sendFile(conversation, { bytes });
+
+    expect(await readOpenedFile(conversation.recipient, incomingKey)).toEqual(bytes);
+  });
+
+  it('sends no thumbnail with the After read timer', async () => {
+    const conversation = await createConversation('afterRead');
+    const selection = { kind: 'image', bytes: readMediaFixture('progressive.jpg') };
+    const { incomingKey } = await sendFile(conversation, selection);
+
+    expect((await getMessage(conversation.recipient, incomingKey)).media.thumbnail).toBeNull();
+  });
+});
+
+describe('plaintext', () => {
+  it('is on neither device after delivery', async () => {
+    const conversation = await createConversation();
+    await sendFile(conversation, DOCUMENT);
+
+    for (const { platform } of [conversation.sender, conversation.recipient]) {
+      const [fragmentPath, ...otherPaths] = platform.files.listFiles();
+      const fragment = Buffer.from(await platform.files.readFile(fragmentPath));
+      expect(fragment.includes(DOCUMENT.bytes)).toBe(false);
+      expect(otherPaths).toEqual([]);
+    }
+  });
+
+  it('is deleted when the attachment is discarded', async () => {
+    const { sender } = await createConversation();
+    await sender.services.media.discardAttachment(await prepareFile(sender, DOCUMENT));
+
+    expect(listTemporaryFiles(sender)).toEqual([]);
+  });
+
+  it('is deleted at the next start after a kill while picking', async () => {
+    const { sender } = await createConversation();
+    await sender.platform.picker.selectFile(DOCUMENT.bytes);
+    await sender.restart();
+
+    expect(listTemporaryFiles(sender)).toEqual([]);
+  });
+});
+
+describe('a refused send', () => {
+  it('keeps the attachment when the trial has ended', async () => {
+    const conversation = await createConversation();
+    await conversation.environment.advance(8 * DAY_MS);
+    const attachment = await prepareFile(conversation.sender, DOCUMENT);
+
+    const sending = sendAttachment(conversation, attachment);
+    await expect(sending).rejects.toMatchObject({ reason: 'subscriptionRequired' });
+    expect(conversation.sender.platform.files.listFiles()).toEqual([attachment.path]);
+  });
+
+  it('keeps the attachment and no fragment when the disk fills', async () => {
+    const conversation = await createConversation();
+    const { files } = conversation.sender.platform;
+    const bytes = randomBytes(3 * FRAGMENT_BYTES);
+    const attachment = await prepareFile(conversation.sender, { bytes });
+    files.capacityBytes = 5 * FRAGMENT_BYTES;
+
+    const sending = sendAttachment(conversation, attachment);
+    await expect(sending).rejects.toMatchObject({ reason: 'diskFull' });
+    expect(files.listFiles()).toEqual([attachment.path]);
+  });
+
+  it('leaves no fragment after a kill between encryption and the commit', async () => {
+    const conversation = await createConversation();
+    const { sender } = conversation;
+    const attachment = await prepareFile(sender, DOCUMENT);
+    sender.killAfterWrites(2);
+    await expect(sendAttachment(conversation, attachment)).rejects.toThrow();
+    expect(listFragmentFiles(sender)).toHaveLength(1);
+
+    await sender.restart();
+    expect(listFragmentFiles(sender)).toEqual([]);
+  });
+});
