@@ -1,2 +1,10 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,10 +1,17 @@
 import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { Modal, View } from 'react-native';
+import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
+import { GestureHandlerRootView, LegacyScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useIsLocked } from '../store/hooks';
 import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
+
+/**
+ * iOS dismisses a modal some time after it unmounts. A picker or sheet that opens in that interval
+ * is dismissed in its place, and the invisible modal then blocks the app.
+ */
+const MODAL_DISMISSAL_MS = 150;
 
 /** `onClosed` runs after the sheet has left the screen: navigate or open another sheet there. */
 type CloseSheet = (onClosed?: () => void) => void;
@@ -49,46 +56,64 @@ function OpenSheet({ title, description, label, onClose, children }: SheetProps)
 
   const handleClose = (): void => {
     onClose();
-    onClosedRef.current?.();
+    if (onClosedRef.current) setTimeout(onClosedRef.current, MODAL_DISMISSAL_MS);
   };
 
+  // The library's own modal takes no accessible name and stops short of Android's navigation bar.
   return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled
-      disableElevation
-      animated={!isMotionReduced}
-      drawUnderStatusBar={false}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={1}
-      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
-      containerStyle={styles.container}
-      indicatorStyle={styles.grip}
-      onClose={handleClose}
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label ?? title}
+      onRequestClose={() => closeSheet()}
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="group"
-          aria-label={label ?? title}
-          style={styles.content}
-          onAccessibilityEscape={() => closeSheet()}
+      <GestureHandlerRootView>
+        <ActionSheet
+          ref={sheetRef}
+          isModal={false}
+          closeOnPressBack={false}
+          gestureEnabled
+          disableElevation
+          animated={!isMotionReduced}
+          drawUnderStatusBar={false}
+          overlayColor={colors.scrim}
+          defaultOverlayOpacity={1}
+          backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+          containerStyle={styles.container}
+          indicatorStyle={styles.grip}
+          onClose={handleClose}
         >
-          {title !== undefined && (
-            <View style={styles.header}>
-              <Text role="heading" variant="title" align="left">
-                {title}
-              </Text>
-              {description !== undefined && (
-                <Text variant="caption" color="textSecondary" align="left">
-                  {description}
-                </Text>
+          <SheetScrollView>
+            <View style={styles.content} onAccessibilityEscape={() => closeSheet()}>
+              {title !== undefined && (
+                <View style={styles.header}>
+                  <Text role="heading" variant="title" align="left">
+                    {title}
+                  </Text>
+                  {description !== undefined && (
+                    <Text variant="caption" color="textSecondary" align="left">
+                      {description}
+                    </Text>
+                  )}
+                </View>
               )}
+              <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
             </View>
-          )}
-          <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
-        </View>
-      </ScrollView>
-    </ActionSheet>
+          </SheetScrollView>
+        </ActionSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** The library's ScrollView predates Gesture Handler 3, where the sheet's pan would cancel it. */
+function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
+  const handlers = useScrollHandlers<LegacyScrollView>();
+  return (
+    <LegacyScrollView {...handlers} bounces={false} keyboardShouldPersistTaps="handled">
+      {children}
+    </LegacyScrollView>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../store/hooks';
+import { useAppLockStore, usePlatform } from '../store/hooks';
 import { useRunAction } from './useRunAction';
 
 export type CameraStatus = 'requesting' | 'granted' | 'denied' | 'failed';
@@ -14,17 +14,18 @@ interface CameraAccess {
 /** Requests the camera permission when the caller mounts. */
 export function useCameraAccess(): CameraAccess {
   const { permissions, appState } = usePlatform();
+  const runSystemPrompt = useAppLockStore((state) => state.runSystemPrompt);
   const runAction = useRunAction();
   const [status, setStatus] = useState<CameraStatus>('requesting');
   const [isInSystemSettings, setIsInSystemSettings] = useState(false);
 
   useEffect(() => {
     if (status !== 'requesting') return;
-    permissions.request('camera').then(
+    runSystemPrompt(() => permissions.request('camera')).then(
       (isGranted) => setStatus(isGranted ? 'granted' : 'denied'),
       () => setStatus('failed'),
     );
-  }, [permissions, status]);
+  }, [permissions, runSystemPrompt, status]);
 
   // Only a return from the settings asks again: Android's own prompt also changes the app state.
   useEffect(() => {

@@ -9,6 +9,7 @@ export function resetToContact(
 ): void {
   navigation.dispatch((state) =>
     CommonActions.reset({
+      ...state,
       index: 1,
       routes: [...state.routes.slice(0, 1), { name, params: { contactId } }],
     }),

@@ -14,8 +14,8 @@ export function useCloseDeletedContactRoutes(
   const contactsById = useContactsStore((state) => state.contactsById);
 
   useEffect(() => {
-    if (!navigation.isReady()) return;
-    const state = navigation.getRootState();
+    const state = navigation.isReady() ? navigation.getRootState() : undefined;
+    if (!state) return;
     const staleIndex = state.routes.findIndex((route) => {
       const contactId = getContactId(route);
       return contactId !== null && !contactsById.has(contactId);

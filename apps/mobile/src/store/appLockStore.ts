@@ -8,6 +8,8 @@ export interface AppLockState {
   delayMs: number | null;
   setDelayMs: (delayMs: number | null) => Promise<AuthenticationResult>;
   unlock: () => Promise<AuthenticationResult>;
+  /** Keeps a permission dialog or share sheet from counting as leaving the app. */
+  runSystemPrompt: <Result>(prompt: () => Promise<Result>) => Promise<Result>;
 }
 
 export function createAppLockStore({ appLock, events }: Services): StoreApi<AppLockState> {
@@ -16,6 +18,7 @@ export function createAppLockStore({ appLock, events }: Services): StoreApi<AppL
     ...readLock(),
     setDelayMs: (delayMs) => appLock.setDelayMs(delayMs),
     unlock: () => appLock.unlock(),
+    runSystemPrompt: (prompt) => appLock.runSystemPrompt(prompt),
   }));
   events.on('lockChanged', () => store.setState(readLock()));
   return store;

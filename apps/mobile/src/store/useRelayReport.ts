@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import type { Services } from '../services';
+import type { DeviceReport } from '../services';
 import { useServices } from './context';
 import { useIsOffline } from './hooks';
 
-export type RelayReport = Awaited<ReturnType<Services['relayData']['fetchSummary']>>;
+export type RelayReport = DeviceReport;
 
 export type RelayReportStatus =
   { kind: 'loading' } | { kind: 'ready'; report: RelayReport } | { kind: 'failed' };

@@ -21,6 +21,9 @@ export const fonts = {
   mono: 'JetBrainsMono-Medium',
 };
 
+/** Ligatures would merge characters that the user has to compare. */
+const monospace: TextStyle = { fontFamily: fonts.mono, fontVariant: ['no-contextual'] };
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 56, lineHeight: 68, letterSpacing: -2.5 },
   heading: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },
@@ -39,10 +42,10 @@ export const typography = {
     textTransform: 'uppercase',
   },
   footnote: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
-  code: { fontFamily: fonts.mono, fontSize: 40, lineHeight: 52 },
-  monoLarge: { fontFamily: fonts.mono, fontSize: 20, lineHeight: 26 },
-  mono: { fontFamily: fonts.mono, fontSize: 16, lineHeight: 22 },
-  monoSmall: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
+  code: { ...monospace, fontSize: 40, lineHeight: 52 },
+  monoLarge: { ...monospace, fontSize: 20, lineHeight: 26 },
+  mono: { ...monospace, fontSize: 16, lineHeight: 22 },
+  monoSmall: { ...monospace, fontSize: 14, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

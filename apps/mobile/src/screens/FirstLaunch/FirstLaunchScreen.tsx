@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BulletList } from '../../components/BulletList';
 import { Button } from '../../components/Button';
 import { FadeIn } from '../../components/FadeIn';
@@ -9,11 +9,10 @@ import { NameField } from '../../components/NameField';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { isNicknameTooLong } from '../../model/nickname';
 import { useAppStore } from '../../store/hooks';
 import { spacing } from '../../theme';
-
-const MIN_HEIGHT_FOR_LOGO = 640;
 
 const PRINCIPLES = [
   { title: 'Nothing is registered', description: 'No account, phone number or email.' },
@@ -23,7 +22,7 @@ const PRINCIPLES = [
 
 export function FirstLaunchScreen(): ReactNode {
   const createIdentity = useAppStore((state) => state.createIdentity);
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const [nickname, setNickname] = useState('');
   const [status, setStatus] = useState<'idle' | 'creating' | 'failed'>('idle');
 
@@ -54,7 +53,7 @@ export function FirstLaunchScreen(): ReactNode {
     <Screen>
       <ScreenBody footer={footer}>
         <FadeIn style={styles.introduction}>
-          {height >= MIN_HEIGHT_FOR_LOGO && (
+          {!isShortScreen && (
             <View style={styles.logo}>
               <Logo size={84} />
             </View>

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { PRIVATE_INPUT_PROPS } from '../../components/privateInputProps';
 import { Text } from '../../components/Text';
 import { CODE_LENGTH, parseCodeInput } from '../../model/pairingCode';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 
 const CELL_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
+
+/** Android's text keyboards duplicate letters when the value is rewritten during composition. */
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 interface CodeInputProps {
   code: string;
@@ -39,8 +42,12 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
               isInvalid && styles.invalidCell,
             ]}
           >
-            <Text variant="code" style={styles.character}>
-              {code[index]}
+            <Text
+              variant="code"
+              color={index < code.length ? 'textPrimary' : 'textSecondary'}
+              style={styles.character}
+            >
+              {code[index] ?? '·'}
             </Text>
           </View>
         ))}
@@ -50,7 +57,7 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
         aria-label="Pairing code"
         value={code}
         autoCapitalize="characters"
-        keyboardType="ascii-capable"
+        keyboardType={KEYBOARD_TYPE}
         keyboardAppearance="dark"
         returnKeyType="join"
         caretHidden

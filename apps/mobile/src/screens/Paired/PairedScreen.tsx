@@ -10,10 +10,14 @@ import { MismatchSheet } from '../../components/MismatchSheet';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { VerifyButton } from '../../components/VerifyButton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useContact, usePlatform, useProfileStore } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
+
+/** A longer name starts its own line, so that it does not break in the middle. */
+const MAX_INLINE_NAME_LENGTH = 10;
 
 export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): ReactNode {
   const { contactId } = route.params;
@@ -21,12 +25,14 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
   const contact = useContact(contactId);
   const deviceId = useProfileStore((state) => state.deviceId);
   const { haptics } = usePlatform();
+  const isShortScreen = useIsShortScreen();
   const [isMismatchShown, setIsMismatchShown] = useState(false);
 
   useEffect(() => haptics.play('success'), [haptics]);
 
   if (!contact) return <Screen />;
 
+  const name = formatNameInSentence(contact);
   const footer = (
     <>
       <VerifyButton contact={contact} />
@@ -37,17 +43,21 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
   return (
     <Screen>
       <ScreenBody footer={footer} contentStyle={styles.content}>
-        <FadeIn style={styles.avatars}>
-          <Avatar deviceId={deviceId} size={72} />
-          <View style={styles.dot} />
-          <View style={styles.dot} />
-          <View style={styles.dot} />
-          <Avatar deviceId={contactId} size={72} />
-        </FadeIn>
-        <Heading align="center">Paired with {formatNameInSentence(contact)}</Heading>
+        {!isShortScreen && (
+          <FadeIn style={styles.avatars}>
+            <Avatar deviceId={deviceId} size={72} />
+            <View style={styles.dot} />
+            <View style={styles.dot} />
+            <View style={styles.dot} />
+            <Avatar deviceId={contactId} size={72} />
+          </FadeIn>
+        )}
+        <Heading align="center">
+          Paired with{name.length > MAX_INLINE_NAME_LENGTH ? '\n' : ' '}
+          {name}
+        </Heading>
         <Text variant="caption" color="textSecondary" align="center" style={styles.description}>
-          Compare these with their screen, where the two devices swap places. If all three match, no
-          one is in between.
+          Compare these with their screen. If all three match, no one is in between.
         </Text>
         <FingerprintCard contact={contact} />
         {!contact.isVerified && (
@@ -66,14 +76,15 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { paddingTop: spacing.huge, gap: spacing.sm },
+  content: { paddingTop: spacing.lg, gap: spacing.sm },
   avatars: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 10,
+    marginTop: spacing.huge,
     marginBottom: spacing.md,
   },
   dot: { width: 6, height: 6, backgroundColor: colors.accent },
-  description: { marginBottom: spacing.lg },
+  description: { alignSelf: 'center', maxWidth: 300, marginBottom: spacing.lg },
 }));

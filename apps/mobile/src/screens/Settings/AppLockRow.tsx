@@ -42,7 +42,7 @@ export function AppLockRow(): ReactNode {
         <OptionSheet<number | null>
           title="App lock"
           description="Choose how soon Mayfly locks after you leave it. You unlock it the way you unlock this phone."
-          footnote="While it’s locked, nothing is shown or marked as read."
+          footnote="While locked, nothing is shown or marked read."
           options={OPTIONS}
           selectedValue={delayMs}
           onSelect={(value) => runAction(changeDelay(value))}

@@ -23,6 +23,7 @@ export function CodeCountdown({ remainingMs }: { remainingMs: number }): ReactNo
         size={40}
         strokeWidth={4}
         strokeLinecap="butt"
+        rotation="counterclockwise"
         colors={colors.accent as ColorFormat}
         trailColor={colors.border as ColorFormat}
       />

@@ -10,7 +10,7 @@ import { useCopyText } from '../../components/useCopyText';
 import { useRunAction } from '../../components/useRunAction';
 import { createShareSentence, formatCode } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
-import { usePlatform } from '../../store/hooks';
+import { useAppLockStore, usePlatform } from '../../store/hooks';
 import type { OpenCode } from '../../store/pairingCodeStore';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { spacing } from '../../theme';
@@ -25,6 +25,7 @@ export function OpenCodeView({
 }): ReactNode {
   const { code, expiresAt, qrPayload } = openCode;
   const { sharing } = usePlatform();
+  const runSystemPrompt = useAppLockStore((state) => state.runSystemPrompt);
   const copyText = useCopyText();
   const runAction = useRunAction();
   const remainingMs = expiresAt - useCurrentTime(SECOND_MS);
@@ -49,7 +50,9 @@ export function OpenCodeView({
       />
       <Button
         label="Share code"
-        onPress={() => runAction(sharing.shareText(createShareSentence(code)))}
+        onPress={() =>
+          runAction(runSystemPrompt(() => sharing.shareText(createShareSentence(code))))
+        }
       />
     </>
   );

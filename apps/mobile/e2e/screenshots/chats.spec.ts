@@ -1,0 +1,41 @@
+import { MINUTE_MS } from '../../src/model/timer';
+import { expect, test } from '../harness/fixtures';
+import { ARABIC_NAME, captureVariants, EMOJI_NAME, LONG_NAME } from './variants';
+
+test('no chats', async ({ createDevice }) => {
+  const device = await createDevice();
+  await device.captureScreenshot('chats-empty');
+});
+
+test('chats', async ({ createDevice, advanceClock }) => {
+  test.slow();
+  const device = await createDevice('Wren');
+  for (const nickname of [LONG_NAME, EMOJI_NAME, ARABIC_NAME, '']) {
+    const peer = await createDevice(nickname);
+    await device.pairWith(peer);
+    await device.tap('Back');
+    await peer.kill();
+    await advanceClock(25 * MINUTE_MS);
+  }
+
+  const kite = await createDevice('Kite');
+  await kite.enterCode(await device.createCode());
+  await device.tap('Mark as verified', 'Open chat', 'Back');
+  await kite.tap('Open chat');
+  await kite.send('Are you still at the station?');
+  await kite.send('I can wait.');
+  await expect(device.getText('2 new messages')).toBeVisible();
+
+  await device.openChat('Harbour desk');
+  await device.getField('Message').fill('Is the ferry');
+  await device.tap('Back');
+  await expect(device.getText('Draft')).toBeVisible();
+  await captureVariants(device, 'chats');
+
+  await device.configure({ isOnline: false });
+  await device.openChat('Anonymous');
+  await device.send('On my way.');
+  await device.tap('Back');
+  await expect(device.getText('Waiting to send')).toBeVisible();
+  await device.captureScreenshot('chats-offline');
+});

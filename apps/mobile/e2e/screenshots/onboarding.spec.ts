@@ -1,0 +1,35 @@
+import { expect, test } from '../harness/fixtures';
+import { captureVariants, LONG_NAME } from './variants';
+
+test('first launch', async ({ launchDevice }) => {
+  const device = await launchDevice();
+  await expect(device.getText('Nothing is registered')).toBeVisible();
+  await captureVariants(device, 'first-launch');
+
+  await device.getField(/nickname/i).fill(`${LONG_NAME}rff`);
+  await expect(device.getText('Use 32 characters or fewer.')).toBeVisible();
+  await device.captureScreenshot('first-launch-name-too-long');
+});
+
+test('start-up failure', async ({ createDevice }) => {
+  const device = await createDevice();
+  await device.launch({ isKeyStoreFailing: true });
+  await expect(device.getControl('Retry')).toBeVisible();
+  await device.captureScreenshot('startup-failure');
+});
+
+test('lock screen', async ({ createDevice }) => {
+  const device = await createDevice();
+  await device.tap('Settings', 'App lock');
+  await device.captureScreenshot('settings-app-lock-sheet');
+  await device.tap('Immediately');
+  await expect(device.getControl('App lock Immediately')).toBeVisible();
+
+  await device.configure({ appState: 'background', authenticationResult: 'rejected' });
+  await expect(device.getControl('Unlock')).toBeVisible();
+  await device.captureScreenshot('lock');
+
+  await device.configure({ appState: 'active' });
+  await expect(device.getText(/didn’t confirm/)).toBeVisible();
+  await device.captureScreenshot('lock-rejected');
+});

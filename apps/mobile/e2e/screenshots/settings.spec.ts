@@ -1,0 +1,65 @@
+import { DAY_MS } from '../../src/model/timer';
+import { expect, test } from '../harness/fixtures';
+import { captureVariants, EMOJI_NAME } from './variants';
+
+test('settings', async ({ createDevice }) => {
+  const device = await createDevice('Kite');
+  await device.tap('Settings');
+  await captureVariants(device, 'settings');
+
+  await device.tap('Appearance');
+  await device.captureScreenshot('settings-appearance-sheet');
+  await device.tap('System', 'Nickname');
+  await device.getField('Nickname').fill(EMOJI_NAME);
+  await device.captureScreenshot('settings-nickname-sheet');
+  await device.tap('Save', 'Wipe identity');
+  await captureVariants(device, 'settings-wipe-sheet');
+});
+
+test('subscription in settings', async ({ createDevice }) => {
+  const device = await createDevice(EMOJI_NAME, { settings: { billingResult: 'unavailable' } });
+  await device.tap('Settings', 'Subscribe');
+  await expect(device.getText(/Couldn’t reach the store/)).toBeVisible();
+  await device.captureScreenshot('settings-store-unreachable');
+
+  await device.configure({ billingResult: 'success' });
+  await device.tap('Subscribe');
+  await expect(device.getText('Subscribed')).toBeVisible();
+  await device.captureScreenshot('settings-subscribed');
+});
+
+test('what the relay holds', async ({ pair: { kite, wren } }) => {
+  await wren.kill();
+  await kite.send('Call me when you land.');
+  await expect(kite.getStatusIcon('Call me', 'Sent')).toBeVisible();
+  await kite.tap('Back', 'Settings', 'What the relay holds');
+  await expect(kite.getText('Connections')).toBeVisible();
+  await captureVariants(kite, 'relay-data');
+
+  await kite.configure({ isOnline: false });
+  await expect(kite.getControl('Retry')).toBeVisible();
+  await kite.captureScreenshot('relay-data-offline');
+});
+
+test('paywall', async ({ pair: { kite }, advanceClock }) => {
+  await advanceClock(8 * DAY_MS);
+  await kite.getField('Message').fill('Still there?');
+  await kite.tap('Send');
+  await expect(kite.getControl('Subscribe')).toBeVisible();
+  await captureVariants(kite, 'paywall');
+
+  await kite.configure({ billingResult: 'slow' });
+  await kite.tap('Subscribe');
+  await kite.captureScreenshot('paywall-busy');
+
+  for (const [billingResult, message] of [
+    ['cancelled', /^Cancelled/],
+    ['refused', /^The store refused/],
+    ['unavailable', /^Couldn’t reach the store/],
+  ] as const) {
+    await kite.configure({ billingResult });
+    await kite.tap('Subscribe');
+    await expect(kite.getText(message)).toBeVisible();
+    await kite.captureScreenshot(`paywall-${billingResult}`);
+  }
+});

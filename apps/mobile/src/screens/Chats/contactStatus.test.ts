@@ -1,0 +1,24 @@
+import { HOUR_MS } from '../../model/timer';
+import { getContactStatus } from './contactStatus';
+
+const IDLE_CONTACT = {
+  defaultTimer: '1d',
+  connectionExpiresAt: null,
+  hasEnded: false,
+  hasDraft: false,
+  unreadCount: 0,
+  pendingCount: 0,
+  failedCount: 0,
+};
+
+it.each([
+  ['Disappears after 1 day', {}],
+  ['Ends in 1 hour', { connectionExpiresAt: HOUR_MS }],
+  ['Draft', { hasDraft: true, connectionExpiresAt: HOUR_MS }],
+  ['Waiting to send', { pendingCount: 1, hasDraft: true }],
+  ['1 message not sent', { failedCount: 1, pendingCount: 1 }],
+  ['Connection ended', { hasEnded: true, failedCount: 1 }],
+  ['2 new messages', { unreadCount: 2, hasEnded: true }],
+])('shows "%s" for %j', (expectedText, fields) => {
+  expect(getContactStatus({ ...IDLE_CONTACT, ...fields }, 0).text).toBe(expectedText);
+});

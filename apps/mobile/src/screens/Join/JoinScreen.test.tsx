@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createTestNetwork,
+  pairDevices,
+  pressButtons,
+  renderApp,
+  scanQrCode,
+} from '../../../test/renderApp';
+import { createQrPayload, createShareSentence } from '../../model/pairingCode';
+
+const CLAIM_OPERATION = /claim/;
+
+let network, initiator, joiner;
+
+beforeEach(async () => {
+  network = createTestNetwork();
+  initiator = await network.createDevice({ nickname: 'Kite' });
+  joiner = await network.createDevice();
+});
+afterEach(() => network.stop());
+
+async function openJoinScreen() {
+  await renderApp(joiner);
+  await pressButtons('Pair', 'Enter code');
+}
+
+const typeCode = (text) => fireEvent.changeText(screen.getByLabelText('Pairing code'), text);
+const countClaims = () =>
+  network.relay.requests.filter(({ operation }) => CLAIM_OPERATION.test(operation)).length;
+
+it.each([
+  ['in lower case with a hyphen', (code) => `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase()],
+  ['with spaces', (code) => ` ${code.slice(0, 4)} ${code.slice(4)} `],
+  ['inside the shared sentence', createShareSentence],
+])('pairs with a code entered %s', async (_, formatInput) => {
+  const { code } = await initiator.services.pairing.createCode('Kite');
+  await openJoinScreen();
+
+  typeCode(formatInput(code));
+  await pressButtons('Join');
+
+  expect(await screen.findByText(/Paired with .Kite/)).toBeOnTheScreen();
+});
+
+it('replaces typed characters with a pasted code', async () => {
+  await openJoinScreen();
+  typeCode('ABC');
+
+  typeCode('ABCk7qm-4xwd');
+
+  expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('K7QM4XWD');
+});
+
+it('hints at an ambiguous character instead of sending the code', async () => {
+  await openJoinScreen();
+
+  typeCode('K7QM4XW0');
+  await pressButtons('Join');
+
+  expect(screen.getByText(/never contain 0, O, 1 or I/)).toBeOnTheScreen();
+  expect(countClaims()).toBe(0);
+});
+
+it('rejects an unrelated QR code without a request', async () => {
+  await openJoinScreen();
+
+  await scanQrCode('https://example.com/menu');
+
+  expect(screen.getByText('Not a pairing code')).toBeOnTheScreen();
+  expect(countClaims()).toBe(0);
+});
+
+it('keeps scanning after an unrelated QR code', async () => {
+  const { qrPayload } = await initiator.services.pairing.createCode('Kite');
+  await openJoinScreen();
+  await scanQrCode('https://example.com/menu');
+
+  await scanQrCode(qrPayload);
+
+  expect(await screen.findByText(/Paired with/)).toBeOnTheScreen();
+});
+
+it('claims a code once while it stays in front of the camera', async () => {
+  const payload = createQrPayload('K7QM4XWD', initiator.deviceId);
+  await openJoinScreen();
+  await scanQrCode(payload);
+  await screen.findByText('Code not found or expired');
+
+  await scanQrCode(payload);
+
+  expect(countClaims()).toBe(1);
+});
+
+it('checks the scanned device ID again when Join is pressed after a key mismatch', async () => {
+  const { code } = await initiator.services.pairing.createCode('Kite');
+  await openJoinScreen();
+  await scanQrCode(createQrPayload(code, 'f'.repeat(64)));
+  await screen.findByText(/key doesn’t match/);
+  const claimCode = jest.spyOn(joiner.services.pairing, 'claimCode');
+
+  await pressButtons('Join');
+
+  expect(claimCode).toHaveBeenCalledWith({ code, initiatorId: 'f'.repeat(64) }, null);
+});
+
+it('explains that a code is the user’s own', async () => {
+  const { code } = await joiner.services.pairing.createCode(null);
+  await openJoinScreen();
+
+  typeCode(code);
+  await pressButtons('Join');
+
+  expect(await screen.findByText(/your own code/)).toBeOnTheScreen();
+});
+
+it('opens the existing chat for the code of a contact', async () => {
+  await pairDevices(initiator, joiner);
+  const { code } = await initiator.services.pairing.createCode('Kite');
+  await openJoinScreen();
+
+  typeCode(code);
+  await pressButtons('Join');
+
+  expect(await screen.findByRole('button', { name: 'Chat menu' })).toBeOnTheScreen();
+  expect(screen.getByText('You’re already connected')).toBeOnTheScreen();
+});
+
+it('keeps the text field when the camera is denied', async () => {
+  joiner.platform.permissions.denied.add('camera');
+
+  await openJoinScreen();
+
+  expect(await screen.findByText('Camera off — type the code')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pairing code')).toBeEnabled();
+});
