@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
-import { formatNameInSentence, formatTimerSummary } from '../../components/format';
+import { formatNameInSentence } from '../../components/format';
 import { Screen } from '../../components/Screen';
 import type { PickableKind } from '../../model/attachment';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,6 +12,7 @@ import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { LeaveGuard } from '../Chat/LeaveGuard';
 import { useReportFailure } from '../Chat/useReportFailure';
+import { useTimerSummary } from '../Chat/useTimerSummary';
 import { FailureState, ProgressState } from '../MediaViewer/MediaStates';
 import { AttachmentContent } from './AttachmentContent';
 import { CaptionBar } from './CaptionBar';
@@ -32,6 +33,7 @@ export function AttachmentPreviewScreen({
   const { haptics } = usePlatform();
   const { preview, progress, send } = useAttachmentPreview(route.params);
   const reportFailure = useReportFailure();
+  const timerSummary = useTimerSummary(contact?.defaultTimer ?? 'afterRead');
   const [caption, setCaption] = useState('');
 
   const isSent = preview.phase === 'sent';
@@ -47,7 +49,7 @@ export function AttachmentPreviewScreen({
     <Screen>
       <AppBar
         title={`To ${formatNameInSentence(contact)}`}
-        subtitle={formatTimerSummary(contact.defaultTimer)}
+        subtitle={timerSummary}
         onClose={close}
       />
       {preview.phase === 'preparing' && (

@@ -61,7 +61,9 @@ export function createMessageListStore(
       if (ids.length === 0) return;
       if (appState.getState() !== 'active') return dropRows(ids);
       set({ removedIds: new Set([...get().removedIds, ...ids]) });
-      services.clock.schedule(REMOVAL_ANIMATION_MS, () => dropRows(ids));
+      services.clock.schedule(REMOVAL_ANIMATION_MS, () =>
+        dropRows(ids.filter((id) => get().removedIds.has(id))),
+      );
     }
 
     /** Timers stop in the background, so rows can be overdue in the first frame after it. */
@@ -80,7 +82,9 @@ export function createMessageListStore(
       const updates = await services.messages.getMessages(contactId, [...ids]);
       const storedIds = new Set(updates.map((message) => message.id));
       const messages = mergeMessages(get(), updates);
-      set({ messages });
+      // An expired message can return under its ID as a notice.
+      const removedIds = new Set([...get().removedIds].filter((id) => !storedIds.has(id)));
+      set({ messages, removedIds });
       removeRows(messages.map(({ id }) => id).filter((id) => ids.has(id) && !storedIds.has(id)));
     }
 

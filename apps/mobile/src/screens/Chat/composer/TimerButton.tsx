@@ -1,13 +1,14 @@
 import TimerIcon from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { TIMER_LABELS } from '../../../components/format';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { Timer } from '../../../model/timer';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 
-const MAX_LABEL_FONT_SCALE = 1.2;
+/** With larger text, the label would leave no room for the input. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface TimerButtonProps {
   timer: Timer;
@@ -19,6 +20,8 @@ interface TimerButtonProps {
 
 export function TimerButton({ timer, isCompact, disabled, onPress }: TimerButtonProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const hasLabel = !isCompact && fontScale <= MAX_LABEL_FONT_SCALE;
   return (
     <Pressable
       role="button"
@@ -27,13 +30,9 @@ export function TimerButton({ timer, isCompact, disabled, onPress }: TimerButton
       onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Icon icon={TimerIcon} size={isCompact ? 20 : 16} color="textAccent" />
-      {!isCompact && (
-        <Text
-          variant="captionMedium"
-          color="textAccent"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        >
+      <Icon icon={TimerIcon} size={hasLabel ? 16 : 20} color="textAccent" />
+      {hasLabel && (
+        <Text variant="captionMedium" color="textAccent">
           {TIMER_LABELS[timer]}
         </Text>
       )}

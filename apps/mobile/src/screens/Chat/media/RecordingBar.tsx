@@ -37,7 +37,12 @@ export function RecordingBar(props: { isHeld: boolean; onDiscard: () => void }):
         />
       )}
       {isLive && <View accessible role="img" aria-label="Recording" style={styles.indicator} />}
-      <Text role="timer" variant="mono" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text
+        testID="recording-duration"
+        role="timer"
+        variant="mono"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {formatDuration(durationMs)}
       </Text>
       <View style={styles.waveform}>

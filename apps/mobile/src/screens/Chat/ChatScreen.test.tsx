@@ -1,0 +1,120 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestNetwork, pairDevices, pressButtons, renderApp } from '../../../test/renderApp';
+import { waitUntil } from '../../../test/waitUntil';
+import { MINUTE_MS, SECOND_MS } from '../../model/timer';
+import { Bubble } from './bubble/Bubble';
+
+jest.mock('./bubble/Bubble', () => ({
+  Bubble: jest.fn(jest.requireActual('./bubble/Bubble').Bubble),
+}));
+
+let network, device, peer;
+
+beforeEach(async () => {
+  network = createTestNetwork();
+  device = await network.createDevice({ nickname: 'Wren' });
+  peer = await network.createDevice({ nickname: 'Kite' });
+  await pairDevices(peer, device);
+});
+afterEach(() => network.stop());
+
+async function receiveText(body) {
+  await peer.services.messages.sendText({ contactId: device.deviceId, body, replyToId: null });
+  await waitUntil(async () => (await device.listBodies(peer.deviceId)).includes(body));
+}
+
+async function openChat() {
+  await renderApp(device);
+  await pressButtons(/Kite/);
+}
+
+async function runAccessibilityAction(label, actionName) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
+}
+
+it('re-renders no bubble when a countdown ticks', async () => {
+  await device.services.contacts.setTimer(peer.deviceId, '5m');
+  await device.services.messages.sendText({
+    contactId: peer.deviceId,
+    body: 'hello',
+    replyToId: null,
+  });
+  await openChat();
+  await screen.findByLabelText('Delivered');
+  jest.mocked(Bubble).mockClear();
+
+  await act(async () => network.clock.advance(2 * SECOND_MS));
+
+  expect(screen.getByText(/^4:5\d$/)).toBeOnTheScreen();
+  expect(Bubble).not.toHaveBeenCalled();
+});
+
+it('marks a message on screen as read', async () => {
+  await receiveText('hello');
+
+  await openChat();
+
+  expect(await screen.findByText('0:30')).toBeOnTheScreen();
+});
+
+it('closes the actions sheet when its message expires', async () => {
+  await peer.services.contacts.setTimer(device.deviceId, '5m');
+  await receiveText('hello');
+  await openChat();
+  await runAccessibilityAction(/Kite.*: hello/, 'longpress');
+  await screen.findByText('Delete for me');
+
+  await act(async () => network.clock.advance(6 * MINUTE_MS));
+
+  await waitFor(() => expect(screen.queryByText('Delete for me')).toBeNull());
+});
+
+it('offers Delete for both only on the user’s own messages', async () => {
+  await receiveText('hello');
+  await openChat();
+
+  await runAccessibilityAction(/Kite.*: hello/, 'longpress');
+
+  await screen.findByText('Delete for me');
+  expect(screen.queryByText('Delete for both')).toBeNull();
+});
+
+it('starts a reply from a screen reader action', async () => {
+  await receiveText('hello');
+  await openChat();
+
+  await runAccessibilityAction(/Kite.*: hello/, 'reply');
+
+  expect(await screen.findByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
+});
+
+it('records hands-free when a screen reader activates the microphone', async () => {
+  await openChat();
+
+  await runAccessibilityAction('Record voice message', 'activate');
+
+  expect(await screen.findByRole('button', { name: 'Discard recording' })).toBeOnTheScreen();
+  await waitFor(() => expect(device.platform.recorder.isRecording).toBe(true));
+});
+
+it('names the limit and disables Send for a message that is too long', async () => {
+  await openChat();
+
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'é'.repeat(10_002));
+
+  expect(screen.getByText('The limit is 10,000 characters. Remove 2 to send.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('asks for an update in place of a message of an unknown kind', async () => {
+  await receiveText('hello');
+  const page = await device.services.messages.loadInitialPage(peer.deviceId);
+  const messages = [{ ...page.messages[0], kind: 'unsupported', body: null }];
+  jest.spyOn(device.services.messages, 'loadInitialPage').mockResolvedValue({ ...page, messages });
+  jest.spyOn(device.services.messages, 'getMessages').mockResolvedValue(messages);
+
+  await openChat();
+
+  expect(await screen.findByText('Update Mayfly to see this message')).toBeOnTheScreen();
+});

@@ -1,0 +1,39 @@
+import { FRAGMENT_BYTES } from '../../../model/media';
+import { getTransferStatus } from './transferStatus';
+
+const createMedia = (overrides) => ({
+  sizeBytes: 8 * FRAGMENT_BYTES,
+  nextFragmentIndex: 0,
+  transferError: null,
+  ...overrides,
+});
+
+describe('getTransferStatus', () => {
+  it('reports the progress of an upload', () => {
+    const media = createMedia({ state: 'uploading', nextFragmentIndex: 2 });
+
+    expect(getTransferStatus(media, 'pending')).toEqual({
+      type: 'active',
+      label: 'Sending · 2 of 8 MB',
+      fraction: 0.25,
+    });
+  });
+
+  it('lets the sender open a file whose upload failed', () => {
+    const media = createMedia({ state: 'uploading', transferError: 'network' });
+
+    expect(getTransferStatus(media, 'failed').type).toBe('available');
+  });
+
+  it('names a damaged download', () => {
+    const media = createMedia({ state: 'downloading', transferError: 'damaged' });
+
+    expect(getTransferStatus(media, 'delivered').label).toBe('Media damaged — ask to resend');
+  });
+
+  it('offers no retry once the relay has lost the fragments', () => {
+    const media = createMedia({ state: 'downloading', transferError: 'missing' });
+
+    expect(getTransferStatus(media, 'delivered')).toMatchObject({ canRetry: false });
+  });
+});

@@ -1,0 +1,88 @@
+import { createConversation } from '../../../test/createTestEnvironment';
+import { DAY_MS } from '../../model/timer';
+import { createComposerStore } from './composerStore';
+
+async function openComposer() {
+  const conversation = await createConversation();
+  const { environment, sender, recipientId } = conversation;
+  const store = createComposerStore(sender.services, sender.platform.appState, recipientId);
+  const stop = store.getState().start();
+  await environment.settle();
+  const readStoredDraft = async () => {
+    await environment.settle();
+    return sender.services.contacts.getDraft(recipientId);
+  };
+  return { ...conversation, store, composer: store.getState(), stop, readStoredDraft };
+}
+
+describe('composer store', () => {
+  it('saves the draft when the chat closes', async () => {
+    const { composer, stop, readStoredDraft } = await openComposer();
+    composer.setDraft('Half a thought');
+
+    stop();
+
+    expect(await readStoredDraft()).toBe('Half a thought');
+  });
+
+  it('saves the draft when the app leaves the foreground', async () => {
+    const { composer, sender, readStoredDraft } = await openComposer();
+    composer.setDraft('Half a thought');
+
+    sender.platform.appState.setState('background');
+
+    expect(await readStoredDraft()).toBe('Half a thought');
+  });
+
+  it('sends once on a double tap', async () => {
+    const { composer, sender, recipientId } = await openComposer();
+    composer.setDraft('hello');
+
+    await Promise.all([composer.sendDraft(), composer.sendDraft()]);
+
+    expect(await sender.listBodies(recipientId)).toEqual(['hello']);
+  });
+
+  it('does not store a sent message as a draft', async () => {
+    const { composer, stop, readStoredDraft } = await openComposer();
+    composer.setDraft('hello');
+
+    await composer.sendDraft();
+    stop();
+
+    expect(await readStoredDraft()).toBe('');
+  });
+
+  it('keeps what is typed while a send is in progress', async () => {
+    const { composer, store } = await openComposer();
+    composer.setDraft('hello');
+
+    const sending = composer.sendDraft();
+    composer.setDraft('and');
+    await sending;
+
+    expect(store.getState().draft).toBe('and');
+  });
+
+  it('restores and saves the draft after a gated send', async () => {
+    const { environment, composer, store, readStoredDraft } = await openComposer();
+    await environment.advance(8 * DAY_MS);
+    composer.setDraft('hello');
+
+    await expect(composer.sendDraft()).rejects.toMatchObject({ reason: 'subscriptionRequired' });
+
+    expect(store.getState().draft).toBe('hello');
+    expect(await readStoredDraft()).toBe('hello');
+  });
+
+  it('drops the quoted text when the original is deleted', async () => {
+    const { environment, composer, store, sender, recipientId } = await openComposer();
+    const original = await environment.sendText(sender, recipientId, 'secret');
+    composer.startReply(original);
+
+    await sender.services.messages.deleteForBoth(original);
+    await environment.settle();
+
+    expect(store.getState().reply).toEqual({ id: original.id, quote: null });
+  });
+});

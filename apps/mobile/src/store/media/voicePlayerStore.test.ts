@@ -1,0 +1,65 @@
+import { createConversation } from '../../../test/createTestEnvironment';
+import {
+  getMessage,
+  listTemporaryFiles,
+  sendAttachment,
+} from '../../../test/integration/mediaActions';
+import { createVoicePlayerStore } from './voicePlayerStore';
+
+async function receiveVoiceMessage() {
+  const conversation = await createConversation();
+  const { sender, recipient, senderId } = conversation;
+  const recording = await sender.services.media.startRecording(() => undefined);
+  const keys = await sendAttachment(conversation, await recording.stop());
+  const { audioPlayer } = recipient.platform;
+  const store = createVoicePlayerStore(recipient.services, audioPlayer, senderId);
+  return { ...conversation, ...keys, audioPlayer, player: store.getState() };
+}
+
+describe('voice player store', () => {
+  it('starts the "After read" countdown at the end of playback, not at a pause', async () => {
+    const { environment, recipient, incomingKey, audioPlayer, player } =
+      await receiveVoiceMessage();
+    await player.play(incomingKey.id);
+    await player.pause();
+    expect((await getMessage(recipient, incomingKey)).readAt).toBeNull();
+
+    await player.play(incomingKey.id);
+    audioPlayer.listener.onEnd();
+    await environment.settle();
+
+    expect((await getMessage(recipient, incomingKey)).readAt).not.toBeNull();
+  });
+
+  it('stops when the sender deletes the message for both', async () => {
+    const { environment, sender, incomingKey, outgoingKey, audioPlayer, player } =
+      await receiveVoiceMessage();
+    await player.play(incomingKey.id);
+
+    await sender.services.messages.deleteForBoth(outgoingKey);
+    await environment.settle();
+
+    expect(audioPlayer.state).toBe('stopped');
+  });
+
+  it('applies a rate chosen during a pause when playback resumes', async () => {
+    const { incomingKey, audioPlayer, player } = await receiveVoiceMessage();
+    await player.play(incomingKey.id);
+    await player.pause();
+    await player.selectNextRate();
+    expect(audioPlayer.rate).toBe(1);
+
+    await player.play(incomingKey.id);
+
+    expect(audioPlayer.rate).toBe(1.5);
+  });
+
+  it('deletes the plaintext of a file that the player rejects', async () => {
+    const { recipient, incomingKey, audioPlayer, player } = await receiveVoiceMessage();
+    jest.spyOn(audioPlayer, 'start').mockRejectedValue(new Error('Unsupported codec'));
+
+    await expect(player.play(incomingKey.id)).rejects.toMatchObject({ reason: 'unplayable' });
+
+    expect(listTemporaryFiles(recipient)).toEqual([]);
+  });
+});
