@@ -46,7 +46,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--temporary",
         action="store_true",
-        help="use a new database and fragment directory, deleted on exit, and raise address limits",
+        help="use a new database and fragment directory, and delete them on exit",
     )
     return parser.parse_args()
 
@@ -71,7 +71,6 @@ def prepare_storage(stack: ExitStack, is_temporary: bool) -> dict[str, Any]:
         return {
             "database_url": stack.enter_context(create_temporary_database("mayfly_temporary")),
             "fragment_directory": stack.enter_context(TemporaryDirectory(prefix="mayfly-")),
-            **RAISED_ADDRESS_LIMITS,
         }
     prepare_database(get_database_url())
     return {"database_url": get_database_url(), "fragment_directory": FRAGMENT_DIRECTORY}
@@ -88,6 +87,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
         expose_headers=["Retry-After"],
+        max_age=7200,
     )
     return app
 
@@ -104,6 +104,7 @@ def main() -> None:
             relay_secret=DEVELOPMENT_SECRET,
             push_gateway_url=f"http://{HOST}:{port}/dev/wakes",
             log_level="WARNING",
+            **RAISED_ADDRESS_LIMITS,
             **storage_settings,
         )
         config = uvicorn.Config(

@@ -1,7 +1,9 @@
+from typing import Any
+
 DEVELOPMENT_SECRET = "mayfly-development-secret-never-use-in-production"
 
 # For runs in which every device shares one loopback address.
-RAISED_ADDRESS_LIMITS = {
+RAISED_ADDRESS_LIMITS: dict[str, Any] = {
     "failed_claims_per_address_per_minute": 10**6,
     "codes_per_address_per_hour": 10**7,
     "pairings_per_address_per_hour": 10**7,

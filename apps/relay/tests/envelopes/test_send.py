@@ -2,8 +2,9 @@ import asyncio
 
 import pytest
 
+from dev.identity import encode_base64
 from mayfly_relay.envelopes.schemas import MAX_CIPHERTEXT_BYTES
-from tests.support.devices import ACCEPTED, build_refusal, encode_base64
+from tests.support.devices import ACCEPTED, build_refusal
 
 
 async def test_pushes_an_envelope_unchanged_to_a_connected_recipient(sender, recipient):

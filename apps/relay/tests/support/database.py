@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 
 import asyncpg
 
+from dev.databases import execute_statement, get_quoted_database_name, replace_database_name
 from mayfly_relay.database import Base
 from tests.support.waiting import wait_until
 
@@ -47,3 +48,27 @@ class DatabaseInspector:
                 yield
         finally:
             await connection.close()
+
+    @asynccontextmanager
+    async def refuse_connections(self):
+        """To the relay, this looks like a restart of PostgreSQL."""
+        server_url = replace_database_name(self.url, "postgres")
+        statement = f"ALTER DATABASE {get_quoted_database_name(self.url)} ALLOW_CONNECTIONS"
+        await execute_statement(server_url, f"{statement} false")
+        try:
+            await self.terminate_relay_connections()
+            yield
+        finally:
+            await execute_statement(server_url, f"{statement} true")
+
+    @asynccontextmanager
+    async def refuse_inserts(self, *table_names):
+        for name in table_names:
+            await self.connection.execute(
+                f"ALTER TABLE {name} ADD CONSTRAINT refusal CHECK (false) NOT VALID"
+            )
+        try:
+            yield
+        finally:
+            for name in table_names:
+                await self.connection.execute(f"ALTER TABLE {name} DROP CONSTRAINT refusal")

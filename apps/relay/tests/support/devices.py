@@ -1,22 +1,16 @@
 """Devices that use the relay's public API, as the app does."""
 
 import copy
-import hashlib
 import os
 import uuid
-from base64 import b64encode
 
 import httpx
-from nacl.signing import SigningKey
 
+from dev.identity import Identity, build_auth_headers, encode_base64
 from tests.support.socket_client import SocketClient, open_authenticated_websocket
 
 ACCEPTED = {"accepted": True}
-PREKEY_BUNDLE = b64encode(b"prekey bundle").decode()
-
-
-def encode_base64(data):
-    return b64encode(bytes(data)).decode()
+PREKEY_BUNDLE = encode_base64(b"prekey bundle")
 
 
 def create_uuid():
@@ -31,15 +25,6 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
-def build_auth_headers(auth):
-    return {
-        "X-Device-Id": auth["deviceId"],
-        "X-Signing-Key": auth["signingKey"],
-        "X-Nonce": auth["nonce"],
-        "X-Signature": auth["signature"],
-    }
-
-
 class RelayClient:
     """Creates devices, and closes their connections on exit."""
 
@@ -52,9 +37,15 @@ class RelayClient:
         return self
 
     async def __aexit__(self, *_exception):
+        await self.close()
+
+    async def close(self):
         for socket in self.sockets:
             await socket.close()
         await self.http.aclose()
+
+    async def is_healthy(self):
+        return (await self.http.get("/health")).is_success
 
     def create_device(self):
         return Device(self)
@@ -65,32 +56,16 @@ class RelayClient:
         return initiator, joiner
 
 
-class Device:
+class Device(Identity):
     def __init__(self, client):
+        super().__init__()
         self.client = client
-        self._key = SigningKey.generate()
-        public_key = bytes(self._key.verify_key.to_curve25519_public_key())
-        self.id = hashlib.sha256(public_key).hexdigest()
-        self.public_key = encode_base64(public_key)
-        self.signing_key = encode_base64(self._key.verify_key)
 
     def route_to(self, client):
         """Return the same identity, talking to another relay process."""
         device = copy.copy(self)
         device.client = client
         return device
-
-    def sign(self, message):
-        return encode_base64(self._key.sign(message.encode()).signature)
-
-    def build_auth(self, nonce):
-        signature = self.sign(f"mayfly/v1/auth|{nonce}")
-        return {
-            "deviceId": self.id,
-            "signingKey": self.signing_key,
-            "nonce": nonce,
-            "signature": signature,
-        }
 
     async def fetch_auth(self):
         response = await self.client.http.post("/auth/nonce", json={"deviceId": self.id})

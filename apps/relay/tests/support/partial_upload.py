@@ -4,7 +4,8 @@ import asyncio
 from contextlib import asynccontextmanager
 from urllib.parse import urlsplit
 
-from tests.support.devices import build_auth_headers, create_uuid
+from dev.identity import build_auth_headers
+from tests.support.devices import create_uuid
 
 
 class PartialUpload:

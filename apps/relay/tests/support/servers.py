@@ -1,7 +1,6 @@
 """Runs ASGI applications on loopback, inside the test's event loop."""
 
 import asyncio
-import socket
 from contextlib import asynccontextmanager, nullcontext
 
 import uvicorn
@@ -12,11 +11,6 @@ from tests.support.waiting import wait_until
 class EmbeddedServer(uvicorn.Server):
     def capture_signals(self):
         return nullcontext()
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        return server_socket.getsockname()[1]
 
 
 @asynccontextmanager

@@ -19,6 +19,10 @@ class HandshakeRefusedError(Exception):
         self.data = data
 
 
+def encode_handshake(auth):
+    return "40" + ("" if auth is None else json.dumps(auth))
+
+
 async def open_websocket(base_url, **options):
     url = base_url.replace("http", "ws", 1) + "/socket.io/?EIO=4&transport=websocket"
     websocket = await websockets.connect(url, max_size=None, proxy=None, open_timeout=60, **options)
@@ -28,7 +32,7 @@ async def open_websocket(base_url, **options):
 
 async def open_authenticated_websocket(base_url, auth, **options):
     websocket = await open_websocket(base_url, **options)
-    await websocket.send("40" + ("" if auth is None else json.dumps(auth)))
+    await websocket.send(encode_handshake(auth))
     reply = await websocket.recv()
     if reply.startswith("44"):
         await websocket.close()
@@ -48,6 +52,9 @@ class SocketClient:
     @property
     def is_closed(self):
         return self._reader.done()
+
+    async def send_handshake(self, auth):
+        await self.websocket.send(encode_handshake(auth))
 
     async def emit(self, event, *payloads):
         """Write the event and return a future of its acknowledgment, or of None after a close."""

@@ -1,0 +1,104 @@
+import asyncio
+
+import pytest
+from fastapi import FastAPI, Request, Response
+
+from tests.support.devices import ACCEPTED
+from tests.support.servers import serve_app
+from tests.support.waiting import wait_until
+
+
+class FakeGateway:
+    def __init__(self):
+        self.bodies = []
+        self.status_code = 204
+        self.can_respond = asyncio.Event()
+        self.can_respond.set()
+        self.app = FastAPI()
+        self.app.post("/")(self.receive_wake)
+
+    async def receive_wake(self, request: Request):
+        self.bodies.append(await request.json())
+        await self.can_respond.wait()
+        return Response(status_code=self.status_code)
+
+    async def wait_for_token(self, token):
+        await wait_until(lambda: {"token": token} in self.bodies)
+
+
+@pytest.fixture
+async def gateway():
+    gateway = FakeGateway()
+    async with serve_app(gateway.app) as gateway.url:
+        yield gateway
+        gateway.can_respond.set()
+
+
+@pytest.fixture
+async def relay(start_relay, gateway):
+    return await start_relay(push_gateway_url=gateway.url)
+
+
+@pytest.fixture(autouse=True)
+async def _register_token(recipient):
+    await recipient.register_push_token("recipient")
+
+
+@pytest.fixture
+def get_earlier_wakes(relay, gateway):
+    """Wakes leave in order, so once a new one arrives, no earlier one is still pending."""
+
+    async def get_wakes():
+        sender, recipient = await relay.create_pair()
+        await recipient.register_push_token("sentinel")
+        await sender.send_to(recipient)
+        await gateway.wait_for_token("sentinel")
+        return [body for body in gateway.bodies if body != {"token": "sentinel"}]
+
+    return get_wakes
+
+
+async def test_a_wake_holds_only_the_token(sender, recipient, gateway):
+    await sender.send_to(recipient)
+    assert await wait_until(lambda: gateway.bodies) == [{"token": "recipient"}]
+
+
+async def test_uses_the_latest_token(sender, recipient, gateway):
+    await recipient.register_push_token("replacement")
+    await sender.send_to(recipient)
+    assert await wait_until(lambda: gateway.bodies) == [{"token": "replacement"}]
+
+
+async def test_coalesces_a_burst(sender, recipient, get_earlier_wakes):
+    await (await sender.connect()).send_all(sender.build_envelopes(recipient, 20))
+    assert await get_earlier_wakes() == [{"token": "recipient"}]
+
+
+async def test_does_not_wake_a_connected_recipient(sender, recipient, get_earlier_wakes):
+    await recipient.connect()
+    await sender.send_to(recipient)
+    assert await get_earlier_wakes() == []
+
+
+async def test_does_not_wake_a_recipient_on_another_process(
+    sender, recipient, start_relay, gateway, get_earlier_wakes
+):
+    other_relay = await start_relay(push_gateway_url=gateway.url)
+    await recipient.route_to(other_relay).connect()
+    await sender.send_to(recipient)
+    assert await get_earlier_wakes() == []
+
+
+async def test_a_slow_gateway_does_not_delay_envelopes(sender, recipient, gateway):
+    gateway.can_respond.clear()
+    await sender.send_to(recipient)
+    await gateway.wait_for_token("recipient")
+    assert await (await sender.connect()).send(sender.build_envelope(recipient)) == ACCEPTED
+
+
+async def test_keeps_waking_after_a_gateway_error(sender, recipient, gateway):
+    gateway.status_code = 500
+    await sender.send_to(recipient)
+    await gateway.wait_for_token("recipient")
+    await sender.send_to(recipient)
+    assert await wait_until(lambda: gateway.bodies[1:]) == [{"token": "recipient"}]
