@@ -1,4 +1,4 @@
-import { MAX_CLOCK_SKEW_MS } from '../model/expiry';
+import { MAX_CLOCK_SKEW_MS, NO_DEADLINE } from '../model/expiry';
 import type { Message, MessageKey } from '../model/message';
 import { TIMER_DURATIONS_MS } from '../model/timer';
 import type { Reader, Transaction } from './transaction';
@@ -39,9 +39,10 @@ export async function shiftFutureTimestamps(
 ): Promise<{ contactId: string; expiresAt: number }[]> {
   const { now } = transaction;
   const sentMessages = await transaction.selectRows<MessageKey>(
-    `UPDATE messages SET sent_at = sent_at - ?, expires_at = expires_at - ?
-     WHERE direction = 'out' AND sent_at > ? RETURNING contact_id AS contactId, id`,
-    [deltaMs, deltaMs, now + MAX_CLOCK_SKEW_MS],
+    `UPDATE messages SET sent_at = sent_at - ?,
+       expires_at = CASE expires_at WHEN ? THEN expires_at ELSE expires_at - ? END
+     WHERE sent_at > ? RETURNING contact_id AS contactId, id`,
+    [deltaMs, NO_DEADLINE, deltaMs, now + MAX_CLOCK_SKEW_MS],
   );
   const readMessages = await transaction.selectRows<MessageKey>(
     `UPDATE messages SET read_at = read_at - ?,

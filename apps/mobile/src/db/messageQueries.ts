@@ -140,14 +140,13 @@ export async function findFirstUnreadMessage(
   reader: Reader,
   contactId: string,
 ): Promise<Message | null> {
-  const [message] = await selectMessages(
-    reader,
-    contactId,
-    `AND m.direction = 'in' AND m.status = 'delivered'
-     ORDER BY m.sent_at, m.sender_seq, m.id LIMIT 1`,
-    [],
+  const id = await reader.selectValue<string>(
+    `SELECT id FROM messages INDEXED BY messages_unread
+     WHERE contact_id = ? AND direction = 'in' AND status = 'delivered' AND expires_at > ?
+     ORDER BY sent_at, sender_seq, id LIMIT 1`,
+    [contactId, reader.now],
   );
-  return message ?? null;
+  return id === null ? null : findMessage(reader, { contactId, id });
 }
 
 export function listPendingMessages(reader: Reader, contactId: string): Promise<Message[]> {

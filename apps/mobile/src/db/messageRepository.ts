@@ -120,7 +120,8 @@ export function setIncomingOpened(
 ): Promise<string[]> {
   return updateMessages(transaction, contactId, ids, {
     set: `status = 'read', opened_at = ?`,
-    where: `direction = 'in' AND status = 'delivered'`,
+    // The unary + makes SQLite use the primary key instead of scanning all unread messages.
+    where: `direction = 'in' AND +status = 'delivered'`,
     parameters: [transaction.now],
   });
 }

@@ -54,9 +54,10 @@ export function listSendableEntries(
   reader: Reader,
   page: { contactIds: readonly string[]; afterPosition: number; limit: number },
 ): Promise<OutboxEntry[]> {
+  // The unary + makes SQLite read in position order instead of sorting for each page.
   return reader.selectRows(
     `SELECT ${ENTRY_COLUMNS} FROM ${SENDABLE_ENTRIES}
-       AND outbox.contact_id ${IN_JSON_ARRAY} AND position > ?
+       AND +outbox.contact_id ${IN_JSON_ARRAY} AND position > ?
      ORDER BY position LIMIT ?`,
     [reader.now, reader.now, JSON.stringify(page.contactIds), page.afterPosition, page.limit],
   );

@@ -8,12 +8,17 @@ const CODE_CHARACTER = '[2-9A-HJ-NP-Z]';
 const AMBIGUOUS_CHARACTER = /[0O1I]/;
 const QR_PAYLOAD = new RegExp(`^mayfly://pair\\?code=(${CODE_CHARACTER}{8})&id=([0-9a-f]{64})$`);
 
+const CODE_GROUP = `${CODE_CHARACTER}{${GROUP_LENGTH}}`;
+const DASH = '[\\u2010-\\u2015-]';
+
 /** How a code can appear inside longer text, most specific first. */
 const EMBEDDED_CODE_PATTERNS = [
-  `\\bCODE\\W+(${CODE_CHARACTER}{4}[\\s\\u2010-\\u2015-]?${CODE_CHARACTER}{4})\\b`,
-  `\\b(${CODE_CHARACTER}{4}[\\u2010-\\u2015-]${CODE_CHARACTER}{4})\\b`,
-  '\\b([A-Z0-9]{4}[\\u2010-\\u2015-][A-Z0-9]{4})\\b',
-  `\\b(?=[A-Z]*\\d)(${CODE_CHARACTER}{4}\\s?${CODE_CHARACTER}{4})\\b`,
+  `\\b(${CODE_GROUP}${DASH}${CODE_GROUP})\\b`,
+  `\\bCODE\\W+(${CODE_GROUP}${CODE_GROUP})\\b`,
+  // A mistyped code, which gets the hint about ambiguous characters.
+  `\\b([A-Z0-9]{4}${DASH}[A-Z0-9]{4})\\b`,
+  // Without a dash, only a digit tells a code from words.
+  `\\b(?=[A-Z]*\\d)(${CODE_GROUP}\\s?${CODE_GROUP})\\b`,
 ].map((pattern) => new RegExp(pattern));
 
 export interface Invitation {

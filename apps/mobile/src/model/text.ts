@@ -1,6 +1,9 @@
 /** Embeddings, overrides and isolates: each can reorder the text around it. */
 const BIDI_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
 
+const CONTROLS_EXCEPT_TAB_AND_NEWLINE = /(?![\t\n])\p{Cc}/gu;
+const SURROGATE_PAIR_OR_LONE_SURROGATE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -19,7 +22,9 @@ export function countCodePoints(text: string): number {
 
 /** Removes what SQLite or UTF-8 cannot round-trip: control characters and lone surrogates. */
 export function removeUnprintableCharacters(text: string): string {
-  return text.replace(/(?![\t\n])[\p{Cc}\p{Cs}]/gu, '');
+  return text
+    .replace(SURROGATE_PAIR_OR_LONE_SURROGATE, (match) => (match.length === 2 ? match : ''))
+    .replace(CONTROLS_EXCEPT_TAB_AND_NEWLINE, '');
 }
 
 /** Reduces a name to one trimmed line without control characters. */

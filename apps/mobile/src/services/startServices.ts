@@ -99,7 +99,8 @@ async function connectServices(context: ServiceContext): Promise<RunningServices
   const inbox = new Inbox(context, connection, claimCollector);
   const notifications = new Notifications(context, inbox);
   const sweeper = new Sweeper(context);
-  const pairing = createPairingService(context, claimCollector, new UnpairQueue(context, outbox));
+  const unpairQueue = new UnpairQueue(context, outbox);
+  const pairing = createPairingService(context, connection, claimCollector, unpairQueue);
   const syncServices = { connection, inbox, outbox, sweeper, notifications };
 
   const media = createMediaService({ ...context, messages });

@@ -19,17 +19,30 @@ export interface SyncServices {
   notifications: Notifications;
 }
 
-/** Connects in the foreground. In the background, sends what is queued and then disconnects. */
-export function followAppState(context: ServiceContext, services: SyncServices): void {
-  const { platform, scope, socket } = context;
-  const { connection, inbox, outbox } = services;
+/** Ends with a pull, because the relay sends no wake for an envelope that found a socket open. */
+async function exchangeEnvelopes({ inbox, outbox }: SyncServices): Promise<void> {
+  await outbox.flush();
+  await inbox.pull();
+}
 
+/** Connects in the foreground. In the background, connects only to send what is queued. */
+export function followAppState(context: ServiceContext, services: SyncServices): void {
+  const { database, platform, scope, socket } = context;
+  const { connection, inbox } = services;
+
+  function flushAndDisconnect(): void {
+    connection
+      .keepConnected(FLUSH_TIMEOUT_MS, () => exchangeEnvelopes(services))
+      .catch(scope.reportError);
+  }
+
+  // An upload can complete after the user has left the app.
+  database.events.on('committed', ({ hasOutboxWork }) => {
+    if (hasOutboxWork && platform.appState.getState() === 'background') flushAndDisconnect();
+  });
   scope.addCleanup(
     platform.appState.onChange((state) => {
-      if (state === 'background' && socket.isConnected()) {
-        connection.keepConnected(FLUSH_TIMEOUT_MS, () => outbox.flush()).catch(scope.reportError);
-        return;
-      }
+      if (state === 'background' && socket.isConnected()) return flushAndDisconnect();
       connection.update();
       if (state === 'active' && connection.verifyClock()) void inbox.pull();
     }),
@@ -39,11 +52,11 @@ export function followAppState(context: ServiceContext, services: SyncServices):
 
 /** Fetches, notifies and sends the receipts, with or without a UI. */
 export async function handleWake(services: SyncServices): Promise<void> {
-  const { connection, inbox, outbox, sweeper, notifications } = services;
+  const { connection, inbox, sweeper, notifications } = services;
   await connection.keepConnected(WAKE_TIMEOUT_MS, async () => {
     if (!(await connection.ensureConnected())) return;
     await inbox.pull();
-    await outbox.flush();
+    await exchangeEnvelopes(services);
   });
   await sweeper.sweep();
   await notifications.update();

@@ -9,6 +9,12 @@ const SETTINGS_PROMPT = 'Confirm it’s you to change the app lock';
 /** The shortest lock delay while a system picker or prompt has put the app in the background. */
 const SYSTEM_PROMPT_DELAY_MS = 2 * MINUTE_MS;
 
+interface Absence {
+  startedAt: number;
+  wallTimeAtStart: number;
+  allowedMs: number;
+}
+
 export interface AppLock {
   isLocked(): boolean;
   /** Null while the lock is off. */
@@ -29,23 +35,28 @@ export async function createAppLock(context: ServiceContext): Promise<AppLock> {
   let openPromptCount = 0;
   let pendingUnlock: Promise<AuthenticationResult> | null = null;
   /** Set while the app is in the background. */
-  let absence: { startedAt: number; allowedMs: number } | null = null;
+  let absence: Absence | null = null;
 
   function setLocked(value: boolean): void {
     isLocked = value;
     events.emit('lockChanged');
   }
 
+  function startAbsence(allowedMs: number): Absence {
+    return { startedAt: clock.getTime(), wallTimeAtStart: platform.clock.getTime(), allowedMs };
+  }
+
   function handleAppState(state: AppState): void {
     if (state === 'background' && delayMs !== null) {
       const allowedMs = openPromptCount > 0 ? Math.max(delayMs, SYSTEM_PROMPT_DELAY_MS) : delayMs;
-      absence ??= { startedAt: clock.getTime(), allowedMs };
+      absence ??= startAbsence(allowedMs);
     }
     if (!absence) return;
 
     const elapsedMs = clock.getTime() - absence.startedAt;
-    // Time runs backwards only if the clock was wrong, and then the real absence is unknown.
-    if (elapsedMs >= absence.allowedMs || elapsedMs < 0) setLocked(true);
+    // Setting the clock back hides the time that the phone slept.
+    const wasClockSetBack = elapsedMs < 0 || platform.clock.getTime() < absence.wallTimeAtStart;
+    if (elapsedMs >= absence.allowedMs || wasClockSetBack) setLocked(true);
     if (state !== 'background') absence = null;
   }
 
@@ -72,7 +83,7 @@ export async function createAppLock(context: ServiceContext): Promise<AppLock> {
     if (result === 'rejected') return result;
     // The passcode has been removed, which required it. The lock could never be opened again.
     if (result === 'unavailable') await storeDelay(null);
-    absence &&= { ...absence, startedAt: clock.getTime() };
+    absence &&= startAbsence(absence.allowedMs);
     setLocked(false);
     return result;
   }

@@ -67,8 +67,9 @@ export class Outbox {
     return this.context.socket.isConnected() && !this.isNewConnection;
   }
 
-  /** Resolves once every due entry has had an attempt. Never rejects. */
+  /** Connects, and resolves once every due entry has had an attempt. Never rejects. */
   async flush(): Promise<void> {
+    if (!(await this.connection.ensureConnected())) return;
     await this.task.run();
     await Promise.all(this.batchesInFlight);
   }

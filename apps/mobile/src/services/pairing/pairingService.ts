@@ -11,6 +11,7 @@ import {
   type Invitation,
   type PairingFailure,
 } from '../../model/pairingCode';
+import type { ConnectionManager } from '../connection/connectionManager';
 import type { ServiceContext } from '../context';
 import { claimCode, type ClaimResult } from './claimCode';
 import type { ClaimCollector } from './claimCollector';
@@ -45,6 +46,7 @@ function toPairingError(error: unknown): unknown {
 
 export function createPairingService(
   context: ServiceContext,
+  connection: ConnectionManager,
   claimCollector: ClaimCollector,
   unpairQueue: UnpairQueue,
 ): PairingService {
@@ -71,6 +73,8 @@ export function createPairingService(
           prekeyBundle: encodeBase64(prekeyBundle),
         });
         await claimCollector.addCode(code, prekeySecrets);
+        // The claim is announced on the socket, which may be waiting to reconnect.
+        void connection.ensureConnected();
         return { code, expiresAt, qrPayload: createQrPayload(code, identity.deviceId) };
       }),
     cancelCode: (code) => claimCollector.cancelCode(code),
