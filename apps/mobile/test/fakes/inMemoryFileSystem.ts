@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { dirname } from 'node:path/posix';
 
 import type { FileSystem } from '../../src/platform';

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import type { DatabaseFileStore } from '../../dev/sqlJsDatabase';
 import type { KeyStore, PreferenceStore } from '../../src/platform';
 

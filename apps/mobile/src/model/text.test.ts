@@ -1,0 +1,21 @@
+import { isolateBidi, removeUnprintableCharacters } from './text';
+
+describe('isolateBidi', () => {
+  it('wraps right-to-left text in an isolate', () => {
+    expect(isolateBidi('ليلى')).toBe('\u2068ليلى\u2069');
+  });
+
+  it('does not let the text close its isolate', () => {
+    expect(isolateBidi('a\u2069\u202Eb')).toBe('\u2068ab\u2069');
+  });
+});
+
+describe('removeUnprintableCharacters', () => {
+  it('keeps line breaks, tabs and emoji', () => {
+    expect(removeUnprintableCharacters('a\n\t👨‍👩‍👧😀')).toBe('a\n\t👨‍👩‍👧😀');
+  });
+
+  it('removes NUL and lone surrogates', () => {
+    expect(removeUnprintableCharacters('\udc00a\u0000b\udc00\udc00c\ud83d')).toBe('abc');
+  });
+});

@@ -1,0 +1,61 @@
+import { createConversation } from '../createTestEnvironment';
+import { setAppState } from './helpers';
+
+describe('connection status', () => {
+  it('is offline while the relay is unreachable', async () => {
+    const { environment, sender } = await createConversation();
+    environment.relay.setReachable(false);
+    await environment.settle();
+
+    expect(sender.services.connection.getStatus()).toBe('offline');
+  });
+
+  it('is never offline during a return to the foreground', async () => {
+    const { environment, sender } = await createConversation();
+    const statuses: string[] = [];
+    sender.services.events.on('connectionChanged', (status) => statuses.push(status));
+
+    sender.platform.appState.setState('background');
+    await environment.settle();
+    sender.platform.appState.setState('active');
+    await environment.settle();
+
+    expect(statuses).toEqual(['connecting', 'online']);
+  });
+
+  it('sends what is queued before it disconnects in the background', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await sender.services.messages.sendText({ contactId: recipientId, body: 'a', replyToId: null });
+
+    sender.platform.appState.setState('background');
+    await environment.settle();
+
+    expect(await recipient.listBodies(senderId)).toEqual(['a']);
+    expect(environment.relay.hasSocket(senderId)).toBe(false);
+  });
+
+  it('connects briefly for a message that is queued in the background', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await setAppState(environment, sender, 'background');
+
+    await environment.sendText(sender, recipientId, 'hello');
+
+    expect(await recipient.listBodies(senderId)).toEqual(['hello']);
+    expect(environment.relay.hasSocket(senderId)).toBe(false);
+  });
+
+  it('pulls before it disconnects in the background', async () => {
+    const { environment, sender, recipient, recipientId } = await createConversation();
+    environment.relay.injectFault({
+      operation: 'envelope:pull',
+      deviceId: recipientId,
+      effect: 'refuse',
+      code: 'unavailable',
+    });
+    await environment.sendText(sender, recipientId, 'hello');
+
+    await setAppState(environment, recipient, 'background');
+
+    expect(recipient.platform.notifier.isShowing).toBe(true);
+  });
+});

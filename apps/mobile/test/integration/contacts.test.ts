@@ -1,0 +1,198 @@
+import { DAY_MS, HOUR_MS } from '../../src/model/timer';
+import { createConversation } from '../createTestEnvironment';
+import { exhaustRetries, listStatuses, REFUSE_SENDS } from './helpers';
+
+describe('contact details', () => {
+  it('lists the most recently active contact first', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const newer = await environment.createDevice();
+    await environment.advance(HOUR_MS);
+    await environment.pairDevices(sender, newer);
+    await environment.advance(HOUR_MS);
+
+    await environment.sendText(recipient, senderId, 'hello');
+
+    expect(await sender.services.contacts.listContacts()).toMatchObject([
+      { deviceId: recipientId, unreadCount: 1 },
+      { deviceId: newer.deviceId, unreadCount: 0 },
+    ]);
+  });
+
+  it('stores a local name without contacting the relay', async () => {
+    const { environment, sender, recipientId } = await createConversation();
+    environment.relay.requests.length = 0;
+
+    await sender.services.contacts.setLocalName(recipientId, ' Work ');
+    await environment.settle();
+
+    expect((await sender.getContact(recipientId)).localName).toBe('Work');
+    expect(environment.relay.requests).toEqual([]);
+  });
+});
+
+describe('verification', () => {
+  it('marks the contact verified after scanning its code', async () => {
+    const { sender, recipient, senderId, recipientId } = await createConversation();
+    const payload = recipient.services.contacts.getVerificationPayload(senderId);
+
+    expect(await sender.services.contacts.verifyScan(recipientId, payload)).toBe('verified');
+    expect((await sender.getContact(recipientId)).isVerified).toBe(true);
+  });
+
+  it('removes the mark when the other phone holds a different key for this one', async () => {
+    const { sender, recipient, recipientId } = await createConversation();
+    await sender.services.contacts.setVerified(recipientId, true);
+    const payload = recipient.services.contacts.getVerificationPayload('f'.repeat(64));
+
+    expect(await sender.services.contacts.verifyScan(recipientId, payload)).toBe('mismatch');
+    expect((await sender.getContact(recipientId)).isVerified).toBe(false);
+  });
+
+  it('keeps the mark after scanning an unrelated code', async () => {
+    const { sender, recipientId } = await createConversation();
+    await sender.services.contacts.setVerified(recipientId, true);
+
+    const result = await sender.services.contacts.verifyScan(recipientId, 'https://example.com');
+
+    expect(result).toBe('notVerificationCode');
+    expect((await sender.getContact(recipientId)).isVerified).toBe(true);
+  });
+});
+
+describe('removing a contact', () => {
+  it('leaves no trace of the contact', async () => {
+    const { environment, sender, recipientId } = await createConversation();
+    await environment.sendText(sender, recipientId, 'hello');
+
+    await sender.services.contacts.removeContact(recipientId);
+    await environment.settle();
+
+    expect(sender.platform.databaseFile.includes(recipientId)).toBe(false);
+  });
+
+  it('sends a last deletion request and then unpairs, when done offline', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    await environment.setOnline(sender, false);
+    await sender.services.messages.deleteForBoth(message);
+    await sender.services.contacts.removeContact(recipientId);
+    await sender.restart();
+
+    await environment.setOnline(sender, true);
+
+    expect(await recipient.listBodies(senderId)).toEqual([]);
+    expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+  });
+
+  it('unpairs even if the relay keeps refusing the last control message', async () => {
+    const { environment, sender, senderId, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    environment.relay.injectFault(REFUSE_SENDS);
+    await sender.services.messages.deleteForBoth(message);
+    await sender.services.contacts.removeContact(recipientId);
+
+    await exhaustRetries(environment);
+
+    expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+  });
+
+  it('ends the peer’s connection at its next send', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await recipient.services.contacts.removeContact(senderId);
+    await environment.settle();
+
+    await environment.sendText(sender, recipientId, 'hello');
+
+    expect(await listStatuses(sender, recipientId)).toEqual(['failed']);
+    await expect(environment.sendText(sender, recipientId, 'again')).rejects.toMatchObject({
+      reason: 'connectionEnded',
+    });
+  });
+
+  it.each(['initiator', 'joiner'])('pairs again with the remover as the %s', async (role) => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await environment.sendText(sender, recipientId, 'before');
+    await recipient.services.contacts.removeContact(senderId);
+
+    if (role === 'initiator') await environment.pairDevices(recipient, sender);
+    else await environment.pairDevices(sender, recipient);
+    await environment.sendText(sender, recipientId, 'after');
+
+    expect(await sender.listBodies(recipientId)).toEqual(['before', 'after']);
+    expect(await recipient.listBodies(senderId)).toEqual(['after']);
+  });
+
+  it('encrypts a waiting message again for a new session', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    environment.relay.injectFault({ ...REFUSE_SENDS, count: 1 });
+    await environment.sendText(sender, recipientId, 'waiting');
+    await recipient.services.contacts.removeContact(senderId);
+
+    await environment.pairDevices(recipient, sender);
+
+    expect(await recipient.listBodies(senderId)).toEqual(['waiting']);
+  });
+
+  it('creates no code while an unpair is unfinished', async () => {
+    const { environment, sender, recipientId } = await createConversation();
+    const operation = 'DELETE /pairings/:deviceId';
+    environment.relay.injectFault({ operation, effect: 'disconnect', count: Infinity });
+    await sender.services.contacts.removeContact(recipientId);
+
+    await expect(sender.services.pairing.createCode(null)).rejects.toMatchObject({
+      reason: 'offline',
+    });
+  });
+});
+
+describe('expiring connections', () => {
+  it('keeps the earliest deadline on both devices', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await environment.setOnline(recipient, false);
+    await sender.services.contacts.setConnectionLifetime(recipientId, '1d');
+    await recipient.services.contacts.setConnectionLifetime(senderId, '7d');
+
+    await environment.setOnline(recipient, true);
+
+    const expected = { connectionExpiresAt: environment.clock.getTime() + DAY_MS };
+    expect(await sender.getContact(recipientId)).toMatchObject(expected);
+    expect(await recipient.getContact(senderId)).toMatchObject(expected);
+  });
+
+  it('tells the peer with a notice that is not counted as unread', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+
+    await sender.services.contacts.setConnectionLifetime(recipientId, '1h');
+    await environment.settle();
+
+    expect(await recipient.listBodies(senderId)).toEqual(['connectionExpirySet']);
+    expect((await recipient.getContact(senderId)).unreadCount).toBe(0);
+  });
+
+  it('deletes the contact and its messages on both devices while offline', async () => {
+    const { environment, sender, recipient, recipientId } = await createConversation('7d');
+    await sender.services.contacts.setConnectionLifetime(recipientId, '1h');
+    await environment.sendText(sender, recipientId, 'marker-83be');
+    await environment.setOnline(sender, false);
+    await environment.setOnline(recipient, false);
+
+    await environment.advance(HOUR_MS);
+
+    for (const device of [sender, recipient]) {
+      expect(await device.services.contacts.listContacts()).toEqual([]);
+      expect(device.platform.databaseFile.includes('marker-83be')).toBe(false);
+    }
+  });
+
+  it('reaches the peer and the relay even if the deadline passed offline', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await environment.setOnline(sender, false);
+    await sender.services.contacts.setConnectionLifetime(recipientId, '1h');
+    await environment.advance(DAY_MS);
+
+    await environment.setOnline(sender, true);
+
+    expect(await recipient.services.contacts.listContacts()).toEqual([]);
+    expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+  });
+});

@@ -1,0 +1,218 @@
+import { randomUUID } from 'node:crypto';
+
+import { sealEnvelope } from '../../src/crypto/envelope';
+import { createJoinerSession } from '../../src/crypto/handshake';
+import { createIdentity, generatePrivateKey, signAuthNonce } from '../../src/crypto/keys';
+import { createRelayClient } from '../../src/api/relayClient';
+import { decodeBase64, encodeBase64, encodeUtf8 } from '../../src/model/encoding';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/model/timer';
+import { createConversation } from '../createTestEnvironment';
+import { createFakePlatform } from '../fakes/createFakePlatform';
+import { listStatuses } from './helpers';
+
+/** Pairs `device`, which has one honest contact, with a client that can send any plaintext. */
+async function createHostilePeer(nickname = null) {
+  const conversation = await createConversation();
+  const { environment, sender: device } = conversation;
+  const identity = createIdentity(generatePrivateKey());
+  const peerId = identity.deviceId;
+  const { http } = createRelayClient({
+    platform: await createFakePlatform(),
+    transport: environment.relay.createTransport(),
+    signer: { deviceId: peerId, signNonce: (nonce) => signAuthNonce(identity, nonce) },
+    onServerTime: () => undefined,
+  });
+  const { code } = await device.services.pairing.createCode(null);
+  const claim = await http.claimCode(code, {
+    publicKey: encodeBase64(identity.publicKey),
+    nickname,
+  });
+  let session = createJoinerSession(identity, {
+    publicKey: decodeBase64(claim.publicKey),
+    signingKey: decodeBase64(claim.signingKey),
+    prekeyBundle: decodeBase64(claim.prekeyBundle),
+  });
+
+  async function sendPayload(payload, sentAt = environment.clock.getTime()) {
+    const plaintext = payload instanceof Uint8Array ? payload : encodeUtf8(JSON.stringify(payload));
+    const metadata = { from: peerId, to: device.deviceId, id: randomUUID(), sentAt };
+    const sealed = sealEnvelope(session, metadata, plaintext);
+    session = sealed.session;
+    environment.relay.deliverEnvelope(sealed.envelope);
+    await environment.settle();
+  }
+  const sendControl = (control) => sendPayload({ type: 'control', ...control });
+
+  await sendControl({ kind: 'sessionInit' });
+  return { ...conversation, device, peerId, sendPayload, sendControl };
+}
+
+function createText(fields = {}) {
+  const header = { type: 'message', id: randomUUID(), senderSeq: 1, timer: '1h', replyToId: null };
+  return { ...header, kind: 'text', body: 'hello', ...fields };
+}
+
+function createDocument(fields = {}) {
+  const media = {
+    id: randomUUID(),
+    sizeBytes: 1,
+    fragmentCount: 1,
+    fileKey: encodeBase64(new Uint8Array(32)),
+    nonceBase: encodeBase64(new Uint8Array(16)),
+    sha256: '0'.repeat(64),
+    mime: 'application/pdf',
+    fileName: 'a.pdf',
+    ...fields,
+  };
+  return createText({ kind: 'document', body: null, media });
+}
+
+describe('a hostile peer', () => {
+  it.each([
+    ['invalid UTF-8', Uint8Array.of(0xff, 0xfe)],
+    ['JSON null', null],
+    ['a non-string body', createText({ body: { length: 1 } })],
+    ['an oversized body', createText({ body: 'a'.repeat(10_001) })],
+    ['the ID of a notice', createText({ id: 'connectionExpiry' })],
+    ['a fractional sequence number', createText({ senderSeq: 0.5 })],
+    ['a path as media ID', createDocument({ id: '../../mayfly.db' })],
+    ['a wrong fragment count', createDocument({ fragmentCount: 100 })],
+    ['an oversized file', createDocument({ sizeBytes: 2 ** 40, fragmentCount: 2 ** 20 })],
+    ['a short file key', createDocument({ fileKey: 'AAAA' })],
+    ['an unknown control kind', { type: 'control', kind: 'typing' }],
+  ])('cannot block the next message with %s', async (_name, payload) => {
+    const { device, peerId, sendPayload } = await createHostilePeer();
+
+    await sendPayload(payload);
+    await sendPayload(createText({ body: 'next' }));
+
+    expect(await device.listBodies(peerId)).toEqual(['next']);
+    expect(device.taskErrors).toEqual([]);
+  });
+
+  it.each(['poll', 'notice'])('gets an unsupported message for the kind %s', async (kind) => {
+    const { device, peerId, sendPayload } = await createHostilePeer();
+
+    await sendPayload(createText({ kind }));
+
+    expect(await device.listMessages(peerId)).toMatchObject([{ kind: 'unsupported', body: null }]);
+  });
+
+  it('cannot date a message more than 5 minutes ahead', async () => {
+    const { environment, device, peerId, sendPayload } = await createHostilePeer();
+    const now = environment.clock.getTime();
+
+    await sendPayload(createText(), now + 5 * MINUTE_MS + 1);
+
+    expect(await device.listMessages(peerId)).toMatchObject([
+      { sentAt: now, expiresAt: now + HOUR_MS },
+    ]);
+  });
+
+  it('cannot delete the user’s own message', async () => {
+    const { environment, device, peerId, sendControl } = await createHostilePeer();
+    const { id } = await environment.sendText(device, peerId, 'mine');
+
+    await sendControl({ kind: 'deleteRequest', targetId: id });
+
+    expect(await device.listBodies(peerId)).toEqual(['mine']);
+  });
+
+  it('cannot replace the user’s own message', async () => {
+    const { environment, device, peerId, sendPayload } = await createHostilePeer();
+    const { id } = await environment.sendText(device, peerId, 'mine');
+
+    await sendPayload(createText({ id, body: 'forged' }));
+
+    expect(await device.listBodies(peerId)).toEqual(['mine']);
+  });
+
+  it('cannot affect another conversation', async () => {
+    const { environment, device, recipient, senderId, recipientId, sendControl } =
+      await createHostilePeer();
+    const outgoing = await environment.sendText(device, recipientId, 'out');
+    const incoming = await environment.sendText(recipient, senderId, 'in');
+    const expectedMessages = await device.listMessages(recipientId);
+
+    await sendControl({ kind: 'read', ids: [outgoing.id], readAt: 0 });
+    await sendControl({ kind: 'deleteRequest', targetId: incoming.id });
+    await sendControl({ kind: 'reaction', targetId: outgoing.id, reaction: '👍', senderSeq: 9 });
+
+    expect(await device.listMessages(recipientId)).toEqual(expectedMessages);
+  });
+
+  it('cannot mark its own message as read', async () => {
+    const { device, peerId, sendPayload, sendControl } = await createHostilePeer();
+    const message = createText();
+    await sendPayload(message);
+
+    await sendControl({ kind: 'read', ids: [message.id], readAt: 0 });
+
+    expect(await listStatuses(device, peerId)).toEqual(['delivered']);
+  });
+
+  it('cannot keep a message alive with a future read time', async () => {
+    const { environment, device, peerId, sendControl } = await createHostilePeer();
+    const { id } = await environment.sendText(device, peerId, 'mine');
+
+    await sendControl({ kind: 'read', ids: [id], readAt: environment.clock.getTime() + DAY_MS });
+    await environment.advance(MINUTE_MS);
+
+    expect(await device.listBodies(peerId)).toEqual([]);
+  });
+
+  it('cannot extend the connection', async () => {
+    const { environment, device, peerId, sendControl } = await createHostilePeer();
+    const now = environment.clock.getTime();
+    await device.services.contacts.setConnectionLifetime(peerId, '1h');
+
+    await sendControl({ kind: 'connectionExpiry', expiresAt: now + DAY_MS });
+
+    expect((await device.getContact(peerId)).connectionExpiresAt).toBe(now + HOUR_MS);
+  });
+
+  it('cannot reuse the ID of stored media', async () => {
+    const { device, peerId, sendPayload } = await createHostilePeer();
+    const first = createDocument();
+    await sendPayload(first);
+
+    await sendPayload(createDocument({ id: first.media.id }));
+
+    expect(await device.listMessages(peerId)).toMatchObject([{ id: first.id }]);
+  });
+
+  it('cannot use a bidirectional override in a file name', async () => {
+    const { device, peerId, sendPayload } = await createHostilePeer();
+
+    await sendPayload(createDocument({ fileName: 'photo\u202Egpj.exe' }));
+
+    expect((await device.listMessages(peerId))[0].media.fileName).toBe('photogpj.exe');
+  });
+
+  it('has its nickname cleaned and truncated', async () => {
+    const { device, peerId } = await createHostilePeer(`\u202E${'a'.repeat(100)}`);
+
+    expect((await device.getContact(peerId)).nickname).toBe('a'.repeat(32));
+  });
+});
+
+describe('a forged envelope', () => {
+  it.each([
+    ['an unknown sender', { from: 'f'.repeat(64) }],
+    ['an altered timestamp', { sentAt: 1 }],
+  ])('with %s is deleted and harms nothing', async (_name, alteration) => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { relay } = environment;
+    await environment.setOnline(recipient, false);
+    await environment.sendText(sender, recipientId, 'hello');
+    const [envelope] = relay.getEnvelopes(recipientId);
+    relay.state.deleteEnvelopes(() => true);
+
+    relay.deliverEnvelope({ ...envelope, ...alteration });
+    await environment.setOnline(recipient, true);
+    await environment.sendText(sender, recipientId, 'next');
+
+    expect(await recipient.listBodies(senderId)).toEqual(['next']);
+    expect(relay.getEnvelopes(recipientId)).toEqual([]);
+  });
+});

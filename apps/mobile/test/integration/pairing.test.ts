@@ -1,0 +1,207 @@
+import { getContactName } from '../../src/model/contact';
+import { CODE_LIFETIME_MS, parseQrPayload } from '../../src/model/pairingCode';
+import { HOUR_MS, SECOND_MS } from '../../src/model/timer';
+import { createConversation, createTestEnvironment } from '../createTestEnvironment';
+import { listStatuses } from './helpers';
+
+async function createOpenCode(nickname: string | null = null) {
+  const environment = createTestEnvironment();
+  const initiator = await environment.createDevice();
+  const joiner = await environment.createDevice();
+  return {
+    environment,
+    initiator,
+    joiner,
+    ...(await initiator.services.pairing.createCode(nickname)),
+  };
+}
+
+function claimCode(device, code, nickname = null) {
+  return device.services.pairing.claimCode({ code, initiatorId: null }, nickname);
+}
+
+describe('pairing', () => {
+  it('gives both devices the same fingerprint and the chosen nicknames', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode('Kite');
+
+    await claimCode(joiner, code);
+    await environment.settle();
+
+    const { fingerprint, nickname } = await joiner.getContact(initiator.deviceId);
+    const joinerContact = await initiator.getContact(joiner.deviceId);
+    expect(nickname).toBe('Kite');
+    expect(joinerContact.fingerprint).toBe(fingerprint);
+    expect(getContactName(joinerContact)).toBe(`Anonymous · ${fingerprint.slice(0, 4)}`);
+  });
+
+  it('tells the initiator which code was claimed', async () => {
+    const { environment, initiator, joiner, code, qrPayload } = await createOpenCode();
+    const listener = jest.fn();
+    initiator.services.events.on('paired', listener);
+
+    await joiner.services.pairing.claimCode(parseQrPayload(qrPayload), null);
+    await environment.settle();
+
+    expect(listener.mock.calls).toEqual([[{ contactId: joiner.deviceId, code }]]);
+  });
+
+  it('refuses an expired code', async () => {
+    const { environment, joiner, code } = await createOpenCode();
+    await environment.advance(CODE_LIFETIME_MS);
+
+    await expect(claimCode(joiner, code)).rejects.toMatchObject({ reason: 'notFound' });
+  });
+
+  it('refuses the device’s own code', async () => {
+    const { initiator, code } = await createOpenCode();
+
+    await expect(claimCode(initiator, code)).rejects.toMatchObject({ reason: 'ownCode' });
+  });
+
+  it('reports that the device is offline', async () => {
+    const { environment, joiner, code } = await createOpenCode();
+    await environment.setOnline(joiner, false);
+
+    await expect(claimCode(joiner, code)).rejects.toMatchObject({ reason: 'offline' });
+  });
+
+  it('refuses an initiator whose key does not match the QR code', async () => {
+    const { joiner, code } = await createOpenCode();
+
+    const claim = joiner.services.pairing.claimCode({ code, initiatorId: 'a'.repeat(64) }, null);
+
+    await expect(claim).rejects.toMatchObject({ reason: 'keyMismatch' });
+    expect(await joiner.services.contacts.listContacts()).toEqual([]);
+  });
+
+  it('pairs exactly one of two simultaneous joiners', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    const secondJoiner = await environment.createDevice();
+
+    const results = await Promise.allSettled([
+      claimCode(joiner, code),
+      claimCode(secondJoiner, code),
+    ]);
+    await environment.settle();
+
+    const outcomes = results.map((result) => result.reason?.reason ?? 'paired');
+    expect(outcomes.sort()).toEqual(['alreadyUsed', 'paired']);
+    expect(await initiator.services.contacts.listContacts()).toHaveLength(1);
+  });
+
+  it('pairs when the joiner retries after a lost response', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
+    await expect(claimCode(joiner, code)).rejects.toMatchObject({ reason: 'offline' });
+    await environment.settle();
+
+    await claimCode(joiner, code);
+    await environment.sendText(initiator, joiner.deviceId, 'hello');
+
+    expect(await joiner.listBodies(initiator.deviceId)).toEqual(['hello']);
+  });
+
+  it('holds the initiator’s message until a new code completes an abandoned claim', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
+    await claimCode(joiner, code).catch(() => undefined);
+    await environment.settle();
+    await environment.sendText(initiator, joiner.deviceId, 'hello');
+    expect(await listStatuses(initiator, joiner.deviceId)).toEqual(['pending']);
+
+    await environment.pairDevices(initiator, joiner);
+
+    expect(await joiner.listBodies(initiator.deviceId)).toEqual(['hello']);
+  });
+
+  it('keeps the session when the joiner repeats a successful claim', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    await claimCode(joiner, code);
+    await environment.settle();
+
+    const { wasAlreadyPaired } = await claimCode(joiner, code);
+    await environment.sendText(joiner, initiator.deviceId, 'hello');
+
+    expect(wasAlreadyPaired).toBe(true);
+    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['hello']);
+  });
+
+  it('returns the existing contact for a contact’s new code', async () => {
+    const { sender, recipient, senderId } = await createConversation();
+    const { code } = await sender.services.pairing.createCode(null);
+
+    expect(await claimCode(recipient, code)).toEqual({
+      contactId: senderId,
+      wasAlreadyPaired: true,
+    });
+  });
+
+  it('collects the contact and its messages when the initiator reopens an hour later', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    initiator.kill();
+    const { contactId } = await claimCode(joiner, code);
+    await environment.sendText(joiner, contactId, 'one');
+    await environment.sendText(joiner, contactId, 'two');
+    await environment.advance(HOUR_MS);
+
+    await initiator.start();
+    await environment.settle();
+
+    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['one', 'two']);
+  });
+
+  it('keeps the joiner’s envelopes on the relay while collection fails', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    const { relay } = environment;
+    relay.injectFault({ operation: 'GET /codes/:code', effect: 'disconnect', count: Infinity });
+    const { contactId } = await claimCode(joiner, code);
+    await environment.sendText(joiner, contactId, 'hello');
+
+    relay.clearFaults();
+    await environment.advance(10 * SECOND_MS);
+
+    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['hello']);
+  });
+
+  it.each([0, 1, 2, 3])('pairs if the initiator is killed after %i writes', async (writeCount) => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    initiator.killAfterWrites(writeCount);
+    const { contactId } = await claimCode(joiner, code);
+    await environment.sendText(joiner, contactId, 'hello');
+
+    await initiator.restart();
+    await environment.settle();
+
+    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['hello']);
+  });
+
+  it('cancels a code at the next connection if the device was offline', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    await environment.setOnline(initiator, false);
+    await initiator.services.pairing.cancelCode(code);
+
+    await environment.setOnline(initiator, true);
+
+    await expect(claimCode(joiner, code)).rejects.toMatchObject({ reason: 'notFound' });
+  });
+
+  it('pairs when a claim comes before the cancellation', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode();
+    await environment.setOnline(initiator, false);
+    await initiator.services.pairing.cancelCode(code);
+    await claimCode(joiner, code);
+
+    await environment.setOnline(initiator, true);
+
+    expect(await initiator.getContact(joiner.deviceId)).toBeDefined();
+  });
+
+  it('erases a code once the relay reports that it expired', async () => {
+    const { environment, initiator, code } = await createOpenCode();
+    expect(initiator.platform.databaseFile.includes(code)).toBe(true);
+
+    await environment.advance(CODE_LIFETIME_MS);
+
+    expect(initiator.platform.databaseFile.includes(code)).toBe(false);
+  });
+});

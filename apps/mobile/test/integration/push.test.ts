@@ -1,0 +1,125 @@
+import { MINUTE_MS } from '../../src/model/timer';
+import { createConversation, createTestEnvironment } from '../createTestEnvironment';
+import { listStatuses, setAppState } from './helpers';
+
+async function createNotifiedRecipient() {
+  const conversation = await createConversation('5m');
+  const { environment, sender, recipient, recipientId } = conversation;
+  await setAppState(environment, recipient, 'background');
+  const message = await environment.sendText(sender, recipientId, 'hello');
+  await recipient.platform.push.fireWake();
+  await environment.settle();
+  return { ...conversation, message, notifier: recipient.platform.notifier };
+}
+
+describe('push registration', () => {
+  it('gives the gateway and the relay the same token', async () => {
+    const environment = createTestEnvironment();
+    const { deviceId, platform } = await environment.createDevice();
+
+    expect(platform.push.token).toMatch(/^[0-9a-f]{64}$/);
+    expect(environment.relay.state.pushTokens.get(deviceId)).toBe(platform.push.token);
+  });
+
+  it('asks for the permission once, after the first pairing', async () => {
+    const environment = createTestEnvironment();
+    const device = await environment.createDevice();
+    expect(device.platform.permissions.requests).toEqual([]);
+
+    await environment.pairDevices(device, await environment.createDevice());
+    await device.restart();
+    await environment.settle();
+
+    expect(device.platform.permissions.requests).toEqual(['notifications']);
+  });
+
+  it('stores no token and asks for nothing without a gateway', async () => {
+    const environment = createTestEnvironment();
+    const device = await environment.createDevice({ hasIdentity: false });
+    device.platform.push.isAvailable = false;
+    await device.runtime.createIdentity('');
+
+    await environment.pairDevices(device, await environment.createDevice());
+
+    expect(environment.relay.state.pushTokens.has(device.deviceId)).toBe(false);
+    expect(device.platform.permissions.requests).toEqual([]);
+  });
+});
+
+describe('a wake', () => {
+  it('fetches, notifies, sends the receipt and disconnects', async () => {
+    const { environment, sender, recipientId, notifier } = await createNotifiedRecipient();
+
+    expect(notifier.isShowing).toBe(true);
+    expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
+    expect(environment.relay.hasSocket(recipientId)).toBe(false);
+  });
+
+  it('works in a process that has just started in the background', async () => {
+    const { environment, sender, recipient, recipientId } = await createConversation();
+    recipient.kill();
+    recipient.platform.appState.setState('background');
+    await environment.sendText(sender, recipientId, 'hello');
+    await recipient.start();
+
+    await recipient.platform.push.fireWake();
+
+    expect(recipient.platform.notifier.isShowing).toBe(true);
+  });
+
+  it('shows nothing for a message that the same pull deletes', async () => {
+    const { environment, sender, recipient, recipientId } = await createConversation();
+    const showNewMessage = jest.spyOn(recipient.platform.notifier, 'showNewMessage');
+    await setAppState(environment, recipient, 'background');
+    await sender.services.messages.deleteForBoth(
+      await environment.sendText(sender, recipientId, 'a'),
+    );
+    await environment.settle();
+
+    await recipient.platform.push.fireWake();
+
+    expect(environment.relay.getEnvelopes(recipientId)).toEqual([]);
+    expect(showNewMessage).not.toHaveBeenCalled();
+  });
+
+  it('ends and disconnects when the relay does not answer', async () => {
+    const { environment, recipient, recipientId } = await createConversation();
+    await setAppState(environment, recipient, 'background');
+    environment.relay.injectFault({ operation: 'envelope:pull', effect: 'stall' });
+
+    const wake = recipient.platform.push.fireWake();
+    await environment.advance(MINUTE_MS / 2);
+    await wake;
+
+    expect(environment.relay.hasSocket(recipientId)).toBe(false);
+  });
+});
+
+describe('the notification', () => {
+  it('is cancelled when the only unread message expires', async () => {
+    const { environment, recipient, senderId, notifier } = await createNotifiedRecipient();
+
+    await environment.advance(5 * MINUTE_MS);
+
+    expect(notifier.isShowing).toBe(false);
+    expect((await recipient.getContact(senderId)).unreadCount).toBe(0);
+  });
+
+  it('is cancelled when the only unread message is deleted by its sender', async () => {
+    const { environment, sender, recipient, message, notifier } = await createNotifiedRecipient();
+    await sender.services.messages.deleteForBoth(message);
+    await environment.settle();
+
+    await recipient.platform.push.fireWake();
+
+    expect(notifier.isShowing).toBe(false);
+  });
+
+  it('is cancelled when the app is opened', async () => {
+    const { environment, recipient, notifier } = await createNotifiedRecipient();
+
+    await setAppState(environment, recipient, 'active');
+
+    expect(notifier.isShowing).toBe(false);
+  });
+});

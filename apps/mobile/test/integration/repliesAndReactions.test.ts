@@ -1,0 +1,99 @@
+import { MINUTE_MS } from '../../src/model/timer';
+import { createConversation } from '../createTestEnvironment';
+import { exhaustRetries, REFUSE_SENDS, reverseQueue } from './helpers';
+
+describe('replies', () => {
+  it('quotes the original on both devices', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { id } = await environment.sendText(sender, recipientId, 'question');
+    await recipient.services.messages.markRead(senderId, [id]);
+
+    await environment.sendText(recipient, senderId, 'answer', id);
+
+    const quote = { kind: 'text', body: 'question' };
+    expect((await sender.listMessages(recipientId))[1].quote).toEqual({
+      ...quote,
+      direction: 'out',
+    });
+    expect((await recipient.listMessages(senderId))[1].quote).toEqual({
+      ...quote,
+      direction: 'in',
+    });
+  });
+
+  it('does not reveal the text of an unread original', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { id } = await environment.sendText(sender, recipientId, 'unread');
+
+    await environment.sendText(sender, recipientId, 'addition', id);
+
+    expect((await recipient.listMessages(senderId))[1].quote.body).toBeNull();
+  });
+
+  it('loses its quote, and is announced, when the original expires', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { id } = await environment.sendText(sender, recipientId, 'question');
+    await recipient.services.messages.markRead(senderId, [id]);
+    const reply = await environment.sendText(recipient, senderId, 'answer', id);
+    const changedIds = [];
+    sender.services.events.on('messagesChanged', ({ ids }) => changedIds.push(...ids));
+
+    await environment.advance(MINUTE_MS);
+
+    expect(await sender.listMessages(recipientId)).toMatchObject([{ replyToId: id, quote: null }]);
+    expect(changedIds).toContain(reply.id);
+  });
+});
+
+describe('reactions', () => {
+  it('shows a reaction on both devices', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { id } = await environment.sendText(sender, recipientId, 'hello');
+
+    await recipient.services.messages.setReaction({ contactId: senderId, id }, '👍');
+    await environment.settle();
+
+    expect(await recipient.listMessages(senderId)).toMatchObject([{ ownReaction: '👍' }]);
+    expect(await sender.listMessages(recipientId)).toMatchObject([{ peerReaction: '👍' }]);
+  });
+
+  it('keeps a removal that arrives before the reaction that it removes', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { id } = await environment.sendText(sender, recipientId, 'hello');
+    await environment.setOnline(sender, false);
+    await recipient.services.messages.setReaction({ contactId: senderId, id }, '👍');
+    await recipient.services.messages.setReaction({ contactId: senderId, id }, null);
+    await environment.settle();
+
+    reverseQueue(environment, senderId);
+    await environment.setOnline(sender, true);
+
+    expect(await sender.listMessages(recipientId)).toMatchObject([{ peerReaction: null }]);
+  });
+
+  it('deletes a queued reaction with its message', async () => {
+    const { environment, sender, recipient, senderId, recipientId } =
+      await createConversation('5m');
+    const { id } = await environment.sendText(sender, recipientId, 'hello');
+    await environment.setOnline(recipient, false);
+    await recipient.services.messages.setReaction({ contactId: senderId, id }, '😮');
+
+    await environment.advance(5 * MINUTE_MS);
+
+    expect(recipient.platform.databaseFile.includes('😮')).toBe(false);
+  });
+
+  it('sends a reaction again with its resent message', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    environment.relay.injectFault(REFUSE_SENDS);
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    await sender.services.messages.setReaction(message, '🙏');
+    await exhaustRetries(environment);
+    environment.relay.clearFaults();
+
+    await sender.services.messages.resend(message);
+    await environment.settle();
+
+    expect(await recipient.listMessages(senderId)).toMatchObject([{ peerReaction: '🙏' }]);
+  });
+});
