@@ -1,7 +1,7 @@
 """Connection pools, shared column types and advisory locks.
 
 Transactions take their locks in one order, which prevents deadlocks: devices (`lock_devices`),
-then pairing rows sorted by sender and recipient, then all other rows.
+then pairing rows by ID, then envelope and media rows.
 """
 
 from base64 import b64decode, b64encode

@@ -1,7 +1,8 @@
 """The batch statements. Each takes one array per column and commits in a single round trip.
 
 They are built once, so that SQLAlchemy compiles them once and PostgreSQL plans them once per
-connection.
+connection. That plan may be made while the envelope table is empty, so each lookup is written to
+leave the planner one choice of index.
 """
 
 from enum import StrEnum
@@ -13,19 +14,19 @@ from sqlalchemy import (
     ColumnElement,
     Executable,
     Select,
+    SQLColumnExpression,
     TableValuedAlias,
     Text,
-    and_,
     any_,
     bindparam,
     case,
     column,
     delete,
     func,
+    literal_column,
     or_,
     select,
     true,
-    tuple_,
     update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by, insert
@@ -62,21 +63,29 @@ def unnest_batch(column_names: tuple[str, ...]) -> TableValuedAlias:
     )
 
 
-def select_by_key(keys: TableValuedAlias | CTE, *columns: Any) -> Select[*tuple[Any, ...]]:
-    """A correlated subquery. LIMIT keeps it a primary key lookup, whatever the statistics say."""
+def select_by_key(keys: TableValuedAlias, *columns: Any) -> Select[*tuple[Any, ...]]:
+    """A correlated lookup by primary key.
+
+    LIMIT keeps it from becoming a join, and IS NOT DISTINCT FROM keeps it off the recipient index.
+    """
+    same_recipient = envelopes.c.recipient_id.is_not_distinct_from(keys.c.recipient_id)
     return (
-        select(*columns)
-        .where(envelopes.c.id == keys.c.id, envelopes.c.recipient_id == keys.c.recipient_id)
-        .correlate(keys)
-        .limit(1)
+        select(*columns).where(envelopes.c.id == keys.c.id, same_recipient).correlate(keys).limit(1)
     )
 
 
-def lock_pairings(condition: ColumnElement[bool]) -> CTE:
+def is_any_of(
+    value: SQLColumnExpression[Any], candidates: ColumnElement[Any]
+) -> ColumnElement[bool]:
+    """Like IN, but always planned as lookups rather than as a join."""
+    return any_(func.array(select(candidates).scalar_subquery())) == value
+
+
+def lock_pairings(pairing_ids: ColumnElement[int]) -> CTE:
     return (
-        select(PairingRow)
-        .where(condition)
-        .order_by(PairingRow.sender_id, PairingRow.recipient_id)
+        select(PairingRow.id, PairingRow.queued_count, PairingRow.queued_bytes)
+        .where(is_any_of(PairingRow.id, pairing_ids))
+        .order_by(PairingRow.id)
         .with_for_update(key_share=True)
         .cte("locked")
     )
@@ -108,12 +117,18 @@ def classify_batch() -> CTE:
     """Lock the batch's pairings and give each envelope its `StoreOutcome`."""
     rows = unnest_batch(WIRE_COLUMNS)
     is_duplicate = select_by_key(rows, envelopes.c.id).scalar_subquery().is_not(None)
-    batch = select(rows, is_duplicate.label("is_duplicate")).cte("batch")
-    locked = lock_pairings(
-        tuple_(PairingRow.sender_id, PairingRow.recipient_id).in_(
-            select(batch.c.sender_id, batch.c.recipient_id)
+    pairing_id = (
+        select(PairingRow.id)
+        .where(
+            PairingRow.sender_id == rows.c.sender_id, PairingRow.recipient_id == rows.c.recipient_id
         )
+        .scalar_subquery()
     )
+    batch = select(rows, is_duplicate.label("is_duplicate"), pairing_id.label("pairing_id")).cte(
+        "batch"
+    )
+    # These rows are current, even if another transaction changed or deleted them during the wait.
+    locked = lock_pairings(batch.c.pairing_id)
 
     def accumulate(aggregate: Any) -> Any:
         new_rows = aggregate.filter(~batch.c.is_duplicate)
@@ -130,12 +145,9 @@ def classify_batch() -> CTE:
         (is_full, StoreOutcome.QUEUE_FULL.value),
         else_=StoreOutcome.STORED.value,
     )
-    same_pair = and_(
-        locked.c.sender_id == batch.c.sender_id, locked.c.recipient_id == batch.c.recipient_id
-    )
     return (
-        select(batch, locked.c.id.label("pairing_id"), outcome.label("outcome"))
-        .select_from(batch.outerjoin(locked, same_pair))
+        select(batch, outcome.label("outcome"))
+        .select_from(batch.outerjoin(locked, locked.c.id == batch.c.pairing_id))
         .cte("classified")
     )
 
@@ -173,16 +185,16 @@ def select_batch_by_key(*columns: Any) -> Select[*tuple[Any, ...]]:
 
 def build_delete_statement() -> Executable:
     """Delete envelopes by key and release their share of the quota."""
-    targets = select_batch_by_key(*envelopes.c["id", "recipient_id", "pairing_id"]).cte("targets")
-    pairing_ids = func.array(select(targets.c.pairing_id).scalar_subquery())
-    locked = lock_pairings(PairingRow.id == any_(pairing_ids))
+    # An envelope is never updated, so its physical address is stable within a statement.
+    address = literal_column("ctid", Text)
+    targets = select_batch_by_key(address.label("address"), envelopes.c.pairing_id).cte("targets")
+    locked = lock_pairings(targets.c.pairing_id)
     deleted = (
         delete(EnvelopeRow)
         .where(
             # Always true. PostgreSQL evaluates it first, so pairings are locked before envelopes.
             select(func.count()).select_from(locked).scalar_subquery() >= 0,
-            EnvelopeRow.id == any_(func.array(select(targets.c.id).scalar_subquery())),
-            tuple_(*envelopes.c[KEY_COLUMNS]).in_(select(*targets.c[KEY_COLUMNS])),
+            is_any_of(address, targets.c.address),
         )
         .returning(EnvelopeRow.pairing_id, CIPHERTEXT_SIZE)
         .cte("deleted")

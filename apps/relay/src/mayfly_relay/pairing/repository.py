@@ -61,10 +61,7 @@ async def delete_for_device(session: AsyncSession, device_id: str) -> None:
 async def _delete_pairings(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     # Waits for envelope batches that hold these rows, so later statements see their envelopes.
     await session.execute(
-        select(PairingRow.id)
-        .where(condition)
-        .order_by(PairingRow.sender_id, PairingRow.recipient_id)
-        .with_for_update()
+        select(PairingRow.id).where(condition).order_by(PairingRow.id).with_for_update()
     )
     await session.execute(delete(PairingRow).where(condition))
 
