@@ -89,6 +89,22 @@ async def test_does_not_wake_a_recipient_on_another_process(
     assert await get_earlier_wakes() == []
 
 
+async def test_wakes_a_recipient_whose_socket_died_with_envelopes_waiting(
+    sender, recipient, gateway
+):
+    socket = await recipient.connect()
+    await sender.send_to(recipient)
+    socket.websocket.transport.abort()
+    assert await wait_until(lambda: gateway.bodies) == [{"token": "recipient"}]
+
+
+async def test_does_not_wake_a_recipient_whose_socket_died_with_nothing_waiting(
+    recipient, get_earlier_wakes
+):
+    (await recipient.connect()).websocket.transport.abort()
+    assert await get_earlier_wakes() == []
+
+
 async def test_a_slow_gateway_does_not_delay_envelopes(sender, recipient, gateway):
     gateway.can_respond.clear()
     await sender.send_to(recipient)

@@ -66,12 +66,19 @@ class SocketGateway:
         transport: Transport = environ["asgi.scope"][TRANSPORT_SCOPE_KEY]
         transport.mark_authenticated()
         self._relay.sockets.add_socket(DeviceSocket(sid, device.device_id, transport))
+        self._relay.push.cancel_wakes(device.device_id)
         return None
 
-    async def _handle_disconnect(self, sid: str, *_arguments: object) -> None:
-        if socket := self._relay.sockets.get_socket(sid):
-            self._relay.sockets.remove_socket(socket)
-            socket.transport.close()
+    async def _handle_disconnect(self, sid: str, reason: object = None, *_: object) -> None:
+        socket = self._relay.sockets.get_socket(sid)
+        if socket is None:
+            return
+        self._relay.sockets.remove_socket(socket)
+        socket.transport.close()
+        # A dead socket suppressed the wakes for the envelopes that were pushed into it.
+        is_abrupt = reason != self._relay.socket_server.reason.CLIENT_DISCONNECT
+        if is_abrupt and not self._relay.sockets.has_device(socket.device_id):
+            self._relay.push.schedule_wake(socket.device_id)
 
     async def _handle_event(self, event: str, sid: str, *payloads: object) -> Ack:
         socket = self._relay.sockets.get_socket(sid)
