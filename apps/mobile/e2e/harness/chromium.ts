@@ -4,6 +4,23 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** This list replaces Playwright's own. */
+const DISABLED_FEATURES = [
+  // Background requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Each context would load the address bar's popup, which costs as much as starting the app.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // These delay or drop input and navigation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
@@ -22,6 +39,7 @@ export function getLaunchOptions(): LaunchOptions {
     executablePath: findChromium(),
     args: [
       '--disable-background-networking',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',
       '--autoplay-policy=no-user-gesture-required',

@@ -1,0 +1,50 @@
+import { expectAccessible } from './harness/accessibility';
+import { test, type Device } from './harness/fixtures';
+import { captureStableFrame } from './harness/screenshot';
+
+/** Checks the current screen once it shows `expectedText` and its entrance animation has ended. */
+async function checkScreen(device: Device, expectedText: string | RegExp): Promise<void> {
+  await device.getText(expectedText).waitFor();
+  await captureStableFrame(device.page);
+  await expectAccessible(device.page, `the screen with "${expectedText}"`);
+}
+
+test('onboarding and pairing have no serious accessibility violation', async ({
+  launchDevice,
+  createDevice,
+}) => {
+  const [initiator, joiner] = await Promise.all([launchDevice(), createDevice('Wren')]);
+  await checkScreen(initiator, 'Nothing is registered');
+  await initiator.onboard('Kite');
+  await checkScreen(initiator, 'No connections yet');
+  const code = await initiator.createCode();
+  await checkScreen(initiator, 'Your pairing code');
+
+  await joiner.tap('Pair');
+  await checkScreen(joiner, 'With nickname');
+  await joiner.tap('Enter code');
+  await joiner.getField('Pairing code').fill(code);
+  await checkScreen(joiner, 'Or type the code');
+  await joiner.tap('Join');
+  await checkScreen(joiner, 'Open chat');
+});
+
+test('the chat, its sheets and Settings have no serious accessibility violation', async ({
+  pair: { kite, wren },
+}) => {
+  await Promise.all([kite.setTimer('1 hour'), wren.setTimer('1 hour')]);
+  await kite.sendUntilRead('Outgoing', wren);
+  await wren.sendUntilRead('Incoming', kite);
+  await checkScreen(kite, 'Incoming');
+  await kite.tap('Chat menu');
+  await checkScreen(kite, 'Disappearing timer');
+  await kite.tap('Safety fingerprint');
+  await checkScreen(kite, 'Contact details');
+
+  await wren.tap('Back');
+  await checkScreen(wren, 'Disappears after 1 hour');
+  await wren.tap('Settings');
+  await checkScreen(wren, 'Wipe identity');
+  await wren.tap('What the relay holds');
+  await checkScreen(wren, 'Push token');
+});

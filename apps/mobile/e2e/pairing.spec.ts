@@ -1,0 +1,85 @@
+import { MINUTE_MS } from '../src/model/timer';
+import { expect, test } from './harness/fixtures';
+
+test('acceptance 2: the joiner sees the nickname, the fingerprints match and both open a chat', async ({
+  createDevice,
+}) => {
+  const [initiator, joiner] = await Promise.all([createDevice('Kite'), createDevice()]);
+
+  await joiner.enterCode(await initiator.createCode('With nickname'));
+
+  const fingerprint = await initiator.getTestId('safety-fingerprint').innerText();
+  await expect(joiner.getTestId('safety-fingerprint')).toHaveText(fingerprint);
+  await Promise.all([initiator.tap('Open chat'), joiner.tap('Open chat')]);
+  await expect(initiator.getField('Message')).toBeVisible();
+  await expect(joiner.getField('Message')).toBeVisible();
+  await expect(joiner.getText('Kite')).toBeVisible();
+});
+
+test('acceptance 3: a code without a name shows "Anonymous ·" and 4 characters', async ({
+  createDevice,
+}) => {
+  const [initiator, joiner] = await Promise.all([createDevice('Kite'), createDevice()]);
+
+  await joiner.enterCode(await initiator.createCode('Without name'));
+
+  const fingerprint = await joiner.getTestId('safety-fingerprint').innerText();
+  await joiner.tap('Open chat');
+  await expect(joiner.getText(`Anonymous · ${fingerprint.slice(0, 4)}`)).toBeVisible();
+});
+
+test('acceptance 4: a code expires after 10 minutes', async ({ createDevice, advanceClock }) => {
+  const [initiator, joiner] = await Promise.all([createDevice(), createDevice()]);
+  const code = await initiator.createCode();
+
+  await advanceClock(10 * MINUTE_MS);
+  await joiner.enterCode(code);
+
+  await expect(joiner.getText('Code not found or expired')).toBeVisible();
+  await expect(initiator.getText('Code expired')).toBeVisible();
+  await expect(initiator.getControl('New code')).toBeVisible();
+});
+
+test('acceptance 5: a claimed code is refused to a third device', async ({ createDevice }) => {
+  const [initiator, joiner, thirdDevice] = await Promise.all([
+    createDevice(),
+    createDevice(),
+    createDevice(),
+  ]);
+  const code = await initiator.createCode();
+  await joiner.enterCode(code);
+  await expect(initiator.getControl('Open chat')).toBeVisible();
+
+  await thirdDevice.enterCode(code);
+
+  await expect(thirdDevice.getText('Code already used')).toBeVisible();
+});
+
+test('scanning the QR code pairs both phones', async ({ createDevice }) => {
+  const [initiator, joiner] = await Promise.all([createDevice('Kite'), createDevice('Wren')]);
+  await initiator.createCode();
+
+  await joiner.tap('Pair', 'Enter code');
+  await joiner.pointCameraAt(initiator);
+
+  await expect(joiner.getText(/Paired with .Kite/)).toBeVisible();
+  await expect(initiator.getText(/Paired with .Wren/)).toBeVisible();
+});
+
+test('an initiator whose app was closed receives the contact and the first message', async ({
+  createDevice,
+  advanceClock,
+}) => {
+  const [initiator, joiner] = await Promise.all([createDevice('Kite'), createDevice('Wren')]);
+  const code = await initiator.createCode();
+  await initiator.kill();
+  await joiner.enterCode(code);
+  await joiner.tap('Open chat');
+  await joiner.send('First');
+  await expect(joiner.getStatusIcon('First', 'Sent')).toBeVisible();
+
+  await advanceClock(60 * MINUTE_MS);
+  await initiator.relaunchIntoChat('Wren');
+
+  await expect(initiator.getBubble('First')).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import { DAY_MS } from '../src/model/timer';
+import { expect, test, type Device } from './harness/fixtures';
+
+const TRIAL_MS = 7 * DAY_MS;
+const PAYWALL_HEADING = /^Your free week is over/;
+
+async function sendIntoPaywall(device: Device, text: string): Promise<void> {
+  await device.getField('Message').fill(text);
+  await device.tap('Send');
+  await expect(device.getText(PAYWALL_HEADING)).toBeVisible();
+}
+
+test('acceptance 11: after the trial, sending opens the Paywall and messages still arrive', async ({
+  pair: { kite, wren },
+  advanceClock,
+}) => {
+  await advanceClock(TRIAL_MS);
+  await sendIntoPaywall(wren, 'From a subscriber');
+  await wren.tap('Subscribe', 'Send');
+
+  await sendIntoPaywall(kite, 'Without a subscription');
+  await kite.tap('Close');
+
+  await expect(kite.getBubble('From a subscriber')).toBeVisible();
+  await expect(kite.getBubble('Without a subscription')).toBeHidden();
+});
+
+test('restoring a purchase on the Paywall lets the kept draft be sent', async ({
+  pair: { kite, wren },
+  advanceClock,
+}) => {
+  await advanceClock(TRIAL_MS);
+  await kite.configure({ hasEarlierPurchase: true });
+  await sendIntoPaywall(kite, 'Kept as a draft');
+
+  await kite.tap('Restore purchases', 'Send');
+
+  await expect(wren.getBubble('Kept as a draft')).toBeVisible();
+});
+
+test('a refused purchase leaves the trial unchanged', async ({ createDevice }) => {
+  const device = await createDevice('Kite', { settings: { billingResult: 'refused' } });
+
+  await device.tap('Settings', 'Subscribe');
+
+  await expect(device.getText(/^The store refused/)).toBeVisible();
+  await expect(device.getText('Free trial')).toBeVisible();
+});
+
+test('a subscription survives a restart while the store is unreachable', async ({
+  createDevice,
+}) => {
+  const device = await createDevice('Kite');
+  await device.tap('Settings', 'Subscribe');
+  await expect(device.getText('Subscribed')).toBeVisible();
+
+  await device.launch({ billingResult: 'unavailable' });
+  await device.tap('Settings');
+
+  await expect(device.getText('Subscribed')).toBeVisible();
+});
