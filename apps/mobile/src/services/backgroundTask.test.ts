@@ -1,5 +1,6 @@
+import { FakeAppState } from '../../test/fakes/deviceFakes';
 import { FakeClock } from '../../test/fakes/fakeClock';
-import { BackgroundTask, TaskScope, yieldToEventLoop } from './backgroundTask';
+import { BackgroundTask, TaskScope, yieldToEventLoop, yieldToUi } from './backgroundTask';
 
 function createTask(work) {
   const clock = new FakeClock();
@@ -45,5 +46,19 @@ describe('BackgroundTask', () => {
     await task.run();
 
     expect(work).not.toHaveBeenCalled();
+  });
+});
+
+describe('yieldToUi', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('resolves when the app leaves the foreground and timers are paused', async () => {
+    jest.useFakeTimers();
+    const appState = new FakeAppState();
+
+    const pendingYield = yieldToUi(appState);
+    appState.setState('background');
+
+    await expect(pendingYield).resolves.toBeUndefined();
   });
 });

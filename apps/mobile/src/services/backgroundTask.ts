@@ -9,9 +9,15 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Does not yield in the background, where there is no UI and timers may not run. */
+/** Never waits for a timer in the background, where there is no UI and Android pauses timers. */
 export async function yieldToUi(appState: AppStateMonitor): Promise<void> {
-  if (appState.getState() !== 'background') await yieldToEventLoop();
+  if (appState.getState() === 'background') return;
+  let unsubscribe: Unsubscribe | undefined;
+  const stateChange = new Promise((resolve) => {
+    unsubscribe = appState.onChange(resolve);
+  });
+  await Promise.race([yieldToEventLoop(), stateChange]);
+  unsubscribe?.();
 }
 
 /** Owns the timers and listeners of a group of services, so that they all stop together. */
