@@ -10,8 +10,8 @@ import { InboxBatch } from './inboxBatch';
 
 const PULL_LIMIT = 200;
 const MAX_BATCH_SIZE = 50;
-/** Half of a 60 Hz frame. */
-const BATCH_BUDGET_MS = 8;
+/** How long a batch may keep the UI's queries waiting. Each batch costs a commit and a receipt. */
+const BATCH_BUDGET_MS = 100;
 
 /** Pulls envelopes in the relay's order, commits them, and then deletes them from the relay. */
 export class Inbox {
