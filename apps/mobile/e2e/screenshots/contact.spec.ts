@@ -37,4 +37,8 @@ test('verify', async ({ pair: { kite, wren } }) => {
   await wren.pointCameraAt(kite);
   await expect(wren.getText('Verified')).toBeVisible();
   await wren.captureScreenshot('verify-verified');
+
+  await wren.tap('Back', 'Back', 'Back', 'Pair', 'Enter code');
+  await expect(wren.getText('Not a pairing code')).toBeVisible();
+  await wren.captureScreenshot('join-unrelated-qr-code');
 });

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../src/model/timer';
 import { expect, test } from '../harness/fixtures';
-import { captureVariants, EMOJI_NAME } from './variants';
+import { captureVariants, EMOJI_NAME, SMALL_VIEWPORT } from './variants';
 
 test('settings', async ({ createDevice }) => {
   const device = await createDevice('Kite');
@@ -13,7 +13,15 @@ test('settings', async ({ createDevice }) => {
   await device.getField('Nickname').fill(EMOJI_NAME);
   await device.captureScreenshot('settings-nickname-sheet');
   await device.tap('Save', 'Wipe identity');
-  await captureVariants(device, 'settings-wipe-sheet');
+  await device.captureScreenshot('settings-wipe-sheet');
+});
+
+test('a sheet on a small phone', async ({ createDevice }) => {
+  const device = await createDevice('Kite', { viewport: SMALL_VIEWPORT });
+  await device.tap('Settings', 'App lock');
+  await device.captureScreenshot('settings-app-lock-sheet-small');
+  await device.tap('After 1 hour');
+  await expect(device.getControl('App lock After 1 hour')).toBeVisible();
 });
 
 test('subscription in settings', async ({ createDevice }) => {

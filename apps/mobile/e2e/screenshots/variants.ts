@@ -1,6 +1,6 @@
 import type { Device } from '../harness/fixtures';
 
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 export const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdo';
 export const ARABIC_NAME = 'طائر السنونو';

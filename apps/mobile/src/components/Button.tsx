@@ -86,11 +86,6 @@ export function Button({
   );
 }
 
-/** Full-width buttons, with the primary one last. */
-export function ButtonStack({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.stack}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
@@ -109,5 +104,4 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.4 },
   invisible: { opacity: 0 },
   spinner: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  stack: { gap: spacing.sm },
 });

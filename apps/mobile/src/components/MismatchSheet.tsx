@@ -17,7 +17,7 @@ export function MismatchSheet({
   const consequences = [
     {
       title: 'Check that it’s the right chat',
-      description: `Their screen must show their connection with you, and yours is for ${formatNameInSentence(contact)}.`,
+      description: `You have ${formatNameInSentence(contact)} open. They need to have you open.`,
     },
     {
       title: 'If it is, send nothing private',

@@ -8,11 +8,6 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
 /** Scanners need a margin of four modules, and a payload takes about 41. */
 const MARGIN_FRACTION = 0.08;
 
-export function useQrCodeSize(): number {
-  const { height } = useWindowDimensions();
-  return Math.min(MAX_SIZE, Math.round(height * MAX_WINDOW_HEIGHT_FRACTION));
-}
-
 /** Dark on light in every theme, since many scanners cannot read an inverted code. */
 export const QrCode = memo(function QrCode({
   payload,
@@ -21,7 +16,8 @@ export const QrCode = memo(function QrCode({
   payload: string;
   label: string;
 }): ReactNode {
-  const size = useQrCodeSize();
+  const { height } = useWindowDimensions();
+  const size = Math.min(MAX_SIZE, Math.round(height * MAX_WINDOW_HEIGHT_FRACTION));
   const padding = Math.round(size * MARGIN_FRACTION);
   const { background: dark, textPrimary: light } = PALETTES.brand;
   return (

@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -27,8 +27,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ShowToastContext value={showToast}>
       {children}
       {message !== null && (
-        // Below the app bar, where neither the keyboard nor a footer covers it.
-        <View style={[styles.overlay, { top: insets.top + sizes.appBar + spacing.sm }]}>
+        // Over the app bar, where it hides no content and the keyboard cannot cover it.
+        <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
           <FadeIn style={styles.toast}>
             <Text role="status" variant="captionMedium" color="background" align="center">
               {message}

@@ -1,6 +1,6 @@
 import { CommonActions, type NavigationContainerRef, type Route } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useContactsStore } from '../store/hooks';
+import { useIdentityStores } from '../store/context';
 import type { RouteParams } from './routes';
 
 function getContactId({ params }: Route<string>): string | null {
@@ -11,17 +11,27 @@ function getContactId({ params }: Route<string>): string | null {
 export function useCloseDeletedContactRoutes(
   navigation: NavigationContainerRef<RouteParams>,
 ): void {
-  const contactsById = useContactsStore((state) => state.contactsById);
+  const { contacts } = useIdentityStores();
 
   useEffect(() => {
-    const state = navigation.isReady() ? navigation.getRootState() : undefined;
-    if (!state) return;
-    const staleIndex = state.routes.findIndex((route) => {
-      const contactId = getContactId(route);
-      return contactId !== null && !contactsById.has(contactId);
-    });
-    if (staleIndex === -1) return;
-    const routes = state.routes.slice(0, staleIndex);
-    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
-  }, [contactsById, navigation]);
+    const closeStaleRoutes = (): void => {
+      const state = navigation.isReady() ? navigation.getRootState() : undefined;
+      if (!state) return;
+      const { contactsById } = contacts.getState();
+      const staleIndex = state.routes.findIndex((route) => {
+        const contactId = getContactId(route);
+        return contactId !== null && !contactsById.has(contactId);
+      });
+      if (staleIndex === -1) return;
+      const routes = state.routes.slice(0, staleIndex);
+      navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+    };
+    const unsubscribeFromContacts = contacts.subscribe(closeStaleRoutes);
+    // A route can also open after the deletion, for example when a system picker returns.
+    const unsubscribeFromRoutes = navigation.addListener('state', closeStaleRoutes);
+    return () => {
+      unsubscribeFromContacts();
+      unsubscribeFromRoutes();
+    };
+  }, [contacts, navigation]);
 }

@@ -3,10 +3,10 @@ import type { DeviceReport } from '../services';
 import { useServices } from './context';
 import { useIsOffline } from './hooks';
 
-export type RelayReport = DeviceReport;
+export type { DeviceReport };
 
 export type RelayReportStatus =
-  { kind: 'loading' } | { kind: 'ready'; report: RelayReport } | { kind: 'failed' };
+  { kind: 'loading' } | { kind: 'ready'; report: DeviceReport } | { kind: 'failed' };
 
 /** Fetches the report on mount, on `refresh`, and when the connection status changes. */
 export function useRelayReport(): { status: RelayReportStatus; refresh: () => void } {

@@ -37,7 +37,8 @@ export const ContactRow = memo(function ContactRow({
       <Avatar deviceId={contact.deviceId} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="bodyMedium" numberOfLines={1} style={styles.name}>
+          {/* Anonymous contacts differ only in their last characters. */}
+          <Text variant="bodyMedium" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
             {getContactName(contact)}
           </Text>
           {contact.isVerified && (

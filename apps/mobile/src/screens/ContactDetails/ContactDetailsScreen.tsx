@@ -56,7 +56,7 @@ export function ContactDetailsScreen({
       </View>
       <ListRow
         title="Verify"
-        description="Scan or compare to check that no one is in between"
+        description="Check that no one is in between"
         onPress={() => navigation.navigate('Verify', { contactId })}
       />
       {contact.isVerified && (

@@ -60,7 +60,8 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
         keyboardType={KEYBOARD_TYPE}
         keyboardAppearance="dark"
         returnKeyType="join"
-        caretHidden
+        // Not caretHidden, which also removes the Paste menu on Android.
+        selectionColor="transparent"
         onChangeText={(text) => onChange(readCode(text, code))}
         onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}

@@ -9,6 +9,7 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { usePurchase } from '../../components/usePurchase';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSubscriptionStore } from '../../store/hooks';
@@ -22,6 +23,7 @@ const BENEFITS = [
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const isActive = useSubscriptionStore((state) => state.subscription.active);
+  const isShortScreen = useIsShortScreen();
   const { runningAction, notice, runPurchase } = usePurchase();
 
   useEffect(() => {
@@ -50,8 +52,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
   return (
     <Screen>
       <AppBar onClose={navigation.goBack} />
-      <ScreenBody footer={footer} contentStyle={styles.content}>
-        <Logo size={68} />
+      <ScreenBody footer={footer}>
+        {!isShortScreen && <Logo size={68} />}
         <Heading style={styles.heading}>Your free week is over</Heading>
         <Text color="textSecondary" style={styles.description}>
           Subscribe to keep sending. Your draft is still in the chat.
@@ -63,7 +65,6 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.lg },
   heading: { marginTop: spacing.lg },
   description: { marginTop: spacing.md, marginBottom: spacing.xxxl },
 });

@@ -1,5 +1,5 @@
 import { formatFileSize, formatTimeLeftInWords } from '../../components/format';
-import type { RelayReport } from '../../store/useRelayReport';
+import type { DeviceReport } from '../../store/useRelayReport';
 
 export interface ReportRow {
   title: string;
@@ -8,7 +8,7 @@ export interface ReportRow {
 }
 
 interface Category {
-  key: keyof RelayReport;
+  key: keyof DeviceReport;
   title: string;
   /** What deletes the items, apart from their expiry. */
   deletion: string;
@@ -53,13 +53,13 @@ const CATEGORIES: Category[] = [
   },
 ];
 
-export function describeReport(report: RelayReport, now: number): ReportRow[] {
+export function describeReport(report: DeviceReport, now: number): ReportRow[] {
   return CATEGORIES.map(({ key, title, deletion, hasSize }) => {
     const { count, sizeBytes, lastExpiresAt } = report[key];
     if (count === 0) return { title, value: 'None' };
     return {
       title,
-      value: hasSize ? `${count} · ${formatFileSize(sizeBytes)}` : String(count),
+      value: hasSize ? `${count} (${formatFileSize(sizeBytes)})` : String(count),
       description:
         lastExpiresAt === null
           ? deletion

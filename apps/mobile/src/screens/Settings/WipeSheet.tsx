@@ -21,7 +21,7 @@ export function WipeSheet({ onClose }: { onClose: () => void }): ReactNode {
       title: 'Gone from the relay',
       description: `Anything still waiting to be delivered${isOffline ? ', once this phone is back online' : ''}.`,
     },
-    { title: 'No way back', description: 'Your connections end. To talk again, you pair again.' },
+    { title: 'No way back', description: 'To talk again, you pair again.' },
   ];
   return (
     <ConfirmationSheet

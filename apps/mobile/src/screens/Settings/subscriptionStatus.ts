@@ -9,7 +9,8 @@ export function describeSubscription(
     return {
       title: 'Subscribed',
       description:
-        expiresAt === null
+        // A past date is the last known one, from before the store became unreachable.
+        expiresAt === null || expiresAt <= now
           ? 'Managed in your phone’s store'
           : `Paid until ${formatDate(expiresAt)}`,
     };

@@ -6,12 +6,12 @@ import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { FingerprintCard } from '../../components/FingerprintCard';
 import { formatNameInSentence } from '../../components/format';
+import { InlineMessage } from '../../components/InlineMessage';
 import { MismatchSheet } from '../../components/MismatchSheet';
 import { QrCode } from '../../components/QrCode';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
-import { useShowToast } from '../../components/Toast';
 import { VerifyButton } from '../../components/VerifyButton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useContact, useContactsStore, usePlatform } from '../../store/hooks';
@@ -23,8 +23,7 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
   const contact = useContact(contactId);
   const getVerificationPayload = useContactsStore((state) => state.getVerificationPayload);
   const { haptics } = usePlatform();
-  const showToast = useShowToast();
-  const [mode, setMode] = useState<'showing' | 'scanning' | 'mismatch'>('showing');
+  const [mode, setMode] = useState<'showing' | 'scanning' | 'matched' | 'mismatch'>('showing');
 
   if (!contact) return <Screen />;
 
@@ -34,8 +33,7 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
       setMode('mismatch');
     } else {
       haptics.play('success');
-      showToast('The codes match. Now let them scan yours.');
-      setMode('showing');
+      setMode('matched');
     }
   };
 
@@ -59,10 +57,14 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
         ) : (
           <QrCode payload={getVerificationPayload(contactId)} label="Verification QR code" />
         )}
-        <Text variant="caption" color="textSecondary" align="center">
-          Open this screen on both phones. Scan each other’s code, or compare all three
-          fingerprints.
-        </Text>
+        {mode === 'matched' ? (
+          <InlineMessage tone="hint" message="The codes match. Now let them scan yours." />
+        ) : (
+          <Text variant="caption" color="textSecondary" align="center">
+            Open this screen on both phones. Scan each other’s code, or compare all three
+            fingerprints.
+          </Text>
+        )}
         <FingerprintCard contact={contact} />
         {!contact.isVerified && (
           <Button
