@@ -184,7 +184,30 @@ h3 {
   text-align: left;
 }
 
-@media (max-width: 1400px) {
+/* A short phone has no bottom inset (phone.css), so round corners would clip its content. */
+@media (max-height: 775px) {
+  .phone {
+    border-radius: 16px;
+  }
+}
+
+@media (max-width: 1420px) {
+  main {
+    grid-template-columns: 216px auto auto 216px;
+    gap: 16px;
+    padding: 16px;
+  }
+
+  iframe {
+    width: 360px;
+  }
+
+  .actions button {
+    padding-inline: 0;
+  }
+}
+
+@media (max-width: 1270px) {
   main {
     grid-template-columns: auto auto;
   }
