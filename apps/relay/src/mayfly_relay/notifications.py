@@ -9,7 +9,7 @@ from enum import StrEnum
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from mayfly_relay.database import DATABASE_ERRORS, open_connection
+from mayfly_relay.database import open_connection
 
 logger = logging.getLogger(__name__)
 
@@ -58,7 +58,7 @@ class NotificationListener:
         while True:
             try:
                 await self._listen()
-            except DATABASE_ERRORS:
+            except Exception:
                 if self.listening.is_set():
                     logger.warning("lost the database connection, reconnecting", exc_info=True)
             self.listening.clear()

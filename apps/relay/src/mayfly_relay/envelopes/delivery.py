@@ -59,7 +59,8 @@ class EnvelopeDelivery:
     async def _forward_envelopes(self, keys: list[EnvelopeKey]) -> None:
         async with self._database.batch_engine.connect() as connection:
             envelopes = await repository.get_envelopes(connection, keys)
-            await asyncio.gather(*(self._emit_envelope(envelope) for envelope in envelopes))
+            for envelope in envelopes:
+                await self._emit_envelope(envelope)
             if self._push.is_enabled:
                 recipient_ids = filter(self._sockets.has_device, {key.recipient_id for key in keys})
                 await notify(connection, Channel.ENVELOPES_FORWARDED, *recipient_ids)

@@ -1,22 +1,20 @@
 from collections.abc import Sequence
 from typing import Any, NamedTuple
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from mayfly_relay.envelopes.models import EnvelopeRow
 from mayfly_relay.envelopes.schemas import Envelope, PullAck
 from mayfly_relay.envelopes.statements import (
-    CIPHERTEXT_SIZE,
     DELETE_ENVELOPES,
     KEY_COLUMNS,
     SELECT_ENVELOPES,
+    SELECT_OLDEST_PAGE,
     STORE_ENVELOPES,
     WIRE_COLUMNS,
     StoreOutcome,
 )
-
-MAX_PAGE_BYTES = 1024 * 1024
 
 
 class EnvelopeKey(NamedTuple):
@@ -68,21 +66,8 @@ async def get_envelopes(connection: AsyncConnection, keys: Sequence[EnvelopeKey]
 async def get_oldest_page(
     session: AsyncSession, recipient_id: str, now: int, limit: int
 ) -> PullAck:
-    """Return up to `limit` envelopes, stopping at the one that crosses `MAX_PAGE_BYTES`."""
-    order = EnvelopeRow.sequence
-    page = (
-        select(
-            EnvelopeRow,
-            (func.sum(CIPHERTEXT_SIZE).over(order_by=order) - CIPHERTEXT_SIZE).label("byte_offset"),
-            func.lead(order).over(order_by=order).is_not(None).label("has_next"),
-        )
-        .where(EnvelopeRow.recipient_id == recipient_id, EnvelopeRow.expires_at > now)
-        .order_by(order)
-        .limit(limit)
-        .subquery()
-    )
-    statement = select(page).where(page.c.byte_offset < MAX_PAGE_BYTES).order_by(page.c.sequence)
-    rows = (await session.execute(statement)).all()
+    parameters = {"recipient_id": recipient_id, "now": now, "limit": limit}
+    rows = (await session.execute(SELECT_OLDEST_PAGE, parameters)).all()
     return PullAck(
         accepted=True,
         envelopes=[build_envelope(row) for row in rows],

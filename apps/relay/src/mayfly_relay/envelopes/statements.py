@@ -1,4 +1,4 @@
-"""The batch statements. Each takes one array per column and commits in a single round trip.
+"""The socket events' statements. A batch takes one array per column and one round trip.
 
 They are built once, so that SQLAlchemy compiles them once and PostgreSQL plans them once per
 connection. That plan may be made while the envelope table is empty, so each lookup is written to
@@ -37,6 +37,7 @@ from mayfly_relay.pairing.models import PairingRow
 
 # A notification names each envelope in 102 bytes and must stay under 8,000.
 MAX_BATCH_SIZE = 75
+MAX_PAGE_BYTES = 1024 * 1024
 
 # The columns that correspond to the fields of `Envelope`.
 WIRE_COLUMNS = ("id", "sender_id", "recipient_id", "nonce", "ciphertext", "sent_at")
@@ -57,7 +58,9 @@ def unnest_batch(column_names: tuple[str, ...]) -> TableValuedAlias:
     """Turn the array parameters `batch_{name}` into rows, numbered by `position`."""
     types = {name: envelopes.c[name].type for name in column_names}
     return (
-        func.unnest(*(bindparam(f"batch_{name}", type_=ARRAY(types[name])) for name in types))
+        func.unnest(
+            *(bindparam(f"batch_{name}", type_=ARRAY(types[name], dimensions=1)) for name in types)
+        )
         .table_valued(*(column(name, types[name]) for name in types), with_ordinality="position")
         .render_derived()
     )
@@ -202,6 +205,27 @@ def build_delete_statement() -> Executable:
     return select(func.count()).select_from(deleted).add_cte(update_queue_sizes(deleted, -1))
 
 
+def build_page_statement() -> Select[*tuple[Any, ...]]:
+    """Select the oldest `limit` envelopes, up to the one that crosses `MAX_PAGE_BYTES`."""
+    order = envelopes.c.sequence
+    page = (
+        select(
+            envelopes,
+            (func.sum(CIPHERTEXT_SIZE).over(order_by=order) - CIPHERTEXT_SIZE).label("byte_offset"),
+            func.lead(order).over(order_by=order).is_not(None).label("has_next"),
+        )
+        .where(
+            envelopes.c.recipient_id == bindparam("recipient_id"),
+            envelopes.c.expires_at > bindparam("now"),
+        )
+        .order_by(order)
+        .limit(bindparam("limit"))
+        .subquery()
+    )
+    return select(page).where(page.c.byte_offset < MAX_PAGE_BYTES).order_by(page.c.sequence)
+
+
+SELECT_OLDEST_PAGE = build_page_statement()
 STORE_ENVELOPES = build_store_statement()
 DELETE_ENVELOPES = build_delete_statement()
 SELECT_ENVELOPES = select_batch_by_key(*envelopes.c[WIRE_COLUMNS])

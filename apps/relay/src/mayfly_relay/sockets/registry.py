@@ -4,8 +4,10 @@ import asyncio
 from dataclasses import dataclass, field
 
 from socketio import AsyncServer
+from socketio.packet import EVENT
 
 from mayfly_relay.pairing.schemas import CodeClaimedEvent
+from mayfly_relay.sockets.server import TextPacket
 from mayfly_relay.sockets.transport import Transport
 
 # A device needs one socket, but a dead one lingers until its ping times out.
@@ -47,9 +49,12 @@ class SocketRegistry:
         return device_id in self._sockets_by_device
 
     async def emit(self, device_id: str, event: str, payload: object) -> None:
+        """Queue the event without yielding. `AsyncServer.emit` would start a task per packet."""
+        packet = TextPacket(EVENT, [event, payload]).encode()
         for socket in self._get_device_sockets(device_id):
             socket.transport.count_push()
-            await self._server.emit(event, payload, to=socket.sid)
+            engine_sid = self._server.manager.eio_sid_from_sid(socket.sid, "/")
+            await self._server.eio.send(engine_sid, packet)
 
     def close_device_transports(self, device_id: str) -> None:
         """Make the device reconnect and pull."""

@@ -7,6 +7,7 @@ from starlette.types import Message, Receive, Send
 MAX_EVENTS_IN_FLIGHT = 32
 MAX_BLOCKED_PUSHES = 100
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+DISCONNECT_MESSAGE = {"type": "websocket.disconnect", "code": 1001}
 
 
 class Transport:
@@ -19,54 +20,62 @@ class Transport:
     def __init__(self, receive: Receive, send: Send) -> None:
         self._receive = receive
         self._send = send
-        self._loop = asyncio.get_running_loop()
+        self._is_closed = False
         self._event_count = 0
         self._blocked_push_count = 0
         self._state_changed = asyncio.Event()
-        # Reads and writes have no deadline until `close` gives them one.
-        self._closed_at: float | None = None
-        self._receive_timeout: asyncio.Timeout | None = None
-        self._send_timeout: asyncio.Timeout | None = None
-        self._authentication_timer = self._loop.call_later(
+        # The tasks inside `receive` and `send`, which `close` interrupts.
+        self._receiving_task: asyncio.Task[object] | None = None
+        self._sending_task: asyncio.Task[object] | None = None
+        self._authentication_timer = asyncio.get_running_loop().call_later(
             AUTHENTICATION_TIMEOUT_SECONDS, self.close
         )
 
     @property
     def _is_write_blocked(self) -> bool:
         """Other tasks see a write in progress only if it is waiting for the client to read."""
-        return self._send_timeout is not None
+        return self._sending_task is not None
 
     async def receive(self) -> Message:
+        if self._is_closed:
+            return DISCONNECT_MESSAGE
+        self._receiving_task = asyncio.current_task()
         try:
-            if self._closed_at is None:
-                async with asyncio.timeout(None) as self._receive_timeout:
-                    while self._event_count >= MAX_EVENTS_IN_FLIGHT or self._is_write_blocked:
-                        await self._wait_for_state_change()
-                    return await self._receive()
-        except TimeoutError:
-            pass
+            while self._event_count >= MAX_EVENTS_IN_FLIGHT or self._is_write_blocked:
+                await self._wait_for_state_change()
+            return await self._receive()
+        except asyncio.CancelledError:
+            if self._is_interrupted_by_close(self._receiving_task):
+                return DISCONNECT_MESSAGE
+            raise
         finally:
-            self._receive_timeout = None
-        return {"type": "websocket.disconnect", "code": 1001}
+            self._receiving_task = None
 
     async def send(self, message: Message) -> None:
+        if self._is_closed:
+            async with asyncio.timeout(0):
+                return await self._send(message)
+        self._sending_task = asyncio.current_task()
         try:
-            async with asyncio.timeout_at(self._closed_at) as self._send_timeout:
-                await self._send(message)
+            return await self._send(message)
+        except asyncio.CancelledError:
+            if self._is_interrupted_by_close(self._sending_task):
+                raise ConnectionAbortedError from None
+            raise
         finally:
-            self._send_timeout = None
+            self._sending_task = None
             self._blocked_push_count = 0
             self._state_changed.set()
 
     def close(self) -> None:
         """Stop reading, write what can be written without waiting, and close the WebSocket."""
-        if self._closed_at is not None:
+        if self._is_closed:
             return
-        self._closed_at = self._loop.time()
+        self._is_closed = True
         self._authentication_timer.cancel()
-        for timeout in (self._receive_timeout, self._send_timeout):
-            if timeout is not None:
-                timeout.reschedule(self._closed_at)
+        for task in (self._receiving_task, self._sending_task):
+            if task is not None:
+                task.cancel()
 
     def mark_authenticated(self) -> None:
         self._authentication_timer.cancel()
@@ -88,6 +97,10 @@ class Transport:
     async def wait_until_writable(self) -> None:
         while self._is_write_blocked:
             await self._wait_for_state_change()
+
+    def _is_interrupted_by_close(self, task: asyncio.Task[object] | None) -> bool:
+        """Withdraw the cancellation that `close` requested, and say whether it was the only one."""
+        return self._is_closed and task is not None and task.uncancel() == 0
 
     async def _wait_for_state_change(self) -> None:
         self._state_changed.clear()
