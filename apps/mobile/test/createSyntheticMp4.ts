@@ -9,6 +9,8 @@ interface Options {
   codec?: string;
   /** Follows each video sample with a sample of an Apple timed-metadata track. */
   hasMetadataTrack?: boolean;
+  /** Writes many small `mdat` boxes, like react-native-compressor on Android. */
+  hasMdatPerSample?: boolean;
 }
 
 function encodeUint32(values: number[]): Buffer {
@@ -36,10 +38,12 @@ function createTrack(handler: string, codec: string, offsets: number[], size: nu
 
 /** An MP4 of any size with 64-bit offsets and one sample per chunk. It does not decode. */
 export function createSyntheticMp4(options: Options): Buffer {
-  const { sampleCount, sampleSize, codec = 'avc1', hasMetadataTrack = false } = options;
+  const { sampleCount, sampleSize, codec = 'avc1', hasMetadataTrack, hasMdatPerSample } = options;
   const fileType = createBox('ftyp', Buffer.from('isom\0\0\0\0isom'));
   const videoSample = Buffer.alloc(sampleSize, VIDEO_SAMPLE_BYTE);
-  const period = hasMetadataTrack ? Buffer.concat([videoSample, METADATA_SAMPLE]) : videoSample;
+  const samples = hasMetadataTrack ? Buffer.concat([videoSample, METADATA_SAMPLE]) : videoSample;
+  const period = hasMdatPerSample ? createBox('mdat', samples) : samples;
+  const data = Buffer.alloc(sampleCount * period.length, period);
   const getOffsets = (firstOffset: number) =>
     Array.from({ length: sampleCount }, (_, index) => firstOffset + index * period.length);
 
@@ -51,7 +55,7 @@ export function createSyntheticMp4(options: Options): Buffer {
   }
   return Buffer.concat([
     fileType,
-    createBox('mdat', Buffer.alloc(sampleCount * period.length, period)),
+    hasMdatPerSample ? data : createBox('mdat', data),
     createBox('moov', ...tracks),
   ]);
 }

@@ -81,6 +81,15 @@ describe('removeMp4Metadata', () => {
     expect(samples.equals(Buffer.alloc(sampleCount * period.length, period))).toBe(true);
   });
 
+  it('keeps samples that are spread over many mdat boxes', async () => {
+    const input = createSyntheticMp4({
+      sampleCount: 300,
+      sampleSize: 3000,
+      hasMdatPerSample: true,
+    });
+    expect((await cleanMp4(input)).equals(input)).toBe(true);
+  });
+
   it.each([
     ['an unknown box', createBox('sefd', Buffer.from('SecretTrailer'))],
     ['an unreferenced mdat box', createBox('mdat', Buffer.from('SecretTrailer'))],
