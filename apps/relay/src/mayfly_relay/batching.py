@@ -1,4 +1,4 @@
-"""Group commit: many callers share one statement and one fsync."""
+"""Group commit: many callers share one statement, one round trip and one fsync."""
 
 import asyncio
 import logging
@@ -26,12 +26,12 @@ async def take_batch(queue: asyncio.Queue[Item], max_size: int) -> list[Item]:
 
 
 class Batcher(Generic[Item, Result]):
-    """Passes items to `commit_batch` in submission order, one batch at a time."""
+    """Passes items to `execute_batch` in submission order, one batch at a time."""
 
     def __init__(
-        self, commit_batch: Callable[[list[Item]], Awaitable[Sequence[Result]]], max_size: int
+        self, execute_batch: Callable[[list[Item]], Awaitable[Sequence[Result]]], max_size: int
     ) -> None:
-        self._commit_batch = commit_batch
+        self._execute_batch = execute_batch
         self._max_size = max_size
         self._queue: asyncio.Queue[tuple[Item, asyncio.Future[Result]]] = asyncio.Queue(
             MAX_QUEUE_SIZE
@@ -48,7 +48,7 @@ class Batcher(Generic[Item, Result]):
         while True:
             batch = await take_batch(self._queue, self._max_size)
             try:
-                results = await self._commit_batch([item for item, _ in batch])
+                results = await self._execute_batch([item for item, _ in batch])
             except Exception:
                 logger.exception("batch of %d items failed", len(batch))
                 results = None

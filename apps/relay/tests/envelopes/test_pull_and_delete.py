@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from mayfly_relay.envelopes.schemas import MAX_CIPHERTEXT_BYTES
@@ -18,6 +20,15 @@ async def test_cuts_a_page_of_large_envelopes_at_one_mebibyte(sender, recipient)
     await (await sender.connect()).send_all(envelopes)
     ack = await (await recipient.connect()).call("envelope:pull", {"limit": 100})
     assert (len(ack["envelopes"]), ack["hasMore"]) == (16, True)
+
+
+async def test_gives_each_concurrent_pull_its_own_page(sender, recipient, third_device):
+    to_recipient = [await sender.send_to(recipient), await sender.send_to(recipient)]
+    to_sender = [await recipient.send_to(sender)]
+    pulls = [(recipient, 1), (third_device, 2), (sender, 2), (recipient, 2)]
+    sockets = [(await device.connect(), limit) for device, limit in pulls]
+    pages = await asyncio.gather(*(socket.pull(limit) for socket, limit in sockets))
+    assert pages == [to_recipient[:1], [], to_sender, to_recipient]
 
 
 async def test_omits_an_expired_envelope_before_the_purge(sender, recipient, clock):

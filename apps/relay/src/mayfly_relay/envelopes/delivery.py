@@ -9,7 +9,7 @@ from mayfly_relay.database import Database
 from mayfly_relay.envelopes import repository
 from mayfly_relay.envelopes.repository import EnvelopeKey
 from mayfly_relay.envelopes.schemas import Envelope
-from mayfly_relay.envelopes.statements import MAX_BATCH_SIZE
+from mayfly_relay.envelopes.statements.store import MAX_BATCH_SIZE
 from mayfly_relay.notifications import Channel, notify
 from mayfly_relay.push.service import PushService
 from mayfly_relay.sockets.registry import SocketRegistry

@@ -38,7 +38,7 @@ async def handle_pull(service: EnvelopeService, socket: DeviceSocket, payload: o
         request = PullRequest.model_validate(payload)
     except ValidationError:
         return build_refusal(RefusalCode.INVALID_REQUEST)
-    # One page at a time, so that a device neither occupies the pool nor piles up unread pages.
+    # One page at a time, so that a device neither fills the batches nor piles up unread pages.
     async with socket.pull_lock:
         await socket.transport.wait_until_writable()
         page = await service.pull_envelopes(socket.device_id, request.limit)

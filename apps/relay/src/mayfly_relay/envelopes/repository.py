@@ -6,20 +6,20 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from mayfly_relay.envelopes.models import EnvelopeRow
 from mayfly_relay.envelopes.schemas import Envelope, PullAck
-from mayfly_relay.envelopes.statements import (
-    DELETE_ENVELOPES,
-    KEY_COLUMNS,
-    SELECT_ENVELOPES,
-    SELECT_OLDEST_PAGE,
-    STORE_ENVELOPES,
-    WIRE_COLUMNS,
-    StoreOutcome,
-)
+from mayfly_relay.envelopes.statements.delete import DELETE_ENVELOPES
+from mayfly_relay.envelopes.statements.parts import KEY_COLUMNS, WIRE_COLUMNS
+from mayfly_relay.envelopes.statements.read import SELECT_ENVELOPES, SELECT_OLDEST_PAGES
+from mayfly_relay.envelopes.statements.store import STORE_ENVELOPES, StoreOutcome
 
 
 class EnvelopeKey(NamedTuple):
     recipient_id: str
     id: str
+
+
+class PageQuery(NamedTuple):
+    recipient_id: str
+    limit: int
 
 
 class QueueQuota(NamedTuple):
@@ -63,16 +63,16 @@ async def get_envelopes(connection: AsyncConnection, keys: Sequence[EnvelopeKey]
     return [build_envelope(row) for row in rows]
 
 
-async def get_oldest_page(
-    session: AsyncSession, recipient_id: str, now: int, limit: int
-) -> PullAck:
-    parameters = {"recipient_id": recipient_id, "now": now, "limit": limit}
-    rows = (await session.execute(SELECT_OLDEST_PAGE, parameters)).all()
-    return PullAck(
-        accepted=True,
-        envelopes=[build_envelope(row) for row in rows],
-        has_more=bool(rows) and rows[-1].has_next,
-    )
+async def get_oldest_pages(
+    connection: AsyncConnection, queries: Sequence[PageQuery], now: int
+) -> list[PullAck]:
+    pages = [PullAck(accepted=True, envelopes=[], has_more=False) for _ in queries]
+    parameters = {**_build_arrays(queries, PageQuery._fields), "now": now}
+    for row in await connection.execute(SELECT_OLDEST_PAGES, parameters):
+        page = pages[row.position - 1]
+        page.envelopes.append(build_envelope(row))
+        page.has_more = row.has_next
+    return pages
 
 
 async def get_expired_keys(session: AsyncSession, now: int, limit: int) -> list[EnvelopeKey]:

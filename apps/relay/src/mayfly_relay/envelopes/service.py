@@ -1,23 +1,32 @@
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
+from functools import partial
+from typing import TypeVar
+
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mayfly_relay.batching import Batcher
 from mayfly_relay.clock import SECOND_MS, Clock
 from mayfly_relay.database import DATABASE_ERRORS, Database
 from mayfly_relay.envelopes import repository
 from mayfly_relay.envelopes.delivery import EnvelopeDelivery
-from mayfly_relay.envelopes.repository import EnvelopeKey, QueueQuota
+from mayfly_relay.envelopes.repository import EnvelopeKey, PageQuery, QueueQuota
 from mayfly_relay.envelopes.schemas import Envelope, PullAck, RefusalCode
-from mayfly_relay.envelopes.statements import MAX_BATCH_SIZE, StoreOutcome
+from mayfly_relay.envelopes.statements.store import MAX_BATCH_SIZE, StoreOutcome
 from mayfly_relay.errors import RelayError
 from mayfly_relay.rate_limits import RateLimiter
 from mayfly_relay.retention import RETENTION_MS
 from mayfly_relay.settings import Settings
 
+# A page can hold a mebibyte, so this bounds the memory and the duration of a batch of pulls.
+MAX_PULL_BATCH_SIZE = 25
 REFUSAL_BY_OUTCOME = {
     StoreOutcome.NOT_PAIRED: RefusalCode.NOT_PAIRED,
     StoreOutcome.QUEUE_FULL: RefusalCode.QUEUE_FULL,
 }
+
+Result = TypeVar("Result")
+Operation = Callable[[AsyncConnection], Awaitable[Result]]
 
 
 class EnvelopeService:
@@ -39,10 +48,13 @@ class EnvelopeService:
             burst=settings.envelope_burst,
         )
         self._store_batcher = Batcher(self._store_batch, MAX_BATCH_SIZE)
+        self._pull_batcher = Batcher(self._pull_batch, MAX_PULL_BATCH_SIZE)
         self._delete_batcher = Batcher(self._delete_batch, MAX_BATCH_SIZE)
 
     async def run(self) -> None:
-        await asyncio.gather(self._store_batcher.run(), self._delete_batcher.run())
+        await asyncio.gather(
+            self._store_batcher.run(), self._pull_batcher.run(), self._delete_batcher.run()
+        )
 
     async def send_envelope(self, sender_id: str, envelope: Envelope) -> RefusalCode | None:
         """Store and deliver `envelope`, or return the reason for refusing it.
@@ -61,9 +73,7 @@ class EnvelopeService:
         return REFUSAL_BY_OUTCOME.get(outcome)
 
     async def pull_envelopes(self, recipient_id: str, limit: int) -> PullAck:
-        now = self._clock.get_time_ms()
-        async with self._database.begin() as session:
-            return await repository.get_oldest_page(session, recipient_id, now, limit)
+        return await self._pull_batcher.submit(PageQuery(recipient_id, limit))
 
     async def delete_envelopes(self, recipient_id: str, ids: Sequence[str]) -> None:
         await self._delete_batcher.submit(
@@ -71,34 +81,40 @@ class EnvelopeService:
         )
 
     async def _store_batch(self, envelopes: list[Envelope]) -> list[StoreOutcome]:
+        store = partial(
+            repository.store_envelopes,
+            envelopes=envelopes,
+            quota=self._quota,
+            expires_at=self._clock.get_time_ms() + RETENTION_MS,
+            process_id=self._delivery.process_id,
+        )
         try:
-            return await self._execute_store(envelopes)
+            return await self._execute_once(store)
         except DATABASE_ERRORS:
-            outcomes = await self._execute_store(envelopes)
+            outcomes = await self._execute_once(store)
         # The failed attempt may have committed, and then its envelopes still need delivering.
         return [
             StoreOutcome.STORED if outcome is StoreOutcome.DUPLICATE else outcome
             for outcome in outcomes
         ]
 
-    async def _execute_store(self, envelopes: list[Envelope]) -> list[StoreOutcome]:
-        async with self._database.batch_engine.connect() as connection:
-            return await repository.store_envelopes(
-                connection,
-                envelopes,
-                quota=self._quota,
-                expires_at=self._clock.get_time_ms() + RETENTION_MS,
-                process_id=self._delivery.process_id,
-            )
+    async def _pull_batch(self, queries: list[PageQuery]) -> list[PullAck]:
+        now = self._clock.get_time_ms()
+        return await self._execute_with_retry(
+            partial(repository.get_oldest_pages, queries=queries, now=now)
+        )
 
     async def _delete_batch(self, requests: list[list[EnvelopeKey]]) -> list[None]:
         keys = [key for request in requests for key in request]
-        try:
-            await self._execute_delete(keys)
-        except DATABASE_ERRORS:
-            await self._execute_delete(keys)
+        await self._execute_with_retry(partial(repository.delete_envelopes, keys=keys))
         return [None] * len(requests)
 
-    async def _execute_delete(self, keys: list[EnvelopeKey]) -> None:
+    async def _execute_with_retry(self, operation: Operation[Result]) -> Result:
+        try:
+            return await self._execute_once(operation)
+        except DATABASE_ERRORS:
+            return await self._execute_once(operation)
+
+    async def _execute_once(self, operation: Operation[Result]) -> Result:
         async with self._database.batch_engine.connect() as connection:
-            await repository.delete_envelopes(connection, keys)
+            return await operation(connection)
