@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { createEstablishedSessions, createSessions } from '../../test/createSessions';
@@ -20,6 +22,13 @@ describe('session serialization', () => {
     const session = createSession();
 
     expect(deserializeSession(serializeSession(session))).toEqual(session);
+  });
+
+  it('accepts secrets that a database driver returned as a Buffer', () => {
+    const { session } = createSessions().initiator;
+    const withBuffer = { ...session, prekeySecrets: Buffer.from(session.prekeySecrets) };
+
+    expect(deserializeSession(serializeSession(withBuffer))).toEqual(session);
   });
 
   it('reads a view into a larger buffer, as a database driver can return', () => {

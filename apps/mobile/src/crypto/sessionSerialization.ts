@@ -36,10 +36,12 @@ export function deserializeSession(bytes: Uint8Array): Session {
   return { ...session, ratchet: { ...session.ratchet, skippedKeys } };
 }
 
-function replaceValue(key: string, value: unknown): unknown {
+function replaceValue(this: Record<string, unknown>, key: string): unknown {
   if (key === 'skippedKeys') {
     return undefined;
   }
+  // The replacer's second argument is the result of toJSON, which Buffer subclasses define.
+  const value = this[key];
   return value instanceof Uint8Array ? { base64: encodeBase64(value) } : value;
 }
 

@@ -7,7 +7,7 @@ import type { Clock } from '../../src/platform';
 import { type Caller, verifyNonceSignature, verifyPurgeSignature } from './authentication';
 import { type Fault, FaultSchedule, type RecordedRequest, type SocketEvent } from './faults';
 import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
-import { createInProcessTransport } from './inProcessTransport';
+import { createInProcessTransport, type Scheduler } from './inProcessTransport';
 import { Refusal } from './refusal';
 import { RelayState, RETENTION_MS } from './relayState';
 import type { IncomingRequest, RelayEndpoint, ServerSocket } from './relayEndpoint';
@@ -40,9 +40,9 @@ export class InMemoryRelay implements RelayEndpoint {
 
   constructor(private readonly clock: Pick<Clock, 'getTime'>) {}
 
-  /** A connection through microtasks: no port and no real timer, so runs are deterministic. */
-  createTransport(): RelayTransport {
-    return createInProcessTransport(this);
+  /** A deterministic connection with no port. By default, responses arrive in a microtask. */
+  createTransport(scheduleResponse?: Scheduler): RelayTransport {
+    return createInProcessTransport(this, scheduleResponse);
   }
 
   getEnvelopes(recipientId: string): Envelope[] {

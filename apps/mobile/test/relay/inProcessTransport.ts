@@ -2,13 +2,20 @@ import type { HttpRequest, HttpResponse, RelayTransport } from '../../src/api/tr
 import { encodeUtf8 } from '../../src/model/encoding';
 import type { RelayEndpoint, ServerSocket } from './relayEndpoint';
 
-export function createInProcessTransport(relay: RelayEndpoint): RelayTransport {
+/** Runs `callback` later. Callbacks must run in the order of the calls. */
+export type Scheduler = (callback: () => unknown) => void;
+
+export function createInProcessTransport(
+  relay: RelayEndpoint,
+  scheduleResponse: Scheduler = defer,
+): RelayTransport {
   return {
-    sendRequest: (request) => sendRequest(relay, request),
+    sendRequest: (request) => sendRequest(relay, request, scheduleResponse),
 
     openSocket(auth, listener) {
       let isClosed = false;
-      const sendToClient = (callback: () => void) => defer(() => !isClosed && callback());
+      const sendToClient = (callback: () => void) =>
+        scheduleResponse(() => !isClosed && callback());
       const socket: ServerSocket = {
         emit: (name, payload) => sendToClient(() => listener.onEvent(name, copyJson(payload))),
         close: () => sendToClient(listener.onClose),
@@ -33,7 +40,11 @@ export function createInProcessTransport(relay: RelayEndpoint): RelayTransport {
   };
 }
 
-function sendRequest(relay: RelayEndpoint, request: HttpRequest): Promise<HttpResponse> {
+function sendRequest(
+  relay: RelayEndpoint,
+  request: HttpRequest,
+  scheduleResponse: Scheduler,
+): Promise<HttpResponse> {
   const { method, path, headers = {}, json, fragmentBody, responseType, signal } = request;
   return new Promise((resolve, reject) => {
     signal?.addEventListener('abort', () => reject(new Error('Request aborted')));
@@ -50,7 +61,7 @@ function sendRequest(relay: RelayEndpoint, request: HttpRequest): Promise<HttpRe
       reject(new Error('Connection closed'));
     } else if (response !== 'stall') {
       const data = responseType ? encodeBody(response.data) : copyJson(response.data);
-      resolve({ status: response.status, data });
+      scheduleResponse(() => resolve({ status: response.status, data }));
     }
   });
 }

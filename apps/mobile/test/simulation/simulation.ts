@@ -1,0 +1,209 @@
+import assert from 'node:assert/strict';
+
+import { RelayError } from '../../src/api/relayError';
+import type { Message } from '../../src/model/message';
+import { RETRY_DELAYS_MS } from '../../src/model/retry';
+import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
+import { TestEnvironment } from '../testEnvironment';
+import { waitForNextTask } from '../waitUntil';
+import { InvariantChecker, type Observation } from './invariants';
+import { CLOCK_TOLERANCE_MS } from './messageModel';
+import { type Action, pickRecent, type Schedule, type Step } from './schedule';
+import { SimulatedUsers } from './simulatedUsers';
+
+/** Longer than any one timeout or retry delay. */
+const RECOVERY_STEP_MS = MINUTE_MS + SECOND_MS;
+
+/** Two real clients and the in-memory relay, driven by one schedule. */
+export class Simulation {
+  private readonly environment = new TestEnvironment();
+  private readonly checker = new InvariantChecker();
+  private users!: SimulatedUsers;
+  private readonly removePullFaults: (() => void)[] = [];
+  private isRelayReachable = true;
+
+  /** Rejects with the first invariant that is violated. */
+  async run({ hasLatency, steps }: Schedule): Promise<void> {
+    try {
+      await this.pairDevices(hasLatency);
+      for (const step of steps) {
+        await this.runStep(step);
+      }
+      await this.resendOnBothDevices();
+      await this.recover();
+      this.checker.checkConvergence(await this.observe());
+      this.checkIdleState();
+    } finally {
+      this.environment.stop();
+    }
+  }
+
+  private async pairDevices(hasLatency: boolean): Promise<void> {
+    const { environment } = this;
+    const transport = environment.relay.createTransport(hasLatency ? setImmediate : undefined);
+    const initiator = await environment.createDevice({ transport });
+    const joiner = await environment.createDevice({ transport });
+    await environment.pairDevices(initiator, joiner);
+    this.users = new SimulatedUsers(environment);
+  }
+
+  private async runStep({ deviceIndex, action, taskCount }: Step): Promise<void> {
+    await this.tolerateKill(deviceIndex, () => this.applyAction(deviceIndex, action));
+    if (taskCount === null) {
+      await this.environment.settle();
+      this.users.recordClockCorrections();
+    }
+    for (let taskIndex = 0; taskIndex < (taskCount ?? 0); taskIndex += 1) {
+      await waitForNextTask();
+    }
+    this.checker.checkStep(await this.observe());
+  }
+
+  private async applyAction(deviceIndex: number, action: Action): Promise<unknown> {
+    const { relay, devices } = this.environment;
+    const device = devices[deviceIndex];
+    const deviceId = this.users.deviceIds[deviceIndex];
+    const { appState, network } = device.platform;
+
+    switch (action.type) {
+      case 'send':
+        return this.users.sendText(deviceIndex, action.timer);
+      case 'readAll':
+        return this.users.readAll(deviceIndex);
+      case 'resendFailed':
+        return this.resendFailed(deviceIndex);
+      case 'deleteForMe':
+      case 'deleteForBoth':
+        return this.users.deleteMessage(deviceIndex, action.type, action.index);
+      case 'duplicateEnvelope':
+        return relay.deliverEnvelope(pickRecent(relay.acceptedEnvelopes, action.index));
+      case 'injectFault':
+        return relay.injectFault({ ...action.fault, operation: action.operation, deviceId });
+      case 'exhaustRetries':
+        return this.exhaustRetries(deviceIndex);
+      case 'closeSocket':
+        return relay.closeSockets(deviceId);
+      case 'freezeSocket':
+        return relay.makeSocketsUnresponsive(deviceId);
+      case 'toggleNetwork':
+        return network.setConnected(!network.isConnected());
+      case 'toggleRelay':
+        this.isRelayReachable = !this.isRelayReachable;
+        return relay.setReachable(this.isRelayReachable);
+      case 'toggleBackground':
+        return appState.setState(appState.getState() === 'active' ? 'background' : 'active');
+      case 'restart':
+        return device.restart();
+      case 'killAfterWrites':
+        return device.killAfterWrites(action.writeCount);
+      case 'shiftClock':
+        return this.users.shiftClock(deviceIndex, action.deltaMs);
+      case 'advanceTime':
+        return this.environment.advance(action.durationMs);
+    }
+  }
+
+  /**
+   * Makes a message fail although it arrives: the relay stores it but reports a failure, and
+   * withholds the receipts until the user resends it.
+   */
+  private async exhaustRetries(deviceIndex: number): Promise<void> {
+    const { relay } = this.environment;
+    const target = { deviceId: this.users.deviceIds[deviceIndex], count: Infinity };
+    const code = 'unavailable';
+    this.removePullFaults.push(
+      relay.injectFault({ ...target, operation: 'envelope:pull', effect: 'refuse', code }),
+    );
+    const removeSendFault = relay.injectFault({
+      ...target,
+      operation: 'envelope:send',
+      effect: 'alterResponse',
+      alter: () => ({ accepted: false, code }),
+    });
+    try {
+      await this.users.sendText(deviceIndex, '1h');
+      for (const delayMs of RETRY_DELAYS_MS) {
+        await this.environment.advance(delayMs);
+      }
+    } finally {
+      removeSendFault();
+    }
+  }
+
+  private async resendFailed(deviceIndex: number): Promise<void> {
+    await this.users.resendFailed(deviceIndex);
+    this.removePullFaults.splice(0).forEach((removeFault) => removeFault());
+  }
+
+  /** Removes every fault. The clocks stay wrong. */
+  private async recover(): Promise<void> {
+    const { relay, devices } = this.environment;
+    relay.clearFaults();
+    relay.setReachable(true);
+    for (const [deviceIndex, device] of devices.entries()) {
+      device.killAfterWrites(Infinity);
+      // Stands in for Socket.IO's heartbeat, which ends a frozen socket that is otherwise idle.
+      relay.closeSockets(this.users.deviceIds[deviceIndex]);
+      device.platform.appState.setState('active');
+      if (!device.platform.network.isConnected()) {
+        device.platform.network.setConnected(true);
+      }
+    }
+    const advance: Action = { type: 'advanceTime', durationMs: RECOVERY_STEP_MS };
+    // The first step times out a stalled request, and the second ends the backoff that follows.
+    await this.runStep({ deviceIndex: 0, action: advance, taskCount: null });
+    await this.runStep({ deviceIndex: 0, action: advance, taskCount: null });
+    await this.resendOnBothDevices();
+  }
+
+  private async resendOnBothDevices(): Promise<void> {
+    for (const deviceIndex of this.environment.devices.keys()) {
+      await this.runStep({ deviceIndex, action: { type: 'resendFailed' }, taskCount: null });
+    }
+  }
+
+  private checkIdleState(): void {
+    const { clock, devices, relay } = this.environment;
+    for (const device of devices) {
+      assert.deepEqual(relay.getEnvelopes(device.deviceId), [], 'The relay still holds envelopes');
+      const clockErrorMs = Math.abs(device.services.clock.getTime() - clock.getTime());
+      assert(clockErrorMs <= CLOCK_TOLERANCE_MS, `clockErrorMs=${clockErrorMs} was not corrected`);
+      const unexpectedErrors = device.taskErrors.filter((error) => !(error instanceof RelayError));
+      assert.deepEqual(unexpectedErrors, [], `A task failed: ${unexpectedErrors[0]}`);
+    }
+  }
+
+  private async observe(): Promise<Observation> {
+    const conversations: Message[][] = [];
+    for (const [deviceIndex, device] of this.environment.devices.entries()) {
+      while (!conversations[deviceIndex]) {
+        await this.tolerateKill(deviceIndex, async () => {
+          if (device.isKilled) {
+            await device.start();
+          }
+          conversations[deviceIndex] = await this.users.listMessages(deviceIndex);
+        });
+      }
+    }
+    const isInForeground = this.environment.devices.map(
+      ({ platform }) => platform.appState.getState() === 'active',
+    );
+    return {
+      conversations,
+      isInForeground,
+      models: this.users.models,
+      now: this.environment.clock.getTime(),
+    };
+  }
+
+  /** A kill can interrupt any call. The call then has no effect, and the model does not change. */
+  private async tolerateKill(deviceIndex: number, work: () => Promise<unknown>): Promise<void> {
+    try {
+      await work();
+    } catch (error) {
+      if (!this.environment.devices[deviceIndex].isKilled) {
+        throw error;
+      }
+    }
+  }
+}
