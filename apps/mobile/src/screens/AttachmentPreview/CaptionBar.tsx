@@ -36,7 +36,12 @@ export function CaptionBar({
     <>
       <View style={styles.note}>
         <Icon icon={isDocument ? Info : ShieldCheck} size={16} color="textAccent" />
-        <Text variant="caption" color="textSecondary" style={styles.noteText}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+          style={styles.noteText}
+        >
           {isDocument
             ? 'Documents are sent unchanged, with their name and any details inside them.'
             : `Location and device details removed · ${formatFileSize(attachment.sizeBytes)}`}

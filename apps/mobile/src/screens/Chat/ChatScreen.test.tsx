@@ -98,6 +98,27 @@ it('records hands-free when a screen reader activates the microphone', async () 
   await waitFor(() => expect(device.platform.recorder.isRecording).toBe(true));
 });
 
+it('turns the microphone off when the connection ends', async () => {
+  await openChat();
+  await runAccessibilityAction('Record voice message', 'activate');
+  await waitFor(() => expect(device.platform.recorder.isRecording).toBe(true));
+
+  await act(async () => {
+    await peer.services.contacts.removeContact(device.deviceId);
+    await waitUntil(
+      async () => (await device.services.relayData.fetchSummary()).connections.count === 0,
+    );
+    await device.services.messages.sendText({
+      contactId: peer.deviceId,
+      body: 'hello',
+      replyToId: null,
+    });
+  });
+
+  await screen.findByText('This connection has ended');
+  await waitFor(() => expect(device.platform.recorder.isRecording).toBe(false));
+});
+
 it('names the limit and disables Send for a message that is too long', async () => {
   await openChat();
 

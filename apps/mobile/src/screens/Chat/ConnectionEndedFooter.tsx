@@ -8,6 +8,9 @@ import { useChat } from './chatContext';
 
 const TITLE = 'This connection has ended';
 
+/** The footer does not scroll, and it must leave room for the messages. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
+
 /** Replaces the composer once the relay has reported that the pairing no longer exists. */
 export function ConnectionEndedFooter(): ReactNode {
   const styles = useStyles();
@@ -15,10 +18,15 @@ export function ConnectionEndedFooter(): ReactNode {
   useAnnouncement(TITLE);
   return (
     <View style={styles.footer}>
-      <Text variant="barTitle" align="center">
+      <Text variant="barTitle" align="center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
         {TITLE}
       </Text>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+      >
         Your messages no longer reach them. To talk again, you pair again.
       </Text>
       <Button

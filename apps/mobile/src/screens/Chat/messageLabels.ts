@@ -1,4 +1,4 @@
-import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
+import type { Direction, Message, MessageKind, NoticeKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
 
 export const KIND_LABELS: Record<MessageKind, string> = {
@@ -20,6 +20,12 @@ export const NOTICE_LABELS: Record<NoticeKind, string> = {
 
 export function getAuthorName(direction: Direction, contactName: string): string {
   return direction === 'out' ? 'You' : isolateBidi(contactName);
+}
+
+/** Withholds the caption of unopened "After read" media, which has no countdown running yet. */
+export function getVisibleBody({ body, media, direction, timer, status }: Message): string | null {
+  const isUnopened = media !== null && direction === 'in' && status !== 'read';
+  return isUnopened && timer === 'afterRead' ? null : body;
 }
 
 export function getQuoteText(quote: Quote | null): string {

@@ -51,6 +51,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
                 color="textSecondary"
                 ringColor="textAccent"
                 ringSize={18}
+                notStartedLabel={message.direction === 'in' ? '0:30 after you close' : undefined}
               />
             </View>
           )
@@ -94,7 +95,12 @@ function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): R
           <DocumentSummary file={message.media} />
           {caption}
           <View style={styles.footer}>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               The app you choose can keep its own copy. Mayfly can’t make that one disappear.
             </Text>
             <Button
@@ -108,7 +114,7 @@ function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): R
 }
 
 const styles = StyleSheet.create({
-  countdown: { paddingHorizontal: spacing.sm },
+  countdown: { maxWidth: '45%', paddingHorizontal: spacing.sm },
   caption: {
     flexGrow: 0,
     maxHeight: 110,

@@ -52,8 +52,7 @@ export function createComposerStore(
 
     async function dropQuoteIfGone(id: string): Promise<void> {
       const [original] = await services.messages.getMessages(contactId, [id]).catch(() => []);
-      const isGone = !original || original.kind === 'notice';
-      if (isGone && get().reply?.id === id) set({ reply: { id, quote: null } });
+      if (!original && get().reply?.id === id) set({ reply: { id, quote: null } });
     }
 
     function handleMessagesChanged(event: { contactId: string; ids: string[] }): void {

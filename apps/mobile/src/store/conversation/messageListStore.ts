@@ -28,6 +28,14 @@ export interface MessageListState extends MessageWindow {
   loadLatestPage: () => Promise<void>;
 }
 
+/** A backlog that arrives in an empty chat opens at its start. One live message is no backlog. */
+function findBacklogStart(messages: Message[]): string | null {
+  const [first, second] = messages.filter(
+    ({ direction, status }) => direction === 'in' && status !== 'read',
+  );
+  return first && second ? first.id : null;
+}
+
 export function createMessageListStore(
   services: Pick<Services, 'events' | 'clock' | 'messages'>,
   appState: AppStateMonitor,
@@ -82,9 +90,11 @@ export function createMessageListStore(
       const updates = await services.messages.getMessages(contactId, [...ids]);
       const storedIds = new Set(updates.map((message) => message.id));
       const messages = mergeMessages(get(), updates);
-      // An expired message can return under its ID as a notice.
+      // A notice has a fixed ID, so it can return while its row is being removed.
       const removedIds = new Set([...get().removedIds].filter((id) => !storedIds.has(id)));
-      set({ messages, removedIds });
+      const firstUnreadId =
+        get().messages.length === 0 ? findBacklogStart(messages) : get().firstUnreadId;
+      set({ messages, removedIds, firstUnreadId });
       removeRows(messages.map(({ id }) => id).filter((id) => ids.has(id) && !storedIds.has(id)));
     }
 

@@ -6,7 +6,7 @@ import { sizes, spacing, useTheme } from '../../../theme';
 import { useChat } from '../chatContext';
 import { MediaContent } from '../media/MediaContent';
 import { getThumbnailSize } from '../media/thumbnailSize';
-import { getAuthorName, KIND_LABELS } from '../messageLabels';
+import { getAuthorName, getVisibleBody, KIND_LABELS } from '../messageLabels';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
 import { BubbleFooter } from './BubbleFooter';
 import { splitLinks } from './links';
@@ -30,7 +30,7 @@ export function Bubble({ message, accessibilityProps }: BubbleProps): ReactNode 
   const { contactName } = useChat();
   const { direction, kind, media, replyToId } = message;
   const bubbleColors = BUBBLE_COLORS[direction];
-  const text = kind === 'unsupported' ? KIND_LABELS.unsupported : message.body;
+  const text = kind === 'unsupported' ? KIND_LABELS.unsupported : getVisibleBody(message);
 
   return (
     <View

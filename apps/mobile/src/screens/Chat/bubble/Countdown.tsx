@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import type { Message, MessageKind } from '../../../model/message';
 import { SECOND_MS, TIMER_DURATIONS_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';
-import { spacing, type ColorName, type TextVariant } from '../../../theme';
+import type { ColorName, TextVariant } from '../../../theme';
 
 const RING_STEP_COUNT = 60;
 
@@ -23,15 +23,17 @@ interface CountdownProps {
   color: ColorName;
   ringColor: ColorName;
   ringSize: number;
+  /** Replaces the label that says what will start an "After read" countdown. */
+  notStartedLabel?: string;
 }
 
 /** The time that a message has left, or what will start its countdown. */
 export function Countdown(props: CountdownProps): ReactNode {
-  const { message, variant, color } = props;
+  const { message, variant, color, notStartedLabel } = props;
   if (message.timer === 'afterRead' && message.readAt === null) {
     return (
       <Text variant={variant} color={color}>
-        {NOT_STARTED_LABELS[message.kind] ?? 'After read'}
+        {notStartedLabel ?? NOT_STARTED_LABELS[message.kind] ?? 'After read'}
       </Text>
     );
   }
@@ -55,7 +57,7 @@ function RunningCountdown({
     <View
       role="timer"
       aria-label={`Disappears in ${formatTimeLeftInWords(remainingMs)}`}
-      style={styles.countdown}
+      style={[styles.countdown, { gap: ringSize / 3 }]}
     >
       <MemoizedRing fraction={fraction} size={ringSize} color={ringColor} />
       <Text variant={variant} color={color} style={styles.digits}>
@@ -66,6 +68,6 @@ function RunningCountdown({
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  countdown: { flexDirection: 'row', alignItems: 'center' },
   digits: { fontVariant: ['tabular-nums'] },
 });

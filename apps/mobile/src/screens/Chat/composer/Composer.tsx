@@ -23,12 +23,16 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
   const reportFailure = useReportFailure();
   const { draft, reply, setDraft, cancelReply, sendDraft } = useComposerStore((state) => state);
   const isRecorderOpen = useVoiceRecorderStore((state) => state.phase !== 'idle');
+  const discardRecording = useVoiceRecorderStore((state) => state.discard);
   const inputRef = useRef<TextInput>(null);
 
   const replyToId = reply?.id ?? null;
   useEffect(() => {
     if (replyToId !== null) inputRef.current?.focus();
   }, [replyToId]);
+
+  // The composer goes when the connection ends, and the microphone must not stay on without it.
+  useEffect(() => () => void discardRecording(), [discardRecording]);
 
   const hasText = draft.trim() !== '';
   const isTooLong = countExcessCharacters(draft, MAX_TEXT_LENGTH) > 0;

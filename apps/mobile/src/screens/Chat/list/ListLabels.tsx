@@ -55,7 +55,7 @@ export function DateLabel({ dayStart }: { dayStart: number }): ReactNode {
 export function UnreadDivider(): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.divider]}>
       <View style={styles.line} />
       <Text role="heading" variant="label" color="textAccent">
         New messages
@@ -88,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.md,
   },
   firstRow: { paddingTop: spacing.xl },
+  divider: { paddingTop: spacing.md },
   text: { flexShrink: 1 },
   square: { width: 6, height: 6, backgroundColor: colors.accent },
   line: { flex: 1, height: sizes.hairline, backgroundColor: colors.textAccent, opacity: 0.5 },

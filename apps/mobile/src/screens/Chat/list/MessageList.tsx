@@ -96,7 +96,7 @@ export function MessageList({ ref, unreadCount, isCovered }: MessageListProps): 
         onStartReachedThreshold={1}
         onEndReached={() => void loadNewerPage()}
         onEndReachedThreshold={1}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         tabIndex={0}

@@ -56,7 +56,7 @@ export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): Reac
   return (
     <Pressable
       role="button"
-      aria-label={KIND_LABELS[message.kind]}
+      aria-label={[KIND_LABELS[message.kind], badge].filter(Boolean).join(' ')}
       onPress={onPress}
       style={({ pressed }) => [frameStyle, pressed && styles.pressed]}
     >

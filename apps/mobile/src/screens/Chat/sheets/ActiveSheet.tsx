@@ -21,7 +21,7 @@ interface ActiveSheetProps {
 export function ActiveSheet({ sheet, contact, onClose }: ActiveSheetProps): ReactNode {
   const messageId = 'messageId' in sheet ? sheet.messageId : null;
   const message = useMessageListStore(({ messages, removedIds }) =>
-    messages.find(({ id, kind }) => id === messageId && kind !== 'notice' && !removedIds.has(id)),
+    messages.find(({ id }) => id === messageId && !removedIds.has(id)),
   );
 
   // A sheet that shows a message's content goes with that message.

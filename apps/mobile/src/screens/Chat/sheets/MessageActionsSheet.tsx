@@ -14,13 +14,14 @@ import { usePlatform } from '../../../store/hooks';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useChat } from '../chatContext';
-import { KIND_LABELS } from '../messageLabels';
+import { getVisibleBody, KIND_LABELS } from '../messageLabels';
 
 const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
 
 export function MessageActionsSheet(props: { message: Message; onClose: () => void }): ReactNode {
   const { message, onClose } = props;
-  const { id, body, direction } = message;
+  const { id, direction } = message;
+  const body = getVisibleBody(message);
   const { hasEnded } = useChat();
   const { deleteForMe, deleteForBoth } = useConversationActions();
   const startReply = useComposerStore((state) => state.startReply);
@@ -58,7 +59,7 @@ function MessageExcerpt({ message }: { message: Message }): ReactNode {
   return (
     <View style={[styles.excerpt, { backgroundColor: colors[fill] }]}>
       <Text color={text} numberOfLines={2}>
-        {message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
+        {getVisibleBody(message) ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
       </Text>
     </View>
   );
