@@ -10,7 +10,7 @@ test('a link is requested only after its address is shown and confirmed', async 
   await kite.sendUntilRead(`Details at ${LINK_URL}`, wren);
 
   await wren.tap(LINK_URL);
-  await expect(wren.page.getByRole('group', { name: 'Open this link?' })).toContainText(LINK_URL);
+  await expect(wren.getSheet('Open this link?')).toContainText(LINK_URL);
   expect([...kite.requestedUrls, ...wren.requestedUrls].join()).not.toContain('example.org');
 
   const openedPage = context.waitForEvent('page');

@@ -12,13 +12,19 @@ export class Device {
   readonly requestedUrls: string[] = [];
   /** Known once the app has contacted the relay. */
   deviceId = '';
+  private sentEnvelopeCount = 0;
 
   constructor(
     readonly page: Page,
     private readonly relayUrl: string,
   ) {
     page.on('pageerror', (error) => this.pageErrors.push(error.stack ?? error.message));
-    page.on('websocket', (socket) => this.requestedUrls.push(socket.url()));
+    page.on('websocket', (socket) => {
+      this.requestedUrls.push(socket.url());
+      socket.on('framesent', ({ payload }) => {
+        this.sentEnvelopeCount += Number(payload.includes('envelope:send'));
+      });
+    });
     page.context().on('request', (request) => {
       this.requestedUrls.push(request.url());
       if (request.url() === `${relayUrl}/auth/nonce`) {
@@ -106,6 +112,10 @@ export class Device {
     return this.page.getByRole('textbox', { name });
   }
 
+  getSheet(title: string | RegExp): Locator {
+    return this.page.getByRole('dialog', { name: title });
+  }
+
   getBubble(text: string | RegExp): Locator {
     return this.getTestId('message-bubble').filter({ hasText: text });
   }
@@ -131,7 +141,7 @@ export class Device {
 
   /** Taps a button in the sheet titled `title`, and waits for the sheet to close. */
   async confirm(title: string | RegExp, buttonName: string): Promise<void> {
-    const sheet = this.page.getByRole('group', { name: title });
+    const sheet = this.getSheet(title);
     await sheet.getByRole('button', { name: buttonName, exact: true }).click();
     await expect(sheet).toBeHidden();
   }
@@ -144,7 +154,7 @@ export class Device {
   async longPress(text: string): Promise<void> {
     await this.getBubble(text).hover();
     await this.page.mouse.down();
-    await expect(this.page.getByRole('group', { name: 'Message actions' })).toBeVisible();
+    await expect(this.getSheet('Message actions')).toBeVisible();
     await this.page.mouse.up();
   }
 
@@ -172,7 +182,10 @@ export class Device {
 
   /** From Chats to the new chat, on both devices. This device is the initiator. */
   async pairWith(joiner: Device): Promise<void> {
+    const { sentEnvelopeCount } = joiner;
     await joiner.enterCode(await this.createCode());
+    // The initiator can send only after the joiner's first envelope, which no screen shows.
+    await expect.poll(() => joiner.sentEnvelopeCount).toBeGreaterThan(sentEnvelopeCount);
     await Promise.all([this.tap('Open chat'), joiner.tap('Open chat')]);
     await expect(this.getField('Message')).toBeVisible();
     await expect(joiner.getField('Message')).toBeVisible();
