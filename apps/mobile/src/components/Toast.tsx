@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, sizes, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -27,10 +27,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ShowToastContext value={showToast}>
       {children}
       {message !== null && (
-        // Over the app bar, where it hides no content and the keyboard cannot cover it.
+        // Over the app bar's title, where it hides no content and the keyboard cannot cover it.
         <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
           <FadeIn style={styles.toast}>
-            <Text role="status" variant="captionMedium" color="background" align="center">
+            <Text role="status" variant="captionMedium" color="background">
               {message}
             </Text>
           </FadeIn>
@@ -43,9 +43,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 const useStyles = createThemedStyles((colors) => ({
   overlay: {
     position: 'absolute',
-    left: spacing.xxl,
-    right: spacing.xxl,
-    alignItems: 'center',
+    left: sizes.touchTarget + spacing.sm,
+    right: spacing.sm,
     pointerEvents: 'none',
   },
   toast: {

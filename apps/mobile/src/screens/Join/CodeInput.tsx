@@ -44,10 +44,10 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
           >
             <Text
               variant="code"
-              color={index < code.length ? 'textPrimary' : 'textSecondary'}
+
               style={styles.character}
             >
-              {code[index] ?? '·'}
+              {code[index]}
             </Text>
           </View>
         ))}
