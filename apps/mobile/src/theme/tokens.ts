@@ -10,7 +10,7 @@ export const sizes = {
   bubbleRadius: 4,
 };
 
-export const durationsMs = { fade: 150, entrance: 240, expiry: 600 };
+export const durationsMs = { fade: 150, entrance: 240 };
 
 /** PostScript names. Each weight is its own family, so styles never set `fontWeight`. */
 export const fonts = {
