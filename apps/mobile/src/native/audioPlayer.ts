@@ -1,5 +1,6 @@
 import { createSound } from 'react-native-nitro-sound';
 import type { AudioPlayer } from '../platform';
+import { setScreenWakeLock } from './screenWakeLock';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 
@@ -9,28 +10,33 @@ export function createAudioPlayer(): AudioPlayer {
   let isPlaying = false;
   let rate = 1;
 
+  function setPlaying(value: boolean): void {
+    isPlaying = value;
+    setScreenWakeLock('audioPlayer', value);
+  }
+
   return {
     async start(path, listener) {
       sound.addPlayBackListener(({ currentPosition }) => listener.onProgress(currentPosition));
       sound.addPlaybackEndListener(() => {
-        isPlaying = false;
+        setPlaying(false);
         listener.onEnd();
       });
       await sound.startPlayer(path);
-      isPlaying = true;
+      setPlaying(true);
       // iOS would keep the previous file's rate.
       rate = 1;
       await sound.setPlaybackSpeed(rate);
     },
 
     async pause() {
-      isPlaying = false;
+      setPlaying(false);
       await sound.pausePlayer();
     },
 
     async resume() {
       await sound.resumePlayer();
-      isPlaying = true;
+      setPlaying(true);
       await sound.setPlaybackSpeed(rate);
     },
 
@@ -45,7 +51,7 @@ export function createAudioPlayer(): AudioPlayer {
     },
 
     async stop() {
-      isPlaying = false;
+      setPlaying(false);
       sound.removePlayBackListener();
       sound.removePlaybackEndListener();
       await sound.stopPlayer();

@@ -1,5 +1,6 @@
 import { createSound } from 'react-native-nitro-sound';
 import type { AudioRecorder } from '../platform';
+import { setScreenWakeLock } from './screenWakeLock';
 
 /** Both platforms default to AAC in an MP4 container, but in stereo at 192 kbit/s. */
 const AUDIO_SETTINGS = {
@@ -29,9 +30,11 @@ export function createRecorder(): AudioRecorder {
       });
       const isMeteringEnabled = true;
       await sound.startRecorder(path, AUDIO_SETTINGS, isMeteringEnabled);
+      setScreenWakeLock('recorder', true);
     },
 
     async stop() {
+      setScreenWakeLock('recorder', false);
       sound.removeRecordBackListener();
       await sound.stopRecorder();
       return { durationMs };

@@ -42,6 +42,11 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
 jest.mock('react-native-compressor', () => ({
   createVideoThumbnail: jest.fn(),
   getImageMetaData: jest.fn(),
