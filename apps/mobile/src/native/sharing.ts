@@ -11,7 +11,13 @@ export const sharing: Sharing = {
   // The other app sees the temporary file's own name: `filename` applies to base64 input only,
   // and Android appends it to the path of a file URI.
   async openFile({ path, mime }) {
-    await Share.open({ url: convertPathToUri(path), type: mime, failOnCancel: false });
+    await Share.open({
+      url: convertPathToUri(path),
+      type: mime,
+      failOnCancel: false,
+      // Android otherwise lists only share targets, which excludes most document viewers.
+      showAppsToView: true,
+    });
   },
 
   async openUrl(url) {

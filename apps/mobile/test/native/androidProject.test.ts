@@ -51,6 +51,13 @@ describe('Android project', () => {
     ]);
   });
 
+  it('can list the apps that view a document', () => {
+    expect(manifest.queries[0].intent).toContainEqual({
+      action: [{ 'android:name': 'android.intent.action.VIEW' }],
+      data: [{ 'android:mimeType': '*/*' }],
+    });
+  });
+
   it('turns backups off', () => {
     expect(application).toMatchObject({
       'android:allowBackup': 'false',

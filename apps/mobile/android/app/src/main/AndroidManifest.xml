@@ -26,6 +26,14 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
+    <!-- From Android 11 on, "Open with…" can list only the viewer apps that this query matches. -->
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.VIEW" />
+            <data android:mimeType="*/*" />
+        </intent>
+    </queries>
+
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
     <application
         android:name=".MainApplication"
