@@ -1,7 +1,12 @@
 import { createEnvelope, createTestClient, pairClients } from '../../test/relay/createTestClient';
 import { InMemoryRelay } from '../../test/relay/inMemoryRelay';
 import { HOUR_MS } from '../model/timer';
-import { ACK_TIMEOUT_MS, CONNECT_TIMEOUT_MS, MIN_RECONNECT_DELAY_MS } from './relaySocket';
+import {
+  ACK_TIMEOUT_MS,
+  CONNECT_TIMEOUT_MS,
+  MIN_RECONNECT_DELAY_MS,
+  PULL_TIMEOUT_MS,
+} from './relaySocket';
 
 let relay;
 let client;
@@ -161,6 +166,19 @@ describe('a request', () => {
     await jest.advanceTimersByTimeAsync(ACK_TIMEOUT_MS);
 
     expect(await failure).toMatchObject({ code: 'network' });
+  });
+
+  it('is given as long as the slow pull that precedes it', async () => {
+    relay.makeSocketsUnresponsive(client.deviceId);
+    const onFailure = jest.fn();
+    socket.pullEnvelopes(10).catch(onFailure);
+    socket.sendEnvelope(envelope).catch(onFailure);
+
+    await jest.advanceTimersByTimeAsync(PULL_TIMEOUT_MS - 1);
+    expect(onFailure).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onFailure).toHaveBeenCalledTimes(2);
   });
 
   it('replaces a socket that has stopped responding', async () => {

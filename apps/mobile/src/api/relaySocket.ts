@@ -39,6 +39,7 @@ export class RelaySocket {
   /** Aborted when the current attempt, or the connection that it opened, ends. */
   private lifetime = new AbortController();
   private failureCount = 0;
+  private pullCount = 0;
   /** Cancels the connection timeout or the reconnection delay. */
   private cancelTimer: (() => void) | null = null;
   private unsubscribeFromNetwork: Unsubscribe | null = null;
@@ -70,26 +71,26 @@ export class RelaySocket {
 
   /** Resolves once the relay has committed the envelope. */
   async sendEnvelope(envelope: Envelope): Promise<void> {
-    await this.request('envelope:send', envelope, schemas.acceptedAck, ACK_TIMEOUT_MS);
+    await this.request('envelope:send', envelope, schemas.acceptedAck);
   }
 
-  pullEnvelopes(limit: number): Promise<PullAck> {
+  async pullEnvelopes(limit: number): Promise<PullAck> {
     const payload: PullRequest = { limit };
-    return this.request('envelope:pull', payload, schemas.pullAck, PULL_TIMEOUT_MS);
+    this.pullCount += 1;
+    try {
+      return await this.request('envelope:pull', payload, schemas.pullAck);
+    } finally {
+      this.pullCount -= 1;
+    }
   }
 
   async deleteEnvelopes(ids: string[]): Promise<void> {
     const payload: DeleteRequest = { ids };
-    await this.request('envelope:delete', payload, schemas.acceptedAck, ACK_TIMEOUT_MS);
+    await this.request('envelope:delete', payload, schemas.acceptedAck);
   }
 
-  private async request<Ack>(
-    name: string,
-    payload: object,
-    schema: z.ZodType<Ack>,
-    timeoutMs: number,
-  ): Promise<Ack> {
-    const ack = await this.emitWithAck(name, payload, timeoutMs);
+  private async request<Ack>(name: string, payload: object, schema: z.ZodType<Ack>): Promise<Ack> {
+    const ack = await this.emitWithAck(name, payload);
     const refusal = schemas.refusedAck.safeParse(ack);
     if (refusal.success) {
       throw new RelayError(refusal.data.code);
@@ -97,12 +98,14 @@ export class RelaySocket {
     return schemas.parseResponse(schema, ack);
   }
 
-  private emitWithAck(name: string, payload: object, timeoutMs: number): Promise<unknown> {
+  private emitWithAck(name: string, payload: object): Promise<unknown> {
     const { connection } = this;
     const { signal } = this.lifetime;
     if (!connection || !this.isConnected()) {
       return Promise.reject(new RelayError('network'));
     }
+    // An acknowledgment waits behind the page of any pull that was requested before it.
+    const timeoutMs = this.pullCount > 0 ? PULL_TIMEOUT_MS : ACK_TIMEOUT_MS;
     return new Promise((resolve, reject) => {
       // A socket can stop responding without closing, so a missing acknowledgment ends it.
       const cancelTimeout = this.platform.clock.schedule(timeoutMs, () => this.handleFailure());
