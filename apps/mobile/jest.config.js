@@ -22,12 +22,14 @@ const transformOptions = {
 
 const NATIVE_TESTS = '<rootDir>/(src/native|test/native)/';
 
+const HERMES_TESTS = '<rootDir>/test/hermes/';
+
 const coreProject = {
   ...transformOptions,
   displayName: 'core',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
-  testPathIgnorePatterns: [NATIVE_TESTS],
+  testPathIgnorePatterns: [NATIVE_TESTS, HERMES_TESTS],
   // Metro's profile for Hermes. It keeps classes, which makes hashing several times faster.
   transform: {
     [SOURCE_FILES]: ['babel-jest', { caller: { unstable_transformProfile: 'hermes-stable' } }],
@@ -36,10 +38,26 @@ const coreProject = {
   sandboxInjectedGlobals: ['ArrayBuffer', 'BigInt', 'DataView', 'Math', 'Number', 'Uint8Array'],
 };
 
+/** The core's tests again, with a phone's globals and the library builds that Metro selects. */
+const hermesProject = {
+  ...coreProject,
+  displayName: 'hermes',
+  testEnvironment: '<rootDir>/test/hermes/environment.js',
+  testEnvironmentOptions: { customExportConditions: ['react-native'] },
+  moduleNameMapper: {
+    '^sql\\.js$': '<rootDir>/test/hermes/sqlJs.js',
+    // Jest ignores the `browser` field, through which Metro avoids Socket.IO's Node transports.
+    '^(\\..*)\\.node\\.js$': '$1.js',
+  },
+  // These need Node's own sockets or a native SQLite.
+  testPathIgnorePatterns: [NATIVE_TESTS, '<rootDir>/test/(relay/contract|simulation)/'],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     coreProject,
+    hermesProject,
     {
       ...transformOptions,
       displayName: 'ui',
