@@ -59,7 +59,7 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
           onChange={(isActive) => store.setState({ appState: isActive ? 'active' : 'background' })}
         />
         <div className="actions">
-          <button onClick={scanOtherPhone}>Scan the other phone’s QR code</button>
+          <button onClick={scanOtherPhone}>Scan the other phone</button>
           <button onClick={() => void phone.controls.fireWake()}>Push wake</button>
           <button onClick={() => phone.window.location.reload()}>Restart app</button>
         </div>

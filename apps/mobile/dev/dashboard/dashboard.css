@@ -174,6 +174,11 @@ h3 {
   gap: 4px;
 }
 
+.events {
+  position: sticky;
+  bottom: 16px;
+}
+
 .event {
   margin-top: 8px;
   padding: 10px 12px;
