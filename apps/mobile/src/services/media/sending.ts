@@ -1,5 +1,4 @@
 import type { Attachment, ProgressListener } from '../../model/attachment';
-import { SendError } from '../../model/sendError';
 import { toAttachmentError } from './attachmentErrors';
 import type { MediaContext } from './context';
 import { deleteTemporaryFile } from './temporaryFiles';
@@ -36,7 +35,7 @@ export async function sendAttachment(
     });
   } catch (error) {
     await store.deleteFragments(file.id);
-    throw error instanceof SendError ? error : toAttachmentError(error, 'unreadable');
+    throw error;
   }
   await deleteTemporaryFile(platform.files, attachment.path);
 }
