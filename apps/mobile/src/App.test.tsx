@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestNetwork, pairDevices, pressButtons, renderApp } from '../test/renderApp';
-import { HOUR_MS } from './model/timer';
+import { HOUR_MS, MINUTE_MS } from './model/timer';
 
 let network, device, peer;
 
@@ -83,6 +83,29 @@ describe('app lock', () => {
     await setAppState('background');
 
     expect(screen.queryByText('Wipe this identity?', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('hides the screen and its sheet in the background before the delay has passed', async () => {
+    await device.services.appLock.setDelayMs(MINUTE_MS);
+    await renderApp(device);
+    await pressButtons('Settings', 'Wipe identity');
+    await screen.findByText('Wipe this identity?');
+
+    await setAppState('background');
+
+    expect(screen.queryByText('What the relay holds')).toBeNull();
+    expect(screen.queryByText('Wipe this identity?', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the screen without a prompt after a return within the delay', async () => {
+    await device.services.appLock.setDelayMs(MINUTE_MS);
+    device.platform.authenticator.result = 'rejected';
+    await renderApp(device);
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(await screen.findByText('Kite')).toBeOnTheScreen();
   });
 
   it('keeps typed text until the user has unlocked', async () => {

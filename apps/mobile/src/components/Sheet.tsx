@@ -3,7 +3,7 @@ import { Modal, View } from 'react-native';
 import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView, LegacyScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useIsLocked } from '../store/hooks';
+import { useIsContentHidden } from '../store/useIsContentHidden';
 import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 
@@ -37,7 +37,7 @@ export interface SheetProps {
 /** A bottom sheet that opens when it mounts: `{isOpen && <Sheet onClose={...} />}`. */
 export function Sheet(props: SheetProps): ReactNode {
   // A sheet is a native modal, which would stay in front of the lock screen.
-  return useIsLocked() ? null : <OpenSheet {...props} />;
+  return useIsContentHidden() ? null : <OpenSheet {...props} />;
 }
 
 function OpenSheet({ title, description, label, onClose, children }: SheetProps): ReactNode {

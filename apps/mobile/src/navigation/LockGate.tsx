@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { LockScreen } from '../screens/Lock/LockScreen';
 import { useIsLocked } from '../store/hooks';
+import { useIsContentHidden } from '../store/useIsContentHidden';
 
 /**
  * Covers `children` while the app is locked. They stay mounted, so that a draft, a scroll offset
@@ -9,6 +10,7 @@ import { useIsLocked } from '../store/hooks';
  */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const isLocked = useIsLocked();
+  const isHidden = useIsContentHidden();
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
@@ -21,8 +23,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     <>
       <View
         collapsable={false}
-        aria-hidden={isLocked}
-        style={[styles.content, isLocked && styles.hidden]}
+        aria-hidden={isHidden}
+        style={[styles.content, isHidden && styles.hidden]}
       >
         {children}
       </View>
