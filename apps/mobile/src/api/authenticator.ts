@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../model/timer';
 import type { Clock } from '../platform';
-import type { HttpRequester } from './httpRequester';
+import { REQUEST_TIMEOUT_MS, type HttpRequester } from './httpRequester';
 import { nonceResponse, parseResponse } from './responseSchemas';
 import type { DeviceSignature, SocketAuth } from './types';
 
@@ -38,7 +38,12 @@ export class Authenticator {
   /** Requests a new nonce, which also reports the relay's time. */
   async fetchCredentials(signal?: AbortSignal): Promise<SocketAuth> {
     const json = { deviceId: this.signer.deviceId };
+    const requestedAt = this.clock.getTime();
     const body = await this.requester.send({ method: 'POST', path: '/auth/nonce', json, signal });
+    // A suspended process runs no timeout, and its stale `serverTime` would set the clock back.
+    if (this.clock.getTime() - requestedAt > REQUEST_TIMEOUT_MS) {
+      return this.fetchCredentials(signal);
+    }
     const { nonce, expiresAt, serverTime } = parseResponse(nonceResponse, body);
     this.onServerTime(serverTime);
 
