@@ -33,11 +33,6 @@ export class RelayHttpClient {
     private readonly codec: FragmentBodyCodec,
   ) {}
 
-  /** Requests a new nonce, so that `onServerTime` is called before this resolves. */
-  async refreshServerTime(): Promise<void> {
-    await this.authenticator.fetchCredentials();
-  }
-
   async createCode(json: api.CreateCodeRequest): Promise<api.CreateCodeResponse> {
     const body = await this.send({ method: 'POST', path: '/codes', json });
     return parseResponse(schemas.createCodeResponse, body);

@@ -4,8 +4,6 @@ import type { Services } from '../services';
 
 export interface SubscriptionState {
   subscription: Subscription;
-  /** A function, because the result depends on the current time. */
-  canSend: () => boolean;
   subscribe: () => Promise<PurchaseOutcome>;
   restore: () => Promise<PurchaseOutcome>;
 }
@@ -13,7 +11,6 @@ export interface SubscriptionState {
 export function createSubscriptionStore(services: Services): StoreApi<SubscriptionState> {
   const store = createStore<SubscriptionState>(() => ({
     subscription: services.subscription.getSubscription(),
-    canSend: () => services.subscription.canSend(),
     subscribe: () => services.subscription.subscribe(),
     restore: () => services.subscription.restore(),
   }));
