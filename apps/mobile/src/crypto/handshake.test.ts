@@ -59,18 +59,18 @@ describe('a new session', () => {
 });
 
 describe('key verification', () => {
-  const [initiator, joiner, stranger] = [1, 2, 3].map(() => createIdentity(generatePrivateKey()));
+  const [initiator, joiner, thirdParty] = [1, 2, 3].map(() => createIdentity(generatePrivateKey()));
   const { prekeyBundle, prekeySecrets } = createPrekeys(initiator);
-  const strangerBundle = createPrekeys(stranger).prekeyBundle;
+  const thirdPartyBundle = createPrekeys(thirdParty).prekeyBundle;
 
   it.each([
     ['an altered X25519 prekey', { prekeyBundle: flipBit(prekeyBundle, 0) }],
     ['an altered KEM key', { prekeyBundle: flipBit(prekeyBundle, 8 * 100) }],
     ['a truncated bundle', { prekeyBundle: prekeyBundle.slice(0, 10) }],
-    ["another device's bundle", { prekeyBundle: strangerBundle }],
+    ["another device's bundle", { prekeyBundle: thirdPartyBundle }],
     [
       "another device's bundle and signing key",
-      { prekeyBundle: strangerBundle, signingKey: stranger.signingKey },
+      { prekeyBundle: thirdPartyBundle, signingKey: thirdParty.signingKey },
     ],
     ['a malformed signing key', { signingKey: new Uint8Array(5) }],
   ])('makes the joiner reject %s', (_description, change) => {

@@ -198,14 +198,14 @@ describe("a device's complete current state", () => {
 
   it('stops decrypting new messages once both sides have changed their ratchet keys', () => {
     const { sender, recipient } = createEstablishedSessions();
-    const stolen = recipient.clone();
+    const compromisedCopy = recipient.clone();
     const beforeRecovery = sender.seal('exposed');
-    stolen.open(beforeRecovery);
+    compromisedCopy.open(beforeRecovery);
     recipient.open(beforeRecovery);
 
     sender.open(recipient.seal('new ratchet key'));
 
-    expect(() => stolen.open(sender.seal('secret again'))).toThrow(DecryptionError);
+    expect(() => compromisedCopy.open(sender.seal('secret again'))).toThrow(DecryptionError);
   });
 });
 

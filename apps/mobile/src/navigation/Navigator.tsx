@@ -42,13 +42,13 @@ export function Navigator(): ReactNode {
 
   const baseTheme = name === 'light' ? DefaultTheme : DarkTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  const animate = (animation: NativeStackNavigationOptions['animation']) => ({
+  const createAnimationOptions = (animation: NativeStackNavigationOptions['animation']) => ({
     animation: isMotionReduced ? 'none' : animation,
   });
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, ...animate('default') }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...createAnimationOptions('default') }}>
         <Stack.Screen name="Chats" component={ChatsScreen} />
         <Stack.Screen name="Pair" component={PairScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
@@ -59,21 +59,25 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
           <Stack.Screen name="Join" component={JoinScreen} />
           <Stack.Screen name="Verify" component={VerifyScreen} />
-          <Stack.Screen name="Paired" component={PairedScreen} options={animate('fade')} />
+          <Stack.Screen
+            name="Paired"
+            component={PairedScreen}
+            options={createAnimationOptions('fade')}
+          />
           <Stack.Screen
             name="MediaViewer"
             component={MediaViewerScreen}
-            options={animate('fade')}
+            options={createAnimationOptions('fade')}
           />
           <Stack.Screen
             name="AttachmentPreview"
             component={AttachmentPreviewScreen}
-            options={animate('fade')}
+            options={createAnimationOptions('fade')}
           />
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}
-            options={animate('slide_from_bottom')}
+            options={createAnimationOptions('slide_from_bottom')}
           />
         </Stack.Group>
       </Stack.Navigator>

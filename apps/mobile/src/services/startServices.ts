@@ -7,7 +7,7 @@ import { deriveDatabaseKey, signAuthNonce, type Identity } from '../crypto/keys'
 import { Database } from '../db/database';
 import type { Platform } from '../platform';
 import { TaskScope } from './backgroundTask';
-import { followAppState, handleWake } from './connection/backgroundSync';
+import { startBackgroundSync, handleWake } from './connection/backgroundSync';
 import { ConnectionManager } from './connection/connectionManager';
 import { Notifications } from './connection/notifications';
 import { startPushRegistration } from './connection/pushRegistration';
@@ -107,7 +107,7 @@ async function connectServices(context: ServiceContext): Promise<RunningServices
   await media.start();
   sweeper.start();
   startPushRegistration(context, appLock);
-  followAppState(context, syncServices);
+  startBackgroundSync(context, syncServices);
   void notifications.update();
 
   return {

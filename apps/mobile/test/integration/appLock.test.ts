@@ -61,7 +61,7 @@ describe('app lock', () => {
     expect(appLock.isLocked()).toBe(isLocked);
   });
 
-  it('locks when the clock was set back during the absence', async () => {
+  it('locks when the clock was set back in the background', async () => {
     const { appLock, platform } = await createDeviceWithLock(HOUR_MS);
 
     leaveApp(platform, -HOUR_MS);

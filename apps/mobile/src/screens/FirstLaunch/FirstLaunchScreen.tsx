@@ -26,7 +26,7 @@ export function FirstLaunchScreen(): ReactNode {
   const [nickname, setNickname] = useState('');
   const [status, setStatus] = useState<'idle' | 'creating' | 'failed'>('idle');
 
-  const submit = (): void => {
+  const submitNickname = (): void => {
     setStatus('creating');
     createIdentity(nickname).catch(() => setStatus('failed'));
   };
@@ -44,7 +44,7 @@ export function FirstLaunchScreen(): ReactNode {
         label="Get started"
         busy={status === 'creating'}
         disabled={isNicknameTooLong(nickname)}
-        onPress={submit}
+        onPress={submitNickname}
       />
     </View>
   );

@@ -50,6 +50,6 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm, gap: spacing.xl },
   scanner: { flexGrow: 1, maxHeight: 320 },
-  // Reserves room for the notice, so that the scanner keeps its size when one appears.
+  // Reserves space for the notice, so that the scanner keeps its size when one appears.
   form: { minHeight: 132, gap: spacing.md },
 });

@@ -44,7 +44,7 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
     setError(null);
   };
 
-  const join = async (invitation: Invitation): Promise<void> => {
+  const claimInvitation = async (invitation: Invitation): Promise<void> => {
     setError(null);
     const result = await claimCode(invitation);
     if (result === null || !navigation.isFocused()) return;
@@ -64,7 +64,7 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
     if (code.length < CODE_LENGTH) return setError(`Enter all ${CODE_LENGTH} characters`);
     // A retry of a scanned code keeps its device ID, against which the relay's key is checked.
     const scanned = scannedInvitationRef.current;
-    void join(scanned?.code === code ? scanned : { code, initiatorId: null });
+    void claimInvitation(scanned?.code === code ? scanned : { code, initiatorId: null });
   };
 
   const handleScan = (payload: string): void => {
@@ -75,7 +75,7 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
     scannedInvitationRef.current = invitation;
     haptics.play('impact');
     setCode(invitation.code);
-    void join(invitation);
+    void claimInvitation(invitation);
   };
 
   const errorNotice = error === null ? null : { message: error };

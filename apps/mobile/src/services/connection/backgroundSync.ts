@@ -26,7 +26,7 @@ async function exchangeEnvelopes({ inbox, outbox }: SyncServices): Promise<void>
 }
 
 /** Connects in the foreground. In the background, connects only to send what is queued. */
-export function followAppState(context: ServiceContext, services: SyncServices): void {
+export function startBackgroundSync(context: ServiceContext, services: SyncServices): void {
   const { database, platform, scope, socket } = context;
   const { connection, inbox } = services;
 

@@ -9,7 +9,7 @@ const SETTINGS_PROMPT = 'Confirm it’s you to change the app lock';
 /** The shortest lock delay while a system picker or prompt has put the app in the background. */
 const SYSTEM_PROMPT_DELAY_MS = 2 * MINUTE_MS;
 
-interface Absence {
+interface BackgroundPeriod {
   startedAt: number;
   wallTimeAtStart: number;
   allowedMs: number;
@@ -35,29 +35,30 @@ export async function createAppLock(context: ServiceContext): Promise<AppLock> {
   let openPromptCount = 0;
   let pendingUnlock: Promise<AuthenticationResult> | null = null;
   /** Set while the app is in the background. */
-  let absence: Absence | null = null;
+  let backgroundPeriod: BackgroundPeriod | null = null;
 
   function setLocked(value: boolean): void {
     isLocked = value;
     events.emit('lockChanged');
   }
 
-  function startAbsence(allowedMs: number): Absence {
+  function startBackgroundPeriod(allowedMs: number): BackgroundPeriod {
     return { startedAt: clock.getTime(), wallTimeAtStart: platform.clock.getTime(), allowedMs };
   }
 
   function handleAppState(state: AppState): void {
     if (state === 'background' && delayMs !== null) {
       const allowedMs = openPromptCount > 0 ? Math.max(delayMs, SYSTEM_PROMPT_DELAY_MS) : delayMs;
-      absence ??= startAbsence(allowedMs);
+      backgroundPeriod ??= startBackgroundPeriod(allowedMs);
     }
-    if (!absence) return;
+    if (!backgroundPeriod) return;
 
-    const elapsedMs = clock.getTime() - absence.startedAt;
+    const elapsedMs = clock.getTime() - backgroundPeriod.startedAt;
     // Setting the clock back hides the time that the phone slept.
-    const wasClockSetBack = elapsedMs < 0 || platform.clock.getTime() < absence.wallTimeAtStart;
-    if (elapsedMs >= absence.allowedMs || wasClockSetBack) setLocked(true);
-    if (state !== 'background') absence = null;
+    const wasClockSetBack =
+      elapsedMs < 0 || platform.clock.getTime() < backgroundPeriod.wallTimeAtStart;
+    if (elapsedMs >= backgroundPeriod.allowedMs || wasClockSetBack) setLocked(true);
+    if (state !== 'background') backgroundPeriod = null;
   }
 
   async function runSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result> {
@@ -73,7 +74,7 @@ export async function createAppLock(context: ServiceContext): Promise<AppLock> {
     await database.write((transaction) => writeSetting(transaction, 'lockDelayMs', newDelayMs));
     delayMs = newDelayMs;
     if (newDelayMs === null) {
-      absence = null;
+      backgroundPeriod = null;
       await authenticator.unenroll();
     }
   }
@@ -83,7 +84,7 @@ export async function createAppLock(context: ServiceContext): Promise<AppLock> {
     if (result === 'rejected') return result;
     // The passcode has been removed, which required it. The lock could never be opened again.
     if (result === 'unavailable') await storeDelay(null);
-    absence &&= startAbsence(absence.allowedMs);
+    backgroundPeriod &&= startBackgroundPeriod(backgroundPeriod.allowedMs);
     setLocked(false);
     return result;
   }

@@ -42,8 +42,8 @@ export class PurgeQueue {
 
   private replacePurges(deviceId: string, replacements: DeviceSignature[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const others = (await this.readPurges()).filter((purge) => purge.deviceId !== deviceId);
-      const purges = [...others, ...replacements];
+      const otherPurges = (await this.readPurges()).filter((purge) => purge.deviceId !== deviceId);
+      const purges = [...otherPurges, ...replacements];
       await writePreference(this.platform.preferences, 'pendingPurges', purges);
     });
   }

@@ -39,7 +39,7 @@ export async function storeIncomingMessage(
     }));
 
   if (!isInserted) {
-    await followResend(transaction, key, sentAt);
+    await updateResentMessage(transaction, key, sentAt);
   } else if (media) {
     const thumbnail = timer === 'afterRead' ? null : media.thumbnail;
     await insertMedia(transaction, key, { ...media, thumbnail }, 'downloading');
@@ -48,7 +48,7 @@ export async function storeIncomingMessage(
 }
 
 /** A resend moves the sender's copy, so this one moves too. Its deadline does not. */
-async function followResend(transaction: Transaction, key: MessageKey, sentAt: number) {
+async function updateResentMessage(transaction: Transaction, key: MessageKey, sentAt: number) {
   const stored = await findMessage(transaction, key);
   if (stored?.direction === 'in' && sentAt > stored.sentAt) {
     await setMessageTimes(transaction, key, { sentAt, expiresAt: stored.expiresAt });

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 import { allocateSenderSeq, findContactSettings, updateContact } from '../../db/contactRepository';
 import { insertMedia, setMediaState } from '../../db/mediaRepository';
@@ -71,7 +71,7 @@ export function createMessageSending(
     const sentAt = await allocateSentAt(transaction, contactId);
     const message: NewMessage = {
       ...content,
-      id: createUuid(),
+      id: generateUuid(),
       direction: 'out',
       notice: null,
       sentAt,

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 import type { Envelope } from '../../api/types';
 import { sealEnvelope } from '../../crypto/envelope';
@@ -30,7 +30,7 @@ export async function sealEntry(
   const metadata = {
     from: deviceId,
     to: entry.contactId,
-    id: createUuid(),
+    id: generateUuid(),
     sentAt: content.sentAt,
   };
   const sealed = sealEnvelope(session, metadata, content.plaintext);

@@ -28,7 +28,7 @@ export class CorrectedClock implements PersistentClock {
   }
 
   readonly getTime = (): number => {
-    if (!this.isForeground) this.followWallClock();
+    if (!this.isForeground) this.reconcileWallClock();
     return Math.floor(this.clock.getMonotonicTime() + this.monotonicOffsetMs);
   };
 
@@ -43,7 +43,7 @@ export class CorrectedClock implements PersistentClock {
   };
 
   setForeground(isForeground: boolean): void {
-    this.followWallClock();
+    this.reconcileWallClock();
     this.isForeground = isForeground;
   }
 
@@ -71,7 +71,7 @@ export class CorrectedClock implements PersistentClock {
   restoreState({ time, offsetMs }: ClockState): void {
     this.wallOffsetMs = offsetMs;
     this.monotonicOffsetMs = time - this.clock.getMonotonicTime();
-    this.followWallClock();
+    this.reconcileWallClock();
   }
 
   private measureWallClockLead(): number {
@@ -79,7 +79,7 @@ export class CorrectedClock implements PersistentClock {
     return wallTime - (this.clock.getMonotonicTime() + this.monotonicOffsetMs);
   }
 
-  private followWallClock(): void {
+  private reconcileWallClock(): void {
     const leadMs = this.measureWallClockLead();
     if (leadMs > 0) this.monotonicOffsetMs += leadMs;
     if (leadMs < -TOLERANCE_MS) this.wallOffsetMs -= leadMs;
