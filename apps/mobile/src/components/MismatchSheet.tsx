@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Contact } from '../model/contact';
-import { useContactsStore } from '../store/hooks';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { formatNameInSentence } from './format';
-import { useRunAction } from './useRunAction';
+import { useRemoveContact } from './useRemoveContact';
 
 export function MismatchSheet({
   contact,
@@ -12,8 +11,7 @@ export function MismatchSheet({
   contact: Contact;
   onClose: () => void;
 }): ReactNode {
-  const removeContact = useContactsStore((state) => state.removeContact);
-  const runAction = useRunAction();
+  const removeContact = useRemoveContact(contact.deviceId);
   const consequences = [
     {
       title: 'Check that it’s the right chat',
@@ -35,9 +33,7 @@ export function MismatchSheet({
       cancelLabel="Check again"
       confirmLabel="Remove contact"
       isDestructive
-      onConfirm={() =>
-        runAction(removeContact(contact.deviceId), 'Couldn’t remove the contact. Try again.')
-      }
+      onConfirm={removeContact}
       onClose={onClose}
     />
   );

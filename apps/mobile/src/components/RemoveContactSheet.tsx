@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Contact } from '../model/contact';
-import { useContactsStore } from '../store/hooks';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { formatNameInSentence } from './format';
-import { useRunAction } from './useRunAction';
+import { useRemoveContact } from './useRemoveContact';
 
 const LOCAL_DELETION = {
   title: 'Gone from this phone',
@@ -23,8 +22,7 @@ export function RemoveContactSheet({
   contact: Contact;
   onClose: () => void;
 }): ReactNode {
-  const removeContact = useContactsStore((state) => state.removeContact);
-  const runAction = useRunAction();
+  const removeContact = useRemoveContact(contact.deviceId);
   return (
     <ConfirmationSheet
       title={`Remove ${formatNameInSentence(contact)}?`}
@@ -34,9 +32,7 @@ export function RemoveContactSheet({
       cancelLabel="Keep contact"
       confirmLabel="Remove contact"
       isDestructive
-      onConfirm={() =>
-        runAction(removeContact(contact.deviceId), 'Couldn’t remove the contact. Try again.')
-      }
+      onConfirm={removeContact}
       onClose={onClose}
     />
   );

@@ -1,6 +1,7 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRequiredContext } from '../store/context';
 import { createThemedStyles, sizes, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
@@ -12,9 +13,7 @@ type ShowToast = (message: string) => void;
 const ShowToastContext = createContext<ShowToast | null>(null);
 
 export function useShowToast(): ShowToast {
-  const showToast = useContext(ShowToastContext);
-  if (!showToast) throw new Error('useShowToast requires a ToastProvider ancestor');
-  return showToast;
+  return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
