@@ -21,7 +21,7 @@ function createTestStore() {
   return { pairing, store, emitClaim };
 }
 
-it('withdraws a code that arrives after the user has left', async () => {
+it('cancels a code that arrives after the user has left', async () => {
   const { pairing, store } = createTestStore();
 
   const creation = store.getState().createCode();
@@ -31,7 +31,7 @@ it('withdraws a code that arrives after the user has left', async () => {
   expect(pairing.cancelCode).toHaveBeenCalledWith(OPEN_CODE.code);
 });
 
-it('does not withdraw a claimed code', async () => {
+it('does not cancel a claimed code', async () => {
   const { pairing, store, emitClaim } = createTestStore();
   await store.getState().createCode();
   await emitClaim(OPEN_CODE.code);

@@ -1,14 +1,9 @@
-import { useEffect, useState } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { PairingError, type PairingFailure } from '../model/pairingCode';
-import { useIdentityStores } from './context';
+import type { CreatedCode } from '../services/pairing/pairingService';
 import type { IdentityStores } from './identityStores';
 
-export interface OpenCode {
-  code: string;
-  expiresAt: number;
-  qrPayload: string;
-}
+export type OpenCode = CreatedCode;
 
 export type CodeStatus =
   | { kind: 'creating' }
@@ -20,7 +15,7 @@ export type CodeStatus =
 export interface PairingCodeState {
   status: CodeStatus;
   createCode: () => Promise<void>;
-  /** Withdraws the open code, or the one that is still being created. */
+  /** Cancels the open code, or the one that is still being created. */
   cancelCode: () => void;
   /** Watches for a claim of the open code, and returns a function that stops watching. */
   watchClaims: () => () => void;
@@ -34,8 +29,8 @@ export function createPairingCodeStore(
   { services, contacts }: IdentityStores,
   nickname: string | null,
 ): StoreApi<PairingCodeState> {
-  const withdrawCode = (code: string): void => {
-    // A code that cannot be withdrawn still expires by itself.
+  const requestCancellation = (code: string): void => {
+    // A code that cannot be cancelled still expires by itself.
     services.pairing.cancelCode(code).catch(() => undefined);
   };
 
@@ -45,7 +40,7 @@ export function createPairingCodeStore(
       set({ status: { kind: 'creating' } });
       try {
         const openCode = await services.pairing.createCode(nickname);
-        if (get().status.kind === 'cancelled') withdrawCode(openCode.code);
+        if (get().status.kind === 'cancelled') requestCancellation(openCode.code);
         else set({ status: { kind: 'open', ...openCode } });
       } catch (error) {
         set({ status: { kind: 'failed', reason: getPairingFailure(error) } });
@@ -53,7 +48,7 @@ export function createPairingCodeStore(
     },
     cancelCode: () => {
       const { status } = get();
-      if (status.kind === 'open') withdrawCode(status.code);
+      if (status.kind === 'open') requestCancellation(status.code);
       if (status.kind === 'creating') set({ status: { kind: 'cancelled' } });
     },
     watchClaims: () => {
@@ -69,15 +64,4 @@ export function createPairingCodeStore(
       return () => services.events.off('paired', handlePaired);
     },
   }));
-}
-
-/** Creates a pairing code when the caller mounts. */
-export function usePairingCode(nickname: string | null): PairingCodeState {
-  const stores = useIdentityStores();
-  const [store] = useState(() => createPairingCodeStore(stores, nickname));
-  useEffect(() => {
-    void store.getState().createCode();
-    return store.getState().watchClaims();
-  }, [store]);
-  return useStore(store);
 }

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import type { PairingFailure } from '../../model/pairingCode';
 import { resetToContact } from '../../navigation/resetToContact';
 import type { ScreenProps } from '../../navigation/routes';
-import { usePairingCode } from '../../store/pairingCodeStore';
+import { usePairingCode } from '../../store/usePairingCode';
 import { OpenCodeView } from './OpenCodeView';
 
 function describeFailure(reason: PairingFailure) {
