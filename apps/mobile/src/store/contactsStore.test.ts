@@ -1,12 +1,12 @@
 import mitt from 'mitt';
 import { createContactsStore, sortContacts } from './contactsStore';
 
-const KITE = { deviceId: 'kite', unreadCount: 0 };
-const WREN = { deviceId: 'wren', unreadCount: 0 };
+const CHANGED_CONTACT = { deviceId: 'changed', unreadCount: 0 };
+const OTHER_CONTACT = { deviceId: 'other', unreadCount: 0 };
 
 async function createLoadedStore() {
   const contacts = {
-    listContacts: jest.fn().mockResolvedValue([KITE, WREN]),
+    listContacts: jest.fn().mockResolvedValue([CHANGED_CONTACT, OTHER_CONTACT]),
     getContacts: jest.fn(),
   };
   const store = createContactsStore({ contacts, events: mitt() });
@@ -18,37 +18,39 @@ it('drops a contact that a refresh no longer finds', async () => {
   const { contacts, store } = await createLoadedStore();
   contacts.getContacts.mockResolvedValue([]);
 
-  await store.getState().refreshContacts(['kite']);
+  await store.getState().refreshContacts(['changed']);
 
-  expect([...store.getState().contactsById.keys()]).toEqual(['wren']);
+  expect([...store.getState().contactsById.keys()]).toEqual(['other']);
 });
 
 it('keeps the object of an unchanged contact, so that its row does not render again', async () => {
   const { contacts, store } = await createLoadedStore();
-  contacts.getContacts.mockResolvedValue([{ ...KITE, unreadCount: 1 }]);
+  contacts.getContacts.mockResolvedValue([{ ...CHANGED_CONTACT, unreadCount: 1 }]);
 
-  await store.getState().refreshContacts(['kite']);
+  await store.getState().refreshContacts(['changed']);
 
-  expect(store.getState().contactsById.get('wren')).toBe(WREN);
+  expect(store.getState().contactsById.get('other')).toBe(OTHER_CONTACT);
 });
 
 it('does not let a slow read overwrite a later one', async () => {
   const { contacts, store } = await createLoadedStore();
   contacts.getContacts
-    .mockImplementationOnce(() => new Promise((resolve) => setImmediate(resolve, [KITE])))
-    .mockResolvedValueOnce([{ ...KITE, unreadCount: 2 }]);
+    .mockImplementationOnce(
+      () => new Promise((resolve) => setImmediate(resolve, [CHANGED_CONTACT])),
+    )
+    .mockResolvedValueOnce([{ ...CHANGED_CONTACT, unreadCount: 2 }]);
 
   const { refreshContacts } = store.getState();
-  await Promise.all([refreshContacts(['kite']), refreshContacts(['kite'])]);
+  await Promise.all([refreshContacts(['changed']), refreshContacts(['changed'])]);
 
-  expect(store.getState().contactsById.get('kite').unreadCount).toBe(2);
+  expect(store.getState().contactsById.get('changed').unreadCount).toBe(2);
 });
 
 it('reports a failed read and keeps its contacts', async () => {
   const { contacts, store } = await createLoadedStore();
   contacts.getContacts.mockRejectedValue(new Error('disk I/O error'));
 
-  await store.getState().refreshContacts(['kite']);
+  await store.getState().refreshContacts(['changed']);
 
   expect(store.getState()).toMatchObject({ status: 'failed', contactsById: { size: 2 } });
 });
