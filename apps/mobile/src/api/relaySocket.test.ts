@@ -85,7 +85,7 @@ describe('reconnection', () => {
   });
 
   it('replaces the socket at once when the network interface changes', async () => {
-    client.setNetworkConnected(true);
+    client.network.setConnected(true);
 
     await flushPromises();
 
@@ -93,10 +93,10 @@ describe('reconnection', () => {
   });
 
   it('waits for the network to return instead of polling', async () => {
-    client.setNetworkConnected(false);
+    client.network.setConnected(false);
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
-    client.setNetworkConnected(true);
+    client.network.setConnected(true);
     await flushPromises();
 
     expect(eventNames).toEqual(['disconnected', 'connectFailed', 'connected']);
@@ -114,7 +114,7 @@ describe('reconnection', () => {
 describe('disconnect', () => {
   it('stops reconnection, also after a network change', async () => {
     socket.disconnect();
-    client.setNetworkConnected(true);
+    client.network.setConnected(true);
 
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 

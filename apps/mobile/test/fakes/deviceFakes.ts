@@ -47,16 +47,13 @@ export class FakeAppState implements AppStateMonitor {
 export class FakePermissions implements Permissions {
   readonly denied = new Set<PermissionName>();
   readonly requests: PermissionName[] = [];
-  openSettingsCount = 0;
 
   async request(name: PermissionName): Promise<boolean> {
     this.requests.push(name);
     return !this.denied.has(name);
   }
 
-  async openSystemSettings(): Promise<void> {
-    this.openSettingsCount += 1;
-  }
+  async openSystemSettings(): Promise<void> {}
 }
 
 export class FakeAuthenticator implements DeviceAuthenticator {

@@ -1,7 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import mitt from 'mitt';
-
 import type { RelayPlatform } from '../../src/api/httpRequester';
 import { createRelayClient } from '../../src/api/relayClient';
 import type { RelaySocketEvents } from '../../src/api/relaySocket';
@@ -10,6 +8,7 @@ import type { Envelope } from '../../src/api/types';
 import { createIdentity, generatePrivateKey, signAuthNonce } from '../../src/crypto/keys';
 import { encodeBase64 } from '../../src/model/encoding';
 import { clock } from '../../src/native/clock';
+import { FakeNetwork } from '../fakes/deviceFakes';
 
 export type TestClient = ReturnType<typeof createTestClient>;
 
@@ -17,19 +16,12 @@ export type TestClient = ReturnType<typeof createTestClient>;
 export function createTestClient(relay: { relayUrl?: string; transport?: RelayTransport }) {
   const identity = createIdentity(generatePrivateKey());
   const files = new Map<string, Uint8Array>();
-  const networkEvents = mitt<{ change: undefined }>();
-  let isNetworkConnected = true;
+  const network = new FakeNetwork();
 
   const platform: RelayPlatform = {
     relayUrl: relay.relayUrl ?? '',
     clock,
-    network: {
-      isConnected: () => isNetworkConnected,
-      onChange(listener) {
-        networkEvents.on('change', listener);
-        return () => networkEvents.off('change', listener);
-      },
-    },
+    network,
     fragmentBodyCodec: {
       createRequestBody: async (path) => new Uint8Array(files.get(path)!).buffer,
       responseType: 'arraybuffer',
@@ -54,16 +46,12 @@ export function createTestClient(relay: { relayUrl?: string; transport?: RelayTr
     identity,
     deviceId,
     platform,
+    network,
     signer,
     http,
     socket,
     serverTimes,
     waitForEvent,
-
-    setNetworkConnected(isConnected: boolean) {
-      isNetworkConnected = isConnected;
-      networkEvents.emit('change');
-    },
 
     connectSocket() {
       socket.connect();
