@@ -37,9 +37,15 @@ export class TestEnvironment {
     return { sender, recipient, senderId: sender.deviceId, recipientId: recipient.deviceId };
   }
 
+  /** Each device shares its nickname, if it has one. */
   async pairDevices(initiator: TestDevice, joiner: TestDevice): Promise<void> {
-    const { code } = await initiator.services.pairing.createCode(null);
-    await joiner.services.pairing.claimCode({ code, initiatorId: null }, null);
+    const { code } = await initiator.services.pairing.createCode(
+      initiator.services.profile.getNickname(),
+    );
+    await joiner.services.pairing.claimCode(
+      { code, initiatorId: null },
+      joiner.services.profile.getNickname(),
+    );
     await this.settle();
   }
 

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestNetwork, pressButtons, renderApp } from '../../../test/renderApp';
+import { createTestEnvironment } from '../../../test/createTestEnvironment';
+import { pressButtons, renderApp } from '../../../test/renderApp';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
-let network, device;
+let environment, device;
 
 beforeEach(async () => {
-  network = createTestNetwork();
-  device = await network.createDevice({ hasIdentity: false });
+  environment = createTestEnvironment();
+  device = await environment.createDevice({ hasIdentity: false });
   await renderApp(device);
 });
-afterEach(() => network.stop());
 
 const typeNickname = (text) => fireEvent.changeText(screen.getByLabelText(/Nickname/), text);
 

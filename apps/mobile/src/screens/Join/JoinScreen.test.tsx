@@ -1,23 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  createTestNetwork,
-  pairDevices,
-  pressButtons,
-  renderApp,
-  scanQrCode,
-} from '../../../test/renderApp';
+import { createTestEnvironment } from '../../../test/createTestEnvironment';
+import { pressButtons, renderApp, scanQrCode } from '../../../test/renderApp';
 import { createQrPayload, createShareSentence } from '../../model/pairingCode';
 
 const CLAIM_OPERATION = /claim/;
 
-let network, initiator, joiner;
+let environment, initiator, joiner;
 
 beforeEach(async () => {
-  network = createTestNetwork();
-  initiator = await network.createDevice({ nickname: 'Kite' });
-  joiner = await network.createDevice();
+  environment = createTestEnvironment();
+  initiator = await environment.createDevice({ nickname: 'Kite' });
+  joiner = await environment.createDevice();
 });
-afterEach(() => network.stop());
 
 async function openJoinScreen() {
   await renderApp(joiner);
@@ -26,7 +20,7 @@ async function openJoinScreen() {
 
 const typeCode = (text) => fireEvent.changeText(screen.getByLabelText('Pairing code'), text);
 const countClaims = () =>
-  network.relay.requests.filter(({ operation }) => CLAIM_OPERATION.test(operation)).length;
+  environment.relay.requests.filter(({ operation }) => CLAIM_OPERATION.test(operation)).length;
 
 it.each([
   ['in lower case with a hyphen', (code) => `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase()],
@@ -114,7 +108,7 @@ it('explains that a code is the user’s own', async () => {
 });
 
 it('opens the existing chat for the code of a contact', async () => {
-  await pairDevices(initiator, joiner);
+  await environment.pairDevices(initiator, joiner);
   const { code } = await initiator.services.pairing.createCode('Kite');
   await openJoinScreen();
 

@@ -1,29 +1,29 @@
 import { act, screen } from '@testing-library/react-native';
-import { createTestNetwork, pressButtons, renderApp } from '../../../test/renderApp';
+import { createTestEnvironment } from '../../../test/createTestEnvironment';
+import { pressButtons, renderApp } from '../../../test/renderApp';
 import { CODE_LIFETIME_MS, parseCodeInput } from '../../model/pairingCode';
 import { MINUTE_MS } from '../../model/timer';
 
-let network, joiner, code;
+let environment, joiner, code;
 
 beforeEach(async () => {
-  network = createTestNetwork();
-  joiner = await network.createDevice();
-  await renderApp(await network.createDevice({ nickname: 'Kite' }));
+  environment = createTestEnvironment();
+  joiner = await environment.createDevice();
+  await renderApp(await environment.createDevice({ nickname: 'Kite' }));
   await pressButtons('Pair', 'Create code');
   code = parseCodeInput((await screen.findByTestId('pairing-code')).props.children).code;
 });
-afterEach(() => network.stop());
 
 const claimCode = () => joiner.services.pairing.claimCode({ code, initiatorId: null }, null);
 
 it('counts down on the app’s clock', async () => {
-  await act(async () => network.clock.advance(2 * MINUTE_MS));
+  await act(() => environment.advance(2 * MINUTE_MS));
 
   expect(screen.getByText('08:00')).toBeOnTheScreen();
 });
 
 it('offers a new code after expiry', async () => {
-  await act(async () => network.clock.advance(CODE_LIFETIME_MS));
+  await act(() => environment.advance(CODE_LIFETIME_MS));
 
   await pressButtons('New code');
 
