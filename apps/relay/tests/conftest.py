@@ -80,10 +80,14 @@ async def start_relay(database, clock, fragment_directory):
 
 
 @pytest.fixture
-async def relay(start_relay, request):
-    """A relay with the settings of the test's `relay_settings` mark."""
+def relay_settings(request):
     mark = request.node.get_closest_marker("relay_settings")
-    return await start_relay(**(mark.kwargs if mark else {}))
+    return mark.kwargs if mark else {}
+
+
+@pytest.fixture
+async def relay(start_relay, relay_settings):
+    return await start_relay(**relay_settings)
 
 
 @pytest.fixture

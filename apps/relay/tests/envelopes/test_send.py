@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from dev.identity import encode_base64
+from mayfly_relay.envelopes import repository
 from mayfly_relay.envelopes.schemas import MAX_CIPHERTEXT_BYTES
 from tests.support.devices import ACCEPTED, build_refusal
 
@@ -66,6 +67,30 @@ async def test_commits_concurrent_envelopes_together(sender, recipient, database
     await (await sender.connect()).send_all(sender.build_envelopes(recipient, 200))
     query = "SELECT count(DISTINCT xmin::text) FROM envelopes"
     assert await database.connection.fetchval(query) < 200
+
+
+async def test_delivers_an_envelope_whose_commit_succeeded_but_seemed_to_fail(
+    sender, recipient, monkeypatch
+):
+    store_envelopes = repository.store_envelopes
+    faults = [ConnectionResetError()]
+
+    async def store_and_lose_first_reply(*arguments, **options):
+        outcomes = await store_envelopes(*arguments, **options)
+        if faults:
+            raise faults.pop()
+        return outcomes
+
+    monkeypatch.setattr(repository, "store_envelopes", store_and_lose_first_reply)
+    socket = await recipient.connect()
+    envelope = await sender.send_to(recipient)
+    assert await socket.wait_for_payloads("envelope:new") == [envelope]
+
+
+async def test_refuses_as_unavailable_while_the_database_is_down(sender, recipient, database):
+    socket = await sender.connect()
+    async with database.refuse_connections():
+        assert await socket.send(sender.build_envelope(recipient)) == build_refusal("unavailable")
 
 
 async def test_refuses_an_unpaired_sender(third_device, recipient):

@@ -7,6 +7,9 @@ from tests.support.devices import ACCEPTED
 from tests.support.servers import serve_app
 from tests.support.waiting import wait_until
 
+# For tests in which something must happen within the delay, on a slow machine too.
+with_long_delay = pytest.mark.relay_settings(push_wake_delay_ms=4000)
+
 
 class FakeGateway:
     def __init__(self):
@@ -35,8 +38,8 @@ async def gateway():
 
 
 @pytest.fixture
-async def relay(start_relay, gateway):
-    return await start_relay(push_gateway_url=gateway.url)
+def relay_settings(relay_settings, gateway):
+    return {"push_gateway_url": gateway.url, "push_wake_delay_ms": 50} | relay_settings
 
 
 @pytest.fixture(autouse=True)
@@ -69,6 +72,7 @@ async def test_uses_the_latest_token(sender, recipient, gateway):
     assert await wait_until(lambda: gateway.bodies) == [{"token": "replacement"}]
 
 
+@with_long_delay
 async def test_coalesces_a_burst(sender, recipient, get_earlier_wakes):
     await (await sender.connect()).send_all(sender.build_envelopes(recipient, 20))
     assert await get_earlier_wakes() == [{"token": "recipient"}]
@@ -80,6 +84,7 @@ async def test_does_not_wake_a_connected_recipient(sender, recipient, get_earlie
     assert await get_earlier_wakes() == []
 
 
+@with_long_delay
 async def test_does_not_wake_a_recipient_on_another_process(
     sender, recipient, start_relay, gateway, get_earlier_wakes
 ):

@@ -32,7 +32,11 @@ class DatabaseInspector:
         return [row[0] for row in await self.connection.fetch(query)]
 
     async def terminate_relay_connections(self):
-        await self.connection.execute(f"SELECT pg_terminate_backend(pid) {RELAY_BACKENDS}")
+        rows = await self.connection.fetch(
+            f"SELECT pid, pg_terminate_backend(pid) {RELAY_BACKENDS}"
+        )
+        query = "SELECT count(*) = 0 FROM pg_stat_activity WHERE pid = ANY($1)"
+        await wait_until(lambda: self.connection.fetchval(query, [row["pid"] for row in rows]))
 
     async def wait_for_blocked_statements(self, count=1):
         query = f"SELECT count(*) >= $1 {RELAY_BACKENDS} AND wait_event_type = 'Lock'"
