@@ -14,7 +14,7 @@ export const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 /** A page holds up to 1 MiB, which takes longer on a slow link. */
 export const PULL_TIMEOUT_MS = 60 * SECOND_MS;
 export const MIN_RECONNECT_DELAY_MS = SECOND_MS;
-export const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 
 export type RelaySocketEvents = {
   /** Envelopes and claims may have been missed while the socket was down. */

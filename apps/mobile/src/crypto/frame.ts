@@ -25,7 +25,7 @@ const HEADER_BYTES = 42;
 const KEM_CIPHERTEXT_BYTES = 1088;
 
 const PADDING_MARKER = 0x80;
-export const FRAME_BLOCK_BYTES = 512;
+const FRAME_BLOCK_BYTES = 512;
 
 /** The relay accepts 64 KiB, of which the outer layer's tag takes part of one block. */
 const MAX_FRAME_BYTES = 64 * 1024 - FRAME_BLOCK_BYTES;

@@ -19,7 +19,7 @@ import {
 } from './skippedKeys';
 
 /** MAX_SKIP */
-export const MAX_SKIP = 20_000;
+const MAX_SKIP = 20_000;
 
 export interface Chain {
   /** CKs or CKr */

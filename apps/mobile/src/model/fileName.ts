@@ -1,7 +1,7 @@
 import { normalizeSingleLine } from './text';
 
 /** In Unicode code points. */
-export const MAX_FILE_NAME_LENGTH = 255;
+const MAX_FILE_NAME_LENGTH = 255;
 
 /** A shortened name keeps this many final characters, which include its extension. */
 const RETAINED_SUFFIX_LENGTH = 20;

@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/platform';
 
-export const START_TIME = Date.UTC(2026, 5, 1, 12);
+const START_TIME = Date.UTC(2026, 5, 1, 12);
 
 interface FakeTimer {
   dueAt: number;

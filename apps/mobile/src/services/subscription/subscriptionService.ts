@@ -6,7 +6,7 @@ import type { BillingStatus } from '../../platform';
 import type { ServiceContext } from '../context';
 import { readPreference, writePreference } from '../preferences';
 
-export const PRODUCT_ID = 'mayfly.monthly';
+const PRODUCT_ID = 'mayfly.monthly';
 export const TRIAL_DURATION_MS = 7 * DAY_MS;
 
 const NO_SUBSCRIPTION: BillingStatus = { active: false, productId: null, expiresAt: null };

@@ -5,7 +5,7 @@ import type { ServiceContext } from '../context';
 import { enqueueControl } from '../outbox/enqueue';
 import { deleteExpiredData } from './deleteExpiredData';
 
-export const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
+const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Deletes expired data at each deadline, every SWEEP_INTERVAL_MS and when the app state changes. */
 export class Sweeper {
