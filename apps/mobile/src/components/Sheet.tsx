@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView, LegacyScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useRequiredContext } from '../store/context';
 import { useIsContentHidden } from '../store/useIsContentHidden';
 import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
@@ -19,9 +20,7 @@ type CloseSheet = (onClosed?: () => void) => void;
 const CloseSheetContext = createContext<CloseSheet | null>(null);
 
 export function useCloseSheet(): CloseSheet {
-  const closeSheet = useContext(CloseSheetContext);
-  if (!closeSheet) throw new Error('useCloseSheet requires a Sheet ancestor');
-  return closeSheet;
+  return useRequiredContext(CloseSheetContext, 'CloseSheetContext');
 }
 
 export interface SheetProps {
