@@ -2,41 +2,39 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, TIMER_DURATIONS_MS } from '../..
 import { createConversation } from '../createTestEnvironment';
 import { setAppState } from './helpers';
 
+async function listCopies(sender, recipient) {
+  return [
+    ...(await sender.listBodies(recipient.deviceId)),
+    ...(await recipient.listBodies(sender.deviceId)),
+  ];
+}
+
 const MARKER = 'marker-5f1c9d';
 
 describe('timers', () => {
   it.each(['5m', '1h', '1d', '7d'] as const)(
     'ends %s after sending, on both devices',
     async (timer) => {
-      const { environment, sender, recipient, senderId, recipientId } =
-        await createConversation(timer);
-      const listBoth = async () => [
-        ...(await sender.listBodies(recipientId)),
-        ...(await recipient.listBodies(senderId)),
-      ];
+      const { environment, sender, recipient, recipientId } = await createConversation(timer);
       await environment.sendText(sender, recipientId, 'hello');
 
       await environment.advance(TIMER_DURATIONS_MS[timer] - 1);
-      expect(await listBoth()).toEqual(['hello', 'hello']);
+      expect(await listCopies(sender, recipient)).toEqual(['hello', 'hello']);
       await environment.advance(1);
-      expect(await listBoth()).toEqual([]);
+      expect(await listCopies(sender, recipient)).toEqual([]);
     },
   );
 
   it('ends 30 seconds after reading, on both devices', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
-    const listBoth = async () => [
-      ...(await sender.listBodies(recipientId)),
-      ...(await recipient.listBodies(senderId)),
-    ];
     const { id } = await environment.sendText(sender, recipientId, 'hello');
     await environment.advance(HOUR_MS);
     await recipient.services.messages.markRead(senderId, [id]);
 
     await environment.advance(30 * SECOND_MS - 1);
-    expect(await listBoth()).toEqual(['hello', 'hello']);
+    expect(await listCopies(sender, recipient)).toEqual(['hello', 'hello']);
     await environment.advance(1);
-    expect(await listBoth()).toEqual([]);
+    expect(await listCopies(sender, recipient)).toEqual([]);
   });
 
   it('announces the removal at the deadline, between two sweeps', async () => {
