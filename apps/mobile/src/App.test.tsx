@@ -1,19 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTestNetwork, pairDevices, pressButtons, renderApp } from '../test/renderApp';
+import { createTestEnvironment } from '../test/createTestEnvironment';
+import { pressButtons, renderApp } from '../test/renderApp';
 import { HOUR_MS, MINUTE_MS } from './model/timer';
 
-let network, device, peer;
+let environment, device, peer;
 
 beforeEach(async () => {
-  network = createTestNetwork();
-  device = await network.createDevice({ nickname: 'Wren' });
-  peer = await network.createDevice({ nickname: 'Kite' });
-  await pairDevices(peer, device);
+  environment = createTestEnvironment();
+  device = await environment.createDevice({ nickname: 'Wren' });
+  peer = await environment.createDevice({ nickname: 'Kite' });
+  await environment.pairDevices(peer, device);
 });
-afterEach(async () => {
-  await network.stop();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 it('opens the same identity when a failed start is retried', async () => {
   jest.spyOn(device.platform.keyStore, 'readPrivateKey').mockRejectedValueOnce(new Error('locked'));
@@ -31,7 +29,7 @@ it('returns to Chats when the open contact expires', async () => {
   await pressButtons(/Kite/, 'Chat menu', /Safety fingerprint/);
   await screen.findByText('Contact details');
 
-  await act(async () => network.clock.advance(HOUR_MS));
+  await act(() => environment.advance(HOUR_MS));
 
   expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
 });
