@@ -76,6 +76,7 @@ test('scrolling up loads older pages until the start of the chat', async ({
 });
 
 test('a short chat shows every message when it is opened again', async ({ pair: { kite } }) => {
+  await kite.setTimer('1 hour');
   await sendNumberedTexts(kite, 8);
   await kite.tap('Back');
 
@@ -83,6 +84,18 @@ test('a short chat shows every message when it is opened again', async ({ pair: 
 
   await expect(kite.getBubble('Message 1.')).toBeInViewport();
   await expect(kite.getBubble('Message 8.')).toBeInViewport();
+});
+
+test('the list stays at its end after a message is removed', async ({ pair: { kite } }) => {
+  await kite.setTimer('1 hour');
+  await sendNumberedTexts(kite, 14);
+
+  await kite.longPress('Message 12.');
+  await kite.tap('Delete for me');
+
+  await expect(kite.getBubble('Message 12.')).toBeHidden();
+  await expect(kite.getBubble('Message 14.')).toBeInViewport({ ratio: 1 });
+  await expect(kite.getControl('Jump to latest')).toBeHidden();
 });
 
 test('a message taller than the screen is read', async ({ pair: { kite, wren } }) => {

@@ -1,7 +1,7 @@
 import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { expect, test } from '../harness/fixtures';
-import { ARABIC_NAME, captureVariants, LONG_NAME } from './variants';
+import { ARABIC_NAME, captureVariants, LONG_NAME, SMALL_VIEWPORT } from './variants';
 
 test('conversation', async ({ pair: { kite, wren }, advanceClock }) => {
   test.slow();
@@ -27,7 +27,7 @@ test('conversation', async ({ pair: { kite, wren }, advanceClock }) => {
   await captureVariants(wren, 'chat');
 
   await wren.longPress('I’ll bring the notes.');
-  await captureVariants(wren, 'chat-message-actions');
+  await wren.captureScreenshot('chat-message-actions');
 });
 
 test('sheets', async ({ pair: { kite, wren }, advanceClock }) => {
@@ -37,7 +37,7 @@ test('sheets', async ({ pair: { kite, wren }, advanceClock }) => {
   await wren.tap('https://example.org');
   await wren.captureScreenshot('chat-link');
   await wren.tap('Cancel', 'Disappearing timer:');
-  await captureVariants(wren, 'chat-timer');
+  await wren.captureScreenshot('chat-timer');
   await wren.tap('1 hour', 'Chat menu');
   await wren.captureScreenshot('chat-menu');
 
@@ -46,6 +46,19 @@ test('sheets', async ({ pair: { kite, wren }, advanceClock }) => {
   await wren.captureScreenshot('chat-connection-expiry');
   await advanceClock(HOUR_MS - 4 * MINUTE_MS);
   await wren.captureScreenshot('chat-connection-expiry-final');
+});
+
+test('sheets on a small phone', async ({ pair: { wren } }) => {
+  await wren.page.setViewportSize(SMALL_VIEWPORT);
+  await wren.tap('Disappearing timer:');
+  await wren.captureScreenshot('chat-timer-small');
+  await wren.tap('1 hour');
+  await expect(wren.getControl('Disappearing timer: 1 hour')).toBeVisible();
+  await wren.send('I’ll bring the notes, the map and the keys to the east gate.');
+  await wren.longPress('I’ll bring the notes');
+  await wren.captureScreenshot('chat-message-actions-small');
+  await wren.tap('Copy', 'Attach');
+  await wren.captureScreenshot('chat-attach-small');
 });
 
 test('delivery problems', async ({ pair: { kite, wren }, advanceClock }) => {

@@ -93,7 +93,7 @@ test('documents, tiles and voice', async ({ pair: { kite, wren }, browser }) => 
 
 test('recording', async ({ pair: { kite } }) => {
   await kite.tap('Attach');
-  await captureVariants(kite, 'chat-attach');
+  await kite.captureScreenshot('chat-attach');
   await kite.configure({ deniedPermissions: ['microphone'] });
   await kite.tap('Voice message');
   await expect(kite.getControl('Open settings')).toBeVisible();

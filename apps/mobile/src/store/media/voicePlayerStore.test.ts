@@ -42,6 +42,14 @@ describe('voice player store', () => {
     expect(audioPlayer.state).toBe('stopped');
   });
 
+  it('plays an unloaded message from the scrubbed position', async () => {
+    const { incomingKey, audioPlayer, player } = await receiveVoiceMessage();
+
+    await player.play(incomingKey.id, 600);
+
+    expect(audioPlayer).toMatchObject({ state: 'playing', positionMs: 600 });
+  });
+
   it('applies a rate chosen during a pause when playback resumes', async () => {
     const { incomingKey, audioPlayer, player } = await receiveVoiceMessage();
     await player.play(incomingKey.id);

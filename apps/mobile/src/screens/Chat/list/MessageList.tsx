@@ -8,6 +8,7 @@ import { spacing } from '../../../theme';
 import { MessageRow } from '../bubble/MessageRow';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 import { JumpToLatestButton } from './JumpToLatestButton';
+import { ListCell } from './ListCell';
 import { DateLabel, EncryptionLabel, NoticeLabel, UnreadDivider } from './ListLabels';
 import { RemovableRow } from './RemovableRow';
 import { useAutoScroll } from './useAutoScroll';
@@ -87,6 +88,7 @@ export function MessageList({ ref, unreadCount, isCovered }: MessageListProps): 
         testID="message-list"
         data={items}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         initialScrollIndex={unreadDividerIndex}

@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ListItem } from '../../../store/conversation/listItems';
@@ -24,10 +24,7 @@ interface AutoScrollOptions {
 interface AutoScroll {
   isDetached: boolean;
   scrollToEnd: () => void;
-  listProps: Pick<
-    FlashListProps<ListItem>,
-    'onLoad' | 'onScroll' | 'onLayout' | 'onContentSizeChange'
-  >;
+  listProps: Partial<FlashListProps<ListItem>>;
 }
 
 function getEndOffset(list: List): number {
@@ -52,6 +49,7 @@ export function useAutoScroll(
   const isAnimated = !useReducedMotion();
   const [isDetached, setIsDetached] = useState(false);
   const modeRef = useRef<ScrollMode | null>(null);
+  const isDraggingRef = useRef(false);
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
 
   function setMode(mode: ScrollMode): void {
@@ -85,7 +83,7 @@ export function useAutoScroll(
   function followContent(animated: boolean): void {
     const list = listRef.current;
     const mode = modeRef.current;
-    if (!list || mode === null || hasNewer) return;
+    if (!list || mode === null || hasNewer || isDraggingRef.current) return;
     if (mode === 'detached') {
       // Expiry can shrink the content until it fits, which causes no scroll event.
       if (getEndOffset(list) <= lastScrollRef.current.offset) setMode('following');
@@ -100,6 +98,11 @@ export function useAutoScroll(
     }
   }
 
+  // The list measures itself one row short while it drops a row, which can clamp the offset.
+  const removedCount = items.filter((item) => 'isRemoved' in item && item.isRemoved).length;
+  const restorePosition = useEffectEvent(() => followContent(false));
+  useEffect(() => restorePosition(), [removedCount]);
+
   function scrollToEnd(): void {
     if (modeRef.current === 'detached') setMode('jumping');
     followContent(false);
@@ -111,6 +114,8 @@ export function useAutoScroll(
     listProps: {
       onLoad: handleLoad,
       onScroll: handleScroll,
+      onScrollBeginDrag: () => (isDraggingRef.current = true),
+      onScrollEndDrag: () => (isDraggingRef.current = false),
       onLayout: () => followContent(false),
       onContentSizeChange: () => followContent(isAnimated),
     },
