@@ -103,7 +103,7 @@ async function connectServices(context: ServiceContext): Promise<RunningServices
   const pairing = createPairingService(context, connection, claimCollector, unpairQueue);
   const syncServices = { connection, inbox, outbox, sweeper, notifications };
 
-  const media = createMediaService({ ...context, messages });
+  const media = createMediaService({ ...context, messages, appLock });
   await media.start();
   sweeper.start();
   startPushRegistration(context, appLock);

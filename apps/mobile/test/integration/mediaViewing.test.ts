@@ -89,6 +89,46 @@ describe('opening media', () => {
   });
 });
 
+describe('leaving the app during decryption', () => {
+  async function leaveWhileOpening(lockDelayMs) {
+    const delivery = await deliverFile();
+    const { environment, recipient, media, incomingKey } = delivery;
+    await recipient.services.appLock.setDelayMs(lockDelayMs);
+    const onProgress = jest.fn().mockImplementationOnce(() => {
+      recipient.platform.appState.setState('background');
+    });
+    const opening = media.openMedia(incomingKey, { onProgress });
+    await environment.settle();
+    return { ...delivery, opening };
+  }
+
+  async function returnToApp({ environment, recipient }) {
+    recipient.platform.appState.setState('active');
+    await environment.settle();
+  }
+
+  it('keeps the message unread and encrypted until the user returns', async () => {
+    const viewing = await leaveWhileOpening(MINUTE_MS);
+    const { recipient, incomingKey, opening } = viewing;
+    expect((await getMessage(recipient, incomingKey)).status).toBe('delivered');
+    expect(listTemporaryFiles(recipient)).toEqual([]);
+
+    await returnToApp(viewing);
+    expect(listTemporaryFiles(recipient)).toEqual([(await opening).path]);
+  });
+
+  it('keeps the message unread until the app is unlocked', async () => {
+    const viewing = await leaveWhileOpening(0);
+    const { recipient, incomingKey, opening } = viewing;
+    await returnToApp(viewing);
+    expect((await getMessage(recipient, incomingKey)).status).toBe('delivered');
+
+    await recipient.services.appLock.unlock();
+    await opening;
+    expect((await getMessage(recipient, incomingKey)).status).toBe('read');
+  });
+});
+
 describe('an open viewer', () => {
   it.each([
     [

@@ -5,7 +5,7 @@ import { AttachmentError, type OpenedMedia, type ProgressListener } from '../../
 import { MEDIA_KINDS, type Media, type MediaKind, type MediaSecrets } from '../../model/media';
 import type { MessageKey } from '../../model/message';
 import { toAttachmentError } from './attachmentErrors';
-import { throwIfAborted } from './cancellation';
+import { throwIfAborted, waitForEvent } from './cancellation';
 import type { MediaContext } from './context';
 import { createTemporaryPath, deleteTemporaryFile, getFileExtension } from './temporaryFiles';
 
@@ -14,6 +14,11 @@ export interface OpenOptions {
   onProgress?: ProgressListener;
   /** The message was deleted or has expired, and the plaintext file is already gone. */
   onRevoked?: () => void;
+}
+
+interface DecryptOptions {
+  signal: AbortSignal;
+  onProgress?: ProgressListener;
 }
 
 interface Viewing {
@@ -50,7 +55,7 @@ export class ViewingManager {
     const controller = new AbortController();
     const abortDecryption = (): void => controller.abort();
     signal?.addEventListener('abort', abortDecryption);
-    const decryption = this.decryptMedia(key, { signal: controller.signal, onProgress });
+    const decryption = this.decryptWhileVisible(key, { signal: controller.signal, onProgress });
     const viewing: Viewing = { key, controller, decryption };
     this.viewings.add(viewing);
 
@@ -83,7 +88,34 @@ export class ViewingManager {
     await Promise.all([...this.viewings].map((viewing) => this.revokeViewing(viewing)));
   }
 
-  private async decryptMedia(key: MessageKey, options: OpenOptions): Promise<string> {
+  private isAppVisible(): boolean {
+    const { appLock, platform } = this.context;
+    return platform.appState.getState() === 'active' && !appLock.isLocked();
+  }
+
+  private waitForVisibilityChange(signal: AbortSignal): Promise<void> {
+    const { events, platform } = this.context;
+    return waitForEvent(signal, (listener) => {
+      const unsubscribeFromAppState = platform.appState.onChange(listener);
+      events.on('lockChanged', listener);
+      return () => {
+        unsubscribeFromAppState();
+        events.off('lockChanged', listener);
+      };
+    });
+  }
+
+  /** If the user leaves during decryption, the media stays unread and encrypted until they return. */
+  private async decryptWhileVisible(key: MessageKey, options: DecryptOptions): Promise<string> {
+    for (;;) {
+      while (!this.isAppVisible()) await this.waitForVisibilityChange(options.signal);
+      const path = await this.decryptMedia(key, options);
+      if (this.isAppVisible()) return path;
+      await deleteTemporaryFile(this.context.platform.files, path);
+    }
+  }
+
+  private async decryptMedia(key: MessageKey, options: DecryptOptions): Promise<string> {
     const { database, platform, store } = this.context;
     const { kind, media } = await database.read((reader) => getLocalMedia(reader, key));
     const path = await createTemporaryPath(platform.files, getFileExtension(kind, media));
