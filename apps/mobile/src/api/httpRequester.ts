@@ -1,12 +1,12 @@
 import { decodeUtf8 } from '../model/encoding';
-import { MINUTE_MS, SECOND_MS } from '../model/timer';
+import { HOUR_MS, SECOND_MS } from '../model/timer';
 import type { Platform } from '../platform';
 import { RelayError } from './relayError';
 import { errorBody } from './responseSchemas';
 import type { HttpRequest, HttpResponse, RelayTransport } from './transport';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-const MAX_RETRY_AFTER_MS = 60 * MINUTE_MS;
+const MAX_RETRY_AFTER_MS = HOUR_MS;
 
 export type RelayPlatform = Pick<Platform, 'relayUrl' | 'clock' | 'network' | 'fragmentBodyCodec'>;
 

@@ -15,7 +15,7 @@ function createTestStore() {
   store.getState().watchClaims();
 
   const emitClaim = async (code) => {
-    events.emit('paired', { contactId: 'wren', code });
+    events.emit('paired', { contactId: 'joiner', code });
     await new Promise(setImmediate);
   };
   return { pairing, store, emitClaim };

@@ -9,7 +9,7 @@ async function createDeviceWithLock(delayMs) {
 }
 
 /** The monotonic clock does not run while a phone sleeps. */
-function leaveApp({ appState, clock }, durationMs) {
+function simulateBackgroundPeriod({ appState, clock }, durationMs) {
   appState.setState('background');
   clock.shiftWallClock(durationMs);
   appState.setState('active');
@@ -56,7 +56,7 @@ describe('app lock', () => {
   ])('after %i ms of a 1-minute delay has isLocked=%s', async (durationMs, isLocked) => {
     const { appLock, platform } = await createDeviceWithLock(MINUTE_MS);
 
-    leaveApp(platform, durationMs);
+    simulateBackgroundPeriod(platform, durationMs);
 
     expect(appLock.isLocked()).toBe(isLocked);
   });
@@ -64,14 +64,14 @@ describe('app lock', () => {
   it('locks when the clock was set back in the background', async () => {
     const { appLock, platform } = await createDeviceWithLock(HOUR_MS);
 
-    leaveApp(platform, -HOUR_MS);
+    simulateBackgroundPeriod(platform, -HOUR_MS);
 
     expect(appLock.isLocked()).toBe(true);
   });
 
   it('stays locked after a rejected attempt', async () => {
     const { appLock, platform } = await createDeviceWithLock(0);
-    leaveApp(platform, 0);
+    simulateBackgroundPeriod(platform, 0);
     platform.authenticator.result = 'rejected';
 
     await appLock.unlock();
@@ -81,7 +81,7 @@ describe('app lock', () => {
 
   it('does not lock again because of its own prompt', async () => {
     const { appLock, platform } = await createDeviceWithLock(0);
-    leaveApp(platform, 0);
+    simulateBackgroundPeriod(platform, 0);
     platform.authenticator.onPrompt = () => {
       platform.appState.setState('background');
       platform.clock.advance(HOUR_MS);
@@ -99,7 +99,7 @@ describe('app lock', () => {
   ])('after %i ms in a system picker has isLocked=%s', async (durationMs, isLocked) => {
     const { device, appLock, platform } = await createDeviceWithLock(0);
     platform.picker.pickDocument = async () => {
-      leaveApp(platform, durationMs);
+      simulateBackgroundPeriod(platform, durationMs);
       return { outcome: 'cancelled' };
     };
 
@@ -110,7 +110,7 @@ describe('app lock', () => {
 
   it('turns itself off when the device passcode has been removed', async () => {
     const { appLock, platform } = await createDeviceWithLock(0);
-    leaveApp(platform, 0);
+    simulateBackgroundPeriod(platform, 0);
     platform.authenticator.result = 'unavailable';
 
     await appLock.unlock();
@@ -122,7 +122,7 @@ describe('app lock', () => {
   it('marks nothing read while locked', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await recipient.services.appLock.setDelayMs(0);
-    leaveApp(recipient.platform, 0);
+    simulateBackgroundPeriod(recipient.platform, 0);
     const { id } = await environment.sendText(sender, recipientId, 'hello');
 
     await recipient.services.messages.markRead(senderId, [id]);

@@ -15,10 +15,8 @@ describe('connection status', () => {
     const statuses: string[] = [];
     sender.services.events.on('connectionChanged', (status) => statuses.push(status));
 
-    sender.platform.appState.setState('background');
-    await environment.settle();
-    sender.platform.appState.setState('active');
-    await environment.settle();
+    await setAppState(environment, sender, 'background');
+    await setAppState(environment, sender, 'active');
 
     expect(statuses).toEqual(['connecting', 'online']);
   });
@@ -27,8 +25,7 @@ describe('connection status', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await sender.services.messages.sendText({ contactId: recipientId, body: 'a', replyToId: null });
 
-    sender.platform.appState.setState('background');
-    await environment.settle();
+    await setAppState(environment, sender, 'background');
 
     expect(await recipient.listBodies(senderId)).toEqual(['a']);
     expect(environment.relay.hasSocket(senderId)).toBe(false);

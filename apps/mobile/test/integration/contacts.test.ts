@@ -5,16 +5,16 @@ import { exhaustRetries, listStatuses, REFUSE_SENDS } from './helpers';
 describe('contact details', () => {
   it('lists the most recently active contact first', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
-    const newer = await environment.createDevice();
+    const laterContact = await environment.createDevice();
     await environment.advance(HOUR_MS);
-    await environment.pairDevices(sender, newer);
+    await environment.pairDevices(sender, laterContact);
     await environment.advance(HOUR_MS);
 
     await environment.sendText(recipient, senderId, 'hello');
 
     expect(await sender.services.contacts.listContacts()).toMatchObject([
       { deviceId: recipientId, unreadCount: 1 },
-      { deviceId: newer.deviceId, unreadCount: 0 },
+      { deviceId: laterContact.deviceId, unreadCount: 0 },
     ]);
   });
 

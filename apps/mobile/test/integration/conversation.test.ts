@@ -129,11 +129,11 @@ describe('paging', () => {
 
   it('continues from a cursor whose message has been deleted', async () => {
     const { sender, recipientId } = await createLongConversation(3);
-    const [first, ...others] = await sender.listMessages(recipientId);
+    const [first, ...laterMessages] = await sender.listMessages(recipientId);
     await sender.services.messages.deleteForMe(first);
 
     const page = await sender.services.messages.loadPageAfter(recipientId, first);
 
-    expect(page).toEqual({ messages: others, hasMore: false });
+    expect(page).toEqual({ messages: laterMessages, hasMore: false });
   });
 });

@@ -2,14 +2,14 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, TIMER_DURATIONS_MS } from '../..
 import { createConversation } from '../createTestEnvironment';
 import { setAppState } from './helpers';
 
+const MARKER = 'marker-5f1c9d';
+
 async function listCopies(sender, recipient) {
   return [
     ...(await sender.listBodies(recipient.deviceId)),
     ...(await recipient.listBodies(sender.deviceId)),
   ];
 }
-
-const MARKER = 'marker-5f1c9d';
 
 describe('timers', () => {
   it.each(['5m', '1h', '1d', '7d'] as const)(
