@@ -43,7 +43,7 @@ export async function createPreviewDevice({
     clock,
 
     keyStore: createKeyStore(deviceName, store),
-    database: await createDatabaseDriver(deviceName),
+    database: await createDatabaseDriver(deviceName, store),
     preferences: createPreferenceStore(deviceName),
     files,
 

@@ -15,11 +15,15 @@ export interface DeviceSettings {
   hasEarlierPurchase: boolean;
   authenticationResult: AuthenticationResult;
   deniedPermissions: (PermissionName | 'library')[];
-  /** `simulated` sees only `cameraImageUrl`. */
-  camera: 'simulated' | 'webcam' | 'broken';
+  /** `simulated` sees only `cameraImageUrl`. `crashing` throws when the scanner renders. */
+  camera: 'simulated' | 'webcam' | 'broken' | 'crashing';
   /** An image that is held in front of the camera. */
   cameraImageUrl: string | null;
   isKeyStoreFailing: boolean;
+  /** Holds each read of the key until this setting changes. */
+  isKeyStoreSlow: boolean;
+  /** Every SQL statement that contains this text fails. */
+  failingSql: string | null;
   isDiskFull: boolean;
 }
 
@@ -64,6 +68,8 @@ const INITIAL_STATE: DeviceState = {
   deniedPermissions: [],
   camera: 'simulated',
   isKeyStoreFailing: false,
+  isKeyStoreSlow: false,
+  failingSql: null,
   isDiskFull: false,
   subscription: null,
   notification: null,
@@ -88,5 +94,14 @@ export function subscribeToKey<Key extends keyof DeviceState>(
     if (state[key] !== previousState[key]) {
       listener(state[key]);
     }
+  });
+}
+
+export function waitForChange(store: DeviceStore, key: keyof DeviceState): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = subscribeToKey(store, key, () => {
+      unsubscribe();
+      resolve();
+    });
   });
 }

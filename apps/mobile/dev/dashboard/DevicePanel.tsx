@@ -93,7 +93,12 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
         <Select
           label="Scanner"
           value={state.camera}
-          optionLabels={{ simulated: 'Simulated', webcam: 'Webcam', broken: 'Broken' }}
+          optionLabels={{
+            simulated: 'Simulated',
+            webcam: 'Webcam',
+            broken: 'Broken',
+            crashing: 'Crashes',
+          }}
           onChange={(camera) => store.setState({ camera })}
         />
         <Switch

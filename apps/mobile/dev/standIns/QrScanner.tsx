@@ -90,6 +90,9 @@ export function createQrScanner(store: DeviceStore): ComponentType<QrScannerProp
     const camera = useStore(store, (state) => state.camera);
     const imageUrl = useStore(store, (state) => state.cameraImageUrl);
 
+    if (camera === 'crashing') {
+      throw new Error('Scanner rendering failed: camera=crashing');
+    }
     if (camera === 'broken') {
       return <BrokenScanner {...props} />;
     }

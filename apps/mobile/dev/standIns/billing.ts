@@ -1,7 +1,7 @@
 import { BillingError } from '../../src/model/subscription';
 import { DAY_MS } from '../../src/model/timer';
 import type { Billing, BillingStatus, Clock } from '../../src/platform';
-import { subscribeToKey, type DeviceStore } from '../deviceState';
+import { waitForChange, type DeviceStore } from '../deviceState';
 
 const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
 const EARLIER_PRODUCT_ID = 'earlier-purchase';
@@ -19,22 +19,13 @@ export function createBilling(store: DeviceStore, clock: Clock): Billing {
     store.setState({ subscription: { productId, expiresAt } });
   }
 
-  function waitForResultChange(): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = subscribeToKey(store, 'billingResult', () => {
-        unsubscribe();
-        resolve();
-      });
-    });
-  }
-
   async function waitForApproval(): Promise<void> {
     const { billingResult, isOnline } = store.getState();
     if (!isOnline) {
       throw new BillingError('unavailable');
     }
     if (billingResult === 'slow') {
-      await waitForResultChange();
+      await waitForChange(store, 'billingResult');
       return waitForApproval();
     }
     if (billingResult !== 'success') {

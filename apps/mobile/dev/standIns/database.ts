@@ -1,15 +1,33 @@
 import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import type { DatabaseDriver } from '../../src/platform';
+import type { DatabaseDriver, SqlConnection } from '../../src/platform';
+import type { DeviceStore } from '../deviceState';
 import { createSqlJsDriver } from '../sqlJsDatabase';
 
 const FILE_ENTRY = 'file';
 
-export async function createDatabaseDriver(deviceName: string): Promise<DatabaseDriver> {
+export async function createDatabaseDriver(
+  deviceName: string,
+  store: DeviceStore,
+): Promise<DatabaseDriver> {
   const entries = createStore(`mayfly-${deviceName}-database`, 'entries');
-  return createSqlJsDriver(await initSqlJs({ locateFile: () => wasmUrl }), {
+  const driver = createSqlJsDriver(await initSqlJs({ locateFile: () => wasmUrl }), {
     load: async () => (await get<Uint8Array>(FILE_ENTRY, entries)) ?? null,
     save: (bytes) => (bytes === null ? del(FILE_ENTRY, entries) : set(FILE_ENTRY, bytes, entries)),
   });
+  return { ...driver, open: async (key) => injectFailures(await driver.open(key), store) };
+}
+
+function injectFailures(connection: SqlConnection, store: DeviceStore): SqlConnection {
+  return {
+    ...connection,
+    async execute(sql, parameters) {
+      const { failingSql } = store.getState();
+      if (failingSql !== null && sql.includes(failingSql)) {
+        throw new Error(`Statement failed: failingSql=${failingSql}`);
+      }
+      return connection.execute(sql, parameters);
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import { createStore, del, get, set } from 'idb-keyval';
 import type { KeyStore, PreferenceStore } from '../../src/platform';
-import type { DeviceStore } from '../deviceState';
+import { waitForChange, type DeviceStore } from '../deviceState';
 
 const PRIVATE_KEY_ENTRY = 'privateKey';
 
@@ -15,6 +15,9 @@ export function createKeyStore(deviceName: string, store: DeviceStore): KeyStore
 
   return {
     async readPrivateKey() {
+      if (store.getState().isKeyStoreSlow) {
+        await waitForChange(store, 'isKeyStoreSlow');
+      }
       assertAvailable();
       return (await get<Uint8Array>(PRIVATE_KEY_ENTRY, entries)) ?? null;
     },
