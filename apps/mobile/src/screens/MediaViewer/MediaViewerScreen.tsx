@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useContact } from '../../store/hooks';
 import { useMediaViewer } from '../../store/media/hooks';
 import type { MediaViewerState } from '../../store/media/mediaViewerStore';
+import { useAppState } from '../../store/useAppState';
 import { spacing } from '../../theme';
 import { Countdown } from '../Chat/bubble/Countdown';
 import { KIND_LABELS } from '../Chat/messageLabels';
@@ -66,6 +67,16 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
 function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): ReactNode {
   const { viewing, message, reportUnplayable, openWithAnotherApp } = props.viewer;
   const runAction = useRunAction();
+  const [hasPlaybackEnded, setHasPlaybackEnded] = useState(false);
+
+  // An open viewer keeps its plaintext file and delays an "After read" countdown. An unfinished
+  // video stays open, and so does a document, which another app may be reading.
+  const hasBeenViewed = viewing.phase === 'open' && (message?.kind === 'image' || hasPlaybackEnded);
+  const shouldClose = useAppState() === 'background' && hasBeenViewed;
+  const closeViewer = useEffectEvent(props.onClose);
+  useEffect(() => {
+    if (shouldClose) closeViewer();
+  }, [shouldClose]);
 
   if (viewing.phase === 'opening')
     return <ProgressState title="Decrypting" fraction={viewing.progress} />;
@@ -88,7 +99,15 @@ function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): R
         </>
       );
     case 'video':
-      return <VideoPlayback uri={uri} autoPlay caption={caption} onError={reportUnplayable} />;
+      return (
+        <VideoPlayback
+          uri={uri}
+          autoPlay
+          caption={caption}
+          onEnd={() => setHasPlaybackEnded(true)}
+          onError={reportUnplayable}
+        />
+      );
     default:
       return (
         <>

@@ -23,6 +23,7 @@ interface VideoPlaybackProps {
   autoPlay?: boolean;
   /** Shown between the picture and the controls. */
   caption?: ReactNode;
+  onEnd?: () => void;
   onError: () => void;
 }
 
@@ -30,6 +31,7 @@ export function VideoPlayback({
   uri,
   autoPlay = false,
   caption,
+  onEnd,
   onError,
 }: VideoPlaybackProps): ReactNode {
   const styles = useStyles();
@@ -49,6 +51,11 @@ export function VideoPlayback({
     if (phase === 'ended') setPhase('paused');
   }
 
+  function handleEnd(): void {
+    setPhase('ended');
+    onEnd?.();
+  }
+
   function togglePlayback(): void {
     if (phase === 'ended') seek(0);
     setPhase(phase === 'playing' ? 'paused' : 'playing');
@@ -63,7 +70,7 @@ export function VideoPlayback({
           paused={phase !== 'playing'}
           onLoad={setDurationMs}
           onProgress={setPositionMs}
-          onEnd={() => setPhase('ended')}
+          onEnd={handleEnd}
           onError={onError}
         />
       </Pressable>

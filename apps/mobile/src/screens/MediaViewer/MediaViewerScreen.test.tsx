@@ -1,0 +1,57 @@
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { createConversation } from '../../../test/createTestEnvironment';
+import { readMediaFixture } from '../../../test/fakes/mediaFakes';
+import { getMessage, listTemporaryFiles, sendFile } from '../../../test/integration/mediaActions';
+import { pressButtons, renderApp } from '../../../test/renderApp';
+
+const FIXTURE_NAMES = { image: 'progressive.jpg', video: 'location.mp4' };
+
+afterEach(cleanup);
+
+async function openViewer(kind) {
+  const conversation = await createConversation('afterRead');
+  const { environment, recipient } = conversation;
+  const bytes = readMediaFixture(FIXTURE_NAMES[kind]);
+  const { incomingKey } = await sendFile(conversation, { kind, bytes });
+  recipient.platform.views.VideoPlayer = (props) => <View aria-label="Video" {...props} />;
+  await renderApp(recipient);
+  await pressButtons(/1 new message/, /Tap to view/);
+
+  return {
+    recipient,
+    content: await screen.findByLabelText(kind === 'image' ? 'Photo' : 'Video'),
+    getReadAt: async () => (await getMessage(recipient, incomingKey)).readAt,
+    async leaveApp() {
+      await act(async () => recipient.platform.appState.setState('background'));
+      await act(() => environment.settle());
+    },
+  };
+}
+
+describe('leaving the app', () => {
+  it('starts the countdown of an open photo', async () => {
+    const { getReadAt, leaveApp } = await openViewer('image');
+
+    await leaveApp();
+
+    await waitFor(async () => expect(await getReadAt()).not.toBeNull());
+  });
+
+  it('deletes the plaintext of a video that has played to its end', async () => {
+    const { recipient, content, leaveApp } = await openViewer('video');
+    fireEvent(content, 'end');
+
+    await leaveApp();
+
+    await waitFor(() => expect(listTemporaryFiles(recipient)).toEqual([]));
+  });
+
+  it('starts no countdown for an unfinished video', async () => {
+    const { getReadAt, leaveApp } = await openViewer('video');
+
+    await leaveApp();
+
+    expect(await getReadAt()).toBeNull();
+  });
+});
