@@ -34,7 +34,7 @@ export async function createPreviewDevice({
   const relay = createDevelopmentRelayClient(relayUrl);
   // The app must also start while the relay is down.
   const clockOffsetMs = await relay.fetchClockOffset().catch(() => 0);
-  const clock = new AdjustableClock(store, clockOffsetMs);
+  const clock = new AdjustableClock(clockOffsetMs);
   const files = new IndexedDbFileSystem(deviceName, store);
   const push = new PollingPushGateway(relay, store);
 

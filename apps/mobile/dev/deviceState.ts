@@ -7,8 +7,6 @@ import type { AppState, AuthenticationResult, PermissionName } from '../src/plat
 export interface DeviceSettings {
   isOnline: boolean;
   appState: AppState;
-  /** Added to this phone's wall clock only. */
-  clockSkewMs: number;
   /** `slow` holds each request until this setting changes. */
   billingResult: 'success' | 'slow' | BillingFailure;
   /** The store account owns a subscription that this phone has not restored yet. */
@@ -61,7 +59,6 @@ const TRANSIENT_STATE = { appState: 'active', cameraImageUrl: null, systemEvent:
 const INITIAL_STATE: DeviceState = {
   ...TRANSIENT_STATE,
   isOnline: true,
-  clockSkewMs: 0,
   billingResult: 'success',
   hasEarlierPurchase: false,
   authenticationResult: 'authenticated',

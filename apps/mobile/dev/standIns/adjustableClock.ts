@@ -1,5 +1,4 @@
 import type { Clock } from '../../src/platform';
-import type { DeviceStore } from '../deviceState';
 
 /** `setTimeout` fires at once for a longer delay. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
@@ -14,13 +13,10 @@ interface Timer {
 export class AdjustableClock implements Clock {
   private readonly timers = new Set<Timer>();
 
-  constructor(
-    private readonly store: DeviceStore,
-    private offsetMs: number,
-  ) {}
+  constructor(private offsetMs: number) {}
 
   getTime(): number {
-    return Date.now() + this.offsetMs + this.store.getState().clockSkewMs;
+    return Date.now() + this.offsetMs;
   }
 
   getMonotonicTime(): number {

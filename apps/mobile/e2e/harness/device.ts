@@ -65,10 +65,6 @@ export class Device {
     await this.page.evaluate((offset) => window.deviceControls?.setClockOffset(offset), offsetMs);
   }
 
-  async fireWake(): Promise<void> {
-    await this.page.evaluate(() => window.deviceControls!.fireWake());
-  }
-
   /** Restarts the app with a network but no route to the relay. The result restores the route. */
   async blockRelay(): Promise<() => void> {
     let isBlocked = true;
