@@ -132,7 +132,7 @@ test('transfers', async ({ pair: { kite, wren }, browser, relayUrl }) => {
   await wren.captureScreenshot('chat-transfer-errors');
 
   // Requests that are never answered hold each transfer where it is.
-  await wren.page.route(/\/media\/.+\/[5-8]$/, () => undefined);
+  await wren.page.route(/\/media\/.+\/[5-8]\?/, () => undefined);
   await sendFile(
     wren,
     'Document',

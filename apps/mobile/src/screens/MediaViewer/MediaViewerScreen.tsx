@@ -52,7 +52,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
                 color="textSecondary"
                 ringColor="textAccent"
                 ringSize={18}
-                notStartedLabel={message.direction === 'in' ? '0:30 after you close' : undefined}
+                notStartedLabel={message.direction === 'in' ? '0:30 after\nyou close' : undefined}
               />
             </View>
           )

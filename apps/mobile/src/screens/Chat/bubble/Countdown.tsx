@@ -32,7 +32,7 @@ export function Countdown(props: CountdownProps): ReactNode {
   const { message, variant, color, notStartedLabel } = props;
   if (message.timer === 'afterRead' && message.readAt === null) {
     return (
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} align="right">
         {notStartedLabel ?? NOT_STARTED_LABELS[message.kind] ?? 'After read'}
       </Text>
     );
