@@ -30,21 +30,21 @@ test('onboarding and pairing have no serious accessibility violation', async ({
 });
 
 test('the chat, its sheets and Settings have no serious accessibility violation', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await Promise.all([kite.setTimer('1 hour'), wren.setTimer('1 hour')]);
-  await kite.sendUntilRead('Outgoing', wren);
-  await wren.sendUntilRead('Incoming', kite);
-  await checkScreen(kite, 'Incoming');
-  await kite.tap('Chat menu');
-  await checkScreen(kite, 'Disappearing timer');
-  await kite.tap('Safety fingerprint');
-  await checkScreen(kite, 'Contact details');
+  await Promise.all([initiator.setTimer('1 hour'), joiner.setTimer('1 hour')]);
+  await initiator.sendUntilRead('Outgoing', joiner);
+  await joiner.sendUntilRead('Incoming', initiator);
+  await checkScreen(initiator, 'Incoming');
+  await initiator.tap('Chat menu');
+  await checkScreen(initiator, 'Disappearing timer');
+  await initiator.tap('Safety fingerprint');
+  await checkScreen(initiator, 'Contact details');
 
-  await wren.tap('Back');
-  await checkScreen(wren, 'Disappears after 1 hour');
-  await wren.tap('Settings');
-  await checkScreen(wren, 'Wipe identity');
-  await wren.tap('What the relay holds');
-  await checkScreen(wren, 'Push token');
+  await joiner.tap('Back');
+  await checkScreen(joiner, 'Disappears after 1 hour');
+  await joiner.tap('Settings');
+  await checkScreen(joiner, 'Wipe identity');
+  await joiner.tap('What the relay holds');
+  await checkScreen(joiner, 'Push token');
 });

@@ -44,24 +44,24 @@ test('the app locks only after the chosen delay in the background', async ({
 });
 
 test('a message is neither shown nor read while the app is locked', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  const messageOnScreen = wren.page.getByRole('group', { name: 'Behind the lock' });
-  await wren.tap('Back');
-  await enableLock(wren, 'Immediately');
-  await wren.tap('Back', 'Kite');
-  await wren.configure({ appState: 'background' });
-  await wren.configure({ appState: 'active' });
-  await expect(wren.getText(LOCK_HEADING)).toBeVisible();
+  const messageOnScreen = joiner.page.getByRole('group', { name: 'Behind the lock' });
+  await joiner.tap('Back');
+  await enableLock(joiner, 'Immediately');
+  await joiner.tap('Back', 'Kite');
+  await joiner.configure({ appState: 'background' });
+  await joiner.configure({ appState: 'active' });
+  await expect(joiner.getText(LOCK_HEADING)).toBeVisible();
 
-  await kite.send('Behind the lock');
-  await expect(kite.getStatusIcon('Behind the lock', 'Delivered')).toBeVisible();
-  await wren.waitPastReadDelay();
+  await initiator.send('Behind the lock');
+  await expect(initiator.getStatusIcon('Behind the lock', 'Delivered')).toBeVisible();
+  await joiner.waitPastReadDelay();
   await expect(messageOnScreen).toBeHidden();
-  await expect(kite.getStatusIcon('Behind the lock', 'Read')).toBeHidden();
+  await expect(initiator.getStatusIcon('Behind the lock', 'Read')).toBeHidden();
 
-  await wren.configure({ authenticationResult: 'authenticated' });
-  await wren.tap('Unlock');
+  await joiner.configure({ authenticationResult: 'authenticated' });
+  await joiner.tap('Unlock');
   await expect(messageOnScreen).toBeVisible();
-  await expect(kite.getStatusIcon('Behind the lock', 'Read')).toBeVisible();
+  await expect(initiator.getStatusIcon('Behind the lock', 'Read')).toBeVisible();
 });

@@ -8,43 +8,48 @@ async function setConnectionLifetime(device: Device, label: string): Promise<voi
   await expect(device.getText(`This connection ends in ${label}`)).toBeVisible();
 }
 
-test('the earlier of two deadlines wins on both phones', async ({ pair: { kite, wren } }) => {
-  await kite.configure({ isOnline: false });
-  await Promise.all([setConnectionLifetime(kite, '7 days'), setConnectionLifetime(wren, '1 day')]);
+test('the earlier of two deadlines wins on both phones', async ({
+  pair: { initiator, joiner },
+}) => {
+  await initiator.configure({ isOnline: false });
+  await Promise.all([
+    setConnectionLifetime(initiator, '7 days'),
+    setConnectionLifetime(joiner, '1 day'),
+  ]);
 
-  await kite.configure({ isOnline: true });
+  await initiator.configure({ isOnline: true });
 
-  await expect(kite.getText('This connection ends in 1 day')).toBeVisible();
-  await expect(wren.getText('This connection ends in 1 day')).toBeVisible();
+  await expect(initiator.getText('This connection ends in 1 day')).toBeVisible();
+  await expect(joiner.getText('This connection ends in 1 day')).toBeVisible();
 });
 
 test('an expired connection leaves an offline phone and a closed app', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
-  await kite.setTimer('7 days');
-  await kite.sendUntilRead('Goes with the connection', wren);
-  await setConnectionLifetime(kite, '1 hour');
-  await expect(wren.getText('This connection ends in 1 hour')).toBeVisible();
-  await Promise.all([kite.configure({ isOnline: false }), wren.kill()]);
+  await initiator.setTimer('7 days');
+  await initiator.sendUntilRead('Goes with the connection', joiner);
+  await setConnectionLifetime(initiator, '1 hour');
+  await expect(joiner.getText('This connection ends in 1 hour')).toBeVisible();
+  await Promise.all([initiator.configure({ isOnline: false }), joiner.kill()]);
 
   await advanceClock(HOUR_MS);
-  await wren.launch({ isOnline: false });
+  await joiner.launch({ isOnline: false });
 
-  for (const device of [kite, wren]) {
+  for (const device of [initiator, joiner]) {
     await expect(device.getText('No connections yet')).toBeVisible();
     await expect.poll(() => isTextStored(device, 'Goes with the connection')).toBe(false);
   }
 });
 
-test('an expired connection leaves the relay', async ({ pair: { kite }, advanceClock }) => {
-  await setConnectionLifetime(kite, '1 hour');
+test('an expired connection leaves the relay', async ({ pair: { initiator }, advanceClock }) => {
+  await setConnectionLifetime(initiator, '1 hour');
 
   await advanceClock(HOUR_MS);
 
-  await kite.tap('Settings', 'What the relay holds');
+  await initiator.tap('Settings', 'What the relay holds');
   await expect(async () => {
-    await kite.tap('Refresh');
-    await expect(kite.getRow('Connections')).toContainText('None', { timeout: 2000 });
+    await initiator.tap('Refresh');
+    await expect(initiator.getRow('Connections')).toContainText('None', { timeout: 2000 });
   }).toPass({ timeout: 30_000 });
 });

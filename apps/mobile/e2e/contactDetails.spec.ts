@@ -1,49 +1,52 @@
 import { expect, test } from './harness/fixtures';
 
-test('a private name set offline survives a restart', async ({ pair: { kite } }) => {
-  await kite.configure({ isOnline: false });
-  await kite.tap('Wren', 'Private name');
-  await kite.getField('Private name').fill('Neighbour');
-  await kite.confirm('Name this contact', 'Save');
+test('a private name set offline survives a restart', async ({ pair: { initiator } }) => {
+  await initiator.configure({ isOnline: false });
+  await initiator.tap('Wren', 'Private name');
+  await initiator.getField('Private name').fill('Neighbour');
+  await initiator.confirm('Name this contact', 'Save');
 
-  await kite.launch();
+  await initiator.launch();
 
-  await expect(kite.getControl('Neighbour')).toBeVisible();
+  await expect(initiator.getControl('Neighbour')).toBeVisible();
 });
 
 test('scanning each other offline marks both contacts verified across a restart', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await Promise.all([kite.configure({ isOnline: false }), wren.configure({ isOnline: false })]);
-  await Promise.all([kite.tap('Wren', 'Verify'), wren.tap('Kite', 'Verify')]);
+  await Promise.all([
+    initiator.configure({ isOnline: false }),
+    joiner.configure({ isOnline: false }),
+  ]);
+  await Promise.all([initiator.tap('Wren', 'Verify'), joiner.tap('Kite', 'Verify')]);
 
   for (const [scanner, peer] of [
-    [kite, wren],
-    [wren, kite],
+    [initiator, joiner],
+    [joiner, initiator],
   ]) {
     await scanner.pointCameraAt(peer);
     await scanner.tap('Scan their code');
     await expect(scanner.getText('Verified')).toBeVisible();
   }
 
-  for (const device of [kite, wren]) {
+  for (const device of [initiator, joiner]) {
     await device.launch();
     await expect(device.page.getByRole('img', { name: 'Verified' })).toBeVisible();
   }
 });
 
 test('scanning the code of another connection warns and offers Remove contact', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   createDevice,
 }) => {
   const thirdDevice = await createDevice('Lark');
-  await wren.tap('Back');
-  await wren.pairWith(thirdDevice);
-  await Promise.all([kite.tap('Wren', 'Verify'), thirdDevice.tap('Wren', 'Verify')]);
+  await joiner.tap('Back');
+  await joiner.pairWith(thirdDevice);
+  await Promise.all([initiator.tap('Wren', 'Verify'), thirdDevice.tap('Wren', 'Verify')]);
 
-  await kite.pointCameraAt(thirdDevice);
-  await kite.tap('Scan their code');
+  await initiator.pointCameraAt(thirdDevice);
+  await initiator.tap('Scan their code');
 
-  await kite.confirm('The fingerprints don’t match', 'Remove contact');
-  await expect(kite.getText('No connections yet')).toBeVisible();
+  await initiator.confirm('The fingerprints don’t match', 'Remove contact');
+  await expect(initiator.getText('No connections yet')).toBeVisible();
 });

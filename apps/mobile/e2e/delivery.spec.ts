@@ -3,32 +3,35 @@ import { expect, test } from './harness/fixtures';
 import { fetchEnvelopes } from './harness/relay';
 
 test('acceptance 7: an offline message goes from pending to sent to delivered', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await wren.tap('Back');
-  await Promise.all([kite.configure({ isOnline: false }), wren.configure({ isOnline: false })]);
+  await joiner.tap('Back');
+  await Promise.all([
+    initiator.configure({ isOnline: false }),
+    joiner.configure({ isOnline: false }),
+  ]);
 
-  await kite.send('On my way');
-  await expect(kite.getText('Offline — messages will send when connected')).toBeVisible();
-  await expect(kite.getStatusIcon('On my way', 'Pending')).toBeVisible();
+  await initiator.send('On my way');
+  await expect(initiator.getText('Offline — messages will send when connected')).toBeVisible();
+  await expect(initiator.getStatusIcon('On my way', 'Pending')).toBeVisible();
 
-  await kite.configure({ isOnline: true });
-  await expect(kite.getStatusIcon('On my way', 'Sent')).toBeVisible();
+  await initiator.configure({ isOnline: true });
+  await expect(initiator.getStatusIcon('On my way', 'Sent')).toBeVisible();
 
-  await wren.configure({ isOnline: true });
-  await expect(kite.getStatusIcon('On my way', 'Delivered')).toBeVisible();
+  await joiner.configure({ isOnline: true });
+  await expect(initiator.getStatusIcon('On my way', 'Delivered')).toBeVisible();
 });
 
 test('acceptance 9: an envelope on the relay does not contain the plaintext', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   relayUrl,
 }) => {
   const plaintext = 'The key is under the blue pot';
-  await wren.configure({ isOnline: false });
-  await kite.send(plaintext);
-  await expect(kite.getStatusIcon(plaintext, 'Sent')).toBeVisible();
+  await joiner.configure({ isOnline: false });
+  await initiator.send(plaintext);
+  await expect(initiator.getStatusIcon(plaintext, 'Sent')).toBeVisible();
 
-  const envelopes = await fetchEnvelopes(relayUrl, wren.deviceId);
+  const envelopes = await fetchEnvelopes(relayUrl, joiner.deviceId);
 
   expect(envelopes).not.toEqual([]);
   expect(JSON.stringify(envelopes)).not.toContain(plaintext);
@@ -38,64 +41,66 @@ test('acceptance 9: an envelope on the relay does not contain the plaintext', as
 });
 
 test('messages queued offline survive a restart and arrive once, in order', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await kite.configure({ isOnline: false });
-  await kite.send('one');
-  await kite.send('two');
+  await initiator.configure({ isOnline: false });
+  await initiator.send('one');
+  await initiator.send('two');
 
-  await kite.launch({ isOnline: true });
+  await initiator.launch({ isOnline: true });
 
-  await expect(wren.getTestId('message-bubble')).toHaveText([/^one/, /^two/]);
+  await expect(joiner.getTestId('message-bubble')).toHaveText([/^one/, /^two/]);
 });
 
-test('a conversation continues after both apps restart', async ({ pair: { kite, wren } }) => {
-  await kite.setTimer('1 hour');
-  await kite.sendUntilRead('Before the restart', wren);
+test('a conversation continues after both apps restart', async ({
+  pair: { initiator, joiner },
+}) => {
+  await initiator.setTimer('1 hour');
+  await initiator.sendUntilRead('Before the restart', joiner);
 
-  await Promise.all([kite.relaunchIntoChat('Wren'), wren.relaunchIntoChat('Kite')]);
+  await Promise.all([initiator.relaunchIntoChat('Wren'), joiner.relaunchIntoChat('Kite')]);
 
-  await expect(kite.getStatusIcon('Before the restart', 'Read')).toBeVisible();
-  await expect(wren.getBubble('Before the restart')).toBeVisible();
-  await wren.sendUntilRead('After the restart', kite);
+  await expect(initiator.getStatusIcon('Before the restart', 'Read')).toBeVisible();
+  await expect(joiner.getBubble('Before the restart')).toBeVisible();
+  await joiner.sendUntilRead('After the restart', initiator);
 });
 
-test('a draft survives a restart', async ({ pair: { kite } }) => {
-  await kite.getField('Message').fill('Half a thought');
-  await kite.tap('Back');
-  await expect(kite.getText('Draft')).toBeVisible();
+test('a draft survives a restart', async ({ pair: { initiator } }) => {
+  await initiator.getField('Message').fill('Half a thought');
+  await initiator.tap('Back');
+  await expect(initiator.getText('Draft')).toBeVisible();
 
-  await kite.relaunchIntoChat('Wren');
+  await initiator.relaunchIntoChat('Wren');
 
-  await expect(kite.getField('Message')).toHaveValue('Half a thought');
+  await expect(initiator.getField('Message')).toHaveValue('Half a thought');
 });
 
 test('a message fails while the relay is unreachable, and Resend delivers it', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
-  const unblockRelay = await kite.blockRelay();
-  await kite.openChat('Wren');
-  await kite.send('Second try');
+  const unblockRelay = await initiator.blockRelay();
+  await initiator.openChat('Wren');
+  await initiator.send('Second try');
 
   // Each retry schedules the next one, so the clock advances in steps.
   await expect(async () => {
     await advanceClock(MINUTE_MS);
-    expect(await kite.getControl('Not sent · Tap to resend').isVisible()).toBe(true);
+    expect(await initiator.getControl('Not sent · Tap to resend').isVisible()).toBe(true);
   }).toPass({ intervals: [250], timeout: 30_000 });
 
   unblockRelay();
-  await kite.tap('Not sent · Tap to resend');
-  await expect(wren.getBubble('Second try')).toBeVisible();
+  await initiator.tap('Not sent · Tap to resend');
+  await expect(joiner.getBubble('Second try')).toBeVisible();
 });
 
 test('the relay\'s push wake delivers the message and shows only "New message"', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await wren.configure({ appState: 'background' });
+  await joiner.configure({ appState: 'background' });
 
-  await kite.send('Private words');
+  await initiator.send('Private words');
 
-  await expect.poll(async () => (await wren.getState()).notification).toBe('New message');
-  await expect(kite.getStatusIcon('Private words', 'Delivered')).toBeVisible();
+  await expect.poll(async () => (await joiner.getState()).notification).toBe('New message');
+  await expect(initiator.getStatusIcon('Private words', 'Delivered')).toBeVisible();
 });

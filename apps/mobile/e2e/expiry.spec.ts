@@ -3,111 +3,114 @@ import { expect, test } from './harness/fixtures';
 import { isTextStored } from './harness/storage';
 
 test('acceptance 6: an "After read" message leaves both devices 30 seconds after it is read', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
-  await wren.tap('Back');
-  await kite.send('Read me once');
-  await expect(kite.getStatusIcon('Read me once', 'Delivered')).toBeVisible();
+  await joiner.tap('Back');
+  await initiator.send('Read me once');
+  await expect(initiator.getStatusIcon('Read me once', 'Delivered')).toBeVisible();
   await advanceClock(HOUR_MS);
 
-  await wren.openChat('Kite');
-  await expect(kite.getStatusIcon('Read me once', 'Read')).toBeVisible();
-  await expect(wren.getBubble('Read me once').getByRole('timer')).toHaveText(/0:[1-3]\d/);
+  await joiner.openChat('Kite');
+  await expect(initiator.getStatusIcon('Read me once', 'Read')).toBeVisible();
+  await expect(joiner.getBubble('Read me once').getByRole('timer')).toHaveText(/0:[1-3]\d/);
   await advanceClock(30 * SECOND_MS);
 
-  for (const device of [kite, wren]) {
+  for (const device of [initiator, joiner]) {
     await expect(device.getBubble('Read me once')).toBeHidden();
     await expect.poll(() => isTextStored(device, 'Read me once')).toBe(false);
   }
 });
 
 test('a fixed timer removes a message from both phones while they are offline', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
-  await kite.setTimer('1 hour');
-  await kite.sendUntilRead('For an hour', wren);
-  await Promise.all([kite.configure({ isOnline: false }), wren.configure({ isOnline: false })]);
+  await initiator.setTimer('1 hour');
+  await initiator.sendUntilRead('For an hour', joiner);
+  await Promise.all([
+    initiator.configure({ isOnline: false }),
+    joiner.configure({ isOnline: false }),
+  ]);
 
   await advanceClock(55 * MINUTE_MS);
-  await expect(wren.getBubble('For an hour').getByRole('timer')).toHaveText(/^[34]:\d\d$/);
+  await expect(joiner.getBubble('For an hour').getByRole('timer')).toHaveText(/^[34]:\d\d$/);
   await advanceClock(5 * MINUTE_MS);
 
-  await expect(kite.getBubble('For an hour')).toBeHidden();
-  await expect(wren.getBubble('For an hour')).toBeHidden();
+  await expect(initiator.getBubble('For an hour')).toBeHidden();
+  await expect(joiner.getBubble('For an hour')).toBeHidden();
 });
 
 test('a message that expired while the app was killed is never rendered', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
-  await kite.sendUntilRead('Expired text', wren);
-  await kite.setTimer('1 hour');
-  await kite.sendUntilRead('Lasting text', wren);
-  await wren.kill();
+  await initiator.sendUntilRead('Expired text', joiner);
+  await initiator.setTimer('1 hour');
+  await initiator.sendUntilRead('Lasting text', joiner);
+  await joiner.kill();
   await advanceClock(MINUTE_MS);
 
-  await wren.launch();
-  const renderedTexts = await wren.page.evaluateHandle(() => {
+  await joiner.launch();
+  const renderedTexts = await joiner.page.evaluateHandle(() => {
     const texts: string[] = [];
     const observer = new MutationObserver(() => texts.push(document.body.textContent));
     observer.observe(document.body, { childList: true, characterData: true, subtree: true });
     return texts;
   });
-  await wren.openChat('Kite');
+  await joiner.openChat('Kite');
 
-  await expect(wren.getBubble('Lasting text')).toBeVisible();
+  await expect(joiner.getBubble('Lasting text')).toBeVisible();
   expect((await renderedTexts.jsonValue()).join()).not.toContain('Expired text');
 });
 
 test('a message stays unread while its open chat is in the background', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
-  await wren.configure({ appState: 'background' });
-  await kite.send('Not seen yet');
-  await expect(kite.getStatusIcon('Not seen yet', 'Delivered')).toBeVisible();
-  await wren.waitPastReadDelay();
+  await joiner.configure({ appState: 'background' });
+  await initiator.send('Not seen yet');
+  await expect(initiator.getStatusIcon('Not seen yet', 'Delivered')).toBeVisible();
+  await joiner.waitPastReadDelay();
 
   await advanceClock(MINUTE_MS);
-  await expect(kite.getStatusIcon('Not seen yet', 'Delivered')).toBeVisible();
+  await expect(initiator.getStatusIcon('Not seen yet', 'Delivered')).toBeVisible();
 
-  await wren.configure({ appState: 'active' });
-  await expect(kite.getStatusIcon('Not seen yet', 'Read')).toBeVisible();
-  await expect(wren.getBubble('Not seen yet')).toBeVisible();
+  await joiner.configure({ appState: 'active' });
+  await expect(initiator.getStatusIcon('Not seen yet', 'Read')).toBeVisible();
+  await expect(joiner.getBubble('Not seen yet')).toBeVisible();
 });
 
 test('a chat with 40 unread messages opens at the first and reads only those on screen', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await wren.tap('Back');
+  await joiner.tap('Back');
   for (let number = 1; number <= 40; number++) {
-    await kite.send(`Message ${number}.`);
+    await initiator.send(`Message ${number}.`);
   }
-  await expect(wren.getText('40 new messages')).toBeVisible();
+  await expect(joiner.getText('40 new messages')).toBeVisible();
 
-  await wren.openChat('Kite');
-  await expect(wren.getBubble('Message 1.')).toBeInViewport();
-  await expect(wren.getBubble('Message 1.').getByRole('timer')).toBeVisible();
-  await wren.waitPastReadDelay();
-  await wren.tap('Back');
+  await joiner.openChat('Kite');
+  await expect(joiner.getBubble('Message 1.')).toBeInViewport();
+  await expect(joiner.getBubble('Message 1.').getByRole('timer')).toBeVisible();
+  await joiner.waitPastReadDelay();
+  await joiner.tap('Back');
 
   // Between 6 and 15 bubbles fit on the screen.
-  await expect(wren.getText(/^(2[5-9]|3[0-4]) new messages$/)).toBeVisible();
+  await expect(joiner.getText(/^(2[5-9]|3[0-4]) new messages$/)).toBeVisible();
 });
 
 test('a message that expires on the relay leaves a notice without its content', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
-  await wren.kill();
-  await kite.setTimer('5 minutes');
-  await kite.send('Too late');
-  await expect(kite.getStatusIcon('Too late', 'Sent')).toBeVisible();
+  await joiner.kill();
+  await initiator.setTimer('5 minutes');
+  await initiator.send('Too late');
+  await expect(initiator.getStatusIcon('Too late', 'Sent')).toBeVisible();
 
   await advanceClock(5 * MINUTE_MS);
 
-  await expect(kite.getText('Expired before delivery')).toBeVisible();
-  await expect(kite.getBubble('Too late')).toBeHidden();
+  await expect(initiator.getText('Expired before delivery')).toBeVisible();
+  await expect(initiator.getBubble('Too late')).toBeHidden();
 });

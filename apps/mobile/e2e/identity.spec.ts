@@ -18,39 +18,39 @@ test('acceptance 1: a fresh offline install needs no sign-up and has a device fi
 });
 
 test('acceptance 12: a wipe returns to First launch and the relay drops messages to the old ID', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   relayUrl,
 }) => {
-  const wipedId = kite.deviceId;
-  const purgeResponse = kite.page.waitForResponse(
+  const wipedId = initiator.deviceId;
+  const purgeResponse = initiator.page.waitForResponse(
     (response) => response.request().method() === 'DELETE' && response.url().endsWith('/device'),
   );
 
-  await kite.tap('Back', 'Settings', 'Wipe identity');
-  await kite.confirm('Wipe this identity?', 'Wipe identity');
-  await expect(kite.getControl('Get started')).toBeVisible();
+  await initiator.tap('Back', 'Settings', 'Wipe identity');
+  await initiator.confirm('Wipe this identity?', 'Wipe identity');
+  await expect(initiator.getControl('Get started')).toBeVisible();
   await purgeResponse;
 
-  await wren.send('Are you there?');
-  await expect(wren.getText('This connection has ended')).toBeVisible();
+  await joiner.send('Are you there?');
+  await expect(joiner.getText('This connection has ended')).toBeVisible();
   expect(await fetchEnvelopes(relayUrl, wipedId)).toEqual([]);
 });
 
 test('an offline wipe erases the phone at once and purges the relay after a restart', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   relayUrl,
 }) => {
-  const wipedId = kite.deviceId;
-  await kite.configure({ isOnline: false });
-  await wren.send('Waiting on the relay');
-  await expect(wren.getStatusIcon('Waiting on the relay', 'Sent')).toBeVisible();
+  const wipedId = initiator.deviceId;
+  await initiator.configure({ isOnline: false });
+  await joiner.send('Waiting on the relay');
+  await expect(joiner.getStatusIcon('Waiting on the relay', 'Sent')).toBeVisible();
 
-  await kite.tap('Back', 'Settings', 'Wipe identity');
-  await kite.confirm('Wipe this identity?', 'Wipe identity');
-  await expect(kite.getControl('Get started')).toBeVisible();
-  expect(await isTextStored(kite, wren.deviceId)).toBe(false);
+  await initiator.tap('Back', 'Settings', 'Wipe identity');
+  await initiator.confirm('Wipe this identity?', 'Wipe identity');
+  await expect(initiator.getControl('Get started')).toBeVisible();
+  expect(await isTextStored(initiator, joiner.deviceId)).toBe(false);
 
-  await kite.launch({ isOnline: true });
+  await initiator.launch({ isOnline: true });
   await expect.poll(() => fetchEnvelopes(relayUrl, wipedId)).toEqual([]);
 });
 

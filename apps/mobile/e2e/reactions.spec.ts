@@ -3,32 +3,32 @@ import { expect, test, type Device } from './harness/fixtures';
 
 const getReaction = (device: Device) => device.page.getByRole('img', { name: 'reacted with 👍' });
 
-test.beforeEach(async ({ pair: { kite, wren } }) => {
-  await kite.setTimer('5 minutes');
-  await kite.sendUntilRead('See you at noon', wren);
+test.beforeEach(async ({ pair: { initiator, joiner } }) => {
+  await initiator.setTimer('5 minutes');
+  await initiator.sendUntilRead('See you at noon', joiner);
 });
 
 test('a reaction made offline reaches the peer after a restart', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await wren.configure({ isOnline: false });
-  await wren.longPress('See you at noon');
-  await wren.tap('React with 👍');
-  await expect(getReaction(wren)).toBeVisible();
+  await joiner.configure({ isOnline: false });
+  await joiner.longPress('See you at noon');
+  await joiner.tap('React with 👍');
+  await expect(getReaction(joiner)).toBeVisible();
 
-  await wren.relaunchIntoChat('Kite', { isOnline: true });
+  await joiner.relaunchIntoChat('Kite', { isOnline: true });
 
-  await expect(getReaction(wren)).toBeVisible();
-  await expect(getReaction(kite)).toBeVisible();
+  await expect(getReaction(joiner)).toBeVisible();
+  await expect(getReaction(initiator)).toBeVisible();
 });
 
-test('a reaction goes with its message', async ({ pair: { kite, wren }, advanceClock }) => {
-  await wren.longPress('See you at noon');
-  await wren.tap('React with 👍');
-  await expect(getReaction(kite)).toBeVisible();
+test('a reaction goes with its message', async ({ pair: { initiator, joiner }, advanceClock }) => {
+  await joiner.longPress('See you at noon');
+  await joiner.tap('React with 👍');
+  await expect(getReaction(initiator)).toBeVisible();
 
   await advanceClock(5 * MINUTE_MS);
 
-  await expect(getReaction(kite)).toBeHidden();
-  await expect(getReaction(wren)).toBeHidden();
+  await expect(getReaction(initiator)).toBeHidden();
+  await expect(getReaction(joiner)).toBeHidden();
 });

@@ -1,17 +1,17 @@
 import { expect, test } from './harness/fixtures';
 
 test('the relay report lists the connection, a waiting message and the push token', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
 }) => {
-  await wren.kill();
-  await kite.send('Waiting');
-  await expect(kite.getStatusIcon('Waiting', 'Sent')).toBeVisible();
+  await joiner.kill();
+  await initiator.send('Waiting');
+  await expect(initiator.getStatusIcon('Waiting', 'Sent')).toBeVisible();
 
-  await kite.tap('Back', 'Settings', 'What the relay holds');
+  await initiator.tap('Back', 'Settings', 'What the relay holds');
 
-  await expect(kite.getRow('Connections')).toContainText('1');
-  await expect(kite.getRow('Messages waiting for others')).toContainText('Gone in 7 days');
-  await expect(kite.getRow('Push token')).toContainText('Kept until you wipe your identity');
+  await expect(initiator.getRow('Connections')).toContainText('1');
+  await expect(initiator.getRow('Messages waiting for others')).toContainText('Gone in 7 days');
+  await expect(initiator.getRow('Push token')).toContainText('Kept until you wipe your identity');
 });
 
 test('the relay report loads when an offline phone reconnects', async ({ createDevice }) => {

@@ -11,31 +11,31 @@ async function sendIntoPaywall(device: Device, text: string): Promise<void> {
 }
 
 test('acceptance 11: after the trial, sending opens the Paywall and messages still arrive', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
   await advanceClock(TRIAL_MS);
-  await sendIntoPaywall(wren, 'From a subscriber');
-  await wren.tap('Subscribe', 'Send');
+  await sendIntoPaywall(joiner, 'From a subscriber');
+  await joiner.tap('Subscribe', 'Send');
 
-  await sendIntoPaywall(kite, 'Without a subscription');
-  await kite.tap('Close');
+  await sendIntoPaywall(initiator, 'Without a subscription');
+  await initiator.tap('Close');
 
-  await expect(kite.getBubble('From a subscriber')).toBeVisible();
-  await expect(kite.getBubble('Without a subscription')).toBeHidden();
+  await expect(initiator.getBubble('From a subscriber')).toBeVisible();
+  await expect(initiator.getBubble('Without a subscription')).toBeHidden();
 });
 
 test('restoring a purchase on the Paywall lets the kept draft be sent', async ({
-  pair: { kite, wren },
+  pair: { initiator, joiner },
   advanceClock,
 }) => {
   await advanceClock(TRIAL_MS);
-  await kite.configure({ hasEarlierPurchase: true });
-  await sendIntoPaywall(kite, 'Kept as a draft');
+  await initiator.configure({ hasEarlierPurchase: true });
+  await sendIntoPaywall(initiator, 'Kept as a draft');
 
-  await kite.tap('Restore purchases', 'Send');
+  await initiator.tap('Restore purchases', 'Send');
 
-  await expect(wren.getBubble('Kept as a draft')).toBeVisible();
+  await expect(joiner.getBubble('Kept as a draft')).toBeVisible();
 });
 
 test('a refused purchase leaves the trial unchanged', async ({ createDevice }) => {

@@ -19,8 +19,8 @@ interface TestFixtures {
   launchDevice: (options?: DeviceOptions) => Promise<Device>;
   /** Starts a fresh install and completes First launch. */
   createDevice: (nickname?: string, options?: DeviceOptions) => Promise<Device>;
-  /** "Kite" and "Wren", paired, each with the chat open. */
-  pair: { kite: Device; wren: Device };
+  /** Paired, each with the chat open. The initiator's nickname is "Kite" and the joiner's "Wren". */
+  pair: { initiator: Device; joiner: Device };
   /** Advances the clocks of the relay and of every device. */
   advanceClock: (advanceMs: number) => Promise<void>;
 }
@@ -65,9 +65,9 @@ export const test = base.extend<TestFixtures, { relayUrl: string }>({
   },
 
   pair: async ({ createDevice }, use) => {
-    const [kite, wren] = await Promise.all([createDevice('Kite'), createDevice('Wren')]);
-    await kite.pairWith(wren);
-    await use({ kite, wren });
+    const [initiator, joiner] = await Promise.all([createDevice('Kite'), createDevice('Wren')]);
+    await initiator.pairWith(joiner);
+    await use({ initiator, joiner });
   },
 
   advanceClock: async ({ relayUrl, devices }, use) => {

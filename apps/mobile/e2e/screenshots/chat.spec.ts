@@ -3,104 +3,104 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { expect, test } from '../harness/fixtures';
 import { ARABIC_NAME, captureVariants, LONG_NAME, SMALL_VIEWPORT } from './variants';
 
-test('conversation', async ({ pair: { kite, wren }, advanceClock }) => {
+test('conversation', async ({ pair: { initiator, joiner }, advanceClock }) => {
   test.slow();
-  await wren.captureScreenshot('chat-empty');
+  await joiner.captureScreenshot('chat-empty');
 
-  await kite.setTimer('1 hour');
-  await wren.setTimer('5 minutes');
-  await kite.send('Are you still at the station?');
-  await wren.send('Just left. Ten minutes away.');
-  await kite.send('The café by the bridge?');
-  await kite.longPress('Just left');
-  await kite.tap('React with 👍');
-  await wren.longPress('The café by the bridge?');
-  await wren.tap('Reply');
-  await wren.getField('Message').fill('That works for me. I’ll find us a table by the window.');
-  await wren.captureScreenshot('chat-replying');
-  await wren.tap('Send');
-  await expect(wren.getStatusIcon('That works', 'Read')).toBeVisible();
-  await kite.tap('Back');
-  await wren.setTimer('After read');
-  await wren.send('I’ll bring the notes.');
+  await initiator.setTimer('1 hour');
+  await joiner.setTimer('5 minutes');
+  await initiator.send('Are you still at the station?');
+  await joiner.send('Just left. Ten minutes away.');
+  await initiator.send('The café by the bridge?');
+  await initiator.longPress('Just left');
+  await initiator.tap('React with 👍');
+  await joiner.longPress('The café by the bridge?');
+  await joiner.tap('Reply');
+  await joiner.getField('Message').fill('That works for me. I’ll find us a table by the window.');
+  await joiner.captureScreenshot('chat-replying');
+  await joiner.tap('Send');
+  await expect(joiner.getStatusIcon('That works', 'Read')).toBeVisible();
+  await initiator.tap('Back');
+  await joiner.setTimer('After read');
+  await joiner.send('I’ll bring the notes.');
   await advanceClock(90 * SECOND_MS);
-  await captureVariants(wren, 'chat');
+  await captureVariants(joiner, 'chat');
 
-  await wren.longPress('I’ll bring the notes.');
-  await wren.captureScreenshot('chat-message-actions');
+  await joiner.longPress('I’ll bring the notes.');
+  await joiner.captureScreenshot('chat-message-actions');
 });
 
-test('sheets', async ({ pair: { kite, wren }, advanceClock }) => {
+test('sheets', async ({ pair: { initiator, joiner }, advanceClock }) => {
   test.slow();
-  await kite.setTimer('1 day');
-  await kite.send('The map is at https://example.org/harbour/east-gate?floor=2');
-  await wren.tap('https://example.org');
-  await wren.captureScreenshot('chat-link');
-  await wren.tap('Cancel', 'Disappearing timer:');
-  await wren.captureScreenshot('chat-timer');
-  await wren.tap('1 hour', 'Chat menu');
-  await wren.captureScreenshot('chat-menu');
+  await initiator.setTimer('1 day');
+  await initiator.send('The map is at https://example.org/harbour/east-gate?floor=2');
+  await joiner.tap('https://example.org');
+  await joiner.captureScreenshot('chat-link');
+  await joiner.tap('Cancel', 'Disappearing timer:');
+  await joiner.captureScreenshot('chat-timer');
+  await joiner.tap('1 hour', 'Chat menu');
+  await joiner.captureScreenshot('chat-menu');
 
-  await wren.tap('Connection expiry', 'In 1 hour', 'Start countdown');
-  await expect(wren.getText(/^This connection ends in/)).toBeVisible();
-  await wren.captureScreenshot('chat-connection-expiry');
+  await joiner.tap('Connection expiry', 'In 1 hour', 'Start countdown');
+  await expect(joiner.getText(/^This connection ends in/)).toBeVisible();
+  await joiner.captureScreenshot('chat-connection-expiry');
   await advanceClock(HOUR_MS - 4 * MINUTE_MS);
-  await wren.captureScreenshot('chat-connection-expiry-final');
+  await joiner.captureScreenshot('chat-connection-expiry-final');
 });
 
-test('sheets on a small phone', async ({ pair: { wren } }) => {
-  await wren.page.setViewportSize(SMALL_VIEWPORT);
-  await wren.tap('Disappearing timer:');
-  await wren.captureScreenshot('chat-timer-small');
-  await wren.tap('1 hour');
-  await expect(wren.getControl('Disappearing timer: 1 hour')).toBeVisible();
-  await wren.send('I’ll bring the notes, the map and the keys to the east gate.');
-  await wren.longPress('I’ll bring the notes');
-  await wren.captureScreenshot('chat-message-actions-small');
-  await wren.tap('Copy', 'Attach');
-  await wren.captureScreenshot('chat-attach-small');
+test('sheets on a small phone', async ({ pair: { joiner } }) => {
+  await joiner.page.setViewportSize(SMALL_VIEWPORT);
+  await joiner.tap('Disappearing timer:');
+  await joiner.captureScreenshot('chat-timer-small');
+  await joiner.tap('1 hour');
+  await expect(joiner.getControl('Disappearing timer: 1 hour')).toBeVisible();
+  await joiner.send('I’ll bring the notes, the map and the keys to the east gate.');
+  await joiner.longPress('I’ll bring the notes');
+  await joiner.captureScreenshot('chat-message-actions-small');
+  await joiner.tap('Copy', 'Attach');
+  await joiner.captureScreenshot('chat-attach-small');
 });
 
-test('delivery problems', async ({ pair: { kite, wren }, advanceClock }) => {
+test('delivery problems', async ({ pair: { initiator, joiner }, advanceClock }) => {
   test.slow();
-  await wren.setTimer('1 hour');
-  await wren.send('Wrong chat, sorry');
-  await kite.setTimer('1 hour');
-  await kite.longPress('Wrong chat, sorry');
-  await kite.tap('Reply');
-  await kite.send('No harm done.');
-  await wren.getBubble('Wrong chat, sorry').first().click({ delay: SECOND_MS });
-  await wren.tap('Delete for both');
-  await expect(wren.getText('Their phone confirmed the deletion')).toBeVisible();
+  await joiner.setTimer('1 hour');
+  await joiner.send('Wrong chat, sorry');
+  await initiator.setTimer('1 hour');
+  await initiator.longPress('Wrong chat, sorry');
+  await initiator.tap('Reply');
+  await initiator.send('No harm done.');
+  await joiner.getBubble('Wrong chat, sorry').first().click({ delay: SECOND_MS });
+  await joiner.tap('Delete for both');
+  await expect(joiner.getText('Their phone confirmed the deletion')).toBeVisible();
 
-  await wren.blockRelay();
-  await wren.openChat('Kite');
-  await wren.setTimer('5 minutes');
-  await wren.send('Leaving now');
+  await joiner.blockRelay();
+  await joiner.openChat('Kite');
+  await joiner.setTimer('5 minutes');
+  await joiner.send('Leaving now');
   await advanceClock(5 * MINUTE_MS);
-  await wren.setTimer('1 hour');
-  await wren.send('Did it come through?');
+  await joiner.setTimer('1 hour');
+  await joiner.send('Did it come through?');
   await expect(async () => {
     await advanceClock(Math.max(...RETRY_DELAYS_MS));
-    await expect(wren.getControl('Not sent')).toBeVisible({ timeout: SECOND_MS });
+    await expect(joiner.getControl('Not sent')).toBeVisible({ timeout: SECOND_MS });
   }).toPass();
-  await wren.configure({ isOnline: false });
-  await wren.send('I’ll try again from the square.');
-  await captureVariants(wren, 'chat-offline');
+  await joiner.configure({ isOnline: false });
+  await joiner.send('I’ll try again from the square.');
+  await captureVariants(joiner, 'chat-offline');
 });
 
-test('unread backlog', async ({ pair: { kite, wren } }) => {
+test('unread backlog', async ({ pair: { initiator, joiner } }) => {
   test.slow();
-  await wren.setTimer('1 day');
-  await wren.send('Read me the list?');
-  await wren.tap('Back');
-  await kite.setTimer('1 day');
+  await joiner.setTimer('1 day');
+  await joiner.send('Read me the list?');
+  await joiner.tap('Back');
+  await initiator.setTimer('1 day');
   for (let stopNumber = 1; stopNumber <= 20; stopNumber++) {
-    await kite.send(`Stop ${stopNumber} is on the route.`);
+    await initiator.send(`Stop ${stopNumber} is on the route.`);
   }
-  await wren.openChat('Kite');
-  await expect(wren.getControl('Jump to latest')).toBeVisible();
-  await wren.captureScreenshot('chat-unread');
+  await joiner.openChat('Kite');
+  await expect(joiner.getControl('Jump to latest')).toBeVisible();
+  await joiner.captureScreenshot('chat-unread');
 });
 
 test('long, right-to-left and emoji text', async ({ createDevice }) => {
@@ -123,14 +123,14 @@ test('long, right-to-left and emoji text', async ({ createDevice }) => {
   await captureVariants(second, 'chat-too-long');
 });
 
-test('ended connection', async ({ pair: { kite, wren } }) => {
-  await wren.setTimer('1 hour');
-  await wren.send('See you at the bridge.');
-  await kite.tap('Chat menu', 'Remove contact');
-  await expect(kite.getControl('Keep contact')).toBeVisible();
-  await kite.tap('Remove contact');
-  await expect(kite.getText('No connections yet')).toBeVisible();
-  await wren.send('Are you there?');
-  await expect(wren.getText('This connection has ended')).toBeVisible();
-  await captureVariants(wren, 'chat-ended');
+test('ended connection', async ({ pair: { initiator, joiner } }) => {
+  await joiner.setTimer('1 hour');
+  await joiner.send('See you at the bridge.');
+  await initiator.tap('Chat menu', 'Remove contact');
+  await expect(initiator.getControl('Keep contact')).toBeVisible();
+  await initiator.tap('Remove contact');
+  await expect(initiator.getText('No connections yet')).toBeVisible();
+  await joiner.send('Are you there?');
+  await expect(joiner.getText('This connection has ended')).toBeVisible();
+  await captureVariants(joiner, 'chat-ended');
 });

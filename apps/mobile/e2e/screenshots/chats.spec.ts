@@ -18,12 +18,12 @@ test('chats', async ({ createDevice, advanceClock }) => {
     await advanceClock(25 * MINUTE_MS);
   }
 
-  const kite = await createDevice('Kite');
-  await kite.enterCode(await device.createCode());
+  const sender = await createDevice('Kite');
+  await sender.enterCode(await device.createCode());
   await device.tap('Mark as verified', 'Open chat', 'Back');
-  await kite.tap('Open chat');
-  await kite.send('Are you still at the station?');
-  await kite.send('I can wait.');
+  await sender.tap('Open chat');
+  await sender.send('Are you still at the station?');
+  await sender.send('I can wait.');
   await expect(device.getText('2 new messages')).toBeVisible();
 
   await device.openChat('Harbour desk');

@@ -44,8 +44,8 @@ test('Chats load failure', async ({ createDevice }) => {
   await device.captureScreenshot('chats-load-failure');
 });
 
-test('chat load failure', async ({ pair: { kite } }) => {
-  await kite.relaunchIntoChat('Wren', { failingSql: 'AS quote_body' });
-  await expect(kite.getText('Couldn’t load this chat')).toBeVisible();
-  await kite.captureScreenshot('chat-load-failure');
+test('chat load failure', async ({ pair: { initiator } }) => {
+  await initiator.relaunchIntoChat('Wren', { failingSql: 'AS quote_body' });
+  await expect(initiator.getText('Couldn’t load this chat')).toBeVisible();
+  await initiator.captureScreenshot('chat-load-failure');
 });

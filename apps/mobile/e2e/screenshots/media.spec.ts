@@ -40,136 +40,138 @@ async function createStillVideo(photo: TestFile): Promise<TestFile> {
   return generateVideo(['-loop', '1', '-framerate', '2', '-i', photoPath, '-t', '31']);
 }
 
-test('photo and video', async ({ pair: { kite, wren }, browser }) => {
+test('photo and video', async ({ pair: { initiator, joiner }, browser }) => {
   test.slow();
   const photo = await drawPhoto(browser);
-  await kite.setTimer('1 hour');
-  await wren.setTimer('1 hour');
-  await pickFile(kite, 'Choose photo', photo);
-  await kite.getField('Add a caption').fill('The view from here');
-  await captureVariants(kite, 'attachment-photo');
-  await kite.tap('Close');
-  await kite.captureScreenshot('attachment-discard');
-  await kite.tap('Keep it', 'Send');
+  await initiator.setTimer('1 hour');
+  await joiner.setTimer('1 hour');
+  await pickFile(initiator, 'Choose photo', photo);
+  await initiator.getField('Add a caption').fill('The view from here');
+  await captureVariants(initiator, 'attachment-photo');
+  await initiator.tap('Close');
+  await initiator.captureScreenshot('attachment-discard');
+  await initiator.tap('Keep it', 'Send');
 
-  await pickFile(wren, 'Choose video', await createStillVideo(photo));
-  await expect(wren.getControl('Play')).toBeVisible();
-  await wren.captureScreenshot('attachment-video');
-  await wren.tap('Send');
-  await expect(kite.getControl('Video')).toBeVisible();
-  await captureVariants(wren, 'chat-media');
+  await pickFile(joiner, 'Choose video', await createStillVideo(photo));
+  await expect(joiner.getControl('Play')).toBeVisible();
+  await joiner.captureScreenshot('attachment-video');
+  await joiner.tap('Send');
+  await expect(initiator.getControl('Video')).toBeVisible();
+  await captureVariants(joiner, 'chat-media');
 
-  await wren.tap('Photo');
-  await wren.captureScreenshot('viewer-photo');
-  await wren.page.mouse.dblclick(240, 420);
-  await wren.captureScreenshot('viewer-photo-zoomed');
-  await kite.tap('Video', 'Pause');
-  await kite.page.getByRole('slider').click();
-  await captureVariants(kite, 'viewer-video');
-  await kite.page.locator('video').dispatchEvent('error');
-  await expect(kite.getText('This can’t be played')).toBeVisible();
-  await kite.captureScreenshot('viewer-unplayable');
+  await joiner.tap('Photo');
+  await joiner.captureScreenshot('viewer-photo');
+  await joiner.page.mouse.dblclick(240, 420);
+  await joiner.captureScreenshot('viewer-photo-zoomed');
+  await initiator.tap('Video', 'Pause');
+  await initiator.page.getByRole('slider').click();
+  await captureVariants(initiator, 'viewer-video');
+  await initiator.page.locator('video').dispatchEvent('error');
+  await expect(initiator.getText('This can’t be played')).toBeVisible();
+  await initiator.captureScreenshot('viewer-unplayable');
 });
 
-test('documents, tiles and voice', async ({ pair: { kite, wren }, browser }) => {
+test('documents, tiles and voice', async ({ pair: { initiator, joiner }, browser }) => {
   test.slow();
-  await sendFile(kite, 'Choose photo', await drawPhoto(browser));
-  await pickFile(kite, 'Document', createDocument('minutes-march.pdf', Buffer.alloc(300_000)));
-  await expect(kite.getField('Add a caption')).toBeVisible();
-  await captureVariants(kite, 'attachment-document');
-  await kite.tap('Send');
-  await sendFile(wren, 'Document', createDocument(`${'报告 #1 100% '.repeat(20)}.pdf`, '%PDF'));
-  await sendVoiceMessage(wren, 10);
-  await sendVoiceMessage(kite, 14);
-  await expect(wren.getControl('Play voice message')).toHaveCount(2);
-  await wren.page.getByRole('slider').last().click();
-  await wren.tap('Pause voice message', 'Playback speed');
-  await captureVariants(wren, 'chat-files');
+  await sendFile(initiator, 'Choose photo', await drawPhoto(browser));
+  await pickFile(initiator, 'Document', createDocument('minutes-march.pdf', Buffer.alloc(300_000)));
+  await expect(initiator.getField('Add a caption')).toBeVisible();
+  await captureVariants(initiator, 'attachment-document');
+  await initiator.tap('Send');
+  await sendFile(joiner, 'Document', createDocument(`${'报告 #1 100% '.repeat(20)}.pdf`, '%PDF'));
+  await sendVoiceMessage(joiner, 10);
+  await sendVoiceMessage(initiator, 14);
+  await expect(joiner.getControl('Play voice message')).toHaveCount(2);
+  await joiner.page.getByRole('slider').last().click();
+  await joiner.tap('Pause voice message', 'Playback speed');
+  await captureVariants(joiner, 'chat-files');
 
-  await wren.tap('minutes-march.pdf');
-  await expect(wren.getControl('Open with…')).toBeVisible();
-  await captureVariants(wren, 'viewer-document');
+  await joiner.tap('minutes-march.pdf');
+  await expect(joiner.getControl('Open with…')).toBeVisible();
+  await captureVariants(joiner, 'viewer-document');
 });
 
-test('recording', async ({ pair: { kite } }) => {
-  await kite.tap('Attach');
-  await kite.captureScreenshot('chat-attach');
-  await kite.configure({ deniedPermissions: ['microphone'] });
-  await kite.tap('Voice message');
-  await expect(kite.getControl('Open settings')).toBeVisible();
-  await kite.captureScreenshot('chat-permission-denied');
-  await kite.tap('Not now');
-  await kite.configure({ deniedPermissions: [] });
+test('recording', async ({ pair: { initiator } }) => {
+  await initiator.tap('Attach');
+  await initiator.captureScreenshot('chat-attach');
+  await initiator.configure({ deniedPermissions: ['microphone'] });
+  await initiator.tap('Voice message');
+  await expect(initiator.getControl('Open settings')).toBeVisible();
+  await initiator.captureScreenshot('chat-permission-denied');
+  await initiator.tap('Not now');
+  await initiator.configure({ deniedPermissions: [] });
 
-  const slide = await holdMicrophone(kite, 3);
-  await kite.captureScreenshot('chat-recording');
+  const slide = await holdMicrophone(initiator, 3);
+  await initiator.captureScreenshot('chat-recording');
   await slide(0, -120);
-  await kite.page.mouse.up();
-  await kite.captureScreenshot('chat-recording-locked');
-  await kite.configure({ appState: 'background' });
-  await expect(kite.page.getByText(/^Recording stopped/)).toBeAttached();
-  await kite.configure({ appState: 'active' });
-  await captureVariants(kite, 'chat-recording-stopped');
+  await initiator.page.mouse.up();
+  await initiator.captureScreenshot('chat-recording-locked');
+  await initiator.configure({ appState: 'background' });
+  await expect(initiator.page.getByText(/^Recording stopped/)).toBeAttached();
+  await initiator.configure({ appState: 'active' });
+  await captureVariants(initiator, 'chat-recording-stopped');
 });
 
-test('transfers', async ({ pair: { kite, wren }, browser, relayUrl }) => {
+test('transfers', async ({ pair: { initiator, joiner }, browser, relayUrl }) => {
   test.slow();
   const photo = await drawPhoto(browser);
-  await kite.setTimer('1 hour');
-  await wren.setTimer('1 hour');
+  await initiator.setTimer('1 hour');
+  await joiner.setTimer('1 hour');
 
-  await wren.page.route(
+  await joiner.page.route(
     `${relayUrl}/media/*/0`,
     (route) => route.fulfill({ body: 'altered', headers: { 'Access-Control-Allow-Origin': '*' } }),
     { times: 1 },
   );
-  await sendFile(kite, 'Choose photo', photo);
-  await expect(wren.getText('Media damaged — ask to resend')).toBeVisible();
-  await wren.configure({ isDiskFull: true });
-  await sendFile(kite, 'Document', createDocument('floor-plan.pdf', '%PDF'));
-  await expect(wren.getText(/^Your phone is out of space/)).toBeVisible();
-  await wren.configure({ isDiskFull: false });
-  await wren.captureScreenshot('chat-transfer-errors');
+  await sendFile(initiator, 'Choose photo', photo);
+  await expect(joiner.getText('Media damaged — ask to resend')).toBeVisible();
+  await joiner.configure({ isDiskFull: true });
+  await sendFile(initiator, 'Document', createDocument('floor-plan.pdf', '%PDF'));
+  await expect(joiner.getText(/^Your phone is out of space/)).toBeVisible();
+  await joiner.configure({ isDiskFull: false });
+  await joiner.captureScreenshot('chat-transfer-errors');
 
   // Requests that are never answered hold each transfer where it is.
-  await wren.page.route(/\/media\/.+\/[5-8]\?/, () => undefined);
+  await joiner.page.route(/\/media\/.+\/[5-8]\?/, () => undefined);
   await sendFile(
-    wren,
+    joiner,
     'Document',
     createDocument('minutes-march.pdf', Buffer.alloc(8.5 * FRAGMENT_BYTES)),
   );
-  await expect(wren.getText(/^Sending · 5 of/)).toBeVisible();
-  await wren.page.route(`${relayUrl}/media/*/0`, () => undefined);
-  await sendFile(kite, 'Choose photo', photo);
-  await expect(wren.getText(/^Receiving/)).toBeVisible();
-  await captureVariants(wren, 'chat-transfers');
+  await expect(joiner.getText(/^Sending · 5 of/)).toBeVisible();
+  await joiner.page.route(`${relayUrl}/media/*/0`, () => undefined);
+  await sendFile(initiator, 'Choose photo', photo);
+  await expect(joiner.getText(/^Receiving/)).toBeVisible();
+  await captureVariants(joiner, 'chat-transfers');
 });
 
-test('attachment errors', async ({ pair: { kite } }) => {
+test('attachment errors', async ({ pair: { initiator } }) => {
   test.slow();
-  await pickFile(kite, 'Document', createDocument('empty.pdf', ''));
-  await expect(kite.getText('This file is empty')).toBeVisible();
-  await kite.captureScreenshot('attachment-empty');
-  await kite.tap('Back to chat');
+  await pickFile(initiator, 'Document', createDocument('empty.pdf', ''));
+  await expect(initiator.getText('This file is empty')).toBeVisible();
+  await initiator.captureScreenshot('attachment-empty');
+  await initiator.tap('Back to chat');
 
-  await pickFile(kite, 'Choose video', {
+  await pickFile(initiator, 'Choose video', {
     ...createDocument('clip.mp4', 'text'),
     mimeType: 'video/mp4',
   });
-  await expect(kite.getText('This file can’t be read')).toBeVisible();
-  await kite.captureScreenshot('attachment-unreadable');
-  await kite.tap('Back to chat');
+  await expect(initiator.getText('This file can’t be read')).toBeVisible();
+  await initiator.captureScreenshot('attachment-unreadable');
+  await initiator.tap('Back to chat');
 
   const oversizedPath = test.info().outputPath('archive.zip');
   await writeFile(oversizedPath, Buffer.alloc(MAX_FILE_BYTES + 1));
-  await pickFile(kite, 'Document', oversizedPath);
-  await expect(kite.getText('This file is too large')).toBeVisible();
-  await kite.captureScreenshot('attachment-too-large');
-  await kite.tap('Back to chat');
+  await pickFile(initiator, 'Document', oversizedPath);
+  await expect(initiator.getText('This file is too large')).toBeVisible();
+  await initiator.captureScreenshot('attachment-too-large');
+  await initiator.tap('Back to chat');
 
   // A frame that never decodes holds the preparation at its last step.
-  await kite.page.evaluate(() => (window.createImageBitmap = () => new Promise(() => undefined)));
-  await pickFile(kite, 'Choose video', await readMediaFixture('location.mp4', 'video/mp4'));
-  await expect(kite.getText('Compressing video')).toBeVisible();
-  await kite.captureScreenshot('attachment-compressing');
+  await initiator.page.evaluate(
+    () => (window.createImageBitmap = () => new Promise(() => undefined)),
+  );
+  await pickFile(initiator, 'Choose video', await readMediaFixture('location.mp4', 'video/mp4'));
+  await expect(initiator.getText('Compressing video')).toBeVisible();
+  await initiator.captureScreenshot('attachment-compressing');
 });

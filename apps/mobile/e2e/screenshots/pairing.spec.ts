@@ -57,14 +57,14 @@ test('join without the camera', async ({ createDevice }) => {
 });
 
 test('paired', async ({ createDevice }) => {
-  const [kite, joiner] = await Promise.all([createDevice('Kite'), createDevice()]);
-  await joiner.enterCode(await kite.createCode());
+  const [initiator, joiner] = await Promise.all([createDevice('Kite'), createDevice()]);
+  await joiner.enterCode(await initiator.createCode());
   await expect(joiner.getControl('Open chat')).toBeVisible();
   await captureVariants(joiner, 'paired');
 
-  await kite.tap('Mark as verified');
-  await expect(kite.getText('Verified')).toBeVisible();
-  await kite.captureScreenshot('paired-anonymous-verified');
+  await initiator.tap('Mark as verified');
+  await expect(initiator.getText('Verified')).toBeVisible();
+  await initiator.captureScreenshot('paired-anonymous-verified');
 });
 
 test('paired with long and right-to-left names', async ({ createDevice }) => {

@@ -36,38 +36,38 @@ test('subscription in settings', async ({ createDevice }) => {
   await device.captureScreenshot('settings-subscribed');
 });
 
-test('what the relay holds', async ({ pair: { kite, wren } }) => {
-  await wren.kill();
-  await kite.send('Call me when you land.');
-  await expect(kite.getStatusIcon('Call me', 'Sent')).toBeVisible();
-  await kite.tap('Back', 'Settings', 'What the relay holds');
-  await expect(kite.getText('Connections')).toBeVisible();
-  await captureVariants(kite, 'relay-data');
+test('what the relay holds', async ({ pair: { initiator, joiner } }) => {
+  await joiner.kill();
+  await initiator.send('Call me when you land.');
+  await expect(initiator.getStatusIcon('Call me', 'Sent')).toBeVisible();
+  await initiator.tap('Back', 'Settings', 'What the relay holds');
+  await expect(initiator.getText('Connections')).toBeVisible();
+  await captureVariants(initiator, 'relay-data');
 
-  await kite.configure({ isOnline: false });
-  await expect(kite.getControl('Retry')).toBeVisible();
-  await kite.captureScreenshot('relay-data-offline');
+  await initiator.configure({ isOnline: false });
+  await expect(initiator.getControl('Retry')).toBeVisible();
+  await initiator.captureScreenshot('relay-data-offline');
 });
 
-test('paywall', async ({ pair: { kite }, advanceClock }) => {
+test('paywall', async ({ pair: { initiator }, advanceClock }) => {
   await advanceClock(8 * DAY_MS);
-  await kite.getField('Message').fill('Still there?');
-  await kite.tap('Send');
-  await expect(kite.getControl('Subscribe')).toBeVisible();
-  await captureVariants(kite, 'paywall');
+  await initiator.getField('Message').fill('Still there?');
+  await initiator.tap('Send');
+  await expect(initiator.getControl('Subscribe')).toBeVisible();
+  await captureVariants(initiator, 'paywall');
 
-  await kite.configure({ billingResult: 'slow' });
-  await kite.tap('Subscribe');
-  await kite.captureScreenshot('paywall-busy');
+  await initiator.configure({ billingResult: 'slow' });
+  await initiator.tap('Subscribe');
+  await initiator.captureScreenshot('paywall-busy');
 
   for (const [billingResult, message] of [
     ['cancelled', /^Cancelled/],
     ['refused', /^The store refused/],
     ['unavailable', /^Couldn’t reach the store/],
   ] as const) {
-    await kite.configure({ billingResult });
-    await kite.tap('Subscribe');
-    await expect(kite.getText(message)).toBeVisible();
-    await kite.captureScreenshot(`paywall-${billingResult}`);
+    await initiator.configure({ billingResult });
+    await initiator.tap('Subscribe');
+    await expect(initiator.getText(message)).toBeVisible();
+    await initiator.captureScreenshot(`paywall-${billingResult}`);
   }
 });
