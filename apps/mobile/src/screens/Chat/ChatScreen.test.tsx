@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTestNetwork, pairDevices, pressButtons, renderApp } from '../../../test/renderApp';
+import { createTestEnvironment } from '../../../test/createTestEnvironment';
+import { pressButtons, renderApp } from '../../../test/renderApp';
 import { waitUntil } from '../../../test/waitUntil';
 import { MINUTE_MS, SECOND_MS } from '../../model/timer';
 import { Bubble } from './bubble/Bubble';
@@ -8,15 +9,14 @@ jest.mock('./bubble/Bubble', () => ({
   Bubble: jest.fn(jest.requireActual('./bubble/Bubble').Bubble),
 }));
 
-let network, device, peer;
+let environment, device, peer;
 
 beforeEach(async () => {
-  network = createTestNetwork();
-  device = await network.createDevice({ nickname: 'Wren' });
-  peer = await network.createDevice({ nickname: 'Kite' });
-  await pairDevices(peer, device);
+  environment = createTestEnvironment();
+  device = await environment.createDevice({ nickname: 'Wren' });
+  peer = await environment.createDevice({ nickname: 'Kite' });
+  await environment.pairDevices(peer, device);
 });
-afterEach(() => network.stop());
 
 async function receiveText(body) {
   await peer.services.messages.sendText({ contactId: device.deviceId, body, replyToId: null });
@@ -44,7 +44,7 @@ it('re-renders no bubble when a countdown ticks', async () => {
   await screen.findByLabelText('Delivered');
   jest.mocked(Bubble).mockClear();
 
-  await act(async () => network.clock.advance(2 * SECOND_MS));
+  await act(() => environment.advance(2 * SECOND_MS));
 
   expect(screen.getByText(/^4:5\d$/)).toBeOnTheScreen();
   expect(Bubble).not.toHaveBeenCalled();
@@ -65,7 +65,7 @@ it('closes the actions sheet when its message expires', async () => {
   await runAccessibilityAction(/Kite.*: hello/, 'longpress');
   await screen.findByText('Delete for me');
 
-  await act(async () => network.clock.advance(6 * MINUTE_MS));
+  await act(() => environment.advance(6 * MINUTE_MS));
 
   await waitFor(() => expect(screen.queryByText('Delete for me')).toBeNull());
 });
@@ -106,7 +106,7 @@ it('turns the microphone off when the connection ends', async () => {
   await act(async () => {
     await peer.services.contacts.removeContact(device.deviceId);
     await waitUntil(
-      async () => (await device.services.relayData.fetchSummary()).connections.count === 0,
+      async () => (await device.services.relayData.fetchReport()).connections.count === 0,
     );
     await device.services.messages.sendText({
       contactId: peer.deviceId,
