@@ -8,11 +8,8 @@ import { Text } from '../../components/Text';
 import type { Attachment } from '../../model/attachment';
 import { MAX_CAPTION_LENGTH } from '../../model/media';
 import { createThemedStyles, sizes, spacing } from '../../theme';
-import {
-  countExcessCharacters,
-  LengthLimitMessage,
-  MessageInput,
-} from '../Chat/composer/MessageInput';
+import { countExcessCharacters, LengthLimitMessage } from '../Chat/composer/LengthLimitMessage';
+import { MessageInput } from '../Chat/composer/MessageInput';
 import { SendButton } from '../Chat/composer/SendButton';
 
 interface CaptionBarProps {

@@ -11,7 +11,8 @@ import { useChat } from '../chatContext';
 import { RecordingStopMessage } from '../media/RecordingBar';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import { useReportFailure } from '../useReportFailure';
-import { countExcessCharacters, LengthLimitMessage, MessageInput } from './MessageInput';
+import { countExcessCharacters, LengthLimitMessage } from './LengthLimitMessage';
+import { MessageInput } from './MessageInput';
 import { ReplyBar } from './ReplyBar';
 import { SendButton } from './SendButton';
 import { TimerButton } from './TimerButton';
@@ -31,7 +32,7 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
     if (replyToId !== null) inputRef.current?.focus();
   }, [replyToId]);
 
-  // The composer goes when the connection ends, and the microphone must not stay on without it.
+  // The composer unmounts when the connection ends, and the microphone must not stay on without it.
   useEffect(() => () => void discardRecording(), [discardRecording]);
 
   const hasText = draft.trim() !== '';

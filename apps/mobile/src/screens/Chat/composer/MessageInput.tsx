@@ -1,15 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { PRIVATE_INPUT_PROPS } from '../../../components/privateInputProps';
 import { MAX_FONT_SCALE } from '../../../components/Text';
-import { countCodePoints } from '../../../model/text';
 import { sizes, spacing, typography, useTheme } from '../../../theme';
 
 const MAX_LINE_COUNT = 5;
 const VERTICAL_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 
-/** With large text and the keyboard open, five lines would leave no room for the messages. */
+/** With large text and the keyboard open, five lines would leave no space for the messages. */
 const MAX_WINDOW_FRACTION = 0.25;
 
 interface MessageInputProps {
@@ -44,21 +42,6 @@ export function MessageInput({ label, ...props }: MessageInputProps): ReactNode 
   );
 }
 
-export function countExcessCharacters(text: string, maxLength: number): number {
-  return Math.max(0, countCodePoints(text.trim()) - maxLength);
-}
-
-export function LengthLimitMessage(props: { text: string; maxLength: number }): ReactNode {
-  const excessCount = countExcessCharacters(props.text, props.maxLength);
-  if (excessCount === 0) return null;
-  const [limit, excess] = [props.maxLength, excessCount].map((count) => count.toLocaleString('en'));
-  return (
-    <View style={styles.limitMessage}>
-      <InlineMessage message={`The limit is ${limit} characters. Remove ${excess} to send.`} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   input: {
     ...typography.body,
@@ -70,5 +53,4 @@ const styles = StyleSheet.create({
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,
   },
-  limitMessage: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });
