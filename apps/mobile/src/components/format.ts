@@ -6,6 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Timer } from '../model/time
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+const MAX_SHOWN_UNREAD_COUNT = 99;
 
 export const TIMER_LABELS: Record<Timer, string> = {
   afterRead: 'After read',
@@ -28,6 +29,11 @@ export function formatNameInSentence(contact: Contact): string {
 /** "1 contact", "5 contacts". */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "7", "99+". */
+export function formatUnreadCount(count: number): string {
+  return count > MAX_SHOWN_UNREAD_COUNT ? `${MAX_SHOWN_UNREAD_COUNT}+` : String(count);
 }
 
 /** "3fa9 07c2 e81b 5d64 a0f7". */

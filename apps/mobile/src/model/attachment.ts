@@ -39,6 +39,10 @@ export class AttachmentError extends Error {
   }
 }
 
+export function isPermissionDenied(error: unknown): boolean {
+  return error instanceof AttachmentError && error.reason === 'permissionDenied';
+}
+
 /** `fraction` is from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 

@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { formatRelativeTime } from '../../components/format';
+import { formatRelativeTime, formatUnreadCount } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { getContactName, type Contact } from '../../model/contact';
@@ -13,7 +13,6 @@ import { createThemedStyles, fonts, sizes, spacing } from '../../theme';
 import { getContactStatus } from './contactStatus';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
-const MAX_SHOWN_UNREAD_COUNT = 99;
 
 interface ContactRowProps {
   contact: Contact;
@@ -58,7 +57,7 @@ export const ContactRow = memo(function ContactRow({
           {unreadCount > 0 && (
             <View aria-hidden style={styles.badge}>
               <Text variant="footnote" color="onAccent" align="center" style={styles.badgeText}>
-                {unreadCount > MAX_SHOWN_UNREAD_COUNT ? `${MAX_SHOWN_UNREAD_COUNT}+` : unreadCount}
+                {formatUnreadCount(unreadCount)}
               </Text>
             </View>
           )}

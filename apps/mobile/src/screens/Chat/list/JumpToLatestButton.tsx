@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FadeIn } from '../../../components/FadeIn';
+import { formatUnreadCount } from '../../../components/format';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
@@ -15,7 +16,7 @@ export function JumpToLatestButton(props: { unreadCount: number; onPress: () => 
       {unreadCount > 0 && (
         <View accessible role="img" aria-label={`${unreadCount} unread`} style={styles.badge}>
           <Text variant="footnote" color="onAccent" numberOfLines={1}>
-            {unreadCount > 99 ? '99+' : unreadCount}
+            {formatUnreadCount(unreadCount)}
           </Text>
         </View>
       )}

@@ -11,7 +11,7 @@ import { formatFileSize } from '../../../components/format';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { Sheet, useCloseSheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { AttachmentError, type PickableKind } from '../../../model/attachment';
+import { isPermissionDenied, type PickableKind } from '../../../model/attachment';
 import { MAX_FILE_BYTES } from '../../../model/media';
 import type { Navigation } from '../../../navigation/routes';
 import type { CaptureSource } from '../../../platform';
@@ -40,8 +40,7 @@ function usePickAttachment(): (kind: PickableKind, source: CaptureSource) => Pro
       cancelReply();
       jumpToLatest();
     } catch (error) {
-      const isDenied = error instanceof AttachmentError && error.reason === 'permissionDenied';
-      if (isDenied) openSheet({ type: 'permission', access: source });
+      if (isPermissionDenied(error)) openSheet({ type: 'permission', access: source });
       else reportFailure(error);
     }
   };

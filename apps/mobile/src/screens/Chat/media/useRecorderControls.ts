@@ -1,6 +1,6 @@
 import { useShowToast } from '../../../components/Toast';
 import { useRunAction } from '../../../components/useRunAction';
-import { AttachmentError } from '../../../model/attachment';
+import { isPermissionDenied } from '../../../model/attachment';
 import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
 import { useChat } from '../chatContext';
@@ -24,8 +24,7 @@ export function useRecorderControls(): RecorderControls {
   const discard = useVoiceRecorderStore((state) => state.discard);
 
   function handleStartFailure(error: unknown): void {
-    const isDenied = error instanceof AttachmentError && error.reason === 'permissionDenied';
-    if (isDenied) openSheet({ type: 'permission', access: 'microphone' });
+    if (isPermissionDenied(error)) openSheet({ type: 'permission', access: 'microphone' });
     else reportFailure(error);
   }
 
