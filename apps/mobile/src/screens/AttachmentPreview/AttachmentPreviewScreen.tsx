@@ -44,23 +44,23 @@ export function AttachmentPreviewScreen({
   }, [isSent, haptics, navigation]);
 
   if (!contact) return <Screen />;
-  const close = (): void => navigation.goBack();
+  const closeScreen = (): void => navigation.goBack();
   return (
     <Screen>
       <AppBar
         title={`To ${formatNameInSentence(contact)}`}
         subtitle={timerSummary}
-        onClose={close}
+        onClose={closeScreen}
       />
       {preview.phase === 'preparing' && (
         <>
           <ProgressState {...PREPARATION_LABELS[route.params.kind]} fraction={progress} />
           <View style={styles.footer}>
-            <Button variant="outlined" label="Cancel" onPress={close} />
+            <Button variant="outlined" label="Cancel" onPress={closeScreen} />
           </View>
         </>
       )}
-      {preview.phase === 'failed' && <FailureState error={preview.error} onClose={close} />}
+      {preview.phase === 'failed' && <FailureState error={preview.error} onClose={closeScreen} />}
       {'attachment' in preview && (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
           {preview.phase === 'ready' ? (

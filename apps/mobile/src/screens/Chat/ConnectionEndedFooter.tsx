@@ -8,7 +8,7 @@ import { useChat } from './chatContext';
 
 const TITLE = 'This connection has ended';
 
-/** The footer does not scroll, and it must leave room for the messages. */
+/** The footer does not scroll, and it must leave space for the messages. */
 const MAX_FOOTER_FONT_SCALE = 1.4;
 
 /** Replaces the composer once the relay has reported that the pairing no longer exists. */

@@ -27,7 +27,7 @@ export function ZoomableImage({ uri, size, onError }: ZoomableImageProps): React
   const frame = useSharedValue({ width: 0, height: 0 });
   const zoom = useSharedValue(NO_ZOOM);
 
-  function constrain(nextZoom: Zoom): Zoom {
+  function constrainToFrame(nextZoom: Zoom): Zoom {
     'worklet';
     return constrainZoom(nextZoom, frame.get(), aspectRatio);
   }
@@ -35,21 +35,25 @@ export function ZoomableImage({ uri, size, onError }: ZoomableImageProps): React
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) =>
       zoom.set(
-        constrain(zoomAround(zoom.get(), frame.get(), { x: focalX, y: focalY }, scaleChange)),
+        constrainToFrame(
+          zoomAround(zoom.get(), frame.get(), { x: focalX, y: focalY }, scaleChange),
+        ),
       ),
   });
   const drag = usePanGesture({
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();
-      zoom.set(constrain({ scale, x: x + changeX, y: y + changeY }));
+      zoom.set(constrainToFrame({ scale, x: x + changeX, y: y + changeY }));
     },
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) => {
-      const zoomedIn = constrain(zoomAround(NO_ZOOM, frame.get(), { x, y }, DOUBLE_TAP_SCALE));
+      const zoomedIn = constrainToFrame(
+        zoomAround(NO_ZOOM, frame.get(), { x, y }, DOUBLE_TAP_SCALE),
+      );
       zoom.set(
         withTiming(zoom.get().scale > 1 ? NO_ZOOM : zoomedIn, { duration: durationsMs.entrance }),
       );

@@ -50,7 +50,7 @@ export function createComposerStore(
       set({ draft: storedDraft + get().draft });
     }
 
-    async function dropQuoteIfGone(id: string): Promise<void> {
+    async function clearQuoteIfDeleted(id: string): Promise<void> {
       const [original] = await services.messages.getMessages(contactId, [id]).catch(() => []);
       if (!original && get().reply?.id === id) set({ reply: { id, quote: null } });
     }
@@ -58,7 +58,7 @@ export function createComposerStore(
     function handleMessagesChanged(event: { contactId: string; ids: string[] }): void {
       const { reply } = get();
       if (reply && event.contactId === contactId && event.ids.includes(reply.id)) {
-        void dropQuoteIfGone(reply.id);
+        void clearQuoteIfDeleted(reply.id);
       }
     }
 
@@ -108,7 +108,7 @@ export function createComposerStore(
           get().setDraft(draft + get().draft);
           saveChangedDraft();
           set({ reply: get().reply ?? reply });
-          if (reply) void dropQuoteIfGone(reply.id);
+          if (reply) void clearQuoteIfDeleted(reply.id);
           throw error;
         }
       },

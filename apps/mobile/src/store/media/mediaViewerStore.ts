@@ -31,25 +31,25 @@ export function createMediaViewerStore(
   let openedMedia: OpenedMedia | null = null;
 
   return createStore<MediaViewerState>((set, get) => {
-    const revoke = (): void => set({ viewing: { phase: 'revoked' }, message: null });
+    const revokeViewing = (): void => set({ viewing: { phase: 'revoked' }, message: null });
 
     function setViewing(viewing: Viewing): void {
       if (get().viewing.phase !== 'revoked') set({ viewing });
     }
 
-    const fail = (error: unknown): void => setViewing({ phase: 'failed', error });
+    const setFailure = (error: unknown): void => setViewing({ phase: 'failed', error });
 
     async function readMessage(): Promise<void> {
       const [message] = await services.messages.getMessages(key.contactId, [key.id]);
       if (message?.media) set({ message });
-      else revoke();
+      else revokeViewing();
     }
 
     async function openFile(): Promise<void> {
       openedMedia = await services.media.openMedia(key, {
         signal,
         onProgress: (progress) => setViewing({ phase: 'opening', progress }),
-        onRevoked: revoke,
+        onRevoked: revokeViewing,
       });
       if (signal.aborted) await openedMedia.close();
       else setViewing({ phase: 'open', file: openedMedia });
@@ -57,7 +57,7 @@ export function createMediaViewerStore(
 
     function handleMessagesChanged(event: { contactId: string; ids: string[] }): void {
       if (event.contactId === key.contactId && event.ids.includes(key.id))
-        readMessage().catch(fail);
+        readMessage().catch(setFailure);
     }
 
     return {
@@ -66,7 +66,7 @@ export function createMediaViewerStore(
 
       start() {
         services.events.on('messagesChanged', handleMessagesChanged);
-        readMessage().then(openFile).catch(fail);
+        readMessage().then(openFile).catch(setFailure);
         return () => {
           services.events.off('messagesChanged', handleMessagesChanged);
           controller.abort();
@@ -74,7 +74,7 @@ export function createMediaViewerStore(
         };
       },
 
-      reportUnplayable: () => fail(new AttachmentError('unplayable')),
+      reportUnplayable: () => setFailure(new AttachmentError('unplayable')),
 
       async openWithAnotherApp() {
         const media = get().message?.media;

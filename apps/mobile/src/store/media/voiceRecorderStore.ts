@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
 
 /** A shorter hold is a tap. */
-export const MIN_RECORDING_MS = 700;
+const MIN_RECORDING_MS = 700;
 const LIVE_LEVEL_COUNT = 48;
 
 export type StopReason = 'limit' | 'interruption' | 'sendFailure';

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import type { Timer } from '../../../model/timer';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 
-/** With larger text, the label would leave no room for the input. */
+/** With larger text, the label would leave no space for the input. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface TimerButtonProps {

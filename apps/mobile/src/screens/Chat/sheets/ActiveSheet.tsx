@@ -24,11 +24,11 @@ export function ActiveSheet({ sheet, contact, onClose }: ActiveSheetProps): Reac
     messages.find(({ id }) => id === messageId && !removedIds.has(id)),
   );
 
-  // A sheet that shows a message's content goes with that message.
-  const isMessageGone = messageId !== null && message === undefined;
+  // A sheet that shows a message's content closes with that message.
+  const isMessageDeleted = messageId !== null && message === undefined;
   useEffect(() => {
-    if (isMessageGone) onClose();
-  }, [isMessageGone, onClose]);
+    if (isMessageDeleted) onClose();
+  }, [isMessageDeleted, onClose]);
 
   switch (sheet.type) {
     case 'menu':
