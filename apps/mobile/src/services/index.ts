@@ -27,5 +27,5 @@ export interface Services {
   media: MediaService;
   subscription: SubscriptionService;
   appLock: AppLock;
-  relayData: { fetchSummary(): Promise<DeviceReport> };
+  relayData: { fetchReport(): Promise<DeviceReport> };
 }

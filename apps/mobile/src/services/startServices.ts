@@ -123,7 +123,7 @@ async function connectServices(context: ServiceContext): Promise<RunningServices
       media: withSystemPrompts(media, appLock),
       subscription,
       appLock,
-      relayData: { fetchSummary: () => http.getDevice() },
+      relayData: { fetchReport: () => http.getDevice() },
     },
     handleWake: () => handleWake(syncServices),
     async stop() {

@@ -17,7 +17,7 @@ export function useRelayReport(): { status: RelayReportStatus; refresh: () => vo
 
   useEffect(() => {
     let isCurrent = true;
-    relayData.fetchSummary().then(
+    relayData.fetchReport().then(
       (report) => isCurrent && setStatus({ kind: 'ready', report }),
       () => isCurrent && setStatus({ kind: 'failed' }),
     );
