@@ -1,12 +1,6 @@
 import { PAGE_SIZE } from '../src/services/messages/history';
 import { expect, test, type Device } from './harness/fixtures';
 
-async function sendNumberedTexts(device: Device, count: number): Promise<void> {
-  for (let number = 1; number <= count; number++) {
-    await device.send(`Message ${number}.`);
-  }
-}
-
 async function scrollList(device: Device, deltaY: number): Promise<void> {
   await device.getTestId('message-list').hover();
   await device.page.mouse.wheel(0, deltaY);
@@ -18,7 +12,7 @@ test('a backlog that arrives in an open chat stops at its first message', async 
   await joiner.setTimer('1 hour');
   await joiner.send('Send me the list');
   await joiner.configure({ appState: 'background' });
-  await sendNumberedTexts(initiator, 20);
+  await initiator.sendNumberedTexts(20);
 
   await joiner.configure({ appState: 'active' });
 
@@ -35,7 +29,7 @@ test('a backlog that arrives in an empty chat stops at its first message', async
   pair: { initiator, joiner },
 }) => {
   await joiner.configure({ appState: 'background' });
-  await sendNumberedTexts(initiator, 20);
+  await initiator.sendNumberedTexts(20);
 
   await joiner.configure({ appState: 'active' });
 
@@ -47,7 +41,7 @@ test('a new message does not move a list that the user has scrolled up', async (
   pair: { initiator, joiner },
 }) => {
   await initiator.setTimer('1 hour');
-  await sendNumberedTexts(initiator, 16);
+  await initiator.sendNumberedTexts(16);
   await scrollList(initiator, -2000);
   await expect(initiator.getBubble('Message 1.')).toBeInViewport();
 
@@ -62,7 +56,7 @@ test('scrolling up loads older pages until the start of the chat', async ({
 }) => {
   test.slow();
   await joiner.kill();
-  await sendNumberedTexts(initiator, PAGE_SIZE + 10);
+  await initiator.sendNumberedTexts(PAGE_SIZE + 10);
   await initiator.tap('Back');
   await initiator.openChat('Wren');
   await expect(initiator.getBubble(`Message ${PAGE_SIZE + 10}.`)).toBeInViewport();
@@ -79,7 +73,7 @@ test('a short chat shows every message when it is opened again', async ({
   pair: { initiator },
 }) => {
   await initiator.setTimer('1 hour');
-  await sendNumberedTexts(initiator, 8);
+  await initiator.sendNumberedTexts(8);
   await initiator.tap('Back');
 
   await initiator.openChat('Wren');
@@ -90,7 +84,7 @@ test('a short chat shows every message when it is opened again', async ({
 
 test('the list stays at its end after a message is removed', async ({ pair: { initiator } }) => {
   await initiator.setTimer('1 hour');
-  await sendNumberedTexts(initiator, 14);
+  await initiator.sendNumberedTexts(14);
 
   await initiator.longPress('Message 12.');
   await initiator.tap('Delete for me');

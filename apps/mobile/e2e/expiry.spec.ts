@@ -85,9 +85,7 @@ test('a chat with 40 unread messages opens at the first and reads only those on 
   pair: { initiator, joiner },
 }) => {
   await joiner.tap('Back');
-  for (let number = 1; number <= 40; number++) {
-    await initiator.send(`Message ${number}.`);
-  }
+  await initiator.sendNumberedTexts(40);
   await expect(joiner.getText('40 new messages')).toBeVisible();
 
   await joiner.openChat('Kite');

@@ -11,7 +11,7 @@ import {
   readMediaFixture,
   sendFile,
   sendVoiceMessage,
-} from './mediaHelpers';
+} from './harness/media';
 
 /** Noise does not compress, so 10 s at a constant 17 Mbit/s make a file just over 20 MiB. */
 const LARGE_VIDEO_OPTIONS = [

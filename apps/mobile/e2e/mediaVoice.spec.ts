@@ -1,6 +1,6 @@
 import { MAX_VOICE_DURATION_MS } from '../src/model/media';
 import { expect, test } from './harness/fixtures';
-import { holdMicrophone, sendVoiceMessage, waitForRecordedSeconds } from './mediaHelpers';
+import { holdMicrophone, sendVoiceMessage, waitForRecordedSeconds } from './harness/media';
 
 test('a voice message arrives, plays to its end, and only then counts down', async ({
   pair: { initiator, joiner },
@@ -17,9 +17,9 @@ test('a voice message arrives, plays to its end, and only then counts down', asy
 });
 
 test('sliding left discards the recording', async ({ pair: { initiator } }) => {
-  const slide = await holdMicrophone(initiator, 1);
+  const dragPointer = await holdMicrophone(initiator, 1);
 
-  await slide(-160, 0);
+  await dragPointer(-160, 0);
   await initiator.page.mouse.up();
 
   await expect(initiator.getTestId('recording-duration')).toBeHidden();
@@ -28,9 +28,9 @@ test('sliding left discards the recording', async ({ pair: { initiator } }) => {
 });
 
 test('sliding up keeps recording until Send', async ({ pair: { initiator, joiner } }) => {
-  const slide = await holdMicrophone(initiator, 1);
+  const dragPointer = await holdMicrophone(initiator, 1);
 
-  await slide(0, -120);
+  await dragPointer(0, -120);
   await initiator.page.mouse.up();
   await expect(initiator.getControl('Discard recording')).toBeVisible();
   await waitForRecordedSeconds(initiator, 3);

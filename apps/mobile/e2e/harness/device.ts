@@ -210,6 +210,13 @@ export class Device {
     await expect(this.getBubble(text)).toBeVisible();
   }
 
+  /** Sends "Message 1." to "Message `count`.". */
+  async sendNumberedTexts(count: number): Promise<void> {
+    for (let number = 1; number <= count; number++) {
+      await this.send(`Message ${number}.`);
+    }
+  }
+
   /** Sends `text` and waits until `recipient`, whose chat is open, has read it. */
   async sendUntilRead(text: string, recipient: Device): Promise<void> {
     await this.send(text);

@@ -105,22 +105,25 @@ test('unread backlog', async ({ pair: { initiator, joiner } }) => {
 
 test('long, right-to-left and emoji text', async ({ createDevice }) => {
   test.slow();
-  const [first, second] = await Promise.all([createDevice(LONG_NAME), createDevice(ARABIC_NAME)]);
-  await first.pairWith(second);
-  await first.setTimer('7 days');
-  await second.setTimer('1 day');
-  await first.send(
+  const [initiator, joiner] = await Promise.all([
+    createDevice(LONG_NAME),
+    createDevice(ARABIC_NAME),
+  ]);
+  await initiator.pairWith(joiner);
+  await initiator.setTimer('7 days');
+  await joiner.setTimer('1 day');
+  await initiator.send(
     'Donaudampfschifffahrtselektrizitätenhauptbetriebswerkbauunterbeamtengesellschaft',
   );
-  await second.send('سأصل إلى المحطة بعد عشر دقائق، هل ما زلت هناك؟');
-  await first.longPress('سأصل');
-  await first.tap('Reply');
-  await first.send('👍🏽 👨‍👩‍👧‍👦 ⚓ 我在桥边等你');
-  await captureVariants(first, 'chat-right-to-left');
+  await joiner.send('سأصل إلى المحطة بعد عشر دقائق، هل ما زلت هناك؟');
+  await initiator.longPress('سأصل');
+  await initiator.tap('Reply');
+  await initiator.send('👍🏽 👨‍👩‍👧‍👦 ⚓ 我在桥边等你');
+  await captureVariants(initiator, 'chat-right-to-left');
 
-  await second.getField('Message').fill('A line that is long enough to wrap. '.repeat(280));
-  await expect(second.getText(/^The limit is/)).toBeVisible();
-  await captureVariants(second, 'chat-too-long');
+  await joiner.getField('Message').fill('A line that is long enough to wrap. '.repeat(280));
+  await expect(joiner.getText(/^The limit is/)).toBeVisible();
+  await captureVariants(joiner, 'chat-too-long');
 });
 
 test('ended connection', async ({ pair: { initiator, joiner } }) => {

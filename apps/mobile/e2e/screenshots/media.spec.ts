@@ -11,7 +11,7 @@ import {
   sendFile,
   sendVoiceMessage,
   type TestFile,
-} from '../mediaHelpers';
+} from '../harness/media';
 import { captureVariants } from './variants';
 
 const LANDSCAPE_SVG = `
@@ -101,9 +101,9 @@ test('recording', async ({ pair: { initiator } }) => {
   await initiator.tap('Not now');
   await initiator.configure({ deniedPermissions: [] });
 
-  const slide = await holdMicrophone(initiator, 3);
+  const dragPointer = await holdMicrophone(initiator, 3);
   await initiator.captureScreenshot('chat-recording');
-  await slide(0, -120);
+  await dragPointer(0, -120);
   await initiator.page.mouse.up();
   await initiator.captureScreenshot('chat-recording-locked');
   await initiator.configure({ appState: 'background' });

@@ -68,9 +68,12 @@ test('paired', async ({ createDevice }) => {
 });
 
 test('paired with long and right-to-left names', async ({ createDevice }) => {
-  const [long, arabic] = await Promise.all([createDevice(LONG_NAME), createDevice(ARABIC_NAME)]);
-  await arabic.enterCode(await long.createCode());
-  await expect(long.getControl('Open chat')).toBeVisible();
-  await long.captureScreenshot('paired-right-to-left');
-  await arabic.captureScreenshot('paired-long-name');
+  const [initiator, joiner] = await Promise.all([
+    createDevice(LONG_NAME),
+    createDevice(ARABIC_NAME),
+  ]);
+  await joiner.enterCode(await initiator.createCode());
+  await expect(initiator.getControl('Open chat')).toBeVisible();
+  await initiator.captureScreenshot('paired-right-to-left');
+  await joiner.captureScreenshot('paired-long-name');
 });

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { expect, test, type Device } from './harness/fixtures';
+import { expect, test, type Device } from './fixtures';
 
 export interface TestFile {
   name: string;
@@ -13,7 +13,7 @@ export interface TestFile {
 type AttachOption = 'Choose photo' | 'Choose video' | 'Document';
 
 export async function readMediaFixture(name: string, mimeType: string): Promise<TestFile> {
-  const buffer = await readFile(path.resolve(__dirname, '../test/fixtures/media', name));
+  const buffer = await readFile(path.resolve(__dirname, '../../test/fixtures/media', name));
   return { name, mimeType, buffer };
 }
 
@@ -43,7 +43,7 @@ export async function sendFile(device: Device, option: AttachOption, file: TestF
   await expect(device.getControl('Chat menu')).toBeVisible({ timeout: 60_000 });
 }
 
-/** Holds the microphone until the recorder shows `seconds`. Returns a function that slides. */
+/** Holds the microphone until the recorder shows `seconds`. Returns a function that drags. */
 export async function holdMicrophone(device: Device, seconds: number) {
   const { page } = device;
   const microphone = device.getControl('Record voice message');
