@@ -5,21 +5,24 @@ then pairing rows by ID, then envelope and media rows.
 """
 
 from base64 import b64decode, b64encode
+from collections.abc import Awaitable, Callable
 from enum import IntEnum
 from functools import partial
-from typing import Any
+from typing import Any, TypeVar
 
 import asyncpg
 from sqlalchemy import BigInteger, Dialect, LargeBinary, MetaData, Text, TypeDecorator, func, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import NullPool
 
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_SECONDS = 30
@@ -47,6 +50,9 @@ BATCH_SESSION_SETTINGS = {
 }
 
 DeviceIdText = Text(collation="C")
+
+Result = TypeVar("Result")
+Operation = Callable[[AsyncConnection], Awaitable[Result]]
 
 
 class LockSpace(IntEnum):
@@ -100,26 +106,67 @@ def create_engine(
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(open_connection, url, session_settings),
-        max_overflow=0,
-        pool_timeout=CONNECT_TIMEOUT_SECONDS,
         hide_parameters=True,
         **options,
     )
 
 
-class Database:
-    def __init__(self, url: str, pool_size: int) -> None:
-        self._engine = create_engine(url, pool_size=pool_size, pool_pre_ping=True)
-        self.begin = async_sessionmaker(self._engine, expire_on_commit=False).begin
-        # Storing, pulling, deleting and forwarding each run one statement at a time. With a pool of
-        # their own, they never wait behind HTTP requests.
-        self.batch_engine = create_engine(
-            url, BATCH_SESSION_SETTINGS, pool_size=4, isolation_level="AUTOCOMMIT"
-        )
+class BatchConnection:
+    """A connection for one background task, which then never waits behind HTTP requests.
+
+    It stays open between statements, because a pool checkout costs half as much as a statement.
+    """
+
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
+        self._connection: AsyncConnection | None = None
+
+    async def execute(self, operation: Operation[Result]) -> Result:
+        if self._connection is None:
+            self._connection = await self._engine.connect()
+        try:
+            return await operation(self._connection)
+        except Exception:
+            await self.close()
+            raise
+
+    async def execute_with_retry(self, operation: Operation[Result]) -> Result:
+        """For an idempotent `operation`. The first attempt after a database restart fails."""
+        try:
+            return await self.execute(operation)
+        except DATABASE_ERRORS:
+            return await self.execute(operation)
 
     async def close(self) -> None:
+        connection, self._connection = self._connection, None
+        if connection is not None:
+            await connection.close()
+
+
+class Database:
+    def __init__(self, url: str, pool_size: int) -> None:
+        self._engine = create_engine(
+            url,
+            pool_size=pool_size,
+            max_overflow=0,
+            pool_timeout=CONNECT_TIMEOUT_SECONDS,
+            pool_pre_ping=True,
+        )
+        self.begin = async_sessionmaker(self._engine, expire_on_commit=False).begin
+        self._batch_engine = create_engine(
+            url, BATCH_SESSION_SETTINGS, poolclass=NullPool, isolation_level="AUTOCOMMIT"
+        )
+        self._batch_connections: list[BatchConnection] = []
+
+    def create_batch_connection(self) -> BatchConnection:
+        connection = BatchConnection(self._batch_engine)
+        self._batch_connections.append(connection)
+        return connection
+
+    async def close(self) -> None:
+        for connection in self._batch_connections:
+            await connection.close()
         await self._engine.dispose()
-        await self.batch_engine.dispose()
 
 
 async def lock_devices(session: AsyncSession, *device_ids: str) -> None:

@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import secrets
+from functools import partial
 
 from mayfly_relay.batching import MAX_QUEUE_SIZE, take_batch
 from mayfly_relay.database import Database
@@ -22,7 +23,7 @@ class EnvelopeDelivery:
 
     def __init__(self, database: Database, sockets: SocketRegistry, push: PushService) -> None:
         self.process_id = secrets.token_hex(8)
-        self._database = database
+        self._connection = database.create_batch_connection()
         self._sockets = sockets
         self._push = push
         self._forward_queue: asyncio.Queue[EnvelopeKey] = asyncio.Queue(MAX_QUEUE_SIZE)
@@ -57,13 +58,14 @@ class EnvelopeDelivery:
                     self._sockets.close_device_transports(key.recipient_id)
 
     async def _forward_envelopes(self, keys: list[EnvelopeKey]) -> None:
-        async with self._database.batch_engine.connect() as connection:
-            envelopes = await repository.get_envelopes(connection, keys)
-            for envelope in envelopes:
-                await self._emit_envelope(envelope)
-            if self._push.is_enabled:
-                recipient_ids = filter(self._sockets.has_device, {key.recipient_id for key in keys})
-                await notify(connection, Channel.ENVELOPES_FORWARDED, *recipient_ids)
+        read_envelopes = partial(repository.get_envelopes, keys=keys)
+        for envelope in await self._connection.execute_with_retry(read_envelopes):
+            await self._emit_envelope(envelope)
+        if self._push.is_enabled:
+            recipient_ids = filter(self._sockets.has_device, {key.recipient_id for key in keys})
+            await self._connection.execute(
+                lambda connection: notify(connection, Channel.ENVELOPES_FORWARDED, *recipient_ids)
+            )
 
     async def _emit_envelope(self, envelope: Envelope) -> None:
         await self._sockets.emit(envelope.recipient_id, "envelope:new", envelope.model_dump())

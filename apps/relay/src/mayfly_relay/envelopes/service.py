@@ -1,9 +1,6 @@
 import asyncio
-from collections.abc import Awaitable, Callable, Sequence
+from collections.abc import Sequence
 from functools import partial
-from typing import TypeVar
-
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mayfly_relay.batching import Batcher
 from mayfly_relay.clock import SECOND_MS, Clock
@@ -25,19 +22,15 @@ REFUSAL_BY_OUTCOME = {
     StoreOutcome.QUEUE_FULL: RefusalCode.QUEUE_FULL,
 }
 
-Result = TypeVar("Result")
-Operation = Callable[[AsyncConnection], Awaitable[Result]]
-
 
 class EnvelopeService:
-    """Batch statements are idempotent, so each is retried once: the first use of a pooled
-    connection after a database restart always fails."""
-
     def __init__(
         self, settings: Settings, clock: Clock, database: Database, delivery: EnvelopeDelivery
     ) -> None:
         self._clock = clock
-        self._database = database
+        self._store_connection = database.create_batch_connection()
+        self._pull_connection = database.create_batch_connection()
+        self._delete_connection = database.create_batch_connection()
         self._delivery = delivery
         self._quota = QueueQuota(settings.max_queued_envelopes, settings.max_queued_bytes)
         self._send_rate = RateLimiter(
@@ -89,9 +82,9 @@ class EnvelopeService:
             process_id=self._delivery.process_id,
         )
         try:
-            return await self._execute_once(store)
+            return await self._store_connection.execute(store)
         except DATABASE_ERRORS:
-            outcomes = await self._execute_once(store)
+            outcomes = await self._store_connection.execute(store)
         # The failed attempt may have committed, and then its envelopes still need delivering.
         return [
             StoreOutcome.STORED if outcome is StoreOutcome.DUPLICATE else outcome
@@ -100,21 +93,13 @@ class EnvelopeService:
 
     async def _pull_batch(self, queries: list[PageQuery]) -> list[PullAck]:
         now = self._clock.get_time_ms()
-        return await self._execute_with_retry(
+        return await self._pull_connection.execute_with_retry(
             partial(repository.get_oldest_pages, queries=queries, now=now)
         )
 
     async def _delete_batch(self, requests: list[list[EnvelopeKey]]) -> list[None]:
         keys = [key for request in requests for key in request]
-        await self._execute_with_retry(partial(repository.delete_envelopes, keys=keys))
+        await self._delete_connection.execute_with_retry(
+            partial(repository.delete_envelopes, keys=keys)
+        )
         return [None] * len(requests)
-
-    async def _execute_with_retry(self, operation: Operation[Result]) -> Result:
-        try:
-            return await self._execute_once(operation)
-        except DATABASE_ERRORS:
-            return await self._execute_once(operation)
-
-    async def _execute_once(self, operation: Operation[Result]) -> Result:
-        async with self._database.batch_engine.connect() as connection:
-            return await operation(connection)
