@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../src/model/timer';
 import { expect, test } from './harness/fixtures';
+import { createDocument, pickFile } from './harness/media';
 import { isTextStored } from './harness/storage';
 
 test('a reply written offline quotes its original after a restart', async ({
@@ -46,6 +47,17 @@ test('a swipe starts a reply', async ({ pair: { initiator, joiner } }) => {
   await joiner.page.mouse.down();
   await joiner.page.mouse.move(x + 130, y + 10, { steps: 4 });
   await joiner.page.mouse.up();
+
+  await expect(joiner.getControl('Cancel reply')).toBeVisible();
+});
+
+test('closing an attachment preview keeps the reply', async ({ pair: { initiator, joiner } }) => {
+  await initiator.sendUntilRead('Where do we meet?', joiner);
+  await joiner.longPress('Where do we meet?');
+  await joiner.tap('Reply');
+  await pickFile(joiner, 'Document', createDocument('map.pdf', 'map'));
+
+  await joiner.tap('Close');
 
   await expect(joiner.getControl('Cancel reply')).toBeVisible();
 });

@@ -15,6 +15,8 @@ export type ServiceEvents = {
   contactsChanged: { contactIds: string[] };
   /** Inserted, updated or deleted. Includes replies whose quote changed, and media progress. */
   messagesChanged: { contactId: string; ids: string[] };
+  /** The user's voice message or attachment has been committed for sending. */
+  mediaQueued: { contactId: string };
   /** A peer has claimed one of this device's codes. */
   paired: { contactId: string; code: string };
   connectionChanged: ConnectionStatus;

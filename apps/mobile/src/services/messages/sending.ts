@@ -55,7 +55,7 @@ function parseBody(input: string, maxLength: number): string | null {
 }
 
 export function createMessageSending(
-  { database }: ServiceContext,
+  { database, events }: ServiceContext,
   subscription: Pick<SubscriptionService, 'canSend'>,
 ): MessageSending {
   async function findSendableContact(reader: Reader, contactId: string) {
@@ -103,15 +103,17 @@ export function createMessageSending(
         await updateContact(transaction, contactId, 'draft', '');
       }),
 
-    sendMedia: ({ contactId, kind, caption, replyToId, media }) =>
-      database.write(async (transaction) => {
+    async sendMedia({ contactId, kind, caption, replyToId, media }) {
+      await database.write(async (transaction) => {
         const body = parseBody(caption ?? '', MAX_CAPTION_LENGTH);
         const content = { contactId, kind, body, replyToId };
         const message = await insertOutgoingMessage(transaction, content);
         // A thumbnail would show the picture without starting the timer.
         const thumbnail = message.timer === 'afterRead' ? null : media.thumbnail;
         await insertMedia(transaction, message, { ...media, thumbnail }, 'uploading');
-      }),
+      });
+      events.emit('mediaQueued', { contactId });
+    },
 
     completeUpload: (key) =>
       database.write(async (transaction) => {

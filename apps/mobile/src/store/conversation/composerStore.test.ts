@@ -1,4 +1,5 @@
 import { createConversation } from '../../../test/createTestEnvironment';
+import { sendFile } from '../../../test/integration/mediaActions';
 import { DAY_MS } from '../../model/timer';
 import { createComposerStore } from './composerStore';
 
@@ -32,6 +33,16 @@ describe('composer store', () => {
     sender.platform.appState.setState('background');
 
     expect(await readStoredDraft()).toBe('Half a thought');
+  });
+
+  it('clears the reply once an attachment is sent', async () => {
+    const conversation = await openComposer();
+    const { environment, composer, store, sender, recipientId } = conversation;
+    composer.startReply(await environment.sendText(sender, recipientId, 'original'));
+
+    await sendFile(conversation, { bytes: new Uint8Array(1) });
+
+    expect(store.getState().reply).toBeNull();
   });
 
   it('sends once on a double tap', async () => {

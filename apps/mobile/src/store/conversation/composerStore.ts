@@ -62,17 +62,23 @@ export function createComposerStore(
       }
     }
 
+    function handleMediaQueued(event: { contactId: string }): void {
+      if (event.contactId === contactId) set({ reply: null });
+    }
+
     return {
       draft: '',
       reply: null,
 
       start() {
         services.events.on('messagesChanged', handleMessagesChanged);
+        services.events.on('mediaQueued', handleMediaQueued);
         // The system can kill the process at any time after the app leaves the foreground.
         const unsubscribeFromAppState = appState.onChange(saveChangedDraft);
         void loadDraft();
         return () => {
           services.events.off('messagesChanged', handleMessagesChanged);
+          services.events.off('mediaQueued', handleMediaQueued);
           unsubscribeFromAppState();
           saveChangedDraft();
         };

@@ -43,11 +43,6 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
     jumpToLatest();
   }
 
-  function handleVoiceSent(): void {
-    cancelReply();
-    handleSent();
-  }
-
   async function sendText(): Promise<void> {
     if (await sendDraft()) handleSent();
   }
@@ -78,7 +73,7 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
         {hasText && !isRecorderOpen ? (
           <SendButton disabled={isTooLong} onPress={() => void sendText().catch(reportFailure)} />
         ) : (
-          <VoiceRecorder replyToId={replyToId} onSent={handleVoiceSent} />
+          <VoiceRecorder replyToId={replyToId} onSent={handleSent} />
         )}
       </View>
     </View>

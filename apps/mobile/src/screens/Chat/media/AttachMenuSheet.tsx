@@ -28,7 +28,6 @@ function usePickAttachment(): (kind: PickableKind, source: CaptureSource) => Pro
   const { contactId, openSheet, closeSheet, jumpToLatest } = useChat();
   const { pickFile } = useConversationActions();
   const replyToId = useComposerStore((state) => state.reply?.id ?? null);
-  const cancelReply = useComposerStore((state) => state.cancelReply);
   const reportFailure = useReportFailure();
 
   return async (kind, source) => {
@@ -37,7 +36,6 @@ function usePickAttachment(): (kind: PickableKind, source: CaptureSource) => Pro
       const file = await pickFile(kind, source).finally(closeSheet);
       if (file === null) return;
       navigation.navigate('AttachmentPreview', { contactId, kind, file, replyToId });
-      cancelReply();
       jumpToLatest();
     } catch (error) {
       if (isPermissionDenied(error)) openSheet({ type: 'permission', access: source });
