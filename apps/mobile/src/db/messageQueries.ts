@@ -158,6 +158,18 @@ export function listPendingMessages(reader: Reader, contactId: string): Promise<
   );
 }
 
+export function listReplyIds(
+  reader: Reader,
+  contactId: string,
+  originalIds: readonly string[],
+): Promise<string[]> {
+  return reader.selectValues(
+    `SELECT id FROM messages INDEXED BY messages_by_original
+     WHERE contact_id = ? AND reply_to_id ${IN_JSON_ARRAY} AND reply_to_id IS NOT NULL`,
+    [contactId, JSON.stringify(originalIds)],
+  );
+}
+
 export async function hasUnreadMessages(reader: Reader): Promise<boolean> {
   const row = await reader.selectRow(
     `SELECT 1 FROM messages INDEXED BY messages_unread

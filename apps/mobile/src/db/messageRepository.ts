@@ -2,6 +2,7 @@ import type { Message, MessageKey, MessageStatus, Reaction } from '../model/mess
 import { TIMER_DURATIONS_MS } from '../model/timer';
 import type { SqlValue } from '../platform';
 import { insertTombstones } from './tombstoneRepository';
+import { listReplyIds } from './messageQueries';
 import { IN_JSON_ARRAY, type Transaction } from './transaction';
 
 export type NewMessage = Omit<
@@ -41,12 +42,10 @@ export async function recordQuoteChanges(
   contactId: string,
   originalIds: readonly string[],
 ): Promise<void> {
-  const replyIds = await transaction.selectValues<string>(
-    `SELECT id FROM messages INDEXED BY messages_by_original
-     WHERE contact_id = ? AND reply_to_id ${IN_JSON_ARRAY} AND reply_to_id IS NOT NULL`,
-    [contactId, JSON.stringify(originalIds)],
+  transaction.changes.addMessages(
+    contactId,
+    await listReplyIds(transaction, contactId, originalIds),
   );
-  transaction.changes.addMessages(contactId, replyIds);
 }
 
 /** Returns false, and changes nothing, if the conversation already has a message with this ID. */

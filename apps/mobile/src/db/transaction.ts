@@ -54,6 +54,9 @@ export class Transaction extends Reader {
   }
 }
 
+/** SQLite's value for no LIMIT. */
+export const NO_LIMIT = -1;
+
 /** Matches the values of one JSON array parameter, so that a list of any length is one binding. */
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 

@@ -22,6 +22,16 @@ export interface MessageKey {
   id: string;
 }
 
+export function groupIdsByContact(keys: readonly MessageKey[]): Map<string, string[]> {
+  const idsByContact = new Map<string, string[]>();
+  for (const { contactId, id } of keys) {
+    const ids = idsByContact.get(contactId) ?? [];
+    ids.push(id);
+    idsByContact.set(contactId, ids);
+  }
+  return idsByContact;
+}
+
 /** Read from the original message by each query; a reply stores only `replyToId`. */
 export interface Quote {
   direction: Direction;
@@ -60,4 +70,10 @@ export function compareMessages(first: MessageCursor, second: MessageCursor): nu
     first.senderSeq - second.senderSeq ||
     Number(first.id > second.id) - Number(first.id < second.id)
   );
+}
+
+/** Media is read when it is opened, unless it is missing or damaged and so cannot be opened. */
+export function isReadWhenVisible({ direction, status, media }: Message): boolean {
+  if (direction !== 'in' || status === 'read') return false;
+  return !media || media.transferError === 'missing' || media.transferError === 'damaged';
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, TIMER_DURATIONS_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { setAppState } from './helpers';
+import { getMessage, listTemporaryFiles, sendFile } from './mediaActions';
 
 const MARKER = 'marker-5f1c9d';
 
@@ -193,5 +194,37 @@ describe('expiry in the background', () => {
     await setAppState(environment, recipient, 'active');
 
     expect(recipient.platform.databaseFile.includes(MARKER)).toBe(false);
+  });
+});
+
+describe('a deadline while the disk is full', () => {
+  function failCommit(sql) {
+    if (sql === 'COMMIT') throw new Error('database or disk is full');
+  }
+
+  it('still announces the message, so that an open chat removes it', async () => {
+    const { environment, sender, recipient, senderId, recipientId } =
+      await createConversation('5m');
+    const { id } = await environment.sendText(sender, recipientId, 'hello');
+    const onMessagesChanged = jest.fn();
+    recipient.services.events.on('messagesChanged', onMessagesChanged);
+    recipient.onStatement = failCommit;
+
+    await environment.advance(5 * MINUTE_MS);
+
+    expect(onMessagesChanged).toHaveBeenCalledWith({ contactId: senderId, ids: [id] });
+  });
+
+  it('still deletes the plaintext of an open file', async () => {
+    const conversation = await createConversation('5m');
+    const { environment, recipient } = conversation;
+    const { incomingKey } = await sendFile(conversation, { bytes: new Uint8Array(1) });
+    await recipient.services.media.openMedia(incomingKey);
+    const { expiresAt } = await getMessage(recipient, incomingKey);
+    recipient.onStatement = failCommit;
+
+    await environment.advance(expiresAt + SECOND_MS - recipient.services.clock.getTime());
+
+    expect(listTemporaryFiles(recipient)).toEqual([]);
   });
 });

@@ -188,6 +188,31 @@ describe('a failed download', () => {
   });
 });
 
+describe('missing media on screen', () => {
+  async function showMissingMedia() {
+    const download = await sendToOfflineRecipient();
+    const { environment, recipient, incomingKey } = download;
+    download.relay.purgeMedia();
+    await download.connectRecipient();
+    await recipient.services.messages.markRead(incomingKey.contactId, [incomingKey.id]);
+    await environment.settle();
+    return download;
+  }
+
+  it('no longer counts as unread', async () => {
+    const { recipient } = await showMissingMedia();
+
+    const [contact] = await recipient.services.contacts.listContacts();
+    expect(contact.unreadCount).toBe(0);
+  });
+
+  it('sends no read receipt', async () => {
+    const { sender, outgoingKey } = await showMissingMedia();
+
+    expect((await getMessage(sender, outgoingKey)).status).toBe('delivered');
+  });
+});
+
 describe('a disk that fills during a download', () => {
   async function fillDisk() {
     const download = await sendToOfflineRecipient();

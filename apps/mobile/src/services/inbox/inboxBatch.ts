@@ -5,7 +5,7 @@ import { canEncrypt } from '../../crypto/session';
 import { findContactSettings, updateContact } from '../../db/contactRepository';
 import { recordQuoteChanges } from '../../db/messageRepository';
 import type { Transaction } from '../../db/transaction';
-import type { MessageKey } from '../../model/message';
+import { groupIdsByContact, type MessageKey } from '../../model/message';
 import { parsePayload } from '../messages/payloads';
 import { enqueueReceipts } from '../outbox/enqueue';
 import { SessionCache } from '../pairing/sessionStore';
@@ -42,8 +42,7 @@ export class InboxBatch {
   async finish(): Promise<MessageKey[]> {
     const { transaction, newMessages } = this;
     await this.sessions.save();
-    for (const contactId of new Set(newMessages.map((key) => key.contactId))) {
-      const ids = newMessages.filter((key) => key.contactId === contactId).map(({ id }) => id);
+    for (const [contactId, ids] of groupIdsByContact(newMessages)) {
       await enqueueReceipts(transaction, contactId, { kind: 'delivered', ids });
       await recordQuoteChanges(transaction, contactId, ids);
       await updateContact(transaction, contactId, 'lastActivityAt', transaction.now);

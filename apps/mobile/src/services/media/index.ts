@@ -56,7 +56,6 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
 
   function handleCommit(changes: ChangeSet): void {
     if (!changes.hasMediaWork) return;
-    revocationTask.request();
     transfers.task.request();
     cleanup.localTask.request();
   }
@@ -72,9 +71,11 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       await cleanup.deleteOrphanedFragments().catch(scope.reportError);
       database.events.on('committed', handleCommit);
       events.on('connectionChanged', handleConnectionChange);
+      events.on('contactsChanged', revocationTask.request);
       scope.addCleanup(() => {
         database.events.off('committed', handleCommit);
         events.off('connectionChanged', handleConnectionChange);
+        events.off('contactsChanged', revocationTask.request);
       });
       transfers.task.request();
       cleanup.localTask.request();

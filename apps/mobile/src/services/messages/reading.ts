@@ -2,13 +2,13 @@ import { queueRelayMediaDeletion, setMediaState } from '../../db/mediaRepository
 import { findMessage, findMessages, listOpenedMessages } from '../../db/messageQueries';
 import { recordQuoteChanges, setIncomingOpened, setReadAt } from '../../db/messageRepository';
 import type { Transaction } from '../../db/transaction';
-import type { MessageKey } from '../../model/message';
+import { isReadWhenVisible, type MessageKey } from '../../model/message';
 import type { ServiceContext } from '../context';
 import type { AppLock } from '../identity/appLock';
 import { enqueueControl, enqueueReceipts } from '../outbox/enqueue';
 
 export interface MessageReading {
-  /** For text on screen. Ignored unless the app is active and unlocked. */
+  /** For messages on screen. Ignored unless the app is active and unlocked. */
   markRead(contactId: string, ids: string[]): Promise<void>;
   /** Sets the media `ready` and acknowledges it. */
   completeDownload(key: MessageKey): Promise<void>;
@@ -47,11 +47,18 @@ export function createMessageReading(
     async markRead(contactId, ids) {
       if (platform.appState.getState() !== 'active' || appLock.isLocked()) return;
       await database.write(async (transaction) => {
-        const messages = await findMessages(transaction, contactId, ids);
-        const textIds = messages.filter((message) => !message.media).map(({ id }) => id);
-        const readIds = await setIncomingOpened(transaction, contactId, textIds);
-        await finishReading(transaction, contactId, readIds, transaction.now);
-        await recordQuoteChanges(transaction, contactId, readIds);
+        const readAt = transaction.now;
+        const messages = (await findMessages(transaction, contactId, ids)).filter(
+          isReadWhenVisible,
+        );
+        const textIds = messages.filter(({ media }) => !media).map(({ id }) => id);
+        const lostMediaIds = messages.filter(({ media }) => media).map(({ id }) => id);
+
+        await setIncomingOpened(transaction, contactId, [...textIds, ...lostMediaIds]);
+        await finishReading(transaction, contactId, textIds, readAt);
+        await recordQuoteChanges(transaction, contactId, textIds);
+        // No receipt: the sender must not be told that a file was read which never arrived.
+        await setReadAt(transaction, contactId, lostMediaIds, { direction: 'in', readAt });
       });
     },
 

@@ -8,7 +8,7 @@ import {
   resumeWaitingEntries,
   type OutboxEntry,
 } from '../../db/outboxRepository';
-import type { Transaction } from '../../db/transaction';
+import { NO_LIMIT, type Transaction } from '../../db/transaction';
 import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
@@ -20,9 +20,6 @@ import { sealEntry } from './sealEntry';
 const SEAL_BATCH_SIZE = 10;
 const MAX_BATCHES_IN_FLIGHT = 10;
 const STORAGE_RETRY_DELAY_MS = 2 * SECOND_MS;
-
-/** SQLite's value for no LIMIT. */
-const NO_LIMIT = -1;
 
 interface Attempt {
   entry: OutboxEntry;

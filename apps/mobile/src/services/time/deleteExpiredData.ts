@@ -5,7 +5,7 @@ import { deleteMessages } from '../../db/messageRepository';
 import { listContactIdsWithExpiredKeys } from '../../db/sessionRepository';
 import { deleteExpiredTombstones } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
-import type { MessageStatus } from '../../model/message';
+import { groupIdsByContact, type MessageStatus } from '../../model/message';
 import { removeContact } from '../contacts/removeContact';
 import { insertUndeliveredNotice } from '../messages/notices';
 import { loadSession, saveSession } from '../pairing/sessionStore';
@@ -36,8 +36,7 @@ async function deleteExpiredKeys(transaction: Transaction): Promise<void> {
 
 async function deleteExpiredMessages(transaction: Transaction): Promise<number> {
   const messages = await listExpiredMessages(transaction, BATCH_SIZE);
-  for (const contactId of new Set(messages.map((message) => message.contactId))) {
-    const ids = messages.filter((message) => message.contactId === contactId).map(({ id }) => id);
+  for (const [contactId, ids] of groupIdsByContact(messages)) {
     await deleteMessages(transaction, contactId, ids);
   }
   for (const message of messages) {

@@ -1,4 +1,12 @@
-import { findNextDeadline, shiftFutureTimestamps } from '../../db/expiryRepository';
+import {
+  findNextDeadline,
+  listExpiredContactIds,
+  listExpiredMessages,
+  shiftFutureTimestamps,
+} from '../../db/expiryRepository';
+import { listReplyIds } from '../../db/messageQueries';
+import { NO_LIMIT } from '../../db/transaction';
+import { groupIdsByContact } from '../../model/message';
 import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ServiceContext } from '../context';
@@ -6,6 +14,7 @@ import { enqueueControl } from '../outbox/enqueue';
 import { deleteExpiredData } from './deleteExpiredData';
 
 const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
+const FAILED_SWEEP_INTERVAL_MS = SECOND_MS;
 
 /** Deletes expired data at each deadline, every SWEEP_INTERVAL_MS and when the app state changes. */
 export class Sweeper {
@@ -48,12 +57,31 @@ export class Sweeper {
   }
 
   private async deleteInBatches(): Promise<void> {
-    const { database, identity, platform } = this.context;
-    while (await database.write((transaction) => deleteExpiredData(transaction, identity))) {
-      await yieldToUi(platform.appState);
+    const { database, identity, platform, scope } = this.context;
+    try {
+      while (await database.write((transaction) => deleteExpiredData(transaction, identity))) {
+        await yieldToUi(platform.appState);
+      }
+      this.sweepTask.requestAfter(SWEEP_INTERVAL_MS);
+      this.deadlineTask.request();
+    } catch (error) {
+      scope.reportError(error);
+      await this.announceExpiredData();
+      this.sweepTask.requestAfter(FAILED_SWEEP_INTERVAL_MS);
     }
-    this.sweepTask.requestAfter(SWEEP_INTERVAL_MS);
-    this.deadlineTask.request();
+  }
+
+  /** A full disk fails the sweep. Listeners then read again, and every query omits expired rows. */
+  private async announceExpiredData(): Promise<void> {
+    const { database, events } = this.context;
+    const messages = await database.read((reader) => listExpiredMessages(reader, NO_LIMIT));
+    const contactIds = new Set(await database.read(listExpiredContactIds));
+    for (const [contactId, ids] of groupIdsByContact(messages)) {
+      const replyIds = await database.read((reader) => listReplyIds(reader, contactId, ids));
+      events.emit('messagesChanged', { contactId, ids: [...ids, ...replyIds] });
+      contactIds.add(contactId);
+    }
+    if (contactIds.size > 0) events.emit('contactsChanged', { contactIds: [...contactIds] });
   }
 
   private async scheduleNextDeadline(): Promise<void> {

@@ -1,8 +1,7 @@
 import type { PickableKind } from '../../model/attachment';
-import type { Message, Reaction } from '../../model/message';
+import { isReadWhenVisible, type Message, type Reaction } from '../../model/message';
 import type { CaptureSource, PickedFile } from '../../platform';
 import type { Services } from '../../services';
-import { isReadWhenVisible } from './messageWindow';
 
 /** Commands on one conversation. Their results reach the list through `messagesChanged`. */
 export interface ConversationActions {

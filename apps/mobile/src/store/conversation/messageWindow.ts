@@ -30,12 +30,3 @@ export function mergeMessages(range: MessageWindow, updates: Message[]): Message
     ...updates.filter((message) => isInRange(range, message)),
   ].sort(compareMessages);
 }
-
-/** Media is not included: it is read when it is opened. */
-export function isReadWhenVisible(message: Message): boolean {
-  return (
-    message.direction === 'in' &&
-    message.status !== 'read' &&
-    (message.kind === 'text' || message.kind === 'unsupported')
-  );
-}

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ListItem } from '../../../store/conversation/listItems';
-import { isReadWhenVisible } from '../../../store/conversation/messageWindow';
+import { isReadWhenVisible } from '../../../model/message';
 
 const END_THRESHOLD = 64;
 
