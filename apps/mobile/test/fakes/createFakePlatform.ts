@@ -2,16 +2,7 @@ import initSqlJs from 'sql.js';
 
 import { createSqlJsDriver, type DatabaseFileStore } from '../../dev/sqlJsDatabase';
 import type { DatabaseDriver, Platform } from '../../src/platform';
-import {
-  FakeAppState,
-  FakeAuthenticator,
-  FakeClipboard,
-  FakeNetwork,
-  FakeNotifier,
-  FakePermissions,
-  FakePushGateway,
-  FakeSharing,
-} from './deviceFakes';
+import { createDeviceFakes } from './deviceFakes';
 import { FakeBilling } from './fakeBilling';
 import { FakeClock } from './fakeClock';
 import { InMemoryFileSystem } from './inMemoryFileSystem';
@@ -35,15 +26,7 @@ export async function createFakePlatform(clock = new FakeClock()) {
     database: await createDatabaseDriver(databaseFile),
     preferences: new FakePreferences(),
     files,
-    network: new FakeNetwork(),
-    appState: new FakeAppState(),
-    permissions: new FakePermissions(),
-    authenticator: new FakeAuthenticator(),
-    clipboard: new FakeClipboard(),
-    sharing: new FakeSharing(),
-    haptics: { play: () => undefined },
-    push: new FakePushGateway(),
-    notifier: new FakeNotifier(),
+    ...createDeviceFakes(),
     billing: new FakeBilling(),
     ...createMediaFakes(files),
     views: { QrScanner: () => null, VideoPlayer: () => null } as Platform['views'],

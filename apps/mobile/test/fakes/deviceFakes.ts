@@ -56,7 +56,7 @@ export class FakePermissions implements Permissions {
   async openSystemSettings(): Promise<void> {}
 }
 
-export class FakeAuthenticator implements DeviceAuthenticator {
+class FakeAuthenticator implements DeviceAuthenticator {
   result: AuthenticationResult = 'authenticated';
   isEnrolled = false;
   /** Runs while the prompt is open. */
@@ -78,7 +78,7 @@ export class FakeAuthenticator implements DeviceAuthenticator {
   }
 }
 
-export class FakePushGateway implements PushGateway {
+class FakePushGateway implements PushGateway {
   isAvailable = true;
   token: string | null = null;
   private readonly handlers = new Set<() => Promise<void>>();
@@ -97,7 +97,7 @@ export class FakePushGateway implements PushGateway {
   }
 }
 
-export class FakeNotifier implements Notifier {
+class FakeNotifier implements Notifier {
   isShowing = false;
 
   async showNewMessage(): Promise<void> {
@@ -109,7 +109,7 @@ export class FakeNotifier implements Notifier {
   }
 }
 
-export class FakeClipboard implements Clipboard {
+class FakeClipboard implements Clipboard {
   text: string | null = null;
 
   async writeText(text: string): Promise<void> {
@@ -117,7 +117,7 @@ export class FakeClipboard implements Clipboard {
   }
 }
 
-export class FakeSharing implements Sharing {
+class FakeSharing implements Sharing {
   readonly texts: string[] = [];
   readonly files: Parameters<Sharing['openFile']>[0][] = [];
   readonly urls: string[] = [];
@@ -133,4 +133,18 @@ export class FakeSharing implements Sharing {
   async openUrl(url: string): Promise<void> {
     this.urls.push(url);
   }
+}
+
+export function createDeviceFakes() {
+  return {
+    network: new FakeNetwork(),
+    appState: new FakeAppState(),
+    permissions: new FakePermissions(),
+    authenticator: new FakeAuthenticator(),
+    clipboard: new FakeClipboard(),
+    sharing: new FakeSharing(),
+    haptics: { play: () => undefined },
+    push: new FakePushGateway(),
+    notifier: new FakeNotifier(),
+  };
 }

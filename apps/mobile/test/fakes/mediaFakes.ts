@@ -27,7 +27,7 @@ export async function writeTemporaryFile(files: FileSystem, bytes: Uint8Array): 
   return path;
 }
 
-export class FakeMediaPicker implements MediaPicker {
+class FakeMediaPicker implements MediaPicker {
   result: PickResult = { outcome: 'cancelled' };
 
   constructor(private readonly files: FileSystem) {}
@@ -44,7 +44,7 @@ export class FakeMediaPicker implements MediaPicker {
 }
 
 /** By default the worst case for privacy: the output is the input, with all its metadata. */
-export class FakeMediaCompressor implements MediaCompressor {
+class FakeMediaCompressor implements MediaCompressor {
   transform = (bytes: Uint8Array): Uint8Array => bytes;
 
   constructor(private readonly files: FileSystem) {}
@@ -86,7 +86,7 @@ export class FakeAudioRecorder implements AudioRecorder {
   }
 }
 
-export class FakeAudioPlayer implements AudioPlayer {
+class FakeAudioPlayer implements AudioPlayer {
   state: 'stopped' | 'playing' | 'paused' = 'stopped';
   listener: PlaybackListener | null = null;
   positionMs = 0;
