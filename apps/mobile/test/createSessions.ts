@@ -61,9 +61,3 @@ export function createEstablishedSessions() {
   joiner.open(initiator.seal('reply'));
   return { sender: joiner, recipient: initiator };
 }
-
-export function flipBit(bytes: Uint8Array, bitIndex: number): Uint8Array {
-  const altered = bytes.slice();
-  altered[Math.floor(bitIndex / 8) % bytes.length] ^= 1 << (bitIndex % 8);
-  return altered;
-}

@@ -1,4 +1,5 @@
-import { createSessions, flipBit } from '../../test/createSessions';
+import { createSessions } from '../../test/createSessions';
+import { flipBit } from '../../test/flipBit';
 import { DecryptionError, HandshakeError } from './errors';
 import { decodeFrame } from './frame';
 import { createInitiatorSession, createJoinerSession, createPrekeys } from './handshake';

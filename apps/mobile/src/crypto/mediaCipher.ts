@@ -1,9 +1,9 @@
 import { hchacha } from '@noble/ciphers/chacha.js';
 import { concatBytes, copyBytes, u32, u8, utf8ToBytes } from '@noble/ciphers/utils.js';
 import type { AeadParameters, MediaCipher } from '../platform';
+import { TAG_BYTES } from './ratchetPrimitives';
 
 const ALGORITHM = 'chacha20-poly1305';
-const TAG_BYTES = 16;
 const HCHACHA_NONCE_BYTES = 16;
 const SIGMA = u32(copyBytes(utf8ToBytes('expand 32-byte k')));
 

@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import {
   createEstablishedSessions,
   createSessions,
-  flipBit,
   type SessionHolder,
 } from '../../test/createSessions';
+import { flipBit } from '../../test/flipBit';
 import { decodeBase64, encodeBase64, encodeHex } from '../model/encoding';
 import { DecryptionError } from './errors';
 import { decodeFrame } from './frame';

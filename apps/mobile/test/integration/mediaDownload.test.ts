@@ -3,7 +3,7 @@ import { FRAGMENT_BYTES } from '../../src/model/media';
 import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
-import { flipFirstBit } from '../relay/faults';
+import { flipBit } from '../flipBit';
 import {
   DOWNLOAD,
   getMessage,
@@ -150,7 +150,7 @@ describe('an interrupted download', () => {
 
 describe('a failed download', () => {
   it.each([
-    ['altered', flipFirstBit],
+    ['altered', flipBit],
     ['truncated', (bytes) => bytes.subarray(0, -1)],
   ])('is damaged when a fragment is %s', async (_name, alter) => {
     const { getMedia } = await startDownload({ effect: 'alterResponse', alter });
@@ -171,7 +171,7 @@ describe('a failed download', () => {
   it('starts again from the first fragment when damage is retried', async () => {
     const { environment, recipient, incomingKey, getMedia } = await startDownload({
       effect: 'alterResponse',
-      alter: flipFirstBit,
+      alter: flipBit,
     });
     await recipient.services.media.retryDownload(incomingKey);
     await environment.settle();

@@ -28,13 +28,6 @@ export type Fault = FaultEffect &
     count?: number;
   };
 
-/** An `alter` function for a fragment download. */
-export function flipFirstBit(bytes: Uint8Array): Uint8Array {
-  const altered = bytes.slice();
-  altered[0] ^= 1;
-  return altered;
-}
-
 export class FaultSchedule {
   private readonly remainingCounts = new Map<Fault, number>();
 
