@@ -60,9 +60,9 @@ test('a keystore failure at start-up keeps the identity', async ({ createDevice 
   const expectedFingerprint = await device.getTestId('device-fingerprint').innerText();
 
   await device.launch({ isKeyStoreFailing: true });
-  await expect(device.getControl('Retry')).toBeVisible();
+  await expect(device.getControl('Try again')).toBeVisible();
   await device.configure({ isKeyStoreFailing: false });
-  await device.tap('Retry', 'Settings');
+  await device.tap('Try again', 'Settings');
 
   await expect(device.getTestId('device-fingerprint')).toHaveText(expectedFingerprint);
 });

@@ -18,7 +18,7 @@ it('opens the same identity when a failed start is retried', async () => {
   await device.restart();
   await renderApp(device);
 
-  await pressButtons('Retry');
+  await pressButtons('Try again');
 
   expect(await screen.findByText('Kite')).toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ test('what the relay holds', async ({ pair: { initiator, joiner } }) => {
   await captureVariants(initiator, 'relay-data');
 
   await initiator.configure({ isOnline: false });
-  await expect(initiator.getControl('Retry')).toBeVisible();
+  await expect(initiator.getControl('Try again')).toBeVisible();
   await initiator.captureScreenshot('relay-data-offline');
 });
 

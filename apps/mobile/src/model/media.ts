@@ -13,7 +13,7 @@ export const MAX_WAVEFORM_LENGTH = 64;
 export const MEDIA_KINDS = ['voice', 'image', 'video', 'document'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
-export type MediaState = 'uploading' | 'uploaded' | 'downloading' | 'ready' | 'purged';
+export type MediaState = 'uploading' | 'uploaded' | 'downloading' | 'ready';
 
 /** Why a transfer stopped. `missing`: the relay no longer has the fragments. */
 export type TransferError = 'network' | 'quota' | 'diskFull' | 'missing' | 'damaged' | 'cancelled';

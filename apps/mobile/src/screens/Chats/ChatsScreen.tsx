@@ -64,7 +64,7 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
         icon={CircleAlert}
         title="Your chats didn’t load"
         description="Mayfly couldn’t read this phone’s storage. Nothing was deleted."
-        action={{ label: 'Retry', onPress: () => void loadContacts() }}
+        action={{ label: 'Try again', onPress: () => void loadContacts() }}
       />
     );
   }

@@ -72,7 +72,7 @@ export function RelayDataScreen({ navigation }: ScreenProps<'RelayData'>): React
           description={
             isOffline ? 'The report loads when you’re connected.' : 'Try again in a moment.'
           }
-          trailing={<Button compact variant="outlined" label="Retry" onPress={refresh} />}
+          trailing={<Button compact variant="outlined" label="Try again" onPress={refresh} />}
         />
       )}
 

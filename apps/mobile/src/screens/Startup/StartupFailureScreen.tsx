@@ -25,7 +25,7 @@ export function StartupFailureScreen({
   return (
     <MessageScreen
       {...FAILURE_TEXTS[reason]}
-      footer={<Button label="Retry" onPress={() => void start()} />}
+      footer={<Button label="Try again" onPress={() => void start()} />}
     />
   );
 }
