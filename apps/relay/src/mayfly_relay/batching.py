@@ -8,6 +8,9 @@ from typing import Generic, TypeVar
 logger = logging.getLogger(__name__)
 
 MAX_QUEUE_SIZE = 4096
+# An event takes several loop iterations from its socket to the queue. Yielding lets the events that
+# have already been read join the batch, and takes microseconds when there are none.
+YIELD_COUNT = 8
 
 Item = TypeVar("Item")
 Result = TypeVar("Result")
@@ -20,6 +23,9 @@ class BatchUnavailableError(Exception):
 async def take_batch(queue: asyncio.Queue[Item], max_size: int) -> list[Item]:
     """Wait for one item, then take those behind it. No timer delays a lone item."""
     batch = [await queue.get()]
+    for _ in range(YIELD_COUNT):
+        if queue.qsize() < max_size:
+            await asyncio.sleep(0)
     while len(batch) < max_size and not queue.empty():
         batch.append(queue.get_nowait())
     return batch
