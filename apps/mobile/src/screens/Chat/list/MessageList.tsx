@@ -68,15 +68,18 @@ export function MessageList({ ref, unreadCount, isCovered }: MessageListProps): 
   const loadLatestPage = useMessageListStore((state) => state.loadLatestPage);
 
   const items = useMemo(() => createListItems(source), [source]);
-  const [unreadDividerIndex] = useState(() => {
-    const index = items.findIndex((item) => item.type === 'unreadDivider');
-    return index < 0 ? undefined : index;
+  const [initialIndex] = useState(() => {
+    const dividerIndex = items.findIndex((item) => item.type === 'unreadDivider');
+    if (dividerIndex >= 0) return dividerIndex;
+    // A lone message may be the start of a backlog. Without an index, the list would keep
+    // scrolling to its last row for 100 ms while the rest arrives.
+    return source.messages.length === 1 ? 0 : undefined;
   });
 
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const isVisible = useIsScreenVisible() && !isCovered;
   const viewabilityPairs = useReadTracking(listRef, items, isVisible);
-  const autoScroll = useAutoScroll(listRef, { items, hasNewer, initialIndex: unreadDividerIndex });
+  const autoScroll = useAutoScroll(listRef, { items, hasNewer, initialIndex });
 
   const jumpToLatest = (): void => (hasNewer ? void loadLatestPage() : autoScroll.scrollToEnd());
   useImperativeHandle(ref, () => ({ jumpToLatest }));
@@ -91,7 +94,7 @@ export function MessageList({ ref, unreadCount, isCovered }: MessageListProps): 
         CellRendererComponent={ListCell}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        initialScrollIndex={unreadDividerIndex}
+        initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={ANCHOR_AT_BOTTOM}
         viewabilityConfigCallbackPairs={viewabilityPairs}
         onStartReached={() => void loadOlderPage()}

@@ -2,10 +2,12 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { ListItem } from '../../../store/conversation/listItems';
 import { isReadWhenVisible } from '../../../model/message';
+import type { ListItem } from '../../../store/conversation/listItems';
 
 const END_THRESHOLD = 64;
+/** A scroll offset is rounded to whole pixels, and a row's offset is not. */
+const ROUNDING_TOLERANCE = 1;
 
 /**
  * `following` scrolls to new rows, but never past an unread message; `jumping` goes to the end
@@ -36,7 +38,7 @@ function findUnreadOffset(list: List, items: ListItem[], minOffset: number): num
   for (const [index, item] of items.entries()) {
     if (item.type !== 'message' || !isReadWhenVisible(item.message)) continue;
     const offset = list.getLayout(index)?.y;
-    if (offset !== undefined && offset >= minOffset) return offset;
+    if (offset !== undefined && offset >= minOffset - ROUNDING_TOLERANCE) return offset;
   }
   return Infinity;
 }
@@ -90,12 +92,14 @@ export function useAutoScroll(
       return;
     }
     const unreadOffset = findUnreadOffset(list, items, lastScrollRef.current.offset);
-    if (mode === 'following' && unreadOffset < getEndOffset(list)) {
-      setMode('detached');
-      list.scrollToOffset({ offset: unreadOffset, animated });
-    } else {
+    if (mode === 'jumping' || unreadOffset === Infinity) {
       list.scrollToEnd({ animated });
+      return;
     }
+    // scrollToEnd runs in a later task, by which time more of a backlog may have been added.
+    const endOffset = Math.max(0, getEndOffset(list));
+    if (unreadOffset < endOffset) setMode('detached');
+    list.scrollToOffset({ offset: Math.min(unreadOffset, endOffset), animated });
   }
 
   // The list measures itself one row short while it drops a row, which can clamp the offset.
