@@ -94,12 +94,13 @@ export function useAutoScroll(
     const unreadOffset = findUnreadOffset(list, items, lastScrollRef.current.offset);
     if (mode === 'jumping' || unreadOffset === Infinity) {
       list.scrollToEnd({ animated });
-      return;
+    } else if (unreadOffset < getEndOffset(list)) {
+      setMode('detached');
+      list.scrollToOffset({ offset: unreadOffset, animated });
+    } else {
+      // scrollToEnd runs in a later task, by which time more of a backlog may have been added.
+      void list.scrollToIndex({ index: items.length - 1, viewPosition: 1, animated });
     }
-    // scrollToEnd runs in a later task, by which time more of a backlog may have been added.
-    const endOffset = Math.max(0, getEndOffset(list));
-    if (unreadOffset < endOffset) setMode('detached');
-    list.scrollToOffset({ offset: Math.min(unreadOffset, endOffset), animated });
   }
 
   // The list measures itself one row short while it drops a row, which can clamp the offset.
