@@ -29,7 +29,8 @@ interface AutoScroll {
   listProps: Partial<FlashListProps<ListItem>>;
 }
 
-function getEndOffset(list: List): number {
+/** Zero or negative if the content fits the window. */
+export function getEndOffset(list: List): number {
   return list.getChildContainerDimensions().height - list.getWindowSize().height;
 }
 
@@ -94,13 +95,12 @@ export function useAutoScroll(
     const unreadOffset = findUnreadOffset(list, items, lastScrollRef.current.offset);
     if (mode === 'jumping' || unreadOffset === Infinity) {
       list.scrollToEnd({ animated });
-    } else if (unreadOffset < getEndOffset(list)) {
-      setMode('detached');
-      list.scrollToOffset({ offset: unreadOffset, animated });
-    } else {
-      // scrollToEnd runs in a later task, by which time more of a backlog may have been added.
-      void list.scrollToIndex({ index: items.length - 1, viewPosition: 1, animated });
+      return;
     }
+    // scrollToEnd runs in a later task, by which time more of a backlog may have been added.
+    const endOffset = Math.max(0, getEndOffset(list));
+    if (unreadOffset < endOffset) setMode('detached');
+    list.scrollToOffset({ offset: Math.min(unreadOffset, endOffset), animated });
   }
 
   // The list measures itself one row short while it drops a row, which can clamp the offset.
