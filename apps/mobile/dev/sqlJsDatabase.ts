@@ -1,6 +1,6 @@
 import type { SqlJsStatic } from 'sql.js';
 
-import type { DatabaseDriver, SqlConnection, SqlRow } from '../src/platform';
+import type { DatabaseDriver, DatabaseHandle, SqlRow } from '../src/platform';
 
 /** Holds the database file between runs. */
 export interface DatabaseFileStore {
@@ -9,7 +9,7 @@ export interface DatabaseFileStore {
   save(bytes: Uint8Array | null): Promise<void>;
 }
 
-const CONNECTION_PRAGMA = /^\s*PRAGMA (foreign_keys|secure_delete|journal_mode)\s*=/i;
+const HANDLE_PRAGMA = /^\s*PRAGMA (foreign_keys|secure_delete|journal_mode)\s*=/i;
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP|ALTER)\b/i;
 
 /** An unencrypted SQLite driver for the preview and the tests. */
@@ -17,15 +17,15 @@ export function createSqlJsDriver(sqlJs: SqlJsStatic, store: DatabaseFileStore):
   return {
     exists: async () => (await store.load()) !== null,
     delete: () => store.save(null),
-    open: async () => openConnection(sqlJs, store, await store.load()),
+    open: async () => openHandle(sqlJs, store, await store.load()),
   };
 }
 
-function openConnection(
+function openHandle(
   sqlJs: SqlJsStatic,
   store: DatabaseFileStore,
   bytes: Uint8Array | null,
-): SqlConnection {
+): DatabaseHandle {
   // sql.js writes into the array that it is given.
   const database = new sqlJs.Database(bytes && Uint8Array.from(bytes));
   const pragmas: string[] = [];
@@ -35,7 +35,7 @@ function openConnection(
   async function saveFile(): Promise<void> {
     hasUnsavedWrites = false;
     const file = database.export();
-    // export() reopens the connection, which resets its pragmas.
+    // export() reopens the database, which resets its pragmas.
     pragmas.forEach((pragma) => database.run(pragma));
     await store.save(file);
   }
@@ -51,7 +51,7 @@ function openConnection(
         statement.free();
       }
 
-      if (CONNECTION_PRAGMA.test(sql)) pragmas.push(sql);
+      if (HANDLE_PRAGMA.test(sql)) pragmas.push(sql);
       if (sql.startsWith('BEGIN')) isInTransaction = true;
       if (sql === 'COMMIT' || sql === 'ROLLBACK') isInTransaction = false;
       if (WRITE_STATEMENT.test(sql)) hasUnsavedWrites = true;

@@ -35,7 +35,7 @@ test('scanning each other offline marks both contacts verified across a restart'
   }
 });
 
-test('scanning the code of another connection warns and offers Remove contact', async ({
+test('scanning the code of another pairing warns and offers Remove contact', async ({
   pair: { initiator, joiner },
   createDevice,
 }) => {

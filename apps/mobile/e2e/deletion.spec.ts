@@ -34,7 +34,7 @@ test('a deletion made offline is confirmed after a restart, once the peer has pe
   expect(await isTextStored(joiner, 'Sent by mistake')).toBe(false);
 });
 
-test('removing a contact ends the connection for the peer', async ({
+test('removing a contact ends the pairing for the peer', async ({
   pair: { initiator, joiner },
 }) => {
   const unpairResponse = initiator.page.waitForResponse(

@@ -1,6 +1,6 @@
 import { expect, test } from './harness/fixtures';
 
-test('the relay report lists the connection, a waiting message and the push token', async ({
+test('the relay report lists the pairing, a waiting message and the push token', async ({
   pair: { initiator, joiner },
 }) => {
   await joiner.kill();

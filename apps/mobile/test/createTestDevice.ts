@@ -1,7 +1,7 @@
 import type { RelayTransport } from '../src/api/transport';
 import type { Contact } from '../src/model/contact';
 import type { Message } from '../src/model/message';
-import type { Platform, SqlConnection } from '../src/platform';
+import type { Platform, DatabaseHandle } from '../src/platform';
 import type { Services } from '../src/services';
 import { Runtime } from '../src/services/runtime';
 import {
@@ -117,12 +117,12 @@ export class TestDevice {
   private async createProcessPlatform(): Promise<Platform> {
     const { platform, process } = this;
     const driver = await createDatabaseDriver(this.guardStorage(platform.databaseFile));
-    const guardConnection = (connection: SqlConnection): SqlConnection => ({
-      close: () => connection.close(),
+    const guardHandle = (handle: DatabaseHandle): DatabaseHandle => ({
+      close: () => handle.close(),
       execute: async (sql, parameters) => {
         this.recordOperation(process, false);
         this.onStatement(sql);
-        return connection.execute(sql, parameters);
+        return handle.execute(sql, parameters);
       },
     });
     return {
@@ -130,7 +130,7 @@ export class TestDevice {
       keyStore: this.guardStorage(platform.keyStore),
       preferences: this.guardStorage(platform.preferences),
       files: this.guardStorage(platform.files),
-      database: { ...driver, open: async (key) => guardConnection(await driver.open(key)) },
+      database: { ...driver, open: async (key) => guardHandle(await driver.open(key)) },
     };
   }
 

@@ -1,7 +1,7 @@
 import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import type { DatabaseDriver, SqlConnection } from '../../src/platform';
+import type { DatabaseDriver, DatabaseHandle } from '../../src/platform';
 import type { DeviceStore } from '../deviceState';
 import { createSqlJsDriver } from '../sqlJsDatabase';
 
@@ -19,15 +19,15 @@ export async function createDatabaseDriver(
   return { ...driver, open: async (key) => injectFailures(await driver.open(key), store) };
 }
 
-function injectFailures(connection: SqlConnection, store: DeviceStore): SqlConnection {
+function injectFailures(handle: DatabaseHandle, store: DeviceStore): DatabaseHandle {
   return {
-    ...connection,
+    ...handle,
     async execute(sql, parameters) {
       const { failingSql } = store.getState();
       if (failingSql !== null && sql.includes(failingSql)) {
         throw new Error(`Statement failed: failingSql=${failingSql}`);
       }
-      return connection.execute(sql, parameters);
+      return handle.execute(sql, parameters);
     },
   };
 }

@@ -43,9 +43,9 @@ test('sheets', async ({ pair: { initiator, joiner }, advanceClock }) => {
 
   await joiner.tap('Connection expiry', 'In 1 hour', 'Start countdown');
   await expect(joiner.getText(/^This connection ends in/)).toBeVisible();
-  await joiner.captureScreenshot('chat-connection-expiry');
+  await joiner.captureScreenshot('chat-pairing-expiry');
   await advanceClock(HOUR_MS - 4 * MINUTE_MS);
-  await joiner.captureScreenshot('chat-connection-expiry-final');
+  await joiner.captureScreenshot('chat-pairing-expiry-final');
 });
 
 test('sheets on a small phone', async ({ pair: { joiner } }) => {
@@ -126,7 +126,7 @@ test('long, right-to-left and emoji text', async ({ createDevice }) => {
   await captureVariants(joiner, 'chat-too-long');
 });
 
-test('ended connection', async ({ pair: { initiator, joiner } }) => {
+test('ended pairing', async ({ pair: { initiator, joiner } }) => {
   await joiner.setTimer('1 hour');
   await joiner.send('See you at the bridge.');
   await initiator.tap('Chat menu', 'Remove contact');

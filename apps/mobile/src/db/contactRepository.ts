@@ -5,7 +5,7 @@ import { IN_JSON_ARRAY, type Reader, type Transaction } from './transaction';
 type BooleanField = 'isVerified' | 'hasEnded' | 'hasDraft';
 type ContactRow = Omit<Contact, BooleanField> & Record<BooleanField, number>;
 
-export type ContactSettings = Pick<Contact, 'defaultTimer' | 'connectionExpiresAt' | 'hasEnded'>;
+export type ContactSettings = Pick<Contact, 'defaultTimer' | 'pairingExpiresAt' | 'hasEnded'>;
 
 const EDITABLE_COLUMNS = {
   localName: 'local_name',
@@ -19,7 +19,7 @@ const EDITABLE_COLUMNS = {
 type EditableFields = Contact & { draft: string };
 
 /** Takes the current time as its parameter. */
-export const IS_CONNECTION_LIVE = '(connection_expires_at IS NULL OR connection_expires_at > ?)';
+export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_at > ?)';
 
 const countMessages = (index: string, condition: string): string =>
   `(SELECT COUNT(*) FROM messages INDEXED BY ${index}
@@ -28,12 +28,12 @@ const countMessages = (index: string, condition: string): string =>
 const SELECT_CONTACTS = `
   SELECT device_id AS deviceId, nickname, local_name AS localName, fingerprint,
     is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
-    last_activity_at AS lastActivityAt, connection_expires_at AS connectionExpiresAt,
+    last_activity_at AS lastActivityAt, pairing_expires_at AS pairingExpiresAt,
     has_ended AS hasEnded, draft != '' AS hasDraft,
     ${countMessages('messages_unread', "direction = 'in' AND status = 'delivered'")} AS unreadCount,
     ${countMessages('messages_pending', "status = 'pending'")} AS pendingCount,
     ${countMessages('messages_failed', "status = 'failed'")} AS failedCount
-  FROM contacts WHERE ${IS_CONNECTION_LIVE}`;
+  FROM contacts WHERE ${IS_PAIRING_LIVE}`;
 
 async function selectContacts(
   reader: Reader,
@@ -53,7 +53,7 @@ async function selectContacts(
   }));
 }
 
-/** Most recently active first. Expired connections are omitted, as in every query here. */
+/** Most recently active first. Expired pairings are omitted, as in every query here. */
 export function listContacts(reader: Reader): Promise<Contact[]> {
   return selectContacts(reader, 'ORDER BY last_activity_at DESC, device_id');
 }
@@ -68,9 +68,9 @@ export async function findContactSettings(
   contactId: string,
 ): Promise<ContactSettings | null> {
   const row = await reader.selectRow<Pick<ContactRow, keyof ContactSettings>>(
-    `SELECT default_timer AS defaultTimer, connection_expires_at AS connectionExpiresAt,
+    `SELECT default_timer AS defaultTimer, pairing_expires_at AS pairingExpiresAt,
        has_ended AS hasEnded
-     FROM contacts WHERE device_id = ? AND ${IS_CONNECTION_LIVE}`,
+     FROM contacts WHERE device_id = ? AND ${IS_PAIRING_LIVE}`,
     [contactId, reader.now],
   );
   return row && { ...row, hasEnded: row.hasEnded === 1 };
@@ -85,7 +85,7 @@ export async function readDraft(reader: Reader, contactId: string): Promise<stri
   return (await reader.selectValue<string>(sql, [contactId])) ?? '';
 }
 
-/** Pairing again keeps the conversation, the local name and any connection deadline. */
+/** Pairing again keeps the conversation, the local name and any pairing deadline. */
 export async function upsertContact(
   transaction: Transaction,
   contact: Pick<Contact, 'deviceId' | 'nickname' | 'fingerprint'>,
@@ -114,14 +114,14 @@ export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>
 }
 
 /** Returns false, and changes nothing, unless `expiresAt` is the earliest deadline so far. */
-export async function shortenConnection(
+export async function shortenPairing(
   transaction: Transaction,
   contactId: string,
   expiresAt: number,
 ): Promise<boolean> {
   const row = await transaction.selectRow(
-    `UPDATE contacts SET connection_expires_at = ?, connection_expiry_set_at = ?
-     WHERE device_id = ? AND ${IS_CONNECTION_LIVE} RETURNING 1`,
+    `UPDATE contacts SET pairing_expires_at = ?, pairing_expiry_set_at = ?
+     WHERE device_id = ? AND ${IS_PAIRING_LIVE} RETURNING 1`,
     [expiresAt, transaction.now, contactId, expiresAt],
   );
   transaction.changes.contactIds.add(contactId);

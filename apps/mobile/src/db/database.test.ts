@@ -74,13 +74,13 @@ describe('query plans', () => {
 
   /** Returns the steps of the plans of the statements that `runQuery` executes. */
   async function explainQuery(runQuery): Promise<string> {
-    const connection = await (await openDatabase()).driver.open(KEY);
+    const handle = await (await openDatabase()).driver.open(KEY);
     const steps = [];
     const execute = async (sql, parameters) => {
-      steps.push(...(await connection.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters)));
+      steps.push(...(await handle.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters)));
       return [];
     };
-    await runQuery(new Transaction({ ...connection, execute }, 0));
+    await runQuery(new Transaction({ ...handle, execute }, 0));
     return steps.map((step) => step.detail).join('\n');
   }
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
-import type { DatabaseDriver, SqlConnection } from '../platform';
+import type { DatabaseDriver, DatabaseHandle } from '../platform';
 import { migrateDatabase } from './migrations';
 import { readSetting, writeSetting, type ClockState } from './settingsRepository';
 import { Reader, runInTransaction, Transaction, type ChangeSet } from './transaction';
@@ -21,7 +21,7 @@ export interface PersistentClock {
 }
 
 /**
- * The only access to the connection. Reads and transactions run one at a time, so a reader never
+ * The only access to the DatabaseHandle. Reads and transactions run one at a time, so a reader never
  * sees an uncommitted row. A callback must not call `read` or `write`, or wait for the network.
  */
 export class Database {
@@ -30,7 +30,7 @@ export class Database {
   private isClosed = false;
 
   private constructor(
-    private readonly connection: SqlConnection,
+    private readonly handle: DatabaseHandle,
     private readonly clock: PersistentClock,
   ) {}
 
@@ -39,27 +39,27 @@ export class Database {
     encryptionKey: Uint8Array,
     clock: PersistentClock,
   ): Promise<Database> {
-    const connection = await driver.open(encryptionKey);
+    const handle = await driver.open(encryptionKey);
     try {
-      for (const pragma of PRAGMAS) await connection.execute(pragma);
-      await migrateDatabase(connection);
-      const clockState = await readSetting(new Reader(connection, clock.getTime()), 'clock');
+      for (const pragma of PRAGMAS) await handle.execute(pragma);
+      await migrateDatabase(handle);
+      const clockState = await readSetting(new Reader(handle, clock.getTime()), 'clock');
       if (clockState) clock.restoreState(clockState);
-      return new Database(connection, clock);
+      return new Database(handle, clock);
     } catch (error) {
-      await connection.close();
+      await handle.close();
       throw error;
     }
   }
 
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
-    return this.runExclusive(() => work(new Reader(this.connection, this.clock.getTime())));
+    return this.runExclusive(() => work(new Reader(this.handle, this.clock.getTime())));
   }
 
   async write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const { result, changes } = await this.runExclusive(() =>
-      runInTransaction(this.connection, async () => {
-        const transaction = new Transaction(this.connection, this.clock.getTime());
+      runInTransaction(this.handle, async () => {
+        const transaction = new Transaction(this.handle, this.clock.getTime());
         const result = await work(transaction);
         await writeSetting(transaction, 'clock', this.clock.getState());
         return { result, changes: transaction.changes };
@@ -74,7 +74,7 @@ export class Database {
     return this.mutex.runExclusive(async () => {
       if (this.isClosed) return;
       this.isClosed = true;
-      await this.connection.close();
+      await this.handle.close();
     });
   }
 

@@ -14,24 +14,24 @@ export function listExpiredMessages(reader: Reader, limit: number): Promise<Expi
 }
 
 export function listExpiredContactIds(reader: Reader): Promise<string[]> {
-  return reader.selectValues('SELECT device_id FROM contacts WHERE connection_expires_at <= ?', [
+  return reader.selectValues('SELECT device_id FROM contacts WHERE pairing_expires_at <= ?', [
     reader.now,
   ]);
 }
 
-/** The earliest deadline of any message or connection. It can be in the past. */
+/** The earliest deadline of any message or pairing. It can be in the past. */
 export function findNextDeadline(reader: Reader): Promise<number | null> {
   return reader.selectValue(
     `SELECT MIN(deadline) FROM (
        SELECT MIN(expires_at) AS deadline FROM messages
        UNION ALL
-       SELECT MIN(connection_expires_at) FROM contacts WHERE connection_expires_at IS NOT NULL)`,
+       SELECT MIN(pairing_expires_at) FROM contacts WHERE pairing_expires_at IS NOT NULL)`,
   );
 }
 
 /**
  * After the clock has been corrected backwards by `deltaMs`, moves back the timestamps that it
- * wrote while it was fast, with their deadlines. Returns the connections whose deadline moved.
+ * wrote while it was fast, with their deadlines. Returns the pairings whose deadline moved.
  */
 export async function shiftFutureTimestamps(
   transaction: Transaction,
@@ -64,15 +64,15 @@ export async function shiftFutureTimestamps(
     'UPDATE contacts SET last_activity_at = ? WHERE last_activity_at > ? RETURNING device_id',
     [now, now],
   );
-  const connections = await transaction.selectRows<{ contactId: string; expiresAt: number }>(
-    `UPDATE contacts SET connection_expires_at = connection_expires_at - ?,
-       connection_expiry_set_at = connection_expiry_set_at - ?
-     WHERE connection_expiry_set_at > ?
-     RETURNING device_id AS contactId, connection_expires_at AS expiresAt`,
+  const pairings = await transaction.selectRows<{ contactId: string; expiresAt: number }>(
+    `UPDATE contacts SET pairing_expires_at = pairing_expires_at - ?,
+       pairing_expiry_set_at = pairing_expiry_set_at - ?
+     WHERE pairing_expiry_set_at > ?
+     RETURNING device_id AS contactId, pairing_expires_at AS expiresAt`,
     [deltaMs, deltaMs, now],
   );
-  for (const contactId of [...activeContactIds, ...connections.map((row) => row.contactId)]) {
+  for (const contactId of [...activeContactIds, ...pairings.map((row) => row.contactId)]) {
     transaction.changes.contactIds.add(contactId);
   }
-  return connections;
+  return pairings;
 }

@@ -1,5 +1,5 @@
 import type { MessageKey } from '../model/message';
-import { IS_CONNECTION_LIVE } from './contactRepository';
+import { IS_PAIRING_LIVE } from './contactRepository';
 import { IN_JSON_ARRAY, type Reader, type Transaction } from './transaction';
 
 export interface OutboxEntry {
@@ -24,7 +24,7 @@ const SENDABLE_ENTRIES = `outbox
   LEFT JOIN contacts ON contacts.device_id = outbox.contact_id
   LEFT JOIN messages ON messages.contact_id = outbox.contact_id AND messages.id = message_id
   WHERE (envelope IS NOT NULL OR can_encrypt)
-    AND (message_id IS NULL OR (messages.expires_at > ? AND ${IS_CONNECTION_LIVE}))`;
+    AND (message_id IS NULL OR (messages.expires_at > ? AND ${IS_PAIRING_LIVE}))`;
 
 export async function insertOutboxEntry(
   transaction: Transaction,

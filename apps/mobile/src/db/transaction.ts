@@ -1,4 +1,4 @@
-import type { SqlConnection, SqlValue } from '../platform';
+import type { DatabaseHandle, SqlValue } from '../platform';
 
 /** What a transaction changed. Repositories record it; Database publishes it after the commit. */
 export class ChangeSet {
@@ -19,13 +19,13 @@ export class ChangeSet {
 
 export class Reader {
   constructor(
-    protected readonly connection: SqlConnection,
+    protected readonly handle: DatabaseHandle,
     /** The corrected time at which this read or transaction began. */
     readonly now: number,
   ) {}
 
   async selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
-    return (await this.connection.execute(sql, parameters)) as Row[];
+    return (await this.handle.execute(sql, parameters)) as Row[];
   }
 
   async selectRow<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row | null> {
@@ -50,7 +50,7 @@ export class Transaction extends Reader {
   readonly changes = new ChangeSet();
 
   async execute(sql: string, parameters: readonly SqlValue[] = []): Promise<void> {
-    await this.connection.execute(sql, parameters);
+    await this.handle.execute(sql, parameters);
   }
 }
 
@@ -61,17 +61,17 @@ export const NO_LIMIT = -1;
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 export async function runInTransaction<Result>(
-  connection: SqlConnection,
+  handle: DatabaseHandle,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  await connection.execute('BEGIN IMMEDIATE');
+  await handle.execute('BEGIN IMMEDIATE');
   try {
     const result = await work();
-    await connection.execute('COMMIT');
+    await handle.execute('COMMIT');
     return result;
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back and refuses this.
-    await connection.execute('ROLLBACK').catch(() => undefined);
+    await handle.execute('ROLLBACK').catch(() => undefined);
     throw error;
   }
 }

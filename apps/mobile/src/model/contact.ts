@@ -12,8 +12,8 @@ export interface Contact {
   defaultTimer: Timer;
   pairedAt: number;
   lastActivityAt: number;
-  /** When the whole connection is deleted on both devices. */
-  connectionExpiresAt: number | null;
+  /** When the whole pairing is deleted on both devices. */
+  pairingExpiresAt: number | null;
   /** True once the relay has reported that the pairing no longer exists. */
   hasEnded: boolean;
   unreadCount: number;

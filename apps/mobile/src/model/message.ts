@@ -14,7 +14,7 @@ export type MessageStatus = 'pending' | 'sent' | 'delivered' | 'read' | 'failed'
 export type MessageKind = 'text' | MediaKind | 'unsupported' | 'notice';
 
 export type NoticeKind =
-  'expiredBeforeDelivery' | 'deletionPending' | 'deletionConfirmed' | 'connectionExpirySet';
+  'expiredBeforeDelivery' | 'deletionPending' | 'deletionConfirmed' | 'pairingExpirySet';
 
 /** The peer chooses its message IDs, so an ID is unique only within one conversation. */
 export interface MessageKey {

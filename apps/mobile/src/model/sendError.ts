@@ -1,4 +1,4 @@
-export type SendFailure = 'subscriptionRequired' | 'connectionEnded' | 'tooLong' | 'empty';
+export type SendFailure = 'subscriptionRequired' | 'pairingEnded' | 'tooLong' | 'empty';
 
 export class SendError extends Error {
   constructor(readonly reason: SendFailure) {

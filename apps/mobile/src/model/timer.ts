@@ -15,5 +15,5 @@ export const TIMER_DURATIONS_MS: Record<Timer, number> = {
   '7d': 7 * DAY_MS,
 };
 
-export const CONNECTION_LIFETIMES = ['1h', '1d', '7d'] as const satisfies readonly Timer[];
-export type ConnectionLifetime = (typeof CONNECTION_LIFETIMES)[number];
+export const PAIRING_LIFETIMES = ['1h', '1d', '7d'] as const satisfies readonly Timer[];
+export type PairingLifetime = (typeof PAIRING_LIFETIMES)[number];

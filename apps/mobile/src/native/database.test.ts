@@ -29,9 +29,9 @@ describe('database', () => {
   it('returns a BLOB as a Uint8Array', async () => {
     const row = { id: 1, name: null, key: Uint8Array.of(1, 2).buffer };
     open.mockReturnValueOnce({ execute: async () => ({ rows: [row] }) });
-    const connection = await database.open(ENCRYPTION_KEY);
+    const handle = await database.open(ENCRYPTION_KEY);
 
-    const rows = await connection.execute('SELECT * FROM contacts');
+    const rows = await handle.execute('SELECT * FROM contacts');
 
     expect(rows).toEqual([{ id: 1, name: null, key: Uint8Array.of(1, 2) }]);
   });

@@ -26,7 +26,7 @@ export const database: DatabaseDriver = {
       throw new Error('op-sqlite was built without SQLCipher: check "op-sqlite" in package.json');
     }
     await createDirectory(DATABASE_DIRECTORY);
-    const connection = open({
+    const handle = open({
       name: DATABASE_NAME,
       location: DATABASE_DIRECTORY,
       // The x'...' form is a raw key, which skips SQLCipher's passphrase derivation.
@@ -34,10 +34,10 @@ export const database: DatabaseDriver = {
     });
     return {
       async execute(sql, parameters = []) {
-        const { rows } = await connection.execute(sql, [...parameters]);
+        const { rows } = await handle.execute(sql, [...parameters]);
         return rows.map(convertRow);
       },
-      close: () => connection.closeAsync(),
+      close: () => handle.closeAsync(),
     };
   },
 };

@@ -9,8 +9,8 @@ export interface KeyStore {
 export type SqlValue = string | number | Uint8Array | null;
 export type SqlRow = Record<string, SqlValue>;
 
-/** One SQLite connection. Pragmas and transactions are statements that the caller executes. */
-export interface SqlConnection {
+/** An open SQLite database. Pragmas and transactions are statements that the caller executes. */
+export interface DatabaseHandle {
   /** Executes one statement with positional parameters. BLOB values are Uint8Array. */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
   close(): Promise<void>;
@@ -19,7 +19,7 @@ export interface SqlConnection {
 export interface DatabaseDriver {
   exists(): Promise<boolean>;
   /** Opens or creates the database, encrypted with the 32-byte `encryptionKey`. */
-  open(encryptionKey: Uint8Array): Promise<SqlConnection>;
+  open(encryptionKey: Uint8Array): Promise<DatabaseHandle>;
   /** Deletes the closed database and its journal, if they exist. */
   delete(): Promise<void>;
 }

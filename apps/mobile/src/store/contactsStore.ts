@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 import type { Contact } from '../model/contact';
-import type { ConnectionLifetime, Timer } from '../model/timer';
+import type { PairingLifetime, Timer } from '../model/timer';
 import type { VerificationResult } from '../model/verification';
 import type { Services } from '../services';
 
@@ -15,7 +15,7 @@ export interface ContactsState {
   setTimer: (contactId: string, timer: Timer) => Promise<void>;
   setLocalName: (contactId: string, input: string) => Promise<void>;
   setVerified: (contactId: string, isVerified: boolean) => Promise<void>;
-  setConnectionLifetime: (contactId: string, lifetime: ConnectionLifetime) => Promise<void>;
+  setPairingLifetime: (contactId: string, lifetime: PairingLifetime) => Promise<void>;
   removeContact: (contactId: string) => Promise<void>;
   getVerificationPayload: (contactId: string) => string;
   verifyScan: (contactId: string, payload: string) => Promise<VerificationResult>;
@@ -47,8 +47,7 @@ export function createContactsStore({ contacts, events }: Services): StoreApi<Co
     setTimer: (contactId, timer) => contacts.setTimer(contactId, timer),
     setLocalName: (contactId, input) => contacts.setLocalName(contactId, input),
     setVerified: (contactId, isVerified) => contacts.setVerified(contactId, isVerified),
-    setConnectionLifetime: (contactId, lifetime) =>
-      contacts.setConnectionLifetime(contactId, lifetime),
+    setPairingLifetime: (contactId, lifetime) => contacts.setPairingLifetime(contactId, lifetime),
     removeContact: (contactId) => contacts.removeContact(contactId),
     getVerificationPayload: (contactId) => contacts.getVerificationPayload(contactId),
     verifyScan: (contactId, payload) => contacts.verifyScan(contactId, payload),

@@ -113,15 +113,15 @@ describe('wrong clocks', () => {
     ]);
   });
 
-  it('corrects a connection deadline set offline on a fast clock, on both devices', async () => {
+  it('corrects a pairing deadline set offline on a fast clock, on both devices', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await environment.setOnline(sender, false);
     await changeSystemTime(environment, sender, DAY_MS);
-    await sender.services.contacts.setConnectionLifetime(recipientId, '1h');
+    await sender.services.contacts.setPairingLifetime(recipientId, '1h');
 
     await environment.setOnline(sender, true);
 
-    const expected = { connectionExpiresAt: environment.clock.getTime() + HOUR_MS };
+    const expected = { pairingExpiresAt: environment.clock.getTime() + HOUR_MS };
     expect(await sender.getContact(recipientId)).toMatchObject(expected);
     expect(await recipient.getContact(senderId)).toMatchObject(expected);
   });

@@ -96,7 +96,7 @@ describe('removing a contact', () => {
     expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
   });
 
-  it('ends the peer’s connection at its next send', async () => {
+  it('ends the peer’s pairing at its next send', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await recipient.services.contacts.removeContact(senderId);
     await environment.settle();
@@ -105,7 +105,7 @@ describe('removing a contact', () => {
 
     expect(await listStatuses(sender, recipientId)).toEqual(['failed']);
     await expect(environment.sendText(sender, recipientId, 'again')).rejects.toMatchObject({
-      reason: 'connectionEnded',
+      reason: 'pairingEnded',
     });
   });
 
@@ -145,16 +145,16 @@ describe('removing a contact', () => {
   });
 });
 
-describe('expiring connections', () => {
+describe('expiring pairings', () => {
   it('keeps the earliest deadline on both devices', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await environment.setOnline(recipient, false);
-    await sender.services.contacts.setConnectionLifetime(recipientId, '1d');
-    await recipient.services.contacts.setConnectionLifetime(senderId, '7d');
+    await sender.services.contacts.setPairingLifetime(recipientId, '1d');
+    await recipient.services.contacts.setPairingLifetime(senderId, '7d');
 
     await environment.setOnline(recipient, true);
 
-    const expected = { connectionExpiresAt: environment.clock.getTime() + DAY_MS };
+    const expected = { pairingExpiresAt: environment.clock.getTime() + DAY_MS };
     expect(await sender.getContact(recipientId)).toMatchObject(expected);
     expect(await recipient.getContact(senderId)).toMatchObject(expected);
   });
@@ -162,16 +162,16 @@ describe('expiring connections', () => {
   it('tells the peer with a notice that is not counted as unread', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
 
-    await sender.services.contacts.setConnectionLifetime(recipientId, '1h');
+    await sender.services.contacts.setPairingLifetime(recipientId, '1h');
     await environment.settle();
 
-    expect(await recipient.listBodies(senderId)).toEqual(['connectionExpirySet']);
+    expect(await recipient.listBodies(senderId)).toEqual(['pairingExpirySet']);
     expect((await recipient.getContact(senderId)).unreadCount).toBe(0);
   });
 
   it('deletes the contact and its messages on both devices while offline', async () => {
     const { environment, sender, recipient, recipientId } = await createConversation('7d');
-    await sender.services.contacts.setConnectionLifetime(recipientId, '1h');
+    await sender.services.contacts.setPairingLifetime(recipientId, '1h');
     await environment.sendText(sender, recipientId, 'marker-83be');
     await environment.setOnline(sender, false);
     await environment.setOnline(recipient, false);
@@ -187,7 +187,7 @@ describe('expiring connections', () => {
   it('reaches the peer and the relay even if the deadline passed offline', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await environment.setOnline(sender, false);
-    await sender.services.contacts.setConnectionLifetime(recipientId, '1h');
+    await sender.services.contacts.setPairingLifetime(recipientId, '1h');
     await environment.advance(DAY_MS);
 
     await environment.setOnline(sender, true);

@@ -161,14 +161,14 @@ describe('a hostile peer', () => {
     expect(await device.listBodies(peerId)).toEqual([]);
   });
 
-  it('cannot extend the connection', async () => {
+  it('cannot extend the pairing', async () => {
     const { environment, device, peerId, sendControl } = await createHostilePeer();
     const now = environment.clock.getTime();
-    await device.services.contacts.setConnectionLifetime(peerId, '1h');
+    await device.services.contacts.setPairingLifetime(peerId, '1h');
 
     await sendControl({ kind: 'connectionExpiry', expiresAt: now + DAY_MS });
 
-    expect((await device.getContact(peerId)).connectionExpiresAt).toBe(now + HOUR_MS);
+    expect((await device.getContact(peerId)).pairingExpiresAt).toBe(now + HOUR_MS);
   });
 
   it('cannot reuse the ID of stored media', async () => {

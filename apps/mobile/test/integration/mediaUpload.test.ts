@@ -165,7 +165,7 @@ describe('upload retries', () => {
     });
   });
 
-  it('ends the connection when the peer has unpaired', async () => {
+  it('ends the pairing when the peer has unpaired', async () => {
     const conversation = await createConversation();
     const { environment, sender, recipient, senderId, recipientId } = conversation;
     await recipient.services.contacts.removeContact(senderId);

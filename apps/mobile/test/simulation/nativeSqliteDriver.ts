@@ -3,18 +3,18 @@ import { Buffer } from 'node:buffer';
 import Sqlite from 'better-sqlite3';
 
 import type { DatabaseFileStore } from '../../dev/sqlJsDatabase';
-import type { DatabaseDriver, SqlConnection, SqlRow } from '../../src/platform';
+import type { DatabaseDriver, DatabaseHandle, SqlRow } from '../../src/platform';
 
 /** Like the sql.js driver, which reopens its database after every commit, but much faster. */
 export function createNativeSqliteDriver(store: DatabaseFileStore): DatabaseDriver {
   return {
     exists: async () => (await store.load()) !== null,
     delete: () => store.save(null),
-    open: async () => openConnection(store, await store.load()),
+    open: async () => openHandle(store, await store.load()),
   };
 }
 
-function openConnection(store: DatabaseFileStore, bytes: Uint8Array | null): SqlConnection {
+function openHandle(store: DatabaseFileStore, bytes: Uint8Array | null): DatabaseHandle {
   const database = new Sqlite(bytes ? Buffer.from(bytes) : ':memory:');
   const statements = new Map<string, Sqlite.Statement<unknown[], SqlRow>>();
   return {

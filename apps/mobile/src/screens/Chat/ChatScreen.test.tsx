@@ -98,7 +98,7 @@ it('records hands-free when a screen reader activates the microphone', async () 
   await waitFor(() => expect(device.platform.recorder.isRecording).toBe(true));
 });
 
-it('turns the microphone off when the connection ends', async () => {
+it('turns the microphone off when the pairing ends', async () => {
   await openChat();
   await runAccessibilityAction('Record voice message', 'activate');
   await waitFor(() => expect(device.platform.recorder.isRecording).toBe(true));

@@ -10,8 +10,8 @@ import { useContact } from '../../store/hooks';
 import { ChatContext, type Chat, type ChatSheet } from './chatContext';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './composer/Composer';
-import { ConnectionEndedFooter } from './ConnectionEndedFooter';
-import { ConnectionExpiryBanner } from './ConnectionExpiryBanner';
+import { PairingEndedFooter } from './PairingEndedFooter';
+import { PairingExpiryBanner } from './PairingExpiryBanner';
 import { MessageHistory } from './list/MessageHistory';
 import type { MessageListHandle } from './list/MessageList';
 import { usePauseWhenHidden } from './media/usePauseWhenHidden';
@@ -37,7 +37,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNod
 function ChatLayout({ contact }: { contact: Contact }): ReactNode {
   const listRef = useRef<MessageListHandle>(null);
   const [sheet, setSheet] = useState<ChatSheet | null>(null);
-  const { deviceId: contactId, hasEnded, connectionExpiresAt } = contact;
+  const { deviceId: contactId, hasEnded, pairingExpiresAt } = contact;
   const contactName = getContactName(contact);
   usePauseWhenHidden();
 
@@ -61,10 +61,10 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
     <ChatContext value={chat}>
       <ChatHeader contact={contact} />
       <OfflineBanner />
-      {connectionExpiresAt !== null && <ConnectionExpiryBanner expiresAt={connectionExpiresAt} />}
+      {pairingExpiresAt !== null && <PairingExpiryBanner expiresAt={pairingExpiresAt} />}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <MessageHistory listRef={listRef} contact={contact} isCovered={sheet !== null} />
-        {hasEnded ? <ConnectionEndedFooter /> : <Composer timer={contact.defaultTimer} />}
+        {hasEnded ? <PairingEndedFooter /> : <Composer timer={contact.defaultTimer} />}
       </KeyboardAvoidingView>
       {sheet && <ActiveSheet sheet={sheet} contact={contact} onClose={chat.closeSheet} />}
     </ChatContext>

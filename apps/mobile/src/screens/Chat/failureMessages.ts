@@ -46,7 +46,7 @@ export const ATTACHMENT_FAILURES: Record<AttachmentFailure, FailureMessage> = {
 
 const SEND_FAILURES: Record<SendFailure, FailureMessage> = {
   subscriptionRequired: { title: 'Not sent', description: 'Subscribe to keep sending.' },
-  connectionEnded: { title: 'Not sent', description: 'They can no longer be reached.' },
+  pairingEnded: { title: 'Not sent', description: 'They can no longer be reached.' },
   tooLong: { title: 'This message is too long', description: 'Shorten it and try again.' },
   empty: { title: 'Nothing to send', description: 'Write a message first.' },
 };

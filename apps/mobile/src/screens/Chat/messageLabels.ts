@@ -15,7 +15,7 @@ export const NOTICE_LABELS: Record<NoticeKind, string> = {
   expiredBeforeDelivery: 'Expired before delivery',
   deletionPending: 'Waiting for their phone',
   deletionConfirmed: 'Their phone confirmed the deletion',
-  connectionExpirySet: 'A countdown started for this connection',
+  pairingExpirySet: 'A countdown started for this connection',
 };
 
 export function getAuthorName(direction: Direction, contactName: string): string {

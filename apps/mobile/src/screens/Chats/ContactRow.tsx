@@ -43,7 +43,7 @@ export const ContactRow = memo(function ContactRow({
           {contact.isVerified && (
             <Icon icon={BadgeCheck} size={15} color="textAccent" label="Verified" />
           )}
-          {contact.connectionExpiresAt !== null && (
+          {contact.pairingExpiresAt !== null && (
             <Icon icon={Hourglass} size={14} color="textAccent" label="Expiring connection" />
           )}
           <Text variant="footnote" color="textSecondary" style={styles.time}>

@@ -3,7 +3,7 @@ import { getContactStatus } from './contactStatus';
 
 const IDLE_CONTACT = {
   defaultTimer: '1d',
-  connectionExpiresAt: null,
+  pairingExpiresAt: null,
   hasEnded: false,
   hasDraft: false,
   unreadCount: 0,
@@ -13,8 +13,8 @@ const IDLE_CONTACT = {
 
 it.each([
   ['Disappears after 1 day', {}],
-  ['Ends in 1 hour', { connectionExpiresAt: HOUR_MS }],
-  ['Draft', { hasDraft: true, connectionExpiresAt: HOUR_MS }],
+  ['Ends in 1 hour', { pairingExpiresAt: HOUR_MS }],
+  ['Draft', { hasDraft: true, pairingExpiresAt: HOUR_MS }],
   ['Waiting to send', { pendingCount: 1, hasDraft: true }],
   ['1 message not sent', { failedCount: 1, pendingCount: 1 }],
   ['Connection ended', { hasEnded: true, failedCount: 1 }],

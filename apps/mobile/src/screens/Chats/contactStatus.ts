@@ -16,9 +16,9 @@ export function getContactStatus(
   }
   if (contact.pendingCount > 0) return { text: 'Waiting to send', color: 'textSecondary' };
   if (contact.hasDraft) return { text: 'Draft', color: 'textAccent' };
-  if (contact.connectionExpiresAt !== null) {
+  if (contact.pairingExpiresAt !== null) {
     return {
-      text: `Ends in ${formatTimeLeftInWords(contact.connectionExpiresAt - now)}`,
+      text: `Ends in ${formatTimeLeftInWords(contact.pairingExpiresAt - now)}`,
       color: 'textAccent',
     };
   }

@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ConnectionExpirySheet } from '../../components/ConnectionExpirySheet';
+import { PairingExpirySheet } from '../../components/PairingExpirySheet';
 import { FingerprintCard } from '../../components/FingerprintCard';
 import { formatDate } from '../../components/format';
 import { Icon } from '../../components/Icon';
@@ -18,7 +18,7 @@ import { isolateBidi } from '../../model/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useContact, useContactsStore } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { ConnectionExpiryRow } from './ConnectionExpiryRow';
+import { PairingExpiryRow } from './PairingExpiryRow';
 
 export function ContactDetailsScreen({
   navigation,
@@ -75,8 +75,8 @@ export function ContactDetailsScreen({
       {contact.hasEnded ? (
         <ListRow title="This connection has ended" description="To talk again, pair again." />
       ) : (
-        <ConnectionExpiryRow
-          expiresAt={contact.connectionExpiresAt}
+        <PairingExpiryRow
+          expiresAt={contact.pairingExpiresAt}
           onPress={() => setOpenSheet('expiry')}
         />
       )}
@@ -92,7 +92,7 @@ export function ContactDetailsScreen({
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'expiry' && <ConnectionExpirySheet contact={contact} onClose={closeSheet} />}
+      {openSheet === 'expiry' && <PairingExpirySheet contact={contact} onClose={closeSheet} />}
       {openSheet === 'remove' && <RemoveContactSheet contact={contact} onClose={closeSheet} />}
     </ListScreen>
   );

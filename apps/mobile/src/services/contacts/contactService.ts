@@ -2,20 +2,20 @@ import {
   findContacts,
   listContacts,
   readDraft,
-  shortenConnection,
+  shortenPairing,
   updateContact,
 } from '../../db/contactRepository';
 import type { Contact } from '../../model/contact';
 import { parseNickname } from '../../model/nickname';
 import { removeUnprintableCharacters } from '../../model/text';
-import { TIMER_DURATIONS_MS, type ConnectionLifetime, type Timer } from '../../model/timer';
+import { TIMER_DURATIONS_MS, type PairingLifetime, type Timer } from '../../model/timer';
 import {
   checkVerificationPayload,
   createVerificationPayload,
   type VerificationResult,
 } from '../../model/verification';
 import type { ServiceContext } from '../context';
-import { replaceConnectionExpiryNotice } from '../messages/notices';
+import { replacePairingExpiryNotice } from '../messages/notices';
 import { enqueueControl } from '../outbox/enqueue';
 import { removeContact } from './removeContact';
 
@@ -30,8 +30,8 @@ export interface ContactService {
   getVerificationPayload(id: string): string;
   /** A match sets the verified mark, and a mismatch removes it. */
   verifyScan(id: string, payload: string): Promise<VerificationResult>;
-  /** Has no effect if the connection already ends sooner. */
-  setConnectionLifetime(id: string, lifetime: ConnectionLifetime): Promise<void>;
+  /** Has no effect if the pairing already ends sooner. */
+  setPairingLifetime(id: string, lifetime: PairingLifetime): Promise<void>;
   removeContact(id: string): Promise<void>;
   getDraft(id: string): Promise<string>;
   saveDraft(id: string, text: string): Promise<void>;
@@ -59,11 +59,11 @@ export function createContactService({ database, identity }: ServiceContext): Co
       return result;
     },
 
-    setConnectionLifetime: (id, lifetime) =>
+    setPairingLifetime: (id, lifetime) =>
       database.write(async (transaction) => {
         const expiresAt = transaction.now + TIMER_DURATIONS_MS[lifetime];
-        if (!(await shortenConnection(transaction, id, expiresAt))) return;
-        await replaceConnectionExpiryNotice(transaction, id, 'out');
+        if (!(await shortenPairing(transaction, id, expiresAt))) return;
+        await replacePairingExpiryNotice(transaction, id, 'out');
         await enqueueControl(transaction, id, { kind: 'connectionExpiry', expiresAt });
       }),
 

@@ -1,4 +1,4 @@
-import { shortenConnection } from '../../db/contactRepository';
+import { shortenPairing } from '../../db/contactRepository';
 import { queueRelayMediaDeletion } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import {
@@ -14,12 +14,12 @@ import { TIMER_DURATIONS_MS } from '../../model/timer';
 import {
   confirmDeletionNotice,
   deleteUndeliveredNotices,
-  replaceConnectionExpiryNotice,
+  replacePairingExpiryNotice,
 } from '../messages/notices';
 import type { Control } from '../messages/payloads';
 import { enqueueControl } from '../outbox/enqueue';
 
-const MAX_CONNECTION_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
+const MAX_PAIRING_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
 
 /** A control message affects only the conversation with `contactId`, its sender. */
 export async function applyControl(
@@ -45,7 +45,7 @@ export async function applyControl(
       return setPeerReaction(transaction, key, control.reaction, control.senderSeq);
     }
     case 'connectionExpiry':
-      return applyConnectionExpiry(transaction, contactId, control.expiresAt);
+      return applyPairingExpiry(transaction, contactId, control.expiresAt);
   }
 }
 
@@ -71,13 +71,13 @@ async function applyDeleteRequest(transaction: Transaction, key: MessageKey): Pr
   await enqueueControl(transaction, contactId, { kind: 'deleteAck', targetId: id });
 }
 
-async function applyConnectionExpiry(
+async function applyPairingExpiry(
   transaction: Transaction,
   contactId: string,
   requestedExpiresAt: number,
 ): Promise<void> {
-  const expiresAt = Math.min(requestedExpiresAt, transaction.now + MAX_CONNECTION_LIFETIME_MS);
-  if (await shortenConnection(transaction, contactId, expiresAt)) {
-    await replaceConnectionExpiryNotice(transaction, contactId, 'in');
+  const expiresAt = Math.min(requestedExpiresAt, transaction.now + MAX_PAIRING_LIFETIME_MS);
+  if (await shortenPairing(transaction, contactId, expiresAt)) {
+    await replacePairingExpiryNotice(transaction, contactId, 'in');
   }
 }

@@ -3,7 +3,7 @@ import { setNextFragmentIndex, setTransferError } from '../../db/mediaRepository
 import { setOutgoingStatus } from '../../db/messageRepository';
 import type { Media } from '../../model/media';
 import type { MessageKey } from '../../model/message';
-import { endConnection } from '../outbox/attemptResults';
+import { endPairing } from '../outbox/attemptResults';
 import type { MediaContext } from './context';
 import { transferFragments } from './fragmentWindow';
 
@@ -57,7 +57,7 @@ export async function uploadMedia(
     await context.database.write(async (transaction) => {
       await setTransferError(transaction, key, reason);
       await setOutgoingStatus(transaction, key.contactId, [key.id], 'failed');
-      if (hasRelayErrorCode(error, 'not_paired')) await endConnection(transaction, key.contactId);
+      if (hasRelayErrorCode(error, 'not_paired')) await endPairing(transaction, key.contactId);
     });
     return;
   }

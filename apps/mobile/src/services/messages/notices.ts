@@ -13,10 +13,10 @@ const NOTICE_TIMERS: Record<NoticeKind, Timer> = {
   expiredBeforeDelivery: '1d',
   deletionPending: '7d',
   deletionConfirmed: '1d',
-  connectionExpirySet: '1d',
+  pairingExpirySet: '1d',
 };
 
-const CONNECTION_EXPIRY_NOTICE_ID = 'connectionExpiry';
+const PAIRING_EXPIRY_NOTICE_ID = 'pairingExpiry';
 const getUndeliveredNoticeId = (messageId: string) => `undelivered:${messageId}`;
 const getDeletionNoticeId = (messageId: string) => `deletion:${messageId}`;
 
@@ -79,12 +79,12 @@ export async function confirmDeletionNotice(
 }
 
 /** `direction` tells which side set the deadline. */
-export async function replaceConnectionExpiryNotice(
+export async function replacePairingExpiryNotice(
   transaction: Transaction,
   contactId: string,
   direction: Direction,
 ): Promise<void> {
   const sentAt = await allocateSentAt(transaction, contactId);
-  const position = { contactId, id: CONNECTION_EXPIRY_NOTICE_ID, sentAt, senderSeq: 0 };
-  await replaceNotice(transaction, 'connectionExpirySet', position, direction);
+  const position = { contactId, id: PAIRING_EXPIRY_NOTICE_ID, sentAt, senderSeq: 0 };
+  await replaceNotice(transaction, 'pairingExpirySet', position, direction);
 }

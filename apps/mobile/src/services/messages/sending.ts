@@ -60,7 +60,7 @@ export function createMessageSending(
 ): MessageSending {
   async function findSendableContact(reader: Reader, contactId: string) {
     const contact = await findContactSettings(reader, contactId);
-    if (!contact || contact.hasEnded) throw new SendError('connectionEnded');
+    if (!contact || contact.hasEnded) throw new SendError('pairingEnded');
     if (!subscription.canSend()) throw new SendError('subscriptionRequired');
     return contact;
   }

@@ -32,7 +32,7 @@ export async function recordAttemptResults(
 
     if (outcome === 'accepted') await recordAcceptance(transaction, entry);
     if (outcome === 'failed') await recordFailure(transaction, entry);
-    if (outcome === 'notPaired') await endConnection(transaction, entry.contactId);
+    if (outcome === 'notPaired') await endPairing(transaction, entry.contactId);
   }
 }
 
@@ -60,7 +60,7 @@ async function recordFailure(transaction: Transaction, entry: OutboxEntry): Prom
 }
 
 /** Records that the relay no longer has the pairing. */
-export async function endConnection(transaction: Transaction, contactId: string): Promise<void> {
+export async function endPairing(transaction: Transaction, contactId: string): Promise<void> {
   const pendingIds = (await listPendingMessages(transaction, contactId)).map(({ id }) => id);
   await setOutgoingStatus(transaction, contactId, pendingIds, 'failed');
   await deleteContactEntries(transaction, contactId);

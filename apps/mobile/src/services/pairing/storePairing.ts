@@ -26,7 +26,7 @@ export async function storePairing(
 ): Promise<string> {
   const contactId = deriveDeviceId(pairing.peerPublicKey);
   const previous = await findContactSettings(transaction, contactId);
-  // An expired connection that has not been swept yet must not pass its deadline on.
+  // An expired pairing that has not been swept yet must not pass its deadline on.
   if (!previous) await deleteContact(transaction, contactId);
   await deletePendingUnpair(transaction, contactId);
 
@@ -37,7 +37,7 @@ export async function storePairing(
   });
   await saveSession(transaction, contactId, pairing.session);
   await setBundleHash(transaction, contactId, pairing.bundleHash);
-  if (previous) await requeueForNewSession(transaction, contactId, previous.connectionExpiresAt);
+  if (previous) await requeueForNewSession(transaction, contactId, previous.pairingExpiresAt);
   return contactId;
 }
 

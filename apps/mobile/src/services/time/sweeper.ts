@@ -47,8 +47,8 @@ export class Sweeper {
   private async applyClockCorrection(deltaMs: number): Promise<void> {
     if (deltaMs < 0) {
       await this.context.database.write(async (transaction) => {
-        const connections = await shiftFutureTimestamps(transaction, -deltaMs);
-        for (const { contactId, expiresAt } of connections) {
+        const pairings = await shiftFutureTimestamps(transaction, -deltaMs);
+        for (const { contactId, expiresAt } of pairings) {
           await enqueueControl(transaction, contactId, { kind: 'connectionExpiry', expiresAt });
         }
       });

@@ -14,7 +14,7 @@ export type MessageAccessibilityProps = Pick<
 
 interface MessageCommands {
   openActions: () => void;
-  /** Null once the connection has ended. */
+  /** Null once the pairing has ended. */
   reply: (() => void) | null;
   /** The gestures and the message's links, as screen reader actions. */
   accessibilityProps: MessageAccessibilityProps;

@@ -32,7 +32,7 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
     if (replyToId !== null) inputRef.current?.focus();
   }, [replyToId]);
 
-  // The composer unmounts when the connection ends, and the microphone must not stay on without it.
+  // The composer unmounts when the pairing ends, and the microphone must not stay on without it.
   useEffect(() => () => void discardRecording(), [discardRecording]);
 
   const hasText = draft.trim() !== '';

@@ -18,7 +18,7 @@ const NOTICE_ICONS: Record<NoticeKind, IconComponent> = {
   expiredBeforeDelivery: TimerOff,
   deletionPending: Clock,
   deletionConfirmed: CheckCheck,
-  connectionExpirySet: Hourglass,
+  pairingExpirySet: Hourglass,
 };
 
 function formatDay(dayStart: number, now: number): string {

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { ConnectionExpirySheet } from '../../../components/ConnectionExpirySheet';
+import { PairingExpirySheet } from '../../../components/PairingExpirySheet';
 import { RemoveContactSheet } from '../../../components/RemoveContactSheet';
 import type { Contact } from '../../../model/contact';
 import { useMessageListStore } from '../../../store/conversation/context';
@@ -36,7 +36,7 @@ export function ActiveSheet({ sheet, contact, onClose }: ActiveSheetProps): Reac
     case 'timer':
       return <TimerSheet contact={contact} onClose={onClose} />;
     case 'connectionExpiry':
-      return <ConnectionExpirySheet contact={contact} onClose={onClose} />;
+      return <PairingExpirySheet contact={contact} onClose={onClose} />;
     case 'removeContact':
       return <RemoveContactSheet contact={contact} onClose={onClose} />;
     case 'attach':

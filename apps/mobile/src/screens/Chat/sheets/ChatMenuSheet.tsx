@@ -14,7 +14,7 @@ import { useCurrentTime } from '../../../store/useCurrentTime';
 import { useChat } from '../chatContext';
 
 export function ChatMenuSheet(props: { contact: Contact; onClose: () => void }): ReactNode {
-  const { defaultTimer, isVerified, connectionExpiresAt } = props.contact;
+  const { defaultTimer, isVerified, pairingExpiresAt } = props.contact;
   const navigation = useNavigation<Navigation>();
   const { contactId, hasEnded, openSheet } = useChat();
   const now = useCurrentTime(MINUTE_MS);
@@ -39,9 +39,9 @@ export function ChatMenuSheet(props: { contact: Contact; onClose: () => void }):
           icon={Hourglass}
           title="Connection expiry"
           description={
-            connectionExpiresAt === null
+            pairingExpiresAt === null
               ? 'Off'
-              : `Ends in ${formatTimeLeftInWords(connectionExpiresAt - now)}`
+              : `Ends in ${formatTimeLeftInWords(pairingExpiresAt - now)}`
           }
           onPress={() => openSheet({ type: 'connectionExpiry' })}
         />

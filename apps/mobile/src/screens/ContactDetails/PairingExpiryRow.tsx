@@ -6,7 +6,7 @@ import { useCurrentTime } from '../../store/useCurrentTime';
 
 const TITLE = 'Connection expiry';
 
-export function ConnectionExpiryRow({
+export function PairingExpiryRow({
   expiresAt,
   onPress,
 }: {

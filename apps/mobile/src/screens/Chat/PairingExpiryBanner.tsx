@@ -7,7 +7,7 @@ import { useCurrentTime } from '../../store/useCurrentTime';
 
 const FINAL_COUNTDOWN_MS = 5 * MINUTE_MS;
 
-export function ConnectionExpiryBanner({ expiresAt }: { expiresAt: number }): ReactNode {
+export function PairingExpiryBanner({ expiresAt }: { expiresAt: number }): ReactNode {
   const remainingMs = expiresAt - useCurrentTime(SECOND_MS);
   const isFinal = remainingMs <= FINAL_COUNTDOWN_MS;
   const timeLeft = isFinal ? formatCountdown(remainingMs) : formatTimeLeftInWords(remainingMs);

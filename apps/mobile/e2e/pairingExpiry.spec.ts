@@ -2,7 +2,7 @@ import { HOUR_MS } from '../src/model/timer';
 import { expect, test, type Device } from './harness/fixtures';
 import { isTextStored } from './harness/storage';
 
-async function setConnectionLifetime(device: Device, label: string): Promise<void> {
+async function setPairingLifetime(device: Device, label: string): Promise<void> {
   await device.tap('Chat menu', 'Connection expiry', `In ${label}`);
   await device.confirm(`End in ${label}?`, 'Start countdown');
   await expect(device.getText(`This connection ends in ${label}`)).toBeVisible();
@@ -12,10 +12,7 @@ test('the earlier of two deadlines wins on both phones', async ({
   pair: { initiator, joiner },
 }) => {
   await initiator.configure({ isOnline: false });
-  await Promise.all([
-    setConnectionLifetime(initiator, '7 days'),
-    setConnectionLifetime(joiner, '1 day'),
-  ]);
+  await Promise.all([setPairingLifetime(initiator, '7 days'), setPairingLifetime(joiner, '1 day')]);
 
   await initiator.configure({ isOnline: true });
 
@@ -23,13 +20,13 @@ test('the earlier of two deadlines wins on both phones', async ({
   await expect(joiner.getText('This connection ends in 1 day')).toBeVisible();
 });
 
-test('an expired connection leaves an offline phone and a closed app', async ({
+test('an expired pairing leaves an offline phone and a closed app', async ({
   pair: { initiator, joiner },
   advanceClock,
 }) => {
   await initiator.setTimer('7 days');
   await initiator.sendUntilRead('Goes with the connection', joiner);
-  await setConnectionLifetime(initiator, '1 hour');
+  await setPairingLifetime(initiator, '1 hour');
   await expect(joiner.getText('This connection ends in 1 hour')).toBeVisible();
   await Promise.all([initiator.configure({ isOnline: false }), joiner.kill()]);
 
@@ -42,8 +39,8 @@ test('an expired connection leaves an offline phone and a closed app', async ({
   }
 });
 
-test('an expired connection leaves the relay', async ({ pair: { initiator }, advanceClock }) => {
-  await setConnectionLifetime(initiator, '1 hour');
+test('an expired pairing leaves the relay', async ({ pair: { initiator }, advanceClock }) => {
+  await setPairingLifetime(initiator, '1 hour');
 
   await advanceClock(HOUR_MS);
 

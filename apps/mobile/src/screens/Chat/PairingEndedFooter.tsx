@@ -12,7 +12,7 @@ const TITLE = 'This connection has ended';
 const MAX_FOOTER_FONT_SCALE = 1.4;
 
 /** Replaces the composer once the relay has reported that the pairing no longer exists. */
-export function ConnectionEndedFooter(): ReactNode {
+export function PairingEndedFooter(): ReactNode {
   const styles = useStyles();
   const { openSheet } = useChat();
   useAnnouncement(TITLE);

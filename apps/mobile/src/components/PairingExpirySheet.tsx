@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import type { Contact } from '../model/contact';
 import {
-  CONNECTION_LIFETIMES,
+  PAIRING_LIFETIMES,
   SECOND_MS,
   TIMER_DURATIONS_MS,
-  type ConnectionLifetime,
+  type PairingLifetime,
 } from '../model/timer';
 import { useContactsStore } from '../store/hooks';
 import { useCurrentTime } from '../store/useCurrentTime';
@@ -23,18 +23,18 @@ const CONSEQUENCES = [
   { title: 'No way back', description: 'Either of you can end it sooner, but not later.' },
 ];
 
-/** Two steps: choose when the connection ends, then confirm. */
-export function ConnectionExpirySheet({
+/** Two steps: choose when the pairing ends, then confirm. */
+export function PairingExpirySheet({
   contact,
   onClose,
 }: {
   contact: Contact;
   onClose: () => void;
 }): ReactNode {
-  const setConnectionLifetime = useContactsStore((state) => state.setConnectionLifetime);
+  const setPairingLifetime = useContactsStore((state) => state.setPairingLifetime);
   const runAction = useRunAction();
   const now = useCurrentTime(SECOND_MS);
-  const [lifetime, setLifetime] = useState<ConnectionLifetime | null>(null);
+  const [lifetime, setLifetime] = useState<PairingLifetime | null>(null);
 
   if (lifetime !== null) {
     return (
@@ -43,18 +43,18 @@ export function ConnectionExpirySheet({
         <ConfirmationButtons
           confirmLabel="Start countdown"
           isDestructive
-          onConfirm={() => runAction(setConnectionLifetime(contact.deviceId, lifetime))}
+          onConfirm={() => runAction(setPairingLifetime(contact.deviceId, lifetime))}
         />
       </Sheet>
     );
   }
 
-  const remainingMs = (contact.connectionExpiresAt ?? Infinity) - now;
-  const shorterLifetimes = CONNECTION_LIFETIMES.filter(
+  const remainingMs = (contact.pairingExpiresAt ?? Infinity) - now;
+  const shorterLifetimes = PAIRING_LIFETIMES.filter(
     (option) => TIMER_DURATIONS_MS[option] < remainingMs,
   );
   const description =
-    contact.connectionExpiresAt === null
+    contact.pairingExpiresAt === null
       ? 'Choose when this contact and everything in the chat leave both phones.'
       : `It ends in ${formatTimeLeftInWords(remainingMs)}. The earliest deadline wins, so it can’t be extended.`;
   return (
