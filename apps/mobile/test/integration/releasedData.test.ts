@@ -1,0 +1,243 @@
+import { SECOND_MS } from '../../src/model/timer';
+import type { TestDevice } from '../createTestDevice';
+import conversations from '../fixtures/released/ownerConversations.json';
+import scenario from '../fixtures/released/scenario.json';
+import { restoreDevice, restoreRelay, type ReleasedDevice } from '../restoreReleasedData';
+import type { TestEnvironment } from '../testEnvironment';
+import { readOpenedFile } from './mediaActions';
+
+async function findContactId(device: TestDevice, nickname: string): Promise<string | undefined> {
+  const contacts = await device.services.contacts.listContacts();
+  return contacts.find((contact) => contact.nickname === nickname)?.deviceId;
+}
+
+/** `label` is the message's text or file name. */
+async function findMessage(device: TestDevice, nickname: string, label: string) {
+  const messages = await device.listMessages(await findContactId(device, nickname));
+  return messages.find(({ body, media }) => body === label || media?.fileName === label);
+}
+
+async function readFile(device: TestDevice, nickname: string, fileName: string): Promise<string> {
+  return (await readOpenedFile(device, await findMessage(device, nickname, fileName))).toString();
+}
+
+async function restoreOfflineOwner(): Promise<TestDevice> {
+  return restoreDevice(await restoreRelay(), 'owner', { isOnline: false });
+}
+
+/** Brings the owner and one other device online, and lets their pending retries run. */
+async function restoreConversation(name: ReleasedDevice) {
+  const environment = await restoreRelay();
+  const owner = await restoreDevice(environment, 'owner');
+  const other = await restoreDevice(environment, name);
+  await environment.advance(2 * SECOND_MS);
+  return { environment, owner, other };
+}
+
+/** Sends a new message in each direction, and returns what each recipient stored. */
+async function exchangeMessages(
+  environment: TestEnvironment,
+  owner: TestDevice,
+  other: TestDevice,
+  nickname: string,
+) {
+  await environment.sendText(owner, await findContactId(owner, nickname), 'question');
+  await environment.sendText(other, await findContactId(other, 'Owner'), 'answer');
+  return [
+    await findMessage(other, 'Owner', 'question'),
+    await findMessage(owner, nickname, 'answer'),
+  ];
+}
+
+const BOTH_RECEIVED = [{ direction: 'in' }, { direction: 'in' }];
+
+describe('released data, opened offline', () => {
+  it('keeps every contact', async () => {
+    const owner = await restoreOfflineOwner();
+
+    expect(await owner.services.contacts.listContacts()).toMatchObject(
+      conversations.map(({ contact }) => contact),
+    );
+  });
+
+  it.each(conversations)('keeps every message with $contact.nickname', async (conversation) => {
+    const owner = await restoreOfflineOwner();
+    const contactId = await findContactId(owner, conversation.contact.nickname);
+
+    expect(await owner.listMessages(contactId)).toMatchObject(conversation.messages);
+  });
+
+  it('keeps the draft', async () => {
+    const owner = await restoreOfflineOwner();
+
+    const draft = await owner.services.contacts.getDraft(await findContactId(owner, 'Peer'));
+
+    expect(draft).toBe('draft');
+  });
+
+  it('opens a downloaded file', async () => {
+    const owner = await restoreOfflineOwner();
+
+    expect(await readFile(owner, 'Peer', 'ready.txt')).toBe('Contents of ready.txt');
+  });
+
+  it('keeps the nickname and the appearance', async () => {
+    const owner = await restoreOfflineOwner();
+
+    expect(owner.services.profile.getNickname()).toBe('Owner');
+    expect(owner.runtime.getAppearance()).toBe('dark');
+  });
+
+  it('keeps the subscription and the trial date', async () => {
+    const owner = await restoreOfflineOwner();
+
+    expect(owner.services.subscription.getSubscription()).toMatchObject({
+      active: true,
+      trialEndsAt: Date.UTC(2026, 5, 8, 12),
+    });
+  });
+
+  it('keeps the app lock', async () => {
+    const joiner = await restoreDevice(await restoreRelay(), 'joiner', { isOnline: false });
+
+    expect(joiner.services.appLock.isLocked()).toBe(true);
+    expect(joiner.services.appLock.getDelayMs()).toBe(60 * SECOND_MS);
+  });
+});
+
+describe('released data, back online', () => {
+  it.each([
+    ['peer', 'Peer'],
+    ['silent', 'Silent'],
+    ['joiner', 'Joiner'],
+  ] as const)('continues the conversation with %s in both directions', async (name, nickname) => {
+    const { environment, owner, other } = await restoreConversation(name);
+
+    const received = await exchangeMessages(environment, owner, other, nickname);
+
+    expect(received).toMatchObject(BOTH_RECEIVED);
+    expect([...owner.taskErrors, ...other.taskErrors]).toEqual([]);
+  });
+
+  it('delivers sent, sealed and unsealed messages', async () => {
+    const { owner, other: peer } = await restoreConversation('peer');
+
+    for (const body of ['sent', 'sealed', 'unsealed']) {
+      expect(await findMessage(peer, 'Owner', body)).toMatchObject({ direction: 'in' });
+      expect(await findMessage(owner, 'Peer', body)).toMatchObject({ status: 'delivered' });
+    }
+  });
+
+  it('applies sealed and unsealed deletion requests', async () => {
+    const { other: peer } = await restoreConversation('peer');
+
+    expect(await findMessage(peer, 'Owner', 'deleted by a sealed request')).toBeUndefined();
+    expect(await findMessage(peer, 'Owner', 'deleted by an unsealed request')).toBeUndefined();
+  });
+
+  it('sends a reaction that had used its retries', async () => {
+    const { other: peer } = await restoreConversation('peer');
+
+    expect(await findMessage(peer, 'Owner', 'reply')).toMatchObject({ peerReaction: '❤️' });
+  });
+
+  it.each(['failed', 'failed.txt'])('sends "%s" only when the user resends it', async (label) => {
+    const { environment, owner, other: peer } = await restoreConversation('peer');
+    expect(await findMessage(peer, 'Owner', label)).toBeUndefined();
+
+    await owner.services.messages.resend(await findMessage(owner, 'Peer', label));
+    await environment.settle();
+
+    expect(await findMessage(owner, 'Peer', label)).toMatchObject({ status: 'delivered' });
+  });
+
+  it('opens an envelope that waited on the relay', async () => {
+    const { owner } = await restoreConversation('peer');
+
+    expect(await findMessage(owner, 'Peer', 'on the relay')).toMatchObject({ direction: 'in' });
+  });
+
+  it('opens delayed envelopes with their skipped keys, except a deleted one', async () => {
+    const { environment, owner } = await restoreConversation('peer');
+
+    scenario.delayedEnvelopes.forEach((envelope) => environment.relay.deliverEnvelope(envelope));
+    await environment.settle();
+
+    expect(await findMessage(owner, 'Peer', 'delayed')).toMatchObject({ direction: 'in' });
+    expect(await findMessage(owner, 'Peer', 'delayed and deleted')).toBeUndefined();
+  });
+
+  it('reports the reading of an unread message', async () => {
+    const { environment, owner, other: peer } = await restoreConversation('peer');
+    const { contactId, id } = await findMessage(owner, 'Peer', 'unread, after read');
+
+    await owner.services.messages.markRead(contactId, [id]);
+    await environment.settle();
+
+    expect(await findMessage(peer, 'Owner', 'unread, after read')).toMatchObject({
+      status: 'read',
+    });
+  });
+
+  it('completes the transfers in both directions', async () => {
+    const { owner, other: peer } = await restoreConversation('peer');
+
+    expect(await readFile(owner, 'Peer', 'downloading.txt')).toBe('Contents of downloading.txt');
+    expect(await readFile(peer, 'Owner', 'uploading.txt')).toBe('Contents of uploading.txt');
+    expect(await readFile(peer, 'Owner', 'uploaded.txt')).toBe('Contents of uploaded.txt');
+  });
+
+  it('deletes the fragments of a deleted file from the relay', async () => {
+    const environment = await restoreRelay();
+    expect(environment.relay.getFragmentCount(scenario.deletedMediaId)).toBe(1);
+
+    await restoreDevice(environment, 'owner');
+
+    expect(environment.relay.getFragmentCount(scenario.deletedMediaId)).toBe(0);
+  });
+
+  it('sends the deletion request of a removed contact, and then unpairs', async () => {
+    const { environment, owner, other: removed } = await restoreConversation('removed');
+
+    expect(await findMessage(removed, 'Owner', 'deleted before the removal')).toBeUndefined();
+    expect(environment.relay.state.isPaired(owner.deviceId, removed.deviceId)).toBe(false);
+  });
+
+  it('sends a message that waited for its session', async () => {
+    const { other: silent } = await restoreConversation('silent');
+
+    expect(await findMessage(silent, 'Owner', 'waits for the session')).toBeDefined();
+  });
+
+  it('collects a claim and opens the message that followed it', async () => {
+    const { owner } = await restoreConversation('joiner');
+
+    expect(await findMessage(owner, 'Joiner', 'before the claim was collected')).toBeDefined();
+  });
+
+  it('pairs through the open code', async () => {
+    const environment = await restoreRelay();
+    const owner = await restoreDevice(environment, 'owner');
+    const newcomer = await environment.createDevice();
+
+    await newcomer.services.pairing.claimCode(
+      { code: scenario.openCode, initiatorId: null },
+      'Newcomer',
+    );
+    await environment.settle();
+
+    const received = await exchangeMessages(environment, owner, newcomer, 'Newcomer');
+    expect(received).toMatchObject(BOTH_RECEIVED);
+  });
+
+  it('purges the relay data of a wiped identity', async () => {
+    const environment = await restoreRelay();
+    const listInitiatorIds = () =>
+      environment.relay.state.codes.map(({ initiator }) => initiator.deviceId);
+    expect(listInitiatorIds()).toContain(scenario.wipedDeviceId);
+
+    await restoreDevice(environment, 'joiner');
+
+    expect(listInitiatorIds()).not.toContain(scenario.wipedDeviceId);
+  });
+});
