@@ -31,7 +31,7 @@ const NATIVE_ONLY_LIBRARIES = [
 /** Each layer under src/ and the layers that it may import. */
 const LAYER_IMPORTS = {
   navigation: ['screens', 'components', 'theme', 'store', 'model', 'platform'],
-  screens: ['navigation', 'components', 'theme', 'store', 'model', 'platform'],
+  screens: ['components', 'theme', 'store', 'model', 'platform'],
   components: ['theme', 'store', 'model', 'platform'],
   theme: ['model'],
   store: ['services', 'model', 'platform'],

@@ -20,11 +20,11 @@ import { PairScreen } from '../screens/Pair/PairScreen';
 import { PairedScreen } from '../screens/Paired/PairedScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { RelayDataScreen } from '../screens/RelayData/RelayDataScreen';
+import type { RouteParams } from '../screens/routes';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ShowCodeScreen } from '../screens/ShowCode/ShowCodeScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
 import { BrandTheme, useTheme } from '../theme';
-import type { RouteParams } from './routes';
 import { useCloseDeletedContactRoutes } from './useCloseDeletedContactRoutes';
 
 const Stack = createNativeStackNavigator<RouteParams>();

@@ -1,7 +1,7 @@
 import { CommonActions, type NavigationContainerRef, type Route } from '@react-navigation/native';
 import { useEffect } from 'react';
+import type { RouteParams } from '../screens/routes';
 import { useIdentityStores } from '../store/context';
-import type { RouteParams } from './routes';
 
 function getContactId({ params }: Route<string>): string | null {
   return params && 'contactId' in params ? String(params.contactId) : null;

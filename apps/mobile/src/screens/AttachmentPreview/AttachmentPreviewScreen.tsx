@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { formatNameInSentence } from '../../components/format';
 import { Screen } from '../../components/Screen';
 import type { PickableKind } from '../../model/attachment';
-import type { ScreenProps } from '../../navigation/routes';
 import { useContact, usePlatform } from '../../store/hooks';
 import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
@@ -14,6 +13,7 @@ import { LeaveGuard } from '../Chat/LeaveGuard';
 import { useReportFailure } from '../Chat/useReportFailure';
 import { useTimerSummary } from '../Chat/useTimerSummary';
 import { FailureState, ProgressState } from '../MediaViewer/MediaStates';
+import type { ScreenProps } from '../routes';
 import { AttachmentContent } from './AttachmentContent';
 import { CaptionBar } from './CaptionBar';
 

@@ -5,7 +5,7 @@ import { AppBar } from '../../components/AppBar';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import type { Contact } from '../../model/contact';
-import type { Navigation } from '../../navigation/routes';
+import type { Navigation } from '../routes';
 import { useChat } from './chatContext';
 import { useTimerSummary } from './useTimerSummary';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useShowToast } from '../../components/Toast';
 import { SendError } from '../../model/sendError';
-import type { Navigation } from '../../navigation/routes';
 import { usePlatform } from '../../store/hooks';
+import type { Navigation } from '../routes';
 import { getFailureMessage } from './failureMessages';
 
 /** Returns a rejection handler that opens the Paywall for a gated send, and otherwise a toast. */

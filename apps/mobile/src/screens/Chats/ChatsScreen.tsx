@@ -13,10 +13,10 @@ import { Heading } from '../../components/Heading';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/routes';
 import { sortContacts } from '../../store/contactsStore';
 import { useContactsStore } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 import { ContactRow } from './ContactRow';
 
 type ChatsProps = Pick<ScreenProps<'Chats'>, 'navigation'>;

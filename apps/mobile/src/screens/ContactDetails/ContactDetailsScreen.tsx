@@ -15,9 +15,9 @@ import { Text } from '../../components/Text';
 import { useRunAction } from '../../components/useRunAction';
 import { getContactName } from '../../model/contact';
 import { isolateBidi } from '../../model/text';
-import type { ScreenProps } from '../../navigation/routes';
 import { useContact, useContactsStore } from '../../store/hooks';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 import { PairingExpiryRow } from './PairingExpiryRow';
 
 export function ContactDetailsScreen({

@@ -8,8 +8,8 @@ import { Scanner } from '../../components/Scanner';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 import { CodeInput } from './CodeInput';
 import { useJoinForm } from './useJoinForm';
 

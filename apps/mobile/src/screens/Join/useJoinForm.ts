@@ -9,10 +9,10 @@ import {
   parseQrPayload,
   type Invitation,
 } from '../../model/pairingCode';
-import { resetToContact } from '../../navigation/resetToContact';
-import type { ScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../store/hooks';
 import { useClaimCode } from '../../store/useClaimCode';
+import { resetToContact } from '../resetToContact';
+import type { ScreenProps } from '../routes';
 
 const AMBIGUOUS_CHARACTER_HINT: InlineMessageProps = {
   tone: 'hint',

@@ -15,9 +15,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { isolateBidi } from '../../model/text';
-import type { ScreenProps } from '../../navigation/routes';
 import { useIsOffline, useProfileStore } from '../../store/hooks';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 
 export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
   const savedNickname = useProfileStore((state) => state.nickname);

@@ -12,9 +12,9 @@ import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { VerifyButton } from '../../components/VerifyButton';
-import type { ScreenProps } from '../../navigation/routes';
 import { useContact, usePlatform, useProfileStore } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 
 /** A longer name starts its own line, so that it does not break in the middle. */
 const MAX_INLINE_NAME_LENGTH = 10;

@@ -11,9 +11,9 @@ import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { usePurchase } from '../../components/usePurchase';
-import type { ScreenProps } from '../../navigation/routes';
 import { useSubscriptionStore } from '../../store/hooks';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 
 const BENEFITS = [
   { title: 'You can always receive', description: 'Incoming messages never need a subscription.' },

@@ -9,11 +9,11 @@ import { ListRow, SectionLabel } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { Text } from '../../components/Text';
 import { MINUTE_MS } from '../../model/timer';
-import type { ScreenProps } from '../../navigation/routes';
 import { useIsOffline } from '../../store/hooks';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { useRelayReport } from '../../store/useRelayReport';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 import { describeReport } from './describeReport';
 
 const VISIBLE_FACTS = [

@@ -6,9 +6,9 @@ import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { PAIRING_FAILURE_MESSAGES } from '../../components/pairingMessages';
 import { Screen } from '../../components/Screen';
 import type { PairingFailure } from '../../model/pairingCode';
-import { resetToContact } from '../../navigation/resetToContact';
-import type { ScreenProps } from '../../navigation/routes';
 import { usePairingCode } from '../../store/usePairingCode';
+import { resetToContact } from '../resetToContact';
+import type { ScreenProps } from '../routes';
 import { OpenCodeView } from './OpenCodeView';
 
 function describeFailure(reason: PairingFailure) {

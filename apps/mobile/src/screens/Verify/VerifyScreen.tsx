@@ -13,9 +13,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { VerifyButton } from '../../components/VerifyButton';
-import type { ScreenProps } from '../../navigation/routes';
 import { useContact, useContactsStore, usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
 import { VerificationScanner } from './VerificationScanner';
 
 export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): ReactNode {

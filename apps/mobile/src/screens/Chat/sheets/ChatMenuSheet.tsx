@@ -9,8 +9,8 @@ import { formatTimeLeftInWords, TIMER_LABELS } from '../../../components/format'
 import { Sheet } from '../../../components/Sheet';
 import type { Contact } from '../../../model/contact';
 import { MINUTE_MS } from '../../../model/timer';
-import type { Navigation } from '../../../navigation/routes';
 import { useCurrentTime } from '../../../store/useCurrentTime';
+import type { Navigation } from '../../routes';
 import { useChat } from '../chatContext';
 
 export function ChatMenuSheet(props: { contact: Contact; onClose: () => void }): ReactNode {
