@@ -1,6 +1,6 @@
 import type { Contact } from '../model/contact';
-import type { SqlValue } from '../platform';
-import { IN_JSON_ARRAY, type Reader, type Transaction } from './transaction';
+import { inList, type SqlParameters } from './namedParameters';
+import type { Reader, Transaction } from './transaction';
 
 type BooleanField = 'isVerified' | 'hasEnded' | 'hasDraft';
 type ContactRow = Omit<Contact, BooleanField> & Record<BooleanField, number>;
@@ -18,12 +18,11 @@ const EDITABLE_COLUMNS = {
 
 type EditableFields = Contact & { draft: string };
 
-/** Takes the current time as its parameter. */
-export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_at > ?)';
+export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_at > :now)';
 
 const countMessages = (index: string, condition: string): string =>
   `(SELECT COUNT(*) FROM messages INDEXED BY ${index}
-    WHERE contact_id = device_id AND ${condition} AND expires_at > ?)`;
+    WHERE contact_id = device_id AND ${condition} AND expires_at > :now)`;
 
 const SELECT_CONTACTS = `
   SELECT device_id AS deviceId, nickname, local_name AS localName, fingerprint,
@@ -38,13 +37,9 @@ const SELECT_CONTACTS = `
 async function selectContacts(
   reader: Reader,
   clauses: string,
-  parameters: SqlValue[] = [],
+  parameters: SqlParameters = {},
 ): Promise<Contact[]> {
-  const { now } = reader;
-  const rows = await reader.selectRows<ContactRow>(`${SELECT_CONTACTS} ${clauses}`, [
-    ...[now, now, now, now],
-    ...parameters,
-  ]);
+  const rows = await reader.selectRows<ContactRow>(`${SELECT_CONTACTS} ${clauses}`, parameters);
   return rows.map((row) => ({
     ...row,
     isVerified: row.isVerified === 1,
@@ -59,7 +54,7 @@ export function listContacts(reader: Reader): Promise<Contact[]> {
 }
 
 export function findContacts(reader: Reader, ids: readonly string[]): Promise<Contact[]> {
-  return selectContacts(reader, `AND device_id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]);
+  return selectContacts(reader, `AND device_id ${inList(':ids')}`, { ids });
 }
 
 /** Cheaper than `findContacts`, which counts messages. */
@@ -70,8 +65,8 @@ export async function findContactSettings(
   const row = await reader.selectRow<Pick<ContactRow, keyof ContactSettings>>(
     `SELECT default_timer AS defaultTimer, pairing_expires_at AS pairingExpiresAt,
        has_ended AS hasEnded
-     FROM contacts WHERE device_id = ? AND ${IS_PAIRING_LIVE}`,
-    [contactId, reader.now],
+     FROM contacts WHERE device_id = :contactId AND ${IS_PAIRING_LIVE}`,
+    { contactId },
   );
   return row && { ...row, hasEnded: row.hasEnded === 1 };
 }
@@ -81,8 +76,8 @@ export async function hasContacts(reader: Reader): Promise<boolean> {
 }
 
 export async function readDraft(reader: Reader, contactId: string): Promise<string> {
-  const sql = 'SELECT draft FROM contacts WHERE device_id = ?';
-  return (await reader.selectValue<string>(sql, [contactId])) ?? '';
+  const sql = 'SELECT draft FROM contacts WHERE device_id = :contactId';
+  return (await reader.selectValue<string>(sql, { contactId })) ?? '';
 }
 
 /** Pairing again keeps the conversation, the local name and any pairing deadline. */
@@ -92,10 +87,10 @@ export async function upsertContact(
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO contacts (device_id, nickname, fingerprint, paired_at, last_activity_at)
-     VALUES (?, ?, ?, ?, ?)
+     VALUES (:deviceId, :nickname, :fingerprint, :now, :now)
      ON CONFLICT (device_id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0,
        paired_at = excluded.paired_at, last_activity_at = excluded.last_activity_at`,
-    [contact.deviceId, contact.nickname, contact.fingerprint, transaction.now, transaction.now],
+    contact,
   );
   transaction.changes.contactIds.add(contact.deviceId);
 }
@@ -107,8 +102,8 @@ export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>
   value: EditableFields[Field],
 ): Promise<void> {
   await transaction.execute(
-    `UPDATE contacts SET ${EDITABLE_COLUMNS[field]} = ? WHERE device_id = ?`,
-    [typeof value === 'boolean' ? Number(value) : value, contactId],
+    `UPDATE contacts SET ${EDITABLE_COLUMNS[field]} = :value WHERE device_id = :contactId`,
+    { contactId, value },
   );
   transaction.changes.contactIds.add(contactId);
 }
@@ -120,9 +115,11 @@ export async function shortenPairing(
   expiresAt: number,
 ): Promise<boolean> {
   const row = await transaction.selectRow(
-    `UPDATE contacts SET pairing_expires_at = ?, pairing_expiry_set_at = ?
-     WHERE device_id = ? AND ${IS_PAIRING_LIVE} RETURNING 1`,
-    [expiresAt, transaction.now, contactId, expiresAt],
+    `UPDATE contacts SET pairing_expires_at = :expiresAt, pairing_expiry_set_at = :now
+     WHERE device_id = :contactId
+       AND (pairing_expires_at IS NULL OR pairing_expires_at > :expiresAt)
+     RETURNING 1`,
+    { contactId, expiresAt },
   );
   transaction.changes.contactIds.add(contactId);
   return row !== null;
@@ -133,9 +130,9 @@ export async function allocateSenderSeq(
   contactId: string,
 ): Promise<number> {
   const senderSeq = await transaction.selectValue<number>(
-    `UPDATE contacts SET last_sender_seq = last_sender_seq + 1 WHERE device_id = ?
+    `UPDATE contacts SET last_sender_seq = last_sender_seq + 1 WHERE device_id = :contactId
      RETURNING last_sender_seq`,
-    [contactId],
+    { contactId },
   );
   if (senderSeq === null) throw new Error('Cannot allocate senderSeq: the contact does not exist');
   return senderSeq;
@@ -144,10 +141,10 @@ export async function allocateSenderSeq(
 /** Also deletes the contact's session, messages, media and tombstones. */
 export async function deleteContact(transaction: Transaction, contactId: string): Promise<void> {
   const messageIds = await transaction.selectValues<string>(
-    'SELECT id FROM messages WHERE contact_id = ?',
-    [contactId],
+    'SELECT id FROM messages WHERE contact_id = :contactId',
+    { contactId },
   );
-  await transaction.execute('DELETE FROM contacts WHERE device_id = ?', [contactId]);
+  await transaction.execute('DELETE FROM contacts WHERE device_id = :contactId', { contactId });
   transaction.changes.addMessages(contactId, messageIds);
   transaction.changes.contactIds.add(contactId);
   transaction.changes.hasMediaWork = true;

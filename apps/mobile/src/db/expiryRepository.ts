@@ -8,15 +8,13 @@ export type ExpiredMessage = MessageKey & Pick<Message, 'status' | 'sentAt' | 's
 export function listExpiredMessages(reader: Reader, limit: number): Promise<ExpiredMessage[]> {
   return reader.selectRows(
     `SELECT contact_id AS contactId, id, status, sent_at AS sentAt, sender_seq AS senderSeq
-     FROM messages WHERE expires_at <= ? ORDER BY expires_at LIMIT ?`,
-    [reader.now, limit],
+     FROM messages WHERE expires_at <= :now ORDER BY expires_at LIMIT :limit`,
+    { limit },
   );
 }
 
 export function listExpiredContactIds(reader: Reader): Promise<string[]> {
-  return reader.selectValues('SELECT device_id FROM contacts WHERE pairing_expires_at <= ?', [
-    reader.now,
-  ]);
+  return reader.selectValues('SELECT device_id FROM contacts WHERE pairing_expires_at <= :now');
 }
 
 /** The earliest deadline of any message or pairing. It can be in the past. */
@@ -37,39 +35,38 @@ export async function shiftFutureTimestamps(
   transaction: Transaction,
   deltaMs: number,
 ): Promise<{ contactId: string; expiresAt: number }[]> {
-  const { now } = transaction;
   const sentMessages = await transaction.selectRows<MessageKey>(
-    `UPDATE messages SET sent_at = sent_at - ?,
-       expires_at = CASE expires_at WHEN ? THEN expires_at ELSE expires_at - ? END
-     WHERE sent_at > ? RETURNING contact_id AS contactId, id`,
-    [deltaMs, NO_DEADLINE, deltaMs, now + MAX_CLOCK_SKEW_MS],
+    `UPDATE messages SET sent_at = sent_at - :deltaMs,
+       expires_at = CASE expires_at WHEN :noDeadline THEN expires_at ELSE expires_at - :deltaMs END
+     WHERE sent_at > :now + :maxSkewMs RETURNING contact_id AS contactId, id`,
+    { deltaMs, noDeadline: NO_DEADLINE, maxSkewMs: MAX_CLOCK_SKEW_MS },
   );
   const readMessages = await transaction.selectRows<MessageKey>(
-    `UPDATE messages SET read_at = read_at - ?,
-       expires_at = CASE timer WHEN 'afterRead' THEN MIN(expires_at, read_at - ? + ?)
+    `UPDATE messages SET read_at = read_at - :deltaMs,
+       expires_at = CASE timer
+         WHEN 'afterRead' THEN MIN(expires_at, read_at - :deltaMs + :countdownMs)
          ELSE expires_at END
-     WHERE read_at > ? RETURNING contact_id AS contactId, id`,
-    [deltaMs, deltaMs, TIMER_DURATIONS_MS.afterRead, now],
+     WHERE read_at > :now RETURNING contact_id AS contactId, id`,
+    { deltaMs, countdownMs: TIMER_DURATIONS_MS.afterRead },
   );
   for (const { contactId, id } of [...sentMessages, ...readMessages]) {
     transaction.changes.addMessages(contactId, [id]);
   }
-  await transaction.execute('UPDATE messages SET opened_at = opened_at - ? WHERE opened_at > ?', [
-    deltaMs,
-    now,
-  ]);
+  await transaction.execute(
+    'UPDATE messages SET opened_at = opened_at - :deltaMs WHERE opened_at > :now',
+    { deltaMs },
+  );
   await transaction.execute('UPDATE outbox SET next_attempt_at = 0 WHERE next_attempt_at > 0');
 
   const activeContactIds = await transaction.selectValues<string>(
-    'UPDATE contacts SET last_activity_at = ? WHERE last_activity_at > ? RETURNING device_id',
-    [now, now],
+    'UPDATE contacts SET last_activity_at = :now WHERE last_activity_at > :now RETURNING device_id',
   );
   const pairings = await transaction.selectRows<{ contactId: string; expiresAt: number }>(
-    `UPDATE contacts SET pairing_expires_at = pairing_expires_at - ?,
-       pairing_expiry_set_at = pairing_expiry_set_at - ?
-     WHERE pairing_expiry_set_at > ?
+    `UPDATE contacts SET pairing_expires_at = pairing_expires_at - :deltaMs,
+       pairing_expiry_set_at = pairing_expiry_set_at - :deltaMs
+     WHERE pairing_expiry_set_at > :now
      RETURNING device_id AS contactId, pairing_expires_at AS expiresAt`,
-    [deltaMs, deltaMs, now],
+    { deltaMs },
   );
   for (const contactId of [...activeContactIds, ...pairings.map((row) => row.contactId)]) {
     transaction.changes.contactIds.add(contactId);

@@ -1,4 +1,5 @@
-import { IN_JSON_ARRAY, type Reader, type Transaction } from './transaction';
+import { inList } from './namedParameters';
+import type { Reader, Transaction } from './transaction';
 
 export function listLocalDeletions(reader: Reader): Promise<string[]> {
   return reader.selectValues('SELECT media_id FROM media_deletions WHERE has_local_files');
@@ -17,8 +18,8 @@ export async function completeDeletions(
   mediaIds: readonly string[],
 ): Promise<void> {
   await transaction.execute(
-    `UPDATE media_deletions SET ${column} = 0 WHERE media_id ${IN_JSON_ARRAY}`,
-    [JSON.stringify(mediaIds)],
+    `UPDATE media_deletions SET ${column} = 0 WHERE media_id ${inList(':mediaIds')}`,
+    { mediaIds },
   );
   await transaction.execute(
     'DELETE FROM media_deletions WHERE NOT has_local_files AND NOT has_relay_copy',

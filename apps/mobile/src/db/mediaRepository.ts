@@ -21,6 +21,8 @@ interface MediaRow extends MediaColumns {
   sha256: string;
 }
 
+const HAS_MESSAGE_KEY = 'contact_id = :contactId AND message_id = :id';
+
 export function parseMedia(row: MediaColumns): Media {
   return {
     ...(JSON.parse(row.description) as MediaDescription),
@@ -43,17 +45,16 @@ export async function insertMedia(
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO media (id, contact_id, message_id, state, file_key, nonce_base, sha256, description)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      description.id,
-      key.contactId,
-      key.id,
+     VALUES (:mediaId, :contactId, :id, :state, :fileKey, :nonceBase, :sha256, :description)`,
+    {
+      ...key,
+      mediaId: description.id,
       state,
       fileKey,
       nonceBase,
       sha256,
-      JSON.stringify(description),
-    ],
+      description: JSON.stringify(description),
+    },
   );
   recordMediaChange(transaction, key);
 }
@@ -62,10 +63,9 @@ export async function findMediaWithSecrets(
   reader: Reader,
   key: MessageKey,
 ): Promise<(Media & MediaSecrets) | null> {
-  const row = await reader.selectRow<MediaRow>(
-    'SELECT * FROM media WHERE contact_id = ? AND message_id = ?',
-    [key.contactId, key.id],
-  );
+  const row = await reader.selectRow<MediaRow>(`SELECT * FROM media WHERE ${HAS_MESSAGE_KEY}`, {
+    ...key,
+  });
   return (
     row && {
       ...parseMedia(row),
@@ -79,8 +79,9 @@ export async function findMediaWithSecrets(
 /** True if fragments are stored, or still to be deleted, under `mediaId`. */
 export async function isMediaIdInUse(reader: Reader, mediaId: string): Promise<boolean> {
   const row = await reader.selectRow(
-    'SELECT 1 FROM media WHERE id = ? UNION ALL SELECT 1 FROM media_deletions WHERE media_id = ?',
-    [mediaId, mediaId],
+    `SELECT 1 FROM media WHERE id = :mediaId
+     UNION ALL SELECT 1 FROM media_deletions WHERE media_id = :mediaId`,
+    { mediaId },
   );
   return row !== null;
 }
@@ -92,8 +93,8 @@ export async function setMediaState(
   state: MediaState,
 ): Promise<void> {
   await transaction.execute(
-    'UPDATE media SET state = ?, transfer_error = NULL WHERE contact_id = ? AND message_id = ?',
-    [state, key.contactId, key.id],
+    `UPDATE media SET state = :state, transfer_error = NULL WHERE ${HAS_MESSAGE_KEY}`,
+    { ...key, state },
   );
   recordMediaChange(transaction, key);
 }
@@ -112,9 +113,8 @@ export function listTransfers(reader: Reader): Promise<Transfer[]> {
     `SELECT media.id AS mediaId, m.contact_id AS contactId, m.id
      FROM media CROSS JOIN messages m ON m.contact_id = media.contact_id AND m.id = media.message_id
      WHERE media.state IN ('uploading', 'downloading') AND media.transfer_error IS NULL
-       AND m.status != 'failed' AND m.expires_at > ?
+       AND m.status != 'failed' AND m.expires_at > :now
      ORDER BY m.sent_at`,
-    [reader.now],
   );
 }
 
@@ -124,8 +124,8 @@ export async function setNextFragmentIndex(
   fragmentIndex: number,
 ): Promise<void> {
   await transaction.execute(
-    'UPDATE media SET next_fragment_index = ? WHERE contact_id = ? AND message_id = ?',
-    [fragmentIndex, key.contactId, key.id],
+    `UPDATE media SET next_fragment_index = :fragmentIndex WHERE ${HAS_MESSAGE_KEY}`,
+    { ...key, fragmentIndex },
   );
   transaction.changes.addMessages(key.contactId, [key.id]);
 }
@@ -137,9 +137,9 @@ export async function setTransferError(
   error: TransferError | null,
 ): Promise<void> {
   await transaction.execute(
-    `UPDATE media SET transfer_error = ?
-     WHERE contact_id = ? AND message_id = ? AND state IN ('uploading', 'downloading')`,
-    [error, key.contactId, key.id],
+    `UPDATE media SET transfer_error = :error
+     WHERE ${HAS_MESSAGE_KEY} AND state IN ('uploading', 'downloading')`,
+    { ...key, error },
   );
   recordMediaChange(transaction, key);
 }
@@ -163,11 +163,14 @@ export async function queueRelayMediaDeletion(
 ): Promise<void> {
   const updatedRow = await transaction.selectRow(
     `UPDATE media SET needs_relay_deletion = 0
-     WHERE id = ? AND contact_id = ? AND state IN ('uploaded', 'ready') RETURNING 1`,
-    [mediaId, contactId],
+     WHERE id = :mediaId AND contact_id = :contactId AND state IN ('uploaded', 'ready')
+     RETURNING 1`,
+    { mediaId, contactId },
   );
   if (updatedRow === null) return;
-  await transaction.execute('INSERT OR IGNORE INTO media_deletions VALUES (?, 0, 1)', [mediaId]);
+  await transaction.execute('INSERT OR IGNORE INTO media_deletions VALUES (:mediaId, 0, 1)', {
+    mediaId,
+  });
   transaction.changes.hasMediaWork = true;
 }
 
@@ -175,9 +178,9 @@ export async function queueRelayMediaDeletion(
 export async function retainRelayCopy(transaction: Transaction, key: MessageKey): Promise<void> {
   await transaction.execute(
     `UPDATE media SET needs_relay_deletion = 0
-     WHERE contact_id = ? AND message_id = ? AND state = 'uploaded' AND EXISTS (
+     WHERE ${HAS_MESSAGE_KEY} AND state = 'uploaded' AND EXISTS (
        SELECT 1 FROM messages m WHERE m.contact_id = media.contact_id AND m.id = media.message_id
          AND m.status IN ('sent', 'delivered'))`,
-    [key.contactId, key.id],
+    { ...key },
   );
 }

@@ -9,9 +9,9 @@ import type {
   Reaction,
 } from '../model/message';
 import type { Timer } from '../model/timer';
-import type { SqlValue } from '../platform';
 import { parseMedia, type MediaColumns } from './mediaRepository';
-import { IN_JSON_ARRAY, type Reader } from './transaction';
+import { inList, type SqlParameters } from './namedParameters';
+import type { Reader } from './transaction';
 
 interface MessageRow extends Omit<MediaColumns, 'description'> {
   contact_id: string;
@@ -45,10 +45,11 @@ const SELECT_MESSAGES = `
   LEFT JOIN media ON media.contact_id = m.contact_id AND media.message_id = m.id
   LEFT JOIN messages original
     ON original.contact_id = m.contact_id AND original.id = m.reply_to_id
-    AND original.expires_at > ?
-  WHERE m.contact_id = ? AND m.expires_at > ?`;
+    AND original.expires_at > :now
+  WHERE m.contact_id = :contactId AND m.expires_at > :now`;
 
 const SORT_KEY = '(m.sent_at, m.sender_seq, m.id)';
+const CURSOR = '(:sentAt, :senderSeq, :id)';
 
 function parseMessage(row: MessageRow): Message {
   const { description } = row;
@@ -81,14 +82,12 @@ async function selectMessages(
   reader: Reader,
   contactId: string,
   clauses: string,
-  parameters: SqlValue[],
+  parameters: SqlParameters = {},
 ): Promise<Message[]> {
-  const rows = await reader.selectRows<MessageRow>(`${SELECT_MESSAGES} ${clauses}`, [
-    reader.now,
-    contactId,
-    reader.now,
+  const rows = await reader.selectRows<MessageRow>(`${SELECT_MESSAGES} ${clauses}`, {
     ...parameters,
-  ]);
+    contactId,
+  });
   return rows.map(parseMessage);
 }
 
@@ -98,7 +97,7 @@ export function findMessages(
   contactId: string,
   ids: readonly string[],
 ): Promise<Message[]> {
-  return selectMessages(reader, contactId, `AND m.id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]);
+  return selectMessages(reader, contactId, `AND m.id ${inList(':ids')}`, { ids });
 }
 
 export async function findMessage(reader: Reader, key: MessageKey): Promise<Message | null> {
@@ -112,12 +111,12 @@ export async function listMessagesBefore(
   cursor: MessageCursor | null,
   limit: number,
 ): Promise<Message[]> {
-  const order = 'ORDER BY m.sent_at DESC, m.sender_seq DESC, m.id DESC LIMIT ?';
+  const order = 'ORDER BY m.sent_at DESC, m.sender_seq DESC, m.id DESC LIMIT :limit';
   const messages = await selectMessages(
     reader,
     contactId,
-    cursor ? `AND ${SORT_KEY} < (?, ?, ?) ${order}` : order,
-    cursor ? [cursor.sentAt, cursor.senderSeq, cursor.id, limit] : [limit],
+    cursor ? `AND ${SORT_KEY} < ${CURSOR} ${order}` : order,
+    { ...cursor, limit },
   );
   return messages.reverse();
 }
@@ -131,8 +130,8 @@ export function listMessagesAfter(
   return selectMessages(
     reader,
     contactId,
-    `AND ${SORT_KEY} > (?, ?, ?) ORDER BY m.sent_at, m.sender_seq, m.id LIMIT ?`,
-    [cursor.sentAt, cursor.senderSeq, cursor.id, limit],
+    `AND ${SORT_KEY} > ${CURSOR} ORDER BY m.sent_at, m.sender_seq, m.id LIMIT :limit`,
+    { ...cursor, limit },
   );
 }
 
@@ -142,9 +141,10 @@ export async function findFirstUnreadMessage(
 ): Promise<Message | null> {
   const id = await reader.selectValue<string>(
     `SELECT id FROM messages INDEXED BY messages_unread
-     WHERE contact_id = ? AND direction = 'in' AND status = 'delivered' AND expires_at > ?
+     WHERE contact_id = :contactId AND direction = 'in' AND status = 'delivered'
+       AND expires_at > :now
      ORDER BY sent_at, sender_seq, id LIMIT 1`,
-    [contactId, reader.now],
+    { contactId },
   );
   return id === null ? null : findMessage(reader, { contactId, id });
 }
@@ -154,7 +154,6 @@ export function listPendingMessages(reader: Reader, contactId: string): Promise<
     reader,
     contactId,
     `AND m.status = 'pending' ORDER BY m.sent_at, m.sender_seq, m.id`,
-    [],
   );
 }
 
@@ -165,22 +164,24 @@ export function listReplyIds(
 ): Promise<string[]> {
   return reader.selectValues(
     `SELECT id FROM messages INDEXED BY messages_by_original
-     WHERE contact_id = ? AND reply_to_id ${IN_JSON_ARRAY} AND reply_to_id IS NOT NULL`,
-    [contactId, JSON.stringify(originalIds)],
+     WHERE contact_id = :contactId AND reply_to_id ${inList(':originalIds')}
+       AND reply_to_id IS NOT NULL`,
+    { contactId, originalIds },
   );
 }
 
 export async function hasUnreadMessages(reader: Reader): Promise<boolean> {
   const row = await reader.selectRow(
     `SELECT 1 FROM messages INDEXED BY messages_unread
-     WHERE direction = 'in' AND status = 'delivered' AND expires_at > ? LIMIT 1`,
-    [reader.now],
+     WHERE direction = 'in' AND status = 'delivered' AND expires_at > :now LIMIT 1`,
   );
   return row !== null;
 }
 
 export function findLatestSentAt(reader: Reader, contactId: string): Promise<number | null> {
-  return reader.selectValue('SELECT MAX(sent_at) FROM messages WHERE contact_id = ?', [contactId]);
+  return reader.selectValue('SELECT MAX(sent_at) FROM messages WHERE contact_id = :contactId', {
+    contactId,
+  });
 }
 
 /** Media that was opened and whose first viewing has not ended. */

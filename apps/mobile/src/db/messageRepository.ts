@@ -1,9 +1,9 @@
 import type { Message, MessageKey, MessageStatus, Reaction } from '../model/message';
 import { TIMER_DURATIONS_MS } from '../model/timer';
-import type { SqlValue } from '../platform';
 import { insertTombstones } from './tombstoneRepository';
 import { listReplyIds } from './messageQueries';
-import { IN_JSON_ARRAY, type Transaction } from './transaction';
+import { inList, type SqlParameters } from './namedParameters';
+import type { Transaction } from './transaction';
 
 export type NewMessage = Omit<
   Message,
@@ -24,13 +24,14 @@ async function updateMessages(
   transaction: Transaction,
   contactId: string,
   ids: readonly string[],
-  update: { set: string; where?: string; parameters: SqlValue[] },
+  update: { set: string; where?: string; parameters?: SqlParameters },
 ): Promise<string[]> {
   const updatedIds = await transaction.selectValues<string>(
     `UPDATE messages SET ${update.set}
-     WHERE ${update.where ?? 'TRUE'} AND contact_id = ? AND id ${IN_JSON_ARRAY} AND expires_at > ?
+     WHERE ${update.where ?? 'TRUE'}
+       AND contact_id = :contactId AND id ${inList(':ids')} AND expires_at > :now
      RETURNING id`,
-    [...update.parameters, contactId, JSON.stringify(ids), transaction.now],
+    { ...update.parameters, contactId, ids },
   );
   transaction.changes.addMessages(contactId, updatedIds);
   return updatedIds;
@@ -56,21 +57,10 @@ export async function insertMessage(
   const insertedIds = await transaction.selectValues<string>(
     `INSERT INTO messages (contact_id, id, direction, kind, body, notice, reply_to_id, sent_at,
        sender_seq, status, timer, expires_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING RETURNING id`,
-    [
-      message.contactId,
-      message.id,
-      message.direction,
-      message.kind,
-      message.body,
-      message.notice,
-      message.replyToId,
-      message.sentAt,
-      message.senderSeq,
-      message.status,
-      message.timer,
-      message.expiresAt,
-    ],
+     VALUES (:contactId, :id, :direction, :kind, :body, :notice, :replyToId, :sentAt,
+       :senderSeq, :status, :timer, :expiresAt)
+     ON CONFLICT DO NOTHING RETURNING id`,
+    message,
   );
   transaction.changes.addMessages(message.contactId, insertedIds);
   return insertedIds.length > 0;
@@ -83,8 +73,9 @@ export async function deleteMessages(
   ids: readonly string[],
 ): Promise<string[]> {
   const rows = await transaction.selectRows<Pick<Message, 'id' | 'direction'>>(
-    `DELETE FROM messages WHERE contact_id = ? AND id ${IN_JSON_ARRAY} RETURNING id, direction`,
-    [contactId, JSON.stringify(ids)],
+    `DELETE FROM messages WHERE contact_id = :contactId AND id ${inList(':ids')}
+     RETURNING id, direction`,
+    { contactId, ids },
   );
   if (rows.length === 0) return [];
 
@@ -105,9 +96,9 @@ export function setOutgoingStatus(
   status: MessageStatus,
 ): Promise<string[]> {
   return updateMessages(transaction, contactId, ids, {
-    set: 'status = ?',
-    where: `direction = 'out' AND status ${IN_JSON_ARRAY}`,
-    parameters: [status, JSON.stringify(PRECEDING_STATUSES[status])],
+    set: 'status = :status',
+    where: `direction = 'out' AND status ${inList(':precedingStatuses')}`,
+    parameters: { status, precedingStatuses: PRECEDING_STATUSES[status] },
   });
 }
 
@@ -118,10 +109,9 @@ export function setIncomingOpened(
   ids: readonly string[],
 ): Promise<string[]> {
   return updateMessages(transaction, contactId, ids, {
-    set: `status = 'read', opened_at = ?`,
+    set: `status = 'read', opened_at = :now`,
     // The unary + makes SQLite use the primary key instead of scanning all unread messages.
     where: `direction = 'in' AND +status = 'delivered'`,
-    parameters: [transaction.now],
   });
 }
 
@@ -133,10 +123,10 @@ export function setReadAt(
   { direction, readAt }: { direction: Message['direction']; readAt: number },
 ): Promise<string[]> {
   return updateMessages(transaction, contactId, ids, {
-    set: `read_at = ?,
-      expires_at = CASE timer WHEN 'afterRead' THEN MIN(expires_at, ?) ELSE expires_at END`,
-    where: `direction = ? AND status = 'read' AND read_at IS NULL`,
-    parameters: [readAt, readAt + TIMER_DURATIONS_MS.afterRead, direction],
+    set: `read_at = :readAt,
+      expires_at = CASE timer WHEN 'afterRead' THEN MIN(expires_at, :deadline) ELSE expires_at END`,
+    where: `direction = :direction AND status = 'read' AND read_at IS NULL`,
+    parameters: { readAt, deadline: readAt + TIMER_DURATIONS_MS.afterRead, direction },
   });
 }
 
@@ -146,8 +136,8 @@ export async function setMessageTimes(
   { sentAt, expiresAt }: Pick<Message, 'sentAt' | 'expiresAt'>,
 ): Promise<void> {
   await updateMessages(transaction, key.contactId, [key.id], {
-    set: 'sent_at = ?, expires_at = ?',
-    parameters: [sentAt, expiresAt],
+    set: 'sent_at = :sentAt, expires_at = :expiresAt',
+    parameters: { sentAt, expiresAt },
   });
 }
 
@@ -157,8 +147,8 @@ export async function setOwnReaction(
   reaction: Reaction | null,
 ): Promise<void> {
   await updateMessages(transaction, key.contactId, [key.id], {
-    set: 'own_reaction = ?',
-    parameters: [reaction],
+    set: 'own_reaction = :reaction',
+    parameters: { reaction },
   });
 }
 
@@ -170,8 +160,8 @@ export async function setPeerReaction(
   senderSeq: number,
 ): Promise<void> {
   await updateMessages(transaction, key.contactId, [key.id], {
-    set: 'peer_reaction = ?, peer_reaction_seq = ?',
-    where: 'peer_reaction_seq < ?',
-    parameters: [reaction, senderSeq, senderSeq],
+    set: 'peer_reaction = :reaction, peer_reaction_seq = :senderSeq',
+    where: 'peer_reaction_seq < :senderSeq',
+    parameters: { reaction, senderSeq },
   });
 }

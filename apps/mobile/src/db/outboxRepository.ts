@@ -1,6 +1,7 @@
 import type { MessageKey } from '../model/message';
 import { IS_PAIRING_LIVE } from './contactRepository';
-import { IN_JSON_ARRAY, type Reader, type Transaction } from './transaction';
+import { inList } from './namedParameters';
+import type { Reader, Transaction } from './transaction';
 
 export interface OutboxEntry {
   position: number;
@@ -18,21 +19,21 @@ export interface OutboxEntry {
 const ENTRY_COLUMNS = `position, outbox.contact_id AS contactId, message_id AS messageId, control,
   attempt_count AS attemptCount, next_attempt_at AS nextAttemptAt, envelope`;
 
-/** Excludes expired messages and sessions that cannot encrypt yet. Takes the current time twice. */
+/** Excludes expired messages and sessions that cannot encrypt yet. */
 const SENDABLE_ENTRIES = `outbox
   LEFT JOIN sessions ON sessions.contact_id = outbox.contact_id
   LEFT JOIN contacts ON contacts.device_id = outbox.contact_id
   LEFT JOIN messages ON messages.contact_id = outbox.contact_id AND messages.id = message_id
   WHERE (envelope IS NOT NULL OR can_encrypt)
-    AND (message_id IS NULL OR (messages.expires_at > ? AND ${IS_PAIRING_LIVE}))`;
+    AND (message_id IS NULL OR (messages.expires_at > :now AND ${IS_PAIRING_LIVE}))`;
 
 export async function insertOutboxEntry(
   transaction: Transaction,
   entry: Pick<OutboxEntry, 'contactId' | 'messageId' | 'control'>,
 ): Promise<void> {
   await transaction.execute(
-    'INSERT INTO outbox (contact_id, message_id, control) VALUES (?, ?, ?)',
-    [entry.contactId, entry.messageId, entry.control],
+    'INSERT INTO outbox (contact_id, message_id, control) VALUES (:contactId, :messageId, :control)',
+    entry,
   );
   transaction.changes.hasOutboxWork = true;
 }
@@ -44,9 +45,9 @@ export function listOutboxSchedule(
 ): Promise<{ contactId: string; dueAt: number }[]> {
   return reader.selectRows(
     `SELECT outbox.contact_id AS contactId, MIN(next_attempt_at) AS dueAt FROM ${SENDABLE_ENTRIES}
-       AND next_attempt_at IS NOT NULL AND position NOT ${IN_JSON_ARRAY}
+       AND next_attempt_at IS NOT NULL AND position NOT ${inList(':excludedPositions')}
      GROUP BY outbox.contact_id`,
-    [reader.now, reader.now, JSON.stringify(excludedPositions)],
+    { excludedPositions },
   );
 }
 
@@ -57,22 +58,24 @@ export function listSendableEntries(
   // The unary + makes SQLite read in position order instead of sorting for each page.
   return reader.selectRows(
     `SELECT ${ENTRY_COLUMNS} FROM ${SENDABLE_ENTRIES}
-       AND +outbox.contact_id ${IN_JSON_ARRAY} AND position > ?
-     ORDER BY position LIMIT ?`,
-    [reader.now, reader.now, JSON.stringify(page.contactIds), page.afterPosition, page.limit],
+       AND +outbox.contact_id ${inList(':contactIds')} AND position > :afterPosition
+     ORDER BY position LIMIT :limit`,
+    page,
   );
 }
 
 export function listUnsealedControls(reader: Reader, contactId: string): Promise<OutboxEntry[]> {
   return reader.selectRows(
     `SELECT ${ENTRY_COLUMNS} FROM outbox
-     WHERE contact_id = ? AND message_id IS NULL AND envelope IS NULL ORDER BY position`,
-    [contactId],
+     WHERE contact_id = :contactId AND message_id IS NULL AND envelope IS NULL ORDER BY position`,
+    { contactId },
   );
 }
 
 export function findOutboxEntry(reader: Reader, position: number): Promise<OutboxEntry | null> {
-  return reader.selectRow(`SELECT ${ENTRY_COLUMNS} FROM outbox WHERE position = ?`, [position]);
+  return reader.selectRow(`SELECT ${ENTRY_COLUMNS} FROM outbox WHERE position = :position`, {
+    position,
+  });
 }
 
 export function saveEnvelope(
@@ -80,10 +83,10 @@ export function saveEnvelope(
   position: number,
   envelope: string,
 ): Promise<void> {
-  return transaction.execute('UPDATE outbox SET envelope = ? WHERE position = ?', [
+  return transaction.execute('UPDATE outbox SET envelope = :envelope WHERE position = :position', {
     envelope,
     position,
-  ]);
+  });
 }
 
 export function saveFailedAttempt(
@@ -92,8 +95,9 @@ export function saveFailedAttempt(
   nextAttemptAt: number | null,
 ): Promise<void> {
   return transaction.execute(
-    `UPDATE outbox SET attempt_count = attempt_count + 1, next_attempt_at = ? WHERE position = ?`,
-    [nextAttemptAt, position],
+    `UPDATE outbox SET attempt_count = attempt_count + 1, next_attempt_at = :nextAttemptAt
+     WHERE position = :position`,
+    { nextAttemptAt, position },
   );
 }
 
@@ -106,20 +110,22 @@ export function resumeWaitingEntries(transaction: Transaction): Promise<void> {
 
 /** After a session is replaced, the peer can no longer open envelopes sealed with the old one. */
 export function discardEnvelopes(transaction: Transaction, contactId: string): Promise<void> {
-  return transaction.execute('UPDATE outbox SET envelope = NULL WHERE contact_id = ?', [contactId]);
+  return transaction.execute('UPDATE outbox SET envelope = NULL WHERE contact_id = :contactId', {
+    contactId,
+  });
 }
 
 export function deleteOutboxEntry(transaction: Transaction, position: number): Promise<void> {
-  return transaction.execute('DELETE FROM outbox WHERE position = ?', [position]);
+  return transaction.execute('DELETE FROM outbox WHERE position = :position', { position });
 }
 
 export function deleteMessageEntries(transaction: Transaction, key: MessageKey): Promise<void> {
-  return transaction.execute('DELETE FROM outbox WHERE contact_id = ? AND message_id = ?', [
-    key.contactId,
-    key.id,
-  ]);
+  return transaction.execute(
+    'DELETE FROM outbox WHERE contact_id = :contactId AND message_id = :id',
+    { ...key },
+  );
 }
 
 export function deleteContactEntries(transaction: Transaction, contactId: string): Promise<void> {
-  return transaction.execute('DELETE FROM outbox WHERE contact_id = ?', [contactId]);
+  return transaction.execute('DELETE FROM outbox WHERE contact_id = :contactId', { contactId });
 }

@@ -20,17 +20,19 @@ export function saveCode(
   prekeySecrets: Uint8Array | null,
 ): Promise<void> {
   return transaction.execute(
-    'INSERT OR REPLACE INTO pairing_codes (code, prekey_secrets) VALUES (?, ?)',
-    [code, prekeySecrets],
+    'INSERT OR REPLACE INTO pairing_codes (code, prekey_secrets) VALUES (:code, :prekeySecrets)',
+    { code, prekeySecrets },
   );
 }
 
 export function markCodeCancelled(transaction: Transaction, code: string): Promise<void> {
-  return transaction.execute('UPDATE pairing_codes SET is_cancelled = 1 WHERE code = ?', [code]);
+  return transaction.execute('UPDATE pairing_codes SET is_cancelled = 1 WHERE code = :code', {
+    code,
+  });
 }
 
 export function deleteCode(transaction: Transaction, code: string): Promise<void> {
-  return transaction.execute('DELETE FROM pairing_codes WHERE code = ?', [code]);
+  return transaction.execute('DELETE FROM pairing_codes WHERE code = :code', { code });
 }
 
 /** An unpair is ready once the control messages queued for that device have been sent. */
@@ -48,7 +50,9 @@ export function listPendingUnpairs(
 
 export function insertPendingUnpair(transaction: Transaction, deviceId: string): Promise<void> {
   transaction.changes.hasOutboxWork = true;
-  return transaction.execute('INSERT OR IGNORE INTO pending_unpairs VALUES (?)', [deviceId]);
+  return transaction.execute('INSERT OR IGNORE INTO pending_unpairs VALUES (:deviceId)', {
+    deviceId,
+  });
 }
 
 /** Also deletes whatever is still queued for the removed contact. */
@@ -58,8 +62,10 @@ export async function deletePendingUnpair(
 ): Promise<void> {
   await transaction.execute(
     `DELETE FROM outbox
-     WHERE contact_id = (SELECT device_id FROM pending_unpairs WHERE device_id = ?)`,
-    [deviceId],
+     WHERE contact_id = (SELECT device_id FROM pending_unpairs WHERE device_id = :deviceId)`,
+    { deviceId },
   );
-  await transaction.execute('DELETE FROM pending_unpairs WHERE device_id = ?', [deviceId]);
+  await transaction.execute('DELETE FROM pending_unpairs WHERE device_id = :deviceId', {
+    deviceId,
+  });
 }

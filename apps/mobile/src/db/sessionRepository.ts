@@ -7,17 +7,21 @@ export interface StoredSession {
 }
 
 export function findSessionState(reader: Reader, contactId: string): Promise<Uint8Array | null> {
-  return reader.selectValue('SELECT state FROM sessions WHERE contact_id = ?', [contactId]);
+  return reader.selectValue('SELECT state FROM sessions WHERE contact_id = :contactId', {
+    contactId,
+  });
 }
 
 export function findBundleHash(reader: Reader, contactId: string): Promise<string | null> {
-  return reader.selectValue('SELECT bundle_hash FROM sessions WHERE contact_id = ?', [contactId]);
+  return reader.selectValue('SELECT bundle_hash FROM sessions WHERE contact_id = :contactId', {
+    contactId,
+  });
 }
 
 export function listContactIdsWithExpiredKeys(reader: Reader): Promise<string[]> {
-  return reader.selectValues('SELECT contact_id FROM sessions WHERE skipped_keys_expire_at <= ?', [
-    reader.now,
-  ]);
+  return reader.selectValues(
+    'SELECT contact_id FROM sessions WHERE skipped_keys_expire_at <= :now',
+  );
 }
 
 export function upsertSession(
@@ -27,10 +31,10 @@ export function upsertSession(
 ): Promise<void> {
   return transaction.execute(
     `INSERT INTO sessions (contact_id, can_encrypt, skipped_keys_expire_at, state)
-     VALUES (?, ?, ?, ?)
+     VALUES (:contactId, :canEncrypt, :skippedKeysExpireAt, :state)
      ON CONFLICT (contact_id) DO UPDATE SET can_encrypt = excluded.can_encrypt,
        skipped_keys_expire_at = excluded.skipped_keys_expire_at, state = excluded.state`,
-    [contactId, Number(session.canEncrypt), session.skippedKeysExpireAt, session.state],
+    { ...session, contactId },
   );
 }
 
@@ -39,8 +43,8 @@ export function setBundleHash(
   contactId: string,
   bundleHash: string | null,
 ): Promise<void> {
-  return transaction.execute('UPDATE sessions SET bundle_hash = ? WHERE contact_id = ?', [
-    bundleHash,
-    contactId,
-  ]);
+  return transaction.execute(
+    'UPDATE sessions SET bundle_hash = :bundleHash WHERE contact_id = :contactId',
+    { bundleHash, contactId },
+  );
 }

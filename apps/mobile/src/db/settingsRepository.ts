@@ -17,7 +17,9 @@ export async function readSetting<Key extends keyof Settings>(
   reader: Reader,
   key: Key,
 ): Promise<Settings[Key] | null> {
-  const json = await reader.selectValue<string>('SELECT value FROM settings WHERE key = ?', [key]);
+  const json = await reader.selectValue<string>('SELECT value FROM settings WHERE key = :key', {
+    key,
+  });
   return json === null ? null : JSON.parse(json);
 }
 
@@ -26,8 +28,8 @@ export function writeSetting<Key extends keyof Settings>(
   key: Key,
   value: Settings[Key],
 ): Promise<void> {
-  return transaction.execute('INSERT OR REPLACE INTO settings VALUES (?, ?)', [
+  return transaction.execute('INSERT OR REPLACE INTO settings VALUES (:key, :json)', {
     key,
-    JSON.stringify(value),
-  ]);
+    json: JSON.stringify(value),
+  });
 }

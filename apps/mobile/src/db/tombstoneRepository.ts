@@ -13,19 +13,20 @@ export async function insertTombstones(
 ): Promise<void> {
   if (messageIds.length === 0) return;
   await transaction.execute(
-    'INSERT OR REPLACE INTO tombstones SELECT ?, value, ? FROM json_each(?)',
-    [contactId, transaction.now + TOMBSTONE_LIFETIME_MS, JSON.stringify(messageIds)],
+    `INSERT OR REPLACE INTO tombstones
+     SELECT :contactId, value, :expiresAt FROM json_each(:messageIds)`,
+    { contactId, expiresAt: transaction.now + TOMBSTONE_LIFETIME_MS, messageIds },
   );
 }
 
 export async function hasTombstone(reader: Reader, key: MessageKey): Promise<boolean> {
   const row = await reader.selectRow(
-    'SELECT 1 FROM tombstones WHERE contact_id = ? AND message_id = ?',
-    [key.contactId, key.id],
+    'SELECT 1 FROM tombstones WHERE contact_id = :contactId AND message_id = :id',
+    { ...key },
   );
   return row !== null;
 }
 
 export function deleteExpiredTombstones(transaction: Transaction): Promise<void> {
-  return transaction.execute('DELETE FROM tombstones WHERE expires_at <= ?', [transaction.now]);
+  return transaction.execute('DELETE FROM tombstones WHERE expires_at <= :now');
 }

@@ -1,4 +1,5 @@
-import type { DatabaseHandle, SqlValue } from '../platform';
+import type { DatabaseHandle } from '../platform';
+import { bindNamedParameters, type SqlParameters } from './namedParameters';
 
 /** What a transaction changed. Repositories record it; Database publishes it after the commit. */
 export class ChangeSet {
@@ -17,31 +18,30 @@ export class ChangeSet {
   }
 }
 
+/** Statements take named parameters. `:now` is always bound, to `now`. */
 export class Reader {
   constructor(
-    protected readonly handle: DatabaseHandle,
+    private readonly handle: DatabaseHandle,
     /** The corrected time at which this read or transaction began. */
     readonly now: number,
   ) {}
 
-  async selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
-    return (await this.handle.execute(sql, parameters)) as Row[];
+  async selectRows<Row>(sql: string, parameters: SqlParameters = {}): Promise<Row[]> {
+    const statement = bindNamedParameters(sql, { ...parameters, now: this.now });
+    return (await this.handle.execute(statement.sql, statement.values)) as Row[];
   }
 
-  async selectRow<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row | null> {
+  async selectRow<Row>(sql: string, parameters: SqlParameters = {}): Promise<Row | null> {
     return (await this.selectRows<Row>(sql, parameters))[0] ?? null;
   }
 
   /** Returns the only column of each row. */
-  async selectValues<Value>(sql: string, parameters: readonly SqlValue[] = []): Promise<Value[]> {
+  async selectValues<Value>(sql: string, parameters: SqlParameters = {}): Promise<Value[]> {
     const rows = await this.selectRows<Record<string, Value>>(sql, parameters);
     return rows.flatMap((row) => Object.values(row));
   }
 
-  async selectValue<Value>(
-    sql: string,
-    parameters: readonly SqlValue[] = [],
-  ): Promise<Value | null> {
+  async selectValue<Value>(sql: string, parameters: SqlParameters = {}): Promise<Value | null> {
     return (await this.selectValues<Value>(sql, parameters))[0] ?? null;
   }
 }
@@ -49,16 +49,13 @@ export class Reader {
 export class Transaction extends Reader {
   readonly changes = new ChangeSet();
 
-  async execute(sql: string, parameters: readonly SqlValue[] = []): Promise<void> {
-    await this.handle.execute(sql, parameters);
+  async execute(sql: string, parameters: SqlParameters = {}): Promise<void> {
+    await this.selectRows(sql, parameters);
   }
 }
 
 /** SQLite's value for no LIMIT. */
 export const NO_LIMIT = -1;
-
-/** Matches the values of one JSON array parameter, so that a list of any length is one binding. */
-export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 export async function runInTransaction<Result>(
   handle: DatabaseHandle,
