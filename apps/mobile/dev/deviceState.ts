@@ -23,6 +23,7 @@ export interface DeviceSettings {
   /** Every SQL statement that contains this text fails. */
   failingSql: string | null;
   isDiskFull: boolean;
+  isScreenReaderEnabled: boolean;
 }
 
 export interface DeviceState extends DeviceSettings {
@@ -68,6 +69,7 @@ const INITIAL_STATE: DeviceState = {
   isKeyStoreSlow: false,
   failingSql: null,
   isDiskFull: false,
+  isScreenReaderEnabled: false,
   subscription: null,
   notification: null,
 };

@@ -102,6 +102,11 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
           onChange={(camera) => store.setState({ camera })}
         />
         <Switch
+          label="Screen reader"
+          isOn={state.isScreenReaderEnabled}
+          onChange={(isScreenReaderEnabled) => store.setState({ isScreenReaderEnabled })}
+        />
+        <Switch
           label="Disk full"
           isOn={state.isDiskFull}
           onChange={(isDiskFull) => store.setState({ isDiskFull })}

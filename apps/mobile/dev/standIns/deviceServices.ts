@@ -4,7 +4,14 @@ import type { IndexedDbFileSystem } from './indexedDbFileSystem';
 
 type DeviceServices = Pick<
   Platform,
-  'network' | 'appState' | 'permissions' | 'authenticator' | 'clipboard' | 'sharing' | 'haptics'
+  | 'network'
+  | 'appState'
+  | 'permissions'
+  | 'authenticator'
+  | 'clipboard'
+  | 'sharing'
+  | 'haptics'
+  | 'screenReader'
 >;
 
 export function createDeviceServices(
@@ -61,5 +68,7 @@ export function createDeviceServices(
 
     // A desktop has no haptic engine.
     haptics: { play: () => {} },
+
+    screenReader: { isEnabled: async () => store.getState().isScreenReaderEnabled },
   };
 }

@@ -25,6 +25,7 @@ import { preferences } from './preferences';
 import { push } from './push';
 import { createRecorder } from './recorder';
 import { getRelayUrl } from './relayUrl';
+import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 import { compressVideo, extractVideoFrame } from './videoCompressor';
 import { VideoPlayer } from './VideoPlayer';
@@ -46,6 +47,7 @@ export function createNativePlatform(): Platform {
     clipboard,
     sharing,
     haptics,
+    screenReader,
 
     push,
     notifier,

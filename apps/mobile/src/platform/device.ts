@@ -49,3 +49,8 @@ export type HapticPattern = 'selection' | 'impact' | 'success' | 'warning';
 export interface Haptics {
   play(pattern: HapticPattern): void;
 }
+
+/** VoiceOver or TalkBack. */
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+}

@@ -5,6 +5,7 @@ import type {
   Haptics,
   NetworkMonitor,
   Permissions,
+  ScreenReader,
   Sharing,
 } from './device';
 import type { Billing } from './billing';
@@ -46,6 +47,7 @@ export interface Platform {
   clipboard: Clipboard;
   sharing: Sharing;
   haptics: Haptics;
+  screenReader: ScreenReader;
 
   push: PushGateway;
   notifier: Notifier;

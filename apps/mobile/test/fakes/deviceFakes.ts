@@ -144,6 +144,7 @@ export function createDeviceFakes() {
     clipboard: new FakeClipboard(),
     sharing: new FakeSharing(),
     haptics: { play: () => undefined },
+    screenReader: { isEnabled: async () => false },
     push: new FakePushGateway(),
     notifier: new FakeNotifier(),
   };

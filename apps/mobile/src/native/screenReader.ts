@@ -1,0 +1,6 @@
+import { AccessibilityInfo } from 'react-native';
+import type { ScreenReader } from '../platform';
+
+export const screenReader: ScreenReader = {
+  isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+};
