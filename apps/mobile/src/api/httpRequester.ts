@@ -1,3 +1,4 @@
+import { linkAbortController } from '../model/abortSignal';
 import { decodeUtf8 } from '../model/encoding';
 import { HOUR_MS, SECOND_MS } from '../model/timer';
 import type { Platform } from '../platform';
@@ -42,17 +43,15 @@ export class HttpRequester {
       throw new RelayError('network');
     }
 
-    const controller = new AbortController();
-    const abortRequest = () => controller.abort();
-    const cancelTimeout = clock.schedule(timeoutMs, abortRequest);
-    signal?.addEventListener('abort', abortRequest);
+    const controller = linkAbortController(signal);
+    const cancelTimeout = clock.schedule(timeoutMs, controller.abort);
     try {
       return await this.transport.sendRequest({ ...httpRequest, signal: controller.signal });
     } catch {
       throw new RelayError(signal?.aborted ? 'aborted' : 'network');
     } finally {
       cancelTimeout();
-      signal?.removeEventListener('abort', abortRequest);
+      controller.unlink();
     }
   }
 

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { hasRelayErrorCode, RelayError } from '../../api/relayError';
+import { linkAbortController } from '../../model/abortSignal';
 import { RETRY_DELAYS_MS } from '../../model/retry';
 import type { Clock, NetworkMonitor } from '../../platform';
 import { throwIfAborted, waitForEvent } from './cancellation';
@@ -49,16 +50,14 @@ export class FragmentRequests {
 
   private async runAttempt<Result>(signal: AbortSignal, request: Request<Result>): Promise<Result> {
     throwIfAborted(signal);
-    const controller = new AbortController();
-    const abortAttempt = (): void => controller.abort();
-    signal.addEventListener('abort', abortAttempt);
+    const controller = linkAbortController(signal);
     // A request on the previous network would otherwise hang until its timeout.
-    const unsubscribe = this.network.onChange(abortAttempt);
+    const unsubscribe = this.network.onChange(controller.abort);
     try {
       return await request(controller.signal);
     } finally {
       unsubscribe();
-      signal.removeEventListener('abort', abortAttempt);
+      controller.unlink();
     }
   }
 }

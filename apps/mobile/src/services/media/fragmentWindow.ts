@@ -1,3 +1,4 @@
+import { linkAbortController } from '../../model/abortSignal';
 import { throwIfAborted } from './cancellation';
 
 /** How many fragments of one file are in flight. */
@@ -15,9 +16,7 @@ interface WindowOptions {
 /** Transfers fragments through a sliding window. No request is in flight once it settles. */
 export async function transferFragments(options: WindowOptions): Promise<void> {
   const { startIndex, fragmentCount, signal } = options;
-  const controller = new AbortController();
-  const abortWindow = (): void => controller.abort();
-  signal.addEventListener('abort', abortWindow);
+  const controller = linkAbortController(signal);
 
   const inFlight: Promise<void>[] = [];
   try {
@@ -33,8 +32,8 @@ export async function transferFragments(options: WindowOptions): Promise<void> {
       await options.saveProgress(index + 1);
     }
   } finally {
-    signal.removeEventListener('abort', abortWindow);
-    abortWindow();
+    controller.unlink();
+    controller.abort();
     await Promise.allSettled(inFlight);
   }
 }

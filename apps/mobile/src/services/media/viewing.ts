@@ -1,6 +1,7 @@
 import { findMediaWithSecrets } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import type { Reader } from '../../db/transaction';
+import { linkAbortController, type LinkedAbortController } from '../../model/abortSignal';
 import { AttachmentError, type OpenedMedia, type ProgressListener } from '../../model/attachment';
 import { MEDIA_KINDS, type Media, type MediaKind, type MediaSecrets } from '../../model/media';
 import type { MessageKey } from '../../model/message';
@@ -23,7 +24,7 @@ interface DecryptOptions {
 
 interface Viewing {
   key: MessageKey;
-  controller: AbortController;
+  controller: LinkedAbortController;
   /** Resolves to the path of the plaintext. If it rejects, no file remains. */
   decryption: Promise<string>;
   /** Set once the caller has received the file. */
@@ -52,9 +53,7 @@ export class ViewingManager {
   async openMedia(key: MessageKey, options: OpenOptions): Promise<OpenedMedia> {
     const { signal, onProgress, onRevoked } = options;
     throwIfAborted(signal);
-    const controller = new AbortController();
-    const abortDecryption = (): void => controller.abort();
-    signal?.addEventListener('abort', abortDecryption);
+    const controller = linkAbortController(signal);
     const decryption = this.decryptWhileVisible(key, { signal: controller.signal, onProgress });
     const viewing: Viewing = { key, controller, decryption };
     this.viewings.add(viewing);
@@ -72,7 +71,7 @@ export class ViewingManager {
       await this.deletePlaintext(viewing);
       throw isRevoked ? new AttachmentError('unavailable') : toAttachmentError(error, 'unreadable');
     } finally {
-      signal?.removeEventListener('abort', abortDecryption);
+      controller.unlink();
     }
   }
 
