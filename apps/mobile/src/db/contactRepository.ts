@@ -11,7 +11,6 @@ const EDITABLE_COLUMNS = {
   localName: 'local_name',
   isVerified: 'is_verified',
   defaultTimer: 'default_timer',
-  hasEnded: 'has_ended',
   lastActivityAt: 'last_activity_at',
   draft: 'draft',
 } as const;
@@ -92,7 +91,7 @@ export async function upsertContact(
        paired_at = excluded.paired_at, last_activity_at = excluded.last_activity_at`,
     contact,
   );
-  transaction.changes.contactIds.add(contact.deviceId);
+  transaction.changes.recordContact('contactSaved', contact.deviceId);
 }
 
 export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>(
@@ -105,7 +104,15 @@ export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>
     `UPDATE contacts SET ${EDITABLE_COLUMNS[field]} = :value WHERE device_id = :contactId`,
     { contactId, value },
   );
-  transaction.changes.contactIds.add(contactId);
+  transaction.changes.recordContact('contactSaved', contactId);
+}
+
+export async function markPairingEnded(transaction: Transaction, contactId: string): Promise<void> {
+  await transaction.execute('UPDATE contacts SET has_ended = 1 WHERE device_id = :contactId', {
+    contactId,
+  });
+  transaction.changes.recordContact('contactSaved', contactId);
+  transaction.changes.record('pairingEnded');
 }
 
 /** Returns false, and changes nothing, unless `expiresAt` is the earliest deadline so far. */
@@ -121,7 +128,7 @@ export async function shortenPairing(
      RETURNING 1`,
     { contactId, expiresAt },
   );
-  transaction.changes.contactIds.add(contactId);
+  transaction.changes.recordContact('contactSaved', contactId);
   return row !== null;
 }
 
@@ -145,7 +152,6 @@ export async function deleteContact(transaction: Transaction, contactId: string)
     { contactId },
   );
   await transaction.execute('DELETE FROM contacts WHERE device_id = :contactId', { contactId });
-  transaction.changes.addMessages(contactId, messageIds);
-  transaction.changes.contactIds.add(contactId);
-  transaction.changes.hasMediaWork = true;
+  transaction.changes.recordMessages('messageDeleted', contactId, messageIds);
+  transaction.changes.recordContact('contactDeleted', contactId);
 }

@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
-import type { DatabaseDriver, DatabaseHandle } from '../platform';
+import type { DatabaseDriver, DatabaseHandle, Unsubscribe } from '../platform';
+import type { ChangeKind, ChangeSet } from './changeSet';
 import { migrateDatabase } from './migrations';
 import { readSetting, writeSetting, type ClockState } from './settingsRepository';
-import { Reader, runInTransaction, Transaction, type ChangeSet } from './transaction';
+import { Reader, runInTransaction, Transaction } from './transaction';
 
 const PRAGMAS = [
   'PRAGMA secure_delete = ON',
@@ -67,6 +68,15 @@ export class Database {
     );
     this.events.emit('committed', changes);
     return result;
+  }
+
+  /** Calls `listener` after each commit that includes a change of one of `kinds`. */
+  onCommit(kinds: readonly ChangeKind[], listener: () => void): Unsubscribe {
+    const handleCommit = (changes: ChangeSet) => {
+      if (changes.includesAny(kinds)) listener();
+    };
+    this.events.on('committed', handleCommit);
+    return () => this.events.off('committed', handleCommit);
   }
 
   /** Waits for the work that is already queued. Later reads and writes reject. */

@@ -50,7 +50,7 @@ export async function shiftFutureTimestamps(
     { deltaMs, countdownMs: TIMER_DURATIONS_MS.afterRead },
   );
   for (const { contactId, id } of [...sentMessages, ...readMessages]) {
-    transaction.changes.addMessages(contactId, [id]);
+    transaction.changes.recordMessages('messageSaved', contactId, [id]);
   }
   await transaction.execute(
     'UPDATE messages SET opened_at = opened_at - :deltaMs WHERE opened_at > :now',
@@ -69,7 +69,7 @@ export async function shiftFutureTimestamps(
     { deltaMs },
   );
   for (const contactId of [...activeContactIds, ...pairings.map((row) => row.contactId)]) {
-    transaction.changes.contactIds.add(contactId);
+    transaction.changes.recordContact('contactSaved', contactId);
   }
   return pairings;
 }

@@ -33,8 +33,8 @@ export function parseMedia(row: MediaColumns): Media {
 }
 
 function recordMediaChange(transaction: Transaction, key: MessageKey): void {
-  transaction.changes.addMessages(key.contactId, [key.id]);
-  transaction.changes.hasMediaWork = true;
+  transaction.changes.recordMessages('messageSaved', key.contactId, [key.id]);
+  transaction.changes.record('mediaStateChanged');
 }
 
 export async function insertMedia(
@@ -127,7 +127,7 @@ export async function setNextFragmentIndex(
     `UPDATE media SET next_fragment_index = :fragmentIndex WHERE ${HAS_MESSAGE_KEY}`,
     { ...key, fragmentIndex },
   );
-  transaction.changes.addMessages(key.contactId, [key.id]);
+  transaction.changes.recordMessages('messageSaved', key.contactId, [key.id]);
 }
 
 /** An error stops the transfer and null restarts it. A completed transfer is unaffected. */
@@ -171,7 +171,7 @@ export async function queueRelayMediaDeletion(
   await transaction.execute('INSERT OR IGNORE INTO media_deletions VALUES (:mediaId, 0, 1)', {
     mediaId,
   });
-  transaction.changes.hasMediaWork = true;
+  transaction.changes.record('mediaDeletionQueued');
 }
 
 /** Lets the peer still download a message that the relay accepted and the sender then deletes. */

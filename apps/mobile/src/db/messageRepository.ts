@@ -33,7 +33,7 @@ async function updateMessages(
      RETURNING id`,
     { ...update.parameters, contactId, ids },
   );
-  transaction.changes.addMessages(contactId, updatedIds);
+  transaction.changes.recordMessages('messageSaved', contactId, updatedIds);
   return updatedIds;
 }
 
@@ -43,7 +43,8 @@ export async function recordQuoteChanges(
   contactId: string,
   originalIds: readonly string[],
 ): Promise<void> {
-  transaction.changes.addMessages(
+  transaction.changes.recordMessages(
+    'messageSaved',
     contactId,
     await listReplyIds(transaction, contactId, originalIds),
   );
@@ -62,7 +63,7 @@ export async function insertMessage(
      ON CONFLICT DO NOTHING RETURNING id`,
     message,
   );
-  transaction.changes.addMessages(message.contactId, insertedIds);
+  transaction.changes.recordMessages('messageSaved', message.contactId, insertedIds);
   return insertedIds.length > 0;
 }
 
@@ -83,8 +84,7 @@ export async function deleteMessages(
   const incomingIds = rows.filter((row) => row.direction === 'in').map((row) => row.id);
   await insertTombstones(transaction, contactId, incomingIds);
   await recordQuoteChanges(transaction, contactId, deletedIds);
-  transaction.changes.addMessages(contactId, deletedIds);
-  transaction.changes.hasMediaWork = true;
+  transaction.changes.recordMessages('messageDeleted', contactId, deletedIds);
   return deletedIds;
 }
 

@@ -35,7 +35,7 @@ export async function insertOutboxEntry(
     'INSERT INTO outbox (contact_id, message_id, control) VALUES (:contactId, :messageId, :control)',
     entry,
   );
-  transaction.changes.hasOutboxWork = true;
+  transaction.changes.record('outboxEntryQueued');
 }
 
 /** For each contact, when the first of its entries outside `excludedPositions` is due. */

@@ -49,7 +49,7 @@ export function listPendingUnpairs(
 }
 
 export function insertPendingUnpair(transaction: Transaction, deviceId: string): Promise<void> {
-  transaction.changes.hasOutboxWork = true;
+  transaction.changes.record('unpairQueued');
   return transaction.execute('INSERT OR IGNORE INTO pending_unpairs VALUES (:deviceId)', {
     deviceId,
   });

@@ -38,6 +38,13 @@ export function upsertSession(
   );
 }
 
+export async function activateSession(transaction: Transaction, contactId: string): Promise<void> {
+  await transaction.execute('UPDATE sessions SET can_encrypt = 1 WHERE contact_id = :contactId', {
+    contactId,
+  });
+  transaction.changes.record('sessionActivated');
+}
+
 export function setBundleHash(
   transaction: Transaction,
   contactId: string,

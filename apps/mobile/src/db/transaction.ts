@@ -1,22 +1,6 @@
 import type { DatabaseHandle } from '../platform';
+import { ChangeSet } from './changeSet';
 import { bindNamedParameters, type SqlParameters } from './namedParameters';
-
-/** What a transaction changed. Repositories record it; Database publishes it after the commit. */
-export class ChangeSet {
-  readonly contactIds = new Set<string>();
-  readonly messageIdsByContact = new Map<string, Set<string>>();
-  hasOutboxWork = false;
-  hasMediaWork = false;
-
-  addMessages(contactId: string, ids: readonly string[]): void {
-    if (ids.length === 0) return;
-    const changedIds = this.messageIdsByContact.get(contactId) ?? new Set();
-    ids.forEach((id) => changedIds.add(id));
-    this.messageIdsByContact.set(contactId, changedIds);
-    // A contact carries message counts.
-    this.contactIds.add(contactId);
-  }
-}
 
 /** Statements take named parameters. `:now` is always bound, to `now`. */
 export class Reader {

@@ -1,9 +1,10 @@
-import mitt from 'mitt';
+import mitt, { type Emitter } from 'mitt';
 
 import type { Services } from '.';
 import { createRelayClient } from '../api/relayClient';
 import type { RelayTransport } from '../api/transport';
 import { deriveDatabaseKey, signAuthNonce, type Identity } from '../crypto/keys';
+import type { ChangeSet } from '../db/changeSet';
 import { Database } from '../db/database';
 import type { Platform } from '../platform';
 import { TaskScope } from './backgroundTask';
@@ -66,12 +67,7 @@ async function createContext(
   scope.addCleanup(platform.appState.onChange(updateClock));
   updateClock();
 
-  database.events.on('committed', ({ contactIds, messageIdsByContact }) => {
-    for (const [contactId, ids] of messageIdsByContact) {
-      events.emit('messagesChanged', { contactId, ids: [...ids] });
-    }
-    if (contactIds.size > 0) events.emit('contactsChanged', { contactIds: [...contactIds] });
-  });
+  database.events.on('committed', (changes) => announceChanges(events, changes));
 
   const relayClient = createRelayClient({
     platform,
@@ -82,6 +78,15 @@ async function createContext(
     },
   });
   return { platform, identity, database, clock, scope, events, ...relayClient };
+}
+
+function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): void {
+  for (const [contactId, ids] of changes.messageIdsByContact) {
+    events.emit('messagesChanged', { contactId, ids: [...ids] });
+  }
+  // A Contact includes its message counts.
+  const contactIds = new Set([...changes.contactIds, ...changes.messageIdsByContact.keys()]);
+  if (contactIds.size > 0) events.emit('contactsChanged', { contactIds: [...contactIds] });
 }
 
 async function connectServices(context: ServiceContext): Promise<RunningServices> {

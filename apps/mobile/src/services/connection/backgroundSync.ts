@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../../model/timer';
 import type { ServiceContext } from '../context';
 import type { Inbox } from '../inbox/inbox';
-import type { Outbox } from '../outbox/outbox';
+import { OUTBOX_CHANGES, type Outbox } from '../outbox/outbox';
 import type { Sweeper } from '../time/sweeper';
 import type { ConnectionManager } from './connectionManager';
 import type { Notifications } from './notifications';
@@ -37,8 +37,8 @@ export function startBackgroundSync(context: ServiceContext, services: SyncServi
   }
 
   // An upload can complete after the user has left the app.
-  database.events.on('committed', ({ hasOutboxWork }) => {
-    if (hasOutboxWork && platform.appState.getState() === 'background') flushAndDisconnect();
+  database.onCommit(OUTBOX_CHANGES, () => {
+    if (platform.appState.getState() === 'background') flushAndDisconnect();
   });
   scope.addCleanup(
     platform.appState.onChange((state) => {

@@ -4,6 +4,7 @@ import { DecryptionError } from '../../crypto/errors';
 import { canEncrypt } from '../../crypto/session';
 import { findContactSettings, updateContact } from '../../db/contactRepository';
 import { recordQuoteChanges } from '../../db/messageRepository';
+import { activateSession } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
 import { groupIdsByContact, type MessageKey } from '../../model/message';
 import { parsePayload } from '../messages/payloads';
@@ -59,7 +60,7 @@ export class InboxBatch {
       const opened = openEnvelope(session, envelope, transaction.now);
       sessions.set(envelope.from, opened.session);
       // The initiator's own messages wait for the first frame.
-      if (!canEncrypt(session)) transaction.changes.hasOutboxWork = true;
+      if (!canEncrypt(session)) await activateSession(transaction, envelope.from);
       return opened.plaintext;
     } catch (error) {
       if (error instanceof DecryptionError) return null;

@@ -1,4 +1,3 @@
-import type { ChangeSet } from '../../db/transaction';
 import type { Attachment, OpenedMedia, PickableKind, Recording } from '../../model/attachment';
 import type { ConnectionStatus } from '../../model/connection';
 import type { MessageKey } from '../../model/message';
@@ -54,12 +53,6 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
   const revocationTask = new BackgroundTask(scope, () => viewings.revokeDeletedMedia());
   const resumptionTask = new BackgroundTask(scope, () => transfers.retryInterruptedDownloads());
 
-  function handleCommit(changes: ChangeSet): void {
-    if (!changes.hasMediaWork) return;
-    transfers.task.request();
-    cleanup.localTask.request();
-  }
-
   function handleConnectionChange(status: ConnectionStatus): void {
     if (status !== 'online') return;
     resumptionTask.request();
@@ -69,14 +62,14 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
   return {
     async start() {
       await cleanup.deleteOrphanedFragments().catch(scope.reportError);
-      database.events.on('committed', handleCommit);
+      database.onCommit(
+        ['mediaStateChanged', 'messageDeleted', 'pairingEnded'],
+        transfers.task.request,
+      );
+      database.onCommit(['messageDeleted', 'mediaDeletionQueued'], cleanup.localTask.request);
       events.on('connectionChanged', handleConnectionChange);
-      events.on('contactsChanged', revocationTask.request);
-      scope.addCleanup(() => {
-        database.events.off('committed', handleCommit);
-        events.off('connectionChanged', handleConnectionChange);
-        events.off('contactsChanged', revocationTask.request);
-      });
+      events.on('messagesChanged', revocationTask.request);
+
       transfers.task.request();
       cleanup.localTask.request();
     },

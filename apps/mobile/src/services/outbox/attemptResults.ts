@@ -1,4 +1,4 @@
-import { updateContact } from '../../db/contactRepository';
+import { markPairingEnded } from '../../db/contactRepository';
 import { listPendingMessages } from '../../db/messageQueries';
 import { setOutgoingStatus } from '../../db/messageRepository';
 import {
@@ -64,6 +64,5 @@ export async function endPairing(transaction: Transaction, contactId: string): P
   const pendingIds = (await listPendingMessages(transaction, contactId)).map(({ id }) => id);
   await setOutgoingStatus(transaction, contactId, pendingIds, 'failed');
   await deleteContactEntries(transaction, contactId);
-  await updateContact(transaction, contactId, 'hasEnded', true);
-  transaction.changes.hasMediaWork = true;
+  await markPairingEnded(transaction, contactId);
 }

@@ -2,6 +2,7 @@ import mitt from 'mitt';
 
 import { hasRelayErrorCode } from '../../api/relayError';
 import type { Envelope } from '../../api/types';
+import type { ChangeKind } from '../../db/changeSet';
 import {
   listOutboxSchedule,
   listSendableEntries,
@@ -16,6 +17,13 @@ import type { ServiceContext } from '../context';
 import { SessionCache } from '../pairing/sessionStore';
 import { recordAttemptResults, type AttemptOutcome, type AttemptResult } from './attemptResults';
 import { sealEntry } from './sealEntry';
+
+/** The changes after which there can be something new to send. */
+export const OUTBOX_CHANGES: ChangeKind[] = [
+  'outboxEntryQueued',
+  'sessionActivated',
+  'unpairQueued',
+];
 
 const SEAL_BATCH_SIZE = 10;
 const MAX_BATCHES_IN_FLIGHT = 10;
@@ -49,9 +57,7 @@ export class Outbox {
     private readonly connection: ConnectionManager,
   ) {
     this.task = new BackgroundTask(context.scope, () => this.processEntries());
-    context.database.events.on('committed', (changes) => {
-      if (changes.hasOutboxWork) this.task.request();
-    });
+    context.database.onCommit(OUTBOX_CHANGES, this.task.request);
     context.socket.events.on('connectFailed', this.task.request);
     context.socket.events.on('connected', () => {
       this.isNewConnection = true;

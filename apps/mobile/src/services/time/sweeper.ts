@@ -32,9 +32,7 @@ export class Sweeper {
     events.on('clockCorrected', ({ deltaMs }) => {
       this.applyClockCorrection(deltaMs).catch(scope.reportError);
     });
-    database.events.on('committed', (changes) => {
-      if (changes.contactIds.size > 0) this.deadlineTask.request();
-    });
+    database.onCommit(['messageSaved', 'contactSaved'], this.deadlineTask.request);
     scope.addCleanup(platform.appState.onChange(this.sweepTask.request));
     this.sweepTask.request();
   }
