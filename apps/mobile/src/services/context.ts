@@ -2,7 +2,6 @@ import type { Emitter } from 'mitt';
 
 import type { RelayHttpClient } from '../api/relayHttpClient';
 import type { RelaySocket } from '../api/relaySocket';
-import type { Identity } from '../crypto/keys';
 import type { Database } from '../db/database';
 import type { ConnectionStatus } from '../model/connection';
 import type { Subscription } from '../model/subscription';
@@ -29,10 +28,13 @@ export type ServiceEvents = {
   taskFailed: unknown;
 };
 
-/** The dependencies that all services of one identity share. */
+/**
+ * What the services of one identity share. Each service picks the members that it uses. The private
+ * key is not among them: only pairing and the relay client's signer receive it.
+ */
 export interface ServiceContext {
-  platform: Platform;
-  identity: Identity;
+  platform: Omit<Platform, 'keyStore' | 'database'>;
+  deviceId: string;
   database: Database;
   clock: CorrectedClock;
   scope: TaskScope;

@@ -8,10 +8,10 @@ import type { ChangeSet } from '../db/changeSet';
 import { Database } from '../db/database';
 import type { Platform } from '../platform';
 import { TaskScope } from './backgroundTask';
-import { startBackgroundSync, handleWake } from './connection/backgroundSync';
+import { startBackgroundSync, handleWake } from './sync/backgroundSync';
 import { ConnectionManager } from './connection/connectionManager';
-import { Notifications } from './connection/notifications';
-import { startPushRegistration } from './connection/pushRegistration';
+import { Notifications } from './sync/notifications';
+import { startPushRegistration } from './sync/pushRegistration';
 import { createContactService } from './contacts/contactService';
 import type { ServiceContext, ServiceEvents } from './context';
 import { createAppLock, type AppLock } from './identity/appLock';
@@ -43,7 +43,7 @@ export async function startServices(
 ): Promise<RunningServices> {
   const context = await createContext(platform, identity, transport);
   try {
-    return await connectServices(context);
+    return await connectServices(context, identity);
   } catch (error) {
     context.scope.stop();
     await context.database.close();
@@ -77,7 +77,8 @@ async function createContext(
       if (!scope.isStopped) events.emit('clockCorrected', { deltaMs: clock.correct(serverTime) });
     },
   });
-  return { platform, identity, database, clock, scope, events, ...relayClient };
+  const { deviceId } = identity;
+  return { platform, deviceId, database, clock, scope, events, ...relayClient };
 }
 
 function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): void {
@@ -89,8 +90,11 @@ function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): vo
   if (contactIds.size > 0) events.emit('contactsChanged', { contactIds: [...contactIds] });
 }
 
-async function connectServices(context: ServiceContext): Promise<RunningServices> {
-  const { clock, database, events, http, identity, scope } = context;
+async function connectServices(
+  context: ServiceContext,
+  identity: Identity,
+): Promise<RunningServices> {
+  const { clock, database, deviceId, events, http, platform, scope } = context;
   await finishInterruptedViewings(context);
 
   const appLock = await createAppLock(context);
@@ -99,16 +103,16 @@ async function connectServices(context: ServiceContext): Promise<RunningServices
   const messages = createMessageService(context, subscription, appLock);
 
   const connection = new ConnectionManager(context);
-  const claimCollector = new ClaimCollector(context);
+  const claimCollector = new ClaimCollector(context, identity);
   const outbox = new Outbox(context, connection);
   const inbox = new Inbox(context, connection, claimCollector);
   const notifications = new Notifications(context, inbox);
   const sweeper = new Sweeper(context);
   const unpairQueue = new UnpairQueue(context, outbox);
-  const pairing = createPairingService(context, connection, claimCollector, unpairQueue);
+  const pairing = createPairingService(context, identity, connection, claimCollector, unpairQueue);
   const syncServices = { connection, inbox, outbox, sweeper, notifications };
 
-  const media = createMediaService({ ...context, messages, appLock });
+  const media = createMediaService({ database, events, http, platform, scope, messages, appLock });
   await media.start();
   sweeper.start();
   startPushRegistration(context, appLock);
@@ -118,7 +122,7 @@ async function connectServices(context: ServiceContext): Promise<RunningServices
   return {
     services: {
       events,
-      deviceId: identity.deviceId,
+      deviceId,
       clock,
       profile,
       connection,

@@ -5,6 +5,8 @@ import type { ServiceContext } from '../context';
 /** How long a first attempt can take before the status becomes `offline`. */
 const CONNECTING_GRACE_MS = 3 * SECOND_MS;
 
+type ConnectionContext = Pick<ServiceContext, 'clock' | 'events' | 'platform' | 'scope' | 'socket'>;
+
 /** Keeps the socket open in the foreground, and in the background only during `keepConnected`. */
 export class ConnectionManager {
   private status: ConnectionStatus = 'connecting';
@@ -13,7 +15,7 @@ export class ConnectionManager {
   private cancelGraceTimer?: () => void;
   private attemptListeners: ((isConnected: boolean) => void)[] = [];
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(private readonly context: ConnectionContext) {
     const { events } = context.socket;
     events.on('connected', () => this.finishAttempt(true));
     events.on('connectFailed', () => this.finishAttempt(false));

@@ -37,7 +37,10 @@ export interface ContactService {
   saveDraft(id: string, text: string): Promise<void>;
 }
 
-export function createContactService({ database, identity }: ServiceContext): ContactService {
+export function createContactService({
+  database,
+  deviceId,
+}: Pick<ServiceContext, 'database' | 'deviceId'>): ContactService {
   const setVerified = (id: string, isVerified: boolean) =>
     database.write((transaction) => updateContact(transaction, id, 'isVerified', isVerified));
 
@@ -51,10 +54,10 @@ export function createContactService({ database, identity }: ServiceContext): Co
         updateContact(transaction, id, 'localName', parseNickname(input)),
       ),
     setVerified,
-    getVerificationPayload: (id) => createVerificationPayload(identity.deviceId, id),
+    getVerificationPayload: (id) => createVerificationPayload(deviceId, id),
 
     async verifyScan(id, payload) {
-      const result = checkVerificationPayload(payload, identity.deviceId, id);
+      const result = checkVerificationPayload(payload, deviceId, id);
       if (result !== 'notVerificationCode') await setVerified(id, result === 'verified');
       return result;
     },
@@ -68,7 +71,7 @@ export function createContactService({ database, identity }: ServiceContext): Co
       }),
 
     removeContact: (id) =>
-      database.write((transaction) => removeContact(transaction, identity, id)),
+      database.write((transaction) => removeContact(transaction, deviceId, id)),
     getDraft: (id) => database.read((reader) => readDraft(reader, id)),
     saveDraft: (id, text) =>
       database.write((transaction) =>

@@ -1,20 +1,19 @@
-import type { Identity } from '../../crypto/keys';
 import { deleteContact } from '../../db/contactRepository';
 import { deleteOutboxEntry, listUnsealedControls } from '../../db/outboxRepository';
 import { insertPendingUnpair } from '../../db/pairingRepository';
 import type { Transaction } from '../../db/transaction';
 import { sealEntry } from '../outbox/sealEntry';
-import { SessionCache } from '../pairing/sessionStore';
+import { SessionCache } from '../envelopes/sessionStore';
 
 /** Queued control messages are sealed first, so that the keys can be erased even while offline. */
 export async function removeContact(
   transaction: Transaction,
-  identity: Identity,
+  deviceId: string,
   contactId: string,
 ): Promise<void> {
   const sessions = new SessionCache(transaction);
   for (const entry of await listUnsealedControls(transaction, contactId)) {
-    const envelope = await sealEntry(transaction, sessions, identity.deviceId, entry);
+    const envelope = await sealEntry(transaction, sessions, deviceId, entry);
     if (!envelope) await deleteOutboxEntry(transaction, entry.position);
   }
   await deleteContact(transaction, contactId);

@@ -26,7 +26,9 @@ export interface AppLock {
   runSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result>;
 }
 
-export async function createAppLock(context: ServiceContext): Promise<AppLock> {
+export async function createAppLock(
+  context: Pick<ServiceContext, 'clock' | 'database' | 'events' | 'platform' | 'scope'>,
+): Promise<AppLock> {
   const { clock, database, events, platform, scope } = context;
   const { authenticator } = platform;
 

@@ -8,7 +8,9 @@ export interface ProfileService {
   setNickname(input: string): Promise<void>;
 }
 
-export async function createProfileService(context: ServiceContext): Promise<ProfileService> {
+export async function createProfileService(
+  context: Pick<ServiceContext, 'events' | 'platform'>,
+): Promise<ProfileService> {
   const { preferences } = context.platform;
   let nickname = await readPreference(preferences, 'nickname');
 

@@ -16,7 +16,7 @@ import {
   deleteUndeliveredNotices,
   replacePairingExpiryNotice,
 } from '../messages/notices';
-import type { Control } from '../messages/payloads';
+import type { Control } from '../envelopes/payloads';
 import { enqueueControl } from '../outbox/enqueue';
 
 const MAX_PAIRING_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];

@@ -13,6 +13,8 @@ const MAX_BATCH_SIZE = 50;
 /** How long a batch may keep the UI's queries waiting. Each batch costs a commit and a receipt. */
 const BATCH_BUDGET_MS = 100;
 
+type InboxContext = Pick<ServiceContext, 'database' | 'platform' | 'scope' | 'socket'>;
+
 /** Pulls envelopes in the relay's order, commits them, and then deletes them from the relay. */
 export class Inbox {
   /** `received`: a pull has ended, and it stored these messages. */
@@ -21,7 +23,7 @@ export class Inbox {
   private readonly task: BackgroundTask;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: InboxContext,
     private readonly connection: ConnectionManager,
     private readonly claimCollector: ClaimCollector,
   ) {

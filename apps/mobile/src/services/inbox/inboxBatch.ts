@@ -7,9 +7,9 @@ import { recordQuoteChanges } from '../../db/messageRepository';
 import { activateSession } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
 import { groupIdsByContact, type MessageKey } from '../../model/message';
-import { parsePayload } from '../messages/payloads';
+import { parsePayload } from '../envelopes/payloads';
 import { enqueueReceipts } from '../outbox/enqueue';
-import { SessionCache } from '../pairing/sessionStore';
+import { SessionCache } from '../envelopes/sessionStore';
 import { applyControl } from './applyControl';
 import { storeIncomingMessage } from './storeIncomingMessage';
 

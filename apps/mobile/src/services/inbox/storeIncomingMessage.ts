@@ -5,7 +5,7 @@ import { hasTombstone } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
 import { clampSentAt, computeExpiresAt } from '../../model/expiry';
 import type { MessageKey } from '../../model/message';
-import type { MessagePayload } from '../messages/payloads';
+import type { MessagePayload } from '../envelopes/payloads';
 
 /** Returns whether the message is new and visible. */
 export async function storeIncomingMessage(

@@ -1,9 +1,16 @@
 import type { ServiceContext } from '../context';
-import type { Services } from '../index';
+import type { AppLock } from '../identity/appLock';
+import type { MessageService } from '../messages';
 import type { FragmentRequests } from './fragmentRequests';
 import type { FragmentStore } from './fragmentStore';
 
-export type MediaDependencies = ServiceContext & Pick<Services, 'messages' | 'appLock'>;
+export interface MediaDependencies extends Pick<
+  ServiceContext,
+  'database' | 'events' | 'http' | 'platform' | 'scope'
+> {
+  messages: MessageService;
+  appLock: Pick<AppLock, 'isLocked'>;
+}
 
 export interface MediaContext extends MediaDependencies {
   store: FragmentStore;

@@ -14,7 +14,9 @@ export interface MessageActions {
   setReaction(key: MessageKey, reaction: Reaction | null): Promise<void>;
 }
 
-export function createMessageActions({ database }: ServiceContext): MessageActions {
+export function createMessageActions({
+  database,
+}: Pick<ServiceContext, 'database'>): MessageActions {
   return {
     deleteForMe: (key) =>
       database.write(async (transaction) => {

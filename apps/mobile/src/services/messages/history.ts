@@ -54,7 +54,9 @@ async function readInitialPage(reader: Reader, contactId: string): Promise<Initi
   };
 }
 
-export function createMessageHistory({ database }: ServiceContext): MessageHistory {
+export function createMessageHistory({
+  database,
+}: Pick<ServiceContext, 'database'>): MessageHistory {
   return {
     loadInitialPage: (contactId) => database.read((reader) => readInitialPage(reader, contactId)),
     loadPageBefore: (contactId, cursor) =>

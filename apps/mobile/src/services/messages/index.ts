@@ -9,7 +9,7 @@ import { createMessageSending, type MessageSending } from './sending';
 export type MessageService = MessageHistory & MessageSending & MessageReading & MessageActions;
 
 export function createMessageService(
-  context: ServiceContext,
+  context: Pick<ServiceContext, 'database' | 'events' | 'platform'>,
   subscription: SubscriptionService,
   appLock: AppLock,
 ): MessageService {

@@ -29,7 +29,9 @@ async function finishReading(
 }
 
 /** Media that was open when the process was killed counts as read when it was opened. */
-export async function finishInterruptedViewings({ database }: ServiceContext): Promise<void> {
+export async function finishInterruptedViewings({
+  database,
+}: Pick<ServiceContext, 'database'>): Promise<void> {
   const messages = await database.read(listOpenedMessages);
   if (messages.length === 0) return;
   await database.write(async (transaction) => {
@@ -40,7 +42,7 @@ export async function finishInterruptedViewings({ database }: ServiceContext): P
 }
 
 export function createMessageReading(
-  { database, platform }: ServiceContext,
+  { database, platform }: Pick<ServiceContext, 'database' | 'platform'>,
   appLock: Pick<AppLock, 'isLocked'>,
 ): MessageReading {
   return {

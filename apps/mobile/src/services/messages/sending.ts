@@ -55,7 +55,7 @@ function parseBody(input: string, maxLength: number): string | null {
 }
 
 export function createMessageSending(
-  { database, events }: ServiceContext,
+  { database, events }: Pick<ServiceContext, 'database' | 'events'>,
   subscription: Pick<SubscriptionService, 'canSend'>,
 ): MessageSending {
   async function findSendableContact(reader: Reader, contactId: string) {

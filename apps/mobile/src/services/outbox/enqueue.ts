@@ -5,7 +5,7 @@ import { deleteMessageEntries, insertOutboxEntry } from '../../db/outboxReposito
 import type { Reader, Transaction } from '../../db/transaction';
 import { computeExpiresAt } from '../../model/expiry';
 import type { Message, MessageKey, Reaction } from '../../model/message';
-import { MAX_RECEIPT_IDS, serializeControl, type Control } from '../messages/payloads';
+import { MAX_RECEIPT_IDS, serializeControl, type Control } from '../envelopes/payloads';
 
 /** Later than every message of the conversation, so that a reply follows its question. */
 export async function allocateSentAt(reader: Reader, contactId: string): Promise<number> {

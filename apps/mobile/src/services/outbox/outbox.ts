@@ -14,7 +14,7 @@ import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
 import type { ServiceContext } from '../context';
-import { SessionCache } from '../pairing/sessionStore';
+import { SessionCache } from '../envelopes/sessionStore';
 import { recordAttemptResults, type AttemptOutcome, type AttemptResult } from './attemptResults';
 import { sealEntry } from './sealEntry';
 
@@ -28,6 +28,11 @@ export const OUTBOX_CHANGES: ChangeKind[] = [
 const SEAL_BATCH_SIZE = 10;
 const MAX_BATCHES_IN_FLIGHT = 10;
 const STORAGE_RETRY_DELAY_MS = 2 * SECOND_MS;
+
+type OutboxContext = Pick<
+  ServiceContext,
+  'clock' | 'database' | 'deviceId' | 'platform' | 'scope' | 'socket'
+>;
 
 interface Attempt {
   entry: OutboxEntry;
@@ -53,7 +58,7 @@ export class Outbox {
   private isNewConnection = false;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: OutboxContext,
     private readonly connection: ConnectionManager,
   ) {
     this.task = new BackgroundTask(context.scope, () => this.processEntries());
@@ -144,12 +149,7 @@ export class Outbox {
     const sessions = new SessionCache(transaction);
     const attempts: Attempt[] = [];
     for (const entry of entries.filter((entry) => !this.isInFlight(entry))) {
-      const envelope = await sealEntry(
-        transaction,
-        sessions,
-        this.context.identity.deviceId,
-        entry,
-      );
+      const envelope = await sealEntry(transaction, sessions, this.context.deviceId, entry);
       if (!envelope) throw new Error(`Outbox entry position=${entry.position} cannot be sealed`);
       attempts.push({
         entry: { ...entry, envelope: entry.envelope ?? JSON.stringify(envelope) },

@@ -8,8 +8,8 @@ import { findMessage } from '../../db/messageQueries';
 import { saveEnvelope, type OutboxEntry } from '../../db/outboxRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { encodeUtf8 } from '../../model/encoding';
-import { encodeMessage } from '../messages/payloads';
-import type { SessionCache } from '../pairing/sessionStore';
+import { encodeMessage } from '../envelopes/payloads';
+import type { SessionCache } from '../envelopes/sessionStore';
 
 /**
  * Returns the entry's stored envelope, or encrypts and stores one. The caller saves `sessions` in

@@ -3,7 +3,7 @@ import { sha256 } from 'js-sha256';
 import { RelayError } from '../../api/relayError';
 import type { ClaimResponse } from '../../api/types';
 import { createJoinerSession } from '../../crypto/handshake';
-import { deriveDeviceId } from '../../crypto/keys';
+import { deriveDeviceId, type Identity } from '../../crypto/keys';
 import { findContactSettings } from '../../db/contactRepository';
 import { findBundleHash } from '../../db/sessionRepository';
 import { decodeBase64, encodeBase64 } from '../../model/encoding';
@@ -19,16 +19,17 @@ export interface ClaimResult {
 
 /** The joiner's side of pairing. */
 export async function claimCode(
-  context: ServiceContext,
+  context: Pick<ServiceContext, 'database' | 'http'>,
+  identity: Identity,
   invitation: Invitation,
   nickname: string | null,
 ): Promise<ClaimResult> {
-  const { database, http, identity } = context;
+  const { database, http } = context;
   const sendClaim = () =>
     http.claimCode(invitation.code, { publicKey: encodeBase64(identity.publicKey), nickname });
 
   try {
-    return await storeInitiator(context, invitation, await sendClaim());
+    return await storeInitiator(context, identity, invitation, await sendClaim());
   } catch (error) {
     const isPaired = error instanceof RelayError && error.code === 'already_paired';
     if (!isPaired || error.deviceId === null) throw error;
@@ -40,7 +41,7 @@ export async function claimCode(
 
     // The relay holds a pairing for which this device has no usable session.
     await http.deletePairing(contactId);
-    return storeInitiator(context, invitation, await sendClaim());
+    return storeInitiator(context, identity, invitation, await sendClaim());
   }
 }
 
@@ -49,7 +50,8 @@ function assertInvitedBy({ initiatorId }: Invitation, deviceId: string): void {
 }
 
 async function storeInitiator(
-  { database, identity }: ServiceContext,
+  { database }: Pick<ServiceContext, 'database'>,
+  identity: Identity,
   invitation: Invitation,
   initiator: ClaimResponse,
 ): Promise<ClaimResult> {

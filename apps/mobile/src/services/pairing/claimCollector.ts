@@ -4,6 +4,7 @@ import { hasRelayErrorCode } from '../../api/relayError';
 import type { Peer } from '../../api/types';
 import { HandshakeError } from '../../crypto/errors';
 import { createInitiatorSession } from '../../crypto/handshake';
+import type { Identity } from '../../crypto/keys';
 import {
   deleteCode,
   listCodes,
@@ -20,12 +21,20 @@ import { storePairing } from './storePairing';
 /** Catches a lost `code:claimed` event, and the expiry that lets the prekey secrets be erased. */
 const POLL_INTERVAL_MS = MINUTE_MS;
 
+type ClaimCollectorContext = Pick<
+  ServiceContext,
+  'database' | 'events' | 'http' | 'scope' | 'socket'
+>;
+
 /** Follows this device's codes until the relay reports each one claimed or ended. */
 export class ClaimCollector {
   private readonly mutex = new Mutex();
   private readonly task: BackgroundTask;
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(
+    private readonly context: ClaimCollectorContext,
+    private readonly identity: Identity,
+  ) {
     this.task = new BackgroundTask(context.scope, async () => {
       if (context.socket.isConnected()) await this.collectClaims();
     });
@@ -94,7 +103,8 @@ export class ClaimCollector {
   }
 
   private async storeClaim(code: string, joiner: Peer, prekeySecrets: Uint8Array): Promise<void> {
-    const { database, events, identity } = this.context;
+    const { identity } = this;
+    const { database, events } = this.context;
     const peerPublicKey = decodeBase64(joiner.publicKey);
     const session = createInitiatorSession(identity, peerPublicKey, prekeySecrets);
     const contactId = await database.write(async (transaction) => {

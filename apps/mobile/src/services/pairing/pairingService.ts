@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { RelayError, type RelayErrorCode } from '../../api/relayError';
 import { HandshakeError } from '../../crypto/errors';
 import { createPrekeys } from '../../crypto/handshake';
+import type { Identity } from '../../crypto/keys';
 import { encodeBase64 } from '../../model/encoding';
 import { parseNickname } from '../../model/nickname';
 import {
@@ -45,12 +46,13 @@ function toPairingError(error: unknown): unknown {
 }
 
 export function createPairingService(
-  context: ServiceContext,
+  context: Pick<ServiceContext, 'database' | 'http'>,
+  identity: Identity,
   connection: ConnectionManager,
   claimCollector: ClaimCollector,
   unpairQueue: UnpairQueue,
 ): PairingService {
-  const { http, identity } = context;
+  const { http } = context;
   const mutex = new Mutex();
 
   async function runPairingStep<Result>(step: () => Promise<Result>): Promise<Result> {
@@ -79,6 +81,6 @@ export function createPairingService(
       }),
     cancelCode: (code) => claimCollector.cancelCode(code),
     claimCode: (invitation, nickname) =>
-      runPairingStep(() => claimCode(context, invitation, parseNickname(nickname ?? ''))),
+      runPairingStep(() => claimCode(context, identity, invitation, parseNickname(nickname ?? ''))),
   };
 }

@@ -8,7 +8,7 @@ import { setBundleHash } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
 import { sanitizePeerNickname } from '../../model/nickname';
 import { enqueueControl, requeueMessage } from '../outbox/enqueue';
-import { saveSession } from './sessionStore';
+import { saveSession } from '../envelopes/sessionStore';
 
 export interface Pairing {
   peerPublicKey: Uint8Array;

@@ -9,7 +9,7 @@ export class UnpairQueue {
   private readonly task: BackgroundTask;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: Pick<ServiceContext, 'database' | 'http' | 'scope'>,
     private readonly outbox: Outbox,
   ) {
     this.task = new BackgroundTask(context.scope, () => this.sendReadyUnpairs());

@@ -19,7 +19,7 @@ export interface SubscriptionService {
 }
 
 export async function createSubscriptionService(
-  context: ServiceContext,
+  context: Pick<ServiceContext, 'clock' | 'events' | 'platform' | 'scope'>,
 ): Promise<SubscriptionService> {
   const { clock, events, platform, scope } = context;
   const { billing, preferences } = platform;

@@ -1,4 +1,3 @@
-import type { Identity } from '../../crypto/keys';
 import { pruneSkippedKeys } from '../../crypto/session';
 import { listExpiredContactIds, listExpiredMessages } from '../../db/expiryRepository';
 import { deleteMessages } from '../../db/messageRepository';
@@ -8,7 +7,7 @@ import type { Transaction } from '../../db/transaction';
 import { groupIdsByContact, type MessageStatus } from '../../model/message';
 import { removeContact } from '../contacts/removeContact';
 import { insertUndeliveredNotice } from '../messages/notices';
-import { loadSession, saveSession } from '../pairing/sessionStore';
+import { loadSession, saveSession } from '../envelopes/sessionStore';
 
 const BATCH_SIZE = 200;
 const UNDELIVERED_STATUSES: MessageStatus[] = ['pending', 'failed', 'sent'];
@@ -16,10 +15,10 @@ const UNDELIVERED_STATUSES: MessageStatus[] = ['pending', 'failed', 'sent'];
 /** Deletes one batch, and returns whether more may remain. */
 export async function deleteExpiredData(
   transaction: Transaction,
-  identity: Identity,
+  deviceId: string,
 ): Promise<boolean> {
   for (const contactId of await listExpiredContactIds(transaction)) {
-    await removeContact(transaction, identity, contactId);
+    await removeContact(transaction, deviceId, contactId);
   }
   await deleteExpiredKeys(transaction);
   await deleteExpiredTombstones(transaction);

@@ -16,13 +16,18 @@ import { deleteExpiredData } from './deleteExpiredData';
 const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
 const FAILED_SWEEP_INTERVAL_MS = SECOND_MS;
 
+type SweeperContext = Pick<
+  ServiceContext,
+  'clock' | 'database' | 'deviceId' | 'events' | 'platform' | 'scope'
+>;
+
 /** Deletes expired data at each deadline, every SWEEP_INTERVAL_MS and when the app state changes. */
 export class Sweeper {
   private readonly sweepTask: BackgroundTask;
   private readonly deadlineTask: BackgroundTask;
   private cancelDeadlineTimer?: () => void;
 
-  constructor(private readonly context: ServiceContext) {
+  constructor(private readonly context: SweeperContext) {
     this.sweepTask = new BackgroundTask(context.scope, () => this.deleteInBatches());
     this.deadlineTask = new BackgroundTask(context.scope, () => this.scheduleNextDeadline());
   }
@@ -55,9 +60,9 @@ export class Sweeper {
   }
 
   private async deleteInBatches(): Promise<void> {
-    const { database, identity, platform, scope } = this.context;
+    const { database, deviceId, platform, scope } = this.context;
     try {
-      while (await database.write((transaction) => deleteExpiredData(transaction, identity))) {
+      while (await database.write((transaction) => deleteExpiredData(transaction, deviceId))) {
         await yieldToUi(platform.appState);
       }
       this.sweepTask.requestAfter(SWEEP_INTERVAL_MS);

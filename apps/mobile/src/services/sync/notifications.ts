@@ -5,6 +5,8 @@ import { BackgroundTask } from '../backgroundTask';
 import type { ServiceContext } from '../context';
 import type { Inbox } from '../inbox/inbox';
 
+type NotificationsContext = Pick<ServiceContext, 'database' | 'events' | 'platform' | 'scope'>;
+
 /**
  * Shows "New message" for a message that arrives in the background, and cancels it when the app is
  * opened or no unread message remains.
@@ -16,7 +18,7 @@ export class Notifications {
   private mayBeShowing = true;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: NotificationsContext,
     inbox: Inbox,
   ) {
     const { events, platform, scope } = context;

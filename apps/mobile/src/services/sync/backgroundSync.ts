@@ -3,7 +3,7 @@ import type { ServiceContext } from '../context';
 import type { Inbox } from '../inbox/inbox';
 import { OUTBOX_CHANGES, type Outbox } from '../outbox/outbox';
 import type { Sweeper } from '../time/sweeper';
-import type { ConnectionManager } from './connectionManager';
+import type { ConnectionManager } from '../connection/connectionManager';
 import type { Notifications } from './notifications';
 
 /** iOS suspends an app about 5 seconds after it leaves the foreground. */
@@ -26,7 +26,10 @@ async function exchangeEnvelopes({ inbox, outbox }: SyncServices): Promise<void>
 }
 
 /** Connects in the foreground. In the background, connects only to send what is queued. */
-export function startBackgroundSync(context: ServiceContext, services: SyncServices): void {
+export function startBackgroundSync(
+  context: Pick<ServiceContext, 'database' | 'platform' | 'scope' | 'socket'>,
+  services: SyncServices,
+): void {
   const { database, platform, scope, socket } = context;
   const { connection, inbox } = services;
 

@@ -13,7 +13,10 @@ const TOKEN_BYTES = 32;
  * Gives the gateway and the relay one random token, once per process. The notification permission
  * is requested once, when there is a gateway and a first contact who could write.
  */
-export function startPushRegistration(context: ServiceContext, appLock: AppLock): void {
+export function startPushRegistration(
+  context: Pick<ServiceContext, 'database' | 'events' | 'http' | 'platform' | 'scope' | 'socket'>,
+  appLock: AppLock,
+): void {
   const { database, events, http, platform, scope, socket } = context;
   let isRegistered = false;
   let hasRequestedPermission = false;
