@@ -45,11 +45,10 @@ const hermesProject = {
   testEnvironment: '<rootDir>/test/hermes/environment.js',
   testEnvironmentOptions: { customExportConditions: ['react-native'] },
   moduleNameMapper: {
-    '^sql\\.js$': '<rootDir>/test/hermes/sqlJs.js',
     // Jest ignores the `browser` field, through which Metro avoids Socket.IO's Node transports.
     '^(\\..*)\\.node\\.js$': '$1.js',
   },
-  // These need Node's own sockets or a native SQLite.
+  // The contract needs Node's own sockets, and the simulation is too slow to run twice.
   testPathIgnorePatterns: [NATIVE_TESTS, '<rootDir>/test/(relay/contract|simulation)/'],
 };
 

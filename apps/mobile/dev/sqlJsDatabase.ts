@@ -12,7 +12,7 @@ export interface DatabaseFileStore {
 const HANDLE_PRAGMA = /^\s*PRAGMA (foreign_keys|secure_delete|journal_mode)\s*=/i;
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP|ALTER)\b/i;
 
-/** An unencrypted SQLite driver for the preview and the tests. */
+/** An unencrypted SQLite driver for the preview. */
 export function createSqlJsDriver(sqlJs: SqlJsStatic, store: DatabaseFileStore): DatabaseDriver {
   return {
     exists: async () => (await store.load()) !== null,

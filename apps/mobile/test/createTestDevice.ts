@@ -4,12 +4,9 @@ import type { Message } from '../src/model/message';
 import type { Platform, DatabaseHandle } from '../src/platform';
 import type { Services } from '../src/services';
 import { Runtime } from '../src/services/runtime';
-import {
-  createDatabaseDriver,
-  createFakePlatform,
-  type FakePlatform,
-} from './fakes/createFakePlatform';
+import { createFakePlatform, type FakePlatform } from './fakes/createFakePlatform';
 import type { FakeClock } from './fakes/fakeClock';
+import { createDatabaseDriver } from './fakes/fakeDatabaseFile';
 
 const WRITE_METHOD = /^(write|append|delete|create|set|remove|save)/;
 
@@ -67,7 +64,7 @@ export class TestDevice {
 
   async start(): Promise<void> {
     this.process = { isKilled: false };
-    this.runtime = new Runtime(await this.createProcessPlatform(), this.transport);
+    this.runtime = new Runtime(this.createProcessPlatform(), this.transport);
     const recordError = (error: unknown) => this.taskErrors.push(error);
     this.runtime.events.on('taskFailed', recordError);
     this.runtime.events.on('stateChanged', (state) => {
@@ -114,9 +111,9 @@ export class TestDevice {
     return (await this.listMessages(contactId)).map((message) => message.notice ?? message.body);
   }
 
-  private async createProcessPlatform(): Promise<Platform> {
+  private createProcessPlatform(): Platform {
     const { platform, process } = this;
-    const driver = await createDatabaseDriver(this.guardStorage(platform.databaseFile));
+    const driver = createDatabaseDriver(this.guardStorage(platform.databaseFile));
     const guardHandle = (handle: DatabaseHandle): DatabaseHandle => ({
       close: () => handle.close(),
       execute: async (sql, parameters) => {

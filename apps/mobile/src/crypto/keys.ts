@@ -69,6 +69,11 @@ export function deriveDatabaseKey(privateKey: Uint8Array): Uint8Array {
   return deriveKey(privateKey, undefined, 'mayfly/v1/database-key');
 }
 
+/** SQLCipher's notation for a raw key, which skips its passphrase derivation. */
+export function formatSqlCipherKey(databaseKey: Uint8Array): string {
+  return `x'${encodeHex(databaseKey)}'`;
+}
+
 export function computeSafetyFingerprint(publicKey: Uint8Array, peerPublicKey: Uint8Array): string {
   // Hexadecimal strings of equal length sort in the order of their bytes.
   const sortedKeys = [encodeHex(publicKey), encodeHex(peerPublicKey)].sort();

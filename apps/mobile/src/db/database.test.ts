@@ -1,5 +1,4 @@
-import { createDatabaseDriver } from '../../test/fakes/createFakePlatform';
-import { FakeDatabaseFile } from '../../test/fakes/storageFakes';
+import { createDatabaseDriver, FakeDatabaseFile } from '../../test/fakes/fakeDatabaseFile';
 import { waitForNextTask } from '../../test/waitUntil';
 import { findContacts, listContacts } from './contactRepository';
 import { Database } from './database';
@@ -28,7 +27,7 @@ const CLOCK = {
 };
 
 async function openDatabase() {
-  const driver = await createDatabaseDriver(new FakeDatabaseFile());
+  const driver = createDatabaseDriver(new FakeDatabaseFile());
   return { driver, database: await Database.open(driver, KEY, CLOCK) };
 }
 

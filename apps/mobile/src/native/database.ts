@@ -1,6 +1,6 @@
 import { exists } from '@dr.pogodin/react-native-fs';
 import { isSQLCipher, open, type Scalar } from '@op-engineering/op-sqlite';
-import { encodeHex } from '../model/encoding';
+import { formatSqlCipherKey } from '../crypto/keys';
 import type { DatabaseDriver, SqlRow, SqlValue } from '../platform';
 import { createDirectory, DATABASE_DIRECTORY, deletePath } from './directories';
 
@@ -29,8 +29,7 @@ export const database: DatabaseDriver = {
     const handle = open({
       name: DATABASE_NAME,
       location: DATABASE_DIRECTORY,
-      // The x'...' form is a raw key, which skips SQLCipher's passphrase derivation.
-      encryptionKey: `x'${encodeHex(encryptionKey)}'`,
+      encryptionKey: formatSqlCipherKey(encryptionKey),
     });
     return {
       async execute(sql, parameters = []) {

@@ -1,19 +1,13 @@
-import initSqlJs from 'sql.js';
-
-import { createSqlJsDriver, type DatabaseFileStore } from '../../dev/sqlJsDatabase';
-import type { DatabaseDriver, Platform } from '../../src/platform';
+import type { Platform } from '../../src/platform';
 import { createDeviceFakes } from './deviceFakes';
 import { FakeBilling } from './fakeBilling';
 import { FakeClock } from './fakeClock';
+import { createDatabaseDriver, FakeDatabaseFile } from './fakeDatabaseFile';
 import { InMemoryFileSystem } from './inMemoryFileSystem';
 import { createMediaFakes } from './mediaFakes';
-import { FakeDatabaseFile, FakeKeyStore, FakePreferences } from './storageFakes';
+import { FakeKeyStore, FakePreferences } from './storageFakes';
 
 export type FakePlatform = Awaited<ReturnType<typeof createFakePlatform>>;
-
-export async function createDatabaseDriver(file: DatabaseFileStore): Promise<DatabaseDriver> {
-  return createSqlJsDriver(await initSqlJs(), file);
-}
 
 export async function createFakePlatform(clock = new FakeClock()) {
   const files = new InMemoryFileSystem();
@@ -23,7 +17,7 @@ export async function createFakePlatform(clock = new FakeClock()) {
     relayUrl: 'https://relay.invalid',
     clock,
     keyStore: new FakeKeyStore(),
-    database: await createDatabaseDriver(databaseFile),
+    database: createDatabaseDriver(databaseFile),
     preferences: new FakePreferences(),
     files,
     ...createDeviceFakes(),

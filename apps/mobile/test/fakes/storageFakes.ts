@@ -1,6 +1,3 @@
-import { Buffer } from 'node:buffer';
-
-import type { DatabaseFileStore } from '../../dev/sqlJsDatabase';
 import type { KeyStore, PreferenceStore } from '../../src/platform';
 
 export class FakeKeyStore implements KeyStore {
@@ -38,22 +35,5 @@ export class FakePreferences implements PreferenceStore {
 
   async removeItem(key: string): Promise<void> {
     this.items.delete(key);
-  }
-}
-
-/** Holds the unencrypted database file, so that a test can search its bytes. */
-export class FakeDatabaseFile implements DatabaseFileStore {
-  bytes: Uint8Array | null = null;
-
-  async load(): Promise<Uint8Array | null> {
-    return this.bytes;
-  }
-
-  async save(bytes: Uint8Array | null): Promise<void> {
-    this.bytes = bytes;
-  }
-
-  includes(content: string | Uint8Array): boolean {
-    return Buffer.from(this.bytes ?? []).includes(Buffer.from(content));
   }
 }

@@ -50,8 +50,5 @@ module.exports = class HermesEnvironment extends TestEnvironment {
     // All that react-native-get-random-values installs.
     const getRandomValues = (array) => crypto.getRandomValues(array);
     Object.defineProperty(sandbox, 'crypto', { value: { getRandomValues } });
-
-    // sql.js is test infrastructure and needs WebAssembly, so it is loaded out here.
-    sandbox.initSqlJs = require('sql.js');
   }
 };

@@ -1,2 +1,0 @@
-// Replaces the sql.js module with the instance that environment.js loaded outside the sandbox.
-module.exports = globalThis.initSqlJs;
