@@ -54,13 +54,13 @@ def prepare_database(url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(prefix: str) -> Iterator[str]:
+def create_temporary_database(prefix: str, revision: str = "head") -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server of DATABASE_URL."""
     name = f"{prefix}_{secrets.token_hex(6)}"
     url = replace_database_name(get_database_url(), name)
     try:
         execute_on_server(url, f"CREATE DATABASE {name}")
-        upgrade_database(url)
+        upgrade_database(url, revision)
         yield url
     finally:
         execute_on_server(url, f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")

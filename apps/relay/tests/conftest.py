@@ -118,3 +118,12 @@ def joiner(relay):
 @pytest.fixture
 def third_device(relay):
     return relay.create_device()
+
+
+@pytest.fixture
+def purge_after(relay, clock):
+    async def advance_and_purge(duration_ms):
+        clock.advance(duration_ms)
+        return await relay.services.retention.purge_expired_data()
+
+    return advance_and_purge

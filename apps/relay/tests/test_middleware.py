@@ -67,3 +67,8 @@ async def test_tells_clients_apart_only_by_a_trusted_forwarded_address(
     for address in addresses:
         response = await relay.http.get("/health", headers={"X-Forwarded-For": address})
     assert response.status_code == expected_status
+
+
+async def test_a_response_without_a_body_has_no_content_type(initiator):
+    response = await initiator.wipe()
+    assert (response.status_code, response.headers.get("Content-Type")) == (204, None)

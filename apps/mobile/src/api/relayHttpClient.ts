@@ -43,6 +43,10 @@ export class RelayHttpClient {
     return parseResponse(schemas.claimResponse, body);
   }
 
+  async confirmClaim(code: string): Promise<void> {
+    await this.send({ method: 'POST', path: joinPath('codes', code, 'confirm') });
+  }
+
   async getCode(code: string): Promise<api.CodeStatus> {
     const body = await this.send({ method: 'GET', path: joinPath('codes', code) });
     return parseResponse(schemas.codeStatus, body);

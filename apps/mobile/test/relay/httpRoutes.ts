@@ -39,6 +39,7 @@ export const HTTP_ROUTES = {
   'POST /auth/nonce': ({ json, now }) => createNonce(json.deviceId, now),
   'POST /codes': createCode,
   'POST /codes/:code/claim': claimCode,
+  'POST /codes/:code/confirm': confirmClaim,
   'GET /codes/:code': getCode,
   'DELETE /codes/:code': cancelCode,
   'POST /codes/:code/collect': collectClaim,
@@ -122,6 +123,14 @@ function claimCode({ state, now, caller, parameters, json, emit }: RouteContext)
   return stored.initiator;
 }
 
+function confirmClaim({ state, caller, parameters }: RouteContext) {
+  const stored = state.codes.find(({ code }) => code === parameters.code);
+  if (stored?.joiner?.deviceId !== caller.deviceId) {
+    throw new Refusal('code_not_found');
+  }
+  stored.initiator = { ...stored.initiator, nickname: null };
+}
+
 function getOwnCode({ state, caller, parameters }: RouteContext): StoredCode {
   const stored = state.codes.find(({ code }) => code === parameters.code);
   if (stored?.initiator.deviceId !== caller.deviceId) {
@@ -149,6 +158,7 @@ function collectClaim(context: RouteContext) {
     throw new Refusal('code_not_claimed');
   }
   stored.isCollected = true;
+  stored.joiner = { ...stored.joiner, nickname: null };
   stored.purgeAt = stored.expiresAt;
 }
 

@@ -2,6 +2,7 @@
 
 import logging
 import time
+from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -17,7 +18,7 @@ from mayfly_relay.rate_limits import RateLimiter, get_address_key
 
 logger = logging.getLogger(__name__)
 
-MAX_JSON_BODY_BYTES = 32 * 1024
+MAX_JSON_BODY_BYTES = 64 * 1024
 ROUTING_ERROR_CODES = {404: ErrorCode.NOT_FOUND, 405: ErrorCode.METHOD_NOT_ALLOWED}
 
 
@@ -80,7 +81,10 @@ class HttpMiddleware:
 
         async def send_response(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+                headers = MutableHeaders(scope=message)
+                headers["Cache-Control"] = "no-store"
+                if message["status"] == HTTPStatus.NO_CONTENT:
+                    del headers["Content-Type"]
                 duration_ms = (time.perf_counter() - started_at) * 1000
                 logger.debug("%s %d %.1f ms", get_route_name(scope), message["status"], duration_ms)
             await send(message)

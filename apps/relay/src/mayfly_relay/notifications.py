@@ -26,6 +26,8 @@ class Channel(StrEnum):
     ENVELOPES_FORWARDED = "envelopes_forwarded"
     # The initiator's ID and the code.
     CODE_CLAIMED = "code_claimed"
+    # The ID of a device whose data is about to be deleted.
+    WIPE_STARTED = "wipe_started"
     # The device's ID.
     DEVICE_WIPED = "device_wiped"
 

@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager
 from mayfly_relay.auth.service import AuthService
 from mayfly_relay.clock import MINUTE_MS, Clock
 from mayfly_relay.database import Database
+from mayfly_relay.devices.recent_wipes import RecentWipes
 from mayfly_relay.devices.service import DeviceService
 from mayfly_relay.envelopes.delivery import EnvelopeDelivery
 from mayfly_relay.envelopes.service import EnvelopeService
@@ -22,6 +23,7 @@ from mayfly_relay.pairing.codes import CodeService
 from mayfly_relay.pairing.service import PairingService
 from mayfly_relay.push.service import PushService
 from mayfly_relay.rate_limits import RateLimiter
+from mayfly_relay.retention.deletion import ChunkedDeleter
 from mayfly_relay.retention.service import RetentionService
 from mayfly_relay.settings import Settings
 from mayfly_relay.sockets.registry import SocketRegistry
@@ -44,16 +46,18 @@ class Relay:
             clock,
         )
 
+        deleter = ChunkedDeleter(database, storage)
+        recent_wipes = RecentWipes(clock)
         self.auth = AuthService(settings.relay_secret.get_secret_value(), clock)
-        self.codes = CodeService(settings, clock, database)
-        self.pairings = PairingService(settings, clock, database, storage)
-        self.push = PushService(settings, clock, database)
+        self.codes = CodeService(settings, clock, database, recent_wipes)
+        self.pairings = PairingService(settings, clock, database, deleter, recent_wipes)
+        self.push = PushService(settings, clock, database, recent_wipes)
         self.delivery = EnvelopeDelivery(database, self.sockets, self.push)
         self.envelopes = EnvelopeService(settings, clock, database, self.delivery)
-        self.media = MediaService(clock, database, storage)
+        self.media = MediaService(clock, database, storage, deleter)
         self.uploads = UploadService(settings, clock, database, storage)
-        self.devices = DeviceService(database, storage)
-        self.retention = RetentionService(clock, database, storage)
+        self.retention = RetentionService(clock, database, storage, deleter)
+        self.devices = DeviceService(clock, database, deleter, self.retention, recent_wipes)
 
         self.listener = NotificationListener(
             database_url,
@@ -61,6 +65,7 @@ class Relay:
                 Channel.ENVELOPES_STORED: self.delivery.handle_stored_notification,
                 Channel.ENVELOPES_FORWARDED: self.push.cancel_wakes,
                 Channel.CODE_CLAIMED: self.sockets.handle_claim_notification,
+                Channel.WIPE_STARTED: recent_wipes.add_device,
                 Channel.DEVICE_WIPED: self.sockets.handle_wipe_notification,
             },
             # Sockets that were open while the listener was down may have missed pushes.

@@ -29,6 +29,7 @@ THIRD_DEVICE_STATUSES = {
     ("DELETE", "/codes/{code}"): 404,
     ("POST", "/codes/{code}/collect"): 404,
     ("POST", "/codes/{code}/claim"): 409,
+    ("POST", "/codes/{code}/confirm"): 404,
     ("DELETE", "/pairings/{deviceId}"): 204,
     ("PUT", "/media/{id}/{index}"): 403,
     ("GET", "/media/{id}/{index}"): 404,

@@ -50,6 +50,36 @@ async def test_reports_media_as_files_to_both_parties(sender, recipient, clock):
     assert (await recipient.get_report())["incomingMedia"] == expected_items
 
 
-async def test_reports_the_push_token(initiator):
+async def test_reports_no_expiry_for_a_paired_devices_push_token(sender):
+    await sender.register_push_token("token")
+    assert (await sender.get_report())["pushToken"] == build_items(count=1, size_bytes=5)
+
+
+async def test_reports_the_expiry_of_an_unpaired_devices_push_token(initiator, clock):
     await initiator.register_push_token("token")
-    assert (await initiator.get_report())["pushToken"] == build_items(count=1, size_bytes=5)
+    expected_items = build_items(1, 5, clock.time_ms + RETENTION_MS)
+    assert (await initiator.get_report())["pushToken"] == expected_items
+
+
+async def test_deletes_the_callers_expired_data_before_counting(
+    sender, recipient, third_device, clock, list_files
+):
+    await sender.create_code()
+    await sender.claim(await third_device.create_code())
+    await sender.send_to(recipient)
+    await recipient.create_media(sender)
+    clock.advance(RETENTION_MS)
+    report = await sender.get_report()
+    assert report.pop("connections")["count"] == 1
+    assert (list(report.values()), list_files()) == ([build_items()] * 6, [])
+
+
+async def test_leaves_other_devices_expired_data_to_the_purge(
+    sender, recipient, third_device, clock, database
+):
+    await sender.send_to(recipient)
+    await sender.create_media(recipient)
+    expected_rows = await database.dump_rows()
+    clock.advance(RETENTION_MS)
+    await third_device.get_report()
+    assert await database.dump_rows() == expected_rows

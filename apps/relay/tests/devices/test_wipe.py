@@ -2,7 +2,10 @@ import asyncio
 
 import pytest
 
-from tests.support.devices import build_refusal, get_error
+from mayfly_relay.devices.recent_wipes import WIPE_MEMORY_MS
+from mayfly_relay.devices.schemas import MAX_KEPT_ENVELOPES
+from mayfly_relay.retention import RETENTION_MS
+from tests.support.devices import build_refusal, create_uuid, get_error
 from tests.support.partial_upload import start_upload
 from tests.support.waiting import wait_until
 
@@ -97,3 +100,82 @@ async def test_refuses_another_devices_purge_signature(relay, sender, third_devi
 async def test_a_purge_signature_authorizes_nothing_else(relay, sender):
     response = await relay.http.get("/device", headers=build_purge_headers(sender))
     assert get_error(response) == (401, "unauthenticated")
+
+
+def build_body(*envelopes):
+    return {"keepEnvelopeIds": [envelope["id"] for envelope in envelopes]}
+
+
+class TestKeptEnvelopes:
+    async def test_the_recipient_pulls_only_the_named_envelopes(self, sender, recipient):
+        await sender.send_to(recipient)
+        envelope = await sender.send_to(recipient)
+        await sender.wipe(json=build_body(envelope))
+        assert await recipient.pull() == [envelope]
+
+    async def test_works_with_a_purge_signature(self, relay, sender, recipient):
+        envelope = await sender.send_to(recipient)
+        await relay.http.request(
+            "DELETE", "/device", headers=build_purge_headers(sender), json=build_body(envelope)
+        )
+        assert await recipient.pull() == [envelope]
+
+    async def test_nothing_stays_after_their_delivery(self, sender, recipient, database):
+        envelope = await sender.send_to(recipient)
+        await sender.wipe(json=build_body(envelope))
+        await (await recipient.connect()).call("envelope:delete", {"ids": [envelope["id"]]})
+        assert await database.dump_rows() == []
+
+    async def test_they_keep_their_expiry_time(self, relay, sender, recipient, clock, database):
+        envelope = await sender.send_to(recipient)
+        clock.advance(RETENTION_MS - 1)
+        await sender.wipe(json=build_body(envelope))
+        clock.advance(1)
+        await relay.services.retention.purge_expired_data()
+        assert await database.dump_rows() == []
+
+    async def test_an_incoming_envelope_cannot_be_kept(self, sender, recipient, database):
+        await recipient.wipe(json=build_body(await sender.send_to(recipient)))
+        assert await database.dump_rows() == []
+
+    @pytest.mark.parametrize(
+        ("id_count", "expected_status"), [(MAX_KEPT_ENVELOPES, 204), (MAX_KEPT_ENVELOPES + 1, 422)]
+    )
+    async def test_limits_the_number_of_ids(self, sender, id_count, expected_status):
+        body = {"keepEnvelopeIds": [create_uuid() for _ in range(id_count)]}
+        assert (await sender.wipe(json=body)).status_code == expected_status
+
+
+class TestLateRequests:
+    async def test_a_push_token_leaves_nothing(self, sender, database):
+        await sender.wipe()
+        assert get_error(await sender.register_push_token("token")) == (401, "unauthenticated")
+        assert await database.dump_rows() == []
+
+    async def test_a_push_token_that_waited_on_another_process_leaves_nothing(
+        self, sender, start_relay, database
+    ):
+        other_relay = await start_relay()
+        async with database.hold_lock("LOCK TABLE push_tokens"):
+            wipe = asyncio.create_task(sender.wipe())
+            await database.wait_for_blocked_statements(1)
+            request = asyncio.create_task(sender.route_to(other_relay).register_push_token("token"))
+            await database.wait_for_blocked_statements(2)
+        await asyncio.gather(wipe, request)
+        assert await database.dump_rows() == []
+
+    async def test_a_code_leaves_nothing(self, sender, database):
+        await sender.wipe()
+        await sender.post_code()
+        assert await database.dump_rows() == []
+
+    async def test_a_claim_leaves_the_code_open(self, initiator, joiner, third_device):
+        code = await initiator.create_code()
+        await joiner.wipe()
+        await joiner.claim(code)
+        assert (await third_device.claim(code)).status_code == 200
+
+    async def test_the_relay_forgets_the_wiped_id(self, sender, clock):
+        await sender.wipe()
+        clock.advance(WIPE_MEMORY_MS)
+        assert (await sender.post_code()).status_code == 201

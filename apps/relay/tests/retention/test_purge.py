@@ -2,23 +2,16 @@ import pytest
 
 from mayfly_relay.clock import DAY_MS, MINUTE_MS
 from mayfly_relay.database import LockSpace
-from mayfly_relay.retention import service
+from mayfly_relay.retention import deletion, service
 from tests.support.devices import ACCEPTED
-
-
-@pytest.fixture
-def purge_after(relay, clock):
-    async def advance_and_purge(duration_ms):
-        clock.advance(duration_ms)
-        return await relay.services.retention.purge_expired_data()
-
-    return advance_and_purge
 
 
 async def test_only_the_pairing_remains_after_seven_days(
     sender, recipient, purge_after, database, list_files, monkeypatch
 ):
     monkeypatch.setattr(service, "CHUNK_SIZE", 2)
+    monkeypatch.setattr(deletion, "ENVELOPE_CHUNK_SIZE", 2)
+    monkeypatch.setattr(deletion, "MEDIA_CHUNK_SIZE", 2)
     for _ in range(3):
         await sender.create_code()
         await sender.send_to(recipient)

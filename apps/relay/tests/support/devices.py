@@ -145,5 +145,5 @@ class Device(Identity):
     async def get_report(self):
         return (await self.request("GET", "/device")).raise_for_status().json()
 
-    async def wipe(self):
-        return await self.request("DELETE", "/device")
+    async def wipe(self, **options):
+        return await self.request("DELETE", "/device", **options)

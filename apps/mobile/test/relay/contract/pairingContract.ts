@@ -55,6 +55,16 @@ export function describePairingContract(relay: ContractRelay) {
       expect(await joiner.claimCode(code)).toEqual(firstResponse);
     });
 
+    it('erases each nickname once its receiver has confirmed it', async () => {
+      await joiner.claimCode(code, 'Wren');
+
+      await initiator.http.collectClaim(code);
+      await joiner.http.confirmClaim(code);
+
+      expect((await initiator.http.getCode(code)).joiner?.nickname).toBeNull();
+      expect((await joiner.claimCode(code)).nickname).toBeNull();
+    });
+
     it('accepts exactly one of two simultaneous claims', async () => {
       const claims = [joiner, relay.createClient()].map((client) => client.claimCode(code));
 

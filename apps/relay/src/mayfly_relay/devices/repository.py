@@ -1,18 +1,17 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal, null, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mayfly_relay.devices.schemas import DeviceReport, StoredItems
 from mayfly_relay.envelopes.models import EnvelopeRow
 from mayfly_relay.media.models import FragmentRow, MediaRow
 from mayfly_relay.pairing.models import CodeRow, PairingRow
+from mayfly_relay.pairing.repository import match_device_codes
 from mayfly_relay.push.models import PushTokenRow
 
 
 async def get_report(session: AsyncSession, device_id: str) -> DeviceReport:
-    """Includes rows that have expired but are not purged yet, since the relay still holds them."""
-
     async def summarize(
         condition: ColumnElement[bool],
         size_bytes: SQLColumnExpression[Any] | None = None,
@@ -38,10 +37,11 @@ async def get_report(session: AsyncSession, device_id: str) -> DeviceReport:
         .where(FragmentRow.media_id == MediaRow.id)
         .scalar_subquery()
     )
+    connections = await summarize(PairingRow.sender_id == device_id)
     return DeviceReport(
-        connections=await summarize(PairingRow.sender_id == device_id),
+        connections=connections,
         codes=await summarize(
-            or_(CodeRow.initiator_id == device_id, CodeRow.joiner_id == device_id),
+            match_device_codes(device_id),
             func.octet_length(CodeRow.prekey_bundle),
             CodeRow.purge_at,
         ),
@@ -58,6 +58,8 @@ async def get_report(session: AsyncSession, device_id: str) -> DeviceReport:
             MediaRow.owner_id == device_id, media_size, MediaRow.expires_at
         ),
         push_token=await summarize(
-            PushTokenRow.device_id == device_id, func.octet_length(PushTokenRow.token)
+            PushTokenRow.device_id == device_id,
+            func.octet_length(PushTokenRow.token),
+            None if connections.count else PushTokenRow.expires_at,
         ),
     )

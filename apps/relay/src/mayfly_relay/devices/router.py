@@ -1,22 +1,22 @@
 from fastapi import APIRouter
 
 from mayfly_relay.dependencies import Caller, CurrentRelay, PurgeCaller
-from mayfly_relay.devices.schemas import DeviceReport
-from mayfly_relay.errors import describe_authenticated_errors
+from mayfly_relay.devices.schemas import DeviceReport, WipeRequest
+from mayfly_relay.errors import ErrorCode, describe_authenticated_errors
 
 router = APIRouter(tags=["device"])
 
 
 @router.get("/device", responses=describe_authenticated_errors())
 async def get_device(caller: Caller, relay: CurrentRelay) -> DeviceReport:
-    """Report the counts, sizes and expiry times of all that the relay holds for the caller."""
+    """Delete the caller's expired data, and report the counts, sizes and expiry of the rest."""
     return await relay.devices.get_report(caller.device_id)
 
 
 @router.delete(
     "/device",
     status_code=204,
-    responses=describe_authenticated_errors(),
+    responses=describe_authenticated_errors(ErrorCode.PAYLOAD_TOO_LARGE),
     openapi_extra={
         "security": [
             {"X-Device-Id": [], "X-Signing-Key": [], "X-Nonce": [], "X-Signature": []},
@@ -24,6 +24,11 @@ async def get_device(caller: Caller, relay: CurrentRelay) -> DeviceReport:
         ]
     },
 )
-async def wipe_device(caller: PurgeCaller, relay: CurrentRelay) -> None:
-    """Delete all that the relay holds for the caller and close its sockets. Idempotent."""
-    await relay.devices.wipe_device(caller.device_id)
+async def wipe_device(
+    caller: PurgeCaller, relay: CurrentRelay, body: WipeRequest | None = None
+) -> None:
+    """Delete all that the relay holds for the caller and close its sockets. Idempotent.
+
+    After a 503, part of the data may remain, and the caller repeats the request.
+    """
+    await relay.devices.wipe_device(caller.device_id, body.keep_envelope_ids if body else [])

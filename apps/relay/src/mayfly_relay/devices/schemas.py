@@ -1,4 +1,17 @@
-from mayfly_relay.schemas import Schema, Timestamp
+from pydantic import Field
+
+from mayfly_relay.schemas import LowercaseUuid, Schema, Timestamp
+
+MAX_KEPT_ENVELOPES = 1000
+
+
+class WipeRequest(Schema):
+    keep_envelope_ids: list[LowercaseUuid] = Field(
+        default_factory=list,
+        max_length=MAX_KEPT_ENVELOPES,
+        description="Envelopes from the caller that stay until they are delivered or expire. "
+        "Other IDs are ignored.",
+    )
 
 
 class StoredItems(Schema):

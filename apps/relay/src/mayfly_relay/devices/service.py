@@ -1,30 +1,50 @@
+from mayfly_relay.clock import Clock
 from mayfly_relay.database import Database, lock_devices
 from mayfly_relay.devices import repository
+from mayfly_relay.devices.recent_wipes import RecentWipes
 from mayfly_relay.devices.schemas import DeviceReport
-from mayfly_relay.envelopes import repository as envelope_repository
-from mayfly_relay.media import repository as media_repository
-from mayfly_relay.media.storage import FragmentStorage
 from mayfly_relay.notifications import Channel, notify
 from mayfly_relay.pairing import repository as pairing_repository
 from mayfly_relay.push import repository as push_repository
+from mayfly_relay.retention.deletion import ChunkedDeleter
+from mayfly_relay.retention.repository import select_device_envelopes, select_device_media
+from mayfly_relay.retention.service import RetentionService
 
 
 class DeviceService:
-    def __init__(self, database: Database, storage: FragmentStorage) -> None:
+    def __init__(
+        self,
+        clock: Clock,
+        database: Database,
+        deleter: ChunkedDeleter,
+        retention: RetentionService,
+        recent_wipes: RecentWipes,
+    ) -> None:
+        self._clock = clock
         self._database = database
-        self._storage = storage
+        self._deleter = deleter
+        self._retention = retention
+        self._recent_wipes = recent_wipes
 
     async def get_report(self, device_id: str) -> DeviceReport:
+        await self._retention.delete_expired_rows(device_id)
         async with self._database.begin() as session:
             return await repository.get_report(session, device_id)
 
-    async def wipe_device(self, device_id: str) -> None:
+    async def wipe_device(self, device_id: str, kept_envelope_ids: list[str]) -> None:
+        await self._announce_wipe(device_id)
+        # Pairings go first: without them, nothing can add an envelope or media behind the wipe.
         async with self._database.begin() as session:
             await lock_devices(session, device_id)
-            # Pairings go first: without them, no batch can add an envelope behind the wipe.
-            await pairing_repository.delete_for_device(session, device_id)
-            await envelope_repository.delete_for_device(session, device_id)
+            peer_ids = await pairing_repository.delete_for_device(session, device_id)
+            await push_repository.extend_tokens(session, peer_ids, self._clock.get_time_ms())
             await push_repository.delete_for_device(session, device_id)
-            file_names = await media_repository.delete_for_device(session, device_id)
             await notify(session, Channel.DEVICE_WIPED, device_id)
-        await self._storage.remove_files(file_names)
+        await self._deleter.delete_envelopes(select_device_envelopes(device_id, kept_envelope_ids))
+        await self._deleter.delete_media(select_device_media(device_id))
+
+    async def _announce_wipe(self, device_id: str) -> None:
+        """Commits separately, so that other processes hear of the wipe before it deletes."""
+        self._recent_wipes.add_device(device_id)
+        async with self._database.begin() as session:
+            await notify(session, Channel.WIPE_STARTED, device_id)

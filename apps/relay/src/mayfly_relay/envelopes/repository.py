@@ -1,10 +1,8 @@
 from collections.abc import Sequence
 from typing import Any, NamedTuple
 
-from sqlalchemy import delete, or_, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from mayfly_relay.envelopes.models import EnvelopeRow
 from mayfly_relay.envelopes.schemas import Envelope, PullAck
 from mayfly_relay.envelopes.statements.delete import DELETE_ENVELOPES
 from mayfly_relay.envelopes.statements.parts import KEY_COLUMNS, WIRE_COLUMNS
@@ -73,30 +71,3 @@ async def get_oldest_pages(
         page.envelopes.append(build_envelope(row))
         page.has_more = row.has_next
     return pages
-
-
-async def get_expired_keys(session: AsyncSession, now: int, limit: int) -> list[EnvelopeKey]:
-    rows = await session.execute(
-        select(EnvelopeRow.recipient_id, EnvelopeRow.id)
-        .where(EnvelopeRow.expires_at <= now)
-        .limit(limit)
-    )
-    return [EnvelopeKey(*row) for row in rows]
-
-
-async def delete_queue(session: AsyncSession, *, sender_id: str, recipient_id: str) -> None:
-    """The pairing must be deleted first: its counters are not updated."""
-    await session.execute(
-        delete(EnvelopeRow).where(
-            EnvelopeRow.sender_id == sender_id, EnvelopeRow.recipient_id == recipient_id
-        )
-    )
-
-
-async def delete_for_device(session: AsyncSession, device_id: str) -> None:
-    """The device's pairings must be deleted first: their counters are not updated."""
-    await session.execute(
-        delete(EnvelopeRow).where(
-            or_(EnvelopeRow.sender_id == device_id, EnvelopeRow.recipient_id == device_id)
-        )
-    )

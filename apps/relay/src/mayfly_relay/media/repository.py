@@ -1,5 +1,3 @@
-"""Each delete function returns the names of the files to remove after the commit."""
-
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement, and_, delete, func, or_, select
@@ -9,8 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mayfly_relay.media.models import FragmentRow, MediaRow
 
 
-def _involves_device(device_id: str) -> ColumnElement[bool]:
+def match_device_media(device_id: str) -> ColumnElement[bool]:
     return or_(MediaRow.owner_id == device_id, MediaRow.recipient_id == device_id)
+
+
+def match_own_media(device_id: str, media_id: str) -> ColumnElement[bool]:
+    return and_(MediaRow.id == media_id, match_device_media(device_id))
 
 
 async def get_media(session: AsyncSession, media_id: str) -> MediaRow | None:
@@ -31,6 +33,7 @@ async def lock_or_create_media(
 
 
 async def replace_fragment(session: AsyncSession, fragment: FragmentRow) -> list[str]:
+    """Return the name of the replaced file, if there is one, to remove after the commit."""
     replaced_names = await session.scalars(
         delete(FragmentRow)
         .where(
@@ -77,7 +80,7 @@ async def count_fragments(session: AsyncSession, device_id: str, media_id: str, 
     statement = (
         select(func.count())
         .join_from(FragmentRow, MediaRow)
-        .where(MediaRow.id == media_id, _involves_device(device_id), MediaRow.expires_at > now)
+        .where(match_own_media(device_id, media_id), MediaRow.expires_at > now)
     )
     return (await session.execute(statement)).scalar_one()
 
@@ -87,34 +90,15 @@ async def get_referenced_file_names(session: AsyncSession, file_names: Sequence[
     return set(await session.scalars(statement))
 
 
-async def delete_media(session: AsyncSession, device_id: str, media_id: str) -> list[str]:
-    return await _delete_where(session, and_(MediaRow.id == media_id, _involves_device(device_id)))
-
-
-async def delete_for_pairing(session: AsyncSession, device_id: str, peer_id: str) -> list[str]:
-    pair = (device_id, peer_id)
-    return await _delete_where(
-        session, and_(MediaRow.owner_id.in_(pair), MediaRow.recipient_id.in_(pair))
-    )
-
-
-async def delete_for_device(session: AsyncSession, device_id: str) -> list[str]:
-    return await _delete_where(session, _involves_device(device_id))
-
-
-async def delete_expired(session: AsyncSession, now: int, limit: int) -> list[str]:
-    return await _delete_where(session, MediaRow.expires_at <= now, limit)
-
-
-async def _delete_where(
-    session: AsyncSession, condition: ColumnElement[bool], limit: int | None = None
-) -> list[str]:
-    media_ids = (
-        select(MediaRow.id).where(condition).order_by(MediaRow.id).limit(limit).with_for_update()
-    )
+async def delete_media(session: AsyncSession, media_ids: Sequence[str]) -> Sequence[str]:
+    """Return the names of the fragment files, to remove before the commit."""
+    is_selected = MediaRow.id.in_(media_ids)
     # Waits for uploads that hold these rows, so that the next statement sees their fragments.
-    await session.execute(media_ids)
-    deleted = delete(MediaRow).where(MediaRow.id.in_(media_ids)).returning(MediaRow.id).cte()
-    # The statement's snapshot still contains the fragments that the cascade deletes.
-    statement = select(FragmentRow.file_name).join(deleted, deleted.c.id == FragmentRow.media_id)
-    return list(await session.scalars(statement))
+    await session.execute(
+        select(MediaRow.id).where(is_selected).order_by(MediaRow.id).with_for_update()
+    )
+    file_names = await session.scalars(
+        select(FragmentRow.file_name).where(FragmentRow.media_id.in_(media_ids))
+    )
+    await session.execute(delete(MediaRow).where(is_selected))
+    return file_names.all()

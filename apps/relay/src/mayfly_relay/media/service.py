@@ -7,6 +7,8 @@ from mayfly_relay.database import Database
 from mayfly_relay.errors import ErrorCode, RelayError
 from mayfly_relay.media import repository
 from mayfly_relay.media.storage import FragmentStorage
+from mayfly_relay.retention.deletion import ChunkedDeleter
+from mayfly_relay.retention.repository import select_own_media
 
 
 class MediaNotFoundError(RelayError):
@@ -15,10 +17,13 @@ class MediaNotFoundError(RelayError):
 
 
 class MediaService:
-    def __init__(self, clock: Clock, database: Database, storage: FragmentStorage) -> None:
+    def __init__(
+        self, clock: Clock, database: Database, storage: FragmentStorage, deleter: ChunkedDeleter
+    ) -> None:
         self._clock = clock
         self._database = database
         self._storage = storage
+        self._deleter = deleter
 
     async def read_fragment(self, recipient_id: str, media_id: str, fragment_index: int) -> bytes:
         async with self._database.begin() as session:
@@ -37,6 +42,4 @@ class MediaService:
             return await repository.count_fragments(session, device_id, media_id, now)
 
     async def delete_media(self, device_id: str, media_id: str) -> None:
-        async with self._database.begin() as session:
-            file_names = await repository.delete_media(session, device_id, media_id)
-        await self._storage.remove_files(file_names)
+        await self._deleter.delete_media(select_own_media(device_id, media_id))

@@ -1,10 +1,12 @@
 """The fragment directory, which all relay processes share."""
 
 import asyncio
+import errno
 import os
 import re
 import secrets
 import shutil
+import tempfile
 from collections.abc import Sequence
 from pathlib import Path
 
@@ -12,6 +14,7 @@ import aiofiles
 import aiofiles.os
 
 from mayfly_relay.clock import Clock
+from mayfly_relay.media.schemas import MAX_FRAGMENT_BYTES
 
 FILE_NAME_PATTERN = re.compile(r"(?P<created_at>\d+)-[0-9a-f]{32}")
 
@@ -19,8 +22,9 @@ FILE_NAME_PATTERN = re.compile(r"(?P<created_at>\d+)-[0-9a-f]{32}")
 class FragmentStorage:
     """Files are named by creation time and a random suffix, and are never overwritten.
 
-    A file is durable before a row refers to it, and is removed after its row. So a crash leaves at
-    worst an unreferenced file, which the purge finds.
+    A file is durable before a row refers to it, and is removed before the deletion of its media
+    commits. So a crash leaves at worst an unreferenced file, which the purge finds, or media with
+    missing files, whose deletion the client repeats.
     """
 
     def __init__(self, directory: Path, clock: Clock) -> None:
@@ -66,8 +70,16 @@ class FragmentStorage:
 
         return await asyncio.to_thread(list_files)
 
-    async def is_writable(self) -> bool:
-        return await aiofiles.os.access(self._directory, os.W_OK | os.X_OK)
+    async def check_writable(self) -> None:
+        """Raise OSError unless the directory can take a fragment of the largest size."""
+
+        def write_probe() -> None:
+            with tempfile.TemporaryFile(dir=self._directory) as file:
+                file.write(b"\0")
+            if shutil.disk_usage(self._directory).free < MAX_FRAGMENT_BYTES:
+                raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
+
+        await asyncio.to_thread(write_probe)
 
     async def get_used_percent(self) -> float:
         usage = await asyncio.to_thread(shutil.disk_usage, self._directory)

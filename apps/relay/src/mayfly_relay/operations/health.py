@@ -22,5 +22,9 @@ class HealthService:
             raise RelayError(ErrorCode.UNAVAILABLE, "the database is unreachable") from None
         if not self._listener.listening.is_set():
             raise RelayError(ErrorCode.UNAVAILABLE, "the notification listener is reconnecting")
-        if not await self._storage.is_writable():
-            raise RelayError(ErrorCode.UNAVAILABLE, "the fragment storage is not writable")
+        try:
+            await self._storage.check_writable()
+        except OSError as error:
+            raise RelayError(
+                ErrorCode.UNAVAILABLE, f"the fragment storage is not writable: {error.strerror}"
+            ) from None

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mayfly_relay.auth.service import Device
 from mayfly_relay.clock import HOUR_MS, MINUTE_MS, SECOND_MS, Clock
 from mayfly_relay.database import Database, lock_devices
+from mayfly_relay.devices.recent_wipes import RecentWipes
 from mayfly_relay.errors import ErrorCode, RelayError
 from mayfly_relay.pairing import repository
 from mayfly_relay.pairing.models import CodeRow
@@ -19,6 +20,7 @@ from mayfly_relay.pairing.schemas import (
     CreateCodeResponse,
     Peer,
 )
+from mayfly_relay.push import repository as push_repository
 from mayfly_relay.rate_limits import RateLimiter
 from mayfly_relay.settings import Settings
 
@@ -43,9 +45,12 @@ async def generate_unused_code(session: AsyncSession) -> str:
 
 
 class CodeService:
-    def __init__(self, settings: Settings, clock: Clock, database: Database) -> None:
+    def __init__(
+        self, settings: Settings, clock: Clock, database: Database, recent_wipes: RecentWipes
+    ) -> None:
         self._clock = clock
         self._database = database
+        self._recent_wipes = recent_wipes
         self._max_open_codes = settings.max_open_codes
         self._address_rate = RateLimiter(
             "CODES_PER_ADDRESS_PER_HOUR", settings.codes_per_address_per_hour, HOUR_MS, clock
@@ -57,6 +62,7 @@ class CodeService:
         self._address_rate.consume(address)
         async with self._database.begin() as session:
             await lock_devices(session, initiator.device_id)
+            self._recent_wipes.refuse_if_wiped(initiator.device_id)
             now = self._clock.get_time_ms()
             await self._check_open_code_limit(session, initiator.device_id, now)
             row = CodeRow(
@@ -70,6 +76,7 @@ class CodeService:
                 purge_at=now + CODE_LIFETIME_MS,
             )
             session.add(row)
+            await push_repository.extend_tokens(session, [row.initiator_id], row.expires_at)
         return CreateCodeResponse(code=row.code, expires_at=row.expires_at)
 
     async def get_status(self, initiator_id: str, code: str) -> CodeStatus:
@@ -103,6 +110,7 @@ class CodeService:
             if row.joiner_id is None:
                 raise RelayError(ErrorCode.CODE_NOT_CLAIMED, "the code has no claim to collect")
             row.is_collected = True
+            row.joiner_nickname = None
             row.purge_at = row.expires_at
 
     async def _check_open_code_limit(

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, delete, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mayfly_relay.pairing.models import CodeRow, PairingRow
@@ -24,11 +24,26 @@ async def get_open_code_expiry_times(
     return (await session.scalars(statement)).all()
 
 
-async def is_paired(session: AsyncSession, sender_id: str, recipient_id: str) -> bool:
-    has_row = exists().where(
+def match_pairing(sender_id: str, recipient_id: str) -> ColumnElement[bool]:
+    return exists().where(
         PairingRow.sender_id == sender_id, PairingRow.recipient_id == recipient_id
     )
-    return bool(await session.scalar(select(has_row)))
+
+
+def match_any_pairing(device_id: SQLColumnExpression[str] | str) -> ColumnElement[bool]:
+    return exists().where(PairingRow.sender_id == device_id)
+
+
+def match_device_codes(device_id: str) -> ColumnElement[bool]:
+    return or_(CodeRow.initiator_id == device_id, CodeRow.joiner_id == device_id)
+
+
+async def is_paired(session: AsyncSession, sender_id: str, recipient_id: str) -> bool:
+    return bool(await session.scalar(select(match_pairing(sender_id, recipient_id))))
+
+
+async def has_pairing(session: AsyncSession, device_id: str) -> bool:
+    return bool(await session.scalar(select(match_any_pairing(device_id))))
 
 
 def add_pairing(session: AsyncSession, device_id: str, peer_id: str) -> None:
@@ -36,41 +51,54 @@ def add_pairing(session: AsyncSession, device_id: str, peer_id: str) -> None:
     session.add(PairingRow(sender_id=peer_id, recipient_id=device_id))
 
 
-async def delete_pairing(session: AsyncSession, device_id: str, peer_id: str) -> None:
-    """Delete both directions of the pairing and the claimed code that created it."""
+async def delete_pairing(session: AsyncSession, device_id: str, peer_id: str) -> set[str]:
+    """Delete both directions of the pairing and the claimed code that created it.
+
+    Returns the two device IDs, or none if the devices were not paired.
+    """
     pair = (device_id, peer_id)
-    await _delete_pairings(
+    unpaired_ids = await _delete_pairings(
         session, and_(PairingRow.sender_id.in_(pair), PairingRow.recipient_id.in_(pair))
     )
     await session.execute(
         delete(CodeRow).where(CodeRow.initiator_id.in_(pair), CodeRow.joiner_id.in_(pair))
     )
+    return unpaired_ids
 
 
-async def delete_for_device(session: AsyncSession, device_id: str) -> None:
-    await _delete_pairings(
+async def delete_for_device(session: AsyncSession, device_id: str) -> set[str]:
+    """Delete the device's pairings and codes, and return the IDs of its former peers."""
+    unpaired_ids = await _delete_pairings(
         session, or_(PairingRow.sender_id == device_id, PairingRow.recipient_id == device_id)
     )
-    await session.execute(
-        delete(CodeRow).where(
-            or_(CodeRow.initiator_id == device_id, CodeRow.joiner_id == device_id)
-        )
-    )
+    await session.execute(delete(CodeRow).where(match_device_codes(device_id)))
+    return unpaired_ids - {device_id}
 
 
-async def _delete_pairings(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+async def _delete_pairings(session: AsyncSession, condition: ColumnElement[bool]) -> set[str]:
     # Waits for envelope batches that hold these rows, so later statements see their envelopes.
-    await session.execute(
-        select(PairingRow.id).where(condition).order_by(PairingRow.id).with_for_update()
+    device_ids = await session.scalars(
+        select(PairingRow.sender_id).where(condition).order_by(PairingRow.id).with_for_update()
     )
     await session.execute(delete(PairingRow).where(condition))
+    return set(device_ids)
 
 
-async def delete_expired_codes(session: AsyncSession, now: int, limit: int) -> int:
+def _match_expired_codes(now: int, device_id: str | None) -> ColumnElement[bool]:
+    is_expired = CodeRow.purge_at <= now
+    return is_expired if device_id is None else and_(is_expired, match_device_codes(device_id))
+
+
+async def delete_expired_codes(
+    session: AsyncSession, now: int, device_id: str | None, limit: int
+) -> int:
     """Delete up to `limit` expired codes that are unclaimed or collected, and return the count."""
     expired_codes = (
         select(CodeRow.code)
-        .where(CodeRow.purge_at <= now, or_(CodeRow.joiner_id.is_(None), CodeRow.is_collected))
+        .where(
+            _match_expired_codes(now, device_id),
+            or_(CodeRow.joiner_id.is_(None), CodeRow.is_collected),
+        )
         .limit(limit)
         .with_for_update(skip_locked=True)
     )
@@ -78,10 +106,16 @@ async def delete_expired_codes(session: AsyncSession, now: int, limit: int) -> i
     return (await session.execute(select(func.count()).select_from(deleted))).scalar_one()
 
 
-async def get_expired_claims(session: AsyncSession, now: int, limit: int) -> Sequence[CodeRow]:
+async def get_expired_claims(
+    session: AsyncSession, now: int, device_id: str | None, limit: int
+) -> Sequence[CodeRow]:
     statement = (
         select(CodeRow)
-        .where(CodeRow.purge_at <= now, CodeRow.joiner_id.is_not(None), ~CodeRow.is_collected)
+        .where(
+            _match_expired_codes(now, device_id),
+            CodeRow.joiner_id.is_not(None),
+            ~CodeRow.is_collected,
+        )
         .limit(limit)
     )
     return (await session.scalars(statement)).all()

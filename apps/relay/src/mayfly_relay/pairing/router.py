@@ -46,6 +46,16 @@ async def claim_code(
     return await relay.pairings.claim_code(caller, address, code, body)
 
 
+@router.post(
+    "/codes/{code}/confirm",
+    status_code=204,
+    responses=describe_authenticated_errors(ErrorCode.CODE_NOT_FOUND),
+)
+async def confirm_claim(code: Code, caller: Caller, relay: CurrentRelay) -> None:
+    """Joiner only. Confirm that the initiator is stored, which erases the initiator's nickname."""
+    await relay.pairings.confirm_claim(caller.device_id, code)
+
+
 @router.get("/codes/{code}", responses=describe_authenticated_errors(ErrorCode.CODE_NOT_FOUND))
 async def get_code(code: Code, caller: Caller, relay: CurrentRelay) -> CodeStatus:
     """Initiator only. After `expired` or `code_not_found`, the code cannot be claimed."""
@@ -68,7 +78,10 @@ async def cancel_code(code: Code, caller: Caller, relay: CurrentRelay) -> None:
     responses=describe_authenticated_errors(ErrorCode.CODE_NOT_FOUND, ErrorCode.CODE_NOT_CLAIMED),
 )
 async def collect_claim(code: Code, caller: Caller, relay: CurrentRelay) -> None:
-    """Initiator only. Confirm that the joiner is stored, which makes the pairing permanent."""
+    """Initiator only. Confirm that the joiner is stored.
+
+    This makes the pairing permanent and erases the joiner's nickname.
+    """
     await relay.codes.collect_claim(caller.device_id, code)
 
 

@@ -5,37 +5,39 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mayfly_relay.auth.service import Device
 from mayfly_relay.clock import HOUR_MS, MINUTE_MS, Clock
 from mayfly_relay.database import Database, lock_devices
-from mayfly_relay.envelopes import repository as envelope_repository
+from mayfly_relay.devices.recent_wipes import RecentWipes
 from mayfly_relay.errors import ErrorCode, RelayError
-from mayfly_relay.media import repository as media_repository
-from mayfly_relay.media.storage import FragmentStorage
 from mayfly_relay.notifications import Channel, notify
 from mayfly_relay.pairing import repository
 from mayfly_relay.pairing.codes import CodeAlreadyUsedError, CodeNotFoundError
 from mayfly_relay.pairing.models import CodeRow
 from mayfly_relay.pairing.schemas import ClaimRequest, ClaimResponse
+from mayfly_relay.push import repository as push_repository
 from mayfly_relay.rate_limits import RateLimiter
 from mayfly_relay.retention import RETENTION_MS
+from mayfly_relay.retention.deletion import ChunkedDeleter
 from mayfly_relay.settings import Settings
 
 
-async def delete_pairing_rows(session: AsyncSession, device_id: str, peer_id: str) -> list[str]:
-    """End the pairing on behalf of `device_id`, and return the fragment files to remove.
-
-    Envelopes from `device_id` stay, so that its last deletion request still arrives.
-    """
-    await repository.delete_pairing(session, device_id, peer_id)
-    await envelope_repository.delete_queue(session, sender_id=peer_id, recipient_id=device_id)
-    return await media_repository.delete_for_pairing(session, device_id, peer_id)
+async def end_pairing(session: AsyncSession, device_id: str, peer_id: str, now: int) -> None:
+    """After the commit, the caller deletes the pairing's envelopes and media."""
+    unpaired_ids = await repository.delete_pairing(session, device_id, peer_id)
+    await push_repository.extend_tokens(session, unpaired_ids, now)
 
 
 class PairingService:
     def __init__(
-        self, settings: Settings, clock: Clock, database: Database, storage: FragmentStorage
+        self,
+        settings: Settings,
+        clock: Clock,
+        database: Database,
+        deleter: ChunkedDeleter,
+        recent_wipes: RecentWipes,
     ) -> None:
         self._clock = clock
         self._database = database
-        self._storage = storage
+        self._deleter = deleter
+        self._recent_wipes = recent_wipes
         self._device_failure_rate = RateLimiter(
             "FAILED_CLAIMS_PER_DEVICE_PER_MINUTE",
             settings.failed_claims_per_device_per_minute,
@@ -77,11 +79,18 @@ class PairingService:
             prekey_bundle=row.prekey_bundle,
         )
 
+    async def confirm_claim(self, joiner_id: str, code: str) -> None:
+        async with self._database.begin() as session:
+            row = await repository.lock_code(session, code)
+            if row is None or row.joiner_id != joiner_id:
+                raise CodeNotFoundError
+            row.initiator_nickname = None
+
     async def delete_pairing(self, device_id: str, peer_id: str) -> None:
         async with self._database.begin() as session:
             await lock_devices(session, device_id, peer_id)
-            file_names = await delete_pairing_rows(session, device_id, peer_id)
-        await self._storage.remove_files(file_names)
+            await end_pairing(session, device_id, peer_id, self._clock.get_time_ms())
+        await self._deleter.delete_unpaired_data(device_id, peer_id)
 
     async def _lock_code_for_claim(
         self, session: AsyncSession, joiner_id: str, code: str
@@ -99,6 +108,7 @@ class PairingService:
         return row
 
     async def _check_claim(self, session: AsyncSession, row: CodeRow, joiner_id: str) -> None:
+        self._recent_wipes.refuse_if_wiped(joiner_id)
         if row.initiator_id == joiner_id:
             raise RelayError(ErrorCode.OWN_CODE, "the caller created this code")
         if row.joiner_id is not None:

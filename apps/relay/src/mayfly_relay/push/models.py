@@ -8,3 +8,5 @@ class PushTokenRow(Base):
 
     device_id: Mapped[str] = mapped_column(DeviceIdText, primary_key=True)
     token: Mapped[str]
+    # Has no effect while the device has a pairing.
+    expires_at: Mapped[int]

@@ -15,5 +15,8 @@ router = APIRouter(tags=["device"])
 async def register_push_token(
     body: PushTokenRequest, caller: Caller, address: ClientAddress, relay: CurrentRelay
 ) -> None:
-    """Store the caller's push token, replacing any earlier one."""
+    """Store the caller's push token, replacing any earlier one.
+
+    The token expires once the caller has had no pairing and no open code for 7 days.
+    """
     await relay.push.register_token(caller.device_id, address, body.token)

@@ -5,7 +5,9 @@ from itertools import islice, takewhile
 import httpx
 
 from mayfly_relay.clock import HOUR_MS, SECOND_MS, Clock
-from mayfly_relay.database import DATABASE_ERRORS, Database
+from mayfly_relay.database import DATABASE_ERRORS, Database, lock_devices
+from mayfly_relay.devices.recent_wipes import RecentWipes
+from mayfly_relay.pairing import repository as pairing_repository
 from mayfly_relay.push import repository
 from mayfly_relay.rate_limits import RateLimiter
 from mayfly_relay.settings import Settings
@@ -24,11 +26,15 @@ class PushService:
     holds the recipient's socket, if there is one, has time to cancel it.
     """
 
-    def __init__(self, settings: Settings, clock: Clock, database: Database) -> None:
+    def __init__(
+        self, settings: Settings, clock: Clock, database: Database, recent_wipes: RecentWipes
+    ) -> None:
         self.is_enabled = settings.push_gateway_url is not None
         self._gateway_url = str(settings.push_gateway_url)
         self._delay_seconds = settings.push_wake_delay_ms / SECOND_MS
+        self._clock = clock
         self._database = database
+        self._recent_wipes = recent_wipes
         self._address_rate = RateLimiter(
             "PUSH_TOKENS_PER_ADDRESS_PER_HOUR",
             settings.push_tokens_per_address_per_hour,
@@ -40,9 +46,18 @@ class PushService:
         self._wake_scheduled = asyncio.Event()
 
     async def register_token(self, device_id: str, address: str, token: str) -> None:
-        self._address_rate.consume(address)
         async with self._database.begin() as session:
-            await repository.save_token(session, device_id, token)
+            await lock_devices(session, device_id)
+            self._recent_wipes.refuse_if_wiped(device_id)
+            # The pairing rate already bounds the number of paired devices.
+            if not await pairing_repository.has_pairing(session, device_id):
+                self._address_rate.consume(address)
+            now = self._clock.get_time_ms()
+            code_expiry_times = await pairing_repository.get_open_code_expiry_times(
+                session, device_id, now
+            )
+            needed_until = max(code_expiry_times, default=now)
+            await repository.save_token(session, device_id, token, needed_until)
 
     def schedule_wake(self, device_id: str) -> None:
         if self.is_enabled and len(self._due_times) < MAX_PENDING_WAKES:
