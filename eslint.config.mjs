@@ -16,6 +16,7 @@ const NATIVE_ONLY_LIBRARIES = [
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@sayem314/react-native-keep-awake',
+  'react-native-background-fetch',
   'react-native-compressor',
   'react-native-get-random-values',
   'react-native-haptic-feedback',

@@ -5,9 +5,12 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { createApp } from './src/App';
 import { createNativePlatform } from './src/native';
+import { startPeriodicWakes } from './src/native/periodicWakes';
+import { dispatchWake } from './src/native/push';
 
 // Notifee requires a handler outside React. A press only opens the app, which needs no code.
 notifee.onBackgroundEvent(async () => {});
 
 const App = createApp(createNativePlatform());
 AppRegistry.registerComponent(appName, () => App);
+startPeriodicWakes(dispatchWake);

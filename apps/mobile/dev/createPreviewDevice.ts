@@ -4,6 +4,7 @@ import { createDeviceStore, type DeviceControls, type DeviceSettings } from './d
 import { nobleMediaCipher } from './nobleMediaCipher';
 import { AdjustableClock } from './standIns/adjustableClock';
 import { createAudioPlayer, createAudioRecorder } from './standIns/audio';
+import { createBackground, startPeriodicWakes } from './standIns/background';
 import { createBilling } from './standIns/billing';
 import { createCompressor } from './standIns/compressor';
 import { createDatabaseDriver } from './standIns/database';
@@ -37,6 +38,7 @@ export async function createPreviewDevice({
   const clock = new AdjustableClock(clockOffsetMs);
   const files = new IndexedDbFileSystem(deviceName, store);
   const push = new PollingPushGateway(relay, store);
+  startPeriodicWakes(store, clock, () => push.fireWake());
 
   const platform: Platform = {
     relayUrl,
@@ -49,9 +51,10 @@ export async function createPreviewDevice({
 
     ...createDeviceServices(store, files),
 
+    background: createBackground(store),
     push,
     notifier: createNotifier(store),
-    billing: createBilling(store, clock),
+    billing: store.getState().hasStore ? createBilling(store, clock) : null,
 
     mediaCipher: nobleMediaCipher,
     fragmentBodyCodec: {

@@ -7,6 +7,14 @@ import type { AppState, AuthenticationResult, PermissionName } from '../src/plat
 export interface DeviceSettings {
   isOnline: boolean;
   appState: AppState;
+  /** iOS has no foreground service. Read when the app starts. */
+  operatingSystem: 'android' | 'ios';
+  /** A publisher has connected a push service. Read when the app starts. */
+  hasPushService: boolean;
+  /** A publisher has connected `Billing`. Read when the app starts. */
+  hasStore: boolean;
+  arePeriodicWakesAllowed: boolean;
+  isBatteryOptimized: boolean;
   /** `slow` holds each request until this setting changes. */
   billingResult: 'success' | 'slow' | BillingFailure;
   /** The store account owns a subscription that this phone has not restored yet. */
@@ -30,6 +38,7 @@ export interface DeviceState extends DeviceSettings {
   subscription: { productId: string; expiresAt: number } | null;
   /** The text of the notification that is showing. */
   notification: string | null;
+  isForegroundServiceRunning: boolean;
   /** The last thing that the app handed to the operating system. */
   systemEvent: {
     kind: 'copy' | 'share' | 'openFile' | 'openUrl' | 'settings';
@@ -55,11 +64,21 @@ declare global {
 }
 
 /** These reset at each start of the app. */
-const TRANSIENT_STATE = { appState: 'active', cameraImageUrl: null, systemEvent: null } as const;
+const TRANSIENT_STATE = {
+  appState: 'active',
+  cameraImageUrl: null,
+  isForegroundServiceRunning: false,
+  systemEvent: null,
+} as const;
 
 const INITIAL_STATE: DeviceState = {
   ...TRANSIENT_STATE,
   isOnline: true,
+  operatingSystem: 'android',
+  hasPushService: true,
+  hasStore: true,
+  arePeriodicWakesAllowed: true,
+  isBatteryOptimized: true,
   billingResult: 'success',
   hasEarlierPurchase: false,
   authenticationResult: 'authenticated',

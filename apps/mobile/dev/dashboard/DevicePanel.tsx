@@ -38,6 +38,11 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
     window.setTimeout(() => store.setState({ cameraImageUrl: null }), SCAN_DURATION_MS);
   }
 
+  function restartWith(settings: Partial<DeviceSettings>): void {
+    store.setState(settings);
+    phone.window.location.reload();
+  }
+
   function setPermission(name: (typeof PERMISSIONS)[number]['name'], isGranted: boolean): void {
     const otherNames = state.deniedPermissions.filter((deniedName) => deniedName !== name);
     store.setState({ deniedPermissions: isGranted ? otherNames : [...otherNames, name] });
@@ -60,9 +65,29 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
         />
         <div className="actions">
           <button onClick={scanOtherPhone}>Scan the other phone</button>
-          <button onClick={() => void phone.controls.fireWake()}>Push wake</button>
+          <button onClick={() => void phone.controls.fireWake()}>Wake now</button>
           <button onClick={() => phone.window.location.reload()}>Restart app</button>
         </div>
+      </section>
+
+      <section>
+        <h3 className="label">Build</h3>
+        <Select
+          label="Platform"
+          value={state.operatingSystem}
+          optionLabels={{ android: 'Android', ios: 'iOS' }}
+          onChange={(operatingSystem) => restartWith({ operatingSystem })}
+        />
+        <Switch
+          label="Push service"
+          isOn={state.hasPushService}
+          onChange={(hasPushService) => restartWith({ hasPushService })}
+        />
+        <Switch
+          label="Billing"
+          isOn={state.hasStore}
+          onChange={(hasStore) => restartWith({ hasStore })}
+        />
       </section>
 
       <section>
@@ -128,6 +153,16 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
             onChange={(isGranted) => setPermission(name, isGranted)}
           />
         ))}
+        <Switch
+          label="Background activity"
+          isOn={state.arePeriodicWakesAllowed}
+          onChange={(arePeriodicWakesAllowed) => store.setState({ arePeriodicWakesAllowed })}
+        />
+        <Switch
+          label="Battery exemption"
+          isOn={!state.isBatteryOptimized}
+          onChange={(isExempt) => store.setState({ isBatteryOptimized: !isExempt })}
+        />
       </section>
 
       <div className="events" role="status">
@@ -136,6 +171,12 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
             <span className="label">Notification</span>
             {state.notification}
           </button>
+        )}
+        {state.isForegroundServiceRunning && (
+          <p className="event">
+            <span className="label">Foreground service</span>
+            Ready for messages
+          </p>
         )}
         {state.systemEvent !== null && (
           <p className="event">

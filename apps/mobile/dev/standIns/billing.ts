@@ -33,13 +33,22 @@ export function createBilling(store: DeviceStore, clock: Clock): Billing {
     }
   }
 
+  function throwIfUnreachable(): void {
+    const { billingResult, isOnline } = store.getState();
+    if (!isOnline || billingResult === 'unavailable') {
+      throw new BillingError('unavailable');
+    }
+  }
+
   return {
     async getStatus() {
-      const { billingResult, isOnline } = store.getState();
-      if (!isOnline || billingResult === 'unavailable') {
-        throw new BillingError('unavailable');
-      }
+      throwIfUnreachable();
       return readStatus();
+    },
+    async getProduct() {
+      if (store.getState().billingResult === 'slow') await waitForChange(store, 'billingResult');
+      throwIfUnreachable();
+      return { price: '$2.99', period: 'month' };
     },
     async subscribe(productId) {
       await waitForApproval();

@@ -17,7 +17,10 @@ export class PollingPushGateway implements PushGateway {
     this.schedulePoll();
   }
 
-  async register(token: string): Promise<'registered'> {
+  async register(token: string): Promise<'registered' | 'unavailable'> {
+    if (!this.store.getState().hasPushService) {
+      return 'unavailable';
+    }
     if (token !== this.token) {
       // Wakes from before this start are already stale.
       this.deliveredWakeCount = await this.relay.fetchWakeCount(token).catch(() => 0);
@@ -52,9 +55,11 @@ export class PollingPushGateway implements PushGateway {
 }
 
 export function createNotifier(store: DeviceStore): Notifier {
+  const isAllowed = async () => !store.getState().deniedPermissions.includes('notifications');
   return {
+    isAllowed,
     async showNewMessage() {
-      if (!store.getState().deniedPermissions.includes('notifications')) {
+      if (await isAllowed()) {
         store.setState({ notification: 'New message' });
       }
     },

@@ -3,7 +3,9 @@ import { Modal, View } from 'react-native';
 import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView, LegacyScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { AppStateMonitor } from '../platform';
 import { useRequiredContext } from '../store/context';
+import { usePlatform } from '../store/hooks';
 import { useIsContentHidden } from '../store/useIsContentHidden';
 import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
@@ -13,6 +15,20 @@ import { Text } from './Text';
  * is dismissed in its place, and the invisible modal then blocks the app.
  */
 const MODAL_DISMISSAL_MS = 150;
+
+/** Android pauses `setTimeout` in the background, where no modal has to be waited for. */
+function runAfterDismissal(appState: AppStateMonitor, callback: () => void): void {
+  if (appState.getState() === 'background') return callback();
+  const runOnce = (): void => {
+    clearTimeout(timeoutId);
+    unsubscribe();
+    callback();
+  };
+  const timeoutId = setTimeout(runOnce, MODAL_DISMISSAL_MS);
+  const unsubscribe = appState.onChange((state) => {
+    if (state === 'background') runOnce();
+  });
+}
 
 /** `onClosed` runs after the sheet has left the screen: navigate or open another sheet there. */
 type CloseSheet = (onClosed?: () => void) => void;
@@ -42,6 +58,7 @@ export function Sheet(props: SheetProps): ReactNode {
 function OpenSheet({ title, description, label, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { appState } = usePlatform();
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<ActionSheetRef>(null);
   const onClosedRef = useRef<(() => void) | undefined>(undefined);
@@ -54,9 +71,18 @@ function OpenSheet({ title, description, label, onClose, children }: SheetProps)
   };
 
   const handleClose = (): void => {
+    const onClosed = onClosedRef.current;
+    onClosedRef.current = undefined;
     onClose();
-    if (onClosedRef.current) setTimeout(onClosedRef.current, MODAL_DISMISSAL_MS);
+    if (onClosed) runAfterDismissal(appState, onClosed);
   };
+
+  // The closing animation stops in the background, but a confirmed action must still run.
+  useEffect(() =>
+    appState.onChange((state) => {
+      if (state === 'background' && onClosedRef.current) handleClose();
+    }),
+  );
 
   // The library's own modal takes no accessible name and stops short of Android's navigation bar.
   return (

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import type { PurchaseOutcome } from '../model/subscription';
+import type { PurchaseAction, PurchaseOutcome } from '../model/subscription';
 import { usePlatform, useSubscriptionStore } from '../store/hooks';
 import type { InlineMessageProps } from './InlineMessage';
 import { useShowToast } from './Toast';
-
-type PurchaseAction = 'subscribe' | 'restore';
 
 const OUTCOME_NOTICES: Record<Exclude<PurchaseOutcome, 'active'>, InlineMessageProps> = {
   cancelled: { tone: 'hint', message: 'Cancelled. You weren’t charged.' },
@@ -24,15 +22,13 @@ interface Purchase {
 }
 
 export function usePurchase(): Purchase {
-  const subscribe = useSubscriptionStore((state) => state.subscribe);
-  const restore = useSubscriptionStore((state) => state.restore);
+  const runningAction = useSubscriptionStore((state) => state.runningAction);
+  const runStoreAction = useSubscriptionStore((state) => state.runPurchase);
   const { haptics } = usePlatform();
   const showToast = useShowToast();
-  const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
   const [notice, setNotice] = useState<InlineMessageProps | null>(null);
 
   const handleOutcome = (outcome: PurchaseOutcome): void => {
-    setRunningAction(null);
     if (outcome !== 'active') return setNotice(OUTCOME_NOTICES[outcome]);
     haptics.play('success');
     showToast('You’re subscribed. Thank you.');
@@ -40,11 +36,8 @@ export function usePurchase(): Purchase {
 
   const runPurchase = (action: PurchaseAction): void => {
     if (runningAction !== null) return;
-    setRunningAction(action);
     setNotice(null);
-    (action === 'subscribe' ? subscribe() : restore()).then(handleOutcome, () =>
-      handleOutcome('unavailable'),
-    );
+    void runStoreAction(action).then(handleOutcome);
   };
   return { runningAction, notice, runPurchase };
 }

@@ -12,6 +12,7 @@ import { clock } from './clock';
 import { database } from './database';
 import { pickDocument } from './documentPicker';
 import { files } from './files';
+import { createForegroundService } from './foregroundService';
 import { fragmentBodyCodec } from './fragmentBodyCodec';
 import { haptics } from './haptics';
 import { compressImage } from './imageCompressor';
@@ -20,6 +21,7 @@ import { IosQrScanner } from './IosQrScanner';
 import { keyStore } from './keyStore';
 import { createNetworkMonitor } from './network';
 import { notifier } from './notifier';
+import { arePeriodicWakesAllowed } from './periodicWakes';
 import { permissions } from './permissions';
 import { preferences } from './preferences';
 import { push } from './push';
@@ -31,8 +33,9 @@ import { compressVideo, extractVideoFrame } from './videoCompressor';
 import { VideoPlayer } from './VideoPlayer';
 
 export function createNativePlatform(): Platform {
+  const relayUrl = getRelayUrl();
   return {
-    relayUrl: getRelayUrl(),
+    relayUrl,
     clock,
 
     keyStore,
@@ -40,7 +43,7 @@ export function createNativePlatform(): Platform {
     preferences,
     files,
 
-    network: createNetworkMonitor(),
+    network: createNetworkMonitor(relayUrl),
     appState,
     permissions,
     authenticator,
@@ -49,6 +52,10 @@ export function createNativePlatform(): Platform {
     haptics,
     screenReader,
 
+    background: {
+      foregroundService: NativePlatform.OS === 'android' ? createForegroundService() : null,
+      arePeriodicWakesAllowed,
+    },
     push,
     notifier,
     billing,

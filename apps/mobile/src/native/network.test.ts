@@ -1,11 +1,22 @@
 import '../../test/native/mocks/nativeModules';
 import NetInfo from '@react-native-community/netinfo';
-import { createNetworkMonitor } from './network';
+import axios from 'axios';
+import { createNetworkMonitor, PROBE_INTERVAL_MS } from './network';
 
+const RELAY_URL = 'https://relay.invalid';
+const NO_NETWORK = { type: 'none', isConnected: false };
 const WIFI = { type: 'wifi', isConnected: true };
 
+const probeRelay = jest.spyOn(axios, 'get');
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  probeRelay.mockRejectedValue(new Error('Network Error'));
+});
+afterEach(() => jest.clearAllTimers());
+
 function createMonitorOnWifi() {
-  const monitor = createNetworkMonitor();
+  const monitor = createNetworkMonitor(RELAY_URL);
   const [reportState] = NetInfo.addEventListener.mock.lastCall;
   const listener = jest.fn();
   monitor.onChange(listener);
@@ -15,7 +26,7 @@ function createMonitorOnWifi() {
 
 describe('network monitor', () => {
   it('turns the reachability request off before it subscribes', () => {
-    createNetworkMonitor();
+    createNetworkMonitor(RELAY_URL);
 
     expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
     expect(NetInfo.configure.mock.invocationCallOrder[0]).toBeLessThan(
@@ -24,16 +35,47 @@ describe('network monitor', () => {
   });
 
   it('assumes a connection until the first report', () => {
-    expect(createNetworkMonitor().isConnected()).toBe(true);
+    expect(createNetworkMonitor(RELAY_URL).isConnected()).toBe(true);
   });
 
   it('reports a lost connection', () => {
     const { monitor, reportState, listener } = createMonitorOnWifi();
 
-    reportState({ type: 'none', isConnected: false });
+    reportState(NO_NETWORK);
 
     expect(monitor.isConnected()).toBe(false);
     expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays offline while the relay is unreachable', async () => {
+    const { monitor, reportState } = createMonitorOnWifi();
+    reportState(NO_NETWORK);
+
+    await jest.advanceTimersByTimeAsync(3 * PROBE_INTERVAL_MS);
+
+    expect(probeRelay).toHaveBeenCalledTimes(3);
+    expect(monitor.isConnected()).toBe(false);
+  });
+
+  it('recovers when the network returns without a report', async () => {
+    const { monitor, reportState, listener } = createMonitorOnWifi();
+    reportState(NO_NETWORK);
+    probeRelay.mockResolvedValue({ status: 200 });
+
+    await jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS);
+
+    expect(monitor.isConnected()).toBe(true);
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
+
+  it('sends no probe once the network is reported again', async () => {
+    const { reportState } = createMonitorOnWifi();
+    reportState(NO_NETWORK);
+    reportState(WIFI);
+
+    await jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS);
+
+    expect(probeRelay).not.toHaveBeenCalled();
   });
 
   it('reports a change of interface', () => {

@@ -14,9 +14,12 @@ const REQUESTERS: Record<PermissionName, () => Promise<boolean>> = {
     VisionCamera.requestMicrophonePermission(),
 
   notifications: async () =>
-    isAuthorized(await notifee.getNotificationSettings()) ||
-    isAuthorized(await notifee.requestPermission()),
+    (await hasNotificationPermission()) || isAuthorized(await notifee.requestPermission()),
 };
+
+export async function hasNotificationPermission(): Promise<boolean> {
+  return isAuthorized(await notifee.getNotificationSettings());
+}
 
 function isAuthorized(settings: { authorizationStatus: AuthorizationStatus }): boolean {
   return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;

@@ -8,6 +8,7 @@ import type {
   ScreenReader,
   Sharing,
 } from './device';
+import type { BackgroundExecution } from './background';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type {
@@ -22,6 +23,7 @@ import type { Notifier, PushGateway } from './push';
 import type { DatabaseDriver, FileSystem, KeyStore, PreferenceStore } from './storage';
 import type { PlatformViews } from './views';
 
+export type * from './background';
 export type * from './billing';
 export type * from './clock';
 export type * from './device';
@@ -49,9 +51,11 @@ export interface Platform {
   haptics: Haptics;
   screenReader: ScreenReader;
 
+  background: BackgroundExecution;
   push: PushGateway;
   notifier: Notifier;
-  billing: Billing;
+  /** Null if no store is connected. Sending then needs no subscription. */
+  billing: Billing | null;
 
   mediaCipher: MediaCipher;
   fragmentBodyCodec: FragmentBodyCodec;

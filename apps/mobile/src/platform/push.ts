@@ -1,15 +1,17 @@
 import type { Unsubscribe } from './device';
 
-/** The push service that a publisher connects. A wake carries no content. */
+/** Wakes come from the system's schedule, and from a push service if a publisher connects one. */
 export interface PushGateway {
   /** Subscribes this device to wakes for `token`, a random value that the relay also stores. */
   register(token: string): Promise<'registered' | 'unavailable'>;
-  /** The gateway keeps the process running until the promise of `handler` settles. */
+  /** A wake has no content. The process keeps running until the promise of `handler` settles. */
   onWake(handler: () => Promise<void>): Unsubscribe;
 }
 
-/** The app's only notification, "New message". */
+/** The "New message" notification. */
 export interface Notifier {
+  /** False if the system would not show it. Never prompts. */
+  isAllowed(): Promise<boolean>;
   showNewMessage(): Promise<void>;
   cancelAll(): Promise<void>;
 }

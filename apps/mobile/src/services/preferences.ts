@@ -9,8 +9,9 @@ const SCHEMAS = {
     active: z.boolean(),
     productId: z.string().nullable(),
     expiresAt: z.number().nullable(),
+    hasSubscribed: z.boolean().optional(),
   }),
-  /** `isVerified` is false until the relay's time has confirmed the clock that set `endsAt`. */
+  /** `endsAt` counts only if `isVerified`, which says that it derives from the relay's time. */
   trial: z.object({ endsAt: z.number(), isVerified: z.boolean() }),
   pendingPurges: z.array(
     z.object({ deviceId: z.string(), signingKey: z.string(), signature: z.string() }),

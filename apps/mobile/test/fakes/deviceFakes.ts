@@ -11,6 +11,7 @@ import type {
   PushGateway,
   Sharing,
 } from '../../src/platform';
+import { FakeBackground } from './fakeBackground';
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
   listeners.add(listener);
@@ -100,6 +101,10 @@ class FakePushGateway implements PushGateway {
 class FakeNotifier implements Notifier {
   isShowing = false;
 
+  constructor(private readonly permissions: FakePermissions) {}
+
+  isAllowed = async () => !this.permissions.denied.has('notifications');
+
   async showNewMessage(): Promise<void> {
     this.isShowing = true;
   }
@@ -136,16 +141,19 @@ class FakeSharing implements Sharing {
 }
 
 export function createDeviceFakes() {
+  const appState = new FakeAppState();
+  const permissions = new FakePermissions();
   return {
     network: new FakeNetwork(),
-    appState: new FakeAppState(),
-    permissions: new FakePermissions(),
+    appState,
+    permissions,
     authenticator: new FakeAuthenticator(),
     clipboard: new FakeClipboard(),
     sharing: new FakeSharing(),
     haptics: { play: () => undefined },
     screenReader: { isEnabled: async () => false },
+    background: new FakeBackground(appState),
     push: new FakePushGateway(),
-    notifier: new FakeNotifier(),
+    notifier: new FakeNotifier(permissions),
   };
 }

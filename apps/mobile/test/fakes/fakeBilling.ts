@@ -1,4 +1,4 @@
-import { BillingError, type BillingFailure } from '../../src/model/subscription';
+import { BillingError, type BillingFailure, type Product } from '../../src/model/subscription';
 import type { Billing, BillingStatus } from '../../src/platform';
 
 export class FakeBilling implements Billing {
@@ -9,6 +9,11 @@ export class FakeBilling implements Billing {
   async getStatus(): Promise<BillingStatus> {
     if (this.failure) throw new BillingError(this.failure);
     return this.status;
+  }
+
+  async getProduct(): Promise<Product> {
+    if (this.failure) throw new BillingError(this.failure);
+    return { price: '$2.99', period: 'month' };
   }
 
   async subscribe(productId: string): Promise<BillingStatus> {

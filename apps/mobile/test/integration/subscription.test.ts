@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../src/model/timer';
-import { TRIAL_DURATION_MS } from '../../src/services/subscription/subscriptionService';
+import { getSubscriptionPhase, TRIAL_DURATION_MS } from '../../src/model/subscription';
+import { DAY_MS, MINUTE_MS } from '../../src/model/timer';
 import { createTestEnvironment, createConversation } from '../createTestEnvironment';
 import { FakeClock } from '../fakes/fakeClock';
 import { listStatuses, setAppState } from './helpers';
@@ -10,6 +10,38 @@ async function createDeviceAfterTrial() {
   await environment.advance(TRIAL_DURATION_MS);
   return { environment, device, subscription: device.services.subscription };
 }
+
+async function createDeviceWithoutStore() {
+  const environment = createTestEnvironment();
+  const device = await environment.createDevice({ hasIdentity: false });
+  const { billing } = device.platform;
+  device.platform.billing = null;
+  await device.restart();
+  await device.runtime.createIdentity('');
+  await environment.advance(30 * DAY_MS);
+  return { environment, device, billing };
+}
+
+describe('a build without a store', () => {
+  it('has no subscription and always sends', async () => {
+    const { subscription } = (await createDeviceWithoutStore()).device.services;
+
+    expect(subscription.getSubscription()).toBeNull();
+    expect(subscription.canSend()).toBe(true);
+  });
+
+  it('leaves the whole trial to an update that connects one', async () => {
+    const { environment, device, billing } = await createDeviceWithoutStore();
+
+    device.platform.billing = billing;
+    await device.restart();
+    await environment.settle();
+
+    expect(device.services.subscription.getSubscription().trialEndsAt).toBe(
+      environment.clock.getTime() + TRIAL_DURATION_MS,
+    );
+  });
+});
 
 describe('the trial', () => {
   it('lasts exactly 7 days', async () => {
@@ -31,6 +63,23 @@ describe('the trial', () => {
     });
 
     expect(device.services.subscription.getSubscription().trialEndsAt).toBe(now + 7 * DAY_MS);
+  });
+
+  it('survives a clock that is set ahead and back before the first connection', async () => {
+    const environment = createTestEnvironment();
+    const device = await environment.createDevice({ hasIdentity: false });
+    await environment.setOnline(device, false);
+    await device.runtime.createIdentity('');
+    await setAppState(environment, device, 'background');
+    device.platform.clock.shiftWallClock(30 * DAY_MS);
+    await setAppState(environment, device, 'active');
+    device.platform.clock.shiftWallClock(-30 * DAY_MS);
+
+    await environment.setOnline(device, true);
+
+    expect(device.services.subscription.getSubscription().trialEndsAt).toBe(
+      environment.clock.getTime() + TRIAL_DURATION_MS,
+    );
   });
 
   it('does not restart after a wipe', async () => {
@@ -78,6 +127,42 @@ describe('after the trial', () => {
       expect(subscription.canSend()).toBe(false);
     },
   );
+
+  it('makes one purchase for two calls to a slow store', async () => {
+    const { device, subscription } = await createDeviceAfterTrial();
+    const subscribe = jest.spyOn(device.platform.billing, 'subscribe');
+
+    const outcomes = await Promise.all([subscription.subscribe(), subscription.subscribe()]);
+
+    expect(outcomes).toEqual(['active', 'active']);
+    expect(subscribe).toHaveBeenCalledTimes(1);
+  });
+
+  it('accepts a purchase whose status cannot be saved, and saves it later', async () => {
+    const { environment, device, subscription } = await createDeviceAfterTrial();
+    jest.spyOn(device.platform.preferences, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+
+    expect(await subscription.subscribe()).toBe('active');
+
+    await environment.advance(MINUTE_MS);
+    device.platform.billing.failure = 'unavailable';
+    await device.restart();
+    expect(device.services.subscription.canSend()).toBe(true);
+  });
+
+  it('tells a lapsed subscription from an ended trial, also after a restart', async () => {
+    const { environment, device, subscription } = await createDeviceAfterTrial();
+    await subscription.subscribe();
+    device.platform.billing.status = { active: false, productId: null, expiresAt: null };
+    await setAppState(environment, device, 'active');
+
+    await device.restart();
+
+    const { clock, subscription: restartedService } = device.services;
+    expect(getSubscriptionPhase(restartedService.getSubscription(), clock.getTime())).toBe(
+      'lapsed',
+    );
+  });
 
   it('reports that there is nothing to restore', async () => {
     const { subscription } = await createDeviceAfterTrial();

@@ -41,8 +41,11 @@ describe('Android project', () => {
     expect(requestedPermissions).toEqual([
       'ACCESS_NETWORK_STATE',
       'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_REMOTE_MESSAGING',
       'INTERNET',
       'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
@@ -56,6 +59,16 @@ describe('Android project', () => {
       action: [{ 'android:name': 'android.intent.action.VIEW' }],
       data: [{ 'android:mimeType': '*/*' }],
     });
+  });
+
+  it("gives Notifee's foreground service a type without a time limit", () => {
+    expect(application.service).toContainEqual(
+      expect.objectContaining({
+        'android:name': 'app.notifee.core.ForegroundService',
+        'android:foregroundServiceType': 'remoteMessaging',
+        'tools:replace': 'android:foregroundServiceType',
+      }),
+    );
   });
 
   it('turns backups off', () => {

@@ -48,6 +48,13 @@ describe('iOS project', () => {
     });
   });
 
+  it("permits the background fetch library's task", () => {
+    expect(info).toMatchObject({
+      UIBackgroundModes: ['fetch'],
+      BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+    });
+  });
+
   it('declares no tracking', () => {
     const privacyManifest = plist.readFileSync(resolveAppPath('ios/Mayfly/PrivacyInfo.xcprivacy'));
 

@@ -18,6 +18,7 @@ import { useContactsStore } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { ContactRow } from './ContactRow';
+import { TrialBanner } from './TrialBanner';
 
 type ChatsProps = Pick<ScreenProps<'Chats'>, 'navigation'>;
 
@@ -40,6 +41,7 @@ export function ChatsScreen({ navigation }: ChatsProps): ReactNode {
         }
       />
       <OfflineBanner />
+      <TrialBanner onSubscribe={() => navigation.navigate('Paywall')} />
       <ContactList navigation={navigation} />
     </Screen>
   );

@@ -11,7 +11,7 @@ import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { isNicknameTooLong } from '../../model/nickname';
-import { useAppStore } from '../../store/hooks';
+import { useAppStore, usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 
 const PRINCIPLES = [
@@ -20,8 +20,11 @@ const PRINCIPLES = [
   { title: 'Read, then gone', description: 'No archive and no backup.' },
 ];
 
+const TRIAL = { title: 'Free for 7 days', description: 'Then sending needs a subscription.' };
+
 export function FirstLaunchScreen(): ReactNode {
   const createIdentity = useAppStore((state) => state.createIdentity);
+  const hasStore = usePlatform().billing !== null;
   const isShortScreen = useIsShortScreen();
   const [nickname, setNickname] = useState('');
   const [status, setStatus] = useState<'idle' | 'creating' | 'failed'>('idle');
@@ -62,7 +65,7 @@ export function FirstLaunchScreen(): ReactNode {
           <Text color="textSecondary" style={styles.tagline}>
             Messages that don’t stick around.
           </Text>
-          <BulletList items={PRINCIPLES} />
+          <BulletList items={hasStore ? [...PRINCIPLES, TRIAL] : PRINCIPLES} />
         </FadeIn>
       </ScreenBody>
     </Screen>

@@ -11,9 +11,20 @@ import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { usePurchase } from '../../components/usePurchase';
+import { getSubscriptionPhase, type SubscriptionPhase } from '../../model/subscription';
+import { MINUTE_MS } from '../../model/timer';
 import { useSubscriptionStore } from '../../store/hooks';
+import { useCurrentTime } from '../../store/useCurrentTime';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { PriceCard } from './PriceCard';
+
+const HEADINGS: Record<SubscriptionPhase, string> = {
+  trial: 'Your free week ends soon',
+  trialEnded: 'Your free week is over',
+  lapsed: 'Your subscription has ended',
+  subscribed: 'You’re subscribed',
+};
 
 const BENEFITS = [
   { title: 'You can always receive', description: 'Incoming messages never need a subscription.' },
@@ -22,13 +33,15 @@ const BENEFITS = [
 ];
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
-  const isActive = useSubscriptionStore((state) => state.subscription.active);
+  const subscription = useSubscriptionStore((state) => state.subscription);
+  const now = useCurrentTime(MINUTE_MS);
+  const phase = subscription && getSubscriptionPhase(subscription, now);
   const isShortScreen = useIsShortScreen();
   const { runningAction, notice, runPurchase } = usePurchase();
 
   useEffect(() => {
-    if (isActive) navigation.goBack();
-  }, [isActive, navigation]);
+    if (phase === 'subscribed') navigation.goBack();
+  }, [phase, navigation]);
 
   const footer = (
     <>
@@ -54,10 +67,11 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
       <AppBar onClose={navigation.goBack} />
       <ScreenBody footer={footer}>
         {!isShortScreen && <Logo size={68} />}
-        <Heading style={styles.heading}>Your free week is over</Heading>
+        <Heading style={styles.heading}>{phase && HEADINGS[phase]}</Heading>
         <Text color="textSecondary" style={styles.description}>
-          Subscribe to keep sending. Your draft is still in the chat.
+          Subscribe to keep sending. Your chats and drafts stay as they are.
         </Text>
+        <PriceCard />
         <BulletList items={BENEFITS} />
       </ScreenBody>
     </Screen>
@@ -66,5 +80,5 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.lg },
-  description: { marginTop: spacing.md, marginBottom: spacing.xxxl },
+  description: { marginTop: spacing.md, marginBottom: spacing.xl },
 });

@@ -40,8 +40,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <AppLockRow />
       <ListRow title="What the relay holds" onPress={() => navigation.navigate('RelayData')} />
 
-      <SectionLabel>Subscription</SectionLabel>
       <SubscriptionRows />
+
+      <SectionLabel>This phone</SectionLabel>
       <ListRow title="Wipe identity" isDestructive onPress={() => setOpenSheet('wipe')} />
 
       {openSheet === 'nickname' && <NicknameSheet onClose={closeSheet} />}

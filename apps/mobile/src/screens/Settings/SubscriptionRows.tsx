@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { InlineMessage } from '../../components/InlineMessage';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, SectionLabel } from '../../components/ListRow';
 import { usePurchase } from '../../components/usePurchase';
 import { MINUTE_MS } from '../../model/timer';
 import { useSubscriptionStore } from '../../store/hooks';
@@ -12,10 +12,13 @@ import { useCurrentTime } from '../../store/useCurrentTime';
 import { spacing } from '../../theme';
 import { describeSubscription } from './subscriptionStatus';
 
+/** Renders nothing if no store is connected. */
 export function SubscriptionRows(): ReactNode {
   const subscription = useSubscriptionStore((state) => state.subscription);
   const now = useCurrentTime(MINUTE_MS);
   const { runningAction, notice, runPurchase } = usePurchase();
+  if (subscription === null) return null;
+
   const trailing = subscription.active ? (
     <Icon icon={BadgeCheck} color="textAccent" />
   ) : (
@@ -28,6 +31,7 @@ export function SubscriptionRows(): ReactNode {
   );
   return (
     <>
+      <SectionLabel>Subscription</SectionLabel>
       {notice && (
         <View style={styles.notice}>
           <InlineMessage {...notice} />

@@ -1,22 +1,33 @@
 import { formatDate, formatTimeLeftInWords } from '../../components/format';
-import type { Subscription } from '../../model/subscription';
+import {
+  getSubscriptionPhase,
+  getTrialRemainingMs,
+  type Subscription,
+} from '../../model/subscription';
 
 export function describeSubscription(
-  { active, expiresAt, trialEndsAt }: Subscription,
+  subscription: Subscription,
   now: number,
 ): { title: string; description: string } {
-  if (active) {
-    return {
-      title: 'Subscribed',
-      description:
-        // A past date is the last known one, from before the store became unreachable.
-        expiresAt === null || expiresAt <= now
-          ? 'Managed in your phone’s store'
-          : `Paid until ${formatDate(expiresAt)}`,
-    };
+  const { expiresAt } = subscription;
+  switch (getSubscriptionPhase(subscription, now)) {
+    case 'subscribed':
+      return {
+        title: 'Subscribed',
+        description:
+          // A past date is the last known one, from before the store became unreachable.
+          expiresAt === null || expiresAt <= now
+            ? 'Managed in your phone’s store'
+            : `Paid until ${formatDate(expiresAt)}`,
+      };
+    case 'trial':
+      return {
+        title: 'Free trial',
+        description: `${formatTimeLeftInWords(getTrialRemainingMs(subscription, now))} left`,
+      };
+    case 'trialEnded':
+      return { title: 'Trial ended', description: 'You can receive, but not send' };
+    case 'lapsed':
+      return { title: 'Subscription ended', description: 'You can receive, but not send' };
   }
-  if (now < trialEndsAt) {
-    return { title: 'Free trial', description: `${formatTimeLeftInWords(trialEndsAt - now)} left` };
-  }
-  return { title: 'Trial ended', description: 'You can receive, but not send' };
 }

@@ -9,14 +9,18 @@ afterEach(() => {
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./reactNativeFs'));
 
 jest.mock('@notifee/react-native', () => ({
-  AndroidImportance: { HIGH: 4 },
+  ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
   AuthorizationStatus: { NOT_DETERMINED: -1, DENIED: 0, AUTHORIZED: 1 },
   cancelAllNotifications: jest.fn(async () => {}),
   createChannel: jest.fn(async ({ id }) => id),
   displayNotification: jest.fn(async () => {}),
   getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
+  isBatteryOptimizationEnabled: jest.fn(async () => false),
+  isChannelBlocked: jest.fn(async () => false),
   onBackgroundEvent: jest.fn(),
+  registerForegroundService: jest.fn(),
   requestPermission: jest.fn(),
+  stopForegroundService: jest.fn(async () => {}),
 }));
 
 jest.mock('@op-engineering/op-sqlite', () => ({
@@ -45,6 +49,14 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
   deactivateKeepAwake: jest.fn(),
+}));
+
+jest.mock('react-native-background-fetch', () => ({
+  STATUS_AVAILABLE: 2,
+  configure: jest.fn(async () => 2),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+  status: jest.fn(async () => 2),
 }));
 
 jest.mock('react-native-compressor', () => ({

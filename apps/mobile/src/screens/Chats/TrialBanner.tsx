@@ -1,0 +1,25 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { formatTimeLeftInWords } from '../../components/format';
+import { getSubscriptionPhase, getTrialRemainingMs } from '../../model/subscription';
+import { DAY_MS, MINUTE_MS } from '../../model/timer';
+import { useSubscriptionStore } from '../../store/hooks';
+import { useCurrentTime } from '../../store/useCurrentTime';
+
+/** Renders only in the trial's last day. */
+export function TrialBanner({ onSubscribe }: { onSubscribe: () => void }): ReactNode {
+  const subscription = useSubscriptionStore((state) => state.subscription);
+  const now = useCurrentTime(MINUTE_MS);
+  if (subscription === null || getSubscriptionPhase(subscription, now) !== 'trial') return null;
+  const remainingMs = getTrialRemainingMs(subscription, now);
+  if (remainingMs > DAY_MS) return null;
+  return (
+    <Banner
+      icon={Hourglass}
+      message={`Your free trial ends in ${formatTimeLeftInWords(remainingMs)}.`}
+      trailing={<Button compact variant="text" label="Subscribe" onPress={onSubscribe} />}
+    />
+  );
+}
