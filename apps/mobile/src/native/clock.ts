@@ -1,31 +1,25 @@
 import type { Clock } from '../platform';
-import androidTimer from './specs/NativeTimerAndroid';
+import androidTimer, { type Spec as NativeTimer } from './specs/NativeTimerAndroid';
+import { timeoutClock } from './timeoutClock';
 
-/** React Native installs this global, but its types omit it. */
-declare const performance: { now(): number };
-
-let nextTimerId = 0;
-
-/** On Android, React Native pauses `setTimeout` while no activity is in the foreground. */
-function schedule(delayMs: number, callback: () => void): () => void {
-  if (androidTimer === null) {
-    const timeoutId = setTimeout(callback, delayMs);
-    return () => clearTimeout(timeoutId);
-  }
-  const timerId = nextTimerId++;
-  let isCancelled = false;
-  // `cancel` is asynchronous, so a callback can already be on its way.
-  androidTimer.schedule(timerId, delayMs, () => {
-    if (!isCancelled) callback();
-  });
-  return () => {
-    isCancelled = true;
-    androidTimer?.cancel(timerId);
+function createNativeTimerClock(nativeTimer: NativeTimer): Clock {
+  let nextTimerId = 0;
+  return {
+    ...timeoutClock,
+    schedule(delayMs, callback) {
+      const timerId = nextTimerId++;
+      let isCancelled = false;
+      // `cancel` is asynchronous, so the callback can still arrive after it.
+      nativeTimer.schedule(timerId, delayMs, () => {
+        if (!isCancelled) callback();
+      });
+      return () => {
+        isCancelled = true;
+        nativeTimer.cancel(timerId);
+      };
+    },
   };
 }
 
-export const clock: Clock = {
-  getTime: () => Date.now(),
-  getMonotonicTime: () => performance.now(),
-  schedule,
-};
+/** On Android, React Native pauses `setTimeout` while no activity is in the foreground. */
+export const clock = androidTimer ? createNativeTimerClock(androidTimer) : timeoutClock;

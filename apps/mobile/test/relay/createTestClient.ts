@@ -7,7 +7,7 @@ import type { RelayTransport } from '../../src/api/transport';
 import type { Envelope } from '../../src/api/types';
 import { createIdentity, generatePrivateKey, signAuthNonce } from '../../src/crypto/keys';
 import { encodeBase64 } from '../../src/model/encoding';
-import { clock } from '../../src/native/clock';
+import { timeoutClock as clock } from '../../src/native/timeoutClock';
 import { FakeNetwork } from '../fakes/deviceFakes';
 
 export type TestClient = ReturnType<typeof createTestClient>;
