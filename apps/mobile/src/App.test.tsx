@@ -24,7 +24,7 @@ it('opens the same identity when a failed start is retried', async () => {
 });
 
 it('returns to Chats when the open contact expires', async () => {
-  await device.services.contacts.setPairingLifetime(peer.deviceId, '1h');
+  await device.services.contacts.setPairingLifetime(await device.getContactId(peer), '1h');
   await renderApp(device);
   await pressButtons(/Kite/, 'Chat menu', /Safety fingerprint/);
   await screen.findByText('Contact details');

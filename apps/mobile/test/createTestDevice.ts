@@ -95,6 +95,14 @@ export class TestDevice {
     return (await this.services.contacts.getContacts([contactId]))[0];
   }
 
+  /** This device's contact ID for `peer`. */
+  async getContactId(peer: { deviceId: string }): Promise<string> {
+    const contacts = await this.services.contacts.listContacts();
+    const contact = contacts.find(({ deviceId }) => deviceId === peer.deviceId);
+    if (!contact) throw new Error(`No contact has deviceId=${peer.deviceId}`);
+    return contact.id;
+  }
+
   /** The whole conversation, notices included. */
   async listMessages(contactId: string): Promise<Message[]> {
     let page = await this.services.messages.loadPageBefore(contactId, null);

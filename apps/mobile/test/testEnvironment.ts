@@ -27,14 +27,19 @@ export class TestEnvironment {
     return device;
   }
 
-  /** `sender` is the initiator and `recipient` the joiner. `timer` applies to both. */
+  /**
+   * `sender` is the initiator and `recipient` the joiner. `timer` applies to both. `recipientId` is
+   * the sender's contact ID for the recipient, and `senderId` the reverse.
+   */
   async createPairedDevices(timer: Timer = 'afterRead') {
     const sender = await this.createDevice();
     const recipient = await this.createDevice();
     await this.pairDevices(sender, recipient);
-    await sender.services.contacts.setTimer(recipient.deviceId, timer);
-    await recipient.services.contacts.setTimer(sender.deviceId, timer);
-    return { sender, recipient, senderId: sender.deviceId, recipientId: recipient.deviceId };
+    const recipientId = await sender.getContactId(recipient);
+    const senderId = await recipient.getContactId(sender);
+    await sender.services.contacts.setTimer(recipientId, timer);
+    await recipient.services.contacts.setTimer(senderId, timer);
+    return { sender, recipient, senderId, recipientId };
   }
 
   /** Each device shares its nickname, if it has one. */

@@ -11,7 +11,7 @@ export function MismatchSheet({
   contact: Contact;
   onClose: () => void;
 }): ReactNode {
-  const removeContact = useRemoveContact(contact.deviceId);
+  const removeContact = useRemoveContact(contact.id);
   const consequences = [
     {
       title: 'Check that it’s the right chat',

@@ -43,7 +43,7 @@ export function PairingExpirySheet({
         <ConfirmationButtons
           confirmLabel="Start countdown"
           isDestructive
-          onConfirm={() => runAction(setPairingLifetime(contact.deviceId, lifetime))}
+          onConfirm={() => runAction(setPairingLifetime(contact.id, lifetime))}
         />
       </Sheet>
     );

@@ -22,7 +22,7 @@ export function RemoveContactSheet({
   contact: Contact;
   onClose: () => void;
 }): ReactNode {
-  const removeContact = useRemoveContact(contact.deviceId);
+  const removeContact = useRemoveContact(contact.id);
   return (
     <ConfirmationSheet
       title={`Remove ${formatNameInSentence(contact)}?`}

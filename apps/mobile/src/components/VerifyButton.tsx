@@ -30,7 +30,7 @@ export function VerifyButton({ contact }: { contact: Contact }): ReactNode {
   }
   const markVerified = (): void => {
     haptics.play('success');
-    runAction(setVerified(contact.deviceId, true));
+    runAction(setVerified(contact.id, true));
   };
   return <Button variant="outlined" label="Mark as verified" onPress={markVerified} />;
 }

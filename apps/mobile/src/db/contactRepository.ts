@@ -5,7 +5,10 @@ import type { Reader, Transaction } from './transaction';
 type BooleanField = 'isVerified' | 'hasEnded' | 'hasDraft';
 type ContactRow = Omit<Contact, BooleanField> & Record<BooleanField, number>;
 
-export type ContactSettings = Pick<Contact, 'defaultTimer' | 'pairingExpiresAt' | 'hasEnded'>;
+export type ContactSettings = Pick<
+  Contact,
+  'id' | 'defaultTimer' | 'pairingExpiresAt' | 'hasEnded'
+>;
 
 const EDITABLE_COLUMNS = {
   localName: 'local_name',
@@ -21,10 +24,10 @@ export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_a
 
 const countMessages = (index: string, condition: string): string =>
   `(SELECT COUNT(*) FROM messages INDEXED BY ${index}
-    WHERE contact_id = device_id AND ${condition} AND expires_at > :now)`;
+    WHERE contact_id = contacts.id AND ${condition} AND expires_at > :now)`;
 
 const SELECT_CONTACTS = `
-  SELECT device_id AS deviceId, nickname, local_name AS localName, fingerprint,
+  SELECT id, device_id AS deviceId, nickname, local_name AS localName, fingerprint,
     is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
     last_activity_at AS lastActivityAt, pairing_expires_at AS pairingExpiresAt,
     has_ended AS hasEnded, draft != '' AS hasDraft,
@@ -47,27 +50,52 @@ async function selectContacts(
   }));
 }
 
-/** Most recently active first. Expired pairings are omitted, as in every query here. */
+/** Most recently active first. Queries omit expired pairings unless they say otherwise. */
 export function listContacts(reader: Reader): Promise<Contact[]> {
-  return selectContacts(reader, 'ORDER BY last_activity_at DESC, device_id');
+  return selectContacts(reader, 'ORDER BY last_activity_at DESC, id');
 }
 
 export function findContacts(reader: Reader, ids: readonly string[]): Promise<Contact[]> {
-  return selectContacts(reader, `AND device_id ${inList(':ids')}`, { ids });
+  return selectContacts(reader, `AND id ${inList(':ids')}`, { ids });
+}
+
+async function selectContactSettings(
+  reader: Reader,
+  column: 'id' | 'device_id',
+  value: string,
+): Promise<ContactSettings | null> {
+  const row = await reader.selectRow<Pick<ContactRow, keyof ContactSettings>>(
+    `SELECT id, default_timer AS defaultTimer, pairing_expires_at AS pairingExpiresAt,
+       has_ended AS hasEnded
+     FROM contacts WHERE ${column} = :value AND ${IS_PAIRING_LIVE}`,
+    { value },
+  );
+  return row && { ...row, hasEnded: row.hasEnded === 1 };
 }
 
 /** Cheaper than `findContacts`, which counts messages. */
-export async function findContactSettings(
+export function findContactSettings(
   reader: Reader,
   contactId: string,
 ): Promise<ContactSettings | null> {
-  const row = await reader.selectRow<Pick<ContactRow, keyof ContactSettings>>(
-    `SELECT default_timer AS defaultTimer, pairing_expires_at AS pairingExpiresAt,
-       has_ended AS hasEnded
-     FROM contacts WHERE device_id = :contactId AND ${IS_PAIRING_LIVE}`,
-    { contactId },
-  );
-  return row && { ...row, hasEnded: row.hasEnded === 1 };
+  return selectContactSettings(reader, 'id', contactId);
+}
+
+export function findSettingsByDevice(
+  reader: Reader,
+  deviceId: string,
+): Promise<ContactSettings | null> {
+  return selectContactSettings(reader, 'device_id', deviceId);
+}
+
+/** Also finds a contact whose pairing has expired. */
+export function findContactIdByDevice(reader: Reader, deviceId: string): Promise<string | null> {
+  return reader.selectValue('SELECT id FROM contacts WHERE device_id = :deviceId', { deviceId });
+}
+
+/** Also finds a contact whose pairing has expired. */
+export function findPeerDeviceId(reader: Reader, contactId: string): Promise<string | null> {
+  return reader.selectValue('SELECT device_id FROM contacts WHERE id = :contactId', { contactId });
 }
 
 export async function hasContacts(reader: Reader): Promise<boolean> {
@@ -75,23 +103,23 @@ export async function hasContacts(reader: Reader): Promise<boolean> {
 }
 
 export async function readDraft(reader: Reader, contactId: string): Promise<string> {
-  const sql = 'SELECT draft FROM contacts WHERE device_id = :contactId';
+  const sql = 'SELECT draft FROM contacts WHERE id = :contactId';
   return (await reader.selectValue<string>(sql, { contactId })) ?? '';
 }
 
 /** Pairing again keeps the conversation, the local name and any pairing deadline. */
 export async function upsertContact(
   transaction: Transaction,
-  contact: Pick<Contact, 'deviceId' | 'nickname' | 'fingerprint'>,
+  contact: Pick<Contact, 'id' | 'deviceId' | 'nickname' | 'fingerprint'>,
 ): Promise<void> {
   await transaction.execute(
-    `INSERT INTO contacts (device_id, nickname, fingerprint, paired_at, last_activity_at)
-     VALUES (:deviceId, :nickname, :fingerprint, :now, :now)
-     ON CONFLICT (device_id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0,
+    `INSERT INTO contacts (id, device_id, nickname, fingerprint, paired_at, last_activity_at)
+     VALUES (:id, :deviceId, :nickname, :fingerprint, :now, :now)
+     ON CONFLICT (id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0,
        paired_at = excluded.paired_at, last_activity_at = excluded.last_activity_at`,
     contact,
   );
-  transaction.changes.recordContact('contactSaved', contact.deviceId);
+  transaction.changes.recordContact('contactSaved', contact.id);
 }
 
 export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>(
@@ -101,14 +129,14 @@ export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>
   value: EditableFields[Field],
 ): Promise<void> {
   await transaction.execute(
-    `UPDATE contacts SET ${EDITABLE_COLUMNS[field]} = :value WHERE device_id = :contactId`,
+    `UPDATE contacts SET ${EDITABLE_COLUMNS[field]} = :value WHERE id = :contactId`,
     { contactId, value },
   );
   transaction.changes.recordContact('contactSaved', contactId);
 }
 
 export async function markPairingEnded(transaction: Transaction, contactId: string): Promise<void> {
-  await transaction.execute('UPDATE contacts SET has_ended = 1 WHERE device_id = :contactId', {
+  await transaction.execute('UPDATE contacts SET has_ended = 1 WHERE id = :contactId', {
     contactId,
   });
   transaction.changes.recordContact('contactSaved', contactId);
@@ -123,7 +151,7 @@ export async function shortenPairing(
 ): Promise<boolean> {
   const row = await transaction.selectRow(
     `UPDATE contacts SET pairing_expires_at = :expiresAt, pairing_expiry_set_at = :now
-     WHERE device_id = :contactId
+     WHERE id = :contactId
        AND (pairing_expires_at IS NULL OR pairing_expires_at > :expiresAt)
      RETURNING 1`,
     { contactId, expiresAt },
@@ -137,7 +165,7 @@ export async function allocateSenderSeq(
   contactId: string,
 ): Promise<number> {
   const senderSeq = await transaction.selectValue<number>(
-    `UPDATE contacts SET last_sender_seq = last_sender_seq + 1 WHERE device_id = :contactId
+    `UPDATE contacts SET last_sender_seq = last_sender_seq + 1 WHERE id = :contactId
      RETURNING last_sender_seq`,
     { contactId },
   );
@@ -151,7 +179,7 @@ export async function deleteContact(transaction: Transaction, contactId: string)
     'SELECT id FROM messages WHERE contact_id = :contactId',
     { contactId },
   );
-  await transaction.execute('DELETE FROM contacts WHERE device_id = :contactId', { contactId });
+  await transaction.execute('DELETE FROM contacts WHERE id = :contactId', { contactId });
   transaction.changes.recordMessages('messageDeleted', contactId, messageIds);
   transaction.changes.recordContact('contactDeleted', contactId);
 }

@@ -14,7 +14,7 @@ export function listExpiredMessages(reader: Reader, limit: number): Promise<Expi
 }
 
 export function listExpiredContactIds(reader: Reader): Promise<string[]> {
-  return reader.selectValues('SELECT device_id FROM contacts WHERE pairing_expires_at <= :now');
+  return reader.selectValues('SELECT id FROM contacts WHERE pairing_expires_at <= :now');
 }
 
 /** The earliest deadline of any message or pairing. It can be in the past. */
@@ -59,13 +59,13 @@ export async function shiftFutureTimestamps(
   await transaction.execute('UPDATE outbox SET next_attempt_at = 0 WHERE next_attempt_at > 0');
 
   const activeContactIds = await transaction.selectValues<string>(
-    'UPDATE contacts SET last_activity_at = :now WHERE last_activity_at > :now RETURNING device_id',
+    'UPDATE contacts SET last_activity_at = :now WHERE last_activity_at > :now RETURNING id',
   );
   const pairings = await transaction.selectRows<{ contactId: string; expiresAt: number }>(
     `UPDATE contacts SET pairing_expires_at = pairing_expires_at - :deltaMs,
        pairing_expiry_set_at = pairing_expiry_set_at - :deltaMs
      WHERE pairing_expiry_set_at > :now
-     RETURNING device_id AS contactId, pairing_expires_at AS expiresAt`,
+     RETURNING id AS contactId, pairing_expires_at AS expiresAt`,
     { deltaMs },
   );
   for (const contactId of [...activeContactIds, ...pairings.map((row) => row.contactId)]) {

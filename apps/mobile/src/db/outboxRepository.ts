@@ -22,7 +22,7 @@ const ENTRY_COLUMNS = `position, outbox.contact_id AS contactId, message_id AS m
 /** Excludes expired messages and sessions that cannot encrypt yet. */
 const SENDABLE_ENTRIES = `outbox
   LEFT JOIN sessions ON sessions.contact_id = outbox.contact_id
-  LEFT JOIN contacts ON contacts.device_id = outbox.contact_id
+  LEFT JOIN contacts ON contacts.id = outbox.contact_id
   LEFT JOIN messages ON messages.contact_id = outbox.contact_id AND messages.id = message_id
   WHERE (envelope IS NOT NULL OR can_encrypt)
     AND (message_id IS NULL OR (messages.expires_at > :now AND ${IS_PAIRING_LIVE}))`;

@@ -42,17 +42,24 @@ export function listPendingUnpairs(
   return reader.selectRows(
     `SELECT device_id AS deviceId,
        NOT EXISTS (
-         SELECT 1 FROM outbox WHERE contact_id = device_id AND next_attempt_at IS NOT NULL
+         SELECT 1 FROM outbox
+         WHERE outbox.contact_id = pending_unpairs.contact_id AND next_attempt_at IS NOT NULL
        ) AS isReady
      FROM pending_unpairs`,
   );
 }
 
-export function insertPendingUnpair(transaction: Transaction, deviceId: string): Promise<void> {
+/** Call it before the contact is deleted. */
+export async function insertPendingUnpair(
+  transaction: Transaction,
+  contactId: string,
+): Promise<void> {
+  await transaction.execute(
+    `INSERT INTO pending_unpairs (contact_id, device_id)
+     SELECT id, device_id FROM contacts WHERE id = :contactId`,
+    { contactId },
+  );
   transaction.changes.record('unpairQueued');
-  return transaction.execute('INSERT OR IGNORE INTO pending_unpairs VALUES (:deviceId)', {
-    deviceId,
-  });
 }
 
 /** Also deletes whatever is still queued for the removed contact. */
@@ -62,7 +69,7 @@ export async function deletePendingUnpair(
 ): Promise<void> {
   await transaction.execute(
     `DELETE FROM outbox
-     WHERE contact_id = (SELECT device_id FROM pending_unpairs WHERE device_id = :deviceId)`,
+     WHERE contact_id IN (SELECT contact_id FROM pending_unpairs WHERE device_id = :deviceId)`,
     { deviceId },
   );
   await transaction.execute('DELETE FROM pending_unpairs WHERE device_id = :deviceId', {

@@ -12,10 +12,17 @@ export function findSessionState(reader: Reader, contactId: string): Promise<Uin
   });
 }
 
-export function findBundleHash(reader: Reader, contactId: string): Promise<string | null> {
-  return reader.selectValue('SELECT bundle_hash FROM sessions WHERE contact_id = :contactId', {
-    contactId,
-  });
+/** The contact whose session this device, as a joiner, created from that prekey bundle. */
+export function findContactIdByBundle(
+  reader: Reader,
+  deviceId: string,
+  bundleHash: string,
+): Promise<string | null> {
+  return reader.selectValue(
+    `SELECT id FROM contacts JOIN sessions ON contact_id = id
+     WHERE device_id = :deviceId AND bundle_hash = :bundleHash`,
+    { deviceId, bundleHash },
+  );
 }
 
 export function listContactIdsWithExpiredKeys(reader: Reader): Promise<string[]> {

@@ -1,6 +1,9 @@
 import type { Timer } from './timer';
 
 export interface Contact {
+  /** Local to this device: neither the peer nor the relay sees it. */
+  id: string;
+  /** The peer's device ID. */
   deviceId: string;
   /** The name that the peer chose during pairing. */
   nickname: string | null;

@@ -1,8 +1,8 @@
 import mitt from 'mitt';
 import { createContactsStore, sortContacts } from './contactsStore';
 
-const CHANGED_CONTACT = { deviceId: 'changed', unreadCount: 0 };
-const OTHER_CONTACT = { deviceId: 'other', unreadCount: 0 };
+const CHANGED_CONTACT = { id: 'changed', unreadCount: 0 };
+const OTHER_CONTACT = { id: 'other', unreadCount: 0 };
 
 async function createLoadedStore() {
   const contacts = {

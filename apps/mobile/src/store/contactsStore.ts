@@ -17,8 +17,8 @@ export interface ContactsState {
   setVerified: (contactId: string, isVerified: boolean) => Promise<void>;
   setPairingLifetime: (contactId: string, lifetime: PairingLifetime) => Promise<void>;
   removeContact: (contactId: string) => Promise<void>;
-  getVerificationPayload: (contactId: string) => string;
-  verifyScan: (contactId: string, payload: string) => Promise<VerificationResult>;
+  getVerificationPayload: (contact: Contact) => string;
+  verifyScan: (contact: Contact, payload: string) => Promise<VerificationResult>;
 }
 
 export function createContactsStore({ contacts, events }: Services): StoreApi<ContactsState> {
@@ -33,7 +33,7 @@ export function createContactsStore({ contacts, events }: Services): StoreApi<Co
     loadContacts: () =>
       runRead(async () => {
         const allContacts = await contacts.listContacts();
-        const contactsById = new Map(allContacts.map((contact) => [contact.deviceId, contact]));
+        const contactsById = new Map(allContacts.map((contact) => [contact.id, contact]));
         set({ status: 'ready', contactsById });
       }),
     refreshContacts: (contactIds) =>
@@ -41,7 +41,7 @@ export function createContactsStore({ contacts, events }: Services): StoreApi<Co
         const changedContacts = await contacts.getContacts(contactIds);
         const contactsById = new Map(get().contactsById);
         contactIds.forEach((contactId) => contactsById.delete(contactId));
-        changedContacts.forEach((contact) => contactsById.set(contact.deviceId, contact));
+        changedContacts.forEach((contact) => contactsById.set(contact.id, contact));
         set({ contactsById });
       }),
     setTimer: (contactId, timer) => contacts.setTimer(contactId, timer),
@@ -49,8 +49,8 @@ export function createContactsStore({ contacts, events }: Services): StoreApi<Co
     setVerified: (contactId, isVerified) => contacts.setVerified(contactId, isVerified),
     setPairingLifetime: (contactId, lifetime) => contacts.setPairingLifetime(contactId, lifetime),
     removeContact: (contactId) => contacts.removeContact(contactId),
-    getVerificationPayload: (contactId) => contacts.getVerificationPayload(contactId),
-    verifyScan: (contactId, payload) => contacts.verifyScan(contactId, payload),
+    getVerificationPayload: (contact) => contacts.getVerificationPayload(contact),
+    verifyScan: (contact, payload) => contacts.verifyScan(contact, payload),
   }));
 
   events.on(

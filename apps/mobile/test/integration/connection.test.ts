@@ -28,7 +28,7 @@ describe('connection status', () => {
     await setAppState(environment, sender, 'background');
 
     expect(await recipient.listBodies(senderId)).toEqual(['a']);
-    expect(environment.relay.hasSocket(senderId)).toBe(false);
+    expect(environment.relay.hasSocket(sender.deviceId)).toBe(false);
   });
 
   it('connects briefly for a message that is queued in the background', async () => {
@@ -38,14 +38,14 @@ describe('connection status', () => {
     await environment.sendText(sender, recipientId, 'hello');
 
     expect(await recipient.listBodies(senderId)).toEqual(['hello']);
-    expect(environment.relay.hasSocket(senderId)).toBe(false);
+    expect(environment.relay.hasSocket(sender.deviceId)).toBe(false);
   });
 
   it('pulls before it disconnects in the background', async () => {
     const { environment, sender, recipient, recipientId } = await createConversation();
     environment.relay.injectFault({
       operation: 'envelope:pull',
-      deviceId: recipientId,
+      deviceId: recipient.deviceId,
       effect: 'refuse',
       code: 'unavailable',
     });

@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS } from '../../src/model/timer';
+import { createVerificationPayload } from '../../src/model/verification';
 import { createConversation } from '../createTestEnvironment';
 import { exhaustRetries, listStatuses, REFUSE_SENDS } from './helpers';
 
 describe('contact details', () => {
   it('lists the most recently active contact first', async () => {
-    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { environment, sender, recipient, senderId } = await createConversation();
     const laterContact = await environment.createDevice();
     await environment.advance(HOUR_MS);
     await environment.pairDevices(sender, laterContact);
@@ -13,7 +14,7 @@ describe('contact details', () => {
     await environment.sendText(recipient, senderId, 'hello');
 
     expect(await sender.services.contacts.listContacts()).toMatchObject([
-      { deviceId: recipientId, unreadCount: 1 },
+      { deviceId: recipient.deviceId, unreadCount: 1 },
       { deviceId: laterContact.deviceId, unreadCount: 0 },
     ]);
   });
@@ -33,18 +34,24 @@ describe('contact details', () => {
 describe('verification', () => {
   it('marks the contact verified after scanning its code', async () => {
     const { sender, recipient, senderId, recipientId } = await createConversation();
-    const payload = recipient.services.contacts.getVerificationPayload(senderId);
+    const payload = recipient.services.contacts.getVerificationPayload(
+      await recipient.getContact(senderId),
+    );
 
-    expect(await sender.services.contacts.verifyScan(recipientId, payload)).toBe('verified');
+    expect(
+      await sender.services.contacts.verifyScan(await sender.getContact(recipientId), payload),
+    ).toBe('verified');
     expect((await sender.getContact(recipientId)).isVerified).toBe(true);
   });
 
   it('removes the mark when the other phone holds a different key for this one', async () => {
     const { sender, recipient, recipientId } = await createConversation();
     await sender.services.contacts.setVerified(recipientId, true);
-    const payload = recipient.services.contacts.getVerificationPayload('f'.repeat(64));
+    const payload = createVerificationPayload(recipient.deviceId, 'f'.repeat(64));
 
-    expect(await sender.services.contacts.verifyScan(recipientId, payload)).toBe('mismatch');
+    expect(
+      await sender.services.contacts.verifyScan(await sender.getContact(recipientId), payload),
+    ).toBe('mismatch');
     expect((await sender.getContact(recipientId)).isVerified).toBe(false);
   });
 
@@ -52,7 +59,10 @@ describe('verification', () => {
     const { sender, recipientId } = await createConversation();
     await sender.services.contacts.setVerified(recipientId, true);
 
-    const result = await sender.services.contacts.verifyScan(recipientId, 'https://example.com');
+    const result = await sender.services.contacts.verifyScan(
+      await sender.getContact(recipientId),
+      'https://example.com',
+    );
 
     expect(result).toBe('notVerificationCode');
     expect((await sender.getContact(recipientId)).isVerified).toBe(true);
@@ -61,13 +71,13 @@ describe('verification', () => {
 
 describe('removing a contact', () => {
   it('leaves no trace of the contact', async () => {
-    const { environment, sender, recipientId } = await createConversation();
+    const { environment, sender, recipient, recipientId } = await createConversation();
     await environment.sendText(sender, recipientId, 'hello');
 
     await sender.services.contacts.removeContact(recipientId);
     await environment.settle();
 
-    expect(sender.platform.databaseFile.includes(recipientId)).toBe(false);
+    expect(sender.platform.databaseFile.includes(recipient.deviceId)).toBe(false);
   });
 
   it('sends a last deletion request and then unpairs, when done offline', async () => {
@@ -81,11 +91,11 @@ describe('removing a contact', () => {
     await environment.setOnline(sender, true);
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
-    expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+    expect(environment.relay.state.isPaired(sender.deviceId, recipient.deviceId)).toBe(false);
   });
 
   it('unpairs even if the relay keeps refusing the last control message', async () => {
-    const { environment, sender, senderId, recipientId } = await createConversation();
+    const { environment, sender, recipient, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');
     environment.relay.injectFault(REFUSE_SENDS);
     await sender.services.messages.deleteForBoth(message);
@@ -93,7 +103,7 @@ describe('removing a contact', () => {
 
     await exhaustRetries(environment);
 
-    expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+    expect(environment.relay.state.isPaired(sender.deviceId, recipient.deviceId)).toBe(false);
   });
 
   it('ends the peer’s pairing at its next send', async () => {
@@ -119,7 +129,7 @@ describe('removing a contact', () => {
     await environment.sendText(sender, recipientId, 'after');
 
     expect(await sender.listBodies(recipientId)).toEqual(['before', 'after']);
-    expect(await recipient.listBodies(senderId)).toEqual(['after']);
+    expect(await recipient.listBodies(await recipient.getContactId(sender))).toEqual(['after']);
   });
 
   it('encrypts a waiting message again for a new session', async () => {
@@ -130,7 +140,7 @@ describe('removing a contact', () => {
 
     await environment.pairDevices(recipient, sender);
 
-    expect(await recipient.listBodies(senderId)).toEqual(['waiting']);
+    expect(await recipient.listBodies(await recipient.getContactId(sender))).toEqual(['waiting']);
   });
 
   it('creates no code while an unpair is unfinished', async () => {
@@ -185,7 +195,7 @@ describe('expiring pairings', () => {
   });
 
   it('reaches the peer and the relay even if the deadline passed offline', async () => {
-    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { environment, sender, recipient, recipientId } = await createConversation();
     await environment.setOnline(sender, false);
     await sender.services.contacts.setPairingLifetime(recipientId, '1h');
     await environment.advance(DAY_MS);
@@ -193,6 +203,6 @@ describe('expiring pairings', () => {
     await environment.setOnline(sender, true);
 
     expect(await recipient.services.contacts.listContacts()).toEqual([]);
-    expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+    expect(environment.relay.state.isPaired(sender.deviceId, recipient.deviceId)).toBe(false);
   });
 });

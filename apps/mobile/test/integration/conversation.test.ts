@@ -96,7 +96,7 @@ describe('reading', () => {
     await recipient.services.messages.markRead(senderId, [id]);
     await environment.settle();
 
-    reverseQueue(environment, senderId);
+    reverseQueue(environment, sender.deviceId);
     await environment.setOnline(sender, true);
 
     expect(await listStatuses(sender, recipientId)).toEqual(['read']);

@@ -55,7 +55,7 @@ describe('deletion', () => {
     await sender.services.messages.deleteForBoth(message);
     await environment.settle();
 
-    reverseQueue(environment, recipientId);
+    reverseQueue(environment, recipient.deviceId);
     await environment.setOnline(recipient, true);
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
@@ -77,7 +77,7 @@ describe('deletion', () => {
     await sender.services.messages.resend(message);
     await environment.setOnline(sender, true);
 
-    expect(relay.acceptedEnvelopes.filter(({ to }) => to === recipientId)).toHaveLength(2);
+    expect(relay.acceptedEnvelopes.filter(({ to }) => to === recipient.deviceId)).toHaveLength(2);
     expect(await recipient.listBodies(senderId)).toEqual([]);
   });
 });

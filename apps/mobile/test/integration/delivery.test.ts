@@ -74,7 +74,7 @@ describe('delivery', () => {
     await environment.advance(RETRY_DELAYS_MS[0]);
 
     const [first, retry] = environment.relay.acceptedEnvelopes.filter(
-      ({ to }) => to === recipientId,
+      ({ to }) => to === recipient.deviceId,
     );
     expect(retry).toEqual(first);
     expect(await recipient.listBodies(senderId)).toEqual(['once']);
@@ -82,7 +82,7 @@ describe('delivery', () => {
 
   it('reconnects and sends after the socket stops responding', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
-    environment.relay.makeSocketsUnresponsive(senderId);
+    environment.relay.makeSocketsUnresponsive(sender.deviceId);
     await environment.sendText(sender, recipientId, 'hello');
 
     await environment.advance(ACK_TIMEOUT_MS);
@@ -93,7 +93,7 @@ describe('delivery', () => {
 
   it('reconnects and sends at once when the network changes', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
-    environment.relay.makeSocketsUnresponsive(senderId);
+    environment.relay.makeSocketsUnresponsive(sender.deviceId);
     await environment.sendText(sender, recipientId, 'hello');
 
     await environment.setOnline(sender, true);
@@ -107,7 +107,7 @@ describe('delivery', () => {
       if (sql === 'COMMIT') throw new Error('disk I/O error');
     };
     await environment.sendText(sender, recipientId, 'hello');
-    expect(environment.relay.getEnvelopes(recipientId)).toHaveLength(1);
+    expect(environment.relay.getEnvelopes(recipient.deviceId)).toHaveLength(1);
 
     recipient.onStatement = () => undefined;
     await environment.advance(SECOND_MS);

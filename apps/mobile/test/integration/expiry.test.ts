@@ -7,8 +7,8 @@ const MARKER = 'marker-5f1c9d';
 
 async function listCopies(sender, recipient) {
   return [
-    ...(await sender.listBodies(recipient.deviceId)),
-    ...(await recipient.listBodies(sender.deviceId)),
+    ...(await sender.listBodies(await sender.getContactId(recipient))),
+    ...(await recipient.listBodies(await recipient.getContactId(sender))),
   ];
 }
 
@@ -91,7 +91,9 @@ describe('timers', () => {
   it('does not restore an expired message when its envelope is delivered again', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const { id } = await environment.sendText(sender, recipientId, 'hello');
-    const envelope = environment.relay.acceptedEnvelopes.findLast(({ to }) => to === recipientId);
+    const envelope = environment.relay.acceptedEnvelopes.findLast(
+      ({ to }) => to === recipient.deviceId,
+    );
     await recipient.services.messages.markRead(senderId, [id]);
     await environment.advance(MINUTE_MS);
 
@@ -99,7 +101,7 @@ describe('timers', () => {
     await environment.settle();
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
-    expect(environment.relay.getEnvelopes(recipientId)).toEqual([]);
+    expect(environment.relay.getEnvelopes(recipient.deviceId)).toEqual([]);
   });
 
   it('leaves no trace of an expired message in storage', async () => {

@@ -15,11 +15,11 @@ async function createHostilePeer(nickname = null) {
   const conversation = await createConversation();
   const { environment, sender: device } = conversation;
   const identity = createIdentity(generatePrivateKey());
-  const peerId = identity.deviceId;
+  const { deviceId } = identity;
   const { http } = createRelayClient({
     platform: await createFakePlatform(),
     transport: environment.relay.createTransport(),
-    signer: { deviceId: peerId, signNonce: (nonce) => signAuthNonce(identity, nonce) },
+    signer: { deviceId, signNonce: (nonce) => signAuthNonce(identity, nonce) },
     onServerTime: () => undefined,
   });
   const { code } = await device.services.pairing.createCode(null);
@@ -35,7 +35,7 @@ async function createHostilePeer(nickname = null) {
 
   async function sendPayload(payload, sentAt = environment.clock.getTime()) {
     const plaintext = payload instanceof Uint8Array ? payload : encodeUtf8(JSON.stringify(payload));
-    const metadata = { from: peerId, to: device.deviceId, id: randomUUID(), sentAt };
+    const metadata = { from: deviceId, to: device.deviceId, id: randomUUID(), sentAt };
     const sealed = sealEnvelope(session, metadata, plaintext);
     session = sealed.session;
     environment.relay.deliverEnvelope(sealed.envelope);
@@ -44,6 +44,7 @@ async function createHostilePeer(nickname = null) {
   const sendControl = (control) => sendPayload({ type: 'control', ...control });
 
   await sendControl({ kind: 'sessionInit' });
+  const peerId = await device.getContactId(identity);
   return { ...conversation, device, peerId, sendPayload, sendControl };
 }
 
@@ -205,7 +206,7 @@ describe('a forged envelope', () => {
     const { relay } = environment;
     await environment.setOnline(recipient, false);
     await environment.sendText(sender, recipientId, 'hello');
-    const [envelope] = relay.getEnvelopes(recipientId);
+    const [envelope] = relay.getEnvelopes(recipient.deviceId);
     relay.state.deleteEnvelopes(() => true);
 
     relay.deliverEnvelope({ ...envelope, ...alteration });
@@ -213,6 +214,6 @@ describe('a forged envelope', () => {
     await environment.sendText(sender, recipientId, 'next');
 
     expect(await recipient.listBodies(senderId)).toEqual(['next']);
-    expect(relay.getEnvelopes(recipientId)).toEqual([]);
+    expect(relay.getEnvelopes(recipient.deviceId)).toEqual([]);
   });
 });

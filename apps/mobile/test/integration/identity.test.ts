@@ -138,36 +138,37 @@ describe('wipe', () => {
 
   it('makes the relay refuse messages to the old identity', async () => {
     const { environment, sender, recipient, senderId } = await createUsedDevice();
+    const { deviceId } = sender;
     await sender.runtime.wipeIdentity();
     await environment.settle();
 
     await environment.sendText(recipient, senderId, 'anyone there?');
 
-    expect(environment.relay.getEnvelopes(senderId)).toEqual([]);
+    expect(environment.relay.getEnvelopes(deviceId)).toEqual([]);
     expect((await recipient.getContact(senderId)).hasEnded).toBe(true);
   });
 
   it('purges the relay after a restart if it was done offline', async () => {
-    const { environment, sender, senderId, recipientId } = await createUsedDevice();
+    const { environment, sender } = await createUsedDevice();
     await environment.setOnline(sender, false);
     await sender.runtime.wipeIdentity();
     await sender.restart();
 
     await environment.setOnline(sender, true);
 
-    expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+    expect(environment.relay.state.pairings).toEqual([]);
     expect(sender.platform.preferences.items.get('pendingPurges')).toBe('[]');
   });
 
   it('retries a purge that the relay refused', async () => {
-    const { environment, sender, senderId, recipientId } = await createUsedDevice();
+    const { environment, sender } = await createUsedDevice();
     const { relay } = environment;
     relay.injectFault({ operation: 'DELETE /device', effect: 'refuse', code: 'unavailable' });
 
     await sender.runtime.wipeIdentity();
     await environment.advance(SECOND_MS);
 
-    expect(relay.state.isPaired(senderId, recipientId)).toBe(false);
+    expect(relay.state.pairings).toEqual([]);
   });
 
   it('does not wait for a stalled request', async () => {
@@ -183,7 +184,7 @@ describe('wipe', () => {
   it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
     'finishes at the next start when killed after %i writes',
     async (writeCount) => {
-      const { environment, sender, senderId, recipientId } = await createUsedDevice();
+      const { environment, sender } = await createUsedDevice();
       sender.killAfterWrites(writeCount);
       await sender.runtime.wipeIdentity();
       expect(sender.isKilled).toBe(true);
@@ -192,7 +193,7 @@ describe('wipe', () => {
       await environment.settle();
 
       expect(describeStorage(sender)).toEqual(ERASED_STORAGE);
-      expect(environment.relay.state.isPaired(senderId, recipientId)).toBe(false);
+      expect(environment.relay.state.pairings).toEqual([]);
     },
   );
 });

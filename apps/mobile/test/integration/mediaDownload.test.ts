@@ -47,8 +47,8 @@ describe('the relay copy', () => {
   });
 
   it("is deleted by the sender on mediaAck if the recipient's request fails", async () => {
-    const { relay, mediaId, recipientId, connectRecipient } = await sendToOfflineRecipient();
-    relay.injectFault({ operation: DELETE, deviceId: recipientId, effect: 'stall' });
+    const { relay, recipient, mediaId, connectRecipient } = await sendToOfflineRecipient();
+    relay.injectFault({ operation: DELETE, deviceId: recipient.deviceId, effect: 'stall' });
     await connectRecipient();
 
     expect(relay.getFragmentCount(mediaId)).toBe(0);

@@ -27,8 +27,8 @@ describe('pairing', () => {
     await claimCode(joiner, code);
     await environment.settle();
 
-    const { fingerprint, nickname } = await joiner.getContact(initiator.deviceId);
-    const joinerContact = await initiator.getContact(joiner.deviceId);
+    const { fingerprint, nickname } = await joiner.getContact(await joiner.getContactId(initiator));
+    const joinerContact = await initiator.getContact(await initiator.getContactId(joiner));
     expect(nickname).toBe('Kite');
     expect(joinerContact.fingerprint).toBe(fingerprint);
     expect(getContactName(joinerContact)).toBe(`Anonymous · ${fingerprint.slice(0, 4)}`);
@@ -42,7 +42,9 @@ describe('pairing', () => {
     await joiner.services.pairing.claimCode(parseQrPayload(qrPayload), null);
     await environment.settle();
 
-    expect(listener.mock.calls).toEqual([[{ contactId: joiner.deviceId, code }]]);
+    expect(listener.mock.calls).toEqual([
+      [{ contactId: await initiator.getContactId(joiner), code }],
+    ]);
   });
 
   it('refuses an expired code', async () => {
@@ -96,9 +98,9 @@ describe('pairing', () => {
     await environment.settle();
 
     await claimCode(joiner, code);
-    await environment.sendText(initiator, joiner.deviceId, 'hello');
+    await environment.sendText(initiator, await initiator.getContactId(joiner), 'hello');
 
-    expect(await joiner.listBodies(initiator.deviceId)).toEqual(['hello']);
+    expect(await joiner.listBodies(await joiner.getContactId(initiator))).toEqual(['hello']);
   });
 
   it('holds the initiator’s message until a new code completes an abandoned claim', async () => {
@@ -106,12 +108,14 @@ describe('pairing', () => {
     environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
     await claimCode(joiner, code).catch(() => undefined);
     await environment.settle();
-    await environment.sendText(initiator, joiner.deviceId, 'hello');
-    expect(await listStatuses(initiator, joiner.deviceId)).toEqual(['pending']);
+    await environment.sendText(initiator, await initiator.getContactId(joiner), 'hello');
+    expect(await listStatuses(initiator, await initiator.getContactId(joiner))).toEqual([
+      'pending',
+    ]);
 
     await environment.pairDevices(initiator, joiner);
 
-    expect(await joiner.listBodies(initiator.deviceId)).toEqual(['hello']);
+    expect(await joiner.listBodies(await joiner.getContactId(initiator))).toEqual(['hello']);
   });
 
   it('keeps the session when the joiner repeats a successful claim', async () => {
@@ -120,10 +124,10 @@ describe('pairing', () => {
     await environment.settle();
 
     const { wasAlreadyPaired } = await claimCode(joiner, code);
-    await environment.sendText(joiner, initiator.deviceId, 'hello');
+    await environment.sendText(joiner, await joiner.getContactId(initiator), 'hello');
 
     expect(wasAlreadyPaired).toBe(true);
-    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['hello']);
+    expect(await initiator.listBodies(await initiator.getContactId(joiner))).toEqual(['hello']);
   });
 
   it('returns the existing contact for a contact’s new code', async () => {
@@ -147,7 +151,10 @@ describe('pairing', () => {
     await initiator.start();
     await environment.settle();
 
-    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['one', 'two']);
+    expect(await initiator.listBodies(await initiator.getContactId(joiner))).toEqual([
+      'one',
+      'two',
+    ]);
   });
 
   it('keeps the joiner’s envelopes on the relay while collection fails', async () => {
@@ -160,7 +167,7 @@ describe('pairing', () => {
     relay.clearFaults();
     await environment.advance(10 * SECOND_MS);
 
-    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['hello']);
+    expect(await initiator.listBodies(await initiator.getContactId(joiner))).toEqual(['hello']);
   });
 
   it.each([0, 1, 2, 3])('pairs if the initiator is killed after %i writes', async (writeCount) => {
@@ -172,7 +179,7 @@ describe('pairing', () => {
     await initiator.restart();
     await environment.settle();
 
-    expect(await initiator.listBodies(joiner.deviceId)).toEqual(['hello']);
+    expect(await initiator.listBodies(await initiator.getContactId(joiner))).toEqual(['hello']);
   });
 
   it('cancels a code at the next connection if the device was offline', async () => {
@@ -193,7 +200,7 @@ describe('pairing', () => {
 
     await environment.setOnline(initiator, true);
 
-    expect(await initiator.getContact(joiner.deviceId)).toBeDefined();
+    expect(await initiator.getContact(await initiator.getContactId(joiner))).toBeDefined();
   });
 
   it('erases a code once the relay reports that it expired', async () => {

@@ -48,11 +48,12 @@ describe('push registration', () => {
 
 describe('a wake', () => {
   it('fetches, notifies, sends the receipt and disconnects', async () => {
-    const { environment, sender, recipientId, notifier } = await createNotifiedRecipient();
+    const { environment, sender, recipient, recipientId, notifier } =
+      await createNotifiedRecipient();
 
     expect(notifier.isShowing).toBe(true);
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
-    expect(environment.relay.hasSocket(recipientId)).toBe(false);
+    expect(environment.relay.hasSocket(recipient.deviceId)).toBe(false);
   });
 
   it('works in a process that has just started in the background', async () => {
@@ -78,12 +79,12 @@ describe('a wake', () => {
 
     await recipient.platform.push.fireWake();
 
-    expect(environment.relay.getEnvelopes(recipientId)).toEqual([]);
+    expect(environment.relay.getEnvelopes(recipient.deviceId)).toEqual([]);
     expect(showNewMessage).not.toHaveBeenCalled();
   });
 
   it('ends and disconnects when the relay does not answer', async () => {
-    const { environment, recipient, recipientId } = await createConversation();
+    const { environment, recipient } = await createConversation();
     await setAppState(environment, recipient, 'background');
     environment.relay.injectFault({ operation: 'envelope:pull', effect: 'stall' });
 
@@ -91,7 +92,7 @@ describe('a wake', () => {
     await environment.advance(MINUTE_MS / 2);
     await wake;
 
-    expect(environment.relay.hasSocket(recipientId)).toBe(false);
+    expect(environment.relay.hasSocket(recipient.deviceId)).toBe(false);
   });
 });
 

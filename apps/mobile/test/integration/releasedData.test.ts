@@ -1,14 +1,19 @@
 import { SECOND_MS } from '../../src/model/timer';
 import type { TestDevice } from '../createTestDevice';
-import conversations from '../fixtures/released/ownerConversations.json';
+import releasedConversations from '../fixtures/released/ownerConversations.json';
 import scenario from '../fixtures/released/scenario.json';
 import { restoreDevice, restoreRelay, type ReleasedDevice } from '../restoreReleasedData';
 import type { TestEnvironment } from '../testEnvironment';
 import { readOpenedFile } from './mediaActions';
 
+/** The release used "connection" in the names that now use "pairing". */
+const conversations: typeof releasedConversations = JSON.parse(
+  JSON.stringify(releasedConversations).replaceAll('"connectionExpir', '"pairingExpir'),
+);
+
 async function findContactId(device: TestDevice, nickname: string): Promise<string | undefined> {
   const contacts = await device.services.contacts.listContacts();
-  return contacts.find((contact) => contact.nickname === nickname)?.deviceId;
+  return contacts.find((contact) => contact.nickname === nickname)?.id;
 }
 
 /** `label` is the message's text or file name. */

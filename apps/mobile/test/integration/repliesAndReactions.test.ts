@@ -65,7 +65,7 @@ describe('reactions', () => {
     await recipient.services.messages.setReaction({ contactId: senderId, id }, null);
     await environment.settle();
 
-    reverseQueue(environment, senderId);
+    reverseQueue(environment, sender.deviceId);
     await environment.setOnline(sender, true);
 
     expect(await sender.listMessages(recipientId)).toMatchObject([{ peerReaction: null }]);

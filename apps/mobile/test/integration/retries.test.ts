@@ -49,13 +49,15 @@ describe('retries', () => {
   });
 
   it('does not let a new message overtake one that waits for a retry', async () => {
-    const { environment, sender, recipientId } = await createConversation();
+    const { environment, sender, recipient, recipientId } = await createConversation();
     environment.relay.injectFault({ ...REFUSE_SENDS, count: 1 });
     const first = await environment.sendText(sender, recipientId, 'one');
 
     const second = await environment.sendText(sender, recipientId, 'two');
 
-    const envelopes = environment.relay.acceptedEnvelopes.filter(({ to }) => to === recipientId);
+    const envelopes = environment.relay.acceptedEnvelopes.filter(
+      ({ to }) => to === recipient.deviceId,
+    );
     expect(envelopes.map(({ sentAt }) => sentAt)).toEqual([first.sentAt, second.sentAt]);
   });
 
@@ -74,7 +76,7 @@ describe('retries', () => {
 
   it('keeps a control message through all retries until the next connection', async () => {
     const { environment, sender, recipient, recipientId } = await createConversation();
-    environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: recipientId });
+    environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: recipient.deviceId });
     await environment.sendText(sender, recipientId, 'hello');
     await exhaustRetries(environment);
     environment.relay.clearFaults();

@@ -14,13 +14,16 @@ export class SimulatedUsers {
   /** For each device, the clock changes since it last stored the relay's time. */
   private readonly uncorrectedShiftsMs = [0, 0];
 
-  constructor(private readonly environment: TestEnvironment) {
+  constructor(
+    private readonly environment: TestEnvironment,
+    private readonly contactIds: string[],
+  ) {
     this.deviceIds = environment.devices.map(({ deviceId }) => deviceId);
   }
 
   async sendText(deviceIndex: number, timer: Timer): Promise<void> {
     const { contacts, messages } = this.environment.devices[deviceIndex].services;
-    const contactId = this.deviceIds[1 - deviceIndex];
+    const contactId = this.contactIds[deviceIndex];
     const body = `message ${(this.sendCount += 1)}`;
     await contacts.setTimer(contactId, timer);
     await messages.sendText({ contactId, body, replyToId: null });
@@ -35,7 +38,7 @@ export class SimulatedUsers {
       ({ direction }) => direction === 'in',
     );
     const ids = incoming.map(({ id }) => id);
-    await services.messages.markRead(this.deviceIds[1 - deviceIndex], ids);
+    await services.messages.markRead(this.contactIds[deviceIndex], ids);
     if (platform.appState.getState() === 'active') {
       for (const message of incoming) {
         this.getModel(message).readAt ??= this.environment.clock.getTime();
@@ -92,7 +95,7 @@ export class SimulatedUsers {
 
   async listMessages(deviceIndex: number): Promise<Message[]> {
     const device = this.environment.devices[deviceIndex];
-    const messages = await device.listMessages(this.deviceIds[1 - deviceIndex]);
+    const messages = await device.listMessages(this.contactIds[deviceIndex]);
     return messages.filter(({ kind }) => kind !== 'notice');
   }
 

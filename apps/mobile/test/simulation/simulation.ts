@@ -44,7 +44,10 @@ export class Simulation {
     const initiator = await environment.createDevice({ transport });
     const joiner = await environment.createDevice({ transport });
     await environment.pairDevices(initiator, joiner);
-    this.users = new SimulatedUsers(environment);
+    this.users = new SimulatedUsers(environment, [
+      await initiator.getContactId(joiner),
+      await joiner.getContactId(initiator),
+    ]);
   }
 
   private async runStep({ deviceIndex, action, taskCount }: Step): Promise<void> {

@@ -17,7 +17,7 @@ export function ChatHeader({ contact }: { contact: Contact }): ReactNode {
     <AppBar
       title={contactName}
       subtitle={hasEnded ? 'Not connected' : timerSummary}
-      leading={<Avatar deviceId={contactId} size={36} />}
+      leading={<Avatar deviceId={contact.deviceId} size={36} />}
       trailing={
         <IconButton
           icon={EllipsisVertical}

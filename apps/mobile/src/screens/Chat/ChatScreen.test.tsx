@@ -9,18 +9,20 @@ jest.mock('./bubble/Bubble', () => ({
   Bubble: jest.fn(jest.requireActual('./bubble/Bubble').Bubble),
 }));
 
-let environment, device, peer;
+let environment, device, peer, peerId, ownId;
 
 beforeEach(async () => {
   environment = createTestEnvironment();
   device = await environment.createDevice({ nickname: 'Wren' });
   peer = await environment.createDevice({ nickname: 'Kite' });
   await environment.pairDevices(peer, device);
+  peerId = await device.getContactId(peer);
+  ownId = await peer.getContactId(device);
 });
 
 async function receiveText(body) {
-  await peer.services.messages.sendText({ contactId: device.deviceId, body, replyToId: null });
-  await waitUntil(async () => (await device.listBodies(peer.deviceId)).includes(body));
+  await peer.services.messages.sendText({ contactId: ownId, body, replyToId: null });
+  await waitUntil(async () => (await device.listBodies(peerId)).includes(body));
 }
 
 async function openChat() {
@@ -34,9 +36,9 @@ async function runAccessibilityAction(label, actionName) {
 }
 
 it('re-renders no bubble when a countdown ticks', async () => {
-  await device.services.contacts.setTimer(peer.deviceId, '5m');
+  await device.services.contacts.setTimer(peerId, '5m');
   await device.services.messages.sendText({
-    contactId: peer.deviceId,
+    contactId: peerId,
     body: 'hello',
     replyToId: null,
   });
@@ -59,7 +61,7 @@ it('marks a message on screen as read', async () => {
 });
 
 it('closes the actions sheet when its message expires', async () => {
-  await peer.services.contacts.setTimer(device.deviceId, '5m');
+  await peer.services.contacts.setTimer(ownId, '5m');
   await receiveText('hello');
   await openChat();
   await runAccessibilityAction(/Kite.*: hello/, 'longpress');
@@ -104,12 +106,12 @@ it('turns the microphone off when the pairing ends', async () => {
   await waitFor(() => expect(device.platform.recorder.isRecording).toBe(true));
 
   await act(async () => {
-    await peer.services.contacts.removeContact(device.deviceId);
+    await peer.services.contacts.removeContact(ownId);
     await waitUntil(
       async () => (await device.services.relayData.fetchReport()).connections.count === 0,
     );
     await device.services.messages.sendText({
-      contactId: peer.deviceId,
+      contactId: peerId,
       body: 'hello',
       replyToId: null,
     });
@@ -130,7 +132,7 @@ it('names the limit and disables Send for a message that is too long', async () 
 
 it('asks for an update in place of a message of an unknown kind', async () => {
   await receiveText('hello');
-  const page = await device.services.messages.loadInitialPage(peer.deviceId);
+  const page = await device.services.messages.loadInitialPage(peerId);
   const messages = [{ ...page.messages[0], kind: 'unsupported', body: null }];
   jest.spyOn(device.services.messages, 'loadInitialPage').mockResolvedValue({ ...page, messages });
   jest.spyOn(device.services.messages, 'getMessages').mockResolvedValue(messages);

@@ -26,7 +26,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNod
   return (
     <Screen>
       {contact && (
-        <ConversationProvider contactId={contact.deviceId}>
+        <ConversationProvider contactId={contact.id}>
           <ChatLayout contact={contact} />
         </ConversationProvider>
       )}
@@ -37,7 +37,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNod
 function ChatLayout({ contact }: { contact: Contact }): ReactNode {
   const listRef = useRef<MessageListHandle>(null);
   const [sheet, setSheet] = useState<ChatSheet | null>(null);
-  const { deviceId: contactId, hasEnded, pairingExpiresAt } = contact;
+  const { id: contactId, hasEnded, pairingExpiresAt } = contact;
   const contactName = getContactName(contact);
   usePauseWhenHidden();
 

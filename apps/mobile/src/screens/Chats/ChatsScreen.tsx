@@ -85,7 +85,7 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
     <>
       <FlashList
         data={contacts}
-        keyExtractor={(contact) => contact.deviceId}
+        keyExtractor={(contact) => contact.id}
         renderItem={({ item }) => <ContactRow contact={item} onPress={openChat} />}
         // A chat that moves to the top must come into view instead of hiding above the first row.
         maintainVisibleContentPosition={{ disabled: true }}

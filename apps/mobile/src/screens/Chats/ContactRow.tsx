@@ -30,7 +30,7 @@ export const ContactRow = memo(function ContactRow({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress(contact.deviceId)}
+      onPress={() => onPress(contact.id)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Avatar deviceId={contact.deviceId} />

@@ -36,7 +36,7 @@ export function ContactDetailsScreen({
 
   return (
     <ListScreen title="Contact details" onBack={navigation.goBack}>
-      <IdentityHeader deviceId={contactId} name={getContactName(contact)}>
+      <IdentityHeader deviceId={contact.deviceId} name={getContactName(contact)}>
         {contact.localName !== null && contact.nickname !== null && (
           <Text variant="caption" color="textSecondary" align="center">
             They go by “{isolateBidi(contact.nickname)}”

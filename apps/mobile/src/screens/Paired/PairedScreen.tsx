@@ -49,7 +49,7 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
             <View style={styles.dot} />
             <View style={styles.dot} />
             <View style={styles.dot} />
-            <Avatar deviceId={contactId} size={72} />
+            <Avatar deviceId={contact.deviceId} size={72} />
           </FadeIn>
         )}
         <Heading align="center">

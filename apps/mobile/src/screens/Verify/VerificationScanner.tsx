@@ -2,14 +2,15 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Scanner } from '../../components/Scanner';
 import { useTransientMessage } from '../../components/useTransientMessage';
+import type { Contact } from '../../model/contact';
 import { useContactsStore } from '../../store/hooks';
 
 interface VerificationScannerProps {
-  contactId: string;
+  contact: Contact;
   onResult: (result: 'verified' | 'mismatch') => void;
 }
 
-export function VerificationScanner({ contactId, onResult }: VerificationScannerProps): ReactNode {
+export function VerificationScanner({ contact, onResult }: VerificationScannerProps): ReactNode {
   const verifyScan = useContactsStore((state) => state.verifyScan);
   const [error, showError] = useTransientMessage();
   const isCheckingRef = useRef(false);
@@ -18,7 +19,7 @@ export function VerificationScanner({ contactId, onResult }: VerificationScanner
     if (isCheckingRef.current) return;
     isCheckingRef.current = true;
     try {
-      const result = await verifyScan(contactId, payload);
+      const result = await verifyScan(contact, payload);
       if (result === 'notVerificationCode') showError('Not a verification code');
       else onResult(result);
     } catch {

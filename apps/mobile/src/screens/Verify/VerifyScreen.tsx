@@ -53,9 +53,9 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
       <AppBar title={`Verify ${formatNameInSentence(contact)}`} onBack={navigation.goBack} />
       <ScreenBody footer={footer} contentStyle={styles.content}>
         {mode === 'scanning' ? (
-          <VerificationScanner contactId={contactId} onResult={handleResult} />
+          <VerificationScanner contact={contact} onResult={handleResult} />
         ) : (
-          <QrCode payload={getVerificationPayload(contactId)} label="Verification QR code" />
+          <QrCode payload={getVerificationPayload(contact)} label="Verification QR code" />
         )}
         {mode === 'matched' ? (
           <InlineMessage tone="hint" message="The codes match. Now let them scan yours." />

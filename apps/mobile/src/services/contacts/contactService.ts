@@ -27,9 +27,9 @@ export interface ContactService {
   setLocalName(id: string, input: string): Promise<void>;
   setVerified(id: string, isVerified: boolean): Promise<void>;
   /** The content of this device's verification QR code. */
-  getVerificationPayload(id: string): string;
+  getVerificationPayload(contact: Contact): string;
   /** A match sets the verified mark, and a mismatch removes it. */
-  verifyScan(id: string, payload: string): Promise<VerificationResult>;
+  verifyScan(contact: Contact, payload: string): Promise<VerificationResult>;
   /** Has no effect if the pairing already ends sooner. */
   setPairingLifetime(id: string, lifetime: PairingLifetime): Promise<void>;
   removeContact(id: string): Promise<void>;
@@ -54,11 +54,11 @@ export function createContactService({
         updateContact(transaction, id, 'localName', parseNickname(input)),
       ),
     setVerified,
-    getVerificationPayload: (id) => createVerificationPayload(deviceId, id),
+    getVerificationPayload: (contact) => createVerificationPayload(deviceId, contact.deviceId),
 
-    async verifyScan(id, payload) {
-      const result = checkVerificationPayload(payload, deviceId, id);
-      if (result !== 'notVerificationCode') await setVerified(id, result === 'verified');
+    async verifyScan(contact, payload) {
+      const result = checkVerificationPayload(payload, deviceId, contact.deviceId);
+      if (result !== 'notVerificationCode') await setVerified(contact.id, result === 'verified');
       return result;
     },
 

@@ -16,6 +16,6 @@ export async function removeContact(
     const envelope = await sealEntry(transaction, sessions, deviceId, entry);
     if (!envelope) await deleteOutboxEntry(transaction, entry.position);
   }
-  await deleteContact(transaction, contactId);
   await insertPendingUnpair(transaction, contactId);
+  await deleteContact(transaction, contactId);
 }

@@ -2,7 +2,7 @@ import type { Envelope } from '../../api/types';
 import { openEnvelope } from '../../crypto/envelope';
 import { DecryptionError } from '../../crypto/errors';
 import { canEncrypt } from '../../crypto/session';
-import { findContactSettings, updateContact } from '../../db/contactRepository';
+import { findSettingsByDevice, updateContact } from '../../db/contactRepository';
 import { recordQuoteChanges } from '../../db/messageRepository';
 import { activateSession } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
@@ -24,10 +24,12 @@ export class InboxBatch {
 
   /** Returns false, and changes nothing, if the sender is unknown or decryption fails. */
   async applyEnvelope(envelope: Envelope): Promise<boolean> {
-    const plaintext = await this.decrypt(envelope);
+    const contact = await findSettingsByDevice(this.transaction, envelope.from);
+    if (!contact) return false;
+    const contactId = contact.id;
+    const plaintext = await this.decrypt(contactId, envelope);
     if (!plaintext) return false;
 
-    const contactId = envelope.from;
     const payload = parsePayload(plaintext);
     if (payload?.type === 'control') {
       await applyControl(this.transaction, contactId, payload);
@@ -51,16 +53,15 @@ export class InboxBatch {
     return newMessages;
   }
 
-  private async decrypt(envelope: Envelope): Promise<Uint8Array | null> {
+  private async decrypt(contactId: string, envelope: Envelope): Promise<Uint8Array | null> {
     const { transaction, sessions } = this;
-    const contact = await findContactSettings(transaction, envelope.from);
-    const session = contact && (await sessions.get(envelope.from));
+    const session = await sessions.get(contactId);
     if (!session) return null;
     try {
       const opened = openEnvelope(session, envelope, transaction.now);
-      sessions.set(envelope.from, opened.session);
+      sessions.set(contactId, opened.session);
       // The initiator's own messages wait for the first frame.
-      if (!canEncrypt(session)) await activateSession(transaction, envelope.from);
+      if (!canEncrypt(session)) await activateSession(transaction, contactId);
       return opened.plaintext;
     } catch (error) {
       if (error instanceof DecryptionError) return null;

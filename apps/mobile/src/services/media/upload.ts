@@ -1,4 +1,5 @@
 import { hasRelayErrorCode } from '../../api/relayError';
+import { findPeerDeviceId } from '../../db/contactRepository';
 import { setNextFragmentIndex, setTransferError } from '../../db/mediaRepository';
 import { setOutgoingStatus } from '../../db/messageRepository';
 import type { Media } from '../../model/media';
@@ -13,6 +14,9 @@ async function uploadMissingFragments(
   { id: mediaId, fragmentCount, nextFragmentIndex }: Media,
   signal: AbortSignal,
 ): Promise<void> {
+  const to = await database.read((reader) => findPeerDeviceId(reader, key.contactId));
+  if (to === null) return;
+
   const uploadFrom = (startIndex: number): Promise<void> =>
     transferFragments({
       startIndex,
@@ -23,7 +27,7 @@ async function uploadMissingFragments(
           http.uploadFragment({
             mediaId,
             index,
-            to: key.contactId,
+            to,
             path: store.getFragmentPath(mediaId, index),
             signal: requestSignal,
           }),

@@ -3,6 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { Envelope } from '../../api/types';
 import { sealEnvelope } from '../../crypto/envelope';
 import { canEncrypt } from '../../crypto/session';
+import { findPeerDeviceId } from '../../db/contactRepository';
 import { findMediaWithSecrets } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import { saveEnvelope, type OutboxEntry } from '../../db/outboxRepository';
@@ -25,11 +26,12 @@ export async function sealEntry(
 
   const session = await sessions.get(entry.contactId);
   const content = await readContent(transaction, entry);
-  if (!session || !canEncrypt(session) || !content) return null;
+  const peerId = await findPeerDeviceId(transaction, entry.contactId);
+  if (!session || !canEncrypt(session) || !content || !peerId) return null;
 
   const metadata = {
     from: deviceId,
-    to: entry.contactId,
+    to: peerId,
     id: generateUuid(),
     sentAt: content.sentAt,
   };

@@ -4,8 +4,8 @@ import { RelayError } from '../../api/relayError';
 import type { ClaimResponse } from '../../api/types';
 import { createJoinerSession } from '../../crypto/handshake';
 import { deriveDeviceId, type Identity } from '../../crypto/keys';
-import { findContactSettings } from '../../db/contactRepository';
-import { findBundleHash } from '../../db/sessionRepository';
+import { findSettingsByDevice } from '../../db/contactRepository';
+import { findContactIdByBundle } from '../../db/sessionRepository';
 import { decodeBase64, encodeBase64 } from '../../model/encoding';
 import { PairingError, type Invitation } from '../../model/pairingCode';
 import type { ServiceContext } from '../context';
@@ -34,13 +34,13 @@ export async function claimCode(
     const isPaired = error instanceof RelayError && error.code === 'already_paired';
     if (!isPaired || error.deviceId === null) throw error;
 
-    const contactId = error.deviceId;
-    assertInvitedBy(invitation, contactId);
-    const contact = await database.read((reader) => findContactSettings(reader, contactId));
-    if (contact && !contact.hasEnded) return { contactId, wasAlreadyPaired: true };
+    const { deviceId } = error;
+    assertInvitedBy(invitation, deviceId);
+    const contact = await database.read((reader) => findSettingsByDevice(reader, deviceId));
+    if (contact && !contact.hasEnded) return { contactId: contact.id, wasAlreadyPaired: true };
 
     // The relay holds a pairing for which this device has no usable session.
-    await http.deletePairing(contactId);
+    await http.deletePairing(deviceId);
     return storeInitiator(context, identity, invitation, await sendClaim());
   }
 }
@@ -56,25 +56,26 @@ async function storeInitiator(
   initiator: ClaimResponse,
 ): Promise<ClaimResult> {
   const publicKey = decodeBase64(initiator.publicKey);
-  const contactId = deriveDeviceId(publicKey);
-  assertInvitedBy(invitation, contactId);
+  const deviceId = deriveDeviceId(publicKey);
+  assertInvitedBy(invitation, deviceId);
 
   const prekeyBundle = decodeBase64(initiator.prekeyBundle);
   const bundleHash = sha256(prekeyBundle);
-  if (bundleHash === (await database.read((reader) => findBundleHash(reader, contactId)))) {
-    return { contactId, wasAlreadyPaired: true };
-  }
+  const pairedId = await database.read((reader) =>
+    findContactIdByBundle(reader, deviceId, bundleHash),
+  );
+  if (pairedId !== null) return { contactId: pairedId, wasAlreadyPaired: true };
 
   const signingKey = decodeBase64(initiator.signingKey);
   const session = createJoinerSession(identity, { publicKey, signingKey, prekeyBundle });
-  await database.write(async (transaction) => {
-    await storePairing(transaction, identity, {
+  return database.write(async (transaction) => {
+    const contactId = await storePairing(transaction, identity, {
       peerPublicKey: publicKey,
       peerNickname: initiator.nickname,
       session,
       bundleHash,
     });
     await enqueueControl(transaction, contactId, { kind: 'sessionInit' });
+    return { contactId, wasAlreadyPaired: false };
   });
-  return { contactId, wasAlreadyPaired: false };
 }

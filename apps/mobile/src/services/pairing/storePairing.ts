@@ -1,8 +1,15 @@
+import { v4 as generateUuid } from 'uuid';
+
 import { computeSafetyFingerprint, deriveDeviceId, type Identity } from '../../crypto/keys';
 import type { Session } from '../../crypto/session';
-import { deleteContact, findContactSettings, upsertContact } from '../../db/contactRepository';
+import {
+  deleteContact,
+  findContactIdByDevice,
+  findSettingsByDevice,
+  upsertContact,
+} from '../../db/contactRepository';
 import { listPendingMessages } from '../../db/messageQueries';
-import { discardEnvelopes } from '../../db/outboxRepository';
+import { deleteContactEntries, discardEnvelopes } from '../../db/outboxRepository';
 import { deletePendingUnpair } from '../../db/pairingRepository';
 import { setBundleHash } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
@@ -24,14 +31,15 @@ export async function storePairing(
   identity: Identity,
   pairing: Pairing,
 ): Promise<string> {
-  const contactId = deriveDeviceId(pairing.peerPublicKey);
-  const previous = await findContactSettings(transaction, contactId);
-  // An expired pairing that has not been swept yet must not pass its deadline on.
-  if (!previous) await deleteContact(transaction, contactId);
-  await deletePendingUnpair(transaction, contactId);
+  const deviceId = deriveDeviceId(pairing.peerPublicKey);
+  const previous = await findSettingsByDevice(transaction, deviceId);
+  const contactId = previous?.id ?? generateUuid();
+  if (!previous) await deleteExpiredContact(transaction, deviceId);
+  await deletePendingUnpair(transaction, deviceId);
 
   await upsertContact(transaction, {
-    deviceId: contactId,
+    id: contactId,
+    deviceId,
     nickname: sanitizePeerNickname(pairing.peerNickname),
     fingerprint: computeSafetyFingerprint(identity.publicKey, pairing.peerPublicKey),
   });
@@ -39,6 +47,14 @@ export async function storePairing(
   await setBundleHash(transaction, contactId, pairing.bundleHash);
   if (previous) await requeueForNewSession(transaction, contactId, previous.pairingExpiresAt);
   return contactId;
+}
+
+/** An expired pairing that has not been swept yet passes nothing on to a new one. */
+async function deleteExpiredContact(transaction: Transaction, deviceId: string): Promise<void> {
+  const contactId = await findContactIdByDevice(transaction, deviceId);
+  if (contactId === null) return;
+  await deleteContactEntries(transaction, contactId);
+  await deleteContact(transaction, contactId);
 }
 
 async function requeueForNewSession(

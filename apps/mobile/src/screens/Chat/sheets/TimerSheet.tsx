@@ -24,7 +24,7 @@ export function TimerSheet(props: { contact: Contact; onClose: () => void }): Re
       options={OPTIONS}
       selectedValue={contact.defaultTimer}
       onSelect={(timer) =>
-        runAction(setTimer(contact.deviceId, timer), 'Couldn’t change the timer. Try again.')
+        runAction(setTimer(contact.id, timer), 'Couldn’t change the timer. Try again.')
       }
       onClose={onClose}
     />
