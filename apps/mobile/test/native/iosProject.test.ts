@@ -22,6 +22,23 @@ describe('iOS project', () => {
     expect(paths.filter((path) => existsSync(resolveAppPath('ios', path)))).toEqual(paths);
   });
 
+  it('compiles every Swift file', () => {
+    const names = readdirSync(resolveAppPath('ios/Mayfly')).filter((name) => /\.swift$/.test(name));
+
+    expect(listBuildPhasePaths('PBXSourcesBuildPhase').sort()).toEqual(
+      names.map((name) => `Mayfly/${name}`).sort(),
+    );
+  });
+
+  it('names a compiled scene delegate, without which iOS 27 stops the app at launch', () => {
+    const [configuration] =
+      info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const [moduleName, className] = configuration.UISceneDelegateClassName.split('.');
+
+    expect(moduleName).toBe('$(PRODUCT_MODULE_NAME)');
+    expect(listBuildPhasePaths('PBXSourcesBuildPhase')).toContain(`Mayfly/${className}.swift`);
+  });
+
   it('copies the fonts and the privacy manifest into the app', () => {
     expect(listBuildPhasePaths('PBXResourcesBuildPhase')).toEqual(
       expect.arrayContaining(['../assets/fonts', 'Mayfly/PrivacyInfo.xcprivacy']),
