@@ -24,7 +24,7 @@ test('onboarding and pairing have no serious accessibility violation', async ({
   await checkScreen(joiner, 'With nickname');
   await joiner.tap('Enter code');
   await joiner.getField('Pairing code').fill(code);
-  await checkScreen(joiner, 'Or type the code');
+  await checkScreen(joiner, 'Type the code');
   await joiner.tap('Join');
   await checkScreen(joiner, 'Open chat');
 });

@@ -5,7 +5,7 @@ import type { TestDevice } from './createTestDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-const SCANNER_TEST_ID = 'qr-scanner';
+export const SCANNER_TEST_ID = 'qr-scanner';
 
 /** Renders the whole app on the runtime of `device`. */
 export async function renderApp(device: TestDevice) {

@@ -1,23 +1,37 @@
 import jsQR from 'jsqr';
 import type { Image } from 'react-native-nitro-image';
 
-/** jsQR runs on the JavaScript thread, and its time grows with the pixel count. */
-const MAX_SNAPSHOT_DIMENSION = 480;
+/** The side of the centred square that is searched, relative to the snapshot's shorter side. */
+const CROP_RATIO = 0.8;
+
+/**
+ * jsQR runs on the JavaScript thread, and its time grows with the pixel count. This gives about
+ * 5 pixels to each module of a code that fills the viewfinder.
+ */
+export const MAX_SCAN_DIMENSION = 288;
+
+export function decodeQrPixels(
+  pixels: Uint8ClampedArray,
+  width: number,
+  height: number,
+): string | null {
+  return jsQR(pixels, width, height, { inversionAttempts: 'dontInvert' })?.data || null;
+}
 
 /** Returns the payload of a QR code in an Android bitmap, whose pixels are RGBA. Disposes it. */
 export async function decodeQrCode(snapshot: Image): Promise<string | null> {
-  const scale = Math.min(1, MAX_SNAPSHOT_DIMENSION / Math.max(snapshot.width, snapshot.height));
-  let image: Image | undefined;
+  const cropSize = Math.round(CROP_RATIO * Math.min(snapshot.width, snapshot.height));
+  const left = Math.floor((snapshot.width - cropSize) / 2);
+  const top = Math.floor((snapshot.height - cropSize) / 2);
+  const scanSize = Math.min(cropSize, MAX_SCAN_DIMENSION);
+  let croppedImage: Image | undefined;
+  let resizedImage: Image | undefined;
   try {
-    image = await snapshot.resizeAsync(
-      Math.round(snapshot.width * scale),
-      Math.round(snapshot.height * scale),
-    );
-    const { buffer, width, height } = await image.toRawPixelDataAsync();
-    const pixels = new Uint8ClampedArray(buffer);
-    return jsQR(pixels, width, height, { inversionAttempts: 'dontInvert' })?.data || null;
+    croppedImage = await snapshot.cropAsync(left, top, left + cropSize, top + cropSize);
+    resizedImage = await croppedImage.resizeAsync(scanSize, scanSize);
+    const { buffer, width, height } = await resizedImage.toRawPixelDataAsync();
+    return decodeQrPixels(new Uint8ClampedArray(buffer), width, height);
   } finally {
-    image?.dispose();
-    snapshot.dispose();
+    [resizedImage, croppedImage, snapshot].forEach((image) => image?.dispose());
   }
 }

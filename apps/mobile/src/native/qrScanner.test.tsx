@@ -3,30 +3,51 @@ import { render, waitFor } from '@testing-library/react-native';
 import QRCode from 'qrcode';
 import { useObjectOutput } from 'react-native-vision-camera';
 import { AndroidQrScanner } from './AndroidQrScanner';
+import { decodeQrCode } from './decodeQrCode';
 import { IosQrScanner } from './IosQrScanner';
 
 const PAYLOAD = `mayfly://pair?code=K7QM4XWD&id=${'0123456789abcdef'.repeat(4)}`;
+const VIEWFINDER_SIZE_DP = 184;
+const BLACK = 0xff000000;
+const WHITE = 0xffffffff;
 
-/** Returns a 1080 × 1080 snapshot, 60% of whose width shows a QR code. */
-function createSnapshot(size = 1080) {
-  const { modules } = QRCode.create(PAYLOAD);
-  const getModuleIndex = (position) => Math.floor(((position / size - 0.2) / 0.6) * modules.size);
-  const isInCode = (index) => index >= 0 && index < modules.size;
-  return {
-    width: size,
-    height: size,
+let images;
+
+beforeEach(() => {
+  images = [];
+});
+
+/** `isDark` takes coordinates from 0 to 1. */
+function createImage(width, height, isDark) {
+  const image = {
+    width,
+    height,
     dispose: jest.fn(),
-    resizeAsync: async (width) => createSnapshot(width),
-    async toRawPixelDataAsync() {
-      const pixels = Uint32Array.from({ length: size * size }, (_, index) => {
-        const row = getModuleIndex(Math.floor(index / size));
-        const column = getModuleIndex(index % size);
-        const isDark = isInCode(row) && isInCode(column) && modules.get(row, column);
-        return isDark ? 0xff000000 : 0xffffffff;
-      });
-      return { buffer: pixels.buffer, width: size, height: size };
-    },
+    resizeAsync: async (newWidth, newHeight) => createImage(newWidth, newHeight, isDark),
+    cropAsync: async (left, top, right, bottom) =>
+      createImage(right - left, bottom - top, (x, y) =>
+        isDark((left + x * (right - left)) / width, (top + y * (bottom - top)) / height),
+      ),
+    toRawPixelDataAsync: jest.fn(async () => {
+      const pixels = Uint32Array.from({ length: width * height }, (_, index) =>
+        isDark((index % width) / width, Math.floor(index / width) / height) ? BLACK : WHITE,
+      );
+      return { buffer: pixels.buffer, width, height };
+    }),
   };
+  images.push(image);
+  return image;
+}
+
+/** Join's 350 × 320 dp preview, with a code of `codeSizeDp` at the centre of the viewfinder. */
+function createSnapshot(codeSizeDp = VIEWFINDER_SIZE_DP) {
+  const { modules } = QRCode.create(PAYLOAD);
+  const getModuleIndex = (offsetDp) => Math.floor((offsetDp / codeSizeDp + 0.5) * modules.size);
+  const isInCode = (index) => index >= 0 && index < modules.size;
+  return createImage(1050, 960, (x, y) => {
+    const [row, column] = [y * 320 - 145, x * 350 - 175].map(getModuleIndex);
+    return isInCode(row) && isInCode(column) && modules.get(row, column);
+  });
 }
 
 function renderAndroidScanner(takeSnapshot) {
@@ -51,13 +72,24 @@ describe('AndroidQrScanner', () => {
 
     expect(takeSnapshot.mock.calls.length).toBeGreaterThan(1);
   });
+});
 
-  it('disposes the snapshot', async () => {
-    const snapshot = createSnapshot();
+describe('decodeQrCode', () => {
+  it.each([0.6, 1, 1.2])('reads a code %d times as large as the viewfinder', async (scale) => {
+    expect(await decodeQrCode(createSnapshot(scale * VIEWFINDER_SIZE_DP))).toBe(PAYLOAD);
+  });
 
-    await waitForPayload(renderAndroidScanner(async () => snapshot));
+  it('searches fewer than 100,000 pixels on the JavaScript thread', async () => {
+    await decodeQrCode(createSnapshot());
 
-    expect(snapshot.dispose).toHaveBeenCalled();
+    const { width, height } = images.find((image) => image.toRawPixelDataAsync.mock.lastCall);
+    expect(width * height).toBeLessThan(100_000);
+  });
+
+  it('disposes every bitmap', async () => {
+    await decodeQrCode(createSnapshot());
+
+    expect(images.filter((image) => image.dispose.mock.calls.length !== 1)).toEqual([]);
   });
 });
 

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { PRIVATE_INPUT_PROPS } from '../../components/privateInputProps';
 import { Text } from '../../components/Text';
 import { CODE_LENGTH, parseCodeInput } from '../../model/pairingCode';
@@ -13,6 +13,8 @@ const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-ca
 interface CodeInputProps {
   code: string;
   isInvalid: boolean;
+  isFocused: boolean;
+  onFocusChange: (isFocused: boolean) => void;
   onChange: (code: string) => void;
   onSubmit: () => void;
 }
@@ -25,10 +27,23 @@ function readCode(text: string, previousCode: string): string {
 }
 
 /** Draws one cell per character, under a transparent input that takes typing and pasting. */
-export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProps): ReactNode {
+export function CodeInput({
+  code,
+  isInvalid,
+  isFocused,
+  onFocusChange,
+  onChange,
+  onSubmit,
+}: CodeInputProps): ReactNode {
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(code.length, CODE_LENGTH - 1) : null;
+
+  useEffect(() => {
+    // Android's back button hides the keyboard but leaves the input focused.
+    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <View>
       <View aria-hidden style={styles.cells}>
@@ -64,8 +79,8 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
         selectionColor="transparent"
         onChangeText={(text) => onChange(readCode(text, code))}
         onSubmitEditing={onSubmit}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         style={styles.input}
       />
     </View>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
-import { pressButtons, renderApp, scanQrCode } from '../../../test/renderApp';
+import { pressButtons, renderApp, SCANNER_TEST_ID, scanQrCode } from '../../../test/renderApp';
 import { createQrPayload, createShareSentence } from '../../model/pairingCode';
 
 const CLAIM_OPERATION = /claim/;
@@ -43,6 +44,26 @@ it('replaces typed characters with a pasted code', async () => {
   typeCode('ABCk7qm-4xwd');
 
   expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('K7QM4XWD');
+});
+
+it('stops the scanner while the field has focus', async () => {
+  await openJoinScreen();
+  await screen.findByTestId(SCANNER_TEST_ID);
+
+  fireEvent(screen.getByLabelText('Pairing code'), 'focus');
+  expect(screen.queryByTestId(SCANNER_TEST_ID)).toBeNull();
+
+  fireEvent(screen.getByLabelText('Pairing code'), 'blur');
+  expect(screen.getByTestId(SCANNER_TEST_ID)).toBeOnTheScreen();
+});
+
+it('removes the focus when the keyboard is hidden', async () => {
+  await openJoinScreen();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  DeviceEventEmitter.emit('keyboardDidHide', {});
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('hints at an ambiguous character instead of sending the code', async () => {

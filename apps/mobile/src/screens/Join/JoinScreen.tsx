@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -15,7 +14,8 @@ import { useJoinForm } from './useJoinForm';
 
 export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
   const form = useJoinForm(props);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // Android decodes frames on the JavaScript thread, which would delay each keystroke.
+  const [isTyping, setIsTyping] = useState(false);
   return (
     <Screen>
       <AppBar title="Enter code" onBack={props.navigation.goBack} />
@@ -26,17 +26,19 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
         <Scanner
           error={form.scanError}
           cameraOffMessage="Camera off — type the code"
-          isHidden={isKeyboardVisible}
+          isHidden={isTyping}
           onScan={form.handleScan}
           style={styles.scanner}
         />
         <View style={styles.form}>
           <Text variant="label" color="textSecondary">
-            {isKeyboardVisible ? 'Type the code' : 'Or type the code'}
+            {isTyping ? 'Type the code' : 'Or type the code'}
           </Text>
           <CodeInput
             code={form.code}
             isInvalid={form.notice !== null && form.notice.tone !== 'hint'}
+            isFocused={isTyping}
+            onFocusChange={setIsTyping}
             onChange={form.changeCode}
             onSubmit={form.submitCode}
           />
