@@ -14,7 +14,7 @@ const NATIVE_ONLY_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/netinfo',
-  '@react-native-documents/picker',
+  '@react-native-documents/*',
   '@sayem314/react-native-keep-awake',
   'react-native-background-fetch',
   'react-native-compressor',

@@ -8,6 +8,7 @@ type DeviceServices = Pick<
   | 'appState'
   | 'permissions'
   | 'authenticator'
+  | 'screenWakeLock'
   | 'clipboard'
   | 'sharing'
   | 'haptics'
@@ -41,6 +42,9 @@ export function createDeviceServices(
       authenticate: async () => store.getState().authenticationResult,
       unenroll: async () => {},
     },
+
+    // The preview keeps running when the screen turns off.
+    screenWakeLock: { holdDuring: (work) => work() },
 
     clipboard: {
       async writeText(text) {

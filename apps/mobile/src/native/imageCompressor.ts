@@ -62,6 +62,7 @@ export async function compressImage(
 
     // JPEG has no alpha channel, and Android would encode transparent pixels as black. The
     // background keeps its alpha channel because Android's opaque bitmaps have 16-bit colour.
+    // This also converts to sRGB, so the file needs no colour profile. On iOS, see patches/.
     const { width, height } = image;
     const background = await trackImage(Images.createBlankImageAsync(width, height, true, WHITE));
     image = await trackImage(background.renderIntoAsync(image, 0, 0, width, height));

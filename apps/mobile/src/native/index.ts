@@ -28,6 +28,7 @@ import { push } from './push';
 import { createRecorder } from './recorder';
 import { getRelayUrl } from './relayUrl';
 import { screenReader } from './screenReader';
+import { screenWakeLock } from './screenWakeLock';
 import { sharing } from './sharing';
 import { compressVideo, extractVideoFrame } from './videoCompressor';
 import { VideoPlayer } from './VideoPlayer';
@@ -47,6 +48,7 @@ export function createNativePlatform(): Platform {
     appState,
     permissions,
     authenticator,
+    screenWakeLock,
     clipboard,
     sharing,
     haptics,

@@ -3,6 +3,7 @@ import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-k
 import { createSound } from 'react-native-nitro-sound';
 import { createAudioPlayer } from './audioPlayer';
 import { createRecorder } from './recorder';
+import { screenWakeLock } from './screenWakeLock';
 
 const player = createAudioPlayer();
 const recorder = createRecorder();
@@ -39,6 +40,22 @@ describe('screen wake lock', () => {
 
     await expect(recorder.stop()).rejects.toThrow();
 
+    expect(isScreenKeptOn).toBe(false);
+  });
+
+  it('is held until the last of two tasks settles', async () => {
+    await screenWakeLock.holdDuring(async () => {
+      await screenWakeLock.holdDuring(async () => undefined);
+      expect(isScreenKeptOn).toBe(true);
+    });
+
+    expect(isScreenKeptOn).toBe(false);
+  });
+
+  it('is released when a task fails', async () => {
+    const task = screenWakeLock.holdDuring(() => Promise.reject(new Error('Failure')));
+
+    await expect(task).rejects.toThrow('Failure');
     expect(isScreenKeptOn).toBe(false);
   });
 

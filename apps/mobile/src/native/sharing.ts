@@ -1,24 +1,51 @@
-import { Linking } from 'react-native';
+import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
+import { Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { Sharing } from '../platform';
+import { appState } from './appState';
 import { convertPathToUri } from './fileUri';
+
+/** In split screen, a viewer can open without moving the app to the background. */
+const VIEWER_START_TIMEOUT_MS = 3000;
+
+async function openShareSheet(uri: string, mime: string): Promise<void> {
+  await Share.open({ url: uri, type: mime, failOnCancel: false });
+}
+
+/** The app lock allows time for a system prompt only if the app leaves while it is pending. */
+function waitUntilAppLeaves(): Promise<void> {
+  return new Promise((resolve) => {
+    const finishWaiting = (): void => {
+      clearTimeout(timeoutId);
+      unsubscribe();
+      resolve();
+    };
+    const timeoutId = setTimeout(finishWaiting, VIEWER_START_TIMEOUT_MS);
+    const unsubscribe = appState.onChange(finishWaiting);
+    if (appState.getState() !== 'active') finishWaiting();
+  });
+}
+
+/** Android's share sheet lists at most two viewers, so it serves only a type that has none. */
+async function openAndroidViewer(uri: string, mime: string): Promise<void> {
+  try {
+    await viewDocument({ uri, mimeType: mime, grantPermissions: 'read' });
+  } catch (error) {
+    if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) throw error;
+    return openShareSheet(uri, mime);
+  }
+  await waitUntilAppLeaves();
+}
 
 export const sharing: Sharing = {
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
 
-  // The other app sees the temporary file's own name: `filename` applies to base64 input only,
-  // and Android appends it to the path of a file URI.
-  async openFile({ path, mime }) {
-    await Share.open({
-      url: convertPathToUri(path),
-      type: mime,
-      failOnCancel: false,
-      // Android otherwise lists only share targets, which excludes most document viewers.
-      showAppsToView: true,
-    });
-  },
+  // The share sheet of iOS lists every viewer. viewDocument would show the file inside the app
+  // there, in a preview that stays open after the message has expired.
+  openFile: ({ path, mime }) =>
+    (Platform.OS === 'android' ? openAndroidViewer : openShareSheet)(convertPathToUri(path), mime),
 
   async openUrl(url) {
     await Linking.openURL(url);

@@ -44,6 +44,12 @@ export interface Sharing {
   openUrl(url: string): Promise<void>;
 }
 
+/** A screen timeout puts the app in the background, which suspends its work. */
+export interface ScreenWakeLock {
+  /** Keeps the screen on until `work` settles. It never turns the screen on. */
+  holdDuring<Result>(work: () => Promise<Result>): Promise<Result>;
+}
+
 export type HapticPattern = 'selection' | 'impact' | 'success' | 'warning';
 
 export interface Haptics {

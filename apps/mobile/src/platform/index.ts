@@ -6,6 +6,7 @@ import type {
   NetworkMonitor,
   Permissions,
   ScreenReader,
+  ScreenWakeLock,
   Sharing,
 } from './device';
 import type { BackgroundExecution } from './background';
@@ -46,6 +47,7 @@ export interface Platform {
   appState: AppStateMonitor;
   permissions: Permissions;
   authenticator: DeviceAuthenticator;
+  screenWakeLock: ScreenWakeLock;
   clipboard: Clipboard;
   sharing: Sharing;
   haptics: Haptics;

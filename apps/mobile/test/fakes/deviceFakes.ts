@@ -9,6 +9,7 @@ import type {
   PermissionName,
   Permissions,
   PushGateway,
+  ScreenWakeLock,
   Sharing,
 } from '../../src/platform';
 import { FakeBackground } from './fakeBackground';
@@ -114,6 +115,15 @@ class FakeNotifier implements Notifier {
   }
 }
 
+class FakeScreenWakeLock implements ScreenWakeLock {
+  holderCount = 0;
+
+  holdDuring<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.holderCount += 1;
+    return work().finally(() => (this.holderCount -= 1));
+  }
+}
+
 class FakeClipboard implements Clipboard {
   text: string | null = null;
 
@@ -148,6 +158,7 @@ export function createDeviceFakes() {
     appState,
     permissions,
     authenticator: new FakeAuthenticator(),
+    screenWakeLock: new FakeScreenWakeLock(),
     clipboard: new FakeClipboard(),
     sharing: new FakeSharing(),
     haptics: { play: () => undefined },

@@ -46,6 +46,12 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 
+jest.mock('@react-native-documents/viewer', () => ({
+  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
+  isErrorWithCode: (error) => 'code' in error,
+  viewDocument: jest.fn(async () => null),
+}));
+
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
   deactivateKeepAwake: jest.fn(),
