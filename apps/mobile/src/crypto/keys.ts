@@ -10,6 +10,11 @@ import { decodeHex, encodeBase64, encodeHex, encodeUtf8 } from '../model/encodin
 export const KEY_BYTES = 32;
 const FINGERPRINT_LENGTH = 20;
 
+// noble builds tables of base point multiples at the first key derivation and at the first
+// verification. With its default window of 6 bits, each blocks Hermes for about 300 ms.
+const BASE_POINT_WINDOW_BITS = 3;
+ed25519.Point.BASE.precompute(BASE_POINT_WINDOW_BITS);
+
 /** An X25519 key cannot sign, so the device key is an Ed25519 seed that is used in both forms. */
 export interface Identity {
   /** The Ed25519 seed. */

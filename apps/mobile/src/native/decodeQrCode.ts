@@ -1,22 +1,8 @@
-import jsQR from 'jsqr';
 import type { Image } from 'react-native-nitro-image';
+import { decodeQrPixels, MAX_SCAN_DIMENSION } from './decodeQrPixels';
 
 /** The side of the centred square that is searched, relative to the snapshot's shorter side. */
 const CROP_RATIO = 0.8;
-
-/**
- * jsQR runs on the JavaScript thread, and its time grows with the pixel count. This gives about
- * 5 pixels to each module of a code that fills the viewfinder.
- */
-export const MAX_SCAN_DIMENSION = 288;
-
-export function decodeQrPixels(
-  pixels: Uint8ClampedArray,
-  width: number,
-  height: number,
-): string | null {
-  return jsQR(pixels, width, height, { inversionAttempts: 'dontInvert' })?.data || null;
-}
 
 /** Returns the payload of a QR code in an Android bitmap, whose pixels are RGBA. Disposes it. */
 export async function decodeQrCode(snapshot: Image): Promise<string | null> {
