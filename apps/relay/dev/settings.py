@@ -11,4 +11,5 @@ RAISED_ADDRESS_LIMITS: dict[str, Any] = {
     "media_bytes_per_address_per_hour": 10**13,
     "requests_per_address_per_minute": 10**7,
     "max_concurrent_uploads_per_address": 256,
+    "max_handshakes_per_address": 10**5,
 }

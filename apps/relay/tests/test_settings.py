@@ -47,3 +47,25 @@ def test_reads_a_comma_separated_proxy_list(monkeypatch):
     monkeypatch.setenv("TRUSTED_PROXIES", "127.0.0.1, 10.0.0.0/8")
     networks = Settings(**REQUIRED_SETTINGS).trusted_proxies
     assert [str(network) for network in networks] == ["127.0.0.1/32", "10.0.0.0/8"]
+
+
+@pytest.mark.parametrize("prefix", ["hunter", "1234"])
+@pytest.mark.parametrize("delimiter", "/?#@[")
+def test_refuses_an_unescaped_password_without_echoing_it(prefix, delimiter):
+    url = f"postgresql://mayfly:{prefix}{delimiter}qzx@127.0.0.1/mayfly"
+    with pytest.raises(ValidationError, match="percent-encode") as error:
+        Settings(**REQUIRED_SETTINGS | {"database_url": url})
+    assert not any(part in str(error.value) for part in (prefix, "qzx"))
+
+
+@pytest.mark.parametrize(
+    "url",
+    [
+        "postgresql://mayfly:a%2Fb%40c@[::1]:5432/mayfly?sslmode=require",
+        "postgresql:///mayfly?host=/run/postgresql&user=relay@example",
+        "postgresql://127.0.0.1:5432,127.0.0.1:5433/mayfly",
+    ],
+)
+def test_accepts_a_well_formed_database_url(url):
+    settings = Settings(**REQUIRED_SETTINGS | {"database_url": url})
+    assert settings.database_url.get_secret_value() == url

@@ -6,9 +6,9 @@ import tempfile
 import uvicorn
 from pydantic import ValidationError
 
-from mayfly_relay.database import DATABASE_ERRORS
 from mayfly_relay.migrate import upgrade_database
 from mayfly_relay.operations.logs import describe_exception
+from mayfly_relay.operations.startup import MIGRATION_ERRORS, describe_migration_error
 from mayfly_relay.server import build_server_options
 from mayfly_relay.settings import Settings
 
@@ -36,8 +36,8 @@ def main() -> None:
         sys.exit(f"cannot write to FRAGMENT_DIRECTORY: {describe_exception(error)}")
     try:
         upgrade_database(settings.database_url.get_secret_value())
-    except DATABASE_ERRORS as error:
-        sys.exit(f"cannot migrate the database at DATABASE_URL: {describe_exception(error)}")
+    except MIGRATION_ERRORS as error:
+        sys.exit(f"cannot migrate the database at DATABASE_URL: {describe_migration_error(error)}")
     uvicorn.run(
         "mayfly_relay.app:create_production_app",
         factory=True,

@@ -23,7 +23,7 @@ def create_app(relay: Relay) -> FastAPI:
     app.state.relay = relay
     app.include_router(router)
     add_error_handlers(app)
-    app.add_middleware(HttpMiddleware, request_rate=relay.request_rate)
+    app.add_middleware(HttpMiddleware)
     app.add_middleware(SocketGateway, relay=relay)
     return app
 

@@ -55,6 +55,8 @@ HTTP_STATUS = {
     ErrorCode.UNAVAILABLE: 503,
     ErrorCode.STORAGE_FULL: 507,
 }
+# What any route that reads a body can answer.
+BODY_ERRORS = (ErrorCode.REQUEST_TIMEOUT, ErrorCode.PAYLOAD_TOO_LARGE)
 
 
 class ErrorBody(Schema):

@@ -1,5 +1,6 @@
 """What applies to every HTTP request: limits, error bodies, cache control and the access log."""
 
+import asyncio
 import logging
 import time
 from http import HTTPStatus
@@ -14,11 +15,11 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from mayfly_relay.database import DATABASE_ERRORS
 from mayfly_relay.errors import ErrorCode, RelayError
-from mayfly_relay.rate_limits import RateLimiter, get_address_key
 
 logger = logging.getLogger(__name__)
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+BODY_IDLE_TIMEOUT_SECONDS = 15
 ROUTING_ERROR_CODES = {404: ErrorCode.NOT_FOUND, 405: ErrorCode.METHOD_NOT_ALLOWED}
 
 
@@ -63,15 +64,28 @@ def limit_json_body(receive: Receive) -> Receive:
     return receive_within_limit
 
 
+def limit_idle_time(receive: Receive) -> Receive:
+    async def receive_within_timeout() -> Message:
+        try:
+            async with asyncio.timeout(BODY_IDLE_TIMEOUT_SECONDS):
+                return await receive()
+        except TimeoutError:
+            raise RelayError(
+                ErrorCode.REQUEST_TIMEOUT,
+                f"the body stalled for BODY_IDLE_TIMEOUT_SECONDS={BODY_IDLE_TIMEOUT_SECONDS}",
+            ) from None
+
+    return receive_within_timeout
+
+
 def get_route_name(scope: Scope) -> str:
     """The log names the route, because the path holds codes and IDs."""
     return getattr(scope.get("endpoint"), "__name__", "unmatched")
 
 
 class HttpMiddleware:
-    def __init__(self, app: ASGIApp, request_rate: RateLimiter) -> None:
+    def __init__(self, app: ASGIApp) -> None:
         self._app = app
-        self._request_rate = request_rate
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -89,6 +103,7 @@ class HttpMiddleware:
                 logger.debug("%s %d %.1f ms", get_route_name(scope), message["status"], duration_ms)
             await send(message)
 
+        receive = limit_idle_time(receive)
         # Uploads apply their own, larger limit.
         if not scope["path"].startswith("/media/"):
             receive = limit_json_body(receive)
@@ -100,7 +115,6 @@ class HttpMiddleware:
     ) -> RelayError | None:
         """Return the error to answer with, if the application did not answer."""
         try:
-            self._request_rate.consume(get_address_key(scope))
             await self._app(scope, receive, send)
         except RelayError as error:
             return error

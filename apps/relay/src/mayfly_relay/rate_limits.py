@@ -2,7 +2,7 @@
 
 import math
 from collections import Counter
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from ipaddress import IPv6Address, IPv6Network
 
@@ -89,3 +89,29 @@ class ConcurrencyLimiter:
             self._active_counts[key] -= 1
             if not self._active_counts[key]:
                 del self._active_counts[key]
+
+
+class EvictingLimiter:
+    """Allows `limit` entries per key. A further entry closes the oldest.
+
+    Refusing the newest would let one client keep every slot.
+    """
+
+    def __init__(self, limit: int) -> None:
+        self._limit = limit
+        self._close_callbacks: dict[str, list[Callable[[], None]]] = {}
+
+    def add_entry(self, key: str, close: Callable[[], None]) -> None:
+        callbacks = self._close_callbacks.setdefault(key, [])
+        callbacks.append(close)
+        if len(callbacks) > self._limit:
+            close_oldest = callbacks.pop(0)
+            close_oldest()
+
+    def remove_entry(self, key: str, close: Callable[[], None]) -> None:
+        """Does nothing if the entry is already gone."""
+        callbacks = self._close_callbacks.get(key, [])
+        if close in callbacks:
+            callbacks.remove(close)
+        if not callbacks:
+            self._close_callbacks.pop(key, None)

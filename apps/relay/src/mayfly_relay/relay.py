@@ -5,8 +5,9 @@ import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+from mayfly_relay.auth.admission import AdmissionService
 from mayfly_relay.auth.service import AuthService
-from mayfly_relay.clock import MINUTE_MS, Clock
+from mayfly_relay.clock import Clock
 from mayfly_relay.database import Database
 from mayfly_relay.devices.recent_wipes import RecentWipes
 from mayfly_relay.devices.service import DeviceService
@@ -22,7 +23,6 @@ from mayfly_relay.operations.maintenance import Maintenance
 from mayfly_relay.pairing.codes import CodeService
 from mayfly_relay.pairing.service import PairingService
 from mayfly_relay.push.service import PushService
-from mayfly_relay.rate_limits import RateLimiter
 from mayfly_relay.retention.deletion import ChunkedDeleter
 from mayfly_relay.retention.service import RetentionService
 from mayfly_relay.settings import Settings
@@ -39,12 +39,7 @@ class Relay:
         self.storage = storage = FragmentStorage(settings.fragment_directory, clock)
         self.socket_server = create_socket_server()
         self.sockets = SocketRegistry(self.socket_server)
-        self.request_rate = RateLimiter(
-            "REQUESTS_PER_ADDRESS_PER_MINUTE",
-            settings.requests_per_address_per_minute,
-            MINUTE_MS,
-            clock,
-        )
+        self.admission = AdmissionService(settings, clock, database)
 
         deleter = ChunkedDeleter(database, storage)
         recent_wipes = RecentWipes(clock)

@@ -2,6 +2,7 @@
 
 from pathlib import Path
 from typing import Annotated, Literal, Self
+from urllib.parse import urlsplit
 
 from pydantic import (
     Field,
@@ -20,6 +21,16 @@ MIB = 1024 * 1024
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1", "[::1]")
+
+
+def has_unescaped_credentials(url: str) -> bool:
+    """A delimiter in the password splits `url` early, which misplaces the `@` before the host."""
+    try:
+        parts = urlsplit(url)
+    except ValueError:
+        return True
+    first_parameter_name = parts.query.partition("=")[0]
+    return parts.netloc.count("@") > 1 or "@" in parts.path + first_parameter_name + parts.fragment
 
 
 class Settings(BaseSettings):
@@ -54,6 +65,8 @@ class Settings(BaseSettings):
     max_open_codes: PositiveInt = 10
     max_concurrent_uploads: PositiveInt = 256
     max_concurrent_uploads_per_address: PositiveInt = 32
+    max_concurrent_uploads_per_device: PositiveInt = 8
+    max_handshakes_per_address: PositiveInt = 256
 
     envelopes_per_second: PositiveInt = 100
     envelope_burst: PositiveInt = 1000
@@ -64,12 +77,15 @@ class Settings(BaseSettings):
     push_tokens_per_address_per_hour: PositiveInt = 600
     media_bytes_per_address_per_hour: int = Field(default=4096 * MIB, ge=MAX_FRAGMENT_BYTES)
     requests_per_address_per_minute: PositiveInt = 3000
+    requests_per_paired_device_per_minute: PositiveInt = 300
 
     @field_validator("database_url")
     @classmethod
     def check_database_url(cls, url: SecretStr) -> SecretStr:
         if not url.get_secret_value().startswith(("postgresql://", "postgres://")):
             raise ValueError("must start with postgresql://")
+        if has_unescaped_credentials(url.get_secret_value()):
+            raise ValueError("percent-encode / ? # @ [ ] in the user and password: / is %2F")
         return url
 
     @field_validator("relay_secret")

@@ -1,7 +1,9 @@
 import asyncio
+from contextlib import AsyncExitStack
 
 import pytest
 
+from mayfly_relay import middleware
 from mayfly_relay.media.schemas import MAX_FRAGMENT_BYTES
 from tests.support.devices import create_uuid, get_error
 from tests.support.partial_upload import start_upload
@@ -40,7 +42,14 @@ async def test_limits_bytes_per_address_across_devices(sender, recipient):
     assert get_error(await recipient.upload(sender, create_uuid())) == (429, "rate_limited")
 
 
-@pytest.mark.parametrize("name", ["max_concurrent_uploads", "max_concurrent_uploads_per_address"])
+@pytest.mark.parametrize(
+    "name",
+    [
+        "max_concurrent_uploads",
+        "max_concurrent_uploads_per_address",
+        "max_concurrent_uploads_per_device",
+    ],
+)
 async def test_limits_concurrent_uploads(start_relay, name):
     sender, recipient = await (await start_relay(**{name: 1})).create_pair()
     async with start_upload(sender, recipient):
@@ -49,3 +58,21 @@ async def test_limits_concurrent_uploads(start_relay, name):
         "code": "rate_limited",
         "message": f"concurrency exceeds {name.upper()}=1",
     }
+
+
+@pytest.mark.relay_settings(max_concurrent_uploads=9)
+async def test_one_device_cannot_take_every_upload_slot(sender, recipient):
+    async with AsyncExitStack() as stack:
+        for _ in range(8):
+            await stack.enter_async_context(start_upload(sender, recipient, content=b""))
+        assert get_error(await sender.upload(recipient, create_uuid())) == (429, "rate_limited")
+        assert (await recipient.upload(sender, create_uuid())).status_code == 204
+
+
+@pytest.mark.relay_settings(max_concurrent_uploads=1)
+async def test_a_stalled_upload_loses_its_slot(sender, recipient, monkeypatch):
+    monkeypatch.setattr(middleware, "BODY_IDLE_TIMEOUT_SECONDS", 1)
+    async with start_upload(sender, recipient, content=b"") as upload:
+        assert await upload.read_status() == 408
+        monkeypatch.undo()
+        assert (await recipient.upload(sender, create_uuid())).status_code == 204

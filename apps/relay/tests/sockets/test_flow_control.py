@@ -2,7 +2,6 @@ import asyncio
 import json
 
 import pytest
-import websockets
 
 from mayfly_relay import batching
 from mayfly_relay.envelopes.schemas import MAX_CIPHERTEXT_BYTES
@@ -43,13 +42,6 @@ async def test_survives_an_undecodable_packet(sender, recipient, message):
 async def test_accepts_any_origin(initiator):
     socket = await initiator.connect(origin="https://relay.example")
     assert await socket.pull() == []
-
-
-@pytest.mark.relay_settings(requests_per_address_per_minute=1)
-async def test_limits_handshakes_per_address(relay):
-    await (await open_websocket(relay.url)).close()
-    with pytest.raises(websockets.InvalidStatus, match="403"):
-        await open_websocket(relay.url)
 
 
 async def test_a_flooding_device_does_not_get_ahead_of_others(sender, recipient, database):

@@ -3,9 +3,19 @@ import subprocess
 
 import pytest
 
+from dev.databases import replace_database_name
 from dev.processes import RELAY_COMMAND, find_free_port
 from tests.support.partial_upload import start_upload
 from tests.support.waiting import wait_until
+
+
+def get_failure_line(relay_process):
+    result = subprocess.run(
+        RELAY_COMMAND, env=relay_process.build_environment(), capture_output=True, text=True
+    )
+    [line] = result.stderr.splitlines()
+    assert result.returncode == 1
+    return line
 
 
 @pytest.mark.parametrize(
@@ -18,12 +28,29 @@ from tests.support.waiting import wait_until
 )
 def test_refuses_to_start_and_names_the_setting(relay_process, name, value, expected_message):
     relay_process.settings[name] = value.format(port=find_free_port())
-    result = subprocess.run(
-        RELAY_COMMAND, env=relay_process.build_environment(), capture_output=True, text=True
-    )
-    [line] = result.stderr.splitlines()
-    assert result.returncode == 1
-    assert line.startswith(expected_message)
+    assert get_failure_line(relay_process).startswith(expected_message)
+
+
+def test_names_a_missing_database(relay_process, database):
+    relay_process.settings["database_url"] = replace_database_name(database.url, "mayfly_missing")
+    assert get_failure_line(relay_process).endswith('database "mayfly_missing" does not exist')
+
+
+@pytest.mark.parametrize(("name", "value"), [("connect_timeout", "5"), ("sslmode", "always")])
+def test_names_an_unusable_url_parameter(relay_process, database, name, value):
+    separator = "&" if "?" in database.url else "?"
+    relay_process.settings["database_url"] = f"{database.url}{separator}{name}={value}"
+    assert name in get_failure_line(relay_process)
+
+
+@pytest.mark.parametrize(
+    "url", ["postgresql://mayfly:hunter/2@127.0.0.1/mayfly", "postgresql://127.0.0.1:hunter/mayfly"]
+)
+def test_does_not_quote_a_malformed_url(relay_process, url):
+    relay_process.settings["database_url"] = url
+    line = get_failure_line(relay_process)
+    assert "DATABASE_URL" in line
+    assert "hunter" not in line
 
 
 async def test_serves_with_several_workers(relay_process, start_process):

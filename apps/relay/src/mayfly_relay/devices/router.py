@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from mayfly_relay.dependencies import Caller, CurrentRelay, PurgeCaller
 from mayfly_relay.devices.schemas import DeviceReport, WipeRequest
-from mayfly_relay.errors import ErrorCode, describe_authenticated_errors
+from mayfly_relay.errors import BODY_ERRORS, describe_authenticated_errors
 
 router = APIRouter(tags=["device"])
 
@@ -16,7 +16,7 @@ async def get_device(caller: Caller, relay: CurrentRelay) -> DeviceReport:
 @router.delete(
     "/device",
     status_code=204,
-    responses=describe_authenticated_errors(ErrorCode.PAYLOAD_TOO_LARGE),
+    responses=describe_authenticated_errors(*BODY_ERRORS),
     openapi_extra={
         "security": [
             {"X-Device-Id": [], "X-Signing-Key": [], "X-Nonce": [], "X-Signature": []},

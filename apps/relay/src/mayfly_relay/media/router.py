@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query, Request, Response
 
 from mayfly_relay.dependencies import Caller, ClientAddress, CurrentRelay
-from mayfly_relay.errors import ErrorCode, describe_authenticated_errors
+from mayfly_relay.errors import BODY_ERRORS, ErrorCode, describe_authenticated_errors
 from mayfly_relay.media.schemas import MAX_FRAGMENT_INDEX, MediaStatus
 from mayfly_relay.media.uploads import FragmentUpload
 from mayfly_relay.schemas import DeviceId, LowercaseUuid
@@ -23,8 +23,7 @@ router = APIRouter(prefix="/media", tags=["media"])
     responses=describe_authenticated_errors(
         ErrorCode.NOT_PAIRED,
         ErrorCode.MEDIA_NOT_FOUND,
-        ErrorCode.REQUEST_TIMEOUT,
-        ErrorCode.PAYLOAD_TOO_LARGE,
+        *BODY_ERRORS,
         ErrorCode.MEDIA_QUOTA_EXCEEDED,
         ErrorCode.STORAGE_FULL,
     ),

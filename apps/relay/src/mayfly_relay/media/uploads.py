@@ -47,6 +47,9 @@ class UploadService:
             HOUR_MS,
             clock,
         )
+        self._device_concurrency = ConcurrencyLimiter(
+            "MAX_CONCURRENT_UPLOADS_PER_DEVICE", settings.max_concurrent_uploads_per_device
+        )
         self._address_concurrency = ConcurrencyLimiter(
             "MAX_CONCURRENT_UPLOADS_PER_ADDRESS", settings.max_concurrent_uploads_per_address
         )
@@ -57,7 +60,11 @@ class UploadService:
     async def store_fragment(
         self, upload: FragmentUpload, address: str, body: AsyncIterator[bytes]
     ) -> None:
-        with self._address_concurrency.hold_slot(address), self._total_concurrency.hold_slot():
+        with (
+            self._device_concurrency.hold_slot(upload.owner_id),
+            self._address_concurrency.hold_slot(address),
+            self._total_concurrency.hold_slot(),
+        ):
             # Refuse early what the commit would refuse, and hold no lock while the body arrives.
             async with self._database.begin() as session:
                 media = await repository.get_media(session, upload.media_id)

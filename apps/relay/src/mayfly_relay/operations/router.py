@@ -2,7 +2,7 @@ from typing import Literal
 
 from fastapi import APIRouter
 
-from mayfly_relay.dependencies import CurrentRelay
+from mayfly_relay.dependencies import ClientAddress, CurrentRelay
 from mayfly_relay.errors import describe_errors
 from mayfly_relay.schemas import Schema
 
@@ -14,7 +14,8 @@ class HealthStatus(Schema):
 
 
 @router.get("/health", responses=describe_errors(), openapi_extra={"security": []})
-async def get_health(relay: CurrentRelay) -> HealthStatus:
+async def get_health(address: ClientAddress, relay: CurrentRelay) -> HealthStatus:
     """Check the database, the notification listener and the fragment storage."""
+    relay.admission.admit_address(address)
     await relay.health.check_dependencies()
     return HealthStatus(status="ok")

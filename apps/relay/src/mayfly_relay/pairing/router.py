@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 
 from mayfly_relay.dependencies import Caller, ClientAddress, CurrentRelay
-from mayfly_relay.errors import ErrorCode, describe_authenticated_errors
+from mayfly_relay.errors import BODY_ERRORS, ErrorCode, describe_authenticated_errors
 from mayfly_relay.pairing.schemas import (
     ClaimRequest,
     ClaimResponse,
@@ -20,7 +20,7 @@ router = APIRouter(tags=["pairing"])
 @router.post(
     "/codes",
     status_code=201,
-    responses=describe_authenticated_errors(ErrorCode.TOO_MANY_CODES, ErrorCode.PAYLOAD_TOO_LARGE),
+    responses=describe_authenticated_errors(ErrorCode.TOO_MANY_CODES, *BODY_ERRORS),
 )
 async def create_code(
     body: CreateCodeRequest, caller: Caller, address: ClientAddress, relay: CurrentRelay
@@ -36,7 +36,7 @@ async def create_code(
         ErrorCode.ALREADY_PAIRED,
         ErrorCode.CODE_NOT_FOUND,
         ErrorCode.CODE_ALREADY_USED,
-        ErrorCode.PAYLOAD_TOO_LARGE,
+        *BODY_ERRORS,
     ),
 )
 async def claim_code(

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from mayfly_relay.dependencies import Caller, ClientAddress, CurrentRelay
-from mayfly_relay.errors import ErrorCode, describe_authenticated_errors
+from mayfly_relay.errors import BODY_ERRORS, describe_authenticated_errors
 from mayfly_relay.push.schemas import PushTokenRequest
 
 router = APIRouter(tags=["device"])
@@ -10,7 +10,7 @@ router = APIRouter(tags=["device"])
 @router.put(
     "/device/push-token",
     status_code=204,
-    responses=describe_authenticated_errors(ErrorCode.PAYLOAD_TOO_LARGE),
+    responses=describe_authenticated_errors(*BODY_ERRORS),
 )
 async def register_push_token(
     body: PushTokenRequest, caller: Caller, address: ClientAddress, relay: CurrentRelay

@@ -7,10 +7,12 @@ from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from mayfly_relay.auth.schemas import ConnectErrorData
+from mayfly_relay.auth.service import Device
 from mayfly_relay.batching import BatchUnavailableError
+from mayfly_relay.database import DATABASE_ERRORS
 from mayfly_relay.envelopes.events import EVENT_HANDLERS, Ack, build_refusal
 from mayfly_relay.envelopes.schemas import RefusalCode
-from mayfly_relay.errors import RelayError
+from mayfly_relay.errors import ErrorCode, RelayError
 from mayfly_relay.rate_limits import get_address_key
 from mayfly_relay.relay import Relay
 from mayfly_relay.sockets.registry import DeviceSocket
@@ -35,39 +37,45 @@ class SocketGateway:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "websocket":
             await self._app(scope, receive, send)
-        elif self._admit_websocket(scope):
+        elif scope["path"].rstrip("/") == SOCKET_PATH:
             transport = scope[TRANSPORT_SCOPE_KEY] = Transport(receive, send)
+            address = get_address_key(scope)
+            self._relay.admission.handshakes.add_entry(address, transport.close)
             try:
                 await self._relay.socket_server.handle_request(
                     scope, transport.receive, transport.send
                 )
             finally:
+                self._relay.admission.handshakes.remove_entry(address, transport.close)
                 transport.close()
         else:
             await send({"type": "websocket.close"})
-
-    def _admit_websocket(self, scope: Scope) -> bool:
-        try:
-            self._relay.request_rate.consume(get_address_key(scope))
-        except RelayError:
-            return False
-        return bool(scope["path"].rstrip("/") == SOCKET_PATH)
 
     async def _handle_connect(self, sid: str, *arguments: Any) -> Ack | None:
         if self._relay.sockets.get_socket(sid):
             # Socket.IO also routes a client's event named "connect" here.
             return build_refusal(RefusalCode.INVALID_REQUEST)
         environ, auth = arguments
-        try:
-            device = self._relay.auth.authenticate_device(auth)
-        except RelayError as error:
-            data = ConnectErrorData(code=error.body.code).model_dump()
-            raise HandshakeRefusedError(error.body.message, data) from None
+        address = get_address_key(environ["asgi.scope"])
+        device = await self._authenticate_handshake(address, auth)
         transport: Transport = environ["asgi.scope"][TRANSPORT_SCOPE_KEY]
         transport.mark_authenticated()
+        self._relay.admission.handshakes.remove_entry(address, transport.close)
         self._relay.sockets.add_socket(DeviceSocket(sid, device.device_id, transport))
         self._relay.push.cancel_wakes(device.device_id)
         return None
+
+    async def _authenticate_handshake(self, address: str, auth: object) -> Device:
+        try:
+            device = self._relay.auth.authenticate_device(auth)
+            await self._relay.admission.admit_device(address, device.device_id)
+        except RelayError as error:
+            code, message = error.body.code, error.body.message
+        except DATABASE_ERRORS:
+            code, message = ErrorCode.UNAVAILABLE, "the relay's storage is unavailable"
+        else:
+            return device
+        raise HandshakeRefusedError(message, ConnectErrorData(code=code).model_dump())
 
     async def _handle_disconnect(self, sid: str, reason: object = None, *_: object) -> None:
         socket = self._relay.sockets.get_socket(sid)
