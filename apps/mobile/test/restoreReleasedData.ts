@@ -1,8 +1,12 @@
 import { Buffer } from 'node:buffer';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { Database } from '@signalapp/sqlcipher';
+
+import { deriveDatabaseKey, formatSqlCipherKey } from '../src/crypto/keys';
 import { decodeBase64 } from '../src/model/encoding';
 import type { TestDevice } from './createTestDevice';
 import { createTestEnvironment } from './createTestEnvironment';
@@ -20,6 +24,28 @@ interface DeviceStorage {
 
 function readFixture(fileName: string): Buffer {
   return readFileSync(join(__dirname, 'fixtures/released', fileName));
+}
+
+/** The fixtures are stored unencrypted, so that they compress and can be inspected. */
+function encryptDatabase(plaintext: Buffer, privateKey: Uint8Array): Buffer {
+  const directory = mkdtempSync(join(tmpdir(), 'mayfly-released-'));
+  const plaintextPath = join(directory, 'plaintext.db');
+  const encryptedPath = join(directory, 'encrypted.db');
+  writeFileSync(plaintextPath, plaintext);
+  const database = new Database(plaintextPath);
+  try {
+    const key = formatSqlCipherKey(deriveDatabaseKey(privateKey));
+    database.prepare('ATTACH ? AS encrypted KEY ?').run([encryptedPath, key]);
+    database.exec("SELECT sqlcipher_export('encrypted')");
+    // The export copies everything but the version.
+    database.pragma(
+      `encrypted.user_version = ${database.pragma('user_version', { simple: true })}`,
+    );
+    return readFileSync(encryptedPath);
+  } finally {
+    database.close();
+    rmSync(directory, { recursive: true });
+  }
 }
 
 /** The relay of fixtures/released, at the time of the snapshot. */
@@ -45,8 +71,11 @@ export async function restoreDevice(
 
   const { billing, databaseFile, files, keyStore, network, preferences } = device.platform;
   const storage: DeviceStorage = JSON.parse(readFixture(`${name}.json`).toString());
-  await keyStore.writePrivateKey(decodeBase64(storage.privateKey));
-  await databaseFile.save(new Uint8Array(gunzipSync(readFixture(`${name}.sqlite.gz`))));
+  const privateKey = decodeBase64(storage.privateKey);
+  await keyStore.writePrivateKey(privateKey);
+  await databaseFile.save(
+    encryptDatabase(gunzipSync(readFixture(`${name}.sqlite.gz`)), privateKey),
+  );
   preferences.items.clear();
   for (const [key, value] of Object.entries(storage.preferences)) {
     await preferences.setItem(key, value);
