@@ -37,13 +37,8 @@ test('a deletion made offline is confirmed after a restart, once the peer has pe
 test('removing a contact ends the pairing for the peer', async ({
   pair: { initiator, joiner },
 }) => {
-  const unpairResponse = initiator.page.waitForResponse(
-    (response) => response.request().method() === 'DELETE' && response.url().includes('/pairings/'),
-  );
-  await initiator.tap('Chat menu', 'Remove contact');
-  await initiator.confirm(/^Remove/, 'Remove contact');
+  await initiator.removeContact();
   await expect(initiator.getText('No connections yet')).toBeVisible();
-  await unpairResponse;
 
   await joiner.send('Still there?');
 

@@ -109,6 +109,6 @@ test('a message that expires on the relay leaves a notice without its content', 
 
   await advanceClock(5 * MINUTE_MS);
 
-  await expect(initiator.getText('Expired before delivery')).toBeVisible();
+  await expect(initiator.getText('Expired · delivery not confirmed')).toBeVisible();
   await expect(initiator.getBubble('Too late')).toBeHidden();
 });

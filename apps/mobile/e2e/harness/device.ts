@@ -199,6 +199,17 @@ export class Device {
     await this.openChat(contactName);
   }
 
+  /** From the chat to Chats. Waits until the relay has deleted the pairing. */
+  async removeContact(): Promise<void> {
+    const unpairResponse = this.page.waitForResponse(
+      (response) =>
+        response.request().method() === 'DELETE' && response.url().includes('/pairings/'),
+    );
+    await this.tap('Chat menu', 'Remove contact');
+    await this.confirm(/^Remove/, 'Remove contact');
+    await unpairResponse;
+  }
+
   async setTimer(label: string): Promise<void> {
     await this.tap('Disappearing timer:', label);
     await expect(this.getControl(`Disappearing timer: ${label}`)).toBeVisible();

@@ -1,4 +1,4 @@
-import type { Contact } from '../model/contact';
+import { EMPTY_DRAFT, type Contact, type Draft } from '../model/contact';
 import { inList, type SqlParameters } from './namedParameters';
 import type { Reader, Transaction } from './transaction';
 
@@ -15,10 +15,7 @@ const EDITABLE_COLUMNS = {
   isVerified: 'is_verified',
   defaultTimer: 'default_timer',
   lastActivityAt: 'last_activity_at',
-  draft: 'draft',
 } as const;
-
-type EditableFields = Contact & { draft: string };
 
 export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_at > :now)';
 
@@ -102,9 +99,24 @@ export async function hasContacts(reader: Reader): Promise<boolean> {
   return (await reader.selectRow('SELECT 1 FROM contacts LIMIT 1')) !== null;
 }
 
-export async function readDraft(reader: Reader, contactId: string): Promise<string> {
-  const sql = 'SELECT draft FROM contacts WHERE id = :contactId';
-  return (await reader.selectValue<string>(sql, { contactId })) ?? '';
+export async function readDraft(reader: Reader, contactId: string): Promise<Draft> {
+  const draft = await reader.selectRow<Draft>(
+    'SELECT draft AS text, draft_reply_to_id AS replyToId FROM contacts WHERE id = :contactId',
+    { contactId },
+  );
+  return draft ?? EMPTY_DRAFT;
+}
+
+export async function writeDraft(
+  transaction: Transaction,
+  contactId: string,
+  draft: Draft,
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE contacts SET draft = :text, draft_reply_to_id = :replyToId WHERE id = :contactId',
+    { ...draft, contactId },
+  );
+  transaction.changes.recordContact('contactSaved', contactId);
 }
 
 /** Pairing again keeps the conversation, the local name and any pairing deadline. */
@@ -126,7 +138,7 @@ export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>
   transaction: Transaction,
   contactId: string,
   field: Field,
-  value: EditableFields[Field],
+  value: Contact[Field],
 ): Promise<void> {
   await transaction.execute(
     `UPDATE contacts SET ${EDITABLE_COLUMNS[field]} = :value WHERE id = :contactId`,

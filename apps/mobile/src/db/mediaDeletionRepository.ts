@@ -1,15 +1,30 @@
+import type { MessageKey } from '../model/message';
 import { inList } from './namedParameters';
 import type { Reader, Transaction } from './transaction';
+
+export interface RelayDeletion {
+  mediaId: string;
+  dueAt: number;
+  /** The upload was interrupted, so a fragment may still reach the relay after the deletion. */
+  mayReceiveFragments: boolean;
+}
+
+type RelayDeletionRow = Omit<RelayDeletion, 'mayReceiveFragments'> & {
+  mayReceiveFragments: number;
+};
 
 export function listLocalDeletions(reader: Reader): Promise<string[]> {
   return reader.selectValues('SELECT media_id FROM media_deletions WHERE has_local_files');
 }
 
-/** Local deletion comes first because it stops the upload, which would recreate the relay's copy. */
-export function listRelayDeletions(reader: Reader): Promise<string[]> {
-  return reader.selectValues(
-    'SELECT media_id FROM media_deletions WHERE has_relay_copy AND NOT has_local_files',
+/** The earliest. Local deletion comes first, because it stops the upload. */
+export async function findNextRelayDeletion(reader: Reader): Promise<RelayDeletion | null> {
+  const row = await reader.selectRow<RelayDeletionRow>(
+    `SELECT media_id AS mediaId, relay_due_at AS dueAt, may_receive_fragments AS mayReceiveFragments
+     FROM media_deletions WHERE has_relay_copy AND NOT has_local_files
+     ORDER BY relay_due_at LIMIT 1`,
   );
+  return row && { ...row, mayReceiveFragments: row.mayReceiveFragments === 1 };
 }
 
 export async function completeDeletions(
@@ -23,5 +38,33 @@ export async function completeDeletions(
   );
   await transaction.execute(
     'DELETE FROM media_deletions WHERE NOT has_local_files AND NOT has_relay_copy',
+  );
+}
+
+/** Leaves one last request, at `dueAt`. */
+export function repeatRelayDeletion(
+  transaction: Transaction,
+  mediaId: string,
+  dueAt: number,
+): Promise<void> {
+  return transaction.execute(
+    `UPDATE media_deletions SET relay_due_at = :dueAt, may_receive_fragments = 0
+     WHERE media_id = :mediaId`,
+    { mediaId, dueAt },
+  );
+}
+
+/**
+ * Call it before deleting an outgoing message that the relay has accepted. The peer can then still
+ * download its file, until the message would have expired.
+ */
+export function deferRelayDeletion(transaction: Transaction, key: MessageKey): Promise<void> {
+  return transaction.execute(
+    `INSERT OR IGNORE INTO media_deletions (media_id, has_local_files, has_relay_copy, relay_due_at)
+     SELECT media.id, 0, 1, m.expires_at
+     FROM media JOIN messages m ON m.contact_id = media.contact_id AND m.id = media.message_id
+     WHERE m.contact_id = :contactId AND m.id = :id AND media.state = 'uploaded'
+       AND media.needs_relay_deletion AND m.status IN ('sent', 'delivered')`,
+    { ...key },
   );
 }

@@ -105,16 +105,17 @@ export function listMediaIds(reader: Reader): Promise<string[]> {
 
 export interface Transfer extends MessageKey {
   mediaId: string;
+  state: Extract<MediaState, 'uploading' | 'downloading'>;
 }
 
 /** The uploads and downloads that should be running, oldest first. */
 export function listTransfers(reader: Reader): Promise<Transfer[]> {
   return reader.selectRows(
-    `SELECT media.id AS mediaId, m.contact_id AS contactId, m.id
+    `SELECT media.id AS mediaId, m.contact_id AS contactId, m.id, media.state
      FROM media CROSS JOIN messages m ON m.contact_id = media.contact_id AND m.id = media.message_id
      WHERE media.state IN ('uploading', 'downloading') AND media.transfer_error IS NULL
        AND m.status != 'failed' AND m.expires_at > :now
-     ORDER BY m.sent_at`,
+     ORDER BY m.sent_at, m.sender_seq`,
   );
 }
 
@@ -168,19 +169,10 @@ export async function queueRelayMediaDeletion(
     { mediaId, contactId },
   );
   if (updatedRow === null) return;
-  await transaction.execute('INSERT OR IGNORE INTO media_deletions VALUES (:mediaId, 0, 1)', {
-    mediaId,
-  });
-  transaction.changes.record('mediaDeletionQueued');
-}
-
-/** Lets the peer still download a message that the relay accepted and the sender then deletes. */
-export async function retainRelayCopy(transaction: Transaction, key: MessageKey): Promise<void> {
   await transaction.execute(
-    `UPDATE media SET needs_relay_deletion = 0
-     WHERE ${HAS_MESSAGE_KEY} AND state = 'uploaded' AND EXISTS (
-       SELECT 1 FROM messages m WHERE m.contact_id = media.contact_id AND m.id = media.message_id
-         AND m.status IN ('sent', 'delivered'))`,
-    { ...key },
+    `INSERT OR IGNORE INTO media_deletions (media_id, has_local_files, has_relay_copy)
+     VALUES (:mediaId, 0, 1)`,
+    { mediaId },
   );
+  transaction.changes.record('mediaDeletionQueued');
 }

@@ -165,3 +165,16 @@ export async function setPeerReaction(
     parameters: { reaction, senderSeq },
   });
 }
+
+/** For a pairing that has ended: no request can reach the peer any more. */
+export async function setDeletionsUnconfirmed(
+  transaction: Transaction,
+  contactId: string,
+): Promise<void> {
+  const ids = await transaction.selectValues<string>(
+    `UPDATE messages SET notice = 'deletionUnconfirmed'
+     WHERE contact_id = :contactId AND notice = 'deletionPending' RETURNING id`,
+    { contactId },
+  );
+  transaction.changes.recordMessages('messageSaved', contactId, ids);
+}

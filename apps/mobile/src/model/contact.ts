@@ -25,6 +25,13 @@ export interface Contact {
   hasDraft: boolean;
 }
 
+export interface Draft {
+  text: string;
+  replyToId: string | null;
+}
+
+export const EMPTY_DRAFT: Draft = { text: '', replyToId: null };
+
 export function getDeviceFingerprint(deviceId: string): string {
   return deviceId.slice(0, 20);
 }

@@ -14,7 +14,12 @@ export type MessageStatus = 'pending' | 'sent' | 'delivered' | 'read' | 'failed'
 export type MessageKind = 'text' | MediaKind | 'unsupported' | 'notice';
 
 export type NoticeKind =
-  'expiredBeforeDelivery' | 'deletionPending' | 'deletionConfirmed' | 'pairingExpirySet';
+  | 'deliveryUnconfirmed'
+  | 'deletionPending'
+  | 'deletionConfirmed'
+  | 'deletionUnconfirmed'
+  | 'updateRequired'
+  | 'pairingExpirySet';
 
 /** The peer chooses its message IDs, so an ID is unique only within one conversation. */
 export interface MessageKey {

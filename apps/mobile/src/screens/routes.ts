@@ -6,7 +6,8 @@ import type { PickedFile } from '../platform';
 
 /** A route with a `contactId` parameter is removed from the stack when its contact is deleted. */
 export type RouteParams = {
-  Chats: undefined;
+  /** `expiredContactId`: the contact whose expiry has just closed the user's screen. */
+  Chats: { expiredContactId?: string } | undefined;
   Pair: undefined;
   ShowCode: { nickname: string | null };
   Join: { nickname: string | null };

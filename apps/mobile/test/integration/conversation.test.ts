@@ -45,16 +45,16 @@ describe('composing', () => {
 
   it('keeps a draft across a restart', async () => {
     const { sender, recipientId } = await createConversation();
-    await sender.services.contacts.saveDraft(recipientId, 'unfinished ');
+    await sender.services.contacts.saveDraft(recipientId, { text: 'unfinished ', replyToId: null });
 
     await sender.restart();
 
-    expect(await sender.services.contacts.getDraft(recipientId)).toBe('unfinished ');
+    expect((await sender.services.contacts.getDraft(recipientId)).text).toBe('unfinished ');
   });
 
   it('clears the draft when a text is sent', async () => {
     const { environment, sender, recipientId } = await createConversation();
-    await sender.services.contacts.saveDraft(recipientId, 'hello');
+    await sender.services.contacts.saveDraft(recipientId, { text: 'hello', replyToId: null });
 
     await environment.sendText(sender, recipientId, 'hello');
 

@@ -24,6 +24,37 @@ describe('deletion', () => {
     expect(await recipient.listBodies(senderId)).toEqual([]);
   });
 
+  it.each([true, false])('reports wasPending=%s for Delete for me', async (wasPending) => {
+    const { environment, sender, recipientId } = await createConversation();
+    await environment.setOnline(sender, !wasPending);
+    const message = await environment.sendText(sender, recipientId, 'hello');
+
+    expect(await sender.services.messages.deleteForMe(message)).toEqual({ wasPending });
+  });
+
+  it('stops waiting for a confirmation when the request finds the pairing ended', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    await recipient.services.contacts.removeContact(senderId);
+    await environment.settle();
+
+    await sender.services.messages.deleteForBoth(message);
+    await environment.settle();
+
+    expect(await sender.listBodies(recipientId)).toEqual(['deletionUnconfirmed']);
+  });
+
+  it('does not wait for a confirmation if the pairing is known to have ended', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await recipient.services.contacts.removeContact(senderId);
+    await environment.settle();
+    const message = await environment.sendText(sender, recipientId, 'refused');
+
+    await sender.services.messages.deleteForBoth(message);
+
+    expect(await sender.listBodies(recipientId)).toEqual(['deletionUnconfirmed']);
+  });
+
   it('deletes the peer’s copy with Delete for both', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');

@@ -109,7 +109,7 @@ describe('timers', () => {
     const hasMarker = ({ platform }) =>
       platform.databaseFile.includes(MARKER) ||
       JSON.stringify([...platform.preferences.items]).includes(MARKER);
-    await sender.services.contacts.saveDraft(recipientId, MARKER);
+    await sender.services.contacts.saveDraft(recipientId, { text: MARKER, replyToId: null });
     const { id } = await environment.sendText(sender, recipientId, `${MARKER} `.repeat(500));
     await environment.sendText(recipient, senderId, 'reply', id);
     expect([sender, recipient].map(hasMarker)).toEqual([true, true]);
@@ -154,7 +154,7 @@ describe('expiry before delivery', () => {
     await environment.setOnline(recipient, true);
 
     expect(await sender.listMessages(recipientId)).toMatchObject([
-      { notice: 'expiredBeforeDelivery', body: null },
+      { notice: 'deliveryUnconfirmed', body: null },
     ]);
     expect(await recipient.listBodies(senderId)).toEqual([]);
   });
@@ -166,7 +166,7 @@ describe('expiry before delivery', () => {
     await environment.setOnline(sender, false);
     await environment.setOnline(recipient, true);
     await environment.advance(5 * MINUTE_MS);
-    expect(await sender.listBodies(recipientId)).toEqual(['expiredBeforeDelivery']);
+    expect(await sender.listBodies(recipientId)).toEqual(['deliveryUnconfirmed']);
 
     await environment.setOnline(sender, true);
 

@@ -77,7 +77,7 @@ describe('released data, opened offline', () => {
 
     const draft = await owner.services.contacts.getDraft(await findContactId(owner, 'Peer'));
 
-    expect(draft).toBe('draft');
+    expect(draft).toEqual({ text: 'draft', replyToId: null });
   });
 
   it('opens a downloaded file', async () => {

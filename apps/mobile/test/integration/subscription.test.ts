@@ -97,12 +97,12 @@ describe('after the trial', () => {
   it('refuses to send and keeps the draft', async () => {
     const { environment, sender, recipientId } = await createConversation();
     await environment.advance(TRIAL_DURATION_MS);
-    await sender.services.contacts.saveDraft(recipientId, 'hello');
+    await sender.services.contacts.saveDraft(recipientId, { text: 'hello', replyToId: null });
 
     await expect(environment.sendText(sender, recipientId, 'hello')).rejects.toMatchObject({
       reason: 'subscriptionRequired',
     });
-    expect(await sender.services.contacts.getDraft(recipientId)).toBe('hello');
+    expect((await sender.services.contacts.getDraft(recipientId)).text).toBe('hello');
   });
 
   it('still receives messages and sends receipts', async () => {

@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useCopyText } from '../../components/useCopyText';
+import { useComposerStore } from '../../store/conversation/context';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { useChat } from './chatContext';
+import { ComposerBar } from './composer/ComposerBar';
 
 const TITLE = 'This connection has ended';
 
@@ -15,27 +18,39 @@ const MAX_FOOTER_FONT_SCALE = 1.4;
 export function PairingEndedFooter(): ReactNode {
   const styles = useStyles();
   const { openSheet } = useChat();
+  const draft = useComposerStore((state) => state.draft);
+  const copyText = useCopyText();
   useAnnouncement(TITLE);
   return (
-    <View style={styles.footer}>
-      <Text variant="barTitle" align="center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
-        {TITLE}
-      </Text>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
-      >
-        Your messages no longer reach them. To talk again, you pair again.
-      </Text>
-      <Button
-        variant="outlined"
-        label="Remove contact"
-        style={styles.button}
-        onPress={() => openSheet({ type: 'removeContact' })}
-      />
-    </View>
+    <>
+      {draft.trim() !== '' && (
+        <ComposerBar
+          isError
+          title="Your draft wasn’t sent"
+          actionLabel="Copy it"
+          onAction={() => copyText(draft)}
+        />
+      )}
+      <View style={styles.footer}>
+        <Text variant="barTitle" align="center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
+          {TITLE}
+        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+        >
+          Your messages no longer reach them. To talk again, you pair again.
+        </Text>
+        <Button
+          variant="outlined"
+          label="Remove contact"
+          style={styles.button}
+          onPress={() => openSheet({ type: 'removeContact' })}
+        />
+      </View>
+    </>
   );
 }
 

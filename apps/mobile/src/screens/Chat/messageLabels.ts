@@ -12,9 +12,11 @@ export const KIND_LABELS: Record<MessageKind, string> = {
 };
 
 export const NOTICE_LABELS: Record<NoticeKind, string> = {
-  expiredBeforeDelivery: 'Expired before delivery',
+  deliveryUnconfirmed: 'Expired · delivery not confirmed',
   deletionPending: 'Waiting for their phone',
   deletionConfirmed: 'Their phone confirmed the deletion',
+  deletionUnconfirmed: 'The connection ended before their phone confirmed the deletion',
+  updateRequired: 'They use a newer Mayfly. Update yours, then ask them to resend',
   pairingExpirySet: 'A countdown started for this connection',
 };
 

@@ -18,11 +18,13 @@ import { useContactsStore } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { ContactRow } from './ContactRow';
+import { PairingExpiredBanner } from './PairingExpiredBanner';
 import { TrialBanner } from './TrialBanner';
 
 type ChatsProps = Pick<ScreenProps<'Chats'>, 'navigation'>;
 
-export function ChatsScreen({ navigation }: ChatsProps): ReactNode {
+export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactNode {
+  const expiredContactId = route.params?.expiredContactId;
   return (
     <Screen hasBottomInset={false}>
       <AppBar
@@ -42,6 +44,7 @@ export function ChatsScreen({ navigation }: ChatsProps): ReactNode {
       />
       <OfflineBanner />
       <TrialBanner onSubscribe={() => navigation.navigate('Paywall')} />
+      {expiredContactId && <PairingExpiredBanner contactId={expiredContactId} />}
       <ContactList navigation={navigation} />
     </Screen>
   );

@@ -16,7 +16,8 @@ it.each([
   ['Ends in 1 hour', { pairingExpiresAt: HOUR_MS }],
   ['Draft', { hasDraft: true, pairingExpiresAt: HOUR_MS }],
   ['Waiting to send', { pendingCount: 1, hasDraft: true }],
-  ['1 message not sent', { failedCount: 1, pendingCount: 1 }],
+  ['Not sent', { failedCount: 1, pendingCount: 1 }],
+  ['Not sent · 2 new messages', { failedCount: 1, unreadCount: 2 }],
   ['Connection ended', { hasEnded: true, failedCount: 1 }],
   ['2 new messages', { unreadCount: 2, hasEnded: true }],
 ])('shows "%s" for %j', (expectedText, fields) => {

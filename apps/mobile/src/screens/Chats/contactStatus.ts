@@ -7,13 +7,12 @@ export function getContactStatus(
   contact: Contact,
   now: number,
 ): { text: string; color: ColorName } {
-  if (contact.unreadCount > 0) {
-    return { text: formatCount(contact.unreadCount, 'new message'), color: 'textPrimary' };
+  const unreadText = contact.unreadCount > 0 && formatCount(contact.unreadCount, 'new message');
+  if (contact.failedCount > 0 && !contact.hasEnded) {
+    return { text: unreadText ? `Not sent · ${unreadText}` : 'Not sent', color: 'textError' };
   }
+  if (unreadText) return { text: unreadText, color: 'textPrimary' };
   if (contact.hasEnded) return { text: 'Connection ended', color: 'textSecondary' };
-  if (contact.failedCount > 0) {
-    return { text: `${formatCount(contact.failedCount, 'message')} not sent`, color: 'textError' };
-  }
   if (contact.pendingCount > 0) return { text: 'Waiting to send', color: 'textSecondary' };
   if (contact.hasDraft) return { text: 'Draft', color: 'textAccent' };
   if (contact.pairingExpiresAt !== null) {

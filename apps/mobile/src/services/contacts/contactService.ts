@@ -4,8 +4,9 @@ import {
   readDraft,
   shortenPairing,
   updateContact,
+  writeDraft,
 } from '../../db/contactRepository';
-import type { Contact } from '../../model/contact';
+import type { Contact, Draft } from '../../model/contact';
 import { parseNickname } from '../../model/nickname';
 import { removeUnprintableCharacters } from '../../model/text';
 import { TIMER_DURATIONS_MS, type PairingLifetime, type Timer } from '../../model/timer';
@@ -33,8 +34,8 @@ export interface ContactService {
   /** Has no effect if the pairing already ends sooner. */
   setPairingLifetime(id: string, lifetime: PairingLifetime): Promise<void>;
   removeContact(id: string): Promise<void>;
-  getDraft(id: string): Promise<string>;
-  saveDraft(id: string, text: string): Promise<void>;
+  getDraft(id: string): Promise<Draft>;
+  saveDraft(id: string, draft: Draft): Promise<void>;
 }
 
 export function createContactService({
@@ -73,9 +74,12 @@ export function createContactService({
     removeContact: (id) =>
       database.write((transaction) => removeContact(transaction, deviceId, id)),
     getDraft: (id) => database.read((reader) => readDraft(reader, id)),
-    saveDraft: (id, text) =>
+    saveDraft: (id, { text, replyToId }) =>
       database.write((transaction) =>
-        updateContact(transaction, id, 'draft', text.trim() && removeUnprintableCharacters(text)),
+        writeDraft(transaction, id, {
+          text: text.trim() && removeUnprintableCharacters(text),
+          replyToId,
+        }),
       ),
   };
 }

@@ -30,3 +30,11 @@ export function waitForEvent(
     signal.addEventListener('abort', settle);
   });
 }
+
+/** Resolves when `promise` settles, and rejects when `signal` aborts. */
+export function waitForPromise(signal: AbortSignal, promise: Promise<unknown>): Promise<void> {
+  return waitForEvent(signal, (listener) => {
+    promise.then(listener, listener);
+    return () => undefined;
+  });
+}

@@ -1,8 +1,11 @@
 import { RelayError } from '../../api/relayError';
+import { FRAGMENT_TIMEOUT_MS } from '../../api/relayHttpClient';
 import {
   completeDeletions,
+  findNextRelayDeletion,
   listLocalDeletions,
-  listRelayDeletions,
+  repeatRelayDeletion,
+  type RelayDeletion,
 } from '../../db/mediaDeletionRepository';
 import { listMediaIds } from '../../db/mediaRepository';
 import { MINUTE_MS } from '../../model/timer';
@@ -11,6 +14,8 @@ import type { MediaContext } from './context';
 import type { TransferManager } from './transferManager';
 
 const RELAY_RETRY_DELAY_MS = MINUTE_MS;
+/** Aborting a PUT does not recall it. After this long, the relay has stored it or timed it out. */
+const LATE_FRAGMENT_DELAY_MS = FRAGMENT_TIMEOUT_MS + MINUTE_MS;
 
 /** Deletes the fragments that `media_deletions` lists. Local deletion never waits for the relay. */
 export class MediaCleanup {
@@ -54,17 +59,28 @@ export class MediaCleanup {
   }
 
   private async deleteRelayFragments(): Promise<void> {
-    const { database, http } = this.context;
     try {
-      for (const mediaId of await database.read(listRelayDeletions)) {
-        await http.deleteMedia(mediaId);
-        await database.write((transaction) =>
-          completeDeletions(transaction, 'has_relay_copy', [mediaId]),
-        );
+      for (;;) {
+        const { deletion, now } = await this.context.database.read(async (reader) => ({
+          deletion: await findNextRelayDeletion(reader),
+          now: reader.now,
+        }));
+        if (deletion === null) return;
+        if (deletion.dueAt > now) return this.relayTask.requestAfter(deletion.dueAt - now);
+        await this.requestDeletion(deletion);
       }
     } catch (error) {
       if (!(error instanceof RelayError)) throw error;
       this.relayTask.requestAfter(RELAY_RETRY_DELAY_MS);
     }
+  }
+
+  private async requestDeletion({ mediaId, mayReceiveFragments }: RelayDeletion): Promise<void> {
+    await this.context.http.deleteMedia(mediaId);
+    await this.context.database.write((transaction) =>
+      mayReceiveFragments
+        ? repeatRelayDeletion(transaction, mediaId, transaction.now + LATE_FRAGMENT_DELAY_MS)
+        : completeDeletions(transaction, 'has_relay_copy', [mediaId]),
+    );
   }
 }

@@ -5,7 +5,7 @@ import { RETRY_DELAYS_MS } from '../../model/retry';
 import type { Clock, NetworkMonitor } from '../../platform';
 import { throwIfAborted, waitForEvent } from './cancellation';
 
-/** Across all transfers. It exceeds one transfer's window, so a small file passes a stalled one. */
+/** Across all transfers. It exceeds one transfer's window, so a stalled file does not stop the rest. */
 const MAX_CONCURRENT_REQUESTS = 4;
 
 type Request<Result> = (signal: AbortSignal) => Promise<Result>;

@@ -3,6 +3,7 @@ import {
   listInterruptedDownloads,
   listTransfers,
   setTransferError,
+  type Transfer,
 } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import { deleteMessages } from '../../db/messageRepository';
@@ -16,7 +17,7 @@ import { uploadMedia } from './upload';
 /** The wait before a transfer whose outcome could not be committed runs again. */
 const RESTART_DELAY_MS = 10 * SECOND_MS;
 
-interface RunningTransfer {
+interface RunningTransfer extends Transfer {
   controller: AbortController;
   /** Never rejects. */
   completion: Promise<void>;
@@ -69,15 +70,16 @@ export class TransferManager {
     for (const [mediaId, { controller }] of this.runningByMediaId) {
       if (!expectedIds.has(mediaId)) controller.abort();
     }
-    for (const { mediaId, ...key } of transfers) {
-      if (!this.runningByMediaId.has(mediaId)) this.startTransfer(mediaId, key);
+    for (const transfer of transfers) {
+      if (!this.runningByMediaId.has(transfer.mediaId)) this.startTransfer(transfer);
     }
   }
 
-  private startTransfer(mediaId: string, key: MessageKey): void {
+  private startTransfer(transfer: Transfer): void {
+    const { mediaId, contactId, id } = transfer;
     const { scope } = this.context;
     const controller = new AbortController();
-    const completion = this.runTransfer(key, controller.signal)
+    const completion = this.runTransfer({ contactId, id }, controller.signal)
       .finally(() => this.runningByMediaId.delete(mediaId))
       // The user may have retried it while it was ending.
       .then(this.task.request, (error: unknown) => {
@@ -85,12 +87,21 @@ export class TransferManager {
         scope.reportError(error);
         scope.schedule(RESTART_DELAY_MS, this.task.request);
       });
-    this.runningByMediaId.set(mediaId, { controller, completion });
+    this.runningByMediaId.set(mediaId, { ...transfer, controller, completion });
+  }
+
+  private async waitForRunningUploads(contactId: string): Promise<void> {
+    const uploads = [...this.runningByMediaId.values()].filter(
+      (transfer) => transfer.contactId === contactId && transfer.state === 'uploading',
+    );
+    await Promise.all(uploads.map(({ completion }) => completion));
   }
 
   private async runTransfer(key: MessageKey, signal: AbortSignal): Promise<void> {
+    const earlierUploads = this.waitForRunningUploads(key.contactId);
     const media = await this.context.database.read((reader) => findMediaWithSecrets(reader, key));
-    if (media?.state === 'uploading') await uploadMedia(this.context, key, media, signal);
+    if (media?.state === 'uploading')
+      await uploadMedia(this.context, key, media, earlierUploads, signal);
     if (media?.state === 'downloading') await downloadMedia(this.context, key, media, signal);
   }
 }

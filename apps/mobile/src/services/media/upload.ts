@@ -5,6 +5,7 @@ import { setOutgoingStatus } from '../../db/messageRepository';
 import type { Media } from '../../model/media';
 import type { MessageKey } from '../../model/message';
 import { endPairing } from '../outbox/attemptResults';
+import { waitForPromise } from './cancellation';
 import type { MediaContext } from './context';
 import { transferFragments } from './fragmentWindow';
 
@@ -46,15 +47,20 @@ async function uploadMissingFragments(
   if (stored.fragmentCount < fragmentCount) await uploadFrom(0);
 }
 
-/** Uploads the stored ciphertext and queues the message, or marks the message as failed. */
+/**
+ * Uploads the stored ciphertext and queues the message, or marks the message as failed. The message
+ * is queued only once `earlierUploads` have ended, so that files keep their order.
+ */
 export async function uploadMedia(
   context: MediaContext,
   key: MessageKey,
   media: Media,
+  earlierUploads: Promise<unknown>,
   signal: AbortSignal,
 ): Promise<void> {
   try {
     await uploadMissingFragments(context, key, media, signal);
+    await waitForPromise(signal, earlierUploads);
   } catch (error) {
     if (signal.aborted) return;
     const reason = hasRelayErrorCode(error, 'media_quota_exceeded') ? 'quota' : 'network';

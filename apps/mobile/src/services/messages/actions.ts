@@ -1,5 +1,5 @@
 import { findContactSettings } from '../../db/contactRepository';
-import { retainRelayCopy } from '../../db/mediaRepository';
+import { deferRelayDeletion } from '../../db/mediaDeletionRepository';
 import { findMessage } from '../../db/messageQueries';
 import { deleteMessages, setOwnReaction } from '../../db/messageRepository';
 import type { MessageKey, Reaction } from '../../model/message';
@@ -8,7 +8,8 @@ import { enqueueControl, enqueueReaction } from '../outbox/enqueue';
 import { insertDeletionNotice } from './notices';
 
 export interface MessageActions {
-  deleteForMe(key: MessageKey): Promise<void>;
+  /** `wasPending`: the relay had not accepted the message, and it is not sent again. */
+  deleteForMe(key: MessageKey): Promise<{ wasPending: boolean }>;
   /** For the user's own messages. Leaves a notice that follows the peer's confirmation. */
   deleteForBoth(key: MessageKey): Promise<void>;
   setReaction(key: MessageKey, reaction: Reaction | null): Promise<void>;
@@ -20,8 +21,10 @@ export function createMessageActions({
   return {
     deleteForMe: (key) =>
       database.write(async (transaction) => {
-        await retainRelayCopy(transaction, key);
+        const message = await findMessage(transaction, key);
+        await deferRelayDeletion(transaction, key);
         await deleteMessages(transaction, key.contactId, [key.id]);
+        return { wasPending: message?.status === 'pending' };
       }),
 
     deleteForBoth: (key) =>
@@ -32,9 +35,11 @@ export function createMessageActions({
         await deleteMessages(transaction, contactId, [id]);
 
         const contact = await findContactSettings(transaction, contactId);
-        if (!contact || contact.hasEnded) return;
+        if (!contact) return;
+        if (contact.hasEnded)
+          return insertDeletionNotice(transaction, message, 'deletionUnconfirmed');
         await enqueueControl(transaction, contactId, { kind: 'deleteRequest', targetId: id });
-        await insertDeletionNotice(transaction, message);
+        await insertDeletionNotice(transaction, message, 'deletionPending');
       }),
 
     setReaction: (key, reaction) =>

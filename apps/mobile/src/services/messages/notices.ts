@@ -10,13 +10,16 @@ import { allocateSentAt } from '../outbox/enqueue';
 type MessagePosition = MessageKey & Pick<Message, 'sentAt' | 'senderSeq'>;
 
 const NOTICE_TIMERS: Record<NoticeKind, Timer> = {
-  expiredBeforeDelivery: '1d',
+  deliveryUnconfirmed: '1d',
   deletionPending: '7d',
   deletionConfirmed: '1d',
+  deletionUnconfirmed: '7d',
+  updateRequired: '7d',
   pairingExpirySet: '1d',
 };
 
 const PAIRING_EXPIRY_NOTICE_ID = 'pairingExpiry';
+const UPDATE_NOTICE_ID = 'update';
 const getUndeliveredNoticeId = (messageId: string) => `undelivered:${messageId}`;
 const getDeletionNoticeId = (messageId: string) => `deletion:${messageId}`;
 
@@ -49,7 +52,7 @@ export function insertUndeliveredNotice(
   message: MessagePosition,
 ): Promise<void> {
   const id = getUndeliveredNoticeId(message.id);
-  return replaceNotice(transaction, 'expiredBeforeDelivery', { ...message, id });
+  return replaceNotice(transaction, 'deliveryUnconfirmed', { ...message, id });
 }
 
 export async function deleteUndeliveredNotices(
@@ -63,9 +66,10 @@ export async function deleteUndeliveredNotices(
 export function insertDeletionNotice(
   transaction: Transaction,
   message: MessagePosition,
+  notice: 'deletionPending' | 'deletionUnconfirmed',
 ): Promise<void> {
   const id = getDeletionNoticeId(message.id);
-  return replaceNotice(transaction, 'deletionPending', { ...message, id });
+  return replaceNotice(transaction, notice, { ...message, id });
 }
 
 export async function confirmDeletionNotice(
@@ -73,18 +77,32 @@ export async function confirmDeletionNotice(
   { contactId, id }: MessageKey,
 ): Promise<void> {
   const notice = await findMessage(transaction, { contactId, id: getDeletionNoticeId(id) });
-  if (notice?.notice === 'deletionPending') {
+  if (notice && notice.notice !== 'deletionConfirmed') {
     await replaceNotice(transaction, 'deletionConfirmed', notice);
   }
 }
 
+/** The contact's one notice with this ID moves to the end of the conversation. */
+async function appendNotice(
+  transaction: Transaction,
+  notice: NoticeKind,
+  key: MessageKey,
+  direction: Direction,
+): Promise<void> {
+  const sentAt = await allocateSentAt(transaction, key.contactId);
+  await replaceNotice(transaction, notice, { ...key, sentAt, senderSeq: 0 }, direction);
+}
+
+export function replaceUpdateNotice(transaction: Transaction, contactId: string): Promise<void> {
+  return appendNotice(transaction, 'updateRequired', { contactId, id: UPDATE_NOTICE_ID }, 'in');
+}
+
 /** `direction` tells which side set the deadline. */
-export async function replacePairingExpiryNotice(
+export function replacePairingExpiryNotice(
   transaction: Transaction,
   contactId: string,
   direction: Direction,
 ): Promise<void> {
-  const sentAt = await allocateSentAt(transaction, contactId);
-  const position = { contactId, id: PAIRING_EXPIRY_NOTICE_ID, sentAt, senderSeq: 0 };
-  await replaceNotice(transaction, 'pairingExpirySet', position, direction);
+  const key = { contactId, id: PAIRING_EXPIRY_NOTICE_ID };
+  return appendNotice(transaction, 'pairingExpirySet', key, direction);
 }

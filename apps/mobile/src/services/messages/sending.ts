@@ -1,10 +1,16 @@
 import { v4 as generateUuid } from 'uuid';
 
-import { allocateSenderSeq, findContactSettings, updateContact } from '../../db/contactRepository';
+import {
+  allocateSenderSeq,
+  findContactSettings,
+  updateContact,
+  writeDraft,
+} from '../../db/contactRepository';
 import { insertMedia, setMediaState } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import { insertMessage, setOutgoingStatus, type NewMessage } from '../../db/messageRepository';
 import type { Reader, Transaction } from '../../db/transaction';
+import { EMPTY_DRAFT } from '../../model/contact';
 import { computeExpiresAt, MAX_OUTGOING_LIFETIME_MS } from '../../model/expiry';
 import {
   MAX_CAPTION_LENGTH,
@@ -100,7 +106,7 @@ export function createMessageSending(
         if (body === null) throw new SendError('empty');
         const content = { contactId, kind: 'text' as const, body, replyToId };
         await enqueueMessage(transaction, await insertOutgoingMessage(transaction, content));
-        await updateContact(transaction, contactId, 'draft', '');
+        await writeDraft(transaction, contactId, EMPTY_DRAFT);
       }),
 
     async sendMedia({ contactId, kind, caption, replyToId, media }) {

@@ -1,6 +1,6 @@
 import { markPairingEnded } from '../../db/contactRepository';
 import { listPendingMessages } from '../../db/messageQueries';
-import { setOutgoingStatus } from '../../db/messageRepository';
+import { setDeletionsUnconfirmed, setOutgoingStatus } from '../../db/messageRepository';
 import {
   deleteContactEntries,
   deleteMessageEntries,
@@ -64,5 +64,6 @@ export async function endPairing(transaction: Transaction, contactId: string): P
   const pendingIds = (await listPendingMessages(transaction, contactId)).map(({ id }) => id);
   await setOutgoingStatus(transaction, contactId, pendingIds, 'failed');
   await deleteContactEntries(transaction, contactId);
+  await setDeletionsUnconfirmed(transaction, contactId);
   await markPairingEnded(transaction, contactId);
 }

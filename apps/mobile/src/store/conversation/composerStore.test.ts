@@ -1,6 +1,6 @@
 import { createConversation } from '../../../test/createTestEnvironment';
 import { sendFile } from '../../../test/integration/mediaActions';
-import { DAY_MS } from '../../model/timer';
+import { DAY_MS, SECOND_MS } from '../../model/timer';
 import { createComposerStore } from './composerStore';
 
 async function openComposer() {
@@ -11,9 +11,16 @@ async function openComposer() {
   await environment.settle();
   const readStoredDraft = async () => {
     await environment.settle();
-    return sender.services.contacts.getDraft(recipientId);
+    return (await sender.services.contacts.getDraft(recipientId)).text;
   };
-  return { ...conversation, store, composer: store.getState(), stop, readStoredDraft };
+  const reopen = async () => {
+    stop();
+    const next = createComposerStore(sender.services, sender.platform.appState, recipientId);
+    next.getState().start();
+    await environment.settle();
+    return next.getState();
+  };
+  return { ...conversation, reopen, store, composer: store.getState(), stop, readStoredDraft };
 }
 
 describe('composer store', () => {
@@ -44,6 +51,37 @@ describe('composer store', () => {
 
     expect(store.getState().reply).toBeNull();
   });
+
+  it('keeps the reply target when the chat closes', async () => {
+    const { environment, composer, reopen, sender, recipientId } = await openComposer();
+    const original = await environment.sendText(sender, recipientId, 'original');
+    composer.startReply(original);
+
+    expect((await reopen()).reply).toMatchObject({ id: original.id, quote: { body: 'original' } });
+  });
+
+  it('does not quote a stored reply target that is unread', async () => {
+    const { environment, composer, reopen, recipient, senderId, sender, recipientId } =
+      await openComposer();
+    await environment.sendText(recipient, senderId, 'unread');
+    composer.startReply((await sender.listMessages(recipientId))[0]);
+
+    expect((await reopen()).reply.quote).toMatchObject({ kind: 'text', body: null });
+  });
+
+  it.each(['cancelReply', 'sendDraft'] as const)(
+    'forgets a stored reply target after %s',
+    async (action) => {
+      const { environment, composer, reopen, sender, recipientId } = await openComposer();
+      composer.startReply(await environment.sendText(sender, recipientId, 'original'));
+      composer.setDraft('answer');
+      await environment.advance(SECOND_MS);
+
+      await composer[action]();
+
+      expect((await reopen()).reply).toBeNull();
+    },
+  );
 
   it('sends once on a double tap', async () => {
     const { composer, sender, recipientId } = await openComposer();

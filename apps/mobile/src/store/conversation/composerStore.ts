@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { EMPTY_DRAFT } from '../../model/contact';
 import type { Message, Quote } from '../../model/message';
 import type { AppStateMonitor, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
@@ -25,6 +26,12 @@ export interface ComposerState {
   sendDraft: () => Promise<boolean>;
 }
 
+/** Quoting an unread message would show its text without starting its countdown. */
+function createQuote({ direction, kind, status, body }: Message): Quote {
+  const isQuotable = kind === 'text' && (direction === 'out' || status === 'read');
+  return { direction, kind, body: isQuotable ? body : null };
+}
+
 export function createComposerStore(
   services: Pick<Services, 'events' | 'clock' | 'contacts' | 'messages'>,
   appState: AppStateMonitor,
@@ -38,32 +45,49 @@ export function createComposerStore(
       cancelScheduledSave = null;
     }
 
+    function editDraft(change: Partial<Pick<ComposerState, 'draft' | 'reply'>>): void {
+      set(change);
+      cancelSave();
+      cancelScheduledSave = services.clock.schedule(DRAFT_SAVE_DELAY_MS, saveChangedDraft);
+    }
+
     function saveChangedDraft(): void {
       if (cancelScheduledSave === null) return;
       cancelSave();
+      const { draft: text, reply } = get();
       // After a failed write the draft is still in the composer, and the next edit saves it.
-      services.contacts.saveDraft(contactId, get().draft).catch(() => undefined);
+      services.contacts
+        .saveDraft(contactId, { text, replyToId: reply?.id ?? null })
+        .catch(() => undefined);
     }
 
     async function loadDraft(): Promise<void> {
-      const storedDraft = await services.contacts.getDraft(contactId).catch(() => '');
-      set({ draft: storedDraft + get().draft });
+      const { text, replyToId } = await services.contacts
+        .getDraft(contactId)
+        .catch(() => EMPTY_DRAFT);
+      const storedReply = replyToId === null ? null : await loadReply(replyToId);
+      set({ draft: text + get().draft, reply: get().reply ?? storedReply });
     }
 
-    async function clearQuoteIfDeleted(id: string): Promise<void> {
+    async function loadReply(id: string): Promise<Reply> {
       const [original] = await services.messages.getMessages(contactId, [id]).catch(() => []);
-      if (!original && get().reply?.id === id) set({ reply: { id, quote: null } });
+      return { id, quote: original ? createQuote(original) : null };
+    }
+
+    async function refreshQuote(id: string): Promise<void> {
+      const reply = await loadReply(id);
+      if (get().reply?.id === id) set({ reply });
     }
 
     function handleMessagesChanged(event: { contactId: string; ids: string[] }): void {
       const { reply } = get();
       if (reply && event.contactId === contactId && event.ids.includes(reply.id)) {
-        void clearQuoteIfDeleted(reply.id);
+        void refreshQuote(reply.id);
       }
     }
 
     function handleMediaQueued(event: { contactId: string }): void {
-      if (event.contactId === contactId) set({ reply: null });
+      if (event.contactId === contactId && get().reply) editDraft({ reply: null });
     }
 
     return {
@@ -84,17 +108,10 @@ export function createComposerStore(
         };
       },
 
-      setDraft(draft) {
-        set({ draft });
-        cancelSave();
-        cancelScheduledSave = services.clock.schedule(DRAFT_SAVE_DELAY_MS, saveChangedDraft);
-      },
-
-      startReply({ id, direction, kind, body }) {
-        set({ reply: { id, quote: { direction, kind, body: kind === 'text' ? body : null } } });
-      },
-
-      cancelReply: () => set({ reply: null }),
+      setDraft: (draft) => editDraft({ draft }),
+      startReply: (message) =>
+        editDraft({ reply: { id: message.id, quote: createQuote(message) } }),
+      cancelReply: () => editDraft({ reply: null }),
 
       async sendDraft() {
         const { draft, reply } = get();
@@ -111,10 +128,9 @@ export function createComposerStore(
           });
           return true;
         } catch (error) {
-          get().setDraft(draft + get().draft);
+          editDraft({ draft: draft + get().draft, reply: get().reply ?? reply });
           saveChangedDraft();
-          set({ reply: get().reply ?? reply });
-          if (reply) void clearQuoteIfDeleted(reply.id);
+          if (reply) void refreshQuote(reply.id);
           throw error;
         }
       },

@@ -8,7 +8,7 @@ export interface ConversationActions {
   /** Marks as read those of `visibleMessages` that are read by being seen. */
   markVisible: (visibleMessages: Message[]) => Promise<void>;
   resend: (id: string) => Promise<void>;
-  deleteForMe: (id: string) => Promise<void>;
+  deleteForMe: (id: string) => Promise<{ wasPending: boolean }>;
   deleteForBoth: (id: string) => Promise<void>;
   setReaction: (id: string, reaction: Reaction | null) => Promise<void>;
   cancelTransfer: (id: string) => Promise<void>;

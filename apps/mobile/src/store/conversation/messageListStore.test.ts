@@ -69,7 +69,7 @@ describe('message list store', () => {
     await environment.advance(5 * MINUTE_MS);
     await environment.advance(REMOVAL_ANIMATION_MS);
 
-    expect(listBodies(store)).toEqual(['expiredBeforeDelivery']);
+    expect(listBodies(store)).toEqual(['deliveryUnconfirmed']);
   });
 
   it('prepends older pages until the start of the conversation', async () => {

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -15,9 +16,11 @@ import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { NOTICE_LABELS } from '../messageLabels';
 
 const NOTICE_ICONS: Record<NoticeKind, IconComponent> = {
-  expiredBeforeDelivery: TimerOff,
+  deliveryUnconfirmed: TimerOff,
   deletionPending: Clock,
   deletionConfirmed: CheckCheck,
+  deletionUnconfirmed: CircleAlert,
+  updateRequired: CircleAlert,
   pairingExpirySet: Hourglass,
 };
 

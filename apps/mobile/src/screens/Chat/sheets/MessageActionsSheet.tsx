@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { ActionCard } from '../../../components/Card';
 import { Sheet, useCloseSheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useShowToast } from '../../../components/Toast';
 import { useCopyText } from '../../../components/useCopyText';
 import { useRunAction } from '../../../components/useRunAction';
 import { REACTIONS, type Message, type Reaction } from '../../../model/message';
@@ -17,6 +18,8 @@ import { useChat } from '../chatContext';
 import { getVisibleBody, KIND_LABELS } from '../messageLabels';
 
 const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
+/** A pending message may have reached the relay without an acknowledgment. */
+const PENDING_DELETION_NOTE = 'Stops sending it, unless it has already left your phone';
 
 export function MessageActionsSheet(props: { message: Message; onClose: () => void }): ReactNode {
   const { message, onClose } = props;
@@ -27,6 +30,13 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
   const startReply = useComposerStore((state) => state.startReply);
   const copyText = useCopyText();
   const runAction = useRunAction();
+  const showToast = useShowToast();
+
+  async function deleteOwnCopy(): Promise<void> {
+    const { wasPending } = await deleteForMe(id);
+    if (wasPending) showToast('Deleted. Mayfly stopped sending it.');
+  }
+
   return (
     <Sheet label="Message actions" onClose={onClose}>
       <MessageExcerpt message={message} />
@@ -36,8 +46,9 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
       <ActionCard
         icon={Trash}
         title="Delete for me"
+        description={message.status === 'pending' ? PENDING_DELETION_NOTE : undefined}
         isDestructive
-        onPress={() => runAction(deleteForMe(id), DELETION_FAILURE)}
+        onPress={() => runAction(deleteOwnCopy(), DELETION_FAILURE)}
       />
       {direction === 'out' && !hasEnded && (
         <ActionCard
