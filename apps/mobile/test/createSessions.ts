@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { LargeGapError, skipGapInSteps, type SkippedGap } from '../src/crypto/chainGap';
 import { openEnvelope, sealEnvelope } from '../src/crypto/envelope';
 import {
   createInitiatorSession,
@@ -8,6 +9,7 @@ import {
 } from '../src/crypto/handshake';
 import { createIdentity, generatePrivateKey, type Identity } from '../src/crypto/keys';
 import type { SealedEnvelope } from '../src/crypto/outerLayer';
+import { deriveSendingKey } from '../src/crypto/ratchet';
 import type { ActiveSession, Session } from '../src/crypto/session';
 import { decodeUtf8, encodeUtf8 } from '../src/model/encoding';
 
@@ -29,10 +31,29 @@ export class SessionHolder {
     return result.envelope;
   }
 
-  open(envelope: SealedEnvelope, now = SESSION_START_TIME): string {
-    const result = openEnvelope(this.session, envelope, now);
+  open(envelope: SealedEnvelope, now = SESSION_START_TIME, skippedGaps: SkippedGap[] = []): string {
+    const result = openEnvelope(this.session, envelope, now, skippedGaps);
     this.session = result.session;
     return decodeUtf8(result.plaintext);
+  }
+
+  /** Like `open`, but skips each large gap as the inbox does. */
+  async openAcrossGaps(envelope: SealedEnvelope, skippedGaps: SkippedGap[] = []): Promise<string> {
+    try {
+      return this.open(envelope, SESSION_START_TIME, skippedGaps);
+    } catch (error) {
+      if (!(error instanceof LargeGapError)) throw error;
+      const skipped = await skipGapInSteps(error.gap, async () => undefined);
+      return this.openAcrossGaps(envelope, [...skippedGaps, skipped]);
+    }
+  }
+
+  /** Uses `count` message keys for envelopes that never arrive. */
+  loseMessages(count: number): void {
+    const session = this.session as ActiveSession;
+    let { ratchet } = session;
+    for (let index = 0; index < count; index += 1) ratchet = deriveSendingKey(ratchet).state;
+    this.session = { ...session, ratchet };
   }
 
   clone(): SessionHolder {

@@ -1,6 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
-import { DecryptionError } from './errors';
+import type { SkippedGap } from './chainGap';
 import { addPadding, decodeFrame, encodePrefix, removePadding } from './frame';
 import { createInitiatorRatchet } from './handshake';
 import {
@@ -41,23 +41,24 @@ export function sealEnvelope(
   };
 }
 
-/** The returned session cannot decrypt `envelope` again. Throws only DecryptionError. */
-export function openEnvelope(session: Session, envelope: SealedEnvelope, now: number): OpenResult {
-  try {
-    return decryptLayers(pruneSkippedKeys(session, now), envelope, now);
-  } catch (error) {
-    throw new DecryptionError(error);
-  }
-}
-
-function decryptLayers(session: Session, envelope: SealedEnvelope, now: number): OpenResult {
+/**
+ * The returned session cannot decrypt `envelope` again. Throws DecryptionError,
+ * UnsupportedVersionError or LargeGapError. Any other exception is a programming error.
+ */
+export function openEnvelope(
+  storedSession: Session,
+  envelope: SealedEnvelope,
+  now: number,
+  skippedGaps: readonly SkippedGap[],
+): OpenResult {
+  const session = pruneSkippedKeys(storedSession, now);
   const { sharedKey } = session;
   const frame = decodeFrame(decryptOuterLayer(sharedKey, envelope));
   const ratchet =
     session.phase === 'pending'
       ? createInitiatorRatchet(session, frame.kemCiphertext)
       : session.ratchet;
-  const { state, messageKey } = deriveReceivingKey(ratchet, frame.header, now);
+  const { state, messageKey } = deriveReceivingKey(ratchet, frame.header, now, skippedGaps);
   const associatedData = concatBytes(encodeMetadata(envelope), frame.prefix);
   return {
     plaintext: removePadding(decryptMessage(messageKey, frame.ciphertext, associatedData)),

@@ -13,6 +13,7 @@
 
 import { concatBytes, createView } from '@noble/hashes/utils.js';
 
+import { DecryptionError, UnsupportedVersionError } from './errors';
 import type { RatchetHeader } from './ratchet';
 import { TAG_BYTES } from './ratchetPrimitives';
 
@@ -51,13 +52,14 @@ export function encodePrefix(header: RatchetHeader, kemCiphertext: Uint8Array | 
 }
 
 export function decodeFrame(bytes: Uint8Array): Frame {
-  if (bytes[0] !== VERSION) {
-    throw new Error(`Frame version=${bytes[0]} is not supported`);
+  const [version] = bytes;
+  if (version !== undefined && version !== VERSION) {
+    throw new UnsupportedVersionError(version);
   }
   const hasKemCiphertext = bytes[KEM_FLAG_OFFSET] === 1;
   const prefixLength = HEADER_BYTES + (hasKemCiphertext ? KEM_CIPHERTEXT_BYTES : 0);
   if (bytes.length <= prefixLength || bytes.length % FRAME_BLOCK_BYTES !== 0) {
-    throw new Error(`Frame length=${bytes.length} is invalid`);
+    throw new DecryptionError(`Frame length=${bytes.length} is invalid`);
   }
   const view = createView(bytes);
   return {
@@ -93,7 +95,7 @@ export function removePadding(padded: Uint8Array): Uint8Array {
     markerIndex -= 1;
   }
   if (padded[markerIndex] !== PADDING_MARKER) {
-    throw new Error('Frame padding has no marker byte');
+    throw new DecryptionError('Frame padding has no marker byte');
   }
   return padded.subarray(0, markerIndex);
 }

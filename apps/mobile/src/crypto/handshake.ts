@@ -6,7 +6,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
 import { encodeUtf8 } from '../model/encoding';
-import { HandshakeError } from './errors';
+import { DecryptionError, HandshakeError } from './errors';
 import { deriveKey, deriveSharedKey, type Identity, isSigningKeyOf, KEY_BYTES } from './keys';
 import { initializeReceiver, initializeSender, type RatchetState } from './ratchet';
 import { generateKeyPair } from './ratchetPrimitives';
@@ -71,7 +71,7 @@ export function createInitiatorRatchet(
   kemCiphertext: Uint8Array | null,
 ): RatchetState {
   if (!kemCiphertext) {
-    throw new Error('The first frame of a session has no KEM ciphertext');
+    throw new DecryptionError('The first frame of a session has no KEM ciphertext');
   }
   const secretKey = prekeySecrets.slice(0, KEY_BYTES);
   const kemSecret = ml_kem768.decapsulate(kemCiphertext, prekeySecrets.slice(KEY_BYTES));

@@ -2,6 +2,7 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { randomBytes } from '@noble/hashes/utils.js';
 
 import { decodeBase64, encodeBase64, encodeUtf8 } from '../model/encoding';
+import { checkUntrustedInput, DecryptionError } from './errors';
 import { NONCE_BYTES } from './ratchetPrimitives';
 
 /** The fields that the relay can read. Both layers authenticate them. */
@@ -35,9 +36,13 @@ export function encryptOuterLayer(
   return { from, to, id, sentAt, nonce: encodeBase64(nonce), ciphertext: encodeBase64(ciphertext) };
 }
 
-/** Throws if authentication fails. */
+/** Throws DecryptionError if authentication fails. */
 export function decryptOuterLayer(sharedKey: Uint8Array, envelope: SealedEnvelope): Uint8Array {
-  const nonce = decodeBase64(envelope.nonce);
-  const ciphertext = decodeBase64(envelope.ciphertext);
-  return xchacha20poly1305(sharedKey, nonce, encodeMetadata(envelope)).decrypt(ciphertext);
+  const nonce = checkUntrustedInput('nonce', () => decodeBase64(envelope.nonce));
+  const ciphertext = checkUntrustedInput('ciphertext', () => decodeBase64(envelope.ciphertext));
+  if (nonce.length !== NONCE_BYTES) {
+    throw new DecryptionError(`nonce.length=${nonce.length} is not NONCE_BYTES=${NONCE_BYTES}`);
+  }
+  const cipher = xchacha20poly1305(sharedKey, nonce, encodeMetadata(envelope));
+  return checkUntrustedInput('Outer ciphertext', () => cipher.decrypt(ciphertext));
 }

@@ -4,6 +4,8 @@
 
 import { equalBytes } from '@noble/ciphers/utils.js';
 
+import { skipGap, type SkippedGap } from './chainGap';
+import { DecryptionError } from './errors';
 import {
   advanceChainKey,
   advanceRootKey,
@@ -11,15 +13,10 @@ import {
   generateKeyPair,
   type KeyPair,
 } from './ratchetPrimitives';
-import {
-  appendSkippedKeys,
-  findSkippedKey,
-  MAX_STORED_SKIPPED_KEYS,
-  type SkippedKey,
-} from './skippedKeys';
+import { appendSkippedKeys, findSkippedKey, type SkippedKey } from './skippedKeys';
 
 /** MAX_SKIP */
-const MAX_SKIP = 20_000;
+export const MAX_SKIP = 20_000;
 
 export interface Chain {
   /** CKs or CKr */
@@ -106,6 +103,7 @@ export function deriveReceivingKey(
   state: RatchetState,
   header: RatchetHeader,
   now: number,
+  skippedGaps: readonly SkippedGap[],
 ): RatchetStep {
   const skippedStep = takeSkippedKey(state, header);
   if (skippedStep) {
@@ -114,14 +112,14 @@ export function deriveReceivingKey(
 
   let next = state;
   if (!next.receivingChain || !equalBytes(header.ratchetKey, next.receivingChain.ratchetKey)) {
-    next = skipMessageKeys(next, header.previousChainLength, now);
+    next = skipMessageKeys(next, header.previousChainLength, now, skippedGaps);
     next = performDhRatchet(next, header);
   }
-  next = skipMessageKeys(next, header.messageNumber, now);
+  next = skipMessageKeys(next, header.messageNumber, now, skippedGaps);
 
   const chain = next.receivingChain;
   if (chain?.messageNumber !== header.messageNumber) {
-    throw new Error(`The key of messageNumber=${header.messageNumber} has been erased`);
+    throw new DecryptionError(`The key of messageNumber=${header.messageNumber} has been erased`);
   }
   return {
     state: { ...next, receivingChain: advanceChain(chain) },
@@ -142,29 +140,28 @@ function takeSkippedKey(state: RatchetState, header: RatchetHeader): RatchetStep
 }
 
 /** SkipMessageKeys */
-function skipMessageKeys(state: RatchetState, until: number, now: number): RatchetState {
-  let chain = state.receivingChain;
+function skipMessageKeys(
+  state: RatchetState,
+  until: number,
+  now: number,
+  skippedGaps: readonly SkippedGap[],
+): RatchetState {
+  const chain = state.receivingChain;
   if (!chain || until <= chain.messageNumber) {
     return state;
   }
-  const skipCount = until - chain.messageNumber;
+  const { ratchetKey, messageNumber } = chain;
+  const skipCount = until - messageNumber;
   if (skipCount > MAX_SKIP) {
-    throw new Error(`skipCount=${skipCount} exceeds MAX_SKIP=${MAX_SKIP}`);
+    throw new DecryptionError(`skipCount=${skipCount} exceeds MAX_SKIP=${MAX_SKIP}`);
   }
 
-  const newKeys: SkippedKey[] = [];
-  while (chain.messageNumber < until) {
-    const { ratchetKey, messageNumber, chainKey } = chain;
-    const willBeStored = until - messageNumber <= MAX_STORED_SKIPPED_KEYS;
-    if (willBeStored) {
-      const messageKey = deriveMessageKey(chainKey);
-      newKeys.push({ ratchetKey, messageNumber, messageKey, storedAt: now });
-    }
-    chain = advanceChain(chain);
-  }
+  const gap = { chainKey: chain.chainKey, messageNumber, until };
+  const { chainKey, keys } = skipGap(gap, skippedGaps);
+  const newKeys = keys.map((key) => ({ ...key, ratchetKey, storedAt: now }));
   return {
     ...state,
-    receivingChain: chain,
+    receivingChain: { ratchetKey, chainKey, messageNumber: until },
     skippedKeys: appendSkippedKeys(state.skippedKeys, newKeys),
   };
 }

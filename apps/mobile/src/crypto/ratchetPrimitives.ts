@@ -6,6 +6,7 @@ import { x25519 } from '@noble/curves/ed25519.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
+import { checkUntrustedInput } from './errors';
 import { deriveKey, KEY_BYTES } from './keys';
 
 export const NONCE_BYTES = 24;
@@ -27,10 +28,12 @@ export function generateKeyPair(): KeyPair {
 /** KDF_RK(rk, DH(dh_pair, dh_pub)) */
 export function advanceRootKey(
   rootKey: Uint8Array,
-  keyPair: KeyPair,
+  { secretKey }: KeyPair,
   remoteKey: Uint8Array,
 ): { rootKey: Uint8Array; chainKey: Uint8Array } {
-  const secret = x25519.getSharedSecret(keyPair.secretKey, remoteKey);
+  const secret = checkUntrustedInput('remoteKey', () =>
+    x25519.getSharedSecret(secretKey, remoteKey),
+  );
   const output = deriveKey(secret, rootKey, 'mayfly/v1/ratchet', 2 * KEY_BYTES);
   return { rootKey: output.slice(0, KEY_BYTES), chainKey: output.slice(KEY_BYTES) };
 }
@@ -54,13 +57,14 @@ export function encryptMessage(
   return createCipher(messageKey, associatedData).encrypt(plaintext);
 }
 
-/** DECRYPT(mk, ciphertext, associated_data). Throws if authentication fails. */
+/** DECRYPT(mk, ciphertext, associated_data). Throws DecryptionError if authentication fails. */
 export function decryptMessage(
   messageKey: Uint8Array,
   ciphertext: Uint8Array,
   associatedData: Uint8Array,
 ): Uint8Array {
-  return createCipher(messageKey, associatedData).decrypt(ciphertext);
+  const cipher = createCipher(messageKey, associatedData);
+  return checkUntrustedInput('Inner ciphertext', () => cipher.decrypt(ciphertext));
 }
 
 // A message key encrypts one message, so the nonce can be derived from it.

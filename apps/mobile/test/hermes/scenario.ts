@@ -56,7 +56,7 @@ class Device {
   }
 
   openText(envelope: SealedEnvelope): string | null {
-    const result = openEnvelope(deserializeSession(this.storedSession), envelope, sentAt);
+    const result = openEnvelope(deserializeSession(this.storedSession), envelope, sentAt, []);
     this.storedSession = serializeSession(result.session);
     const payload = parsePayload(result.plaintext);
     return payload?.type === 'message' ? payload.body : null;

@@ -209,7 +209,7 @@ describe('missing media on screen', () => {
   it('sends no read receipt', async () => {
     const { sender, outgoingKey } = await showMissingMedia();
 
-    expect((await getMessage(sender, outgoingKey)).status).toBe('delivered');
+    expect((await getMessage(sender, outgoingKey)).status).toBe('sent');
   });
 });
 

@@ -6,7 +6,8 @@ import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
 import type { ServiceContext } from '../context';
 import type { ClaimCollector } from '../pairing/claimCollector';
-import { InboxBatch } from './inboxBatch';
+import { EnvelopeOpener } from './envelopeOpener';
+import { InboxBatch, type EnvelopeOutcome } from './inboxBatch';
 
 const PULL_LIMIT = 200;
 const MAX_BATCH_SIZE = 50;
@@ -21,12 +22,14 @@ export class Inbox {
   readonly events = mitt<{ received: MessageKey[] }>();
 
   private readonly task: BackgroundTask;
+  private readonly opener: EnvelopeOpener;
 
   constructor(
     private readonly context: InboxContext,
     private readonly connection: ConnectionManager,
     private readonly claimCollector: ClaimCollector,
   ) {
+    this.opener = new EnvelopeOpener(context);
     this.task = new BackgroundTask(context.scope, () => this.pullEnvelopes());
     context.socket.events.on('envelopeNew', this.task.request);
     context.socket.events.on('connected', () => {
@@ -66,38 +69,47 @@ export class Inbox {
     committedIds: string[],
     newMessages: MessageKey[],
   ): Promise<void> {
+    let remaining = envelopes;
     let canDiscard = false;
     // With a wrong clock, a live message would be discarded as expired.
-    while (committedIds.length < envelopes.length && this.connection.verifyClock()) {
-      const remaining = envelopes.slice(committedIds.length);
+    while (remaining.length > 0 && this.connection.verifyClock()) {
       const result = await this.commitBatch(remaining.slice(0, MAX_BATCH_SIZE), canDiscard);
+      remaining = remaining.slice(result.processedCount);
       committedIds.push(...result.committedIds);
       newMessages.push(...result.newMessages);
 
-      if (result.isBlocked) {
+      const { blocker } = result;
+      if (blocker?.type === 'largeGap') await this.opener.skipGap(blocker.envelope, blocker.gap);
+      if (blocker?.type === 'invalid') {
         // A joiner's first envelopes can arrive before its claim has been collected.
         await this.claimCollector.collectClaims();
         canDiscard = true;
       }
-      if (committedIds.length < envelopes.length) await yieldToUi(this.context.platform.appState);
+      if (remaining.length > 0) await yieldToUi(this.context.platform.appState);
     }
   }
 
-  /** Unless `canDiscard` is set, stops at the first envelope that cannot be opened. */
+  /** Stops at a large gap and, unless `canDiscard` is set, at the first invalid envelope. */
   private commitBatch(envelopes: Envelope[], canDiscard: boolean) {
     const { clock } = this.context.platform;
     return this.context.database.write(async (transaction) => {
       const deadline = clock.getMonotonicTime() + BATCH_BUDGET_MS;
-      const batch = new InboxBatch(transaction);
+      const batch = new InboxBatch(transaction, this.opener);
       const committedIds: string[] = [];
-      let isBlocked = false;
+      let processedCount = 0;
+      let blocker: (EnvelopeOutcome & { envelope: Envelope }) | null = null;
       for (const envelope of envelopes) {
-        isBlocked = !(await batch.applyEnvelope(envelope)) && !canDiscard;
-        if (isBlocked) break;
-        committedIds.push(envelope.id);
+        const outcome = await batch.applyEnvelope(envelope);
+        if (outcome.type === 'largeGap' || (outcome.type === 'invalid' && !canDiscard)) {
+          blocker = { ...outcome, envelope };
+          break;
+        }
+        processedCount += 1;
+        // After a programming error the envelope stays on the relay, for a corrected app to open.
+        if (outcome.type !== 'unexpectedError') committedIds.push(envelope.id);
         if (clock.getMonotonicTime() >= deadline) break;
       }
-      return { committedIds, isBlocked, newMessages: await batch.finish() };
+      return { processedCount, committedIds, blocker, newMessages: await batch.finish() };
     });
   }
 }

@@ -1,6 +1,4 @@
 import type { Envelope } from '../../api/types';
-import { openEnvelope } from '../../crypto/envelope';
-import { DecryptionError } from '../../crypto/errors';
 import { canEncrypt } from '../../crypto/session';
 import { findSettingsByDevice, updateContact } from '../../db/contactRepository';
 import { recordQuoteChanges } from '../../db/messageRepository';
@@ -8,64 +6,83 @@ import { activateSession } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
 import { groupIdsByContact, type MessageKey } from '../../model/message';
 import { parsePayload } from '../envelopes/payloads';
-import { enqueueReceipts } from '../outbox/enqueue';
 import { SessionCache } from '../envelopes/sessionStore';
+import { replaceUpdateNotice } from '../messages/notices';
+import { enqueueReceipts } from '../outbox/enqueue';
 import { applyControl } from './applyControl';
+import type { EnvelopeOpener, OpenOutcome } from './envelopeOpener';
 import { storeIncomingMessage } from './storeIncomingMessage';
+
+/** Unless it is `applied`, nothing has changed. An unknown sender's envelope is `invalid`. */
+export type EnvelopeOutcome =
+  { type: 'applied' } | Exclude<OpenOutcome, { type: 'opened' | 'unsupportedVersion' }>;
 
 /** Applies envelopes in one transaction, with their ratchet states and receipts. */
 export class InboxBatch {
   private readonly sessions: SessionCache;
   private readonly newMessages: MessageKey[] = [];
+  /** The new messages without a file. A file is delivered once its download has been verified. */
+  private readonly deliveredMessages: MessageKey[] = [];
 
-  constructor(private readonly transaction: Transaction) {
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly opener: EnvelopeOpener,
+  ) {
     this.sessions = new SessionCache(transaction);
   }
 
-  /** Returns false, and changes nothing, if the sender is unknown or decryption fails. */
-  async applyEnvelope(envelope: Envelope): Promise<boolean> {
-    const contact = await findSettingsByDevice(this.transaction, envelope.from);
-    if (!contact) return false;
-    const contactId = contact.id;
-    const plaintext = await this.decrypt(contactId, envelope);
-    if (!plaintext) return false;
+  async applyEnvelope(envelope: Envelope): Promise<EnvelopeOutcome> {
+    const { transaction, sessions } = this;
+    const contact = await findSettingsByDevice(transaction, envelope.from);
+    const session = contact && (await sessions.get(contact.id));
+    if (!session) return { type: 'invalid' };
 
-    const payload = parsePayload(plaintext);
-    if (payload?.type === 'control') {
-      await applyControl(this.transaction, contactId, payload);
-    } else if (payload) {
-      const sentAt = Math.max(0, Math.floor(envelope.sentAt));
-      const isNew = await storeIncomingMessage(this.transaction, contactId, payload, sentAt);
-      if (isNew) this.newMessages.push({ contactId, id: payload.id });
+    const outcome = this.opener.open(session, envelope, transaction.now);
+    switch (outcome.type) {
+      case 'opened':
+        sessions.set(contact.id, outcome.session);
+        // The initiator's own messages wait for the first frame.
+        if (!canEncrypt(session)) await activateSession(transaction, contact.id);
+        await this.applyPayload(contact.id, envelope, outcome.plaintext);
+        return { type: 'applied' };
+      case 'unsupportedVersion':
+        await replaceUpdateNotice(transaction, contact.id);
+        await updateContact(transaction, contact.id, 'lastActivityAt', transaction.now);
+        return { type: 'applied' };
+      default:
+        return outcome;
     }
-    return true;
   }
 
   /** Returns the messages that the batch stored. */
   async finish(): Promise<MessageKey[]> {
     const { transaction, newMessages } = this;
     await this.sessions.save();
-    for (const [contactId, ids] of groupIdsByContact(newMessages)) {
+    for (const [contactId, ids] of groupIdsByContact(this.deliveredMessages)) {
       await enqueueReceipts(transaction, contactId, { kind: 'delivered', ids });
+    }
+    for (const [contactId, ids] of groupIdsByContact(newMessages)) {
       await recordQuoteChanges(transaction, contactId, ids);
       await updateContact(transaction, contactId, 'lastActivityAt', transaction.now);
     }
     return newMessages;
   }
 
-  private async decrypt(contactId: string, envelope: Envelope): Promise<Uint8Array | null> {
-    const { transaction, sessions } = this;
-    const session = await sessions.get(contactId);
-    if (!session) return null;
-    try {
-      const opened = openEnvelope(session, envelope, transaction.now);
-      sessions.set(contactId, opened.session);
-      // The initiator's own messages wait for the first frame.
-      if (!canEncrypt(session)) await activateSession(transaction, contactId);
-      return opened.plaintext;
-    } catch (error) {
-      if (error instanceof DecryptionError) return null;
-      throw error;
+  private async applyPayload(
+    contactId: string,
+    envelope: Envelope,
+    plaintext: Uint8Array,
+  ): Promise<void> {
+    const payload = parsePayload(plaintext);
+    if (payload?.type === 'control') {
+      await applyControl(this.transaction, contactId, payload);
+    } else if (payload) {
+      const sentAt = Math.max(0, Math.floor(envelope.sentAt));
+      const isNew = await storeIncomingMessage(this.transaction, contactId, payload, sentAt);
+      if (!isNew) return;
+      const key = { contactId, id: payload.id };
+      this.newMessages.push(key);
+      if (!('media' in payload)) this.deliveredMessages.push(key);
     }
   }
 }

@@ -10,7 +10,7 @@ import { enqueueControl, enqueueReceipts } from '../outbox/enqueue';
 export interface MessageReading {
   /** For messages on screen. Ignored unless the app is active and unlocked. */
   markRead(contactId: string, ids: string[]): Promise<void>;
-  /** Sets the media `ready` and acknowledges it. */
+  /** Sets the media `ready`, and only now reports its message as delivered. */
   completeDownload(key: MessageKey): Promise<void>;
   /** Sets the status of incoming media to `read`, without starting its countdown. */
   markOpened(key: MessageKey): Promise<void>;
@@ -69,6 +69,7 @@ export function createMessageReading(
         const media = (await findMessage(transaction, key))?.media;
         if (media?.state !== 'downloading') return;
         await setMediaState(transaction, key, 'ready');
+        await enqueueReceipts(transaction, key.contactId, { kind: 'delivered', ids: [key.id] });
         await enqueueControl(transaction, key.contactId, { kind: 'mediaAck', mediaId: media.id });
         await queueRelayMediaDeletion(transaction, key.contactId, media.id);
       }),
