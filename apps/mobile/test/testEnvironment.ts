@@ -74,7 +74,8 @@ export class TestEnvironment {
       if (taskCount > MAX_SETTLE_TASK_COUNT) throw new Error('The devices never became idle');
       const previousCount = this.countOperations();
       await waitForNextTask();
-      idleTaskCount = this.countOperations() === previousCount ? idleTaskCount + 1 : 0;
+      const isIdle = this.countOperations() === previousCount && !this.relay.hasPacketsInFlight();
+      idleTaskCount = isIdle ? idleTaskCount + 1 : 0;
     }
   }
 

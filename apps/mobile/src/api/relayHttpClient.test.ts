@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTestClient, pairClients } from '../../test/relay/createTestClient';
 import { InMemoryRelay } from '../../test/relay/inMemoryRelay';
+import { NO_LATENCY } from '../../test/relay/latency';
 import { MINUTE_MS } from '../model/timer';
 import { REQUEST_TIMEOUT_MS } from './httpRequester';
 import { FRAGMENT_TIMEOUT_MS } from './relayHttpClient';
@@ -12,7 +13,7 @@ let client;
 beforeEach(() => {
   jest.useFakeTimers();
   relay = new InMemoryRelay({ getTime: Date.now });
-  client = createTestClient({ transport: relay.createTransport() });
+  client = createTestClient({ transport: relay.createTransport(NO_LATENCY) });
 });
 
 afterEach(() => jest.useRealTimers());
@@ -23,7 +24,7 @@ function countRequests(operation) {
 
 /** A client whose every request but the nonce gets `response`. */
 function createClientWithResponse(response) {
-  const transport = relay.createTransport();
+  const transport = relay.createTransport(NO_LATENCY);
   const sendRequest = async (request) =>
     request.path === '/auth/nonce' ? transport.sendRequest(request) : response;
   return createTestClient({ transport: { ...transport, sendRequest } });
@@ -131,7 +132,7 @@ describe('a fragment download', () => {
   });
 
   it('returns bytes even if they look like an error body', async () => {
-    const sender = createTestClient({ transport: relay.createTransport() });
+    const sender = createTestClient({ transport: relay.createTransport(NO_LATENCY) });
     await pairClients(sender, client);
     const bytes = new TextEncoder().encode('{"code":"media_not_found","message":""}');
     await sender.uploadBytes({ ...download, to: client.deviceId }, bytes);

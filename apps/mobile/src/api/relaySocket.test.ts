@@ -1,5 +1,6 @@
 import { createEnvelope, createTestClient, pairClients } from '../../test/relay/createTestClient';
 import { InMemoryRelay } from '../../test/relay/inMemoryRelay';
+import { NO_LATENCY } from '../../test/relay/latency';
 import { HOUR_MS } from '../model/timer';
 import {
   ACK_TIMEOUT_MS,
@@ -17,8 +18,8 @@ let eventNames;
 beforeEach(async () => {
   jest.useFakeTimers();
   relay = new InMemoryRelay({ getTime: Date.now });
-  client = createTestClient({ transport: relay.createTransport() });
-  const peer = createTestClient({ transport: relay.createTransport() });
+  client = createTestClient({ transport: relay.createTransport(NO_LATENCY) });
+  const peer = createTestClient({ transport: relay.createTransport(NO_LATENCY) });
   await pairClients(client, peer);
   envelope = createEnvelope(client, peer);
   socket = client.socket;
@@ -76,7 +77,7 @@ describe('reconnection', () => {
 
   it('gives up on a handshake that is never answered', async () => {
     const close = jest.fn();
-    const transport = { ...relay.createTransport(), openSocket: () => ({ close }) };
+    const transport = { ...relay.createTransport(NO_LATENCY), openSocket: () => ({ close }) };
     createTestClient({ transport }).socket.connect();
 
     await jest.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS);

@@ -7,7 +7,8 @@ import type { Clock } from '../../src/platform';
 import { type Caller, verifyNonceSignature, verifyPurgeSignature } from './authentication';
 import { type Fault, FaultSchedule, type RecordedRequest, type SocketEvent } from './faults';
 import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
-import { createInProcessTransport, type Scheduler } from './inProcessTransport';
+import { createInProcessTransport } from './inProcessTransport';
+import { DEFAULT_LATENCY, DelayQueue } from './latency';
 import { Refusal } from './refusal';
 import { RelayState, RETENTION_MS } from './relayState';
 import type { IncomingRequest, RelayEndpoint, ServerSocket } from './relayEndpoint';
@@ -34,15 +35,20 @@ export class InMemoryRelay implements RelayEndpoint {
   /** `wake` fires when an envelope is stored for a device with a push token and no socket. */
   readonly events = mitt<{ wake: { deviceId: string; token: string } }>();
 
+  private readonly packets = new DelayQueue();
   private readonly faults = new FaultSchedule();
   private readonly sockets = new Map<ServerSocket, { deviceId: string; isResponsive: boolean }>();
   private isReachable = true;
 
   constructor(private readonly clock: Pick<Clock, 'getTime'>) {}
 
-  /** A deterministic connection with no port. By default, responses arrive in a microtask. */
-  createTransport(scheduleResponse?: Scheduler): RelayTransport {
-    return createInProcessTransport(this, scheduleResponse);
+  /** A deterministic transport with no port. */
+  createTransport(latency = DEFAULT_LATENCY): RelayTransport {
+    return createInProcessTransport(this, this.packets, latency);
+  }
+
+  hasPacketsInFlight(): boolean {
+    return this.packets.inFlightCount > 0;
   }
 
   getEnvelopes(recipientId: string): Envelope[] {

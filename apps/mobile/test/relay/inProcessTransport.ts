@@ -1,31 +1,32 @@
 import type { HttpRequest, HttpResponse, RelayTransport } from '../../src/api/transport';
 import { encodeUtf8 } from '../../src/model/encoding';
+import type { DelayQueue, Latency } from './latency';
 import type { RelayEndpoint, ServerSocket } from './relayEndpoint';
-
-/** Runs `callback` later. Callbacks must run in the order of the calls. */
-export type Scheduler = (callback: () => unknown) => void;
 
 export function createInProcessTransport(
   relay: RelayEndpoint,
-  scheduleResponse: Scheduler = defer,
+  packets: DelayQueue,
+  latency: Latency,
 ): RelayTransport {
+  const transmit = (callback: () => unknown) =>
+    void packets.delay(latency.socketTaskCount).then(callback);
   return {
-    sendRequest: (request) => sendRequest(relay, request, scheduleResponse),
+    sendRequest: (request) =>
+      sendRequest(relay, request, () => packets.delay(latency.httpTaskCount)),
 
     openSocket(auth, listener) {
       let isClosed = false;
-      const sendToClient = (callback: () => void) =>
-        scheduleResponse(() => !isClosed && callback());
+      const sendToClient = (callback: () => void) => transmit(() => !isClosed && callback());
       const socket: ServerSocket = {
         emit: (name, payload) => sendToClient(() => listener.onEvent(name, copyJson(payload))),
         close: () => sendToClient(listener.onClose),
       };
-      defer(() =>
+      transmit(() =>
         sendToClient(relay.acceptSocket(socket, auth) ? listener.onConnect : listener.onClose),
       );
       return {
         emit: (name, payload, onAck) =>
-          defer(() => {
+          transmit(() => {
             const ack = relay.handleEvent(socket, name, copyJson(payload));
             if (ack !== undefined) {
               sendToClient(() => onAck(copyJson(ack)));
@@ -33,7 +34,7 @@ export function createInProcessTransport(
           }),
         close() {
           isClosed = true;
-          defer(() => relay.removeSocket(socket));
+          transmit(() => relay.removeSocket(socket));
         },
       };
     },
@@ -43,26 +44,31 @@ export function createInProcessTransport(
 function sendRequest(
   relay: RelayEndpoint,
   request: HttpRequest,
-  scheduleResponse: Scheduler,
+  delay: () => Promise<void>,
 ): Promise<HttpResponse> {
   const { method, path, headers = {}, json, fragmentBody, responseType, signal } = request;
+  const incoming = {
+    method,
+    path,
+    headers: Object.fromEntries(
+      Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]),
+    ),
+    json: copyJson(json),
+    fragment: new Uint8Array(fragmentBody as ArrayBuffer).slice(),
+  };
   return new Promise((resolve, reject) => {
+    // An aborted request still reaches the relay.
     signal?.addEventListener('abort', () => reject(new Error('Request aborted')));
-    const response = relay.handleRequest({
-      method,
-      path,
-      headers: Object.fromEntries(
-        Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]),
-      ),
-      json: copyJson(json),
-      fragment: new Uint8Array(fragmentBody as ArrayBuffer).slice(),
-    });
-    if (response === 'disconnect') {
-      reject(new Error('Connection closed'));
-    } else if (response !== 'stall') {
+    async function exchange() {
+      await delay();
+      const response = relay.handleRequest(incoming);
+      if (response === 'stall') return;
+      if (response === 'disconnect') throw new Error('Connection closed');
       const data = responseType ? encodeBody(response.data) : copyJson(response.data);
-      scheduleResponse(() => resolve({ status: response.status, data }));
+      await delay();
+      resolve({ status: response.status, data });
     }
+    exchange().catch(reject);
   });
 }
 
@@ -73,8 +79,4 @@ function encodeBody(body: unknown): ArrayBuffer {
 
 function copyJson(value: unknown) {
   return value === undefined ? undefined : JSON.parse(JSON.stringify(value));
-}
-
-function defer(callback: () => unknown): void {
-  void Promise.resolve().then(callback);
 }

@@ -4,6 +4,7 @@ import { RelayError } from '../../src/api/relayError';
 import type { Message } from '../../src/model/message';
 import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
+import { NO_LATENCY } from '../relay/latency';
 import { TestEnvironment } from '../testEnvironment';
 import { waitForNextTask } from '../waitUntil';
 import { InvariantChecker, type Observation } from './invariants';
@@ -40,7 +41,7 @@ export class Simulation {
 
   private async pairDevices(hasLatency: boolean): Promise<void> {
     const { environment } = this;
-    const transport = environment.relay.createTransport(hasLatency ? setImmediate : undefined);
+    const transport = environment.relay.createTransport(hasLatency ? undefined : NO_LATENCY);
     const initiator = await environment.createDevice({ transport });
     const joiner = await environment.createDevice({ transport });
     await environment.pairDevices(initiator, joiner);
