@@ -75,7 +75,7 @@ const INITIAL_STATE: DeviceState = {
   ...TRANSIENT_STATE,
   isOnline: true,
   operatingSystem: 'android',
-  hasPushService: true,
+  hasPushService: false,
   hasStore: true,
   arePeriodicWakesAllowed: true,
   isBatteryOptimized: true,

@@ -17,6 +17,7 @@ test('the two phones of the preview pair by QR code and chat', async ({ page, re
   await page.getByLabel('Phone B controls').getByRole('button', { name: 'Scan' }).click();
   for (const phone of [phoneA, phoneB]) {
     await phone.getByRole('button', { name: 'Open chat' }).click();
+    await phone.getByRole('button', { name: 'Done' }).click();
   }
 
   await phoneA.getByRole('textbox', { name: 'Message' }).fill('Hello from A');

@@ -10,7 +10,7 @@ test('acceptance 2: the joiner sees the nickname, the fingerprints match and bot
 
   const fingerprint = await initiator.getTestId('safety-fingerprint').innerText();
   await expect(joiner.getTestId('safety-fingerprint')).toHaveText(fingerprint);
-  await Promise.all([initiator.tap('Open chat'), joiner.tap('Open chat')]);
+  await Promise.all([initiator.openPairedChat(), joiner.openPairedChat()]);
   await expect(initiator.getField('Message')).toBeVisible();
   await expect(joiner.getField('Message')).toBeVisible();
   await expect(joiner.getText('Kite')).toBeVisible();
@@ -24,7 +24,7 @@ test('acceptance 3: a code without a name shows "Anonymous ·" and 4 characters'
   await joiner.enterCode(await initiator.createCode('Without name'));
 
   const fingerprint = await joiner.getTestId('safety-fingerprint').innerText();
-  await joiner.tap('Open chat');
+  await joiner.openPairedChat();
   await expect(joiner.getText(`Anonymous · ${fingerprint.slice(0, 4)}`)).toBeVisible();
 });
 
@@ -74,7 +74,7 @@ test('an initiator whose app was closed receives the contact and the first messa
   const code = await initiator.createCode();
   await initiator.kill();
   await joiner.enterCode(code);
-  await joiner.tap('Open chat');
+  await joiner.openPairedChat();
   await joiner.send('First');
   await expect(joiner.getStatusIcon('First', 'Sent')).toBeVisible();
 

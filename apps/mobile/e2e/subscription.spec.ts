@@ -59,3 +59,62 @@ test('a subscription survives a restart while the store is unreachable', async (
 
   await expect(device.getText('Subscribed')).toBeVisible();
 });
+
+test('a build without a store has no trial, Paywall or Subscription section', async ({
+  launchDevice,
+  createDevice,
+  advanceClock,
+}) => {
+  const [device, peer] = await Promise.all([
+    launchDevice({ settings: { hasStore: false } }),
+    createDevice('Wren'),
+  ]);
+  await expect(device.getControl('Get started')).toBeVisible();
+  await expect(device.getText('Free for 7 days')).toBeHidden();
+  await device.onboard('Kite');
+  await device.pairWith(peer);
+  await advanceClock(TRIAL_MS + DAY_MS);
+
+  await device.send('On day 8');
+  await device.tap('Back', 'Settings');
+
+  await expect(peer.getBubble(/./)).toBeVisible();
+  await expect(device.getControl('Wipe identity')).toBeVisible();
+  await expect(device.getText('Subscription')).toBeHidden();
+});
+
+test('First launch mentions the trial', async ({ launchDevice }) => {
+  const device = await launchDevice();
+
+  await expect(device.getText('Free for 7 days')).toBeVisible();
+});
+
+test("Chats warns in the trial's last day and leads to the price", async ({
+  pair: { initiator },
+  advanceClock,
+}) => {
+  await initiator.tap('Back');
+  await advanceClock(5 * DAY_MS);
+  await expect(initiator.getText(/^Your free trial ends/)).toBeHidden();
+
+  await advanceClock(1.5 * DAY_MS);
+  await expect(initiator.getText('Your free trial ends in 12 hours.')).toBeVisible();
+  await initiator.tap('Subscribe');
+
+  await expect(initiator.getText('$2.99 a month')).toBeVisible();
+});
+
+test('a lapsed subscriber is told that the subscription has ended', async ({
+  pair: { initiator },
+  advanceClock,
+}) => {
+  await initiator.tap('Back', 'Settings', 'Subscribe');
+  await expect(initiator.getText('Subscribed')).toBeVisible();
+  await advanceClock(31 * DAY_MS);
+  await initiator.relaunchIntoChat('Wren');
+
+  await initiator.getField('Message').fill('Hello again');
+  await initiator.tap('Send');
+
+  await expect(initiator.getText(/^Your subscription has ended/)).toBeVisible();
+});

@@ -27,7 +27,7 @@ function convertRow(row: SqlRow): SqlRow {
   );
 }
 
-function createHandle(database: Database): DatabaseHandle {
+export function createSqlCipherHandle(database: Database): DatabaseHandle {
   return {
     execute: async (sql, parameters = []) =>
       database
@@ -42,7 +42,7 @@ function createHandle(database: Database): DatabaseHandle {
 export function createSqlCipherDriver(path: string): DatabaseDriver {
   return {
     exists: async () => existsSync(path),
-    open: async (key) => createHandle(openSqlCipher(path, formatSqlCipherKey(key))),
+    open: async (key) => createSqlCipherHandle(openSqlCipher(path, formatSqlCipherKey(key))),
     async delete() {
       for (const suffix of ['', ...JOURNAL_SUFFIXES]) rmSync(path + suffix, { force: true });
     },

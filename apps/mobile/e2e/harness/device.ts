@@ -182,9 +182,17 @@ export class Device {
     await joiner.enterCode(await this.createCode());
     // The initiator can send only after the joiner's first envelope, which no screen shows.
     await expect.poll(() => joiner.sentEnvelopeCount).toBeGreaterThan(sentEnvelopeCount);
-    await Promise.all([this.tap('Open chat'), joiner.tap('Open chat')]);
+    await Promise.all([this.openPairedChat(), joiner.openPairedChat()]);
     await expect(this.getField('Message')).toBeVisible();
     await expect(joiner.getField('Message')).toBeVisible();
+  }
+
+  /** From Paired to the chat. After a first pairing, keeps the default for new messages. */
+  async openPairedChat(): Promise<void> {
+    await this.tap('Open chat');
+    const question = this.getSheet('New messages');
+    await expect(question.or(this.getControl('Chat menu'))).toBeVisible();
+    if (await question.isVisible()) await this.confirm('New messages', 'Done');
   }
 
   /** From Chats to the chat. */

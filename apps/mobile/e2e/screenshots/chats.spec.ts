@@ -20,8 +20,9 @@ test('chats', async ({ createDevice, advanceClock }) => {
 
   const sender = await createDevice('Kite');
   await sender.enterCode(await device.createCode());
-  await device.tap('Mark as verified', 'Open chat', 'Back');
-  await sender.tap('Open chat');
+  await device.tap('Mark as verified');
+  await Promise.all([device.openPairedChat(), sender.openPairedChat()]);
+  await device.tap('Back');
   await sender.send('Are you still at the station?');
   await sender.send('I can wait.');
   await expect(device.getText('2 new messages')).toBeVisible();

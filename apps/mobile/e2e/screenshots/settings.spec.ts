@@ -71,3 +71,17 @@ test('paywall', async ({ pair: { initiator }, advanceClock }) => {
     await initiator.captureScreenshot(`paywall-${billingResult}`);
   }
 });
+
+test("the trial's last day", async ({ pair: { initiator }, advanceClock }) => {
+  await initiator.tap('Back');
+  await advanceClock(6.75 * DAY_MS);
+  await expect(initiator.getControl('Subscribe')).toBeVisible();
+  await captureVariants(initiator, 'trial-banner');
+
+  await initiator.configure({ billingResult: 'slow' });
+  await initiator.tap('Subscribe');
+  await initiator.captureScreenshot('paywall-price-loading');
+  await initiator.configure({ billingResult: 'unavailable' });
+  await expect(initiator.getControl('Try again')).toBeVisible();
+  await initiator.captureScreenshot('paywall-price-unavailable');
+});

@@ -95,10 +95,6 @@ export function findPeerDeviceId(reader: Reader, contactId: string): Promise<str
   return reader.selectValue('SELECT device_id FROM contacts WHERE id = :contactId', { contactId });
 }
 
-export async function hasContacts(reader: Reader): Promise<boolean> {
-  return (await reader.selectRow('SELECT 1 FROM contacts LIMIT 1')) !== null;
-}
-
 export async function readDraft(reader: Reader, contactId: string): Promise<Draft> {
   const draft = await reader.selectRow<Draft>(
     'SELECT draft AS text, draft_reply_to_id AS replyToId FROM contacts WHERE id = :contactId',

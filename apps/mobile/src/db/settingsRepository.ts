@@ -1,3 +1,4 @@
+import type { DeliveryMode } from '../model/delivery';
 import type { Reader, Transaction } from './transaction';
 
 export interface ClockState {
@@ -10,7 +11,7 @@ interface Settings {
   clock: ClockState;
   lockDelayMs: number | null;
   pushToken: string;
-  hasRequestedNotifications: boolean;
+  deliveryMode: DeliveryMode;
 }
 
 export async function readSetting<Key extends keyof Settings>(

@@ -4,6 +4,7 @@ import type { RelayHttpClient } from '../api/relayHttpClient';
 import type { RelaySocket } from '../api/relaySocket';
 import type { Database } from '../db/database';
 import type { ConnectionStatus } from '../model/connection';
+import type { DeliveryMode } from '../model/delivery';
 import type { Subscription } from '../model/subscription';
 import type { Platform } from '../platform';
 import type { TaskScope } from './backgroundTask';
@@ -19,6 +20,7 @@ export type ServiceEvents = {
   /** A peer has claimed one of this device's codes. */
   paired: { contactId: string; code: string };
   connectionChanged: ConnectionStatus;
+  deliveryModeChanged: DeliveryMode;
   subscriptionChanged: Subscription;
   lockChanged: undefined;
   nicknameChanged: string | null;

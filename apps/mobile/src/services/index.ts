@@ -10,6 +10,7 @@ import type { MediaService } from './media';
 import type { MessageService } from './messages';
 import type { PairingService } from './pairing/pairingService';
 import type { SubscriptionService } from './subscription/subscriptionService';
+import type { DeliveryService } from './sync/deliveryService';
 import type { CorrectedClock } from './time/correctedClock';
 
 export type { DeviceReport, ServiceEvents };
@@ -21,6 +22,7 @@ export interface Services {
   clock: Pick<CorrectedClock, 'getTime' | 'schedule'>;
   profile: ProfileService;
   connection: Pick<ConnectionManager, 'getStatus'>;
+  delivery: DeliveryService;
   pairing: PairingService;
   contacts: ContactService;
   messages: MessageService;

@@ -10,6 +10,7 @@ import type { Platform } from '../platform';
 import { TaskScope } from './backgroundTask';
 import { startBackgroundSync, handleWake } from './sync/backgroundSync';
 import { ConnectionManager } from './connection/connectionManager';
+import { createDeliveryService } from './sync/deliveryService';
 import { Notifications } from './sync/notifications';
 import { startPushRegistration } from './sync/pushRegistration';
 import { createContactService } from './contacts/contactService';
@@ -103,19 +104,20 @@ async function connectServices(
   const messages = createMessageService(context, subscription, appLock);
 
   const connection = new ConnectionManager(context);
+  const delivery = await createDeliveryService(context, connection, appLock);
   const claimCollector = new ClaimCollector(context, identity);
   const outbox = new Outbox(context, connection);
   const inbox = new Inbox(context, connection, claimCollector);
-  const notifications = new Notifications(context, inbox);
+  const notifications = new Notifications(context, inbox, delivery);
   const sweeper = new Sweeper(context);
   const unpairQueue = new UnpairQueue(context, outbox);
   const pairing = createPairingService(context, identity, connection, claimCollector, unpairQueue);
-  const syncServices = { connection, inbox, outbox, sweeper, notifications };
+  const syncServices = { connection, delivery, inbox, outbox, sweeper, notifications };
 
   const media = createMediaService({ database, events, http, platform, scope, messages, appLock });
   await media.start();
   sweeper.start();
-  startPushRegistration(context, appLock);
+  startPushRegistration(context);
   startBackgroundSync(context, syncServices);
   void notifications.update();
 
@@ -126,6 +128,7 @@ async function connectServices(
       clock,
       profile,
       connection,
+      delivery,
       pairing,
       contacts: createContactService(context),
       messages,

@@ -5,6 +5,7 @@ import type { AppLockState } from './appLockStore';
 import type { AppStoreState } from './appStore';
 import type { ContactsState } from './contactsStore';
 import { AppStoreContext, PlatformContext, useIdentityStores, useRequiredContext } from './context';
+import type { DeliveryState } from './deliveryStore';
 import type { ProfileState } from './profileStore';
 import type { SubscriptionState } from './subscriptionStore';
 
@@ -18,6 +19,10 @@ export function useAppStore<Value>(selector: (state: AppStoreState) => Value): V
 
 export function useContactsStore<Value>(selector: (state: ContactsState) => Value): Value {
   return useStore(useIdentityStores().contacts, selector);
+}
+
+export function useDeliveryStore<Value>(selector: (state: DeliveryState) => Value): Value {
+  return useStore(useIdentityStores().delivery, selector);
 }
 
 export function useProfileStore<Value>(selector: (state: ProfileState) => Value): Value {

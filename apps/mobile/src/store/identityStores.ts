@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import { createAppLockStore, type AppLockState } from './appLockStore';
 import { createConnectionStore, type ConnectionState } from './connectionStore';
 import { createContactsStore, type ContactsState } from './contactsStore';
+import { createDeliveryStore, type DeliveryState } from './deliveryStore';
 import { createProfileStore, type ProfileState } from './profileStore';
 import { createSubscriptionStore, type SubscriptionState } from './subscriptionStore';
 
@@ -12,6 +13,7 @@ export interface IdentityStores {
   appLock: StoreApi<AppLockState>;
   connection: StoreApi<ConnectionState>;
   contacts: StoreApi<ContactsState>;
+  delivery: StoreApi<DeliveryState>;
   profile: StoreApi<ProfileState>;
   subscription: StoreApi<SubscriptionState>;
 }
@@ -22,6 +24,7 @@ export function createIdentityStores(services: Services): IdentityStores {
     appLock: createAppLockStore(services),
     connection: createConnectionStore(services),
     contacts: createContactsStore(services),
+    delivery: createDeliveryStore(services),
     profile: createProfileStore(services),
     subscription: createSubscriptionStore(services),
   };

@@ -18,6 +18,7 @@ import { useContactsStore } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { ContactRow } from './ContactRow';
+import { DeliveryBanner } from './DeliveryBanner';
 import { PairingExpiredBanner } from './PairingExpiredBanner';
 import { TrialBanner } from './TrialBanner';
 
@@ -45,6 +46,7 @@ export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactN
       <OfflineBanner />
       <TrialBanner onSubscribe={() => navigation.navigate('Paywall')} />
       {expiredContactId && <PairingExpiredBanner contactId={expiredContactId} />}
+      <DeliveryBanner />
       <ContactList navigation={navigation} />
     </Screen>
   );

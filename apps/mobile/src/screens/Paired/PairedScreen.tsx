@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { DeliverySheet } from '../../components/DeliverySheet';
 import { FadeIn } from '../../components/FadeIn';
 import { FingerprintCard } from '../../components/FingerprintCard';
 import { formatNameInSentence } from '../../components/format';
@@ -12,7 +13,7 @@ import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { VerifyButton } from '../../components/VerifyButton';
-import { useContact, usePlatform, useProfileStore } from '../../store/hooks';
+import { useContact, useDeliveryStore, usePlatform, useProfileStore } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 
@@ -27,16 +28,22 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
   const { haptics } = usePlatform();
   const isShortScreen = useIsShortScreen();
   const [isMismatchShown, setIsMismatchShown] = useState(false);
+  const hasChosenDelivery = useDeliveryStore((state) => state.hasChosenMode);
+  const [isDeliveryShown, setIsDeliveryShown] = useState(false);
 
   useEffect(() => haptics.play('success'), [haptics]);
 
   if (!contact) return <Screen />;
 
   const name = formatNameInSentence(contact);
+  const openChat = (): void => navigation.replace('Chat', { contactId });
   const footer = (
     <>
       <VerifyButton contact={contact} />
-      <Button label="Open chat" onPress={() => navigation.replace('Chat', { contactId })} />
+      <Button
+        label="Open chat"
+        onPress={hasChosenDelivery ? openChat : () => setIsDeliveryShown(true)}
+      />
     </>
   );
 
@@ -71,6 +78,7 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
       {isMismatchShown && (
         <MismatchSheet contact={contact} onClose={() => setIsMismatchShown(false)} />
       )}
+      {isDeliveryShown && <DeliverySheet onClose={openChat} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ const CONNECTING_GRACE_MS = 3 * SECOND_MS;
 
 type ConnectionContext = Pick<ServiceContext, 'clock' | 'events' | 'platform' | 'scope' | 'socket'>;
 
-/** Keeps the socket open in the foreground, and in the background only during `keepConnected`. */
+/** Keeps the socket open in the foreground, and in the background only while it is held. */
 export class ConnectionManager {
   private status: ConnectionStatus = 'connecting';
   private isEnabled = false;
@@ -40,20 +40,33 @@ export class ConnectionManager {
     else this.disconnect();
   }
 
-  /** Keeps the socket open until `work` settles or `timeoutMs` passes. */
-  async keepConnected(timeoutMs: number, work: () => Promise<void>): Promise<void> {
+  /** Keeps the socket open in the background until the returned function is called. */
+  holdOpen(): () => void {
+    this.holdCount += 1;
+    this.update();
+    return () => {
+      this.holdCount -= 1;
+      this.update();
+    };
+  }
+
+  /** Keeps the socket open until `work` settles or `timeoutMs` passes, and then aborts `signal`. */
+  async keepConnected(
+    timeoutMs: number,
+    work: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void> {
+    const controller = new AbortController();
     let cancelTimeout: (() => void) | undefined;
     const timeout = new Promise<void>((resolve) => {
       cancelTimeout = this.context.scope.schedule(timeoutMs, resolve);
     });
-    this.holdCount += 1;
-    this.update();
+    const release = this.holdOpen();
     try {
-      await Promise.race([work(), timeout]);
+      await Promise.race([work(controller.signal), timeout]);
     } finally {
       cancelTimeout?.();
-      this.holdCount -= 1;
-      this.update();
+      controller.abort();
+      release();
     }
   }
 

@@ -18,8 +18,12 @@ type InboxContext = Pick<ServiceContext, 'database' | 'platform' | 'scope' | 'so
 
 /** Pulls envelopes in the relay's order, commits them, and then deletes them from the relay. */
 export class Inbox {
-  /** `received`: a pull has ended, and it stored these messages. */
-  readonly events = mitt<{ received: MessageKey[] }>();
+  readonly events = mitt<{
+    /** A pull has ended, and it stored these messages. */
+    received: MessageKey[];
+    /** A pull has left no envelope on the relay. */
+    drained: undefined;
+  }>();
 
   private readonly task: BackgroundTask;
   private readonly opener: EnvelopeOpener;
@@ -43,6 +47,19 @@ export class Inbox {
     return this.task.run();
   }
 
+  /** Resolves when a pull has succeeded, after any number of retries, or when `signal` aborts. */
+  drain(signal: AbortSignal): Promise<void> {
+    return new Promise((resolve) => {
+      const finish = (): void => {
+        this.events.off('drained', finish);
+        resolve();
+      };
+      this.events.on('drained', finish);
+      signal.addEventListener('abort', finish);
+      this.task.request();
+    });
+  }
+
   private async pullEnvelopes(): Promise<void> {
     const { socket } = this.context;
     const newMessages: MessageKey[] = [];
@@ -56,6 +73,8 @@ export class Inbox {
         } finally {
           if (committedIds.length > 0) await socket.deleteEnvelopes(committedIds);
         }
+        const isDrained = !page.hasMore && committedIds.length === page.envelopes.length;
+        if (isDrained) this.events.emit('drained');
         hasMore = page.hasMore && committedIds.length > 0;
       }
     } finally {

@@ -4,15 +4,17 @@ import type { Inbox } from '../inbox/inbox';
 import { OUTBOX_CHANGES, type Outbox } from '../outbox/outbox';
 import type { Sweeper } from '../time/sweeper';
 import type { ConnectionManager } from '../connection/connectionManager';
+import type { DeliveryService } from './deliveryService';
 import type { Notifications } from './notifications';
 
 /** iOS suspends an app about 5 seconds after it leaves the foreground. */
 const FLUSH_TIMEOUT_MS = 3 * SECOND_MS;
-/** Both platforms allow about 30 seconds for a push. */
+/** Both platforms allow about 30 seconds for a wake. */
 const WAKE_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface SyncServices {
   connection: ConnectionManager;
+  delivery: DeliveryService;
   inbox: Inbox;
   outbox: Outbox;
   sweeper: Sweeper;
@@ -25,7 +27,7 @@ async function exchangeEnvelopes({ inbox, outbox }: SyncServices): Promise<void>
   await inbox.pull();
 }
 
-/** Connects in the foreground. In the background, connects only to send what is queued. */
+/** Connects in the foreground. In the background, connects to send what is queued. */
 export function startBackgroundSync(
   context: Pick<ServiceContext, 'database' | 'platform' | 'scope' | 'socket'>,
   services: SyncServices,
@@ -51,16 +53,19 @@ export function startBackgroundSync(
     }),
   );
   connection.update();
+  void services.delivery.updateForegroundService();
 }
 
-/** Fetches, notifies and sends the receipts, with or without a UI. */
+/** Fetches, sends the receipts, deletes expired data and notifies, with or without a UI. */
 export async function handleWake(services: SyncServices): Promise<void> {
-  const { connection, inbox, sweeper, notifications } = services;
-  await connection.keepConnected(WAKE_TIMEOUT_MS, async () => {
-    if (!(await connection.ensureConnected())) return;
-    await inbox.pull();
-    await exchangeEnvelopes(services);
-  });
+  const { connection, delivery, inbox, sweeper, notifications } = services;
+  await delivery.updateForegroundService();
+  if (delivery.getMode() !== 'whenOpen') {
+    await connection.keepConnected(WAKE_TIMEOUT_MS, async (signal) => {
+      await inbox.drain(signal);
+      if (!signal.aborted) await exchangeEnvelopes(services);
+    });
+  }
   await sweeper.sweep();
   await notifications.update();
 }

@@ -4,6 +4,7 @@ import type { MessageKey } from '../../model/message';
 import { BackgroundTask } from '../backgroundTask';
 import type { ServiceContext } from '../context';
 import type { Inbox } from '../inbox/inbox';
+import type { DeliveryService } from './deliveryService';
 
 type NotificationsContext = Pick<ServiceContext, 'database' | 'events' | 'platform' | 'scope'>;
 
@@ -20,6 +21,7 @@ export class Notifications {
   constructor(
     private readonly context: NotificationsContext,
     inbox: Inbox,
+    private readonly delivery: Pick<DeliveryService, 'getMode'>,
   ) {
     const { events, platform, scope } = context;
     this.task = new BackgroundTask(scope, () => this.synchronize());
@@ -41,7 +43,9 @@ export class Notifications {
     const appState = platform.appState.getState();
 
     const shouldNotify =
-      appState === 'background' && (await database.read((reader) => isAnyUnread(reader, messages)));
+      appState === 'background' &&
+      this.delivery.getMode() !== 'whenOpen' &&
+      (await database.read((reader) => isAnyUnread(reader, messages)));
     if (shouldNotify) {
       if (scope.isStopped) return;
       this.mayBeShowing = true;

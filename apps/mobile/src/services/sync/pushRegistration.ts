@@ -1,25 +1,18 @@
 import { randomBytes } from '@noble/hashes/utils.js';
 
-import { hasContacts } from '../../db/contactRepository';
 import { readSetting, writeSetting } from '../../db/settingsRepository';
 import { encodeHex } from '../../model/encoding';
 import { BackgroundTask } from '../backgroundTask';
 import type { ServiceContext } from '../context';
-import type { AppLock } from '../identity/appLock';
 
 const TOKEN_BYTES = 32;
 
-/**
- * Gives the gateway and the relay one random token, once per process. The notification permission
- * is requested once, when there is a gateway and a first contact who could write.
- */
+/** If a push service is connected, gives it and the relay one random token, once per process. */
 export function startPushRegistration(
-  context: Pick<ServiceContext, 'database' | 'events' | 'http' | 'platform' | 'scope' | 'socket'>,
-  appLock: AppLock,
+  context: Pick<ServiceContext, 'database' | 'http' | 'platform' | 'scope' | 'socket'>,
 ): void {
-  const { database, events, http, platform, scope, socket } = context;
+  const { database, http, platform, scope, socket } = context;
   let isRegistered = false;
-  let hasRequestedPermission = false;
 
   async function loadToken(): Promise<string> {
     const storedToken = await database.read((reader) => readSetting(reader, 'pushToken'));
@@ -35,22 +28,7 @@ export function startPushRegistration(
     if ((await platform.push.register(token)) === 'unavailable' || scope.isStopped) return;
     await http.registerPushToken(token);
     isRegistered = true;
-    permissionTask.request();
-  });
-
-  const permissionTask = new BackgroundTask(scope, async () => {
-    const isInUse = platform.appState.getState() === 'active' && !appLock.isLocked();
-    if (!isRegistered || hasRequestedPermission || !isInUse) return;
-    if (!(await database.read(hasContacts))) return;
-
-    const key = 'hasRequestedNotifications';
-    if (!(await database.read((reader) => readSetting(reader, key)))) {
-      await database.write((transaction) => writeSetting(transaction, key, true));
-      await appLock.runSystemPrompt(() => platform.permissions.request('notifications'));
-    }
-    hasRequestedPermission = true;
   });
 
   socket.events.on('connected', registrationTask.request);
-  events.on('contactsChanged', permissionTask.request);
 }

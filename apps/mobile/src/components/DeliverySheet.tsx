@@ -1,0 +1,82 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DeliveryMode } from '../model/delivery';
+import { useDeliveryStore } from '../store/hooks';
+import { spacing } from '../theme';
+import { Button } from './Button';
+import { OptionCard, OptionGroup } from './Card';
+import { DeliveryWarnings } from './DeliveryWarnings';
+import { Sheet, useCloseSheet } from './Sheet';
+import { useRunAction } from './useRunAction';
+
+const TITLE = 'New messages';
+
+export const DELIVERY_OPTIONS = {
+  instant: {
+    icon: Zap,
+    title: 'Instantly',
+    description: 'Stays connected. It costs battery, and the relay sees this phone as present.',
+  },
+  periodic: {
+    icon: Clock,
+    title: 'Periodically',
+    description:
+      'Checks about every 15 minutes, less often while the phone is idle. A 5-minute message can expire first.',
+  },
+  whenOpen: {
+    icon: BellOff,
+    title: 'Only when open',
+    description: 'No notifications. Messages wait on the relay for up to 7 days.',
+  },
+};
+
+const IOS_PERIODIC_DESCRIPTION =
+  'iOS chooses when Mayfly checks. That can be hours later, after a message has expired, and never once you swipe Mayfly away.';
+
+/** However it is closed, the selected mode applies, so the question is asked only once. */
+export function DeliverySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const modes = useDeliveryStore((state) => state.modes);
+  const currentMode = useDeliveryStore((state) => state.mode);
+  const hasChosenMode = useDeliveryStore((state) => state.hasChosenMode);
+  const chooseMode = useDeliveryStore((state) => state.chooseMode);
+  const runAction = useRunAction();
+  const [selectedMode, setSelectedMode] = useState(currentMode);
+  const isIos = !modes.includes('instant');
+
+  const handleClose = (): void => {
+    if (!hasChosenMode || selectedMode !== currentMode) runAction(chooseMode(selectedMode));
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={TITLE}
+      description="How should they reach you while Mayfly is closed? A notification says only “New message”."
+      onClose={handleClose}
+    >
+      <OptionGroup label={TITLE}>
+        {modes.map((mode) => (
+          <OptionCard
+            key={mode}
+            {...DELIVERY_OPTIONS[mode]}
+            {...(isIos && mode === 'periodic' && { description: IOS_PERIODIC_DESCRIPTION })}
+            isSelected={mode === selectedMode}
+            onPress={() => setSelectedMode(mode)}
+          />
+        ))}
+      </OptionGroup>
+      <DeliveryWarnings mode={selectedMode} />
+      <DoneButton />
+    </Sheet>
+  );
+}
+
+function DoneButton(): ReactNode {
+  const closeSheet = useCloseSheet();
+  return <Button label="Done" onPress={() => closeSheet()} style={styles.button} />;
+}
+
+const styles = StyleSheet.create({ button: { marginTop: spacing.sm } });

@@ -1,0 +1,24 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DeliverySheet } from '../../components/DeliverySheet';
+import { useContactsStore, useDeliveryStore } from '../../store/hooks';
+
+/** Offers the one-time question to a user who has a contact but was not asked when pairing. */
+export function DeliveryBanner(): ReactNode {
+  const hasChosenMode = useDeliveryStore((state) => state.hasChosenMode);
+  const hasContacts = useContactsStore((state) => state.contactsById.size > 0);
+  const [isOpen, setIsOpen] = useState(false);
+  if (hasChosenMode || !hasContacts) return null;
+  return (
+    <>
+      <Banner
+        icon={Bell}
+        message="Get messages while Mayfly is closed."
+        trailing={<Button compact variant="text" label="Set up" onPress={() => setIsOpen(true)} />}
+      />
+      {isOpen && <DeliverySheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

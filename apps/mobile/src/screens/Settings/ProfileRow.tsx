@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { formatFingerprint } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { NicknameSheet } from '../../components/NicknameSheet';
+import { Text } from '../../components/Text';
+import { getDeviceFingerprint } from '../../model/contact';
+import { useProfileStore } from '../../store/hooks';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+
+/** Shows the identity, and opens the nickname for editing. */
+export function ProfileRow(): ReactNode {
+  const styles = useStyles();
+  const deviceId = useProfileStore((state) => state.deviceId);
+  const nickname = useProfileStore((state) => state.nickname);
+  const [isOpen, setIsOpen] = useState(false);
+  const fingerprint = formatFingerprint(getDeviceFingerprint(deviceId));
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Nickname: ${nickname ?? 'none'}. Device fingerprint: ${fingerprint}`}
+        onPress={() => setIsOpen(true)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <Avatar deviceId={deviceId} size={52} />
+        <View style={styles.texts}>
+          <Text variant="bodyMedium" numberOfLines={2} align="left">
+            {nickname ?? 'Add a nickname'}
+          </Text>
+          <Text
+            variant="mono"
+            color="textSecondary"
+            testID="device-fingerprint"
+            style={styles.fingerprint}
+          >
+            {fingerprint}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+      </Pressable>
+      {isOpen && <NicknameSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderBottomWidth: sizes.hairline,
+    borderBottomColor: colors.border,
+  },
+  pressed: { backgroundColor: colors.surface },
+  texts: { flex: 1 },
+  fingerprint: { fontSize: 13, letterSpacing: 0 },
+}));

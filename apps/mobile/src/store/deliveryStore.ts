@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { DeliveryMode, DeliveryRestriction } from '../model/delivery';
+import type { Services } from '../services';
+
+export interface DeliveryState {
+  modes: DeliveryMode[];
+  mode: DeliveryMode;
+  hasChosenMode: boolean;
+  restrictions: DeliveryRestriction[];
+  chooseMode: (mode: DeliveryMode) => Promise<void>;
+  loadRestrictions: () => Promise<void>;
+  liftRestriction: (restriction: DeliveryRestriction) => Promise<void>;
+}
+
+export function createDeliveryStore({ delivery, events }: Services): StoreApi<DeliveryState> {
+  const store = createStore<DeliveryState>((set, get) => ({
+    modes: delivery.modes,
+    mode: delivery.getMode(),
+    hasChosenMode: delivery.hasChosenMode(),
+    restrictions: [],
+    async chooseMode(mode) {
+      await delivery.chooseMode(mode);
+      await get().loadRestrictions();
+    },
+    async loadRestrictions() {
+      // If the system does not answer, the last known restrictions stay.
+      set({ restrictions: await delivery.listRestrictions().catch(() => get().restrictions) });
+    },
+    async liftRestriction(restriction) {
+      await delivery.liftRestriction(restriction);
+      await get().loadRestrictions();
+    },
+  }));
+  events.on('deliveryModeChanged', (mode) => store.setState({ mode, hasChosenMode: true }));
+  return store;
+}
