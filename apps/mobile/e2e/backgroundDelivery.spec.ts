@@ -3,9 +3,10 @@ import { expect, test, type Device } from './harness/fixtures';
 
 const SHEET = 'New messages';
 
-/** From a chat to Settings, with `mode` chosen. */
+/** Restarts the app without a push service, and chooses `mode` in Settings. */
 async function chooseMode(device: Device, mode: string): Promise<void> {
-  await device.tap('Back', 'Settings', 'New messages', mode);
+  await device.launch({ hasPushService: false });
+  await device.tap('Settings', 'New messages', mode);
   await device.confirm(SHEET, 'Done');
   await expect(device.getControl(`New messages ${mode}`)).toBeVisible();
 }
@@ -44,7 +45,7 @@ test('Periodically: the next wake delivers the message and shows only "New messa
   pair: { initiator, joiner },
   advanceClock,
 }) => {
-  await joiner.launch({ appState: 'background' });
+  await joiner.launch({ appState: 'background', hasPushService: false });
   await initiator.send('Private words');
   await expect(initiator.getStatusIcon('Private words', 'Sent')).toBeVisible();
 
@@ -79,9 +80,6 @@ test('Only when open: a wake fetches nothing', async ({ pair: { initiator, joine
 test("a publisher's push service wakes the phone at once", async ({
   pair: { initiator, joiner },
 }) => {
-  const registration = joiner.page.waitForResponse(/\/push/);
-  await joiner.launch({ hasPushService: true });
-  await registration;
   await joiner.configure({ appState: 'background' });
 
   await initiator.send('Private words');

@@ -65,7 +65,12 @@ export const test = base.extend<TestFixtures, { relayUrl: string }>({
   },
 
   pair: async ({ createDevice }, use) => {
-    const [initiator, joiner] = await Promise.all([createDevice('Kite'), createDevice('Wren')]);
+    // With a push service, a device in the background receives without waiting for a wake.
+    const options = { settings: { hasPushService: true } };
+    const [initiator, joiner] = await Promise.all([
+      createDevice('Kite', options),
+      createDevice('Wren', options),
+    ]);
     await initiator.pairWith(joiner);
     await use({ initiator, joiner });
   },
