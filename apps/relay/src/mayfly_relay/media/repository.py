@@ -50,14 +50,15 @@ async def sum_other_fragment_bytes(
     session: AsyncSession, owner_id: str, media_id: str, fragment_index: int
 ) -> int:
     """Sum the owner's fragments, except the one that an upload would replace."""
-    statement = (
+    media_size = (
         select(func.sum(FragmentRow.size_bytes))
-        .join(MediaRow)
         .where(
-            MediaRow.owner_id == owner_id,
+            FragmentRow.media_id == MediaRow.id,
             or_(FragmentRow.media_id != media_id, FragmentRow.fragment_index != fragment_index),
         )
+        .scalar_subquery()
     )
+    statement = select(func.sum(media_size)).where(MediaRow.owner_id == owner_id)
     return int(await session.scalar(statement) or 0)
 
 
