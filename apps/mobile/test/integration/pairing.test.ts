@@ -34,6 +34,17 @@ describe('pairing', () => {
     expect(getContactName(joinerContact)).toBe(`Anonymous · ${fingerprint.slice(0, 4)}`);
   });
 
+  it('leaves no nickname on the relay', async () => {
+    const { environment, joiner, code } = await createOpenCode('Kite');
+
+    await claimCode(joiner, code, 'Wren');
+    await environment.settle();
+
+    expect(environment.relay.state.codes).toMatchObject([
+      { initiator: { nickname: null }, joiner: { nickname: null } },
+    ]);
+  });
+
   it('tells the initiator which code was claimed', async () => {
     const { environment, initiator, joiner, code, qrPayload } = await createOpenCode();
     const listener = jest.fn();

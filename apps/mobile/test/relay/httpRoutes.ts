@@ -49,14 +49,9 @@ export const HTTP_ROUTES = {
   'GET /media/:id/:index': downloadFragment,
   'GET /media/:id': (context) => ({ fragmentCount: findMedia(context)?.fragments.size ?? 0 }),
   'DELETE /media/:id': deleteMedia,
-  'PUT /device/push-token': ({ state, caller, json }) => {
-    state.pushTokens.set(caller.deviceId, json.token);
-  },
+  'PUT /device/push-token': registerPushToken,
   'GET /device': getDeviceReport,
-  'DELETE /device': ({ state, caller, closeSockets }) => {
-    state.deleteDevice(caller.deviceId);
-    closeSockets(caller.deviceId);
-  },
+  'DELETE /device': wipeDevice,
 } satisfies Record<string, (context: RouteContext) => unknown>;
 
 export type HttpRoute = keyof typeof HTTP_ROUTES;
@@ -74,7 +69,27 @@ export function matchRoute(method: string, target: string) {
   throw new Error(`No route matches method=${method} path=${path}`);
 }
 
-function createCode({ state, now, caller, json }: RouteContext) {
+function refuseIfWiped({ state, now, caller }: RouteContext) {
+  if (state.wasRecentlyWiped(caller.deviceId, now)) {
+    throw new Refusal('unauthenticated');
+  }
+}
+
+function registerPushToken(context: RouteContext) {
+  const { state, now, caller, json } = context;
+  refuseIfWiped(context);
+  state.savePushToken(caller.deviceId, json.token, now);
+}
+
+function wipeDevice({ state, now, caller, json, closeSockets }: RouteContext) {
+  const { keepEnvelopeIds = [] }: { keepEnvelopeIds?: string[] } = json ?? {};
+  state.deleteDevice(caller.deviceId, keepEnvelopeIds, now);
+  closeSockets(caller.deviceId);
+}
+
+function createCode(context: RouteContext) {
+  const { state, now, caller, json } = context;
+  refuseIfWiped(context);
   const openCodes = state.codes.filter(
     ({ initiator, joiner }) => initiator.deviceId === caller.deviceId && !joiner,
   );
@@ -92,10 +107,13 @@ function createCode({ state, now, caller, json }: RouteContext) {
     expiresAt,
     purgeAt: expiresAt,
   });
+  state.extendPushToken(caller.deviceId, expiresAt);
   return { code, expiresAt };
 }
 
-function claimCode({ state, now, caller, parameters, json, emit }: RouteContext) {
+function claimCode(context: RouteContext) {
+  const { state, now, caller, parameters, json, emit } = context;
+  refuseIfWiped(context);
   if (json.publicKey !== caller.publicKey) {
     throw new Refusal('invalid_request');
   }
@@ -216,11 +234,16 @@ function getDeviceReport({ state, caller: { deviceId } }: RouteContext): DeviceR
       state.media.filter((media) => media[field] === deviceId),
       ({ fragments }) => [...fragments.values()].reduce((sum, { length }) => sum + length, 0),
     );
-  const noExpiry = { firstExpiresAt: null, lastExpiresAt: null };
+  const tokenExpiry = state.getPushTokenExpiry(deviceId);
   const pairings = state.pairings.filter((pairing) => pairing.includes(deviceId));
   const token = state.pushTokens.get(deviceId);
   return {
-    connections: { count: pairings.length, sizeBytes: 0, ...noExpiry },
+    connections: {
+      count: pairings.length,
+      sizeBytes: 0,
+      firstExpiresAt: null,
+      lastExpiresAt: null,
+    },
     codes: summarizeItems(
       state.codes.filter((code) => getCodeDeviceIds(code).includes(deviceId)),
       ({ initiator }) => decodeBase64(initiator.prekeyBundle).length,
@@ -229,7 +252,12 @@ function getDeviceReport({ state, caller: { deviceId } }: RouteContext): DeviceR
     outgoingEnvelopes: summarizeEnvelopes('from'),
     incomingMedia: summarizeMedia('recipientId'),
     outgoingMedia: summarizeMedia('ownerId'),
-    pushToken: { count: token ? 1 : 0, sizeBytes: token?.length ?? 0, ...noExpiry },
+    pushToken: {
+      count: token ? 1 : 0,
+      sizeBytes: token?.length ?? 0,
+      firstExpiresAt: tokenExpiry,
+      lastExpiresAt: tokenExpiry,
+    },
   };
 }
 

@@ -1,7 +1,8 @@
 import type { ClaimResponse, Envelope, Peer } from '../../src/api/types';
-import { DAY_MS } from '../../src/model/timer';
+import { DAY_MS, MINUTE_MS } from '../../src/model/timer';
 
 export const RETENTION_MS = 7 * DAY_MS;
+const WIPE_MEMORY_MS = 10 * MINUTE_MS;
 
 export interface StoredCode {
   code: string;
@@ -33,6 +34,30 @@ export class RelayState {
   envelopes: StoredEnvelope[] = [];
   media: StoredMedia[] = [];
   readonly pushTokens = new Map<string, string>();
+  /** Until when each device has needed a push token. */
+  private readonly tokenNeededUntil = new Map<string, number>();
+  private readonly wipeTimes = new Map<string, number>();
+
+  savePushToken(deviceId: string, token: string, now: number): void {
+    if (!this.pushTokens.has(deviceId)) this.extendPushToken(deviceId, now);
+    this.pushTokens.set(deviceId, token);
+  }
+
+  /** Null while the device has a pairing, and without a token. */
+  getPushTokenExpiry(deviceId: string): number | null {
+    const isPaired = this.pairings.some((pairing) => pairing.includes(deviceId));
+    if (isPaired || !this.pushTokens.has(deviceId)) return null;
+    return (this.tokenNeededUntil.get(deviceId) ?? 0) + RETENTION_MS;
+  }
+
+  extendPushToken(deviceId: string, neededUntil: number): void {
+    const previousTime = this.tokenNeededUntil.get(deviceId) ?? 0;
+    this.tokenNeededUntil.set(deviceId, Math.max(previousTime, neededUntil));
+  }
+
+  wasRecentlyWiped(deviceId: string, now: number): boolean {
+    return now < (this.wipeTimes.get(deviceId) ?? -Infinity) + WIPE_MEMORY_MS;
+  }
 
   isPaired(deviceId: string, peerId: string): boolean {
     return this.pairings.some((pairing) => isPairOf(pairing, deviceId, peerId));
@@ -55,15 +80,23 @@ export class RelayState {
     this.deleteEnvelopes(({ from, to }) => from === peerId && to === deviceId);
   }
 
-  deleteDevice(deviceId: string): void {
+  deleteDevice(deviceId: string, keepEnvelopeIds: string[], now: number): void {
+    this.wipeTimes.set(deviceId, now);
     this.pairings = this.pairings.filter((pairing) => !pairing.includes(deviceId));
     this.codes = this.codes.filter((code) => !getCodeDeviceIds(code).includes(deviceId));
     this.media = this.media.filter((media) => !isMediaParty(media, deviceId));
-    this.deleteEnvelopes(({ from, to }) => from === deviceId || to === deviceId);
+    this.deleteEnvelopes(
+      ({ id, from, to }) => to === deviceId || (from === deviceId && !keepEnvelopeIds.includes(id)),
+    );
     this.pushTokens.delete(deviceId);
   }
 
+  /** Runs before each operation, and so sees every pairing at the time that it ends. */
   purgeExpiredData(now: number): void {
+    this.pairings.flat().forEach((deviceId) => this.extendPushToken(deviceId, now));
+    for (const deviceId of this.pushTokens.keys()) {
+      if ((this.getPushTokenExpiry(deviceId) ?? Infinity) <= now) this.pushTokens.delete(deviceId);
+    }
     for (const { initiator, joiner, isCollected, purgeAt } of this.codes) {
       if (joiner && !isCollected && purgeAt <= now) {
         this.deletePairing(initiator.deviceId, joiner.deviceId);

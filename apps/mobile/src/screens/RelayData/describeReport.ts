@@ -49,7 +49,8 @@ const CATEGORIES: Category[] = [
   {
     key: 'pushToken',
     title: 'Push token',
-    deletion: 'A random value that wakes this phone. Kept until you wipe your identity.',
+    deletion:
+      'A random value that wakes this phone. Kept until you wipe your identity, or for 7 days after your last connection ends.',
   },
 ];
 

@@ -50,7 +50,7 @@ function assertInvitedBy({ initiatorId }: Invitation, deviceId: string): void {
 }
 
 async function storeInitiator(
-  { database }: Pick<ServiceContext, 'database'>,
+  { database, http }: Pick<ServiceContext, 'database' | 'http'>,
   identity: Identity,
   invitation: Invitation,
   initiator: ClaimResponse,
@@ -68,7 +68,7 @@ async function storeInitiator(
 
   const signingKey = decodeBase64(initiator.signingKey);
   const session = createJoinerSession(identity, { publicKey, signingKey, prekeyBundle });
-  return database.write(async (transaction) => {
+  const result = await database.write(async (transaction) => {
     const contactId = await storePairing(transaction, identity, {
       peerPublicKey: publicKey,
       peerNickname: initiator.nickname,
@@ -78,4 +78,7 @@ async function storeInitiator(
     await enqueueControl(transaction, contactId, { kind: 'sessionInit' });
     return { contactId, wasAlreadyPaired: false };
   });
+  // If this fails, the relay erases the initiator's nickname with the code instead.
+  http.confirmClaim(invitation.code).catch(() => undefined);
+  return result;
 }

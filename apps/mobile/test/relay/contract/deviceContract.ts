@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { purgeDevice } from '../../../src/api/relayClient';
+import { createNetworkTransport } from '../../../src/api/networkTransport';
 import { signAuthNonce, signPurge } from '../../../src/crypto/keys';
-import { MINUTE_MS } from '../../../src/model/timer';
+import { DAY_MS, MINUTE_MS } from '../../../src/model/timer';
 import { createEnvelope, type TestClient } from '../createTestClient';
 import { type ContractRelay, expectRefusal } from './contractRelay';
 
@@ -82,7 +83,55 @@ export function describeDeviceContract(relay: ContractRelay) {
     });
   });
 
+  describe('a push token', () => {
+    it('expires after 7 days without a pairing', async () => {
+      const { http } = relay.createClient();
+      await http.registerPushToken(randomUUID());
+
+      await relay.advanceClock(7 * DAY_MS);
+
+      expect((await http.getDevice()).pushToken.count).toBe(0);
+    });
+
+    it('stays while the device has a pairing', async () => {
+      const { http } = await createClientWithData();
+
+      await relay.advanceClock(8 * DAY_MS);
+
+      expect((await http.getDevice()).pushToken).toMatchObject({ count: 1, lastExpiresAt: null });
+    });
+  });
+
   describe('a purged device', () => {
+    it('leaves the outgoing envelopes that its purge names', async () => {
+      const { sender, recipient } = await relay.createPair();
+      const keptEnvelope = createEnvelope(sender, recipient);
+      await sender.socket.sendEnvelope(createEnvelope(sender, recipient));
+      await sender.socket.sendEnvelope(keptEnvelope);
+      const { deviceId, signingKey, signature } = signPurge(sender.identity);
+
+      await createNetworkTransport(sender.platform.relayUrl).sendRequest({
+        method: 'DELETE',
+        path: '/device',
+        headers: {
+          'X-Device-Id': deviceId,
+          'X-Signing-Key': signingKey,
+          'X-Purge-Signature': signature,
+        },
+        json: { keepEnvelopeIds: [keptEnvelope.id] },
+      });
+
+      expect((await recipient.socket.pullEnvelopes(10)).envelopes).toEqual([keptEnvelope]);
+    });
+
+    it('cannot register a push token', async () => {
+      const client = relay.createClient();
+
+      await purgeClient(client);
+
+      await expectRefusal(client.http.registerPushToken(randomUUID()), 'unauthenticated');
+    });
+
     it('loses its socket', async () => {
       const { sender } = await relay.createPair();
       const disconnected = sender.waitForEvent('disconnected');
