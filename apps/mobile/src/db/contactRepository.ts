@@ -1,4 +1,5 @@
 import { EMPTY_DRAFT, type Contact, type Draft } from '../model/contact';
+import { CODE_LIFETIME_MS } from '../model/pairingCode';
 import { inList, type SqlParameters } from './namedParameters';
 import type { Reader, Transaction } from './transaction';
 
@@ -14,7 +15,6 @@ const EDITABLE_COLUMNS = {
   localName: 'local_name',
   isVerified: 'is_verified',
   defaultTimer: 'default_timer',
-  lastActivityAt: 'last_activity_at',
 } as const;
 
 export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_at > :now)';
@@ -118,16 +118,45 @@ export async function writeDraft(
 /** Pairing again keeps the conversation, the local name and any pairing deadline. */
 export async function upsertContact(
   transaction: Transaction,
-  contact: Pick<Contact, 'id' | 'deviceId' | 'nickname' | 'fingerprint'>,
+  contact: Pick<Contact, 'id' | 'deviceId' | 'nickname' | 'fingerprint' | 'pairedAt'>,
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO contacts (id, device_id, nickname, fingerprint, paired_at, last_activity_at)
-     VALUES (:id, :deviceId, :nickname, :fingerprint, :now, :now)
+     VALUES (:id, :deviceId, :nickname, :fingerprint, :pairedAt, :pairedAt)
      ON CONFLICT (id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0,
-       paired_at = excluded.paired_at, last_activity_at = excluded.last_activity_at`,
+       paired_at = :pairedAt, last_activity_at = MAX(last_activity_at, :pairedAt)`,
     contact,
   );
   transaction.changes.recordContact('contactSaved', contact.id);
+}
+
+/** Moves `pairedAt` back to `time`, by at most the lifetime of a code. */
+export async function backdatePairing(
+  transaction: Transaction,
+  contactId: string,
+  time: number,
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE contacts SET paired_at = :time,
+       last_activity_at = CASE last_activity_at WHEN paired_at THEN :time ELSE last_activity_at END
+     WHERE id = :contactId AND :time BETWEEN paired_at - :codeLifetimeMs AND paired_at`,
+    { contactId, time, codeLifetimeMs: CODE_LIFETIME_MS },
+  );
+  transaction.changes.recordContact('contactSaved', contactId);
+}
+
+/** `time` is when the event happened, not when it arrived. A future time counts as now. */
+export async function recordActivity(
+  transaction: Transaction,
+  contactId: string,
+  time: number,
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE contacts SET last_activity_at = MAX(last_activity_at, MIN(:time, :now))
+     WHERE id = :contactId`,
+    { contactId, time },
+  );
+  transaction.changes.recordContact('contactSaved', contactId);
 }
 
 export async function updateContact<Field extends keyof typeof EDITABLE_COLUMNS>(

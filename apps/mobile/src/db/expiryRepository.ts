@@ -1,6 +1,7 @@
 import { MAX_CLOCK_SKEW_MS, NO_DEADLINE } from '../model/expiry';
 import type { Message, MessageKey } from '../model/message';
 import { TIMER_DURATIONS_MS } from '../model/timer';
+import { makeEntriesDue } from './outboxRepository';
 import type { Reader, Transaction } from './transaction';
 
 export type ExpiredMessage = MessageKey & Pick<Message, 'status' | 'sentAt' | 'senderSeq'>;
@@ -56,7 +57,7 @@ export async function shiftFutureTimestamps(
     'UPDATE messages SET opened_at = opened_at - :deltaMs WHERE opened_at > :now',
     { deltaMs },
   );
-  await transaction.execute('UPDATE outbox SET next_attempt_at = 0 WHERE next_attempt_at > 0');
+  await makeEntriesDue(transaction);
 
   const activeContactIds = await transaction.selectValues<string>(
     'UPDATE contacts SET last_activity_at = :now WHERE last_activity_at > :now RETURNING id',

@@ -149,11 +149,17 @@ export async function findFirstUnreadMessage(
   return id === null ? null : findMessage(reader, { contactId, id });
 }
 
-export function listPendingMessages(reader: Reader, contactId: string): Promise<Message[]> {
+/** In ascending order. */
+export function listMessagesByStatus(
+  reader: Reader,
+  contactId: string,
+  statuses: readonly MessageStatus[],
+): Promise<Message[]> {
   return selectMessages(
     reader,
     contactId,
-    `AND m.status = 'pending' ORDER BY m.sent_at, m.sender_seq, m.id`,
+    `AND m.status ${inList(':statuses')} ORDER BY m.sent_at, m.sender_seq, m.id`,
+    { statuses },
   );
 }
 

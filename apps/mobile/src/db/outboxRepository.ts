@@ -3,37 +3,45 @@ import { IS_PAIRING_LIVE } from './contactRepository';
 import { inList } from './namedParameters';
 import type { Reader, Transaction } from './transaction';
 
-export interface OutboxEntry {
-  position: number;
-  contactId: string;
-  messageId: string | null;
-  /** A control payload as JSON, or null if the entry sends the message `messageId`. */
-  control: string | null;
-  attemptCount: number;
-  /** Null while the entry waits for the next connection. */
-  nextAttemptAt: number | null;
-  /** The envelope as JSON, from the first send attempt on. */
-  envelope: string | null;
-}
+/** `control` is a control payload as JSON. An entry with a `messageId` is deleted with that message. */
+export type OutboxContent =
+  | { kind: 'message'; messageId: string }
+  | { kind: 'reaction'; messageId: string; control: string }
+  | { kind: 'control'; control: string };
 
-const ENTRY_COLUMNS = `position, outbox.contact_id AS contactId, message_id AS messageId, control,
-  attempt_count AS attemptCount, next_attempt_at AS nextAttemptAt, envelope`;
+/** An entry is sealed for its first attempt, so every retry sends the same `envelope`, as JSON. */
+type OutboxState = { state: 'queued' } | { state: 'sealed'; envelope: string };
 
-/** Excludes expired messages and sessions that cannot encrypt yet. */
+export type OutboxEntry = OutboxContent &
+  OutboxState & {
+    position: number;
+    contactId: string;
+    attemptCount: number;
+    dueAt: number;
+  };
+
+export type SealedEntry = OutboxEntry & { state: 'sealed' };
+
+const ENTRY_COLUMNS = `position, outbox.contact_id AS contactId, outbox.kind, outbox.state,
+  attempt_count AS attemptCount, due_at AS dueAt, message_id AS messageId, control, envelope`;
+
+/** Excludes expired messages, and sessions that cannot encrypt yet. */
 const SENDABLE_ENTRIES = `outbox
   LEFT JOIN sessions ON sessions.contact_id = outbox.contact_id
   LEFT JOIN contacts ON contacts.id = outbox.contact_id
   LEFT JOIN messages ON messages.contact_id = outbox.contact_id AND messages.id = message_id
-  WHERE (envelope IS NOT NULL OR can_encrypt)
-    AND (message_id IS NULL OR (messages.expires_at > :now AND ${IS_PAIRING_LIVE}))`;
+  WHERE (outbox.state = 'sealed' OR can_encrypt)
+    AND (outbox.kind = 'control' OR (messages.expires_at > :now AND ${IS_PAIRING_LIVE}))`;
 
 export async function insertOutboxEntry(
   transaction: Transaction,
-  entry: Pick<OutboxEntry, 'contactId' | 'messageId' | 'control'>,
+  contactId: string,
+  content: OutboxContent,
 ): Promise<void> {
   await transaction.execute(
-    'INSERT INTO outbox (contact_id, message_id, control) VALUES (:contactId, :messageId, :control)',
-    entry,
+    `INSERT INTO outbox (contact_id, kind, message_id, control)
+     VALUES (:contactId, :kind, :messageId, :control)`,
+    { contactId, messageId: null, control: null, ...content },
   );
   transaction.changes.record('outboxEntryQueued');
 }
@@ -44,8 +52,8 @@ export function listOutboxSchedule(
   excludedPositions: readonly number[],
 ): Promise<{ contactId: string; dueAt: number }[]> {
   return reader.selectRows(
-    `SELECT outbox.contact_id AS contactId, MIN(next_attempt_at) AS dueAt FROM ${SENDABLE_ENTRIES}
-       AND next_attempt_at IS NOT NULL AND position NOT ${inList(':excludedPositions')}
+    `SELECT outbox.contact_id AS contactId, MIN(due_at) AS dueAt FROM ${SENDABLE_ENTRIES}
+       AND position NOT ${inList(':excludedPositions')}
      GROUP BY outbox.contact_id`,
     { excludedPositions },
   );
@@ -64,10 +72,13 @@ export function listSendableEntries(
   );
 }
 
-export function listUnsealedControls(reader: Reader, contactId: string): Promise<OutboxEntry[]> {
+export function listControlEntries(
+  reader: Reader,
+  contactId: string,
+): Promise<(OutboxEntry & { kind: 'control' })[]> {
   return reader.selectRows(
     `SELECT ${ENTRY_COLUMNS} FROM outbox
-     WHERE contact_id = :contactId AND message_id IS NULL AND envelope IS NULL ORDER BY position`,
+     WHERE contact_id = :contactId AND kind = 'control' ORDER BY position`,
     { contactId },
   );
 }
@@ -83,45 +94,44 @@ export function saveEnvelope(
   position: number,
   envelope: string,
 ): Promise<void> {
-  return transaction.execute('UPDATE outbox SET envelope = :envelope WHERE position = :position', {
-    envelope,
-    position,
-  });
+  return transaction.execute(
+    `UPDATE outbox SET envelope = :envelope, state = 'sealed' WHERE position = :position`,
+    { envelope, position },
+  );
 }
 
 export function saveFailedAttempt(
   transaction: Transaction,
   position: number,
-  nextAttemptAt: number | null,
+  dueAt: number,
 ): Promise<void> {
   return transaction.execute(
-    `UPDATE outbox SET attempt_count = attempt_count + 1, next_attempt_at = :nextAttemptAt
+    `UPDATE outbox SET attempt_count = attempt_count + 1, due_at = :dueAt
      WHERE position = :position`,
-    { nextAttemptAt, position },
+    { dueAt, position },
   );
 }
 
-/** Makes the entries that wait for the next connection due, with all their retries. */
-export function resumeWaitingEntries(transaction: Transaction): Promise<void> {
-  return transaction.execute(
-    'UPDATE outbox SET attempt_count = 0, next_attempt_at = 0 WHERE next_attempt_at IS NULL',
-  );
+export function makeEntriesDue(transaction: Transaction): Promise<void> {
+  return transaction.execute('UPDATE outbox SET due_at = 0 WHERE due_at > 0');
 }
 
 /** After a session is replaced, the peer can no longer open envelopes sealed with the old one. */
 export function discardEnvelopes(transaction: Transaction, contactId: string): Promise<void> {
-  return transaction.execute('UPDATE outbox SET envelope = NULL WHERE contact_id = :contactId', {
-    contactId,
-  });
+  return transaction.execute(
+    `UPDATE outbox SET envelope = NULL, state = 'queued' WHERE contact_id = :contactId`,
+    { contactId },
+  );
 }
 
 export function deleteOutboxEntry(transaction: Transaction, position: number): Promise<void> {
   return transaction.execute('DELETE FROM outbox WHERE position = :position', { position });
 }
 
-export function deleteMessageEntries(transaction: Transaction, key: MessageKey): Promise<void> {
+/** Keeps the reactions to the message. */
+export function deleteMessageEntry(transaction: Transaction, key: MessageKey): Promise<void> {
   return transaction.execute(
-    'DELETE FROM outbox WHERE contact_id = :contactId AND message_id = :id',
+    `DELETE FROM outbox WHERE contact_id = :contactId AND message_id = :id AND kind = 'message'`,
     { ...key },
   );
 }

@@ -69,8 +69,9 @@ export class TaskScope {
  * rejects is retried with exponential backoff.
  */
 export class BackgroundTask {
-  private currentRun: Promise<void> | null = null;
-  private isRequested = false;
+  private isRunning = false;
+  /** The callers of `run` that wait for the next run. */
+  private readonly waiters: ((hasSucceeded: boolean) => void)[] = [];
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
   private cancelTimer?: () => void;
 
@@ -89,26 +90,35 @@ export class BackgroundTask {
     this.cancelTimer = this.scope.schedule(delayMs, this.request);
   }
 
-  /** Resolves once a run that started after this call has ended. Never rejects. */
-  run(): Promise<void> {
-    this.isRequested = true;
-    this.currentRun ??= Promise.resolve().then(() => this.runWhileRequested());
-    return this.currentRun;
+  /** Resolves to whether the first run that started after this call succeeded. Never rejects. */
+  run(): Promise<boolean> {
+    if (!this.isRunning) {
+      this.isRunning = true;
+      void Promise.resolve().then(() => this.runWhileRequested());
+    }
+    return new Promise((resolve) => this.waiters.push(resolve));
   }
 
   private async runWhileRequested(): Promise<void> {
-    while (this.isRequested && !this.scope.isStopped) {
-      this.isRequested = false;
-      this.cancelTimer?.();
-      try {
-        await this.work();
-        this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-      } catch (error) {
-        this.scope.reportError(error);
-        this.requestAfter(this.retryDelayMs);
-        this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
-      }
+    while (this.waiters.length > 0) {
+      const waiters = this.waiters.splice(0);
+      const hasSucceeded = !this.scope.isStopped && (await this.runOnce());
+      waiters.forEach((resolve) => resolve(hasSucceeded));
     }
-    this.currentRun = null;
+    this.isRunning = false;
+  }
+
+  private async runOnce(): Promise<boolean> {
+    this.cancelTimer?.();
+    try {
+      await this.work();
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      return true;
+    } catch (error) {
+      this.scope.reportError(error);
+      this.requestAfter(this.retryDelayMs);
+      this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+      return false;
+    }
   }
 }

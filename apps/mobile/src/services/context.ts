@@ -21,6 +21,8 @@ export type ServiceEvents = {
   paired: { contactId: string; code: string };
   connectionChanged: ConnectionStatus;
   deliveryModeChanged: DeliveryMode;
+  /** A connection has pulled and sent what was waiting. */
+  synchronized: undefined;
   subscriptionChanged: Subscription;
   lockChanged: undefined;
   nicknameChanged: string | null;

@@ -26,6 +26,7 @@ import { ClaimCollector } from './pairing/claimCollector';
 import { createPairingService } from './pairing/pairingService';
 import { UnpairQueue } from './pairing/unpairQueue';
 import { createSubscriptionService } from './subscription/subscriptionService';
+import { Synchronizer } from './sync/synchronizer';
 import { CorrectedClock } from './time/correctedClock';
 import { Sweeper } from './time/sweeper';
 
@@ -110,9 +111,22 @@ async function connectServices(
   const inbox = new Inbox(context, connection, claimCollector);
   const notifications = new Notifications(context, inbox, delivery);
   const sweeper = new Sweeper(context);
-  const unpairQueue = new UnpairQueue(context, outbox);
-  const pairing = createPairingService(context, identity, connection, claimCollector, unpairQueue);
-  const syncServices = { connection, delivery, inbox, outbox, sweeper, notifications };
+  const unpairQueue = new UnpairQueue(context, claimCollector);
+  const synchronizer = new Synchronizer(context, {
+    connection,
+    inbox,
+    claimCollector,
+    outbox,
+    unpairQueue,
+  });
+  const pairing = createPairingService(context, identity, {
+    connection,
+    inbox,
+    claimCollector,
+    unpairQueue,
+    synchronizer,
+  });
+  const syncServices = { connection, delivery, inbox, synchronizer, sweeper, notifications };
 
   const media = createMediaService({ database, events, http, platform, scope, messages, appLock });
   await media.start();

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../../src/model/timer';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/model/timer';
 import { createVerificationPayload } from '../../src/model/verification';
 import { createConversation } from '../createTestEnvironment';
 import { exhaustRetries, listStatuses, REFUSE_SENDS } from './helpers';
@@ -69,6 +69,16 @@ describe('verification', () => {
   });
 });
 
+async function removeWhileSendsAreRefused() {
+  const conversation = await createConversation();
+  const { environment, sender, recipientId } = conversation;
+  const message = await environment.sendText(sender, recipientId, 'hello');
+  environment.relay.injectFault(REFUSE_SENDS);
+  await sender.services.messages.deleteForBoth(message);
+  await sender.services.contacts.removeContact(recipientId);
+  return conversation;
+}
+
 describe('removing a contact', () => {
   it('leaves no trace of the contact', async () => {
     const { environment, sender, recipient, recipientId } = await createConversation();
@@ -94,16 +104,42 @@ describe('removing a contact', () => {
     expect(environment.relay.state.isPaired(sender.deviceId, recipient.deviceId)).toBe(false);
   });
 
-  it('unpairs even if the relay keeps refusing the last control message', async () => {
-    const { environment, sender, recipient, recipientId } = await createConversation();
-    const message = await environment.sendText(sender, recipientId, 'hello');
-    environment.relay.injectFault(REFUSE_SENDS);
-    await sender.services.messages.deleteForBoth(message);
-    await sender.services.contacts.removeContact(recipientId);
-
+  it('sends a refused deletion request before it unpairs', async () => {
+    const { environment, sender, recipient, senderId } = await removeWhileSendsAreRefused();
     await exhaustRetries(environment);
 
-    expect(environment.relay.state.isPaired(sender.deviceId, recipient.deviceId)).toBe(false);
+    environment.relay.clearFaults();
+    await environment.advance(32 * SECOND_MS);
+
+    expect(await recipient.listBodies(senderId)).toEqual([]);
+    expect(environment.relay.state.pairings).toEqual([]);
+  });
+
+  it('unpairs after 7 days if the relay keeps refusing the last control message', async () => {
+    const { environment } = await removeWhileSendsAreRefused();
+    await exhaustRetries(environment);
+
+    await environment.advance(7 * DAY_MS);
+
+    expect(environment.relay.state.pairings).toEqual([]);
+  });
+
+  it('pairs with someone else while a deletion request is refused', async () => {
+    const { environment, sender } = await removeWhileSendsAreRefused();
+
+    await environment.pairDevices(sender, await environment.createDevice());
+
+    expect(await sender.services.contacts.listContacts()).toHaveLength(1);
+  });
+
+  it('sends a refused deletion request through a new pairing', async () => {
+    const { environment, sender, recipient, senderId } = await removeWhileSendsAreRefused();
+    await environment.pairDevices(recipient, sender);
+
+    environment.relay.clearFaults();
+    await environment.advance(2 * SECOND_MS);
+
+    expect(await recipient.listBodies(senderId)).toEqual([]);
   });
 
   it('ends the peer’s pairing at its next send', async () => {

@@ -71,6 +71,52 @@ describe('reactions', () => {
     expect(await sender.listMessages(recipientId)).toMatchObject([{ peerReaction: null }]);
   });
 
+  it('shows a reaction that overtakes its refused message', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await environment.setOnline(sender, false);
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    await sender.services.messages.setReaction(message, '👍');
+    environment.relay.injectFault({ ...REFUSE_SENDS, count: 1 });
+
+    await environment.setOnline(sender, true);
+    await environment.advance(MINUTE_MS);
+
+    expect(await recipient.listMessages(senderId)).toMatchObject([{ peerReaction: '👍' }]);
+  });
+
+  it('keeps the last of the reactions that arrive before their message', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await environment.setOnline(recipient, false);
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    await sender.services.messages.setReaction(message, '👍');
+    await sender.services.messages.setReaction(message, '😂');
+    await environment.settle();
+
+    reverseQueue(environment, recipient.deviceId);
+    await environment.setOnline(recipient, true);
+
+    expect(await recipient.listMessages(senderId)).toMatchObject([{ peerReaction: '😂' }]);
+  });
+
+  it.each(['sender', 'recipient'])(
+    'stores no reaction to a message that its %s deleted',
+    async (role) => {
+      const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+      const { id } = await environment.sendText(sender, recipientId, 'hello');
+      const sides = [
+        { device: sender, key: { contactId: recipientId, id } },
+        { device: recipient, key: { contactId: senderId, id } },
+      ];
+      const [deleter, reactor] = role === 'sender' ? sides : sides.reverse();
+      await deleter.device.services.messages.deleteForMe(deleter.key);
+
+      await reactor.device.services.messages.setReaction(reactor.key, '😮');
+      await environment.settle();
+
+      expect(deleter.device.platform.databaseFile.includes('😮')).toBe(false);
+    },
+  );
+
   it('deletes a queued reaction with its message', async () => {
     const { environment, sender, recipient, senderId, recipientId } =
       await createConversation('5m');

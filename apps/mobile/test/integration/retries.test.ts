@@ -86,6 +86,18 @@ describe('retries', () => {
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });
 
+  it('keeps retrying a control message on the same connection', async () => {
+    const { environment, sender, recipient, recipientId } = await createConversation();
+    environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: recipient.deviceId });
+    await environment.sendText(sender, recipientId, 'hello');
+    await exhaustRetries(environment);
+    environment.relay.clearFaults();
+
+    await environment.advance(32 * SECOND_MS);
+
+    expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
+  });
+
   it('keeps one copy, in the same order on both devices, after a needless resend', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const { relay } = environment;

@@ -1,6 +1,6 @@
 import { deleteContact } from '../../db/contactRepository';
-import { deleteOutboxEntry, listUnsealedControls } from '../../db/outboxRepository';
-import { insertPendingUnpair } from '../../db/pairingRepository';
+import { deleteOutboxEntry, listControlEntries } from '../../db/outboxRepository';
+import { insertPendingUnpair } from '../../db/unpairRepository';
 import type { Transaction } from '../../db/transaction';
 import { sealEntry } from '../outbox/sealEntry';
 import { SessionCache } from '../envelopes/sessionStore';
@@ -12,9 +12,9 @@ export async function removeContact(
   contactId: string,
 ): Promise<void> {
   const sessions = new SessionCache(transaction);
-  for (const entry of await listUnsealedControls(transaction, contactId)) {
-    const envelope = await sealEntry(transaction, sessions, deviceId, entry);
-    if (!envelope) await deleteOutboxEntry(transaction, entry.position);
+  for (const entry of await listControlEntries(transaction, contactId)) {
+    const sealedEntry = await sealEntry(transaction, sessions, deviceId, entry);
+    if (!sealedEntry) await deleteOutboxEntry(transaction, entry.position);
   }
   await insertPendingUnpair(transaction, contactId);
   await deleteContact(transaction, contactId);

@@ -97,6 +97,7 @@ const control = z.discriminatedUnion('kind', [
     targetId: uuid,
     reaction: z.enum(REACTIONS).nullable(),
     senderSeq: naturalNumber,
+    isOwnTarget: z.boolean().catch(true),
   }),
   z.object({ kind: z.literal('connectionExpiry'), expiresAt: naturalNumber }),
 ]);
@@ -119,6 +120,10 @@ export function parsePayload(plaintext: Uint8Array): Payload | null {
 
 export function serializeControl(payload: Control): string {
   return JSON.stringify({ type: 'control', ...payload });
+}
+
+export function deserializeControl(json: string): Control {
+  return control.parse(JSON.parse(json));
 }
 
 export function encodeMessage(message: Message, file: (Media & MediaSecrets) | null): Uint8Array {

@@ -1,12 +1,8 @@
 import { shortenPairing } from '../../db/contactRepository';
+import { deleteEarlyReaction } from '../../db/earlyReactionRepository';
 import { queueRelayMediaDeletion } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
-import {
-  deleteMessages,
-  setOutgoingStatus,
-  setPeerReaction,
-  setReadAt,
-} from '../../db/messageRepository';
+import { deleteMessages, setOutgoingStatus, setReadAt } from '../../db/messageRepository';
 import { insertTombstones } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
 import type { MessageKey } from '../../model/message';
@@ -18,6 +14,7 @@ import {
 } from '../messages/notices';
 import type { Control } from '../envelopes/payloads';
 import { enqueueControl } from '../outbox/enqueue';
+import { applyReaction } from './applyReaction';
 
 const MAX_PAIRING_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
 
@@ -40,10 +37,8 @@ export async function applyControl(
       return confirmDeletionNotice(transaction, { contactId, id: control.targetId });
     case 'mediaAck':
       return queueRelayMediaDeletion(transaction, contactId, control.mediaId);
-    case 'reaction': {
-      const key = { contactId, id: control.targetId };
-      return setPeerReaction(transaction, key, control.reaction, control.senderSeq);
-    }
+    case 'reaction':
+      return applyReaction(transaction, contactId, control);
     case 'connectionExpiry':
       return applyPairingExpiry(transaction, contactId, control.expiresAt);
   }
@@ -68,6 +63,7 @@ async function applyDeleteRequest(transaction: Transaction, key: MessageKey): Pr
   await deleteMessages(transaction, contactId, [id]);
   // The request can arrive before its target.
   await insertTombstones(transaction, contactId, [id]);
+  await deleteEarlyReaction(transaction, key);
   await enqueueControl(transaction, contactId, { kind: 'deleteAck', targetId: id });
 }
 

@@ -14,6 +14,8 @@ const MAX_BATCH_SIZE = 50;
 /** How long a batch may keep the UI's queries waiting. Each batch costs a commit and a receipt. */
 const BATCH_BUDGET_MS = 100;
 
+type ProcessedEnvelope = EnvelopeOutcome & { envelope: Envelope };
+
 type InboxContext = Pick<ServiceContext, 'database' | 'platform' | 'scope' | 'socket'>;
 
 /** Pulls envelopes in the relay's order, commits them, and then deletes them from the relay. */
@@ -36,14 +38,10 @@ export class Inbox {
     this.opener = new EnvelopeOpener(context);
     this.task = new BackgroundTask(context.scope, () => this.pullEnvelopes());
     context.socket.events.on('envelopeNew', this.task.request);
-    context.socket.events.on('connected', () => {
-      // A claim can replace a session, so the envelopes of the old session are opened first.
-      void this.pull().then(() => claimCollector.request());
-    });
   }
 
-  /** Resolves when a pull that started after this call has ended. Never rejects. */
-  pull(): Promise<void> {
+  /** Resolves to whether a pull that started after this call succeeded. Never rejects. */
+  pull(): Promise<boolean> {
     return this.task.run();
   }
 
@@ -88,47 +86,56 @@ export class Inbox {
     committedIds: string[],
     newMessages: MessageKey[],
   ): Promise<void> {
-    let remaining = envelopes;
-    let canDiscard = false;
-    // With a wrong clock, a live message would be discarded as expired.
-    while (remaining.length > 0 && this.connection.verifyClock()) {
-      const result = await this.commitBatch(remaining.slice(0, MAX_BATCH_SIZE), canDiscard);
-      remaining = remaining.slice(result.processedCount);
-      committedIds.push(...result.committedIds);
-      newMessages.push(...result.newMessages);
-
-      const { blocker } = result;
-      if (blocker?.type === 'largeGap') await this.opener.skipGap(blocker.envelope, blocker.gap);
-      if (blocker?.type === 'invalid') {
-        // A joiner's first envelopes can arrive before its claim has been collected.
-        await this.claimCollector.collectClaims();
-        canDiscard = true;
-      }
-      if (remaining.length > 0) await yieldToUi(this.context.platform.appState);
-    }
+    const unopened = await this.applyEnvelopes(envelopes, committedIds, newMessages);
+    if (unopened.length === 0) return;
+    // A joiner's first envelopes can arrive before its claim has been collected. The rest of the
+    // page came first, because the claim can replace the session that opens it.
+    await this.claimCollector.collectClaims();
+    const invalid = await this.applyEnvelopes(unopened, committedIds, newMessages);
+    committedIds.push(...invalid.map(({ id }) => id));
   }
 
-  /** Stops at a large gap and, unless `canDiscard` is set, at the first invalid envelope. */
-  private commitBatch(envelopes: Envelope[], canDiscard: boolean) {
+  /** Returns the envelopes that no current session opens. */
+  private async applyEnvelopes(
+    envelopes: Envelope[],
+    committedIds: string[],
+    newMessages: MessageKey[],
+  ): Promise<Envelope[]> {
+    const unopened: Envelope[] = [];
+    let remaining = envelopes;
+    // With a wrong clock, a live message would be discarded as expired.
+    while (remaining.length > 0 && this.connection.verifyClock()) {
+      const result = await this.commitBatch(remaining.slice(0, MAX_BATCH_SIZE));
+      remaining = remaining.slice(result.outcomes.length);
+      newMessages.push(...result.newMessages);
+      // After a programming error the envelope stays on the relay, for a corrected app to open.
+      for (const { type, envelope } of result.outcomes) {
+        if (type === 'applied') committedIds.push(envelope.id);
+        if (type === 'invalid') unopened.push(envelope);
+      }
+
+      const { largeGap } = result;
+      if (largeGap) await this.opener.skipGap(largeGap.envelope, largeGap.gap);
+      if (remaining.length > 0) await yieldToUi(this.context.platform.appState);
+    }
+    return unopened;
+  }
+
+  /** Stops before an envelope that follows a large gap. */
+  private commitBatch(envelopes: Envelope[]) {
     const { clock } = this.context.platform;
     return this.context.database.write(async (transaction) => {
       const deadline = clock.getMonotonicTime() + BATCH_BUDGET_MS;
       const batch = new InboxBatch(transaction, this.opener);
-      const committedIds: string[] = [];
-      let processedCount = 0;
-      let blocker: (EnvelopeOutcome & { envelope: Envelope }) | null = null;
+      const outcomes: ProcessedEnvelope[] = [];
+      let largeGap: (ProcessedEnvelope & { type: 'largeGap' }) | null = null;
       for (const envelope of envelopes) {
-        const outcome = await batch.applyEnvelope(envelope);
-        if (outcome.type === 'largeGap' || (outcome.type === 'invalid' && !canDiscard)) {
-          blocker = { ...outcome, envelope };
-          break;
-        }
-        processedCount += 1;
-        // After a programming error the envelope stays on the relay, for a corrected app to open.
-        if (outcome.type !== 'unexpectedError') committedIds.push(envelope.id);
-        if (clock.getMonotonicTime() >= deadline) break;
+        const outcome = { ...(await batch.applyEnvelope(envelope)), envelope };
+        if (outcome.type === 'largeGap') largeGap = outcome;
+        else outcomes.push(outcome);
+        if (largeGap || clock.getMonotonicTime() >= deadline) break;
       }
-      return { processedCount, committedIds, blocker, newMessages: await batch.finish() };
+      return { outcomes, largeGap, newMessages: await batch.finish() };
     });
   }
 }

@@ -1,6 +1,6 @@
 import type { Envelope } from '../../api/types';
 import { canEncrypt } from '../../crypto/session';
-import { findSettingsByDevice, updateContact } from '../../db/contactRepository';
+import { backdatePairing, findSettingsByDevice, recordActivity } from '../../db/contactRepository';
 import { recordQuoteChanges } from '../../db/messageRepository';
 import { activateSession } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
@@ -41,13 +41,16 @@ export class InboxBatch {
     switch (outcome.type) {
       case 'opened':
         sessions.set(contact.id, outcome.session);
-        // The initiator's own messages wait for the first frame.
-        if (!canEncrypt(session)) await activateSession(transaction, contact.id);
+        if (!canEncrypt(session)) {
+          // The joiner's first frame: the initiator's own messages have waited for it.
+          await activateSession(transaction, contact.id);
+          await backdatePairing(transaction, contact.id, envelope.sentAt);
+        }
         await this.applyPayload(contact.id, envelope, outcome.plaintext);
         return { type: 'applied' };
       case 'unsupportedVersion':
         await replaceUpdateNotice(transaction, contact.id);
-        await updateContact(transaction, contact.id, 'lastActivityAt', transaction.now);
+        await recordActivity(transaction, contact.id, envelope.sentAt);
         return { type: 'applied' };
       default:
         return outcome;
@@ -63,7 +66,6 @@ export class InboxBatch {
     }
     for (const [contactId, ids] of groupIdsByContact(newMessages)) {
       await recordQuoteChanges(transaction, contactId, ids);
-      await updateContact(transaction, contactId, 'lastActivityAt', transaction.now);
     }
     return newMessages;
   }
@@ -80,6 +82,7 @@ export class InboxBatch {
       const sentAt = Math.max(0, Math.floor(envelope.sentAt));
       const isNew = await storeIncomingMessage(this.transaction, contactId, payload, sentAt);
       if (!isNew) return;
+      await recordActivity(this.transaction, contactId, sentAt);
       const key = { contactId, id: payload.id };
       this.newMessages.push(key);
       if (!('media' in payload)) this.deliveredMessages.push(key);

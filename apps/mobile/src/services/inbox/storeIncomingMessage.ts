@@ -1,6 +1,7 @@
+import { deleteEarlyReaction } from '../../db/earlyReactionRepository';
 import { insertMedia, isMediaIdInUse } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
-import { insertMessage, setMessageTimes } from '../../db/messageRepository';
+import { insertMessage, setMessageTimes, setPeerReaction } from '../../db/messageRepository';
 import { hasTombstone } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
 import { clampSentAt, computeExpiresAt } from '../../model/expiry';
@@ -16,6 +17,7 @@ export async function storeIncomingMessage(
 ): Promise<boolean> {
   const { id, kind, body, replyToId, senderSeq, timer } = payload;
   const key = { contactId, id };
+  const earlyReaction = await deleteEarlyReaction(transaction, key);
   const sentAt = clampSentAt(envelopeSentAt, transaction.now);
   const expiresAt = computeExpiresAt('in', timer, sentAt);
   if (expiresAt <= transaction.now || (await hasTombstone(transaction, key))) return false;
@@ -43,6 +45,9 @@ export async function storeIncomingMessage(
   } else if (media) {
     const thumbnail = timer === 'afterRead' ? null : media.thumbnail;
     await insertMedia(transaction, key, { ...media, thumbnail }, 'downloading');
+  }
+  if (earlyReaction) {
+    await setPeerReaction(transaction, key, earlyReaction.reaction, earlyReaction.senderSeq);
   }
   return isInserted;
 }

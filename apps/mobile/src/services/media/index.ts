@@ -1,5 +1,4 @@
 import type { Attachment, OpenedMedia, PickableKind, Recording } from '../../model/attachment';
-import type { ConnectionStatus } from '../../model/connection';
 import type { MessageKey } from '../../model/message';
 import type { CaptureSource, PickedFile } from '../../platform';
 import { BackgroundTask } from '../backgroundTask';
@@ -53,8 +52,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
   const revocationTask = new BackgroundTask(scope, () => viewings.revokeDeletedMedia());
   const resumptionTask = new BackgroundTask(scope, () => transfers.retryInterruptedDownloads());
 
-  function handleConnectionChange(status: ConnectionStatus): void {
-    if (status !== 'online') return;
+  function resumeRelayRequests(): void {
     resumptionTask.request();
     cleanup.relayTask.request();
   }
@@ -67,7 +65,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
         transfers.task.request,
       );
       database.onCommit(['messageDeleted', 'mediaDeletionQueued'], cleanup.localTask.request);
-      events.on('connectionChanged', handleConnectionChange);
+      events.on('synchronized', resumeRelayRequests);
       events.on('messagesChanged', revocationTask.request);
 
       transfers.task.request();

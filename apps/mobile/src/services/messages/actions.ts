@@ -47,7 +47,7 @@ export function createMessageActions({
         const message = await findMessage(transaction, key);
         if (!message || message.kind === 'notice') return;
         await setOwnReaction(transaction, key, reaction);
-        await enqueueReaction(transaction, key, reaction);
+        await enqueueReaction(transaction, message, reaction);
       }),
   };
 }

@@ -3,11 +3,11 @@ import { v4 as generateUuid } from 'uuid';
 import {
   allocateSenderSeq,
   findContactSettings,
-  updateContact,
+  recordActivity,
   writeDraft,
 } from '../../db/contactRepository';
 import { insertMedia, setMediaState } from '../../db/mediaRepository';
-import { findMessage } from '../../db/messageQueries';
+import { findMessage, listMessagesByStatus } from '../../db/messageQueries';
 import { insertMessage, setOutgoingStatus, type NewMessage } from '../../db/messageRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { EMPTY_DRAFT } from '../../model/contact';
@@ -18,11 +18,11 @@ import {
   type MediaKind,
   type MediaSecrets,
 } from '../../model/media';
-import { MAX_TEXT_LENGTH, type MessageKey } from '../../model/message';
+import { MAX_TEXT_LENGTH, type Message, type MessageKey } from '../../model/message';
 import { SendError } from '../../model/sendError';
 import { countCodePoints, removeUnprintableCharacters } from '../../model/text';
 import type { ServiceContext } from '../context';
-import { allocateSentAt, enqueueMessage, requeueMessage } from '../outbox/enqueue';
+import { allocateSentAt, enqueueMessage, repeatMessage, requeueMessage } from '../outbox/enqueue';
 import type { SubscriptionService } from '../subscription/subscriptionService';
 
 export interface OutgoingText {
@@ -49,6 +49,8 @@ export interface MessageSending {
   completeUpload(key: MessageKey): Promise<void>;
   /** Has no effect unless the message has failed. */
   resend(key: MessageKey): Promise<void>;
+  /** Resends the conversation's failed messages, in their order. */
+  resendAll(contactId: string): Promise<void>;
 }
 
 type MessageContent = Pick<NewMessage, 'contactId' | 'kind' | 'body' | 'replyToId'>;
@@ -91,8 +93,21 @@ export function createMessageSending(
           : sentAt + MAX_OUTGOING_LIFETIME_MS,
     };
     await insertMessage(transaction, message);
-    await updateContact(transaction, contactId, 'lastActivityAt', transaction.now);
+    await recordActivity(transaction, contactId, transaction.now);
     return message;
+  }
+
+  async function resendMessage(transaction: Transaction, message: Message) {
+    const { contactId, id } = message;
+    await findSendableContact(transaction, contactId);
+    await setOutgoingStatus(transaction, contactId, [id], 'pending');
+    await recordActivity(transaction, contactId, transaction.now);
+    if (message.media) {
+      // The upload resumes, and checks that the relay still has the fragments.
+      await setMediaState(transaction, { contactId, id }, 'uploading');
+    } else {
+      await requeueMessage(transaction, message);
+    }
   }
 
   return {
@@ -128,19 +143,20 @@ export function createMessageSending(
         await setMediaState(transaction, key, 'uploaded');
         // A receipt for an earlier attempt can arrive during a resend.
         if (message.status === 'pending') await requeueMessage(transaction, message);
+        // A new pairing has uploaded the file again.
+        if (message.status === 'sent') await repeatMessage(transaction, message);
       }),
 
     resend: (key) =>
       database.write(async (transaction) => {
         const message = await findMessage(transaction, key);
-        if (message?.status !== 'failed') return;
-        await findSendableContact(transaction, key.contactId);
-        await setOutgoingStatus(transaction, key.contactId, [key.id], 'pending');
-        if (message.media) {
-          // The upload resumes, and checks that the relay still has the fragments.
-          await setMediaState(transaction, key, 'uploading');
-        } else {
-          await requeueMessage(transaction, message);
+        if (message?.status === 'failed') await resendMessage(transaction, message);
+      }),
+
+    resendAll: (contactId) =>
+      database.write(async (transaction) => {
+        for (const message of await listMessagesByStatus(transaction, contactId, ['failed'])) {
+          await resendMessage(transaction, message);
         }
       }),
   };

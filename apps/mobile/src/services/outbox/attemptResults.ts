@@ -1,9 +1,8 @@
 import { markPairingEnded } from '../../db/contactRepository';
-import { listPendingMessages } from '../../db/messageQueries';
+import { listMessagesByStatus } from '../../db/messageQueries';
 import { setDeletionsUnconfirmed, setOutgoingStatus } from '../../db/messageRepository';
 import {
   deleteContactEntries,
-  deleteMessageEntries,
   deleteOutboxEntry,
   findOutboxEntry,
   saveFailedAttempt,
@@ -11,6 +10,8 @@ import {
 } from '../../db/outboxRepository';
 import type { Transaction } from '../../db/transaction';
 import { RETRY_DELAYS_MS } from '../../model/retry';
+
+const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
 /** `interrupted` uses no retry: the attempt was early, or the device itself went offline. */
 export type AttemptOutcome = 'accepted' | 'notPaired' | 'failed' | 'interrupted';
@@ -28,7 +29,7 @@ export async function recordAttemptResults(
   for (const { entry, outcome } of results) {
     // The message may have been deleted, or its session replaced, during the attempt.
     const current = await findOutboxEntry(transaction, entry.position);
-    if (current?.envelope !== entry.envelope) continue;
+    if (!current || getEnvelope(current) !== getEnvelope(entry)) continue;
 
     if (outcome === 'accepted') await recordAcceptance(transaction, entry);
     if (outcome === 'failed') await recordFailure(transaction, entry);
@@ -36,32 +37,32 @@ export async function recordAttemptResults(
   }
 }
 
-/** Returns the IDs of the messages that the entry sends: one, or none for a control message. */
-function getSentMessageIds({ control, messageId }: OutboxEntry): string[] {
-  return control === null && messageId !== null ? [messageId] : [];
+function getEnvelope(entry: OutboxEntry): string | null {
+  return entry.state === 'sealed' ? entry.envelope : null;
 }
 
 async function recordAcceptance(transaction: Transaction, entry: OutboxEntry): Promise<void> {
   await deleteOutboxEntry(transaction, entry.position);
-  await setOutgoingStatus(transaction, entry.contactId, getSentMessageIds(entry), 'sent');
+  if (entry.kind === 'message') {
+    await setOutgoingStatus(transaction, entry.contactId, [entry.messageId], 'sent');
+  }
 }
 
+/** Only a pending message can fail. The user cannot resend any other entry, so its retries go on. */
 async function recordFailure(transaction: Transaction, entry: OutboxEntry): Promise<void> {
   const { contactId, position } = entry;
   const delayMs = RETRY_DELAYS_MS[entry.attemptCount];
-  if (delayMs !== undefined) {
-    return saveFailedAttempt(transaction, position, transaction.now + delayMs);
+  if (delayMs === undefined && entry.kind === 'message') {
+    const failedIds = await setOutgoingStatus(transaction, contactId, [entry.messageId], 'failed');
+    if (failedIds.length > 0) return deleteOutboxEntry(transaction, position);
   }
-
-  const [id] = await setOutgoingStatus(transaction, contactId, getSentMessageIds(entry), 'failed');
-  if (id) return deleteMessageEntries(transaction, { contactId, id });
-  // Only a pending message can fail. Any other entry waits for the next connection.
-  return saveFailedAttempt(transaction, position, null);
+  await saveFailedAttempt(transaction, position, transaction.now + (delayMs ?? MAX_RETRY_DELAY_MS));
 }
 
 /** Records that the relay no longer has the pairing. */
 export async function endPairing(transaction: Transaction, contactId: string): Promise<void> {
-  const pendingIds = (await listPendingMessages(transaction, contactId)).map(({ id }) => id);
+  const pendingMessages = await listMessagesByStatus(transaction, contactId, ['pending']);
+  const pendingIds = pendingMessages.map(({ id }) => id);
   await setOutgoingStatus(transaction, contactId, pendingIds, 'failed');
   await deleteContactEntries(transaction, contactId);
   await setDeletionsUnconfirmed(transaction, contactId);

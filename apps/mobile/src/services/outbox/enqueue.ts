@@ -1,7 +1,7 @@
 import { allocateSenderSeq } from '../../db/contactRepository';
 import { findLatestSentAt } from '../../db/messageQueries';
 import { setMessageTimes } from '../../db/messageRepository';
-import { deleteMessageEntries, insertOutboxEntry } from '../../db/outboxRepository';
+import { deleteMessageEntry, insertOutboxEntry } from '../../db/outboxRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { computeExpiresAt } from '../../model/expiry';
 import type { Message, MessageKey, Reaction } from '../../model/message';
@@ -14,18 +14,22 @@ export async function allocateSentAt(reader: Reader, contactId: string): Promise
 }
 
 export function enqueueMessage(transaction: Transaction, key: MessageKey): Promise<void> {
-  const entry = { contactId: key.contactId, messageId: key.id, control: null };
-  return insertOutboxEntry(transaction, entry);
+  return insertOutboxEntry(transaction, key.contactId, { kind: 'message', messageId: key.id });
 }
 
-/** Gives the message a new `sentAt` and envelope. Its ID stays, so the peer can deduplicate. */
+/** Gives the message a new `sentAt`, deadline and envelope. */
 export async function requeueMessage(transaction: Transaction, message: Message): Promise<void> {
   const sentAt = await allocateSentAt(transaction, message.contactId);
   const expiresAt = computeExpiresAt('out', message.timer, sentAt);
   await setMessageTimes(transaction, message, { sentAt, expiresAt });
-  await deleteMessageEntries(transaction, message);
+  await repeatMessage(transaction, message);
+}
+
+/** Gives the message a new envelope. Its ID stays, so the peer can deduplicate. */
+export async function repeatMessage(transaction: Transaction, message: Message): Promise<void> {
+  await deleteMessageEntry(transaction, message);
   await enqueueMessage(transaction, message);
-  // The peer ignored any reaction that arrived before the message.
+  // The peer can have lost the reaction with the message.
   if (message.ownReaction) await enqueueReaction(transaction, message, message.ownReaction);
 }
 
@@ -34,8 +38,10 @@ export function enqueueControl(
   contactId: string,
   control: Control,
 ): Promise<void> {
-  const entry = { contactId, messageId: null, control: serializeControl(control) };
-  return insertOutboxEntry(transaction, entry);
+  return insertOutboxEntry(transaction, contactId, {
+    kind: 'control',
+    control: serializeControl(control),
+  });
 }
 
 export async function enqueueReceipts(
@@ -52,10 +58,16 @@ export async function enqueueReceipts(
 /** Unlike other control messages, a queued reaction is deleted with its target. */
 export async function enqueueReaction(
   transaction: Transaction,
-  { contactId, id }: MessageKey,
+  { contactId, id, direction }: Message,
   reaction: Reaction | null,
 ): Promise<void> {
   const senderSeq = await allocateSenderSeq(transaction, contactId);
-  const control = serializeControl({ kind: 'reaction', targetId: id, reaction, senderSeq });
-  await insertOutboxEntry(transaction, { contactId, messageId: id, control });
+  const control = serializeControl({
+    kind: 'reaction',
+    targetId: id,
+    reaction,
+    senderSeq,
+    isOwnTarget: direction === 'out',
+  });
+  await insertOutboxEntry(transaction, contactId, { kind: 'reaction', messageId: id, control });
 }

@@ -1,13 +1,12 @@
 import mitt from 'mitt';
 
 import { hasRelayErrorCode } from '../../api/relayError';
-import type { Envelope } from '../../api/types';
 import type { ChangeKind } from '../../db/changeSet';
 import {
   listOutboxSchedule,
   listSendableEntries,
-  resumeWaitingEntries,
   type OutboxEntry,
+  type SealedEntry,
 } from '../../db/outboxRepository';
 import { NO_LIMIT, type Transaction } from '../../db/transaction';
 import { SECOND_MS } from '../../model/timer';
@@ -35,18 +34,15 @@ type OutboxContext = Pick<
 >;
 
 interface Attempt {
-  entry: OutboxEntry;
-  envelope: Envelope;
+  entry: SealedEntry;
+  /** False for an entry that goes early, with another one or with a new connection. */
   isDue: boolean;
-}
-
-function isEntryDue({ nextAttemptAt }: OutboxEntry, now: number): boolean {
-  return nextAttemptAt !== null && nextAttemptAt <= now;
 }
 
 /**
  * Sends queued entries in order, without waiting for each acknowledgment. When one entry of a
  * contact is due, the contact's other entries go with it, so that none overtakes an earlier one.
+ * Nothing is sealed or sent on a connection until the Synchronizer calls `resume`.
  */
 export class Outbox {
   /** `idle`: nothing is due or in flight. */
@@ -55,7 +51,7 @@ export class Outbox {
   private readonly task: BackgroundTask;
   private readonly positionsInFlight = new Set<number>();
   private readonly batchesInFlight = new Set<Promise<void>>();
-  private isNewConnection = false;
+  private state: 'paused' | 'resuming' | 'running' = 'paused';
 
   constructor(
     private readonly context: OutboxContext,
@@ -64,35 +60,29 @@ export class Outbox {
     this.task = new BackgroundTask(context.scope, () => this.processEntries());
     context.database.onCommit(OUTBOX_CHANGES, this.task.request);
     context.socket.events.on('connectFailed', this.task.request);
-    context.socket.events.on('connected', () => {
-      this.isNewConnection = true;
-      this.task.request();
-    });
+    context.socket.events.on('disconnected', () => (this.state = 'paused'));
   }
 
-  /** True while connected, once the entries that waited for this connection are queued again. */
-  isReady(): boolean {
-    return this.context.socket.isConnected() && !this.isNewConnection;
+  /** Lets the current connection send. Every waiting entry goes at once, whatever its backoff. */
+  resume(): Promise<void> {
+    if (this.state === 'paused') this.state = 'resuming';
+    return this.flush();
   }
 
-  /** Connects, and resolves once every due entry has had an attempt. Never rejects. */
+  /** Resolves once every entry that can be sent now has had an attempt. Never rejects. */
   async flush(): Promise<void> {
-    if (!(await this.connection.ensureConnected())) return;
     await this.task.run();
     await Promise.all(this.batchesInFlight);
   }
 
   private async processEntries(): Promise<void> {
-    const { clock, database, platform, socket } = this.context;
+    const { clock, database, platform } = this.context;
     // A new bubble renders before its encryption starts.
     await yieldToUi(platform.appState);
     if (!this.connection.canConnect()) return;
 
-    const ignoresBackoff = this.isNewConnection && socket.isConnected();
-    if (ignoresBackoff) {
-      await database.write(resumeWaitingEntries);
-      this.isNewConnection = false;
-    }
+    const ignoresBackoff = this.state === 'resuming';
+    if (ignoresBackoff) this.state = 'running';
 
     const schedule = await database.read((reader) =>
       listOutboxSchedule(reader, [...this.positionsInFlight]),
@@ -102,16 +92,18 @@ export class Outbox {
       .filter(({ dueAt }) => ignoresBackoff || dueAt <= now)
       .map(({ contactId }) => contactId);
 
-    if (contactIds.length > 0) {
-      if (await this.connection.ensureConnected()) await this.sendEntries(contactIds);
-      else await this.recordUnreachableRelay(contactIds);
-      this.task.request();
-      return;
-    }
+    if (contactIds.length > 0) return this.attemptEntries(contactIds);
     if (schedule.length > 0) {
       this.task.requestAfter(Math.min(...schedule.map(({ dueAt }) => dueAt)) - now);
     }
-    if (this.batchesInFlight.size === 0) this.events.emit('idle');
+    if (this.state === 'running' && this.batchesInFlight.size === 0) this.events.emit('idle');
+  }
+
+  private async attemptEntries(contactIds: string[]): Promise<void> {
+    if (!(await this.connection.ensureConnected())) await this.recordUnreachableRelay(contactIds);
+    else if (this.state === 'paused') return;
+    else await this.sendEntries(contactIds);
+    this.task.request();
   }
 
   private async recordUnreachableRelay(contactIds: string[]): Promise<void> {
@@ -119,16 +111,16 @@ export class Outbox {
     await this.context.database.write(async (transaction) => {
       const page = { contactIds, afterPosition: 0, limit: NO_LIMIT };
       const results = (await listSendableEntries(transaction, page))
-        .filter((entry) => isEntryDue(entry, transaction.now) && !this.isInFlight(entry))
+        .filter((entry) => entry.dueAt <= transaction.now && !this.isInFlight(entry))
         .map((entry): AttemptResult => ({ entry, outcome: 'failed' }));
       await recordAttemptResults(transaction, results);
     });
   }
 
   private async sendEntries(contactIds: string[]): Promise<void> {
-    const { database, platform, socket } = this.context;
+    const { database, platform } = this.context;
     const page = { contactIds, afterPosition: 0, limit: SEAL_BATCH_SIZE };
-    while (socket.isConnected()) {
+    while (this.state !== 'paused') {
       const { entries, attempts } = await database.write(async (transaction) => {
         const entries = await listSendableEntries(transaction, page);
         return { entries, attempts: await this.sealEntries(transaction, entries) };
@@ -149,13 +141,9 @@ export class Outbox {
     const sessions = new SessionCache(transaction);
     const attempts: Attempt[] = [];
     for (const entry of entries.filter((entry) => !this.isInFlight(entry))) {
-      const envelope = await sealEntry(transaction, sessions, this.context.deviceId, entry);
-      if (!envelope) throw new Error(`Outbox entry position=${entry.position} cannot be sealed`);
-      attempts.push({
-        entry: { ...entry, envelope: entry.envelope ?? JSON.stringify(envelope) },
-        envelope,
-        isDue: isEntryDue(entry, transaction.now),
-      });
+      const sealedEntry = await sealEntry(transaction, sessions, this.context.deviceId, entry);
+      if (!sealedEntry) throw new Error(`Outbox entry position=${entry.position} cannot be sealed`);
+      attempts.push({ entry: sealedEntry, isDue: entry.dueAt <= transaction.now });
     }
     await sessions.save();
     return attempts;
@@ -184,9 +172,9 @@ export class Outbox {
     this.batchesInFlight.add(batch);
   }
 
-  private async send({ envelope, isDue }: Attempt): Promise<AttemptOutcome> {
+  private async send({ entry, isDue }: Attempt): Promise<AttemptOutcome> {
     try {
-      await this.context.socket.sendEnvelope(envelope);
+      await this.context.socket.sendEnvelope(JSON.parse(entry.envelope));
       return 'accepted';
     } catch (error) {
       if (hasRelayErrorCode(error, 'not_paired')) return 'notPaired';

@@ -1,28 +1,27 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { Envelope } from '../../api/types';
 import { sealEnvelope } from '../../crypto/envelope';
 import { canEncrypt } from '../../crypto/session';
 import { findPeerDeviceId } from '../../db/contactRepository';
 import { findMediaWithSecrets } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
-import { saveEnvelope, type OutboxEntry } from '../../db/outboxRepository';
+import { saveEnvelope, type OutboxEntry, type SealedEntry } from '../../db/outboxRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { encodeUtf8 } from '../../model/encoding';
 import { encodeMessage } from '../envelopes/payloads';
 import type { SessionCache } from '../envelopes/sessionStore';
 
 /**
- * Returns the entry's stored envelope, or encrypts and stores one. The caller saves `sessions` in
- * the same transaction. Returns null if the session cannot encrypt yet.
+ * Encrypts a queued entry and stores its envelope. The caller saves `sessions` in the same
+ * transaction. Returns null if the session cannot encrypt yet.
  */
 export async function sealEntry(
   transaction: Transaction,
   sessions: SessionCache,
   deviceId: string,
   entry: OutboxEntry,
-): Promise<Envelope | null> {
-  if (entry.envelope !== null) return JSON.parse(entry.envelope);
+): Promise<SealedEntry | null> {
+  if (entry.state === 'sealed') return entry;
 
   const session = await sessions.get(entry.contactId);
   const content = await readContent(transaction, entry);
@@ -37,14 +36,15 @@ export async function sealEntry(
   };
   const sealed = sealEnvelope(session, metadata, content.plaintext);
   sessions.set(entry.contactId, sealed.session);
-  await saveEnvelope(transaction, entry.position, JSON.stringify(sealed.envelope));
-  return sealed.envelope;
+  const envelope = JSON.stringify(sealed.envelope);
+  await saveEnvelope(transaction, entry.position, envelope);
+  return { ...entry, state: 'sealed', envelope };
 }
 
-async function readContent(reader: Reader, { contactId, messageId, control }: OutboxEntry) {
-  if (control !== null) return { plaintext: encodeUtf8(control), sentAt: reader.now };
+async function readContent(reader: Reader, entry: OutboxEntry) {
+  if (entry.kind !== 'message') return { plaintext: encodeUtf8(entry.control), sentAt: reader.now };
 
-  const message = messageId && (await findMessage(reader, { contactId, id: messageId }));
+  const message = await findMessage(reader, { contactId: entry.contactId, id: entry.messageId });
   if (!message) return null;
   const media = message.media && (await findMediaWithSecrets(reader, message));
   return { plaintext: encodeMessage(message, media), sentAt: message.sentAt };

@@ -17,19 +17,23 @@ export interface ClaimResult {
   wasAlreadyPaired: boolean;
 }
 
+interface ClaimContext extends Pick<ServiceContext, 'database' | 'http'> {
+  identity: Identity;
+  pullEnvelopes(): Promise<void>;
+}
+
 /** The joiner's side of pairing. */
 export async function claimCode(
-  context: Pick<ServiceContext, 'database' | 'http'>,
-  identity: Identity,
+  context: ClaimContext,
   invitation: Invitation,
   nickname: string | null,
 ): Promise<ClaimResult> {
-  const { database, http } = context;
+  const { database, http, identity } = context;
   const sendClaim = () =>
     http.claimCode(invitation.code, { publicKey: encodeBase64(identity.publicKey), nickname });
 
   try {
-    return await storeInitiator(context, identity, invitation, await sendClaim());
+    return await storeInitiator(context, invitation, await sendClaim());
   } catch (error) {
     const isPaired = error instanceof RelayError && error.code === 'already_paired';
     if (!isPaired || error.deviceId === null) throw error;
@@ -41,7 +45,7 @@ export async function claimCode(
 
     // The relay holds a pairing for which this device has no usable session.
     await http.deletePairing(deviceId);
-    return storeInitiator(context, identity, invitation, await sendClaim());
+    return storeInitiator(context, invitation, await sendClaim());
   }
 }
 
@@ -50,8 +54,7 @@ function assertInvitedBy({ initiatorId }: Invitation, deviceId: string): void {
 }
 
 async function storeInitiator(
-  { database, http }: Pick<ServiceContext, 'database' | 'http'>,
-  identity: Identity,
+  { database, http, identity, pullEnvelopes }: ClaimContext,
   invitation: Invitation,
   initiator: ClaimResponse,
 ): Promise<ClaimResult> {
@@ -66,6 +69,10 @@ async function storeInitiator(
   );
   if (pairedId !== null) return { contactId: pairedId, wasAlreadyPaired: true };
 
+  // The new session cannot open what the peer sent with the previous one.
+  const previous = await database.read((reader) => findSettingsByDevice(reader, deviceId));
+  if (previous) await pullEnvelopes();
+
   const signingKey = decodeBase64(initiator.signingKey);
   const session = createJoinerSession(identity, { publicKey, signingKey, prekeyBundle });
   const result = await database.write(async (transaction) => {
@@ -74,6 +81,7 @@ async function storeInitiator(
       peerNickname: initiator.nickname,
       session,
       bundleHash,
+      pairedAt: transaction.now,
     });
     await enqueueControl(transaction, contactId, { kind: 'sessionInit' });
     return { contactId, wasAlreadyPaired: false };

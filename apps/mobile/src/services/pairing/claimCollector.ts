@@ -21,6 +21,12 @@ import { storePairing } from './storePairing';
 /** Catches a lost `code:claimed` event, and the expiry that lets the prekey secrets be erased. */
 const POLL_INTERVAL_MS = MINUTE_MS;
 
+interface Claim {
+  code: string;
+  joiner: Peer;
+  expiresAt: number;
+}
+
 type ClaimCollectorContext = Pick<
   ServiceContext,
   'database' | 'events' | 'http' | 'scope' | 'socket'
@@ -38,11 +44,11 @@ export class ClaimCollector {
     this.task = new BackgroundTask(context.scope, async () => {
       if (context.socket.isConnected()) await this.collectClaims();
     });
-    context.socket.events.on('codeClaimed', this.task.request);
   }
 
-  request(): void {
-    this.task.request();
+  /** Like `collectClaims`, but it retries a failure and never rejects. */
+  async collectWithRetries(): Promise<void> {
+    await this.task.run();
   }
 
   async addCode(code: string, prekeySecrets: Uint8Array): Promise<void> {
@@ -76,9 +82,9 @@ export class ClaimCollector {
     try {
       if (prekeySecrets) {
         if (isCancelled && (await this.cancelOnRelay(code))) return true;
-        const { state, joiner } = await http.getCode(code);
+        const { state, joiner, expiresAt } = await http.getCode(code);
         if (!joiner) return state === 'expired';
-        await this.storeClaim(code, joiner, prekeySecrets);
+        await this.storeClaim({ code, joiner, expiresAt }, prekeySecrets);
       }
       await http.collectClaim(code);
       return true;
@@ -102,15 +108,24 @@ export class ClaimCollector {
     }
   }
 
-  private async storeClaim(code: string, joiner: Peer, prekeySecrets: Uint8Array): Promise<void> {
+  private async storeClaim(
+    { code, joiner, expiresAt }: Claim,
+    prekeySecrets: Uint8Array,
+  ): Promise<void> {
     const { identity } = this;
     const { database, events } = this.context;
     const peerPublicKey = decodeBase64(joiner.publicKey);
     const session = createInitiatorSession(identity, peerPublicKey, prekeySecrets);
     const contactId = await database.write(async (transaction) => {
       await saveCode(transaction, code, null);
-      const pairing = { peerPublicKey, peerNickname: joiner.nickname, session, bundleHash: null };
-      return storePairing(transaction, identity, pairing);
+      return storePairing(transaction, identity, {
+        peerPublicKey,
+        peerNickname: joiner.nickname,
+        session,
+        bundleHash: null,
+        // The relay does not say when the claim came. The joiner's first envelope will.
+        pairedAt: Math.min(transaction.now, expiresAt),
+      });
     });
     events.emit('paired', { contactId, code });
   }

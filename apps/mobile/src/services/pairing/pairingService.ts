@@ -1,9 +1,8 @@
-import { Mutex } from 'async-mutex';
-
 import { RelayError, type RelayErrorCode } from '../../api/relayError';
 import { HandshakeError } from '../../crypto/errors';
 import { createPrekeys } from '../../crypto/handshake';
 import type { Identity } from '../../crypto/keys';
+import { hasPendingUnpairs } from '../../db/unpairRepository';
 import { encodeBase64 } from '../../model/encoding';
 import { parseNickname } from '../../model/nickname';
 import {
@@ -31,6 +30,14 @@ export interface PairingService {
   claimCode(invitation: Invitation, nickname: string | null): Promise<ClaimResult>;
 }
 
+interface PairingDependencies {
+  connection: Pick<ConnectionManager, 'ensureConnected'>;
+  inbox: { pull(): Promise<unknown> };
+  claimCollector: ClaimCollector;
+  unpairQueue: UnpairQueue;
+  synchronizer: { flush(): Promise<boolean> };
+}
+
 const FAILURES: Partial<Record<RelayErrorCode, PairingFailure>> = {
   network: 'offline',
   code_not_found: 'notFound',
@@ -48,19 +55,20 @@ function toPairingError(error: unknown): unknown {
 export function createPairingService(
   context: Pick<ServiceContext, 'database' | 'http'>,
   identity: Identity,
-  connection: ConnectionManager,
-  claimCollector: ClaimCollector,
-  unpairQueue: UnpairQueue,
+  { connection, inbox, claimCollector, unpairQueue, synchronizer }: PairingDependencies,
 ): PairingService {
-  const { http } = context;
-  const mutex = new Mutex();
+  const { database, http } = context;
+
+  async function pullEnvelopes(): Promise<void> {
+    if (await connection.ensureConnected()) await inbox.pull();
+  }
 
   async function runPairingStep<Result>(step: () => Promise<Result>): Promise<Result> {
     try {
-      return await mutex.runExclusive(async () => {
-        await unpairQueue.finishUnpairs();
-        return step();
-      });
+      // Until its unpair is sent, the relay refuses a removed contact as already paired.
+      const hasUnpairs = await database.read(hasPendingUnpairs);
+      if (hasUnpairs && !(await synchronizer.flush())) throw new RelayError('network');
+      return await unpairQueue.pauseDuring(step);
     } catch (error) {
       throw toPairingError(error);
     }
@@ -81,6 +89,12 @@ export function createPairingService(
       }),
     cancelCode: (code) => claimCollector.cancelCode(code),
     claimCode: (invitation, nickname) =>
-      runPairingStep(() => claimCode(context, identity, invitation, parseNickname(nickname ?? ''))),
+      runPairingStep(() =>
+        claimCode(
+          { database, http, identity, pullEnvelopes },
+          invitation,
+          parseNickname(nickname ?? ''),
+        ),
+      ),
   };
 }

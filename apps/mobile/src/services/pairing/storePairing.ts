@@ -8,14 +8,20 @@ import {
   findSettingsByDevice,
   upsertContact,
 } from '../../db/contactRepository';
-import { listPendingMessages } from '../../db/messageQueries';
-import { deleteContactEntries, discardEnvelopes } from '../../db/outboxRepository';
-import { deletePendingUnpair } from '../../db/pairingRepository';
+import { setMediaState } from '../../db/mediaRepository';
+import { listMessagesByStatus } from '../../db/messageQueries';
+import {
+  deleteMessageEntry,
+  discardEnvelopes,
+  listControlEntries,
+} from '../../db/outboxRepository';
 import { setBundleHash } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
+import { deletePendingUnpair, findRemovedContactId } from '../../db/unpairRepository';
 import { sanitizePeerNickname } from '../../model/nickname';
-import { enqueueControl, requeueMessage } from '../outbox/enqueue';
+import { deserializeControl } from '../envelopes/payloads';
 import { saveSession } from '../envelopes/sessionStore';
+import { enqueueControl, repeatMessage } from '../outbox/enqueue';
 
 export interface Pairing {
   peerPublicKey: Uint8Array;
@@ -23,6 +29,7 @@ export interface Pairing {
   session: Session;
   /** Null on the initiator's side. */
   bundleHash: string | null;
+  pairedAt: number;
 }
 
 /** Creates the contact, or replaces the session of an existing one. Returns the contact's ID. */
@@ -34,14 +41,14 @@ export async function storePairing(
   const deviceId = deriveDeviceId(pairing.peerPublicKey);
   const previous = await findSettingsByDevice(transaction, deviceId);
   const contactId = previous?.id ?? generateUuid();
-  if (!previous) await deleteExpiredContact(transaction, deviceId);
-  await deletePendingUnpair(transaction, deviceId);
+  if (!previous) await replaceRemovedContact(transaction, deviceId, contactId);
 
   await upsertContact(transaction, {
     id: contactId,
     deviceId,
     nickname: sanitizePeerNickname(pairing.peerNickname),
     fingerprint: computeSafetyFingerprint(identity.publicKey, pairing.peerPublicKey),
+    pairedAt: pairing.pairedAt,
   });
   await saveSession(transaction, contactId, pairing.session);
   await setBundleHash(transaction, contactId, pairing.bundleHash);
@@ -49,22 +56,41 @@ export async function storePairing(
   return contactId;
 }
 
-/** An expired pairing that has not been swept yet passes nothing on to a new one. */
-async function deleteExpiredContact(transaction: Transaction, deviceId: string): Promise<void> {
-  const contactId = await findContactIdByDevice(transaction, deviceId);
-  if (contactId === null) return;
-  await deleteContactEntries(transaction, contactId);
-  await deleteContact(transaction, contactId);
+/** A contact that was removed, or has expired, passes on only its unsent deletion requests. */
+async function replaceRemovedContact(
+  transaction: Transaction,
+  deviceId: string,
+  contactId: string,
+): Promise<void> {
+  const expiredId = await findContactIdByDevice(transaction, deviceId);
+  const removedId = expiredId ?? (await findRemovedContactId(transaction, deviceId));
+  if (removedId === null) return;
+
+  for (const entry of await listControlEntries(transaction, removedId)) {
+    const control = deserializeControl(entry.control);
+    if (control.kind === 'deleteRequest') await enqueueControl(transaction, contactId, control);
+  }
+  await deletePendingUnpair(transaction, removedId);
+  await deleteContact(transaction, removedId);
 }
 
+/**
+ * The peer cannot open what the previous session sealed, even if the relay accepted it, and the
+ * relay deleted the fragments with the previous pairing.
+ */
 async function requeueForNewSession(
   transaction: Transaction,
   contactId: string,
   expiresAt: number | null,
 ): Promise<void> {
   await discardEnvelopes(transaction, contactId);
-  for (const message of await listPendingMessages(transaction, contactId)) {
-    if (message.media?.state !== 'uploading') await requeueMessage(transaction, message);
+  for (const message of await listMessagesByStatus(transaction, contactId, ['pending', 'sent'])) {
+    if (message.media) {
+      await deleteMessageEntry(transaction, message);
+      await setMediaState(transaction, message, 'uploading');
+    } else {
+      await repeatMessage(transaction, message);
+    }
   }
   if (expiresAt !== null) {
     await enqueueControl(transaction, contactId, { kind: 'connectionExpiry', expiresAt });

@@ -1,37 +1,42 @@
-import { RelayError } from '../../api/relayError';
-import { deletePendingUnpair, listPendingUnpairs } from '../../db/pairingRepository';
+import { Mutex } from 'async-mutex';
+
+import { deletePendingUnpair, listReadyUnpairs } from '../../db/unpairRepository';
 import { BackgroundTask } from '../backgroundTask';
 import type { ServiceContext } from '../context';
-import type { Outbox } from '../outbox/outbox';
+import type { ClaimCollector } from './claimCollector';
 
 /** Ends the pairings of removed contacts on the relay, after their last control messages. */
 export class UnpairQueue {
   private readonly task: BackgroundTask;
+  private readonly mutex = new Mutex();
 
   constructor(
     private readonly context: Pick<ServiceContext, 'database' | 'http' | 'scope'>,
-    private readonly outbox: Outbox,
+    private readonly claimCollector: ClaimCollector,
   ) {
-    this.task = new BackgroundTask(context.scope, () => this.sendReadyUnpairs());
-    outbox.events.on('idle', this.task.request);
+    this.task = new BackgroundTask(context.scope, () =>
+      this.mutex.runExclusive(() => this.sendUnpairs()),
+    );
   }
 
-  /** Rejects with the code `network` if an unpair remains, since it could end a new pairing. */
-  async finishUnpairs(): Promise<void> {
-    const countUnpairs = async () => (await this.context.database.read(listPendingUnpairs)).length;
-    if ((await countUnpairs()) === 0) return;
-    await this.outbox.flush();
-    await this.task.run();
-    if ((await countUnpairs()) > 0) throw new RelayError('network');
+  /** Resolves to whether no unpair failed. A failure is retried. */
+  sendReadyUnpairs(): Promise<boolean> {
+    return this.task.run();
   }
 
-  private async sendReadyUnpairs(): Promise<void> {
+  /** Sends no unpair during `work`, where it could end the pairing that `work` creates. */
+  pauseDuring<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(work);
+  }
+
+  private async sendUnpairs(): Promise<void> {
     const { database, http } = this.context;
-    if (!this.outbox.isReady()) return;
-    for (const { deviceId, isReady } of await database.read(listPendingUnpairs)) {
-      if (!isReady) continue;
+    if ((await database.read(listReadyUnpairs)).length === 0) return;
+    // A claim by a removed contact cancels its unpair.
+    await this.claimCollector.collectClaims();
+    for (const { contactId, deviceId } of await database.read(listReadyUnpairs)) {
       await http.deletePairing(deviceId);
-      await database.write((transaction) => deletePendingUnpair(transaction, deviceId));
+      await database.write((transaction) => deletePendingUnpair(transaction, contactId));
     }
   }
 }

@@ -63,10 +63,10 @@ export async function createSubscriptionService(
   });
 
   /** The change applies even if it cannot be saved yet. */
-  function updateSubscription(change: Partial<Subscription>): Promise<void> {
+  async function updateSubscription(change: Partial<Subscription>): Promise<void> {
     subscription = { ...subscription, ...change };
     events.emit('subscriptionChanged', subscription);
-    return saveTask.run();
+    await saveTask.run();
   }
 
   /** A failure keeps the last known status. */

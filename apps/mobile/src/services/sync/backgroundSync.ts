@@ -1,11 +1,12 @@
 import { SECOND_MS } from '../../model/timer';
 import type { ServiceContext } from '../context';
 import type { Inbox } from '../inbox/inbox';
-import { OUTBOX_CHANGES, type Outbox } from '../outbox/outbox';
+import { OUTBOX_CHANGES } from '../outbox/outbox';
 import type { Sweeper } from '../time/sweeper';
 import type { ConnectionManager } from '../connection/connectionManager';
 import type { DeliveryService } from './deliveryService';
 import type { Notifications } from './notifications';
+import type { Synchronizer } from './synchronizer';
 
 /** iOS suspends an app about 5 seconds after it leaves the foreground. */
 const FLUSH_TIMEOUT_MS = 3 * SECOND_MS;
@@ -16,14 +17,14 @@ export interface SyncServices {
   connection: ConnectionManager;
   delivery: DeliveryService;
   inbox: Inbox;
-  outbox: Outbox;
+  synchronizer: Synchronizer;
   sweeper: Sweeper;
   notifications: Notifications;
 }
 
 /** Ends with a pull, because the relay sends no wake for an envelope that found a socket open. */
-async function exchangeEnvelopes({ inbox, outbox }: SyncServices): Promise<void> {
-  await outbox.flush();
+async function exchangeEnvelopes({ inbox, synchronizer }: SyncServices): Promise<void> {
+  await synchronizer.flush();
   await inbox.pull();
 }
 

@@ -69,7 +69,9 @@ export async function createDeliveryService(
     modes: foregroundService ? ['instant', 'periodic', 'whenOpen'] : ['periodic', 'whenOpen'],
     getMode: () => chosenMode ?? DEFAULT_DELIVERY_MODE,
     hasChosenMode: () => chosenMode !== null,
-    updateForegroundService: () => serviceTask.run(),
+    async updateForegroundService() {
+      await serviceTask.run();
+    },
 
     async chooseMode(mode) {
       await database.write((transaction) => writeSetting(transaction, 'deliveryMode', mode));

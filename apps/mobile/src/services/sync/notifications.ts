@@ -33,8 +33,8 @@ export class Notifications {
     scope.addCleanup(platform.appState.onChange(this.task.request));
   }
 
-  update(): Promise<void> {
-    return this.task.run();
+  async update(): Promise<void> {
+    await this.task.run();
   }
 
   private async synchronize(): Promise<void> {

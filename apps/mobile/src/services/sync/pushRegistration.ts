@@ -9,9 +9,9 @@ const TOKEN_BYTES = 32;
 
 /** If a push service is connected, gives it and the relay one random token, once per process. */
 export function startPushRegistration(
-  context: Pick<ServiceContext, 'database' | 'http' | 'platform' | 'scope' | 'socket'>,
+  context: Pick<ServiceContext, 'database' | 'events' | 'http' | 'platform' | 'scope' | 'socket'>,
 ): void {
-  const { database, http, platform, scope, socket } = context;
+  const { database, events, http, platform, scope, socket } = context;
   let isRegistered = false;
 
   async function loadToken(): Promise<string> {
@@ -30,5 +30,5 @@ export function startPushRegistration(
     isRegistered = true;
   });
 
-  socket.events.on('connected', registrationTask.request);
+  events.on('synchronized', registrationTask.request);
 }

@@ -1,4 +1,5 @@
 import { pruneSkippedKeys } from '../../crypto/session';
+import { deleteExpiredEarlyReactions } from '../../db/earlyReactionRepository';
 import { listExpiredContactIds, listExpiredMessages } from '../../db/expiryRepository';
 import { deleteMessages } from '../../db/messageRepository';
 import { listContactIdsWithExpiredKeys } from '../../db/sessionRepository';
@@ -22,6 +23,7 @@ export async function deleteExpiredData(
   }
   await deleteExpiredKeys(transaction);
   await deleteExpiredTombstones(transaction);
+  await deleteExpiredEarlyReactions(transaction);
   return (await deleteExpiredMessages(transaction)) === BATCH_SIZE;
 }
 

@@ -42,8 +42,8 @@ export class Sweeper {
     this.sweepTask.request();
   }
 
-  sweep(): Promise<void> {
-    return this.sweepTask.run();
+  async sweep(): Promise<void> {
+    await this.sweepTask.run();
   }
 
   /** Keeps a backward correction from extending the lifetimes that the fast clock had started. */

@@ -1,0 +1,72 @@
+import { RelayError } from '../../api/relayError';
+import { BackgroundTask } from '../backgroundTask';
+import type { ConnectionManager } from '../connection/connectionManager';
+import type { ServiceContext } from '../context';
+import type { Inbox } from '../inbox/inbox';
+import type { Outbox } from '../outbox/outbox';
+import type { ClaimCollector } from '../pairing/claimCollector';
+import type { UnpairQueue } from '../pairing/unpairQueue';
+
+interface SynchronizedServices {
+  connection: ConnectionManager;
+  inbox: Inbox;
+  claimCollector: ClaimCollector;
+  outbox: Outbox;
+  unpairQueue: UnpairQueue;
+}
+
+/** Owns the order of what follows a connection. No other service reacts to the socket opening. */
+export class Synchronizer {
+  private readonly task: BackgroundTask;
+  private connectionCount = 0;
+  private synchronization: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly context: Pick<ServiceContext, 'events' | 'scope' | 'socket'>,
+    private readonly services: SynchronizedServices,
+  ) {
+    const { scope, socket } = context;
+    this.task = new BackgroundTask(scope, () => this.synchronize());
+    socket.events.on('connected', () => {
+      this.connectionCount += 1;
+      this.synchronization = this.task.run();
+    });
+    socket.events.on('codeClaimed', this.task.request);
+    services.outbox.events.on('idle', () => void services.unpairQueue.sendReadyUnpairs());
+  }
+
+  /** Connects, sends what is due, and resolves to whether no unpair is left undone. Never rejects. */
+  async flush(): Promise<boolean> {
+    const { connection, outbox, unpairQueue } = this.services;
+    if (!(await connection.ensureConnected())) return false;
+    await this.synchronization;
+    await outbox.flush();
+    return unpairQueue.sendReadyUnpairs();
+  }
+
+  private async synchronize(): Promise<void> {
+    const { connection, inbox, claimCollector, outbox, unpairQueue } = this.services;
+    const { events, socket } = this.context;
+    const { connectionCount } = this;
+
+    // 1. Correct the clock. Each handshake does, so a clock that has changed since reconnects.
+    if (!socket.isConnected() || !connection.verifyClock()) return;
+
+    // 2. Pull, while the sessions that a claim would replace can still open their envelopes.
+    const hasPulled = await inbox.pull();
+
+    // 3. Collect claims, so that nothing is sealed with a session that the peer has replaced.
+    if (hasPulled) await claimCollector.collectWithRetries();
+
+    // 4. Send, even after a failure above. A later claim sends again what was not delivered.
+    if (!socket.isConnected() || connectionCount !== this.connectionCount) return;
+    await outbox.resume();
+
+    // 5. Unpair, once the removed contacts' last control messages have been accepted.
+    await unpairQueue.sendReadyUnpairs();
+
+    events.emit('synchronized');
+    // The task's retry collects the claims.
+    if (!hasPulled) throw new RelayError('network');
+  }
+}

@@ -1,0 +1,51 @@
+import { Buffer } from 'node:buffer';
+
+import { MINUTE_MS } from '../../src/model/timer';
+import { createConversation } from '../createTestEnvironment';
+import { exhaustRetries, listStatuses } from './helpers';
+import { sendFile } from './mediaActions';
+
+/** Three messages and an upload have used their retries, and the relay is back. */
+async function createFailedMessages() {
+  const conversation = await createConversation();
+  const { environment, sender, recipientId } = conversation;
+  environment.relay.setReachable(false);
+  const original = await environment.sendText(sender, recipientId, 'original');
+  await environment.sendText(sender, recipientId, 'reply', original.id);
+  await environment.sendText(sender, recipientId, 'third');
+  await sendFile(conversation, { bytes: Buffer.from('content') });
+  await exhaustRetries(environment);
+  environment.relay.setReachable(true);
+  await environment.advance(MINUTE_MS);
+  return conversation;
+}
+
+describe('a relay outage that outlasts the retries', () => {
+  it('leaves the messages failed, and counts them', async () => {
+    const { sender, recipient, senderId, recipientId } = await createFailedMessages();
+
+    expect(await sender.getContact(recipientId)).toMatchObject({ failedCount: 4, pendingCount: 0 });
+    expect(await recipient.listBodies(senderId)).toEqual([]);
+  });
+
+  it('resends all of them in order', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createFailedMessages();
+
+    await sender.services.messages.resendAll(recipientId);
+    await environment.settle();
+
+    expect(await recipient.listBodies(senderId)).toEqual(['original', 'reply', 'third', null]);
+    expect(await listStatuses(sender, recipientId)).toEqual(Array(4).fill('delivered'));
+  });
+
+  it('resends each message once when asked twice', async () => {
+    const { environment, sender, recipient, recipientId } = await createFailedMessages();
+    const { messages } = sender.services;
+
+    await Promise.all([messages.resendAll(recipientId), messages.resendAll(recipientId)]);
+    await environment.settle();
+
+    const { acceptedEnvelopes } = environment.relay;
+    expect(acceptedEnvelopes.filter(({ to }) => to === recipient.deviceId)).toHaveLength(4);
+  });
+});

@@ -1,0 +1,119 @@
+import { Buffer } from 'node:buffer';
+
+import { SECOND_MS } from '../../src/model/timer';
+import { createConversation } from '../createTestEnvironment';
+import { listStatuses } from './helpers';
+import { readOpenedFile, sendFile } from './mediaActions';
+
+/** The recipient has removed the sender, and the sender has an open code. */
+async function createCodeAfterRemoval() {
+  const conversation = await createConversation();
+  const { environment, sender, recipient, senderId } = conversation;
+  await recipient.services.contacts.removeContact(senderId);
+  await environment.settle();
+  const { code } = await sender.services.pairing.createCode(null);
+  const claimCode = async () =>
+    (await recipient.services.pairing.claimCode({ code, initiatorId: null }, null)).contactId;
+  return { ...conversation, claimCode };
+}
+
+describe('pairing again after a removal', () => {
+  it('delivers a message that was written offline before the claim', async () => {
+    const { environment, sender, recipient, recipientId, claimCode } =
+      await createCodeAfterRemoval();
+    await environment.setOnline(sender, false);
+    await environment.sendText(sender, recipientId, 'hello');
+    const senderId = await claimCode();
+
+    await environment.setOnline(sender, true);
+
+    expect(await recipient.listBodies(senderId)).toEqual(['hello']);
+    expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
+  });
+
+  it('collects the claim before it sends anything', async () => {
+    const { environment, sender, recipientId, claimCode } = await createCodeAfterRemoval();
+    await environment.setOnline(sender, false);
+    await environment.sendText(sender, recipientId, 'hello');
+    await claimCode();
+    await environment.settle();
+    environment.relay.requests.length = 0;
+
+    await environment.setOnline(sender, true);
+
+    const operations = environment.relay.requests
+      .map(({ operation }) => operation)
+      .filter((operation) => operation === 'GET /codes/:code' || operation === 'envelope:send');
+    expect(operations[0]).toBe('GET /codes/:code');
+  });
+
+  it('delivers a message that the relay accepted between the claim and its collection', async () => {
+    const { environment, sender, recipient, recipientId, claimCode } =
+      await createCodeAfterRemoval();
+    environment.relay.injectFault({
+      operation: 'GET /codes/:code',
+      effect: 'disconnect',
+      count: Infinity,
+    });
+    const senderId = await claimCode();
+    await environment.sendText(sender, recipientId, 'hello');
+    expect(await listStatuses(sender, recipientId)).toEqual(['sent']);
+
+    environment.relay.clearFaults();
+    await environment.setOnline(sender, true);
+
+    expect(await recipient.listBodies(senderId)).toEqual(['hello']);
+  });
+
+  it('uploads an undelivered file again', async () => {
+    const conversation = await createConversation();
+    const { environment, sender, recipient, senderId } = conversation;
+    await environment.setOnline(recipient, false);
+    const { outgoingKey } = await sendFile(conversation, { bytes: Buffer.from('content') });
+    await recipient.services.contacts.removeContact(senderId);
+    await environment.setOnline(recipient, true);
+
+    await environment.pairDevices(sender, recipient);
+
+    const key = { contactId: await recipient.getContactId(sender), id: outgoingKey.id };
+    expect((await readOpenedFile(recipient, key)).toString()).toBe('content');
+  });
+
+  it('lets a joiner open the previous session’s last deletion request', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    environment.relay.makeSocketsUnresponsive(recipient.deviceId);
+    await sender.services.messages.deleteForBoth(message);
+    await sender.services.contacts.removeContact(recipientId);
+    const { code } = await sender.services.pairing.createCode(null);
+    environment.relay.closeSockets(recipient.deviceId);
+    await environment.settle();
+
+    await recipient.services.pairing.claimCode({ code, initiatorId: null }, null);
+    await environment.advance(2 * SECOND_MS);
+
+    expect(await recipient.listBodies(senderId)).toEqual([]);
+  });
+
+  it('lets an initiator open that request when a duplicate envelope precedes it', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const { relay } = environment;
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    const { code } = await recipient.services.pairing.createCode(null);
+    await environment.setOnline(recipient, false);
+    relay.deliverEnvelope(relay.acceptedEnvelopes.findLast(({ to }) => to === recipient.deviceId));
+    await sender.services.messages.deleteForBoth(message);
+    await sender.services.contacts.removeContact(recipientId);
+    await sender.services.pairing.claimCode({ code, initiatorId: null }, null);
+
+    await environment.setOnline(recipient, true);
+
+    expect(await recipient.listBodies(senderId)).toEqual([]);
+  });
+
+  it('gives the removed contact a new ID', async () => {
+    const { senderId, claimCode } = await createCodeAfterRemoval();
+
+    expect(await claimCode()).not.toBe(senderId);
+  });
+});
