@@ -39,3 +39,9 @@ textarea {
     padding: 20px 0 0 !important;
   }
 }
+
+/* A phone keeps the layout, and so the scroll position, of a screen that another one covers. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

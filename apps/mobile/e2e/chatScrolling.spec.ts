@@ -1,10 +1,6 @@
 import { PAGE_SIZE } from '../src/services/messages/history';
-import { expect, test, type Device } from './harness/fixtures';
-
-async function scrollList(device: Device, deltaY: number): Promise<void> {
-  await device.getTestId('message-list').hover();
-  await device.page.mouse.wheel(0, deltaY);
-}
+import { expect, test } from './harness/fixtures';
+import { expectUnreadCount, scrollView } from './harness/reading';
 
 test('a backlog that arrives in an open chat stops at its first message', async ({
   pair: { initiator, joiner },
@@ -12,6 +8,7 @@ test('a backlog that arrives in an open chat stops at its first message', async 
   await joiner.setTimer('1 hour');
   await joiner.send('Send me the list');
   await joiner.configure({ appState: 'background' });
+  await initiator.setTimer('1 hour');
   await initiator.sendNumberedTexts(20);
 
   await joiner.configure({ appState: 'active' });
@@ -29,6 +26,7 @@ test('a backlog that arrives in an empty chat stops at its first message', async
   pair: { initiator, joiner },
 }) => {
   await joiner.configure({ appState: 'background' });
+  await initiator.setTimer('1 hour');
   await initiator.sendNumberedTexts(20);
 
   await joiner.configure({ appState: 'active' });
@@ -42,12 +40,12 @@ test('a new message does not move a list that the user has scrolled up', async (
 }) => {
   await initiator.setTimer('1 hour');
   await initiator.sendNumberedTexts(16);
-  await scrollList(initiator, -2000);
+  await scrollView(initiator, 'message-list', -2000);
   await expect(initiator.getBubble('Message 1.')).toBeInViewport();
 
   await joiner.send('Got them');
 
-  await expect(initiator.page.getByLabel('1 unread')).toBeVisible();
+  await expectUnreadCount(initiator, 1);
   await expect(initiator.getBubble('Message 1.')).toBeInViewport();
 });
 
@@ -62,7 +60,7 @@ test('scrolling up loads older pages until the start of the chat', async ({
   await expect(initiator.getBubble(`Message ${PAGE_SIZE + 10}.`)).toBeInViewport();
 
   await expect(async () => {
-    await scrollList(initiator, -1000);
+    await scrollView(initiator, 'message-list', -1000);
     await expect(initiator.getText('End-to-end encrypted')).toBeInViewport({ timeout: 500 });
   }).toPass();
 
@@ -94,15 +92,17 @@ test('the list stays at its end after a message is removed', async ({ pair: { in
   await expect(initiator.getControl('Jump to latest')).toBeHidden();
 });
 
-test('a message taller than the screen is read', async ({ pair: { initiator, joiner } }) => {
+test('a fixed-timer message taller than the screen is read', async ({ pair: { initiator } }) => {
+  await initiator.setTimer('1 hour');
   await initiator.send(`Start. ${'A line that is long enough to wrap. '.repeat(100)}End.`);
 
-  await expect(joiner.getBubble('Start.').getByRole('timer')).toBeAttached();
+  await expect(initiator.getStatusIcon('Start.', 'Read')).toBeAttached();
 });
 
-test('a message that arrives behind a sheet is read once the sheet closes', async ({
+test('a fixed-timer message behind a sheet is read once the sheet closes', async ({
   pair: { initiator, joiner },
 }) => {
+  await initiator.setTimer('1 hour');
   await joiner.tap('Disappearing timer:');
   await initiator.send('Hello');
   await joiner.waitPastReadDelay();

@@ -77,14 +77,16 @@ test('a message stays unread while its open chat is in the background', async ({
   await expect(initiator.getStatusIcon('Not seen yet', 'Delivered')).toBeVisible();
 
   await joiner.configure({ appState: 'active' });
+  await joiner.tap('Show next');
   await expect(initiator.getStatusIcon('Not seen yet', 'Read')).toBeVisible();
   await expect(joiner.getBubble('Not seen yet')).toBeVisible();
 });
 
-test('a chat with 40 unread messages opens at the first and reads only those on screen', async ({
+test('a fixed-timer backlog opens at its first message, and only those on screen are read', async ({
   pair: { initiator, joiner },
 }) => {
   await joiner.tap('Back');
+  await initiator.setTimer('1 hour');
   await initiator.sendNumberedTexts(40);
   await expect(joiner.getText('40 new messages')).toBeVisible();
 

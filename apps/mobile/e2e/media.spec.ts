@@ -7,6 +7,7 @@ import { isTextStored } from './harness/storage';
 import {
   createDocument,
   generateVideo,
+  getVideoTime,
   pickFile,
   readMediaFixture,
   sendFile,
@@ -39,10 +40,6 @@ function inspectOpenPhoto(device: Device) {
       topAndBottom: [getColorName(4), getColorName(bitmap.height - 4)],
     };
   });
-}
-
-function getVideoTime(device: Device): Promise<number> {
-  return device.page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
 }
 
 async function waitUntilVideoPlays(device: Device): Promise<void> {

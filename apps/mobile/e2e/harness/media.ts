@@ -67,3 +67,14 @@ export async function sendVoiceMessage(device: Device, seconds: number): Promise
   await device.page.mouse.up();
   await expect(device.getControl('Play voice message').last()).toBeVisible();
 }
+
+export function getVideoTime(device: Device): Promise<number> {
+  return device.page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+}
+
+/** Makes every later attempt to play audio or video fail, as an unsupported codec does. */
+export async function breakPlayback(device: Device): Promise<void> {
+  await device.page.evaluate(() => {
+    HTMLMediaElement.prototype.play = () => Promise.reject(new Error('Unsupported codec'));
+  });
+}

@@ -4,10 +4,11 @@ import { findContacts, listContacts } from './contactRepository';
 import { Database } from './database';
 import { findNextDeadline, listExpiredMessages } from './expiryRepository';
 import {
-  findFirstUnreadMessage,
   findMessages,
+  listCountingDownMessages,
   listMessagesAfter,
   listMessagesBefore,
+  listUnreadMessages,
 } from './messageQueries';
 import {
   deleteMessages,
@@ -87,7 +88,8 @@ describe('query plans', () => {
     ['latest page', (db) => listMessagesBefore(db, 'contact', null, 50), 'messages_by_order'],
     ['older page', (db) => listMessagesBefore(db, 'contact', cursor, 50), 'messages_by_order'],
     ['newer page', (db) => listMessagesAfter(db, 'contact', cursor, 50), 'messages_by_order'],
-    ['first unread', (db) => findFirstUnreadMessage(db, 'contact'), 'messages_unread'],
+    ['unread messages', (db) => listUnreadMessages(db, 'contact', 50), 'messages_unread'],
+    ['countdowns', (db) => listCountingDownMessages(db, 'contact'), 'messages_by_expiry'],
     ['sweep', (db) => listExpiredMessages(db, 200), 'messages_by_expiry'],
     ['next deadline', findNextDeadline, 'messages_by_expiry'],
     ['contact counts', (db) => findContacts(db, ['contact']), 'messages_unread'],

@@ -43,7 +43,7 @@ export class Database {
     const handle = await driver.open(encryptionKey);
     try {
       for (const pragma of PRAGMAS) await handle.execute(pragma);
-      await migrateDatabase(handle);
+      await migrateDatabase(handle, clock.getTime());
       const clockState = await readSetting(new Reader(handle, clock.getTime()), 'clock');
       if (clockState) clock.restoreState(clockState);
       return new Database(handle, clock);

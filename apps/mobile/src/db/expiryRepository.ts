@@ -1,4 +1,4 @@
-import { MAX_CLOCK_SKEW_MS, NO_DEADLINE } from '../model/expiry';
+import { MAX_CLOCK_SKEW_MS, UNFINISHED_LIFETIME_MS } from '../model/expiry';
 import type { Message, MessageKey } from '../model/message';
 import { TIMER_DURATIONS_MS } from '../model/timer';
 import { makeEntriesDue } from './outboxRepository';
@@ -37,10 +37,9 @@ export async function shiftFutureTimestamps(
   deltaMs: number,
 ): Promise<{ contactId: string; expiresAt: number }[]> {
   const sentMessages = await transaction.selectRows<MessageKey>(
-    `UPDATE messages SET sent_at = sent_at - :deltaMs,
-       expires_at = CASE expires_at WHEN :noDeadline THEN expires_at ELSE expires_at - :deltaMs END
+    `UPDATE messages SET sent_at = sent_at - :deltaMs, expires_at = expires_at - :deltaMs
      WHERE sent_at > :now + :maxSkewMs RETURNING contact_id AS contactId, id`,
-    { deltaMs, noDeadline: NO_DEADLINE, maxSkewMs: MAX_CLOCK_SKEW_MS },
+    { deltaMs, maxSkewMs: MAX_CLOCK_SKEW_MS },
   );
   const readMessages = await transaction.selectRows<MessageKey>(
     `UPDATE messages SET read_at = read_at - :deltaMs,
@@ -50,13 +49,17 @@ export async function shiftFutureTimestamps(
      WHERE read_at > :now RETURNING contact_id AS contactId, id`,
     { deltaMs, countdownMs: TIMER_DURATIONS_MS.afterRead },
   );
-  for (const { contactId, id } of [...sentMessages, ...readMessages]) {
+  const openedMessages = await transaction.selectRows<MessageKey>(
+    `UPDATE messages SET opened_at = opened_at - :deltaMs, finished_at = finished_at - :deltaMs,
+       expires_at = CASE timer
+         WHEN 'afterRead' THEN MIN(expires_at, opened_at - :deltaMs + :lifetimeMs)
+         ELSE expires_at END
+     WHERE opened_at > :now RETURNING contact_id AS contactId, id`,
+    { deltaMs, lifetimeMs: UNFINISHED_LIFETIME_MS },
+  );
+  for (const { contactId, id } of [...sentMessages, ...readMessages, ...openedMessages]) {
     transaction.changes.recordMessages('messageSaved', contactId, [id]);
   }
-  await transaction.execute(
-    'UPDATE messages SET opened_at = opened_at - :deltaMs WHERE opened_at > :now',
-    { deltaMs },
-  );
   await makeEntriesDue(transaction);
 
   const activeContactIds = await transaction.selectValues<string>(

@@ -1,14 +1,16 @@
-import type {
-  Direction,
-  Message,
-  MessageCursor,
-  MessageKey,
-  MessageKind,
-  MessageStatus,
-  NoticeKind,
-  Reaction,
+import {
+  compareMessages,
+  groupIdsByContact,
+  type Direction,
+  type Message,
+  type MessageCursor,
+  type MessageKey,
+  type MessageKind,
+  type MessageStatus,
+  type NoticeKind,
+  type Reaction,
 } from '../model/message';
-import type { Timer } from '../model/timer';
+import { TIMER_DURATIONS_MS, type Timer } from '../model/timer';
 import { parseMedia, type MediaColumns } from './mediaRepository';
 import { inList, type SqlParameters } from './namedParameters';
 import type { Reader } from './transaction';
@@ -19,6 +21,7 @@ interface MessageRow extends Omit<MediaColumns, 'description'> {
   direction: Direction;
   kind: MessageKind;
   body: string | null;
+  body_byte_count: number | null;
   notice: NoticeKind | null;
   reply_to_id: string | null;
   own_reaction: Reaction | null;
@@ -28,6 +31,8 @@ interface MessageRow extends Omit<MediaColumns, 'description'> {
   status: MessageStatus;
   timer: Timer;
   read_at: number | null;
+  resume_fraction: number;
+  has_open_failed: number;
   expires_at: number;
   description: string | null;
   quote_direction: Direction | null;
@@ -35,11 +40,12 @@ interface MessageRow extends Omit<MediaColumns, 'description'> {
   quote_body: string | null;
 }
 
-/** Quoting an unread incoming message would show its text without starting its timer. */
+/** Quoting an incoming message without `read_at` would show its text without starting its timer. */
 const SELECT_MESSAGES = `
-  SELECT m.*, media.description, media.state, media.next_fragment_index, media.transfer_error,
+  SELECT m.*, length(CAST(m.body AS BLOB)) AS body_byte_count,
+    media.description, media.state, media.next_fragment_index, media.transfer_error,
     original.direction AS quote_direction, original.kind AS quote_kind,
-    CASE WHEN original.kind = 'text' AND (original.direction = 'out' OR original.status = 'read')
+    CASE WHEN original.kind = 'text' AND (original.direction = 'out' OR original.read_at NOT NULL)
       THEN original.body END AS quote_body
   FROM messages m
   LEFT JOIN media ON media.contact_id = m.contact_id AND media.message_id = m.id
@@ -59,6 +65,7 @@ function parseMessage(row: MessageRow): Message {
     direction: row.direction,
     kind: row.kind,
     body: row.body,
+    bodyByteCount: row.body_byte_count ?? 0,
     media: description === null ? null : parseMedia({ ...row, description }),
     notice: row.notice,
     replyToId: row.reply_to_id,
@@ -74,6 +81,8 @@ function parseMessage(row: MessageRow): Message {
     status: row.status,
     timer: row.timer,
     readAt: row.read_at,
+    resumeFraction: row.resume_fraction,
+    hasOpenFailed: row.has_open_failed === 1,
     expiresAt: row.expires_at,
   };
 }
@@ -135,18 +144,34 @@ export function listMessagesAfter(
   );
 }
 
-export async function findFirstUnreadMessage(
+/** The oldest `limit` unread messages, in ascending order. */
+export async function listUnreadMessages(
   reader: Reader,
   contactId: string,
-): Promise<Message | null> {
-  const id = await reader.selectValue<string>(
+  limit: number,
+): Promise<Message[]> {
+  const ids = await reader.selectValues<string>(
     `SELECT id FROM messages INDEXED BY messages_unread
      WHERE contact_id = :contactId AND direction = 'in' AND status = 'delivered'
        AND expires_at > :now
-     ORDER BY sent_at, sender_seq, id LIMIT 1`,
-    { contactId },
+     ORDER BY sent_at, sender_seq, id LIMIT :limit`,
+    { contactId, limit },
   );
-  return id === null ? null : findMessage(reader, { contactId, id });
+  return (await findMessages(reader, contactId, ids)).sort(compareMessages);
+}
+
+/** The incoming messages whose "After read" countdown is running. */
+export async function listCountingDownMessages(
+  reader: Reader,
+  contactId: string,
+): Promise<Message[]> {
+  const keys = await reader.selectRows<MessageKey>(
+    `SELECT contact_id AS contactId, id FROM messages
+     WHERE expires_at BETWEEN :now AND :now + :countdownMs
+       AND direction = 'in' AND timer = 'afterRead' AND read_at IS NOT NULL`,
+    { countdownMs: TIMER_DURATIONS_MS.afterRead },
+  );
+  return findMessages(reader, contactId, groupIdsByContact(keys).get(contactId) ?? []);
 }
 
 /** In ascending order. */
@@ -188,12 +213,4 @@ export function findLatestSentAt(reader: Reader, contactId: string): Promise<num
   return reader.selectValue('SELECT MAX(sent_at) FROM messages WHERE contact_id = :contactId', {
     contactId,
   });
-}
-
-/** Media that was opened and whose first viewing has not ended. */
-export function listOpenedMessages(reader: Reader): Promise<(MessageKey & { openedAt: number })[]> {
-  return reader.selectRows(
-    `SELECT contact_id AS contactId, id, opened_at AS openedAt FROM messages
-     WHERE opened_at IS NOT NULL AND read_at IS NULL`,
-  );
 }

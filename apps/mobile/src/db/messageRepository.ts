@@ -1,3 +1,4 @@
+import { UNFINISHED_LIFETIME_MS } from '../model/expiry';
 import type { Message, MessageKey, MessageStatus, Reaction } from '../model/message';
 import { TIMER_DURATIONS_MS } from '../model/timer';
 import { insertTombstones } from './tombstoneRepository';
@@ -7,7 +8,14 @@ import type { Transaction } from './transaction';
 
 export type NewMessage = Omit<
   Message,
-  'media' | 'quote' | 'ownReaction' | 'peerReaction' | 'readAt'
+  | 'media'
+  | 'quote'
+  | 'ownReaction'
+  | 'peerReaction'
+  | 'readAt'
+  | 'bodyByteCount'
+  | 'resumeFraction'
+  | 'hasOpenFailed'
 >;
 
 /** The statuses from which an outgoing message can reach each status. */
@@ -20,7 +28,7 @@ const PRECEDING_STATUSES: Record<MessageStatus, MessageStatus[]> = {
 };
 
 /** Returns the IDs of the rows that were updated. */
-async function updateMessages(
+export async function updateMessages(
   transaction: Transaction,
   contactId: string,
   ids: readonly string[],
@@ -102,6 +110,23 @@ export function setOutgoingStatus(
   });
 }
 
+const SET_OPENED = `opened_at = :openedAt, expires_at = CASE timer
+  WHEN 'afterRead' THEN MIN(expires_at, :openedAt + ${UNFINISHED_LIFETIME_MS}) ELSE expires_at END`;
+
+/** Gives the sender's copy the deadline of a message that the peer has opened. */
+export async function setOutgoingOpened(
+  transaction: Transaction,
+  contactId: string,
+  ids: readonly string[],
+  openedAt: number,
+): Promise<void> {
+  await updateMessages(transaction, contactId, ids, {
+    set: SET_OPENED,
+    where: `direction = 'out' AND opened_at IS NULL`,
+    parameters: { openedAt },
+  });
+}
+
 /** Returns the IDs of the messages that were unread. */
 export function setIncomingOpened(
   transaction: Transaction,
@@ -109,9 +134,10 @@ export function setIncomingOpened(
   ids: readonly string[],
 ): Promise<string[]> {
   return updateMessages(transaction, contactId, ids, {
-    set: `status = 'read', opened_at = :now`,
+    set: `status = 'read', ${SET_OPENED}`,
     // The unary + makes SQLite use the primary key instead of scanning all unread messages.
     where: `direction = 'in' AND +status = 'delivered'`,
+    parameters: { openedAt: transaction.now },
   });
 }
 

@@ -56,6 +56,6 @@ export interface Recording {
 export interface OpenedMedia {
   path: string;
   uri: string;
-  /** Deletes the copy and ends the viewing. Repeated calls have no effect. */
+  /** Deletes the copy. Repeated calls have no effect. */
   close(): Promise<void>;
 }

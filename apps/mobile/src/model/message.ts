@@ -19,6 +19,7 @@ export type NoticeKind =
   | 'deletionConfirmed'
   | 'deletionUnconfirmed'
   | 'updateRequired'
+  | 'expiredUnread'
   | 'pairingExpirySet';
 
 /** The peer chooses its message IDs, so an ID is unique only within one conversation. */
@@ -41,7 +42,7 @@ export function groupIdsByContact(keys: readonly MessageKey[]): Map<string, stri
 export interface Quote {
   direction: Direction;
   kind: MessageKind;
-  /** Null for media, and for an incoming original that is still unread. */
+  /** Null for media, and for an incoming original that has no `readAt` yet. */
   body: string | null;
 }
 
@@ -50,6 +51,8 @@ export interface Message extends MessageKey {
   kind: MessageKind;
   /** The text, or the caption of a media message. */
   body: string | null;
+  /** The UTF-8 length of the stored body, also while the body is withheld. */
+  bodyByteCount: number;
   media: Media | null;
   notice: NoticeKind | null;
   replyToId: string | null;
@@ -63,11 +66,20 @@ export interface Message extends MessageKey {
   status: MessageStatus;
   timer: Timer;
   readAt: number | null;
+  /** Where the viewing of an unfinished long message or media stopped, from 0 to 1. */
+  resumeFraction: number;
+  /** The last attempt to show or play the downloaded media failed. */
+  hasOpenFailed: boolean;
   /** When the row is deleted. An `afterRead` countdown runs only once `readAt` is set. */
   expiresAt: number;
 }
 
 export type MessageCursor = Pick<Message, 'sentAt' | 'senderSeq' | 'id'>;
+
+/** Copies the sort key alone, so that a cursor never retains the content of a message. */
+export function getCursor({ sentAt, senderSeq, id }: Message): MessageCursor {
+  return { sentAt, senderSeq, id };
+}
 
 export function compareMessages(first: MessageCursor, second: MessageCursor): number {
   return (
@@ -75,10 +87,4 @@ export function compareMessages(first: MessageCursor, second: MessageCursor): nu
     first.senderSeq - second.senderSeq ||
     Number(first.id > second.id) - Number(first.id < second.id)
   );
-}
-
-/** Media is read when it is opened, unless it is missing or damaged and so cannot be opened. */
-export function isReadWhenVisible({ direction, status, media }: Message): boolean {
-  if (direction !== 'in' || status === 'read') return false;
-  return !media || media.transferError === 'missing' || media.transferError === 'damaged';
 }

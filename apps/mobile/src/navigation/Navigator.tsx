@@ -19,6 +19,7 @@ import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
 import { PairScreen } from '../screens/Pair/PairScreen';
 import { PairedScreen } from '../screens/Paired/PairedScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { ReaderScreen } from '../screens/Reader/ReaderScreen';
 import { RelayDataScreen } from '../screens/RelayData/RelayDataScreen';
 import type { RouteParams } from '../screens/routes';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -67,6 +68,11 @@ export function Navigator(): ReactNode {
           <Stack.Screen
             name="MediaViewer"
             component={MediaViewerScreen}
+            options={createAnimationOptions('fade')}
+          />
+          <Stack.Screen
+            name="Reader"
+            component={ReaderScreen}
             options={createAnimationOptions('fade')}
           />
           <Stack.Screen

@@ -22,6 +22,7 @@ export type RouteParams = {
     replyToId: string | null;
   };
   MediaViewer: { contactId: string; id: string };
+  Reader: { contactId: string; id: string };
   Settings: undefined;
   RelayData: undefined;
   Paywall: undefined;

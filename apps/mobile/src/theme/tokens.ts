@@ -30,6 +30,7 @@ export const typography = {
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.44 },
   barTitle: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  reader: { fontFamily: fonts.regular, fontSize: 18, lineHeight: 27 },
   bodyMedium: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },

@@ -45,7 +45,7 @@ describe('wrong clocks', () => {
     await environment.advance(HOUR_MS - 1);
     expect(await recipient.listBodies(senderId)).toEqual(['hello']);
     await environment.advance(1);
-    expect(await recipient.listBodies(senderId)).toEqual([]);
+    expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
   });
 
   it('asks the relay for the time when the clock jumps while connected', async () => {
@@ -132,11 +132,11 @@ describe('wrong clocks', () => {
     await environment.sendText(sender, recipientId, 'hello');
     await environment.setOnline(recipient, false);
     await changeSystemTime(environment, recipient, DAY_MS);
-    expect(await recipient.listBodies(senderId)).toEqual([]);
+    expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
 
     await environment.setOnline(recipient, true);
 
-    expect(await recipient.listBodies(senderId)).toEqual([]);
+    expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
   });
 
   it('does not extend a lifetime when the relay’s clock goes back a day', async () => {
@@ -148,6 +148,6 @@ describe('wrong clocks', () => {
 
     await environment.advance(HOUR_MS);
 
-    expect(await recipient.listBodies(senderId)).toEqual([]);
+    expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
   });
 });

@@ -179,6 +179,22 @@ describe('a failed download', () => {
     expect((await getMedia()).state).toBe('ready');
   });
 
+  it('stays unread when damage is on screen and then retried', async () => {
+    const { environment, recipient, incomingKey } = await startDownload({
+      effect: 'alterResponse',
+      alter: flipBit,
+    });
+    await recipient.services.messages.markRead(incomingKey.contactId, [incomingKey.id]);
+
+    await recipient.services.media.retryDownload(incomingKey);
+    await environment.advance(60_000);
+
+    expect(await getMessage(recipient, incomingKey)).toMatchObject({
+      status: 'delivered',
+      readAt: null,
+    });
+  });
+
   it('is missing when the relay has purged the fragments', async () => {
     const { relay, connectRecipient, getMedia } = await sendToOfflineRecipient();
     relay.purgeMedia();
@@ -199,11 +215,11 @@ describe('missing media on screen', () => {
     return download;
   }
 
-  it('no longer counts as unread', async () => {
+  it('stays unread', async () => {
     const { recipient } = await showMissingMedia();
 
     const [contact] = await recipient.services.contacts.listContacts();
-    expect(contact.unreadCount).toBe(0);
+    expect(contact.unreadCount).toBe(1);
   });
 
   it('sends no read receipt', async () => {

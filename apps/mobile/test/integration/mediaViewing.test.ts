@@ -35,8 +35,10 @@ describe('a 2-minute After read voice message', () => {
   });
 
   it('expires on both devices 30 seconds after playback ends', async () => {
-    const { environment, sender, recipient, opened } = await startPlayback();
+    const { environment, sender, recipient, opened, incomingKey } = await startPlayback();
     const countFragmentFiles = () => [sender, recipient].flatMap(listFragmentFiles).length;
+    await recipient.services.messages.markFinished(incomingKey);
+    await recipient.services.messages.markClosed(incomingKey);
     await opened.close();
 
     await environment.advance(30 * SECOND_MS - 1);
@@ -47,17 +49,18 @@ describe('a 2-minute After read voice message', () => {
 });
 
 describe('opening media', () => {
-  it('marks the message as read', async () => {
+  it('leaves the message unread until it is shown', async () => {
     const { environment, sender, media, incomingKey, outgoingKey } = await deliverFile();
     await media.openMedia(incomingKey);
     await environment.settle();
 
-    expect((await getMessage(sender, outgoingKey)).status).toBe('read');
+    expect((await getMessage(sender, outgoingKey)).status).toBe('delivered');
   });
 
   it("starts no countdown on the sender's own copy", async () => {
     const { sender, outgoingKey } = await deliverFile();
-    await (await sender.services.media.openMedia(outgoingKey)).close();
+    await sender.services.messages.markFinished(outgoingKey);
+    await sender.services.messages.markClosed(outgoingKey);
 
     expect(await getMessage(sender, outgoingKey)).toMatchObject({
       status: 'delivered',
@@ -117,15 +120,15 @@ describe('leaving the app during decryption', () => {
     expect(listTemporaryFiles(recipient)).toEqual([(await opening).path]);
   });
 
-  it('keeps the message unread until the app is unlocked', async () => {
+  it('keeps the file encrypted until the app is unlocked', async () => {
     const viewing = await leaveWhileOpening(0);
-    const { recipient, incomingKey, opening } = viewing;
+    const { recipient, opening } = viewing;
     await returnToApp(viewing);
-    expect((await getMessage(recipient, incomingKey)).status).toBe('delivered');
+    expect(listTemporaryFiles(recipient)).toEqual([]);
 
     await recipient.services.appLock.unlock();
-    await opening;
-    expect((await getMessage(recipient, incomingKey)).status).toBe('read');
+    const { path } = await opening;
+    expect(listTemporaryFiles(recipient)).toEqual([path]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../src/model/timer';
+import { DAY_MS, SECOND_MS } from '../../src/model/timer';
 import type { TestDevice } from '../createTestDevice';
 import releasedConversations from '../fixtures/released/ownerConversations.json';
 import scenario from '../fixtures/released/scenario.json';
@@ -54,6 +54,7 @@ async function exchangeMessages(
   ];
 }
 
+const RELEASED_NO_DEADLINE = 8_640_000_000_000_000;
 const BOTH_RECEIVED = [{ direction: 'in' }, { direction: 'in' }];
 
 describe('released data, opened offline', () => {
@@ -69,7 +70,21 @@ describe('released data, opened offline', () => {
     const owner = await restoreOfflineOwner();
     const contactId = await findContactId(owner, conversation.contact.nickname);
 
-    expect(await owner.listMessages(contactId)).toMatchObject(conversation.messages);
+    expect(await owner.listMessages(contactId)).toMatchObject(
+      conversation.messages.map(({ expiresAt, ...message }) =>
+        expiresAt === RELEASED_NO_DEADLINE ? message : { ...message, expiresAt },
+      ),
+    );
+  });
+
+  it('gives an unread "After read" message 7 days from the migration', async () => {
+    const environment = await restoreRelay();
+    environment.clock.advance(2 * DAY_MS);
+    const owner = await restoreDevice(environment, 'owner', { isOnline: false });
+
+    const { expiresAt } = await findMessage(owner, 'Peer', 'unread, after read');
+
+    expect(expiresAt).toBe(environment.clock.getTime() + 7 * DAY_MS);
   });
 
   it('keeps the draft', async () => {

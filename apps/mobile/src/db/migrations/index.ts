@@ -1,14 +1,21 @@
 import type { DatabaseHandle } from '../../platform';
-import { runInTransaction } from '../transaction';
+import { runInTransaction, Transaction } from '../transaction';
 import { INITIAL_SCHEMA } from './001_initial';
 import { LOCAL_CONTACT_IDS } from './002_local_contact_ids';
 import { DRAFTS_AND_DELETIONS } from './003_drafts_and_deletions';
 import { OUTBOX_STATES } from './004_outbox_states';
+import { READING_PROGRESS } from './005_reading_progress';
 
 /** Append only. `PRAGMA user_version` counts the migrations that have been applied. */
-const MIGRATIONS = [INITIAL_SCHEMA, LOCAL_CONTACT_IDS, DRAFTS_AND_DELETIONS, OUTBOX_STATES];
+const MIGRATIONS = [
+  INITIAL_SCHEMA,
+  LOCAL_CONTACT_IDS,
+  DRAFTS_AND_DELETIONS,
+  OUTBOX_STATES,
+  READING_PROGRESS,
+];
 
-export async function migrateDatabase(handle: DatabaseHandle): Promise<void> {
+export async function migrateDatabase(handle: DatabaseHandle, now: number): Promise<void> {
   const [row] = await handle.execute('PRAGMA user_version');
   const version = Number(row?.user_version);
   if (version > MIGRATIONS.length) {
@@ -17,7 +24,8 @@ export async function migrateDatabase(handle: DatabaseHandle): Promise<void> {
   if (version === MIGRATIONS.length) return;
 
   await runInTransaction(handle, async () => {
-    for (const statement of MIGRATIONS.slice(version).flat()) await handle.execute(statement);
+    const transaction = new Transaction(handle, now);
+    for (const statement of MIGRATIONS.slice(version).flat()) await transaction.execute(statement);
     await handle.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

@@ -52,7 +52,7 @@ it('re-renders no bubble when a countdown ticks', async () => {
   expect(Bubble).not.toHaveBeenCalled();
 });
 
-it('marks a message on screen as read', async () => {
+it('reveals a short message when the chat opens', async () => {
   await receiveText('hello');
 
   await openChat();
@@ -133,7 +133,7 @@ it('names the limit and disables Send for a message that is too long', async () 
 it('asks for an update in place of a message of an unknown kind', async () => {
   await receiveText('hello');
   const page = await device.services.messages.loadInitialPage(peerId);
-  const messages = [{ ...page.messages[0], kind: 'unsupported', body: null }];
+  const messages = [{ ...page.messages[0], kind: 'unsupported' as const, body: null, readAt: 0 }];
   jest.spyOn(device.services.messages, 'loadInitialPage').mockResolvedValue({ ...page, messages });
   jest.spyOn(device.services.messages, 'getMessages').mockResolvedValue(messages);
 

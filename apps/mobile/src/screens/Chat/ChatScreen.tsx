@@ -1,10 +1,10 @@
-import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OfflineBanner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { getContactName, type Contact } from '../../model/contact';
-import { ConversationProvider } from '../../store/conversation/context';
+import { ConversationProvider, useMessageListStore } from '../../store/conversation/context';
 import { useContact } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
 import { ChatContext, type Chat, type ChatSheet } from './chatContext';
@@ -13,9 +13,11 @@ import { Composer } from './composer/Composer';
 import { PairingEndedFooter } from './PairingEndedFooter';
 import { PairingExpiryBanner } from './PairingExpiryBanner';
 import { MessageHistory } from './list/MessageHistory';
-import type { MessageListHandle } from './list/MessageList';
 import { usePauseWhenHidden } from './media/usePauseWhenHidden';
 import { ActiveSheet } from './sheets/ActiveSheet';
+import { InteractionArea } from './unread/InteractionArea';
+import { UnreadBar } from './unread/UnreadBar';
+import { useDelayedUnreadCount } from './unread/useDelayedUnreadCount';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNode {
   const contact = useContact(route.params.contactId);
@@ -35,7 +37,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNod
 }
 
 function ChatLayout({ contact }: { contact: Contact }): ReactNode {
-  const listRef = useRef<MessageListHandle>(null);
+  const scrollToLatest = useMessageListStore((state) => state.scrollToLatest);
+  const unreadCount = useDelayedUnreadCount(contact.unreadCount);
   const [sheet, setSheet] = useState<ChatSheet | null>(null);
   const { id: contactId, hasEnded, pairingExpiresAt } = contact;
   const contactName = getContactName(contact);
@@ -52,21 +55,24 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
         setSheet(nextSheet);
       },
       closeSheet: () => setSheet(null),
-      jumpToLatest: () => listRef.current?.jumpToLatest(),
+      jumpToLatest: () => void scrollToLatest(),
     }),
-    [contactId, contactName, hasEnded],
+    [contactId, contactName, hasEnded, scrollToLatest],
   );
 
   return (
     <ChatContext value={chat}>
-      <ChatHeader contact={contact} />
-      <OfflineBanner />
-      {pairingExpiresAt !== null && <PairingExpiryBanner expiresAt={pairingExpiresAt} />}
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <MessageHistory listRef={listRef} contact={contact} isCovered={sheet !== null} />
-        {hasEnded ? <PairingEndedFooter /> : <Composer timer={contact.defaultTimer} />}
-      </KeyboardAvoidingView>
-      {sheet && <ActiveSheet sheet={sheet} contact={contact} onClose={chat.closeSheet} />}
+      <InteractionArea isCovered={sheet !== null}>
+        <ChatHeader contact={contact} />
+        <OfflineBanner />
+        {pairingExpiresAt !== null && <PairingExpiryBanner expiresAt={pairingExpiresAt} />}
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          <MessageHistory contact={contact} unreadCount={unreadCount} />
+          <UnreadBar unreadCount={unreadCount} />
+          {hasEnded ? <PairingEndedFooter /> : <Composer timer={contact.defaultTimer} />}
+        </KeyboardAvoidingView>
+        {sheet && <ActiveSheet sheet={sheet} contact={contact} onClose={chat.closeSheet} />}
+      </InteractionArea>
     </ChatContext>
   );
 }

@@ -51,6 +51,8 @@ const SEND_FAILURES: Record<SendFailure, FailureMessage> = {
   empty: { title: 'Nothing to send', description: 'Write a message first.' },
 };
 
+export const REVEAL_FAILURE = 'Couldn’t show it, so it stays unread. Try again.';
+
 const UNKNOWN_FAILURE = { title: 'That didn’t work', description: 'Try again.' };
 
 export function getFailureMessage(error: unknown): FailureMessage {

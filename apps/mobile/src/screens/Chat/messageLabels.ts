@@ -1,4 +1,4 @@
-import type { Direction, Message, MessageKind, NoticeKind, Quote } from '../../model/message';
+import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
 
 export const KIND_LABELS: Record<MessageKind, string> = {
@@ -13,6 +13,7 @@ export const KIND_LABELS: Record<MessageKind, string> = {
 
 export const NOTICE_LABELS: Record<NoticeKind, string> = {
   deliveryUnconfirmed: 'Expired · delivery not confirmed',
+  expiredUnread: 'A message expired unread',
   deletionPending: 'Waiting for their phone',
   deletionConfirmed: 'Their phone confirmed the deletion',
   deletionUnconfirmed: 'The connection ended before their phone confirmed the deletion',
@@ -20,14 +21,14 @@ export const NOTICE_LABELS: Record<NoticeKind, string> = {
   pairingExpirySet: 'A countdown started for this connection',
 };
 
-export function getAuthorName(direction: Direction, contactName: string): string {
-  return direction === 'out' ? 'You' : isolateBidi(contactName);
+export const RETRY_LABEL = 'Tap to retry';
+
+export function getOpenFailureLabel(kind: MessageKind): string {
+  return kind === 'voice' || kind === 'video' ? 'Couldn’t be played' : 'Couldn’t be opened';
 }
 
-/** Withholds the caption of unopened "After read" media, which has no countdown running yet. */
-export function getVisibleBody({ body, media, direction, timer, status }: Message): string | null {
-  const isUnopened = media !== null && direction === 'in' && status !== 'read';
-  return isUnopened && timer === 'afterRead' ? null : body;
+export function getAuthorName(direction: Direction, contactName: string): string {
+  return direction === 'out' ? 'You' : isolateBidi(contactName);
 }
 
 export function getQuoteText(quote: Quote | null): string {

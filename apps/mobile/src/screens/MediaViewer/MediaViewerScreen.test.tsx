@@ -31,7 +31,8 @@ async function openViewer(kind) {
 
 describe('leaving the app', () => {
   it('starts the countdown of an open photo', async () => {
-    const { getReadAt, leaveApp } = await openViewer('image');
+    const { content, getReadAt, leaveApp } = await openViewer('image');
+    fireEvent(content, 'load');
 
     await leaveApp();
 

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { formatClockTime } from '../../components/format';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useShowToast } from '../../components/Toast';
 import { useRunAction } from '../../components/useRunAction';
 import { getContactName } from '../../model/contact';
 import { useContact } from '../../store/hooks';
@@ -16,23 +15,19 @@ import { spacing } from '../../theme';
 import { Countdown } from '../Chat/bubble/Countdown';
 import { KIND_LABELS } from '../Chat/messageLabels';
 import type { ScreenProps } from '../routes';
+import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
 import { DocumentSummary, FailureState, ProgressState } from './MediaStates';
+import { useCloseWhenRevoked } from './useCloseWhenRevoked';
 import { VideoPlayback } from './VideoPlayback';
 import { ZoomableImage } from './ZoomableImage';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactNode {
   const contact = useContact(route.params.contactId);
   const viewer = useMediaViewer(route.params);
-  const showToast = useShowToast();
   const { message } = viewer;
 
   const isRevoked = viewer.viewing.phase === 'revoked';
-  const hasContact = contact !== undefined;
-  useEffect(() => {
-    if (!isRevoked || !hasContact || !navigation.isFocused()) return;
-    showToast('This message is gone');
-    navigation.goBack();
-  }, [isRevoked, hasContact, navigation, showToast]);
+  useCloseWhenRevoked(isRevoked && contact !== undefined);
 
   if (!contact || isRevoked) return <Screen />;
   const close = (): void => navigation.goBack();
@@ -52,7 +47,9 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
                 color="textSecondary"
                 ringColor="textAccent"
                 ringSize={18}
-                notStartedLabel={message.direction === 'in' ? '0:30 after\nyou close' : undefined}
+                notStartedLabel={
+                  message.direction === 'in' ? '0:30 after you\nfinish and close' : undefined
+                }
               />
             </View>
           )
@@ -66,17 +63,35 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
 
 function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): ReactNode {
   const { viewing, message, reportUnplayable, openWithAnotherApp } = props.viewer;
+  const { recordProgress, recordFinish } = props.viewer;
   const runAction = useRunAction();
+  const [isImageLoaded, setIsImageLoaded] = useState(false);
   const [hasPlaybackEnded, setHasPlaybackEnded] = useState(false);
 
   // An open viewer keeps its plaintext file and delays an "After read" countdown. An unfinished
   // video stays open, and so does a document, which another app may be reading.
-  const hasBeenViewed = viewing.phase === 'open' && (message?.kind === 'image' || hasPlaybackEnded);
-  const shouldClose = useAppState() === 'background' && hasBeenViewed;
+  const shouldClose = useAppState() === 'background' && (isImageLoaded || hasPlaybackEnded);
   const closeViewer = useEffectEvent(props.onClose);
   useEffect(() => {
     if (shouldClose) closeViewer();
   }, [shouldClose]);
+
+  function handlePlaybackEnd(): void {
+    recordFinish();
+    setHasPlaybackEnded(true);
+  }
+
+  // A photo can finish loading after the user has left the app.
+  const isImageShown = useIsScreenVisible() && isImageLoaded;
+  useEffect(() => {
+    if (isImageShown) recordFinish();
+  }, [isImageShown, recordFinish]);
+
+  // Other media is opened when it shows or plays, so that a failure leaves it unread.
+  const isDocumentOpen = viewing.phase === 'open' && message?.kind === 'document';
+  useEffect(() => {
+    if (isDocumentOpen) recordProgress(0);
+  }, [isDocumentOpen, recordProgress]);
 
   if (viewing.phase === 'opening')
     return <ProgressState title="Decrypting" fraction={viewing.progress} />;
@@ -94,7 +109,12 @@ function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): R
     case 'image':
       return (
         <>
-          <ZoomableImage uri={uri} size={message.media} onError={reportUnplayable} />
+          <ZoomableImage
+            uri={uri}
+            size={message.media}
+            onLoad={() => setIsImageLoaded(true)}
+            onError={reportUnplayable}
+          />
           {caption}
         </>
       );
@@ -104,7 +124,9 @@ function ViewerBody(props: { viewer: MediaViewerState; onClose: () => void }): R
           uri={uri}
           autoPlay
           caption={caption}
-          onEnd={() => setHasPlaybackEnded(true)}
+          initialFraction={message.resumeFraction}
+          onProgress={recordProgress}
+          onEnd={handlePlaybackEnd}
           onError={reportUnplayable}
         />
       );

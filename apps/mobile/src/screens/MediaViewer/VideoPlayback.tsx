@@ -23,6 +23,10 @@ interface VideoPlaybackProps {
   autoPlay?: boolean;
   /** Shown between the picture and the controls. */
   caption?: ReactNode;
+  /** Where playback starts, from 0 to 1. */
+  initialFraction?: number;
+  /** Called only once the video has played. */
+  onProgress?: (fraction: number) => void;
   onEnd?: () => void;
   onError: () => void;
 }
@@ -31,6 +35,8 @@ export function VideoPlayback({
   uri,
   autoPlay = false,
   caption,
+  initialFraction = 0,
+  onProgress,
   onEnd,
   onError,
 }: VideoPlaybackProps): ReactNode {
@@ -51,6 +57,16 @@ export function VideoPlayback({
     if (phase === 'ended') setPhase('paused');
   }
 
+  function handleLoad(loadedDurationMs: number): void {
+    setDurationMs(loadedDurationMs);
+    if (initialFraction > 0) seek(initialFraction * loadedDurationMs);
+  }
+
+  function handleProgress(newPositionMs: number): void {
+    setPositionMs(newPositionMs);
+    if (newPositionMs > 0 && durationMs > 0) onProgress?.(newPositionMs / durationMs);
+  }
+
   function handleEnd(): void {
     setPhase('ended');
     onEnd?.();
@@ -68,8 +84,8 @@ export function VideoPlayback({
           ref={playerRef}
           uri={uri}
           paused={phase !== 'playing'}
-          onLoad={setDurationMs}
-          onProgress={setPositionMs}
+          onLoad={handleLoad}
+          onProgress={handleProgress}
           onEnd={handleEnd}
           onError={onError}
         />

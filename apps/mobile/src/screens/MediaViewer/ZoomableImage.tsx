@@ -18,11 +18,12 @@ const TAP_MAX_DISTANCE = 12;
 interface ZoomableImageProps {
   uri: string;
   size: Pick<MediaDescription, 'width' | 'height'>;
+  onLoad?: () => void;
   onError: () => void;
 }
 
 /** Pinch or double-tap to zoom, and drag to move. */
-export function ZoomableImage({ uri, size, onError }: ZoomableImageProps): ReactNode {
+export function ZoomableImage({ uri, size, onLoad, onError }: ZoomableImageProps): ReactNode {
   const aspectRatio = size.width && size.height ? size.width / size.height : 1;
   const frame = useSharedValue({ width: 0, height: 0 });
   const zoom = useSharedValue(NO_ZOOM);
@@ -84,6 +85,7 @@ export function ZoomableImage({ uri, size, onError }: ZoomableImageProps): React
             resizeMode="contain"
             resizeMethod="scale"
             style={styles.image}
+            onLoad={onLoad}
             onError={onError}
           />
         </Animated.View>

@@ -88,7 +88,12 @@ const messagePayload = z.union([
 const control = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('sessionInit') }),
   z.object({ kind: z.literal('delivered'), ids: receiptIds }),
-  z.object({ kind: z.literal('read'), ids: receiptIds, readAt: naturalNumber.nullable() }),
+  z.object({
+    kind: z.literal('read'),
+    ids: receiptIds,
+    readAt: naturalNumber.nullable(),
+    openedAt: naturalNumber.optional(),
+  }),
   z.object({ kind: z.literal('deleteRequest'), targetId: uuid }),
   z.object({ kind: z.literal('deleteAck'), targetId: uuid }),
   z.object({ kind: z.literal('mediaAck'), mediaId: uuid }),

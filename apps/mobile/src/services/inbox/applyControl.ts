@@ -2,14 +2,20 @@ import { shortenPairing } from '../../db/contactRepository';
 import { deleteEarlyReaction } from '../../db/earlyReactionRepository';
 import { queueRelayMediaDeletion } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
-import { deleteMessages, setOutgoingStatus, setReadAt } from '../../db/messageRepository';
+import {
+  deleteMessages,
+  setOutgoingOpened,
+  setOutgoingStatus,
+  setReadAt,
+} from '../../db/messageRepository';
 import { insertTombstones } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
 import type { MessageKey } from '../../model/message';
 import { TIMER_DURATIONS_MS } from '../../model/timer';
 import {
   confirmDeletionNotice,
-  deleteUndeliveredNotices,
+  confirmExpiredDeliveries,
+  deleteExpiryNotices,
   replacePairingExpiryNotice,
 } from '../messages/notices';
 import type { Control } from '../envelopes/payloads';
@@ -49,11 +55,17 @@ async function applyReceipt(
   contactId: string,
   receipt: Extract<Control, { ids: string[] }>,
 ): Promise<void> {
-  await setOutgoingStatus(transaction, contactId, receipt.ids, receipt.kind);
-  await deleteUndeliveredNotices(transaction, contactId, receipt.ids);
-  if (receipt.kind === 'read' && receipt.readAt !== null) {
-    const readAt = Math.min(receipt.readAt, transaction.now);
-    await setReadAt(transaction, contactId, receipt.ids, { direction: 'out', readAt });
+  const { ids } = receipt;
+  await setOutgoingStatus(transaction, contactId, ids, receipt.kind);
+  if (receipt.kind === 'delivered') return confirmExpiredDeliveries(transaction, contactId, ids);
+
+  await deleteExpiryNotices(transaction, contactId, ids);
+  const { now } = transaction;
+  if (receipt.readAt === null) {
+    await setOutgoingOpened(transaction, contactId, ids, Math.min(receipt.openedAt ?? now, now));
+  } else {
+    const readAt = Math.min(receipt.readAt, now);
+    await setReadAt(transaction, contactId, ids, { direction: 'out', readAt });
   }
 }
 
@@ -61,6 +73,7 @@ async function applyDeleteRequest(transaction: Transaction, key: MessageKey): Pr
   const { contactId, id } = key;
   if ((await findMessage(transaction, key))?.direction === 'out') return;
   await deleteMessages(transaction, contactId, [id]);
+  await deleteExpiryNotices(transaction, contactId, [id]);
   // The request can arrive before its target.
   await insertTombstones(transaction, contactId, [id]);
   await deleteEarlyReaction(transaction, key);

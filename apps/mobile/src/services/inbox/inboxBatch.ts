@@ -7,7 +7,7 @@ import type { Transaction } from '../../db/transaction';
 import { groupIdsByContact, type MessageKey } from '../../model/message';
 import { parsePayload } from '../envelopes/payloads';
 import { SessionCache } from '../envelopes/sessionStore';
-import { replaceUpdateNotice } from '../messages/notices';
+import { deleteExpiryNotices, replaceUpdateNotice } from '../messages/notices';
 import { enqueueReceipts } from '../outbox/enqueue';
 import { applyControl } from './applyControl';
 import type { EnvelopeOpener, OpenOutcome } from './envelopeOpener';
@@ -66,6 +66,8 @@ export class InboxBatch {
     }
     for (const [contactId, ids] of groupIdsByContact(newMessages)) {
       await recordQuoteChanges(transaction, contactId, ids);
+      // A resend can follow an attempt that expired on the relay.
+      await deleteExpiryNotices(transaction, contactId, ids);
     }
     return newMessages;
   }

@@ -7,6 +7,7 @@ import type { Transaction } from '../../db/transaction';
 import { clampSentAt, computeExpiresAt } from '../../model/expiry';
 import type { MessageKey } from '../../model/message';
 import type { MessagePayload } from '../envelopes/payloads';
+import { insertExpiryNotice } from '../messages/notices';
 
 /** Returns whether the message is new and visible. */
 export async function storeIncomingMessage(
@@ -19,8 +20,14 @@ export async function storeIncomingMessage(
   const key = { contactId, id };
   const earlyReaction = await deleteEarlyReaction(transaction, key);
   const sentAt = clampSentAt(envelopeSentAt, transaction.now);
-  const expiresAt = computeExpiresAt('in', timer, sentAt);
-  if (expiresAt <= transaction.now || (await hasTombstone(transaction, key))) return false;
+  const expiresAt = computeExpiresAt(timer, sentAt);
+  if (await hasTombstone(transaction, key)) return false;
+  if (expiresAt <= transaction.now) {
+    if (!(await findMessage(transaction, key))) {
+      await insertExpiryNotice(transaction, 'expiredUnread', { ...key, sentAt, senderSeq });
+    }
+    return false;
+  }
 
   const media = 'media' in payload ? payload.media : null;
   // Files are stored under their media ID, so a reused one would address another message's file.

@@ -35,7 +35,7 @@ export interface MediaService {
   /** An upload is deleted with its message; a download can be retried. */
   cancelTransfer(key: MessageKey): Promise<void>;
   retryDownload(key: MessageKey): Promise<void>;
-  /** Decrypts and verifies the file, and marks an incoming message as read. */
+  /** Decrypts and verifies the file. */
   openMedia(key: MessageKey, options?: OpenOptions): Promise<OpenedMedia>;
 }
 

@@ -62,10 +62,8 @@ export class ViewingManager {
       const path = await decryption;
       const uri = await this.context.platform.files.getFileUri(path);
       throwIfAborted(controller.signal);
-      await this.context.messages.markOpened(key);
-      if (!this.viewings.has(viewing)) throw new AttachmentError('unavailable');
       viewing.onRevoked = onRevoked;
-      return { path, uri, close: () => this.closeViewing(viewing) };
+      return { path, uri, close: () => this.deletePlaintext(viewing) };
     } catch (error) {
       const isRevoked = !this.viewings.has(viewing);
       await this.deletePlaintext(viewing);
@@ -127,14 +125,6 @@ export class ViewingManager {
     }
   }
 
-  private async closeViewing(viewing: Viewing): Promise<void> {
-    if (!this.viewings.has(viewing)) return;
-    await this.deletePlaintext(viewing);
-    // If this commit fails, the next start takes the time of opening as the read time.
-    const { messages, scope } = this.context;
-    await messages.markViewingEnded(viewing.key).catch(scope.reportError);
-  }
-
   private async revokeViewing(viewing: Viewing): Promise<void> {
     if (!this.viewings.has(viewing)) return;
     await this.deletePlaintext(viewing);
@@ -142,7 +132,7 @@ export class ViewingManager {
   }
 
   private async deletePlaintext(viewing: Viewing): Promise<void> {
-    this.viewings.delete(viewing);
+    if (!this.viewings.delete(viewing)) return;
     viewing.controller.abort();
     const path = await viewing.decryption.catch(() => null);
     if (path !== null) await deleteTemporaryFile(this.context.platform.files, path);

@@ -1,8 +1,8 @@
 import {
-  findFirstUnreadMessage,
   findMessages,
   listMessagesAfter,
   listMessagesBefore,
+  listUnreadMessages,
 } from '../../db/messageQueries';
 import type { Reader } from '../../db/transaction';
 import type { Message, MessageCursor } from '../../model/message';
@@ -15,10 +15,13 @@ export interface MessagePage {
   hasMore: boolean;
 }
 
-export interface InitialPage {
+export interface MessageRange {
   messages: Message[];
   hasOlder: boolean;
   hasNewer: boolean;
+}
+
+export interface InitialPage extends MessageRange {
   firstUnreadId: string | null;
 }
 
@@ -26,6 +29,8 @@ export interface InitialPage {
 export interface MessageHistory {
   /** The messages around the first unread one, or the latest ones. */
   loadInitialPage(contactId: string): Promise<InitialPage>;
+  /** The messages around `cursor`, or the latest ones. */
+  loadRange(contactId: string, cursor: MessageCursor | null): Promise<MessageRange>;
   /** A null `cursor` gives the latest page. */
   loadPageBefore(contactId: string, cursor: MessageCursor | null): Promise<MessagePage>;
   loadPageAfter(contactId: string, cursor: MessageCursor): Promise<MessagePage>;
@@ -42,16 +47,26 @@ async function readPageAfter(reader: Reader, contactId: string, cursor: MessageC
   return { messages: messages.slice(0, PAGE_SIZE), hasMore: messages.length > PAGE_SIZE };
 }
 
-async function readInitialPage(reader: Reader, contactId: string): Promise<InitialPage> {
-  const firstUnread = await findFirstUnreadMessage(reader, contactId);
-  const older = await readPageBefore(reader, contactId, firstUnread);
-  const newer = firstUnread && (await readPageAfter(reader, contactId, firstUnread));
+async function readRange(
+  reader: Reader,
+  contactId: string,
+  cursor: MessageCursor | null,
+): Promise<MessageRange> {
+  const older = await readPageBefore(reader, contactId, cursor);
+  if (!cursor) return { messages: older.messages, hasOlder: older.hasMore, hasNewer: false };
+  const atCursor = await findMessages(reader, contactId, [cursor.id]);
+  const newer = await readPageAfter(reader, contactId, cursor);
   return {
-    messages: newer ? [...older.messages, firstUnread, ...newer.messages] : older.messages,
+    messages: [...older.messages, ...atCursor, ...newer.messages],
     hasOlder: older.hasMore,
-    hasNewer: newer?.hasMore ?? false,
-    firstUnreadId: firstUnread?.id ?? null,
+    hasNewer: newer.hasMore,
   };
+}
+
+async function readInitialPage(reader: Reader, contactId: string): Promise<InitialPage> {
+  const [firstUnread = null] = await listUnreadMessages(reader, contactId, 1);
+  const range = await readRange(reader, contactId, firstUnread);
+  return { ...range, firstUnreadId: firstUnread?.id ?? null };
 }
 
 export function createMessageHistory({
@@ -59,6 +74,8 @@ export function createMessageHistory({
 }: Pick<ServiceContext, 'database'>): MessageHistory {
   return {
     loadInitialPage: (contactId) => database.read((reader) => readInitialPage(reader, contactId)),
+    loadRange: (contactId, cursor) =>
+      database.read((reader) => readRange(reader, contactId, cursor)),
     loadPageBefore: (contactId, cursor) =>
       database.read((reader) => readPageBefore(reader, contactId, cursor)),
     loadPageAfter: (contactId, cursor) =>

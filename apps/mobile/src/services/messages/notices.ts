@@ -1,6 +1,6 @@
 // A notice is a local row without content. Its ID is not a UUID, so a peer cannot address it.
 
-import { findMessage } from '../../db/messageQueries';
+import { findMessage, findMessages } from '../../db/messageQueries';
 import { deleteMessages, insertMessage } from '../../db/messageRepository';
 import type { Transaction } from '../../db/transaction';
 import type { Direction, Message, MessageKey, NoticeKind } from '../../model/message';
@@ -11,6 +11,7 @@ type MessagePosition = MessageKey & Pick<Message, 'sentAt' | 'senderSeq'>;
 
 const NOTICE_TIMERS: Record<NoticeKind, Timer> = {
   deliveryUnconfirmed: '1d',
+  expiredUnread: '1d',
   deletionPending: '7d',
   deletionConfirmed: '1d',
   deletionUnconfirmed: '7d',
@@ -20,7 +21,7 @@ const NOTICE_TIMERS: Record<NoticeKind, Timer> = {
 
 const PAIRING_EXPIRY_NOTICE_ID = 'pairingExpiry';
 const UPDATE_NOTICE_ID = 'update';
-const getUndeliveredNoticeId = (messageId: string) => `undelivered:${messageId}`;
+const getExpiryNoticeId = (messageId: string) => `undelivered:${messageId}`;
 const getDeletionNoticeId = (messageId: string) => `deletion:${messageId}`;
 
 async function replaceNotice(
@@ -47,20 +48,31 @@ async function replaceNotice(
   });
 }
 
-export function insertUndeliveredNotice(
+/** Marks the position of a message that expired without being read. */
+export function insertExpiryNotice(
   transaction: Transaction,
+  notice: 'deliveryUnconfirmed' | 'expiredUnread',
   message: MessagePosition,
 ): Promise<void> {
-  const id = getUndeliveredNoticeId(message.id);
-  return replaceNotice(transaction, 'deliveryUnconfirmed', { ...message, id });
+  return replaceNotice(transaction, notice, { ...message, id: getExpiryNoticeId(message.id) });
 }
 
-export async function deleteUndeliveredNotices(
+/** For a `delivered` receipt that arrives after its messages have expired. */
+export async function confirmExpiredDeliveries(
   transaction: Transaction,
   contactId: string,
   messageIds: string[],
 ): Promise<void> {
-  await deleteMessages(transaction, contactId, messageIds.map(getUndeliveredNoticeId));
+  const notices = await findMessages(transaction, contactId, messageIds.map(getExpiryNoticeId));
+  for (const notice of notices) await replaceNotice(transaction, 'expiredUnread', notice);
+}
+
+export async function deleteExpiryNotices(
+  transaction: Transaction,
+  contactId: string,
+  messageIds: string[],
+): Promise<void> {
+  await deleteMessages(transaction, contactId, messageIds.map(getExpiryNoticeId));
 }
 
 export function insertDeletionNotice(

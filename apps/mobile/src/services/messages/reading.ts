@@ -1,24 +1,57 @@
 import { queueRelayMediaDeletion, setMediaState } from '../../db/mediaRepository';
-import { findMessage, findMessages, listOpenedMessages } from '../../db/messageQueries';
+import {
+  findMessage,
+  findMessages,
+  listCountingDownMessages,
+  listMessagesAfter,
+  listMessagesBefore,
+  listUnreadMessages,
+} from '../../db/messageQueries';
 import { recordQuoteChanges, setIncomingOpened, setReadAt } from '../../db/messageRepository';
 import type { Transaction } from '../../db/transaction';
-import { isReadWhenVisible, type MessageKey } from '../../model/message';
+import {
+  isViewingFinished,
+  listFinishedViewings,
+  setOpenFailed,
+  setResumeFraction,
+  setViewingFinished,
+} from '../../db/viewingRepository';
+import { getCursor, type Message, type MessageCursor, type MessageKey } from '../../model/message';
+import {
+  findNextUnread,
+  isReadWhenVisible,
+  isRevealable,
+  MAX_REVEAL_COUNT,
+  selectAutomaticReveal,
+  selectNextReveal,
+} from '../../model/reading';
 import type { ServiceContext } from '../context';
 import type { AppLock } from '../identity/appLock';
 import { enqueueControl, enqueueReceipts } from '../outbox/enqueue';
+import { PAGE_SIZE } from './history';
 
+/** The first three methods do nothing unless the app is active and unlocked. */
 export interface MessageReading {
-  /** For messages on screen. Ignored unless the app is active and unlocked. */
+  /** Reveals masked text, and marks messages with a fixed timer as read. Skips any other. */
   markRead(contactId: string, ids: string[]): Promise<void>;
+  /** Reveals the oldest unread messages, up to the limit. Returns the first, revealed or not. */
+  revealNext(contactId: string): Promise<MessageCursor | null>;
+  /** Reveals the masked messages if they are the newest and fit the limit. Returns the first. */
+  revealNewest(contactId: string): Promise<MessageCursor | null>;
+
+  /** For a long message or media. The first call sends `read` without starting the countdown. */
+  saveProgress(key: MessageKey, resumeFraction: number): Promise<void>;
+  /** Its end has been shown or played. */
+  markFinished(key: MessageKey): Promise<void>;
+  /** Starts the countdown if the message has been finished. */
+  markClosed(key: MessageKey): Promise<void>;
+  markOpenFailed(key: MessageKey): Promise<void>;
+
   /** Sets the media `ready`, and only now reports its message as delivered. */
   completeDownload(key: MessageKey): Promise<void>;
-  /** Sets the status of incoming media to `read`, without starting its countdown. */
-  markOpened(key: MessageKey): Promise<void>;
-  /** Sets `readAt`, the first time that it is called. */
-  markViewingEnded(key: MessageKey): Promise<void>;
 }
 
-async function finishReading(
+async function startCountdown(
   transaction: Transaction,
   contactId: string,
   ids: string[],
@@ -26,17 +59,30 @@ async function finishReading(
 ): Promise<void> {
   const readIds = await setReadAt(transaction, contactId, ids, { direction: 'in', readAt });
   await enqueueReceipts(transaction, contactId, { kind: 'read', ids: readIds, readAt });
+  await recordQuoteChanges(transaction, contactId, readIds);
 }
 
-/** Media that was open when the process was killed counts as read when it was opened. */
+async function readMessages(transaction: Transaction, contactId: string, messages: Message[]) {
+  const ids = messages.map(({ id }) => id);
+  await setIncomingOpened(transaction, contactId, ids);
+  await startCountdown(transaction, contactId, ids, transaction.now);
+}
+
+async function openMessage(transaction: Transaction, { contactId, id }: MessageKey) {
+  const ids = await setIncomingOpened(transaction, contactId, [id]);
+  const openedAt = transaction.now;
+  await enqueueReceipts(transaction, contactId, { kind: 'read', ids, readAt: null, openedAt });
+}
+
+/** A kill closes every viewer. A finished message then counts as closed when it was finished. */
 export async function finishInterruptedViewings({
   database,
 }: Pick<ServiceContext, 'database'>): Promise<void> {
-  const messages = await database.read(listOpenedMessages);
-  if (messages.length === 0) return;
+  const viewings = await database.read(listFinishedViewings);
+  if (viewings.length === 0) return;
   await database.write(async (transaction) => {
-    for (const { contactId, id, openedAt } of messages) {
-      await finishReading(transaction, contactId, [id], openedAt);
+    for (const { contactId, id, finishedAt } of viewings) {
+      await startCountdown(transaction, contactId, [id], finishedAt);
     }
   });
 }
@@ -45,24 +91,63 @@ export function createMessageReading(
   { database, platform }: Pick<ServiceContext, 'database' | 'platform'>,
   appLock: Pick<AppLock, 'isLocked'>,
 ): MessageReading {
+  /** Checks inside the transaction, since the user can leave while it waits for the database. */
+  function writeIfVisible<Result>(work: (transaction: Transaction) => Promise<Result>) {
+    return database.write(async (transaction) => {
+      const isVisible = platform.appState.getState() === 'active' && !appLock.isLocked();
+      return isVisible ? work(transaction) : null;
+    });
+  }
+
   return {
     async markRead(contactId, ids) {
-      if (platform.appState.getState() !== 'active' || appLock.isLocked()) return;
-      await database.write(async (transaction) => {
-        const readAt = transaction.now;
+      await writeIfVisible(async (transaction) => {
         const messages = (await findMessages(transaction, contactId, ids)).filter(
-          isReadWhenVisible,
+          (message) => isRevealable(message) || isReadWhenVisible(message),
         );
-        const textIds = messages.filter(({ media }) => !media).map(({ id }) => id);
-        const lostMediaIds = messages.filter(({ media }) => media).map(({ id }) => id);
-
-        await setIncomingOpened(transaction, contactId, [...textIds, ...lostMediaIds]);
-        await finishReading(transaction, contactId, textIds, readAt);
-        await recordQuoteChanges(transaction, contactId, textIds);
-        // No receipt: the sender must not be told that a file was read which never arrived.
-        await setReadAt(transaction, contactId, lostMediaIds, { direction: 'in', readAt });
+        await readMessages(transaction, contactId, messages);
       });
     },
+
+    revealNext: (contactId) =>
+      writeIfVisible(async (transaction) => {
+        const first = findNextUnread(await listUnreadMessages(transaction, contactId, PAGE_SIZE));
+        if (!first) return null;
+        const following = await listMessagesAfter(transaction, contactId, first, MAX_REVEAL_COUNT);
+        await readMessages(transaction, contactId, selectNextReveal([first, ...following]));
+        return getCursor(first);
+      }),
+
+    revealNewest: (contactId) =>
+      writeIfVisible(async (transaction) => {
+        const messages = selectAutomaticReveal({
+          unread: await listUnreadMessages(transaction, contactId, PAGE_SIZE),
+          latest: await listMessagesBefore(transaction, contactId, null, PAGE_SIZE),
+          countingDown: await listCountingDownMessages(transaction, contactId),
+        });
+        await readMessages(transaction, contactId, messages);
+        return messages[0] ? getCursor(messages[0]) : null;
+      }),
+
+    saveProgress: (key, resumeFraction) =>
+      database.write(async (transaction) => {
+        await openMessage(transaction, key);
+        await setResumeFraction(transaction, key, resumeFraction);
+      }),
+
+    markFinished: (key) =>
+      database.write(async (transaction) => {
+        await openMessage(transaction, key);
+        await setViewingFinished(transaction, key);
+      }),
+
+    markClosed: (key) =>
+      database.write(async (transaction) => {
+        if (!(await isViewingFinished(transaction, key))) return;
+        await startCountdown(transaction, key.contactId, [key.id], transaction.now);
+      }),
+
+    markOpenFailed: (key) => database.write((transaction) => setOpenFailed(transaction, key)),
 
     completeDownload: (key) =>
       database.write(async (transaction) => {
@@ -73,14 +158,5 @@ export function createMessageReading(
         await enqueueControl(transaction, key.contactId, { kind: 'mediaAck', mediaId: media.id });
         await queueRelayMediaDeletion(transaction, key.contactId, media.id);
       }),
-
-    markOpened: ({ contactId, id }) =>
-      database.write(async (transaction) => {
-        const ids = await setIncomingOpened(transaction, contactId, [id]);
-        await enqueueReceipts(transaction, contactId, { kind: 'read', ids, readAt: null });
-      }),
-
-    markViewingEnded: ({ contactId, id }) =>
-      database.write((transaction) => finishReading(transaction, contactId, [id], transaction.now)),
   };
 }

@@ -11,7 +11,7 @@ import { findMessage, listMessagesByStatus } from '../../db/messageQueries';
 import { insertMessage, setOutgoingStatus, type NewMessage } from '../../db/messageRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { EMPTY_DRAFT } from '../../model/contact';
-import { computeExpiresAt, MAX_OUTGOING_LIFETIME_MS } from '../../model/expiry';
+import { computeExpiresAt, MAX_LIFETIME_MS } from '../../model/expiry';
 import {
   MAX_CAPTION_LENGTH,
   type MediaDescription,
@@ -88,9 +88,7 @@ export function createMessageSending(
       timer,
       // The timer of a media message starts when its upload completes.
       expiresAt:
-        content.kind === 'text'
-          ? computeExpiresAt('out', timer, sentAt)
-          : sentAt + MAX_OUTGOING_LIFETIME_MS,
+        content.kind === 'text' ? computeExpiresAt(timer, sentAt) : sentAt + MAX_LIFETIME_MS,
     };
     await insertMessage(transaction, message);
     await recordActivity(transaction, contactId, transaction.now);

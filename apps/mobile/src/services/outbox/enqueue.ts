@@ -20,7 +20,7 @@ export function enqueueMessage(transaction: Transaction, key: MessageKey): Promi
 /** Gives the message a new `sentAt`, deadline and envelope. */
 export async function requeueMessage(transaction: Transaction, message: Message): Promise<void> {
   const sentAt = await allocateSentAt(transaction, message.contactId);
-  const expiresAt = computeExpiresAt('out', message.timer, sentAt);
+  const expiresAt = computeExpiresAt(message.timer, sentAt);
   await setMessageTimes(transaction, message, { sentAt, expiresAt });
   await repeatMessage(transaction, message);
 }

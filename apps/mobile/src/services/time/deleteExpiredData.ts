@@ -5,13 +5,12 @@ import { deleteMessages } from '../../db/messageRepository';
 import { listContactIdsWithExpiredKeys } from '../../db/sessionRepository';
 import { deleteExpiredTombstones } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
-import { groupIdsByContact, type MessageStatus } from '../../model/message';
+import { groupIdsByContact } from '../../model/message';
 import { removeContact } from '../contacts/removeContact';
-import { insertUndeliveredNotice } from '../messages/notices';
+import { insertExpiryNotice } from '../messages/notices';
 import { loadSession, saveSession } from '../envelopes/sessionStore';
 
 const BATCH_SIZE = 200;
-const UNDELIVERED_STATUSES: MessageStatus[] = ['pending', 'failed', 'sent'];
 
 /** Deletes one batch, and returns whether more may remain. */
 export async function deleteExpiredData(
@@ -41,9 +40,9 @@ async function deleteExpiredMessages(transaction: Transaction): Promise<number> 
     await deleteMessages(transaction, contactId, ids);
   }
   for (const message of messages) {
-    if (UNDELIVERED_STATUSES.includes(message.status)) {
-      await insertUndeliveredNotice(transaction, message);
-    }
+    if (message.status === 'read') continue;
+    const notice = message.status === 'delivered' ? 'expiredUnread' : 'deliveryUnconfirmed';
+    await insertExpiryNotice(transaction, notice, message);
   }
   return messages.length;
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { EMPTY_DRAFT } from '../../model/contact';
 import type { Message, Quote } from '../../model/message';
+import { withholdMaskedBody } from '../../model/reading';
 import type { AppStateMonitor, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
 
@@ -26,10 +27,9 @@ export interface ComposerState {
   sendDraft: () => Promise<boolean>;
 }
 
-/** Quoting an unread message would show its text without starting its countdown. */
-function createQuote({ direction, kind, status, body }: Message): Quote {
-  const isQuotable = kind === 'text' && (direction === 'out' || status === 'read');
-  return { direction, kind, body: isQuotable ? body : null };
+function createQuote(message: Message): Quote {
+  const { direction, kind, body } = withholdMaskedBody(message);
+  return { direction, kind, body: kind === 'text' ? body : null };
 }
 
 export function createComposerStore(

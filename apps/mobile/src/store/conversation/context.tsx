@@ -1,5 +1,5 @@
 import { createContext, useEffect, useMemo, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 import type { Platform } from '../../platform';
 import type { Services } from '../../services';
 import { useRequiredContext, useServices } from '../context';
@@ -9,12 +9,15 @@ import { createVoiceRecorderStore, type VoiceRecorderState } from '../media/voic
 import { createComposerStore, type ComposerState } from './composerStore';
 import { createConversationActions, type ConversationActions } from './conversationActions';
 import { createMessageListStore, type MessageListState } from './messageListStore';
+import { createRevealStore, type RevealState } from './revealStore';
 
 function createConversation(services: Services, platform: Platform, contactId: string) {
+  const messageList = createMessageListStore(services, platform.appState, contactId);
   return {
     actions: createConversationActions(services, contactId),
     stores: {
-      messageList: createMessageListStore(services, platform.appState, contactId),
+      messageList,
+      reveal: createRevealStore(services, platform.screenReader, messageList, contactId),
       composer: createComposerStore(services, platform.appState, contactId),
       voicePlayer: createVoicePlayerStore(services, platform.audioPlayer, contactId),
       voiceRecorder: createVoiceRecorderStore(services, contactId),
@@ -56,6 +59,15 @@ export function useConversationActions(): ConversationActions {
 
 export function useMessageListStore<Value>(selector: (state: MessageListState) => Value): Value {
   return useStore(useConversation().stores.messageList, selector);
+}
+
+/** For event handlers that need the current state without a render. */
+export function useMessageListApi(): StoreApi<MessageListState> {
+  return useConversation().stores.messageList;
+}
+
+export function useRevealStore<Value>(selector: (state: RevealState) => Value): Value {
+  return useStore(useConversation().stores.reveal, selector);
 }
 
 export function useComposerStore<Value>(selector: (state: ComposerState) => Value): Value {

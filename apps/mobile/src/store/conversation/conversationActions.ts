@@ -1,5 +1,6 @@
 import type { PickableKind } from '../../model/attachment';
-import { isReadWhenVisible, type Message, type Reaction } from '../../model/message';
+import type { Message, Reaction } from '../../model/message';
+import { isReadWhenVisible } from '../../model/reading';
 import type { CaptureSource, PickedFile } from '../../platform';
 import type { Services } from '../../services';
 
@@ -7,6 +8,7 @@ import type { Services } from '../../services';
 export interface ConversationActions {
   /** Marks as read those of `visibleMessages` that are read by being seen. */
   markVisible: (visibleMessages: Message[]) => Promise<void>;
+  reveal: (id: string) => Promise<void>;
   resend: (id: string) => Promise<void>;
   deleteForMe: (id: string) => Promise<{ wasPending: boolean }>;
   deleteForBoth: (id: string) => Promise<void>;
@@ -26,6 +28,7 @@ export function createConversationActions(
       const ids = visibleMessages.filter(isReadWhenVisible).map((message) => message.id);
       if (ids.length > 0) await messages.markRead(contactId, ids);
     },
+    reveal: (id) => messages.markRead(contactId, [id]),
     resend: (id) => messages.resend({ contactId, id }),
     deleteForMe: (id) => messages.deleteForMe({ contactId, id }),
     deleteForBoth: (id) => messages.deleteForBoth({ contactId, id }),

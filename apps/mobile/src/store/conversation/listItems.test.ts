@@ -4,6 +4,12 @@ const MONDAY = new Date(2026, 5, 1, 23, 59).getTime();
 const TUESDAY = new Date(2026, 5, 2, 0, 1).getTime();
 
 const createMessage = (id, sentAt = MONDAY, notice = null) => ({ id, sentAt, notice });
+const createMasked = (id) => ({
+  ...createMessage(id),
+  direction: 'in',
+  timer: 'afterRead',
+  readAt: null,
+});
 
 function createItems(messages, overrides = {}) {
   const defaults = { hasOlder: false, firstUnreadId: null, removedIds: new Set() };
@@ -11,6 +17,7 @@ function createItems(messages, overrides = {}) {
 }
 
 const listTypes = (items) => items.map((item) => item.type);
+const listDividers = (items) => items.map((item) => item.divider);
 
 describe('createListItems', () => {
   it('starts with the encryption label and labels each local day once', () => {
@@ -34,24 +41,36 @@ describe('createListItems', () => {
     expect(listTypes(createItems([createMessage('a')], { hasOlder: true }))).toEqual(['message']);
   });
 
-  it('puts the unread divider directly above the first unread message', () => {
-    const messages = [createMessage('a'), createMessage('b', TUESDAY)];
+  it('puts the unread divider on the first masked message', () => {
+    const messages = [createMessage('a'), createMasked('b'), createMasked('c')];
+
+    expect(listDividers(createItems(messages, { hasOlder: true }))).toEqual([null, 'unread', null]);
+  });
+
+  it('marks the first new message with a fixed timer, also once it is read', () => {
+    const messages = [createMessage('a'), createMessage('b')];
 
     const items = createItems(messages, { hasOlder: true, firstUnreadId: 'b' });
 
-    expect(listTypes(items)).toEqual(['message', 'dateLabel', 'unreadDivider', 'message']);
+    expect(listDividers(items)).toEqual([null, 'new']);
+  });
+
+  it('counts consecutive expired-unread notices in one item', () => {
+    const notices = ['a', 'b', 'c'].map((id) => createMessage(id, MONDAY, 'expiredUnread'));
+
+    expect(createItems(notices, { hasOlder: true })).toMatchObject([{ count: 3 }]);
   });
 
   it('gives a notice an item without the message', () => {
     const items = createItems([createMessage('a', MONDAY, 'deletionPending')], { hasOlder: true });
 
     expect(items).toEqual([
-      { type: 'notice', key: 'message:a', notice: 'deletionPending', isRemoved: false },
+      { type: 'notice', key: 'message:a', notice: 'deletionPending', count: 1, isRemoved: false },
     ]);
   });
 
   it('keeps keys unique when the peer chooses the key of a label as an ID', () => {
-    const items = createItems([createMessage('unreadDivider')], { firstUnreadId: 'unreadDivider' });
+    const items = createItems([createMessage('encryptionLabel')]);
 
     expect(new Set(items.map((item) => item.key)).size).toBe(items.length);
   });

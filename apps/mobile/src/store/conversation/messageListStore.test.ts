@@ -34,6 +34,16 @@ describe('message list store', () => {
     expect(store.getState().messages).toMatchObject([{ body: 'hello', status: 'delivered' }]);
   });
 
+  it('holds no masked text, loaded or arriving', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    await environment.sendText(sender, recipientId, 'secret');
+    const store = await openList(environment, recipient, senderId);
+
+    await environment.sendText(sender, recipientId, 'secret');
+
+    expect(listBodies(store)).toEqual([null, null]);
+  });
+
   it('keeps the row of a deleted message for the animation, after the database has lost it', async () => {
     const { environment, sender, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');
@@ -86,7 +96,7 @@ describe('message list store', () => {
   });
 
   it('leaves no gap when a message arrives beyond the loaded range', async () => {
-    const conversation = await createConversation();
+    const conversation = await createConversation('1h');
     const { environment, sender, recipient, senderId, recipientId } = conversation;
     await sendNumberedTexts(conversation, PAGE_SIZE + 5);
     const store = await openList(environment, recipient, senderId);
@@ -99,12 +109,12 @@ describe('message list store', () => {
   });
 
   it('replaces the range with the latest page on a jump', async () => {
-    const conversation = await createConversation();
+    const conversation = await createConversation('1h');
     const { environment, recipient, senderId } = conversation;
     await sendNumberedTexts(conversation, PAGE_SIZE + 5);
     const store = await openList(environment, recipient, senderId);
 
-    await store.getState().loadLatestPage();
+    await store.getState().scrollToLatest();
 
     expect(listBodies(store)).toEqual((await recipient.listBodies(senderId)).slice(-PAGE_SIZE));
   });

@@ -1,16 +1,27 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Message } from '../../model/message';
+import type { Message, MessageCursor } from '../../model/message';
+import { isUnread } from '../../model/reading';
 import type { AppStateMonitor, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
-import { createCursor, mergeMessages, type MessageWindow } from './messageWindow';
+import type { MessageRange } from '../../services/messages/history';
+import { createCursor, createWindow, mergeMessages, type MessageWindow } from './messageWindow';
 
 export const REMOVAL_ANIMATION_MS = 600;
 
 /** Below this count the list may be too short to scroll, so no scroll event would load a page. */
 const MIN_LOADED_COUNT = 20;
 
+/** `unknown` until the first page has been laid out. */
+export type ListPosition = 'unknown' | 'end' | 'beforeEnd';
+
+/** A null `messageId` is the end of the conversation. Each request is a new object. */
+export interface ScrollRequest {
+  messageId: string | null;
+}
+
+/** No masked text is in this state, so no view can show, quote or copy it. */
 export interface MessageListState extends MessageWindow {
   status: 'loading' | 'ready' | 'failed';
   /** The first message that was unread when the chat opened. */
@@ -19,20 +30,25 @@ export interface MessageListState extends MessageWindow {
   removedIds: ReadonlySet<string>;
   /** Increases when the window is replaced, which invalidates the scroll position. */
   windowVersion: number;
+  position: ListPosition;
+  scrollRequest: ScrollRequest;
+  /** Increases when an incoming message is added. */
+  arrivalCount: number;
 
   /** Loads the first page and follows changes until the returned function is called. */
   start: () => Unsubscribe;
   loadInitialPage: () => Promise<void>;
   loadOlderPage: () => Promise<void>;
   loadNewerPage: () => Promise<void>;
-  loadLatestPage: () => Promise<void>;
+  setPosition: (position: ListPosition) => void;
+  /** These two replace the window if their target is outside it. */
+  scrollToMessage: (cursor: MessageCursor) => Promise<void>;
+  scrollToLatest: () => Promise<void>;
 }
 
 /** A backlog that arrives in an empty chat opens at its start. One live message is no backlog. */
 function findBacklogStart(messages: Message[]): string | null {
-  const [first, second] = messages.filter(
-    ({ direction, status }) => direction === 'in' && status !== 'read',
-  );
+  const [first, second] = messages.filter(isUnread);
   return first && second ? first.id : null;
 }
 
@@ -49,9 +65,14 @@ export function createMessageListStore(
     const runRead = (read: () => Promise<void>): Promise<void> =>
       mutex.runExclusive(read).catch(() => set({ status: 'failed', messages: [] }));
 
-    function replaceWindow(range: MessageWindow, firstUnreadId: string | null): void {
-      const windowVersion = get().windowVersion + 1;
-      set({ ...range, firstUnreadId, windowVersion, status: 'ready', removedIds: new Set() });
+    function replaceWindow(range: MessageRange, messageId: string | null): void {
+      set({
+        ...createWindow(range),
+        status: 'ready',
+        removedIds: new Set(),
+        windowVersion: get().windowVersion + 1,
+        scrollRequest: { messageId },
+      });
     }
 
     function dropRows(ids: string[]): void {
@@ -92,9 +113,15 @@ export function createMessageListStore(
       const messages = mergeMessages(get(), updates);
       // A notice has a fixed ID, so it can return while its row is being removed.
       const removedIds = new Set([...get().removedIds].filter((id) => !storedIds.has(id)));
-      const firstUnreadId =
-        get().messages.length === 0 ? findBacklogStart(messages) : get().firstUnreadId;
-      set({ messages, removedIds, firstUnreadId });
+      const loadedIds = new Set(get().messages.map((message) => message.id));
+      const hasArrival = messages.some(
+        (message) => isUnread(message) && !loadedIds.has(message.id),
+      );
+      if (loadedIds.size === 0) {
+        const scrollRequest = { messageId: messages.find(isUnread)?.id ?? null };
+        set({ firstUnreadId: findBacklogStart(messages), scrollRequest, position: 'end' });
+      }
+      set({ messages, removedIds, arrivalCount: get().arrivalCount + Number(hasArrival) });
       removeRows(messages.map(({ id }) => id).filter((id) => ids.has(id) && !storedIds.has(id)));
     }
 
@@ -112,6 +139,9 @@ export function createMessageListStore(
       firstUnreadId: null,
       removedIds: new Set(),
       windowVersion: 0,
+      position: 'unknown',
+      scrollRequest: { messageId: null },
+      arrivalCount: 0,
 
       start() {
         services.events.on('messagesChanged', handleMessagesChanged);
@@ -126,10 +156,8 @@ export function createMessageListStore(
       loadInitialPage: () =>
         runRead(async () => {
           const page = await services.messages.loadInitialPage(contactId);
-          const { messages } = page;
-          const olderCursor = createCursor(messages[0], page.hasOlder);
-          const newerCursor = createCursor(messages.at(-1), page.hasNewer);
-          replaceWindow({ messages, olderCursor, newerCursor }, page.firstUnreadId);
+          set({ firstUnreadId: page.firstUnreadId });
+          replaceWindow(page, page.firstUnreadId);
         }),
 
       loadOlderPage: () =>
@@ -150,12 +178,19 @@ export function createMessageListStore(
           set({ newerCursor, messages: mergeMessages({ ...get(), newerCursor }, page.messages) });
         }),
 
-      loadLatestPage: () =>
+      setPosition: (position) => set({ position }),
+
+      scrollToMessage: (cursor) =>
         runRead(async () => {
-          if (get().newerCursor === null) return;
-          const { messages, hasMore } = await services.messages.loadPageBefore(contactId, null);
-          const olderCursor = createCursor(messages[0], hasMore);
-          replaceWindow({ messages, olderCursor, newerCursor: null }, null);
+          const isLoaded = get().messages.some(({ id }) => id === cursor.id);
+          if (isLoaded) set({ scrollRequest: { messageId: cursor.id } });
+          else replaceWindow(await services.messages.loadRange(contactId, cursor), cursor.id);
+        }),
+
+      scrollToLatest: () =>
+        runRead(async () => {
+          if (get().newerCursor === null) set({ scrollRequest: { messageId: null } });
+          else replaceWindow(await services.messages.loadRange(contactId, null), null);
         }),
     };
   });

@@ -1,6 +1,8 @@
-import { compareMessages, type Message, type MessageCursor } from '../../model/message';
+import { compareMessages, getCursor, type Message, type MessageCursor } from '../../model/message';
+import { withholdMaskedBody } from '../../model/reading';
+import type { MessageRange } from '../../services/messages/history';
 
-/** A contiguous, ascending range of one conversation. */
+/** A contiguous, ascending range of one conversation, with masked bodies withheld. */
 export interface MessageWindow {
   messages: Message[];
   /** Older messages exist before this cursor. Null at the start of the conversation. */
@@ -9,10 +11,16 @@ export interface MessageWindow {
   newerCursor: MessageCursor | null;
 }
 
-/** Copies the sort key alone, so that a cursor never retains the content of a deleted message. */
 export function createCursor(message: Message | undefined, hasMore: boolean): MessageCursor | null {
-  if (!message || !hasMore) return null;
-  return { sentAt: message.sentAt, senderSeq: message.senderSeq, id: message.id };
+  return message && hasMore ? getCursor(message) : null;
+}
+
+export function createWindow({ messages, hasOlder, hasNewer }: MessageRange): MessageWindow {
+  return {
+    messages: messages.map(withholdMaskedBody),
+    olderCursor: createCursor(messages[0], hasOlder),
+    newerCursor: createCursor(messages.at(-1), hasNewer),
+  };
 }
 
 function isInRange({ olderCursor, newerCursor }: MessageWindow, message: Message): boolean {
@@ -27,6 +35,6 @@ export function mergeMessages(range: MessageWindow, updates: Message[]): Message
   const updatedIds = new Set(updates.map((message) => message.id));
   return [
     ...range.messages.filter((message) => !updatedIds.has(message.id)),
-    ...updates.filter((message) => isInRange(range, message)),
+    ...updates.filter((message) => isInRange(range, message)).map(withholdMaskedBody),
   ].sort(compareMessages);
 }

@@ -10,6 +10,7 @@ import {
   type AttachmentSource,
 } from './attachmentPreviewStore';
 import { createMediaViewerStore, type MediaViewerState } from './mediaViewerStore';
+import { createReaderStore, type ReaderState } from './readerStore';
 
 /** Creates a store once, runs it while the caller is mounted, and returns its state. */
 function useScreenStore<State extends { start: () => Unsubscribe }>(
@@ -29,4 +30,9 @@ export function useMediaViewer(key: MessageKey): MediaViewerState {
   const services = useServices();
   const { sharing } = usePlatform();
   return useScreenStore(() => createMediaViewerStore(services, sharing, key));
+}
+
+export function useReader(key: MessageKey): ReaderState {
+  const services = useServices();
+  return useScreenStore(() => createReaderStore(services, key));
 }

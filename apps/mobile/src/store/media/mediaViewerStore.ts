@@ -3,6 +3,8 @@ import { AttachmentError, type OpenedMedia } from '../../model/attachment';
 import type { Message, MessageKey } from '../../model/message';
 import type { Sharing, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
+import { createProgressRecorder, type ProgressRecorder } from './progressRecorder';
+import { watchMessage } from './watchMessage';
 
 export type Viewing =
   | { phase: 'opening'; progress: number }
@@ -11,23 +13,28 @@ export type Viewing =
   /** The message was deleted or has expired. */
   | { phase: 'revoked' };
 
-export interface MediaViewerState {
+export interface MediaViewerState extends Pick<
+  ProgressRecorder,
+  'recordProgress' | 'recordFinish'
+> {
   viewing: Viewing;
   message: Message | null;
 
   /** Decrypts the media. The returned function deletes the plaintext and ends the viewing. */
   start: () => Unsubscribe;
   reportUnplayable: () => void;
+  /** Finishes a document: Mayfly itself shows only its name. */
   openWithAnotherApp: () => Promise<void>;
 }
 
 export function createMediaViewerStore(
-  services: Pick<Services, 'events' | 'messages' | 'media' | 'appLock'>,
+  services: Pick<Services, 'events' | 'clock' | 'messages' | 'media' | 'appLock'>,
   sharing: Sharing,
   key: MessageKey,
 ): StoreApi<MediaViewerState> {
   const controller = new AbortController();
   const { signal } = controller;
+  const recorder = createProgressRecorder(services, key);
   let openedMedia: OpenedMedia | null = null;
 
   return createStore<MediaViewerState>((set, get) => {
@@ -39,10 +46,10 @@ export function createMediaViewerStore(
 
     const setFailure = (error: unknown): void => setViewing({ phase: 'failed', error });
 
-    async function readMessage(): Promise<void> {
-      const [message] = await services.messages.getMessages(key.contactId, [key.id]);
-      if (message?.media) set({ message });
-      else revokeViewing();
+    function reportOpenFailure(error: unknown): void {
+      if (signal.aborted) return;
+      setFailure(error);
+      recorder.recordFailure();
     }
 
     async function openFile(): Promise<void> {
@@ -55,26 +62,28 @@ export function createMediaViewerStore(
       else setViewing({ phase: 'open', file: openedMedia });
     }
 
-    function handleMessagesChanged(event: { contactId: string; ids: string[] }): void {
-      if (event.contactId === key.contactId && event.ids.includes(key.id))
-        readMessage().catch(setFailure);
-    }
-
     return {
       viewing: { phase: 'opening', progress: 0 },
       message: null,
+      recordProgress: recorder.recordProgress,
+      recordFinish: recorder.recordFinish,
 
       start() {
-        services.events.on('messagesChanged', handleMessagesChanged);
-        readMessage().then(openFile).catch(setFailure);
+        const unsubscribe = watchMessage(services, key, {
+          onChange: (message) => set({ message }),
+          onDelete: revokeViewing,
+          onError: setFailure,
+        });
+        openFile().catch(reportOpenFailure);
         return () => {
-          services.events.off('messagesChanged', handleMessagesChanged);
+          unsubscribe();
           controller.abort();
+          recorder.recordClose();
           void openedMedia?.close();
         };
       },
 
-      reportUnplayable: () => setFailure(new AttachmentError('unplayable')),
+      reportUnplayable: () => reportOpenFailure(new AttachmentError('unplayable')),
 
       async openWithAnotherApp() {
         const media = get().message?.media;
@@ -85,6 +94,7 @@ export function createMediaViewerStore(
           fileName: media.fileName ?? 'Document',
         };
         await services.appLock.runSystemPrompt(() => sharing.openFile(file));
+        recorder.recordFinish();
       },
     };
   });

@@ -4,6 +4,7 @@ import {
   listTemporaryFiles,
   sendAttachment,
 } from '../../../test/integration/mediaActions';
+import { MINUTE_MS } from '../../model/timer';
 import { createVoicePlayerStore } from './voicePlayerStore';
 
 async function receiveVoiceMessage() {
@@ -29,6 +30,36 @@ describe('voice player store', () => {
     await environment.settle();
 
     expect((await getMessage(recipient, incomingKey)).readAt).not.toBeNull();
+  });
+
+  it('resumes an unfinished message after another one has played', async () => {
+    const { environment, sender, incomingKey, audioPlayer, player, ...conversation } =
+      await receiveVoiceMessage();
+    const recording = await sender.services.media.startRecording(() => undefined);
+    const other = await sendAttachment(
+      { environment, sender, ...conversation },
+      await recording.stop(),
+    );
+    await player.play(incomingKey.id);
+    audioPlayer.listener.onProgress(400);
+    await player.play(other.incomingKey.id);
+    await environment.advance(MINUTE_MS);
+
+    await player.play(incomingKey.id);
+
+    expect(audioPlayer).toMatchObject({ state: 'playing', positionMs: 400 });
+  });
+
+  it('leaves a message that the player rejects unread', async () => {
+    const { recipient, incomingKey, audioPlayer, player } = await receiveVoiceMessage();
+    jest.spyOn(audioPlayer, 'start').mockRejectedValue(new Error('Unsupported codec'));
+
+    await player.play(incomingKey.id).catch(() => undefined);
+
+    expect(await getMessage(recipient, incomingKey)).toMatchObject({
+      status: 'delivered',
+      hasOpenFailed: true,
+    });
   });
 
   it('stops when the sender deletes the message for both', async () => {

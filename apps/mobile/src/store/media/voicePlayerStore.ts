@@ -2,8 +2,10 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { AttachmentError, type OpenedMedia } from '../../model/attachment';
+import type { Message } from '../../model/message';
 import type { AudioPlayer, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
+import { createProgressRecorder, type ProgressRecorder } from './progressRecorder';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
 
@@ -22,18 +24,26 @@ export interface VoicePlayerState {
   selectNextRate: () => Promise<void>;
 }
 
+/** Where an unfinished voice message resumes. */
+export function getResumePositionMs({ media, resumeFraction }: Message): number {
+  return Math.round(resumeFraction * (media?.durationMs ?? 0));
+}
+
 export function createVoicePlayerStore(
-  services: Pick<Services, 'media'>,
+  services: Pick<Services, 'clock' | 'media' | 'messages'>,
   audioPlayer: AudioPlayer,
   contactId: string,
 ): StoreApi<VoicePlayerState> {
   const mutex = new Mutex();
   let openedMedia: OpenedMedia | null = null;
+  let recorder: ProgressRecorder | null = null;
 
   return createStore<VoicePlayerState>((set, get) => {
     async function unload(): Promise<void> {
       const media = openedMedia;
       openedMedia = null;
+      recorder?.recordClose();
+      recorder = null;
       set({ messageId: null, phase: 'idle', positionMs: 0 });
       if (media === null) return;
       // The plaintext must be deleted even if the player has already failed.
@@ -50,15 +60,33 @@ export function createVoicePlayerStore(
     async function load(messageId: string): Promise<void> {
       await unload();
       set({ messageId, phase: 'loading' });
-      const handleEnd = () => unloadMessage(messageId);
-      openedMedia = await services.media.openMedia(
-        { contactId, id: messageId },
-        { onRevoked: handleEnd },
-      );
-      await audioPlayer.start(openedMedia.path, {
-        onProgress: (positionMs) => set({ positionMs }),
-        onEnd: handleEnd,
+      const key = { contactId, id: messageId };
+      recorder = createProgressRecorder(services, key);
+      const { recordProgress, recordFinish } = recorder;
+      const [message] = await services.messages.getMessages(contactId, [messageId]);
+      if (!message) throw new AttachmentError('unavailable');
+      const durationMs = message.media?.durationMs || Infinity;
+
+      openedMedia = await services.media.openMedia(key, {
+        onRevoked: () => unloadMessage(messageId),
       });
+      await audioPlayer.start(openedMedia.path, {
+        onProgress(positionMs) {
+          // Until the seek has completed, the player reports the start of the file.
+          if (get().phase === 'loading') return;
+          set({ positionMs });
+          recordProgress(positionMs / durationMs);
+        },
+        onEnd() {
+          recordFinish();
+          unloadMessage(messageId);
+        },
+      });
+      recordProgress(message.resumeFraction);
+
+      const positionMs = getResumePositionMs(message);
+      if (positionMs > 0) await audioPlayer.seek(positionMs);
+      set({ positionMs });
     }
 
     function runCommand(command: () => Promise<void>): Promise<void> {
@@ -66,6 +94,7 @@ export function createVoicePlayerStore(
         try {
           await command();
         } catch (error) {
+          recorder?.recordFailure();
           await unload();
           throw error instanceof AttachmentError ? error : new AttachmentError('unplayable');
         }

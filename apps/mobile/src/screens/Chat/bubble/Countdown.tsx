@@ -4,7 +4,7 @@ import { formatTimeLeft, formatTimeLeftInWords } from '../../../components/forma
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Text } from '../../../components/Text';
 import type { Message, MessageKind } from '../../../model/message';
-import { SECOND_MS, TIMER_DURATIONS_MS } from '../../../model/timer';
+import { MINUTE_MS, SECOND_MS, TIMER_DURATIONS_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';
 import type { ColorName, TextVariant } from '../../../theme';
 
@@ -30,14 +30,25 @@ interface CountdownProps {
 /** The time that a message has left, or what will start its countdown. */
 export function Countdown(props: CountdownProps): ReactNode {
   const { message, variant, color, notStartedLabel } = props;
-  if (message.timer === 'afterRead' && message.readAt === null) {
-    return (
-      <Text variant={variant} color={color} align="right">
-        {notStartedLabel ?? NOT_STARTED_LABELS[message.kind] ?? 'After read'}
-      </Text>
-    );
+  if (message.timer !== 'afterRead' || message.readAt !== null) {
+    return <RunningCountdown {...props} />;
   }
-  return <RunningCountdown {...props} />;
+  const defaultLabel =
+    message.status === 'read' ? (
+      <UnfinishedLabel message={message} />
+    ) : (
+      (NOT_STARTED_LABELS[message.kind] ?? 'After read')
+    );
+  return (
+    <Text variant={variant} color={color} align="right">
+      {notStartedLabel ?? defaultLabel}
+    </Text>
+  );
+}
+
+function UnfinishedLabel({ message }: { message: Message }): ReactNode {
+  const timeLeft = formatTimeLeftInWords(message.expiresAt - useCurrentTime(MINUTE_MS));
+  return `${message.direction === 'in' ? 'Unfinished' : 'Opened'} · goes in ${timeLeft}`;
 }
 
 const MemoizedRing = memo(ProgressRing);

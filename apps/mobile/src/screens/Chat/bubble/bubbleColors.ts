@@ -4,6 +4,7 @@ import type { ColorName } from '../../../theme';
 export interface BubbleColors {
   fill: ColorName;
   pressedFill: ColorName;
+  iconFill: ColorName;
   text: ColorName;
   secondary: ColorName;
   accent: ColorName;
@@ -14,6 +15,7 @@ export const BUBBLE_COLORS: Record<Direction, BubbleColors> = {
   in: {
     fill: 'surface',
     pressedFill: 'surfacePressed',
+    iconFill: 'background',
     text: 'textPrimary',
     secondary: 'textSecondary',
     accent: 'textAccent',
@@ -22,6 +24,7 @@ export const BUBBLE_COLORS: Record<Direction, BubbleColors> = {
   out: {
     fill: 'accent',
     pressedFill: 'accentPressed',
+    iconFill: 'accentPressed',
     text: 'onAccent',
     secondary: 'onAccentSecondary',
     accent: 'onAccent',

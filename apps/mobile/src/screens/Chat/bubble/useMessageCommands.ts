@@ -4,7 +4,6 @@ import type { Message } from '../../../model/message';
 import { useComposerStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
 import { useChat } from '../chatContext';
-import { getVisibleBody } from '../messageLabels';
 import { splitLinks } from './links';
 
 export type MessageAccessibilityProps = Pick<
@@ -32,7 +31,7 @@ export function useMessageCommands(message: Message): MessageCommands {
       openSheet({ type: 'messageActions', messageId });
     };
     const reply = hasEnded ? null : () => startReply(message);
-    const urls = new Set(splitLinks(getVisibleBody(message) ?? '').flatMap(({ url }) => url ?? []));
+    const urls = new Set(splitLinks(message.body ?? '').flatMap(({ url }) => url ?? []));
     const actions = [
       { name: 'longpress', label: 'Message actions', run: openActions },
       ...(reply ? [{ name: 'reply', label: 'Reply', run: reply }] : []),

@@ -1,25 +1,23 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { FadeIn } from '../../../components/FadeIn';
-import { formatUnreadCount } from '../../../components/format';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
+import { useMessageListStore } from '../../../store/conversation/context';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 
-export function JumpToLatestButton(props: { unreadCount: number; onPress: () => void }): ReactNode {
-  const { unreadCount, onPress } = props;
+export function JumpToLatestButton(): ReactNode {
   const styles = useStyles();
+  const position = useMessageListStore((state) => state.position);
+  const scrollToLatest = useMessageListStore((state) => state.scrollToLatest);
+  if (position !== 'beforeEnd') return null;
   return (
     <FadeIn style={styles.frame}>
-      <IconButton icon={ChevronDown} label="Jump to latest" color="textAccent" onPress={onPress} />
-      {unreadCount > 0 && (
-        <View accessible role="img" aria-label={`${unreadCount} unread`} style={styles.badge}>
-          <Text variant="footnote" color="onAccent" numberOfLines={1}>
-            {formatUnreadCount(unreadCount)}
-          </Text>
-        </View>
-      )}
+      <IconButton
+        icon={ChevronDown}
+        label="Jump to latest"
+        color="textAccent"
+        onPress={() => void scrollToLatest()}
+      />
     </FadeIn>
   );
 }
@@ -32,16 +30,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     borderWidth: sizes.hairline,
     borderColor: colors.textSecondary,
-  },
-  badge: {
-    position: 'absolute',
-    top: -spacing.md,
-    alignSelf: 'center',
-    minWidth: 20,
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 3,
-    backgroundColor: colors.accent,
-    pointerEvents: 'none',
   },
 }));

@@ -17,6 +17,7 @@ import { NOTICE_LABELS } from '../messageLabels';
 
 const NOTICE_ICONS: Record<NoticeKind, IconComponent> = {
   deliveryUnconfirmed: TimerOff,
+  expiredUnread: TimerOff,
   deletionPending: Clock,
   deletionConfirmed: CheckCheck,
   deletionUnconfirmed: CircleAlert,
@@ -55,26 +56,26 @@ export function DateLabel({ dayStart }: { dayStart: number }): ReactNode {
   );
 }
 
-export function UnreadDivider(): ReactNode {
+export function DividerLabel({ text }: { text: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.divider]}>
       <View style={styles.line} />
       <Text role="heading" variant="label" color="textAccent">
-        New messages
+        {text}
       </Text>
       <View style={styles.line} />
     </View>
   );
 }
 
-export function NoticeLabel({ notice }: { notice: NoticeKind }): ReactNode {
+export function NoticeLabel({ notice, count }: { notice: NoticeKind; count: number }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <Icon icon={NOTICE_ICONS[notice]} size={14} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {NOTICE_LABELS[notice]}
+        {count > 1 ? `${count} messages expired unread` : NOTICE_LABELS[notice]}
       </Text>
     </View>
   );

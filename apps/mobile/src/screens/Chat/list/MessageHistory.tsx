@@ -1,19 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
 import { TIMER_LABELS } from '../../../components/format';
 import type { Contact } from '../../../model/contact';
 import type { Timer } from '../../../model/timer';
 import { useMessageListStore } from '../../../store/conversation/context';
-import { MessageList, type MessageListHandle } from './MessageList';
-
-interface MessageHistoryProps {
-  listRef: Ref<MessageListHandle>;
-  contact: Contact;
-  /** A sheet is in front of the list. */
-  isCovered: boolean;
-}
+import { MessageList } from './MessageList';
 
 function describeEmptyChat(timer: Timer): string {
   const lifetime =
@@ -22,7 +15,8 @@ function describeEmptyChat(timer: Timer): string {
 }
 
 /** The message list, or its loading, failed or empty state. */
-export function MessageHistory({ listRef, contact, isCovered }: MessageHistoryProps): ReactNode {
+export function MessageHistory(props: { contact: Contact; unreadCount: number }): ReactNode {
+  const { contact, unreadCount } = props;
   const status = useMessageListStore((state) => state.status);
   const isEmpty = useMessageListStore((state) => state.messages.length === 0);
   const windowVersion = useMessageListStore((state) => state.windowVersion);
@@ -45,12 +39,5 @@ export function MessageHistory({ listRef, contact, isCovered }: MessageHistoryPr
       : describeEmptyChat(contact.defaultTimer);
     return <EmptyState icon={LockKeyhole} title="No messages" description={description} />;
   }
-  return (
-    <MessageList
-      key={windowVersion}
-      ref={listRef}
-      unreadCount={contact.unreadCount}
-      isCovered={isCovered}
-    />
-  );
+  return <MessageList key={windowVersion} unreadCount={unreadCount} />;
 }

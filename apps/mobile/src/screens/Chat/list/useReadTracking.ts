@@ -1,61 +1,44 @@
-import type { FlashListProps, FlashListRef, ViewToken } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, type RefObject } from 'react';
+import { useEffect, type RefObject } from 'react';
 import { useRunAction } from '../../../components/useRunAction';
-import { useConversationActions } from '../../../store/conversation/context';
+import type { Message } from '../../../model/message';
+import { isReadWhenVisible } from '../../../model/reading';
+import { useConversationActions, useRevealStore } from '../../../store/conversation/context';
 import type { ListItem } from '../../../store/conversation/listItems';
-import { getEndOffset } from './useAutoScroll';
+import { getEndOffset, type List } from './useScrollPosition';
 
-/** A message that only passes by during a scroll is not read. */
-const MIN_VIEW_TIME_MS = 300;
+/** A message is read if it is on screen at two checks in a row. */
+const CHECK_INTERVAL_MS = 300;
 
-const VIEWABILITY_CONFIGS = [
-  { minimumViewTime: MIN_VIEW_TIME_MS, itemVisiblePercentThreshold: 80 },
-  // A message that is taller than the list never reaches the first threshold.
-  { minimumViewTime: MIN_VIEW_TIME_MS, viewAreaCoveragePercentThreshold: 50 },
-];
+/** The messages that are mostly on screen, or that fill half of it. */
+function listVisibleMessages(list: List, items: ListItem[]): Message[] {
+  const { height } = list.getWindowSize();
+  const top = Math.min(list.getAbsoluteLastScrollOffset(), getEndOffset(list));
+  return items.flatMap((item, index) => {
+    const row = list.getLayout(index);
+    if (item.type !== 'message' || !row) return [];
+    const visibleHeight = Math.min(row.y + row.height, top + height) - Math.max(row.y, top);
+    return visibleHeight >= Math.min(0.8 * row.height, height / 2) ? [item.message] : [];
+  });
+}
 
-/** Marks the messages on screen as read while `isVisible`. Pass the result to the list. */
-export function useReadTracking(
-  listRef: RefObject<FlashListRef<ListItem> | null>,
-  items: ListItem[],
-  isVisible: boolean,
-): FlashListProps<ListItem>['viewabilityConfigCallbackPairs'] {
+/** Marks messages with a fixed timer as read once they rest on screen. That deletes nothing. */
+export function useReadTracking(listRef: RefObject<List | null>, items: ListItem[]): void {
   const { markVisible } = useConversationActions();
+  const isChatVisible = useRevealStore((state) => state.isChatVisible);
   const runAction = useRunAction();
 
-  const markItems = useCallback(
-    (visibleItems: (ListItem | undefined)[]) => {
-      if (!isVisible) return;
-      const messages = visibleItems.flatMap((item) =>
-        item?.type === 'message' ? [item.message] : [],
-      );
-      runAction(markVisible(messages), 'Couldn’t start the timers. Reopen this chat.');
-    },
-    [isVisible, markVisible, runAction],
-  );
-
-  // The list reports changes of index only, so it misses a new message at an index already reported.
   useEffect(() => {
-    if (isVisible) listRef.current?.recomputeViewableItems();
-  }, [listRef, items, isVisible]);
-
-  // Content that fits causes no scroll event, so the list's viewability can use a stale offset.
-  useEffect(() => {
-    const timer = setTimeout(() => {
+    const hasUnread = items.some((item) => 'message' in item && isReadWhenVisible(item.message));
+    if (!isChatVisible || !hasUnread) return;
+    let previous: Message[] = [];
+    const timer = setInterval(() => {
       const list = listRef.current;
       // The list throws if it is asked for its size before its first layout.
-      if (list?.getLayout(0) && getEndOffset(list) <= 0) markItems(items);
-    }, MIN_VIEW_TIME_MS);
-    return () => clearTimeout(timer);
-  }, [listRef, items, markItems]);
-
-  return useMemo(
-    () =>
-      VIEWABILITY_CONFIGS.map((viewabilityConfig) => ({
-        viewabilityConfig,
-        onViewableItemsChanged: (info: { viewableItems: ViewToken<ListItem | undefined>[] }) =>
-          markItems(info.viewableItems.map(({ item }) => item)),
-      })),
-    [markItems],
-  );
+      const visible = list?.getLayout(0) ? listVisibleMessages(list, items) : [];
+      const resting = visible.filter((message) => previous.includes(message));
+      previous = visible;
+      runAction(markVisible(resting), 'Couldn’t mark these messages as read.');
+    }, CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [listRef, items, isChatVisible, markVisible, runAction]);
 }

@@ -9,12 +9,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { formatDuration, formatFileSize } from '../../../components/format';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { ProgressRing } from '../../../components/ProgressRing';
-import { Text } from '../../../components/Text';
 import type { Media } from '../../../model/media';
 import type { Message, MessageKind } from '../../../model/message';
-import { sizes, spacing, useTheme, type ColorName } from '../../../theme';
-import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
-import { KIND_LABELS } from '../messageLabels';
+import { sizes, type ColorName } from '../../../theme';
+import { BubbleCard } from '../bubble/BubbleCard';
+import { BUBBLE_COLORS } from '../bubble/bubbleColors';
+import { getOpenFailureLabel, KIND_LABELS, RETRY_LABEL } from '../messageLabels';
 import type { TransferStatus } from './transferStatus';
 
 const KIND_ICONS: Partial<Record<MessageKind, IconComponent>> = { image: ImageIcon, video: Play };
@@ -28,9 +28,14 @@ export interface MediaPartProps {
   onCancel: () => void;
 }
 
-function describeFile(kind: MessageKind, media: Media): string {
-  if (kind === 'document') return formatFileSize(media.sizeBytes);
-  return 'Tap to view';
+function listDetails(message: Message, media: Media, transfer: TransferStatus): string[] {
+  if (transfer.type === 'stopped' && transfer.isError && transfer.canRetry) {
+    return [transfer.label, RETRY_LABEL];
+  }
+  if (transfer.label !== null) return [transfer.label];
+  if (message.hasOpenFailed) return [getOpenFailureLabel(message.kind), RETRY_LABEL];
+  if (message.kind === 'document') return [formatFileSize(media.sizeBytes)];
+  return [message.resumeFraction > 0 ? 'Tap to continue' : 'Tap to view'];
 }
 
 function getTitle(kind: MessageKind, { fileName, durationMs }: Media): string {
@@ -41,7 +46,7 @@ function getTitle(kind: MessageKind, { fileName, durationMs }: Media): string {
 }
 
 function getIcon(kind: MessageKind, transfer: TransferStatus): IconComponent {
-  if (transfer.type === 'stopped') return transfer.isError ? CircleAlert : Download;
+  if (transfer.type === 'stopped') return Download;
   return KIND_ICONS[kind] ?? FileText;
 }
 
@@ -53,47 +58,23 @@ export function MediaCard({
   onPress,
   onCancel,
 }: MediaPartProps): ReactNode {
-  const { colors } = useTheme();
-  const { kind } = message;
-  const bubbleColors = BUBBLE_COLORS[message.direction];
-  const isError = transfer.type === 'stopped' && transfer.isError;
-  const accentColor = isError ? bubbleColors.error : bubbleColors.accent;
-
-  const content = (
-    <>
-      {transfer.type === 'active' ? (
-        <CancelTransferButton fraction={transfer.fraction} color={accentColor} onPress={onCancel} />
-      ) : (
-        <View style={[styles.leading, styles.iconFrame, { borderColor: colors[accentColor] }]}>
-          <Icon icon={getIcon(kind, transfer)} color={accentColor} />
-        </View>
-      )}
-      <View style={styles.texts}>
-        <Text
-          variant="bodyMedium"
-          color={bubbleColors.text}
-          align="left"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
-          {getTitle(kind, media)}
-        </Text>
-        <Text variant="caption" color={isError ? bubbleColors.error : bubbleColors.secondary}>
-          {transfer.label ?? describeFile(kind, media)}
-        </Text>
-      </View>
-    </>
-  );
-
-  if (onPress === null) return <View style={styles.card}>{content}</View>;
+  const { kind, direction, hasOpenFailed } = message;
+  const isError = hasOpenFailed || (transfer.type === 'stopped' && transfer.isError);
+  const color = BUBBLE_COLORS[direction].accent;
   return (
-    <Pressable
-      role="button"
+    <BubbleCard
+      direction={direction}
+      icon={isError ? CircleAlert : getIcon(kind, transfer)}
+      leading={
+        transfer.type === 'active' ? (
+          <CancelTransferButton fraction={transfer.fraction} color={color} onPress={onCancel} />
+        ) : undefined
+      }
+      title={getTitle(kind, media)}
+      details={listDetails(message, media, transfer)}
+      isError={isError}
       onPress={onPress}
-      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
-    >
-      {content}
-    </Pressable>
+    />
   );
 }
 
@@ -119,21 +100,11 @@ export function CancelTransferButton(props: {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    minWidth: 200,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: BUBBLE_PADDING,
-    paddingTop: spacing.md,
-  },
   leading: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  iconFrame: { borderWidth: sizes.hairline },
-  texts: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
 });

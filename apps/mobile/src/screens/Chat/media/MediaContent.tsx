@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { useRunAction } from '../../../components/useRunAction';
 import type { Media } from '../../../model/media';
 import type { Message } from '../../../model/message';
-import { useConversationActions } from '../../../store/conversation/context';
+import { useConversationActions, useVoicePlayerStore } from '../../../store/conversation/context';
+import { useReportFailure } from '../useReportFailure';
 import type { Navigation } from '../../routes';
 import { MediaCard } from './MediaCard';
 import { Thumbnail } from './Thumbnail';
@@ -17,11 +18,14 @@ export function MediaContent({ message, media }: { message: Message; media: Medi
   const { contactId, id } = message;
   const navigation = useNavigation<Navigation>();
   const { cancelTransfer, retryDownload } = useConversationActions();
+  const playVoice = useVoicePlayerStore((state) => state.play);
   const runAction = useRunAction();
+  const reportFailure = useReportFailure();
   const transfer = getTransferStatus(media, message.status);
   const thumbnailSize = getThumbnailSize(message);
 
-  if (message.kind === 'voice' && transfer.type === 'available') {
+  const isVoice = message.kind === 'voice';
+  if (isVoice && transfer.type === 'available' && !message.hasOpenFailed) {
     return <VoicePlayer message={message} media={media} />;
   }
 
@@ -31,7 +35,9 @@ export function MediaContent({ message, media }: { message: Message; media: Medi
   }
 
   function getPressHandler(): (() => void) | null {
-    if (transfer.type === 'available') return openViewer;
+    if (transfer.type === 'available') {
+      return isVoice ? () => void playVoice(id).catch(reportFailure) : openViewer;
+    }
     if (transfer.type === 'stopped' && transfer.canRetry) return () => runAction(retryDownload(id));
     return null;
   }
@@ -43,7 +49,7 @@ export function MediaContent({ message, media }: { message: Message; media: Medi
     onPress: getPressHandler(),
     onCancel: () => runAction(cancelTransfer(id)),
   };
-  return thumbnailSize && transfer.type !== 'stopped' ? (
+  return thumbnailSize && transfer.type !== 'stopped' && !message.hasOpenFailed ? (
     <Thumbnail {...props} aspectRatio={thumbnailSize.aspectRatio} />
   ) : (
     <MediaCard {...props} />

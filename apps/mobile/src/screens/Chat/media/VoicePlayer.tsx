@@ -10,20 +10,21 @@ import { Text } from '../../../components/Text';
 import type { Media } from '../../../model/media';
 import type { Message } from '../../../model/message';
 import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
+import { getResumePositionMs } from '../../../store/media/voicePlayerStore';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useReportFailure } from '../useReportFailure';
 import { Scrubber } from './Scrubber';
 import { Waveform } from './Waveform';
 
-const UNLOADED_PLAYBACK = { phase: 'idle', positionMs: 0, rate: 1 } as const;
-
 export function VoicePlayer({ message, media }: { message: Message; media: Media }): ReactNode {
   const { colors } = useTheme();
   const reportFailure = useReportFailure();
   const { phase, positionMs, rate } = useVoicePlayerStore(
     useShallow(({ messageId, phase, positionMs, rate }) =>
-      messageId === message.id ? { phase, positionMs, rate } : UNLOADED_PLAYBACK,
+      messageId === message.id
+        ? { phase, positionMs, rate }
+        : { phase: 'idle', positionMs: getResumePositionMs(message), rate: 1 },
     ),
   );
   const play = useVoicePlayerStore((state) => state.play);
@@ -74,7 +75,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
         maxFontSizeMultiplier={1.3}
         style={styles.duration}
       >
-        {formatDuration(isLoaded ? positionMs : durationMs)}
+        {formatDuration(isLoaded || positionMs > 0 ? positionMs : durationMs)}
       </Text>
       {isLoaded && (
         <Pressable

@@ -11,9 +11,9 @@ export type TransferStatus =
 
 const DOWNLOAD_FAILURES: Record<TransferError, string> = {
   cancelled: 'Tap to download',
-  network: 'Download failed · Tap to retry',
-  quota: 'Download failed · Tap to retry',
-  diskFull: 'Your phone is out of space · Tap to retry',
+  network: 'Download failed',
+  quota: 'Download failed',
+  diskFull: 'Your phone is out of space',
   missing: 'No longer available — ask to resend',
   damaged: ATTACHMENT_FAILURES.damaged.title,
 };

@@ -15,7 +15,7 @@ import { usePlatform } from '../../../store/hooks';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useChat } from '../chatContext';
-import { getVisibleBody, KIND_LABELS } from '../messageLabels';
+import { KIND_LABELS } from '../messageLabels';
 
 const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
 /** A pending message may have reached the relay without an acknowledgment. */
@@ -23,8 +23,7 @@ const PENDING_DELETION_NOTE = 'Stops sending it, unless it has already left your
 
 export function MessageActionsSheet(props: { message: Message; onClose: () => void }): ReactNode {
   const { message, onClose } = props;
-  const { id, direction } = message;
-  const body = getVisibleBody(message);
+  const { id, direction, body } = message;
   const { hasEnded } = useChat();
   const { deleteForMe, deleteForBoth } = useConversationActions();
   const startReply = useComposerStore((state) => state.startReply);
@@ -70,7 +69,7 @@ function MessageExcerpt({ message }: { message: Message }): ReactNode {
   return (
     <View style={[styles.excerpt, { backgroundColor: colors[fill] }]}>
       <Text color={text} numberOfLines={2}>
-        {getVisibleBody(message) ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
+        {message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
       </Text>
     </View>
   );

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import type { Direction } from '../../../model/message';
+import { sizes, spacing, useTheme } from '../../../theme';
+import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
+import type { MessageAccessibilityProps } from './useMessageCommands';
+
+interface BubbleCardProps extends MessageAccessibilityProps {
+  direction: Direction;
+  icon: IconComponent;
+  /** Replaces the icon. */
+  leading?: ReactNode;
+  title: string;
+  /** One line each. */
+  details: string[];
+  isError?: boolean;
+  onPress: (() => void) | null;
+}
+
+/** Stands for content that a bubble does not show itself. */
+export function BubbleCard(props: BubbleCardProps): ReactNode {
+  const { direction, icon, leading, title, details, isError, onPress, ...accessibility } = props;
+  const { colors } = useTheme();
+  const bubbleColors = BUBBLE_COLORS[direction];
+
+  const content = (
+    <>
+      {leading ?? (
+        <View style={[styles.icon, { backgroundColor: colors[bubbleColors.iconFill] }]}>
+          <Icon icon={icon} color={isError ? bubbleColors.error : bubbleColors.accent} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text
+          variant="bodyMedium"
+          color={bubbleColors.text}
+          align="left"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
+          {title}
+        </Text>
+        {details.map((detail) => (
+          <Text
+            key={detail}
+            variant="caption"
+            color={isError ? bubbleColors.error : bubbleColors.secondary}
+          >
+            {detail}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+
+  if (onPress === null) return <View style={styles.card}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      {...accessibility}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minWidth: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: BUBBLE_PADDING,
+    paddingTop: spacing.md,
+  },
+  icon: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  texts: { flexShrink: 1 },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useRunAction } from '../../../components/useRunAction';
+import { isMasked } from '../../../model/reading';
+import { useMessageListStore, useRevealStore } from '../../../store/conversation/context';
+import { ComposerBar } from '../composer/ComposerBar';
+import { REVEAL_FAILURE } from '../failureMessages';
+
+export function UnreadBar({ unreadCount }: { unreadCount: number }): ReactNode {
+  const showNext = useRevealStore((state) => state.showNext);
+  const hasMasked = useMessageListStore((state) => state.messages.some(isMasked));
+  const runAction = useRunAction();
+  if (unreadCount === 0) return null;
+
+  function handleAction(): void {
+    // The keyboard would hide part of what is revealed.
+    Keyboard.dismiss();
+    runAction(showNext(), REVEAL_FAILURE);
+  }
+
+  return (
+    <ComposerBar
+      title={`${unreadCount} unread`}
+      description={hasMasked ? 'Gone 30 seconds after showing' : undefined}
+      actionLabel="Show next"
+      onAction={handleAction}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppBar } from '../../components/AppBar';
+import { LoadingState } from '../../components/EmptyState';
+import { formatClockTime } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { getContactName } from '../../model/contact';
+import type { Message } from '../../model/message';
+import { useContact } from '../../store/hooks';
+import { useReader } from '../../store/media/hooks';
+import { spacing } from '../../theme';
+import { Countdown } from '../Chat/bubble/Countdown';
+import { FailureState } from '../MediaViewer/MediaStates';
+import { useCloseWhenRevoked } from '../MediaViewer/useCloseWhenRevoked';
+import type { ScreenProps } from '../routes';
+import { ReaderText } from './ReaderText';
+
+/** Shows an "After read" text that is too long for one countdown. */
+export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactNode {
+  const contact = useContact(route.params.contactId);
+  const { reading, recordProgress, recordFinish } = useReader(route.params);
+  const isRevoked = reading.phase === 'revoked';
+  useCloseWhenRevoked(isRevoked && contact !== undefined);
+
+  if (!contact || isRevoked) return <Screen />;
+  const message = reading.phase === 'open' ? reading.message : null;
+  const close = (): void => navigation.goBack();
+  return (
+    <Screen>
+      <AppBar
+        title={getContactName(contact)}
+        subtitle={message ? `Message · ${formatClockTime(message.sentAt)}` : undefined}
+        onClose={close}
+      />
+      {reading.phase === 'opening' && <LoadingState label="Loading message" />}
+      {reading.phase === 'failed' && <FailureState error={reading.error} onClose={close} />}
+      {message && (
+        <>
+          <ReaderText
+            text={message.body ?? ''}
+            initialFraction={message.resumeFraction}
+            onProgress={recordProgress}
+            onFinish={recordFinish}
+          />
+          <ReaderFooter message={message} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function ReaderFooter({ message }: { message: Message }): ReactNode {
+  return (
+    <View accessible style={styles.footer}>
+      {message.readAt === null ? (
+        <>
+          <Icon icon={Timer} size={16} color="textSecondary" />
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+            style={styles.footerText}
+          >
+            Goes 30 seconds after you finish and close it
+          </Text>
+        </>
+      ) : (
+        <Countdown
+          message={message}
+          variant="caption"
+          color="textSecondary"
+          ringColor="textAccent"
+          ringSize={16}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  footerText: { flexShrink: 1 },
+});
