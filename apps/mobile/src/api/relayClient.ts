@@ -4,7 +4,7 @@ import { createNetworkTransport } from './networkTransport';
 import { RelayHttpClient } from './relayHttpClient';
 import { RelaySocket } from './relaySocket';
 import type { RelayTransport } from './transport';
-import type { DeviceSignature } from './types';
+import type { DeviceSignature, WipeRequest } from './types';
 
 export interface RelayClientOptions {
   platform: RelayPlatform;
@@ -34,10 +34,13 @@ export function createRelayClient({
   };
 }
 
-/** Deletes all that the relay holds for a device. Needs only the result of `signPurge`. */
+/**
+ * Deletes all that the relay holds for a device, except its outgoing envelopes in `keepEnvelopeIds`.
+ * Needs only the result of `signPurge`.
+ */
 export async function purgeDevice(
   platform: RelayPlatform,
-  { deviceId, signingKey, signature }: DeviceSignature,
+  { deviceId, signingKey, signature, keepEnvelopeIds }: DeviceSignature & WipeRequest,
   transport: RelayTransport = createNetworkTransport(platform.relayUrl),
 ): Promise<void> {
   await new HttpRequester(platform, transport).send({
@@ -48,5 +51,6 @@ export async function purgeDevice(
       'X-Signing-Key': signingKey,
       'X-Purge-Signature': signature,
     },
+    json: keepEnvelopeIds && { keepEnvelopeIds },
   });
 }

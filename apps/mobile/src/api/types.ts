@@ -10,6 +10,7 @@ export type CreateCodeRequest = Schemas['CreateCodeRequest'];
 export type CreateCodeResponse = Schemas['CreateCodeResponse'];
 export type DeleteRequest = Schemas['DeleteRequest'];
 export type DeviceReport = Schemas['DeviceReport'];
+export type WipeRequest = Schemas['WipeRequest'];
 export type Envelope = Schemas['Envelope'];
 export type ErrorBody = Schemas['ErrorBody'];
 export type ErrorCode = Schemas['ErrorCode'];

@@ -1,14 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { purgeDevice } from '../../../src/api/relayClient';
-import { createNetworkTransport } from '../../../src/api/networkTransport';
 import { signAuthNonce, signPurge } from '../../../src/crypto/keys';
 import { DAY_MS, MINUTE_MS } from '../../../src/model/timer';
 import { createEnvelope, type TestClient } from '../createTestClient';
 import { type ContractRelay, expectRefusal } from './contractRelay';
 
-function purgeClient({ platform, identity }: TestClient) {
-  return purgeDevice(platform, signPurge(identity));
+function purgeClient({ platform, identity }: TestClient, keepEnvelopeIds?: string[]) {
+  return purgeDevice(platform, { ...signPurge(identity), keepEnvelopeIds });
 }
 
 export function describeDeviceContract(relay: ContractRelay) {
@@ -108,18 +107,8 @@ export function describeDeviceContract(relay: ContractRelay) {
       const keptEnvelope = createEnvelope(sender, recipient);
       await sender.socket.sendEnvelope(createEnvelope(sender, recipient));
       await sender.socket.sendEnvelope(keptEnvelope);
-      const { deviceId, signingKey, signature } = signPurge(sender.identity);
 
-      await createNetworkTransport(sender.platform.relayUrl).sendRequest({
-        method: 'DELETE',
-        path: '/device',
-        headers: {
-          'X-Device-Id': deviceId,
-          'X-Signing-Key': signingKey,
-          'X-Purge-Signature': signature,
-        },
-        json: { keepEnvelopeIds: [keptEnvelope.id] },
-      });
+      await purgeClient(sender, [keptEnvelope.id]);
 
       expect((await recipient.socket.pullEnvelopes(10)).envelopes).toEqual([keptEnvelope]);
     });
