@@ -122,6 +122,18 @@ describe('instant delivery', () => {
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });
 
+  it('notifies after the phone has slept, which pauses its monotonic clock', async () => {
+    const { environment, sender, recipient, notifier, sendMessage } =
+      await createAbsentRecipient('instant');
+    environment.clock.advance(MINUTE_MS);
+    sender.platform.clock.advance(MINUTE_MS);
+    recipient.platform.clock.shiftWallClock(MINUTE_MS);
+
+    await sendMessage();
+
+    expect(notifier.isShowing).toBe(true);
+  });
+
   it('reconnects in the background when the network returns', async () => {
     const { environment, recipient, notifier, sendMessage } =
       await createAbsentRecipient('instant');
