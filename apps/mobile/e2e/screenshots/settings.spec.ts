@@ -9,7 +9,7 @@ test('settings', async ({ createDevice }) => {
 
   await device.tap('Appearance');
   await device.captureScreenshot('settings-appearance-sheet');
-  await device.tap('System', 'Nickname');
+  await device.tap('System', 'Kite');
   await device.getField('Nickname').fill(EMOJI_NAME);
   await device.captureScreenshot('settings-nickname-sheet');
   await device.tap('Save', 'Wipe identity');

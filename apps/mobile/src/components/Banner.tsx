@@ -25,19 +25,21 @@ export function Banner(props: BannerProps): ReactNode {
   return (
     <View style={[styles.banner, isError && styles.errorEdge]}>
       <Icon icon={icon} size={16} color={isError ? 'textError' : 'textAccent'} />
-      <View style={styles.message}>
-        <Text variant="caption">{message}</Text>
-        {description !== undefined && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_DESCRIPTION_FONT_SCALE}
-          >
-            {description}
-          </Text>
-        )}
+      <View style={styles.content}>
+        <View style={styles.message}>
+          <Text variant="caption">{message}</Text>
+          {description !== undefined && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_DESCRIPTION_FONT_SCALE}
+            >
+              {description}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
@@ -74,5 +76,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderLeftColor: colors.accent,
   },
   errorEdge: { borderLeftColor: colors.textError },
-  message: { flex: 1, paddingVertical: spacing.md },
+  // With large text, a button that would squeeze the message wraps below it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexBasis: '55%', paddingVertical: spacing.md },
 }));

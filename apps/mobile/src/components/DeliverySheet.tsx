@@ -23,8 +23,7 @@ export const DELIVERY_OPTIONS = {
   periodic: {
     icon: Clock,
     title: 'Periodically',
-    description:
-      'Checks about every 15 minutes, less often while the phone is idle. A 5-minute message can expire first.',
+    description: 'About every 15 minutes, or later when idle. A 5-minute message can expire first.',
   },
   whenOpen: {
     icon: BellOff,

@@ -16,7 +16,7 @@ const WARNINGS: Record<
 > = {
   notificationsDenied: {
     icon: BellOff,
-    message: 'Notifications are off, so new messages arrive unannounced.',
+    message: 'Notifications are off. You won’t be told of new messages.',
     action: 'Turn on',
   },
   wakesDenied: {

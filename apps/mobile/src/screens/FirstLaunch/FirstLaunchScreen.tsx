@@ -62,7 +62,10 @@ export function FirstLaunchScreen(): ReactNode {
             </View>
           )}
           <Heading variant="display">mayfly</Heading>
-          <Text color="textSecondary" style={styles.tagline}>
+          <Text
+            color="textSecondary"
+            style={[styles.tagline, isShortScreen && styles.shortTagline]}
+          >
             Messages that don’t stick around.
           </Text>
           <BulletList items={hasStore ? [...PRINCIPLES, TRIAL] : PRINCIPLES} />
@@ -76,5 +79,6 @@ const styles = StyleSheet.create({
   introduction: { paddingTop: spacing.lg },
   logo: { marginTop: spacing.xl, marginBottom: spacing.md },
   tagline: { fontSize: 18, lineHeight: 24, marginTop: spacing.xs, marginBottom: spacing.xxxl },
+  shortTagline: { fontSize: 16, marginBottom: spacing.lg },
   footer: { gap: spacing.xxl },
 });

@@ -21,7 +21,7 @@ export function ProfileRow(): ReactNode {
     <>
       <Pressable
         role="button"
-        aria-label={`Nickname: ${nickname ?? 'none'}. Device fingerprint: ${fingerprint}`}
+        accessibilityHint="Your nickname and device fingerprint. Edits the nickname."
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
