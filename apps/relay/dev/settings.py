@@ -8,6 +8,7 @@ RAISED_ADDRESS_LIMITS: dict[str, Any] = {
     "codes_per_address_per_hour": 10**7,
     "pairings_per_address_per_hour": 10**7,
     "push_tokens_per_address_per_hour": 10**7,
+    "envelope_bytes_per_address_per_hour": 10**13,
     "media_bytes_per_address_per_hour": 10**13,
     "requests_per_address_per_minute": 10**7,
     "max_concurrent_uploads_per_address": 256,

@@ -1,16 +1,18 @@
-"""Group commit: many callers share one statement, one round trip and one fsync."""
+"""Group commit: many callers share one transaction and one fsync."""
 
 import asyncio
 import logging
+import time
 from collections.abc import Awaitable, Callable, Sequence
+from dataclasses import dataclass
 from typing import Generic, TypeVar
 
 logger = logging.getLogger(__name__)
 
 MAX_QUEUE_SIZE = 4096
-# An event takes several loop iterations from its socket to the queue. Yielding lets the events that
-# have already been read join the batch, and takes microseconds when there are none.
-YIELD_COUNT = 8
+POSTPONED_RETRY_SECONDS = 0.02
+# Below the 10 s after which the app replaces its socket.
+POSTPONED_TIMEOUT_SECONDS = 8
 
 Item = TypeVar("Item")
 Result = TypeVar("Result")
@@ -20,48 +22,78 @@ class BatchUnavailableError(Exception):
     """The queue is full or the batch failed. The item may or may not have been committed."""
 
 
+class Postponed:
+    """The result of an item that needs a lock which another transaction holds."""
+
+
+@dataclass(slots=True)
+class Entry(Generic[Item, Result]):
+    item: Item
+    future: asyncio.Future[Result]
+    deadline: float
+
+
 async def take_batch(queue: asyncio.Queue[Item], max_size: int) -> list[Item]:
     """Wait for one item, then take those behind it. No timer delays a lone item."""
     batch = [await queue.get()]
-    for _ in range(YIELD_COUNT):
-        if queue.qsize() < max_size:
-            await asyncio.sleep(0)
     while len(batch) < max_size and not queue.empty():
         batch.append(queue.get_nowait())
     return batch
 
 
 class Batcher(Generic[Item, Result]):
-    """Passes items to `execute_batch` in submission order, one batch at a time."""
+    """Passes items to `execute_batch` in submission order, one batch at a time.
+
+    Postponed items lead the next batch and do not count towards its `max_size`, so they keep their
+    order and delay no other item.
+    """
 
     def __init__(
-        self, execute_batch: Callable[[list[Item]], Awaitable[Sequence[Result]]], max_size: int
+        self,
+        execute_batch: Callable[[list[Item]], Awaitable[Sequence[Result | Postponed]]],
+        max_size: int,
     ) -> None:
         self._execute_batch = execute_batch
         self._max_size = max_size
-        self._queue: asyncio.Queue[tuple[Item, asyncio.Future[Result]]] = asyncio.Queue(
-            MAX_QUEUE_SIZE
-        )
+        self._queue: asyncio.Queue[Entry[Item, Result]] = asyncio.Queue(MAX_QUEUE_SIZE)
 
     def submit(self, item: Item) -> asyncio.Future[Result]:
         if self._queue.full():
             raise BatchUnavailableError
         future: asyncio.Future[Result] = asyncio.get_running_loop().create_future()
-        self._queue.put_nowait((item, future))
+        self._queue.put_nowait(Entry(item, future, time.monotonic() + POSTPONED_TIMEOUT_SECONDS))
         return future
 
     async def run(self) -> None:
+        postponed: list[Entry[Item, Result]] = []
         while True:
-            batch = await take_batch(self._queue, self._max_size)
             try:
-                results = await self._execute_batch([item for item, _ in batch])
-            except Exception:
-                logger.exception("batch of %d items failed", len(batch))
-                results = None
-            for index, (_, future) in enumerate(batch):
-                if future.cancelled():
-                    continue
-                if results is None:
-                    future.set_exception(BatchUnavailableError())
-                else:
-                    future.set_result(results[index])
+                async with asyncio.timeout(POSTPONED_RETRY_SECONDS if postponed else None):
+                    entries = await take_batch(self._queue, self._max_size)
+            except TimeoutError:
+                entries = []
+            postponed = await self._settle_entries(postponed + entries)
+
+    async def _settle_entries(
+        self, entries: list[Entry[Item, Result]]
+    ) -> list[Entry[Item, Result]]:
+        """Execute one batch, resolve its futures and return the entries to repeat."""
+        try:
+            results = await self._execute_batch([entry.item for entry in entries])
+        except Exception:
+            logger.exception("batch of %d items failed", len(entries))
+            for entry in entries:
+                if not entry.future.cancelled():
+                    entry.future.set_exception(BatchUnavailableError())
+            return []
+        postponed = []
+        for entry, result in zip(entries, results, strict=True):
+            if entry.future.cancelled():
+                continue
+            if not isinstance(result, Postponed):
+                entry.future.set_result(result)
+            elif time.monotonic() < entry.deadline:
+                postponed.append(entry)
+            else:
+                entry.future.set_exception(BatchUnavailableError())
+        return postponed

@@ -2,11 +2,11 @@
 
 import asyncio
 import logging
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence
 from contextlib import suppress
 from enum import StrEnum
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from mayfly_relay.database import open_connection
@@ -15,17 +15,22 @@ logger = logging.getLogger(__name__)
 
 KEEPALIVE_INTERVAL_SECONDS = 10
 RECONNECT_DELAY_SECONDS = 0.5
+NOTIFY_EACH = select(
+    func.pg_notify(bindparam("channel"), func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
 class Channel(StrEnum):
     """Payloads are fields separated by spaces."""
 
-    # The storing process's ID, then the recipient ID and envelope ID of each envelope.
+    # The storing process's ID, then the recipient ID, ID and ciphertext size of each envelope.
     ENVELOPES_STORED = "envelopes_stored"
     # The IDs of recipients whose sockets received forwarded envelopes.
     ENVELOPES_FORWARDED = "envelopes_forwarded"
     # The initiator's ID and the code.
     CODE_CLAIMED = "code_claimed"
+    # The ID of a device that can no longer send to one of its peers.
+    PAIRING_ENDED = "pairing_ended"
     # The ID of a device whose data is about to be deleted.
     WIPE_STARTED = "wipe_started"
     # The device's ID.
@@ -36,25 +41,34 @@ async def notify(
     connection: AsyncSession | AsyncConnection, channel: Channel, *fields: str
 ) -> None:
     """Every process, this one included, receives `fields` when the transaction commits."""
-    await connection.execute(select(func.pg_notify(channel.value, " ".join(fields))))
+    await notify_each(connection, channel, [" ".join(fields)])
+
+
+async def notify_each(
+    connection: AsyncSession | AsyncConnection, channel: Channel, payloads: Sequence[str]
+) -> None:
+    """Send one notification for each payload, which must be shorter than 8,000 bytes."""
+    await connection.execute(NOTIFY_EACH, {"channel": channel.value, "payloads": payloads})
 
 
 class NotificationListener:
     """Calls a channel's handler with each payload's fields, and reconnects after a failure.
 
-    Notifications are lost while the connection is down. `on_listening` runs each time it is up.
+    Notifications are lost while the connection is down, and `listening` is then clear.
+    `on_listening` runs each time it is up.
     """
 
     def __init__(
         self,
         database_url: str,
         handlers: Mapping[str, Callable[..., None]],
+        listening: asyncio.Event,
         on_listening: Callable[[], None],
     ) -> None:
         self._database_url = database_url
         self._handlers = handlers
         self._on_listening = on_listening
-        self.listening = asyncio.Event()
+        self.listening = listening
 
     async def run(self) -> None:
         while True:

@@ -11,8 +11,11 @@ from mayfly_relay.clock import Clock
 from mayfly_relay.database import Database
 from mayfly_relay.devices.recent_wipes import RecentWipes
 from mayfly_relay.devices.service import DeviceService
-from mayfly_relay.envelopes.delivery import EnvelopeDelivery
+from mayfly_relay.envelopes.announcer import EnvelopeAnnouncer
+from mayfly_relay.envelopes.limits import StorageLimits, TotalSize
+from mayfly_relay.envelopes.pairing_cache import PairingCache
 from mayfly_relay.envelopes.service import EnvelopeService
+from mayfly_relay.envelopes.storage import EnvelopeStorage
 from mayfly_relay.media.service import MediaService
 from mayfly_relay.media.storage import FragmentStorage
 from mayfly_relay.media.uploads import UploadService
@@ -28,6 +31,7 @@ from mayfly_relay.retention.service import RetentionService
 from mayfly_relay.settings import Settings
 from mayfly_relay.sockets.registry import SocketRegistry
 from mayfly_relay.sockets.server import create_socket_server
+from mayfly_relay.supervision import supervise_task
 
 logger = logging.getLogger(__name__)
 
@@ -47,39 +51,53 @@ class Relay:
         self.codes = CodeService(settings, clock, database, recent_wipes)
         self.pairings = PairingService(settings, clock, database, deleter, recent_wipes)
         self.push = PushService(settings, clock, database, recent_wipes)
-        self.delivery = EnvelopeDelivery(database, self.sockets, self.push)
-        self.envelopes = EnvelopeService(settings, clock, database, self.delivery)
         self.media = MediaService(clock, database, storage, deleter)
         self.uploads = UploadService(settings, clock, database, storage)
         self.retention = RetentionService(clock, database, storage, deleter)
         self.devices = DeviceService(clock, database, deleter, self.retention, recent_wipes)
 
+        alerts = AlertMailer(settings, clock)
+        listening = asyncio.Event()
+        self.total_size = TotalSize(settings, database, alerts)
+        announcer = EnvelopeAnnouncer(database, self.sockets, self.push, self.total_size)
+        limits = StorageLimits(settings, clock, self.total_size)
+        envelope_storage = EnvelopeStorage(clock, database, limits, announcer)
+        pairing_cache = PairingCache(database, self.sockets, listening)
+        self.envelopes = EnvelopeService(
+            settings, clock, self.sockets, pairing_cache, envelope_storage
+        )
+
         self.listener = NotificationListener(
             database_url,
             handlers={
-                Channel.ENVELOPES_STORED: self.delivery.handle_stored_notification,
+                Channel.ENVELOPES_STORED: announcer.handle_stored_notification,
                 Channel.ENVELOPES_FORWARDED: self.push.cancel_wakes,
                 Channel.CODE_CLAIMED: self.sockets.handle_claim_notification,
+                Channel.PAIRING_ENDED: pairing_cache.handle_ended_notification,
                 Channel.WIPE_STARTED: recent_wipes.add_device,
                 Channel.DEVICE_WIPED: self.sockets.handle_wipe_notification,
             },
-            # Sockets that were open while the listener was down may have missed pushes.
-            on_listening=self.sockets.close_all_transports,
+            listening=listening,
+            on_listening=self._handle_missed_notifications,
         )
         self.health = HealthService(database, self.listener, storage)
         self.maintenance = Maintenance(
-            self.retention, storage, AlertMailer(settings, clock), settings.storage_alert_percent
+            self.retention, storage, alerts, settings.storage_alert_percent
         )
         self.scheduler = self.maintenance.create_scheduler()
+        self._background_functions = [
+            self.listener.run,
+            self.push.run,
+            self.total_size.run,
+            announcer.run,
+            *(batcher.run for batcher in (pairing_cache.batcher, *envelope_storage.batchers)),
+        ]
 
     @asynccontextmanager
     async def run(self) -> AsyncIterator[None]:
         """The server finishes its requests and closes its sockets before this context exits."""
         await self.storage.create_directory()
-        tasks = [
-            asyncio.create_task(service.run())
-            for service in (self.listener, self.envelopes, self.delivery, self.push)
-        ]
+        tasks = [asyncio.create_task(supervise_task(run)) for run in self._background_functions]
         self.scheduler.start()
         try:
             await self.listener.listening.wait()
@@ -92,3 +110,8 @@ class Relay:
             await self.socket_server.shutdown()
             await self.database.close()
             logger.info("stopped")
+
+    def _handle_missed_notifications(self) -> None:
+        # Sockets that were open while the listener was down may have missed pushes and unpairings.
+        self.sockets.close_all_transports()
+        self.total_size.mark_outdated()

@@ -37,9 +37,13 @@ def describe_base64(min_bytes: int, max_bytes: int) -> Any:
     )
 
 
+def get_decoded_size(base64_text: str) -> int:
+    return len(base64_text) // 4 * 3 - base64_text.count("=", -2)
+
+
 def limit_decoded_size(min_bytes: int, max_bytes: int) -> AfterValidator:
     def check_size(text: str) -> str:
-        byte_count = len(text) // 4 * 3 - text.count("=", -2)
+        byte_count = get_decoded_size(text)
         if not min_bytes <= byte_count <= max_bytes:
             raise ValueError(f"decodes to {byte_count} bytes, expected {min_bytes} to {max_bytes}")
         return text

@@ -4,6 +4,7 @@ from typing import Any
 
 from mayfly_relay.operations.logs import build_log_config
 from mayfly_relay.settings import Settings
+from mayfly_relay.sockets.protocol import RelayWebSocketProtocol
 from mayfly_relay.sockets.server import MAX_MESSAGE_BYTES
 
 GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 15
@@ -15,7 +16,7 @@ def build_server_options(settings: Settings) -> dict[str, Any]:
     return {
         "loop": "uvloop",
         "http": "httptools",
-        "ws": "websockets-sansio",
+        "ws": RelayWebSocketProtocol,
         "ws_max_size": MAX_MESSAGE_BYTES,
         # Ciphertext does not compress, and Engine.IO sends its own pings.
         "ws_per_message_deflate": False,

@@ -61,6 +61,7 @@ class Settings(BaseSettings):
 
     max_queued_envelopes: PositiveInt = 10_000
     max_queued_bytes: PositiveInt = 50 * MIB
+    max_total_envelope_bytes: PositiveInt = 20 * 1024 * MIB
     max_media_bytes: PositiveInt = 1024 * MIB
     max_open_codes: PositiveInt = 10
     max_concurrent_uploads: PositiveInt = 256
@@ -70,6 +71,7 @@ class Settings(BaseSettings):
 
     envelopes_per_second: PositiveInt = 100
     envelope_burst: PositiveInt = 1000
+    envelope_bytes_per_address_per_hour: PositiveInt = 32 * MIB
     failed_claims_per_device_per_minute: PositiveInt = 10
     failed_claims_per_address_per_minute: PositiveInt = 60
     codes_per_address_per_hour: PositiveInt = 300

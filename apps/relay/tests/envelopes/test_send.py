@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from dev.identity import encode_base64
-from mayfly_relay.envelopes import repository
+from mayfly_relay.database import Database
 from mayfly_relay.envelopes.schemas import MAX_CIPHERTEXT_BYTES
 from tests.support.devices import ACCEPTED, build_refusal
 
@@ -70,18 +70,18 @@ async def test_commits_concurrent_envelopes_together(sender, recipient, database
 
 
 async def test_delivers_an_envelope_whose_commit_succeeded_but_seemed_to_fail(
-    sender, recipient, monkeypatch
+    sender, recipient, database, monkeypatch
 ):
-    store_envelopes = repository.store_envelopes
+    run_transaction = Database._run_transaction
     faults = [ConnectionResetError()]
 
-    async def store_and_lose_first_reply(*arguments, **options):
-        outcomes = await store_envelopes(*arguments, **options)
-        if faults:
+    async def commit_and_lose_first_reply(database_service, operation):
+        result = await run_transaction(database_service, operation)
+        if faults and await database.count_rows("envelopes"):
             raise faults.pop()
-        return outcomes
+        return result
 
-    monkeypatch.setattr(repository, "store_envelopes", store_and_lose_first_reply)
+    monkeypatch.setattr(Database, "_run_transaction", commit_and_lose_first_reply)
     socket = await recipient.connect()
     envelope = await sender.send_to(recipient)
     assert await socket.wait_for_payloads("envelope:new") == [envelope]

@@ -89,6 +89,22 @@ async def test_retries_a_refused_alert_at_the_next_run(start_maintenance, mailbo
     assert len(mailbox.messages) == 1
 
 
+async def test_mails_the_operator_when_envelopes_near_their_total_limit(start_relay, mailbox):
+    relay = await start_relay(
+        smtp_host="127.0.0.1",
+        smtp_port=mailbox.port,
+        smtp_security="none",
+        alert_sender="relay@example.com",
+        alert_recipient="operator@example.com",
+        max_total_envelope_bytes=1_000_000,
+        storage_alert_percent=5,
+    )
+    sender, recipient = await relay.create_pair()
+    await sender.send_to(recipient, size=50_000)
+    await relay.services.total_size.measure_table()
+    assert mailbox.get_subjects() == ["Mayfly relay: envelope storage is nearly full"]
+
+
 async def test_does_not_fall_back_to_plaintext(start_maintenance, mailbox):
     await (await start_maintenance(storage_alert_percent=0, smtp_security="starttls")).run_job()
     assert mailbox.messages == []

@@ -103,6 +103,27 @@ async def test_wakes_a_recipient_whose_socket_died_with_envelopes_waiting(
     assert await wait_until(lambda: gateway.bodies) == [{"token": "recipient"}]
 
 
+async def test_wakes_for_an_envelope_between_the_last_pull_and_a_clean_disconnect(
+    sender, recipient, gateway
+):
+    socket = await recipient.connect()
+    await socket.pull()
+    await sender.send_to(recipient)
+    await socket.websocket.send("41")
+    assert await wait_until(lambda: gateway.bodies) == [{"token": "recipient"}]
+
+
+async def test_does_not_wake_again_for_a_backlog_that_the_recipient_left(
+    sender, recipient, gateway, get_earlier_wakes
+):
+    await sender.send_to(recipient)
+    await gateway.wait_for_token("recipient")
+    socket = await recipient.connect()
+    await socket.websocket.send("41")
+    await wait_until(lambda: socket.is_closed)
+    assert await get_earlier_wakes() == [{"token": "recipient"}]
+
+
 async def test_does_not_wake_a_recipient_whose_socket_died_with_nothing_waiting(
     recipient, get_earlier_wakes
 ):

@@ -81,6 +81,13 @@ class Device(Identity):
         self.client.sockets.append(socket)
         return socket
 
+    async def connect_directly(self, get_answer=lambda _envelope: ACCEPTED):
+        """Connect with `acknowledgesEnvelopes`."""
+        auth = await self.fetch_auth() | {"acknowledgesEnvelopes": True}
+        socket = SocketClient(await open_authenticated_websocket(self.client.url, auth), get_answer)
+        self.client.sockets.append(socket)
+        return socket
+
     async def post_code(self, nickname=None, **options):
         body = {"nickname": nickname, "prekeyBundle": PREKEY_BUNDLE}
         return await self.request("POST", "/codes", json=body, **options)

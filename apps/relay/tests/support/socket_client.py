@@ -10,6 +10,7 @@ import websockets
 
 from tests.support.waiting import wait_until
 
+CALL_PATTERN = re.compile(r"42(\d+)(\[.*)", re.DOTALL)
 ACK_PATTERN = re.compile(r"43(\d+)(\[.*)", re.DOTALL)
 
 
@@ -41,9 +42,13 @@ async def open_authenticated_websocket(base_url, auth, **options):
 
 
 class SocketClient:
-    def __init__(self, websocket):
+    """`get_answer` takes the payload of each call from the relay. None leaves it unanswered."""
+
+    def __init__(self, websocket, get_answer=None):
         self.websocket = websocket
+        self.get_answer = get_answer
         self.events = []
+        self.called_payloads = []
         self.received_server_disconnect = False
         self._ack_ids = itertools.count()
         self._pending_acks = {}
@@ -91,6 +96,11 @@ class SocketClient:
         await self.websocket.close()
         await self._reader
 
+    async def _answer_call(self, ack_id, payload):
+        self.called_payloads.append(payload)
+        if (answer := self.get_answer(payload)) is not None:
+            await self.websocket.send(f"43{ack_id}{json.dumps([answer])}")
+
     async def _read_messages(self):
         with suppress(websockets.ConnectionClosed):
             async for message in self.websocket:
@@ -98,6 +108,8 @@ class SocketClient:
                     await self.websocket.send("3")
                 elif message == "41":
                     self.received_server_disconnect = True
+                elif match := CALL_PATTERN.fullmatch(message):
+                    await self._answer_call(match[1], json.loads(match[2])[1])
                 elif message.startswith("42"):
                     self.events.append(json.loads(message[2:]))
                 elif match := ACK_PATTERN.fullmatch(message):

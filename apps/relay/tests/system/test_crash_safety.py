@@ -1,6 +1,7 @@
 """Whatever was acknowledged before a fault is still delivered after it."""
 
 import asyncio
+import itertools
 import os
 from contextlib import suppress
 
@@ -13,6 +14,7 @@ from tests.support.waiting import wait_until
 
 CONVERSATION_COUNT = 4
 FAULT_COUNT = 2
+DECLINE_INTERVAL = 45
 CONNECTION_ERRORS = (httpx.TransportError, websockets.WebSocketException, OSError)
 
 
@@ -53,17 +55,58 @@ class Conversation:
     async def _send_envelopes(self):
         socket = await self.sender.connect()
         while self.is_running and not socket.is_closed:
-            pending = []
-            with suppress(websockets.ConnectionClosed):
-                for envelope in self.sender.build_envelopes(self.recipient, 10):
-                    pending.append((envelope, await socket.emit("envelope:send", envelope)))
-            self.acknowledged_envelopes += [item for item, ack in pending if await ack == ACCEPTED]
-            await asyncio.sleep(0)
+            await self._send_burst(socket)
+
+    async def _send_burst(self, socket):
+        pending = []
+        with suppress(websockets.ConnectionClosed):
+            for envelope in self.sender.build_envelopes(self.recipient, 10):
+                pending.append((envelope, await socket.emit("envelope:send", envelope)))
+        self.acknowledged_envelopes += [item for item, ack in pending if await ack == ACCEPTED]
+        await asyncio.sleep(0)
 
     async def _upload(self):
         media_id, content = create_uuid(), os.urandom(50_000)
         if (await self.sender.upload(self.recipient, media_id, content=content)).is_success:
             self.acknowledged_fragments[media_id] = content
+
+
+class DirectConversation(Conversation):
+    """The recipient is online. It commits most envelopes directly, and declines the others."""
+
+    def __init__(self, sender, recipient):
+        super().__init__(sender, recipient)
+        self.committed_envelopes = {}
+        self.accepted_count = 0
+        self._call_counter = itertools.count(1)
+
+    async def run(self):
+        await asyncio.gather(super().run(), self._repeat(self._receive_continuously))
+
+    async def wait_for_progress(self):
+        accepted_count = self.accepted_count
+        await wait_until(lambda: self.accepted_count > accepted_count + 30)
+
+    def _answer_call(self, envelope):
+        if next(self._call_counter) % DECLINE_INTERVAL == 0:
+            return {"accepted": False}
+        self.committed_envelopes[envelope["id"]] = envelope
+        self.accepted_count += 1
+        return ACCEPTED
+
+    async def _send_burst(self, socket):
+        await super()._send_burst(socket)
+        # Direct delivery resumes only after an empty pull.
+        await asyncio.sleep(0.1)
+
+    async def _receive_continuously(self):
+        socket = await self.recipient.connect_directly(self._answer_call)
+        while self.is_running and not socket.is_closed:
+            ack = await socket.call("envelope:pull", {"limit": 100}) or {}
+            if page := ack.get("envelopes"):
+                self.committed_envelopes |= {item["id"]: item for item in page}
+                await socket.delete(*page)
+            await asyncio.sleep(0.01)
 
 
 async def kill_relay(relay_process, _database):
@@ -80,24 +123,29 @@ async def restart_database(_relay_process, database):
         await asyncio.sleep(0.3)
 
 
-@pytest.mark.parametrize("inject_fault", [kill_relay, cut_database_connections, restart_database])
-async def test_delivers_everything_acknowledged_in_order(
-    relay_process, start_process, database, inject_fault
-):
-    relay = await start_process()
-    conversations = [Conversation(*await relay.create_pair()) for _ in range(CONVERSATION_COUNT)]
-    async with asyncio.TaskGroup() as tasks:
-        for conversation in conversations:
-            tasks.create_task(conversation.run())
-        for _ in range(FAULT_COUNT):
-            await asyncio.gather(*(item.wait_for_progress() for item in conversations))
-            await inject_fault(relay_process, database)
-        await wait_until(relay.is_healthy)
-        for conversation in conversations:
-            await conversation.wait_for_progress()
-            conversation.is_running = False
+@pytest.fixture(params=[kill_relay, cut_database_connections, restart_database])
+def run_with_faults(request, relay_process, start_process, database):
+    async def run(conversation_class):
+        relay = await start_process()
+        pairs = [await relay.create_pair() for _ in range(CONVERSATION_COUNT)]
+        conversations = [conversation_class(*pair) for pair in pairs]
+        async with asyncio.TaskGroup() as tasks:
+            for conversation in conversations:
+                tasks.create_task(conversation.run())
+            for _ in range(FAULT_COUNT):
+                await asyncio.gather(*(item.wait_for_progress() for item in conversations))
+                await request.param(relay_process, database)
+            await wait_until(relay.is_healthy)
+            for conversation in conversations:
+                await conversation.wait_for_progress()
+                conversation.is_running = False
+        return conversations
 
-    for conversation in conversations:
+    return run
+
+
+async def test_delivers_everything_acknowledged_in_order(run_with_faults):
+    for conversation in await run_with_faults(Conversation):
         # An envelope whose acknowledgment was lost may have been stored too.
         acknowledged_ids = {item["id"] for item in conversation.acknowledged_envelopes}
         received = await conversation.receive_envelopes()
@@ -105,3 +153,24 @@ async def test_delivers_everything_acknowledged_in_order(
         assert received == conversation.acknowledged_envelopes
         for media_id, content in conversation.acknowledged_fragments.items():
             assert (await conversation.recipient.download(media_id)).content == content
+
+
+async def test_delivers_everything_acknowledged_with_direct_delivery(run_with_faults):
+    for conversation in await run_with_faults(DirectConversation):
+        received = [*conversation.committed_envelopes.values()]
+        received += await conversation.receive_envelopes()
+        assert [item for item in conversation.acknowledged_envelopes if item not in received] == []
+
+
+async def test_stores_an_envelope_whose_recipient_is_killed_before_its_answer(start_process):
+    """The relay cannot know whether the recipient committed, so it delivers the envelope again."""
+    sender, recipient = await (await start_process()).create_pair()
+    socket = await recipient.connect_directly(lambda _envelope: socket.websocket.transport.abort())
+    envelope = await sender.send_to(recipient)
+    assert socket.called_payloads == await recipient.pull() == [envelope]
+
+
+async def test_does_not_acknowledge_when_killed_during_a_call(relay_process, start_process):
+    sender, recipient = await (await start_process()).create_pair()
+    await recipient.connect_directly(lambda _envelope: relay_process.kill())
+    assert await (await sender.connect()).send(sender.build_envelope(recipient)) is None

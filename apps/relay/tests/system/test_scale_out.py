@@ -70,6 +70,22 @@ async def test_an_unpairing_takes_effect_on_another_process(sender, remote_recip
     assert await socket.send(sender.build_envelope(remote_recipient)) == build_refusal("not_paired")
 
 
+async def test_an_unpairing_on_another_process_ends_direct_delivery(
+    sender, recipient, remote_recipient
+):
+    await recipient.connect_directly()
+    socket = await sender.connect()
+    await socket.send(sender.build_envelope(recipient))
+    await remote_recipient.unpair(sender)
+    assert await socket.send(sender.build_envelope(recipient)) == build_refusal("not_paired")
+
+
+async def test_stores_for_a_direct_recipient_on_another_process(sender, remote_recipient):
+    socket = await remote_recipient.connect_directly()
+    envelope = await sender.send_to(remote_recipient)
+    assert await socket.wait_for_payloads("envelope:new") == await socket.pull() == [envelope]
+
+
 async def test_a_wipe_closes_sockets_on_another_process(recipient, remote_recipient):
     socket = await remote_recipient.connect()
     await recipient.wipe()

@@ -25,6 +25,10 @@ class SocketAuth(Schema):
     signing_key: Key
     nonce: Nonce
     signature: Signature
+    acknowledges_envelopes: bool = Field(
+        default_factory=lambda: False,
+        description="Sockets only. Asks for `envelope:new` with an acknowledgment.",
+    )
 
 
 class PurgeAuth(Schema):

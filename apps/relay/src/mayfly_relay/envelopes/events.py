@@ -1,6 +1,6 @@
 """The socket event handlers. Each takes the event's payload and returns its acknowledgment."""
 
-from typing import Any
+from typing import Any, TypeVar
 
 from pydantic import ValidationError
 
@@ -13,9 +13,11 @@ from mayfly_relay.envelopes.schemas import (
     RefusedAck,
 )
 from mayfly_relay.envelopes.service import EnvelopeService
+from mayfly_relay.schemas import Schema
 from mayfly_relay.sockets.registry import DeviceSocket
 
 Ack = dict[str, Any]
+Request = TypeVar("Request", bound=Schema)
 
 ACCEPTED: Ack = AcceptedAck(accepted=True).model_dump()
 
@@ -24,33 +26,45 @@ def build_refusal(code: RefusalCode) -> Ack:
     return RefusedAck(accepted=False, code=code).model_dump()
 
 
-async def handle_send(service: EnvelopeService, socket: DeviceSocket, payload: object) -> Ack:
+def take_request(schema: type[Request], payload: object) -> Request | None:
+    """Validate `payload` and empty it, or return None if it is invalid.
+
+    Socket.IO keeps the payload until the acknowledgment, and its ignored fields can be large.
+    """
+    if not isinstance(payload, dict):
+        return None
     try:
-        envelope = Envelope.model_validate(payload)
+        request = schema.model_validate(payload)
     except ValidationError:
+        return None
+    payload.clear()
+    return request
+
+
+async def handle_send(service: EnvelopeService, socket: DeviceSocket, payload: object) -> Ack:
+    envelope = take_request(Envelope, payload)
+    if envelope is None:
         return build_refusal(RefusalCode.INVALID_ENVELOPE)
-    refusal_code = await service.send_envelope(socket.device_id, envelope)
+    async with socket.transport.admit_event(len(envelope.ciphertext)):
+        refusal_code = await service.send_envelope(socket, envelope)
     return build_refusal(refusal_code) if refusal_code else ACCEPTED
 
 
 async def handle_pull(service: EnvelopeService, socket: DeviceSocket, payload: object) -> Ack:
-    try:
-        request = PullRequest.model_validate(payload)
-    except ValidationError:
+    request = take_request(PullRequest, payload)
+    if request is None:
         return build_refusal(RefusalCode.INVALID_REQUEST)
-    # One page at a time, so that a device neither fills the batches nor piles up unread pages.
-    async with socket.pull_lock:
-        await socket.transport.wait_until_writable()
-        page = await service.pull_envelopes(socket.device_id, request.limit)
+    async with socket.transport.admit_event():
+        page = await service.pull_envelopes(socket, request.limit)
     return page.model_dump()
 
 
 async def handle_delete(service: EnvelopeService, socket: DeviceSocket, payload: object) -> Ack:
-    try:
-        request = DeleteRequest.model_validate(payload)
-    except ValidationError:
+    request = take_request(DeleteRequest, payload)
+    if request is None:
         return build_refusal(RefusalCode.INVALID_REQUEST)
-    await service.delete_envelopes(socket.device_id, request.ids)
+    async with socket.transport.admit_event(sum(map(len, request.ids))):
+        await service.delete_envelopes(socket, request.ids)
     return ACCEPTED
 
 

@@ -9,6 +9,7 @@ from mayfly_relay.schemas import (
     Schema,
     Timestamp,
     describe_base64,
+    get_decoded_size,
     limit_decoded_size,
 )
 
@@ -28,6 +29,10 @@ class Envelope(Schema):
     ]
     sent_at: Timestamp
 
+    @property
+    def ciphertext_size(self) -> int:
+        return get_decoded_size(self.ciphertext)
+
 
 class PullRequest(Schema):
     """The payload of `envelope:pull`."""
@@ -42,7 +47,7 @@ class DeleteRequest(Schema):
 
 
 class AcceptedAck(Schema):
-    """Acknowledges `envelope:send` or `envelope:delete`, after the commit."""
+    """Acknowledges `envelope:send`, `envelope:delete` or `envelope:new`, after the commit."""
 
     accepted: Literal[True]
 

@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, delete, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mayfly_relay.notifications import Channel, notify_each
 from mayfly_relay.pairing.models import CodeRow, PairingRow
 
 
@@ -80,8 +81,10 @@ async def _delete_pairings(session: AsyncSession, condition: ColumnElement[bool]
     device_ids = await session.scalars(
         select(PairingRow.sender_id).where(condition).order_by(PairingRow.id).with_for_update()
     )
+    unpaired_ids = set(device_ids)
     await session.execute(delete(PairingRow).where(condition))
-    return set(device_ids)
+    await notify_each(session, Channel.PAIRING_ENDED, list(unpaired_ids))
+    return unpaired_ids
 
 
 def _match_expired_codes(now: int, device_id: str | None) -> ColumnElement[bool]:

@@ -6,17 +6,19 @@ from typing import Any
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from mayfly_relay.auth.schemas import ConnectErrorData
+from mayfly_relay.auth.schemas import ConnectErrorData, SocketAuth
 from mayfly_relay.auth.service import Device
 from mayfly_relay.batching import BatchUnavailableError
 from mayfly_relay.database import DATABASE_ERRORS
+from mayfly_relay.envelopes.direct import DirectChannel
 from mayfly_relay.envelopes.events import EVENT_HANDLERS, Ack, build_refusal
 from mayfly_relay.envelopes.schemas import RefusalCode
 from mayfly_relay.errors import ErrorCode, RelayError
 from mayfly_relay.rate_limits import get_address_key
 from mayfly_relay.relay import Relay
+from mayfly_relay.sockets.protocol import DISCONNECT_EXTENSION
 from mayfly_relay.sockets.registry import DeviceSocket
-from mayfly_relay.sockets.transport import Transport
+from mayfly_relay.sockets.transport import Transport, TransportClosedError
 
 logger = logging.getLogger(__name__)
 
@@ -38,7 +40,8 @@ class SocketGateway:
         if scope["type"] != "websocket":
             await self._app(scope, receive, send)
         elif scope["path"].rstrip("/") == SOCKET_PATH:
-            transport = scope[TRANSPORT_SCOPE_KEY] = Transport(receive, send)
+            disconnect = scope["extensions"][DISCONNECT_EXTENSION]["disconnect"]
+            transport = scope[TRANSPORT_SCOPE_KEY] = Transport(receive, send, disconnect)
             address = get_address_key(scope)
             self._relay.admission.handshakes.add_entry(address, transport.close)
             try:
@@ -59,9 +62,12 @@ class SocketGateway:
         address = get_address_key(environ["asgi.scope"])
         device = await self._authenticate_handshake(address, auth)
         transport: Transport = environ["asgi.scope"][TRANSPORT_SCOPE_KEY]
-        transport.mark_authenticated()
         self._relay.admission.handshakes.remove_entry(address, transport.close)
-        self._relay.sockets.add_socket(DeviceSocket(sid, device.device_id, transport))
+        is_direct = SocketAuth.model_validate(auth).acknowledges_envelopes
+        channel = DirectChannel(self._relay.socket_server, sid) if is_direct else None
+        self._relay.sockets.add_socket(
+            DeviceSocket(sid, device.device_id, address, transport, channel)
+        )
         self._relay.push.cancel_wakes(device.device_id)
         return None
 
@@ -82,10 +88,11 @@ class SocketGateway:
         if socket is None:
             return
         self._relay.sockets.remove_socket(socket)
-        socket.transport.close()
-        # A dead socket suppressed the wakes for the envelopes that were pushed into it.
+        # A wake is sent only if envelopes are waiting. A clean disconnect alone is no reason for
+        # one: an app that cannot commit its backlog would be woken again and again.
         is_abrupt = reason != self._relay.socket_server.reason.CLIENT_DISCONNECT
-        if is_abrupt and not self._relay.sockets.has_device(socket.device_id):
+        needs_wake = is_abrupt or socket.has_suppressed_wake
+        if needs_wake and not self._relay.sockets.has_device(socket.device_id):
             self._relay.push.schedule_wake(socket.device_id)
 
     async def _handle_event(self, event: str, sid: str, *payloads: object) -> Ack:
@@ -95,13 +102,10 @@ class SocketGateway:
         if event not in EVENT_HANDLERS:
             return build_refusal(RefusalCode.INVALID_REQUEST)
         payload = payloads[0] if len(payloads) == 1 else None
-        socket.transport.begin_event()
         try:
             return await EVENT_HANDLERS[event](self._relay.envelopes, socket, payload)
-        except BatchUnavailableError:
+        except (BatchUnavailableError, TransportClosedError):
             return build_refusal(RefusalCode.UNAVAILABLE)
         except Exception:
             logger.exception("%s failed", event)
             return build_refusal(RefusalCode.UNAVAILABLE)
-        finally:
-            socket.transport.end_event()

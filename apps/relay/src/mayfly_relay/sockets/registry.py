@@ -4,10 +4,9 @@ import asyncio
 from dataclasses import dataclass, field
 
 from socketio import AsyncServer
-from socketio.packet import EVENT
 
+from mayfly_relay.envelopes.direct import DirectChannel
 from mayfly_relay.pairing.schemas import CodeClaimedEvent
-from mayfly_relay.sockets.server import TextPacket
 from mayfly_relay.sockets.transport import Transport
 
 # A device needs one socket, but a dead one lingers until its ping times out.
@@ -16,9 +15,19 @@ MAX_SOCKETS_PER_DEVICE = 8
 
 @dataclass(eq=False, slots=True)
 class DeviceSocket:
+    """One device's Socket.IO session. `transport` is the WebSocket that carries it."""
+
     sid: str
     device_id: str
+    address: str
     transport: Transport
+    # None unless the device asked for direct delivery.
+    channel: DirectChannel | None
+    # Whether a stored envelope was announced here, in place of a push wake.
+    has_suppressed_wake: bool = False
+    # The entries of `PairingCache`.
+    peer_ids: set[str] = field(default_factory=set)
+    pairing_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     pull_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
@@ -30,6 +39,7 @@ class SocketRegistry:
         self._background_tasks: set[asyncio.Task[None]] = set()
 
     def add_socket(self, socket: DeviceSocket) -> None:
+        socket.transport.add_device()
         self._sockets_by_sid[socket.sid] = socket
         device_sockets = self._sockets_by_device.setdefault(socket.device_id, [])
         device_sockets.append(socket)
@@ -37,6 +47,7 @@ class SocketRegistry:
             old_socket.transport.close()
 
     def remove_socket(self, socket: DeviceSocket) -> None:
+        socket.transport.remove_device()
         del self._sockets_by_sid[socket.sid]
         self._sockets_by_device[socket.device_id].remove(socket)
         if not self._sockets_by_device[socket.device_id]:
@@ -48,17 +59,28 @@ class SocketRegistry:
     def has_device(self, device_id: str) -> bool:
         return device_id in self._sockets_by_device
 
+    def get_device_sockets(self, device_id: str) -> tuple[DeviceSocket, ...]:
+        """Return the device's sockets, oldest first."""
+        return tuple(self._sockets_by_device.get(device_id, ()))
+
+    def get_direct_channel(self, device_id: str) -> DirectChannel | None:
+        """Return the newest socket's channel, since an older socket is probably dead."""
+        for socket in reversed(self.get_device_sockets(device_id)):
+            if socket.channel and not socket.transport.is_closed:
+                return socket.channel
+        return None
+
     async def emit(self, device_id: str, event: str, payload: object) -> None:
-        """Queue the event without yielding. `AsyncServer.emit` would start a task per packet."""
-        packet = TextPacket(EVENT, [event, payload]).encode()
-        for socket in self._get_device_sockets(device_id):
+        sockets = self.get_device_sockets(device_id)
+        for socket in sockets:
             socket.transport.count_push()
-            engine_sid = self._server.manager.eio_sid_from_sid(socket.sid, "/")
-            await self._server.eio.send(engine_sid, packet)
+        # Socket.IO would take an empty list of recipients for a broadcast.
+        if sockets:
+            await self._server.emit(event, payload, to=[socket.sid for socket in sockets])
 
     def close_device_transports(self, device_id: str) -> None:
         """Make the device reconnect and pull."""
-        for socket in self._get_device_sockets(device_id):
+        for socket in self.get_device_sockets(device_id):
             socket.transport.close()
 
     def close_all_transports(self) -> None:
@@ -72,11 +94,8 @@ class SocketRegistry:
 
     def handle_wipe_notification(self, device_id: str) -> None:
         """Unlike a closed transport, a Socket.IO disconnect tells the client not to reconnect."""
-        for socket in self._get_device_sockets(device_id):
+        for socket in self.get_device_sockets(device_id):
             self._keep_task(asyncio.create_task(self._server.disconnect(socket.sid)))
-
-    def _get_device_sockets(self, device_id: str) -> tuple[DeviceSocket, ...]:
-        return tuple(self._sockets_by_device.get(device_id, ()))
 
     def _keep_task(self, task: asyncio.Task[None]) -> None:
         self._background_tasks.add(task)

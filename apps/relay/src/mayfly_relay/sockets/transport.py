@@ -1,91 +1,102 @@
 """Flow control for one WebSocket, applied between the ASGI server and Socket.IO."""
 
 import asyncio
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
 
 from starlette.types import Message, Receive, Send
 
+from mayfly_relay.sockets.packets import screen_message
+
 MAX_EVENTS_IN_FLIGHT = 32
+# Further events are read and wait for their turn. The client's answers to the relay's calls arrive
+# behind them, and the events in flight may depend on those answers.
+MAX_PENDING_BYTES = 1024 * 1024
+EVENT_OVERHEAD_BYTES = 2048
 MAX_BLOCKED_PUSHES = 100
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 DISCONNECT_MESSAGE = {"type": "websocket.disconnect", "code": 1001}
 
 
+class TransportClosedError(Exception):
+    """The transport closed while an event waited, so nobody would receive the acknowledgment."""
+
+
 class Transport:
-    """Stops reading while too many events are in flight or the client is not reading.
+    """Stops reading while too many events are pending or the client is not reading.
 
     Socket.IO starts a task per event and queues output without bound. Pausing the input bounds
     both, and TCP passes the backpressure on to the client.
     """
 
-    def __init__(self, receive: Receive, send: Send) -> None:
+    def __init__(self, receive: Receive, send: Send, disconnect: Callable[[], None]) -> None:
+        self.is_closed = False
         self._receive = receive
         self._send = send
-        self._is_closed = False
-        self._event_count = 0
+        self._disconnect = disconnect
+        self._device_count = 0
+        self._event_slots = asyncio.Semaphore(MAX_EVENTS_IN_FLIGHT)
+        self._pending_bytes = 0
+        # Other tasks see a write in progress only if it is waiting for the client to read.
+        self._is_write_blocked = False
         self._blocked_push_count = 0
         self._state_changed = asyncio.Event()
-        # The tasks inside `receive` and `send`, which `close` interrupts.
-        self._receiving_task: asyncio.Task[object] | None = None
-        self._sending_task: asyncio.Task[object] | None = None
         self._authentication_timer = asyncio.get_running_loop().call_later(
             AUTHENTICATION_TIMEOUT_SECONDS, self.close
         )
 
-    @property
-    def _is_write_blocked(self) -> bool:
-        """Other tasks see a write in progress only if it is waiting for the client to read."""
-        return self._sending_task is not None
-
     async def receive(self) -> Message:
-        if self._is_closed:
-            return DISCONNECT_MESSAGE
-        self._receiving_task = asyncio.current_task()
-        try:
-            while self._event_count >= MAX_EVENTS_IN_FLIGHT or self._is_write_blocked:
+        """Skip malformed messages. Before authentication, the first one closes the transport."""
+        while not self.is_closed:
+            if self._pending_bytes >= MAX_PENDING_BYTES or self._is_write_blocked:
                 await self._wait_for_state_change()
-            return await self._receive()
-        except asyncio.CancelledError:
-            if self._is_interrupted_by_close(self._receiving_task):
-                return DISCONNECT_MESSAGE
-            raise
-        finally:
-            self._receiving_task = None
+                continue
+            message = await self._receive()
+            if message["type"] != "websocket.receive":
+                return message
+            if text := screen_message(message.get("text") or ""):
+                return {"type": "websocket.receive", "text": text}
+            if self._device_count == 0:
+                self.close()
+        return DISCONNECT_MESSAGE
 
     async def send(self, message: Message) -> None:
-        if self._is_closed:
-            async with asyncio.timeout(0):
-                return await self._send(message)
-        self._sending_task = asyncio.current_task()
+        self._is_write_blocked = True
         try:
-            return await self._send(message)
-        except asyncio.CancelledError:
-            if self._is_interrupted_by_close(self._sending_task):
-                raise ConnectionAbortedError from None
-            raise
+            await self._send(message)
         finally:
-            self._sending_task = None
+            self._is_write_blocked = False
             self._blocked_push_count = 0
             self._state_changed.set()
 
     def close(self) -> None:
-        """Stop reading, write what can be written without waiting, and close the WebSocket."""
-        if self._is_closed:
-            return
-        self._is_closed = True
+        """Stop reading. Socket.IO then writes what it has queued and closes the WebSocket."""
+        if not self.is_closed:
+            self.is_closed = True
+            self._authentication_timer.cancel()
+            self._state_changed.set()
+            self._disconnect()
+
+    def add_device(self) -> None:
+        self._device_count += 1
         self._authentication_timer.cancel()
-        for task in (self._receiving_task, self._sending_task):
-            if task is not None:
-                task.cancel()
 
-    def mark_authenticated(self) -> None:
-        self._authentication_timer.cancel()
+    def remove_device(self) -> None:
+        self._device_count -= 1
+        if self._device_count == 0:
+            self.close()
 
-    def begin_event(self) -> None:
-        self._event_count += 1
-
-    def end_event(self) -> None:
-        self._event_count -= 1
-        self._state_changed.set()
+    @asynccontextmanager
+    async def admit_event(self, payload_bytes: int = 0) -> AsyncIterator[None]:
+        """Count the event as pending, and wait for its turn. Events are admitted in order."""
+        self._pending_bytes += EVENT_OVERHEAD_BYTES + payload_bytes
+        try:
+            async with self._event_slots:
+                self._check_open()
+                yield
+        finally:
+            self._pending_bytes -= EVENT_OVERHEAD_BYTES + payload_bytes
+            self._state_changed.set()
 
     def count_push(self) -> None:
         """Close the transport if pushes pile up. The client pulls them after reconnecting."""
@@ -95,12 +106,13 @@ class Transport:
                 self.close()
 
     async def wait_until_writable(self) -> None:
-        while self._is_write_blocked:
+        while self._is_write_blocked and not self.is_closed:
             await self._wait_for_state_change()
+        self._check_open()
 
-    def _is_interrupted_by_close(self, task: asyncio.Task[object] | None) -> bool:
-        """Withdraw the cancellation that `close` requested, and say whether it was the only one."""
-        return self._is_closed and task is not None and task.uncancel() == 0
+    def _check_open(self) -> None:
+        if self.is_closed:
+            raise TransportClosedError
 
     async def _wait_for_state_change(self) -> None:
         self._state_changed.clear()
