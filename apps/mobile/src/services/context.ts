@@ -17,6 +17,8 @@ export type ServiceEvents = {
   messagesChanged: { contactId: string; ids: string[] };
   /** The user's voice message or attachment has been committed for sending. */
   mediaQueued: { contactId: string };
+  /** This device has created a code or claimed one. */
+  pairingStarted: undefined;
   /** A peer has claimed one of this device's codes. */
   paired: { contactId: string; code: string };
   connectionChanged: ConnectionStatus;

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../src/model/timer';
+import { DAY_MS, MINUTE_MS } from '../../src/model/timer';
 import { createConversation, createTestEnvironment } from '../createTestEnvironment';
 import { listStatuses, setAppState } from './helpers';
 
@@ -30,6 +30,35 @@ describe('push registration', () => {
     await environment.pairDevices(device, await environment.createDevice());
 
     expect(environment.relay.state.pushTokens.has(device.deviceId)).toBe(false);
+  });
+});
+
+describe('a push token that has expired on the relay', () => {
+  async function createIdleDevice() {
+    const environment = createTestEnvironment();
+    const device = await environment.createDevice();
+    await environment.advance(7 * DAY_MS);
+    const peer = await environment.createDevice();
+    const getRelayToken = () => environment.relay.state.pushTokens.get(device.deviceId);
+    expect(getRelayToken()).toBeUndefined();
+    return { environment, device, peer, getRelayToken };
+  }
+
+  it('is registered again when the device creates a code', async () => {
+    const { environment, device, getRelayToken } = await createIdleDevice();
+
+    await device.services.pairing.createCode(null);
+    await environment.settle();
+
+    expect(getRelayToken()).toBe(device.platform.push.token);
+  });
+
+  it('is registered again when the device claims a code', async () => {
+    const { environment, device, peer, getRelayToken } = await createIdleDevice();
+
+    await environment.pairDevices(peer, device);
+
+    expect(getRelayToken()).toBe(device.platform.push.token);
   });
 });
 

@@ -53,11 +53,11 @@ function toPairingError(error: unknown): unknown {
 }
 
 export function createPairingService(
-  context: Pick<ServiceContext, 'database' | 'http'>,
+  context: Pick<ServiceContext, 'database' | 'events' | 'http'>,
   identity: Identity,
   { connection, inbox, claimCollector, unpairQueue, synchronizer }: PairingDependencies,
 ): PairingService {
-  const { database, http } = context;
+  const { database, events, http } = context;
 
   async function pullEnvelopes(): Promise<void> {
     if (await connection.ensureConnected()) await inbox.pull();
@@ -68,7 +68,9 @@ export function createPairingService(
       // Until its unpair is sent, the relay refuses a removed contact as already paired.
       const hasUnpairs = await database.read(hasPendingUnpairs);
       if (hasUnpairs && !(await synchronizer.flush())) throw new RelayError('network');
-      return await unpairQueue.pauseDuring(step);
+      const result = await unpairQueue.pauseDuring(step);
+      events.emit('pairingStarted');
+      return result;
     } catch (error) {
       throw toPairingError(error);
     }

@@ -7,7 +7,10 @@ import type { ServiceContext } from '../context';
 
 const TOKEN_BYTES = 32;
 
-/** If a push service is connected, gives it and the relay one random token, once per process. */
+/**
+ * If a push service is connected, gives it and the relay one random token: once per process, and
+ * again for each new pairing, because the relay deletes a token that has been unused for 7 days.
+ */
 export function startPushRegistration(
   context: Pick<ServiceContext, 'database' | 'events' | 'http' | 'platform' | 'scope' | 'socket'>,
 ): void {
@@ -31,4 +34,8 @@ export function startPushRegistration(
   });
 
   events.on('synchronized', registrationTask.request);
+  events.on('pairingStarted', () => {
+    isRegistered = false;
+    registrationTask.request();
+  });
 }
