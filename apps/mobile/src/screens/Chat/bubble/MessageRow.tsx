@@ -53,7 +53,7 @@ const FAILURE_HEIGHT = 28;
 const FAILURE_HIT_SLOP = (sizes.touchTarget - FAILURE_HEIGHT) / 2;
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   incoming: { alignItems: 'flex-start' },
   outgoing: { alignItems: 'flex-end' },
   failure: {

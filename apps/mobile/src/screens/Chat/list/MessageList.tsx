@@ -15,7 +15,7 @@ import { useScrollPosition, type List } from './useScrollPosition';
 
 const ANCHOR_AT_BOTTOM = { startRenderingFromBottom: true };
 
-function renderItem({ item, extraData: unreadCount }: ListRenderItemInfo<ListItem>) {
+function renderItem({ item, index, extraData: unreadCount }: ListRenderItemInfo<ListItem>) {
   switch (item.type) {
     case 'encryptionLabel':
       return <EncryptionLabel />;
@@ -23,13 +23,13 @@ function renderItem({ item, extraData: unreadCount }: ListRenderItemInfo<ListIte
       return <DateLabel dayStart={item.dayStart} />;
     case 'notice':
       return (
-        <RemovableRow isRemoved={item.isRemoved}>
+        <RemovableRow index={index} isRemoved={item.isRemoved}>
           <NoticeLabel notice={item.notice} count={item.count} />
         </RemovableRow>
       );
     case 'message':
       return (
-        <RemovableRow isRemoved={item.isRemoved}>
+        <RemovableRow index={index} isRemoved={item.isRemoved}>
           {item.divider === 'new' && <DividerLabel text="New messages" />}
           {item.divider === 'unread' && unreadCount > 0 && (
             <DividerLabel text={`${unreadCount} unread`} />

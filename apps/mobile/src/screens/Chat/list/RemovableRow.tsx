@@ -1,4 +1,5 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
+import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -12,14 +13,25 @@ import { REMOVAL_ANIMATION_MS } from '../../../store/conversation/messageListSto
 const REMOVED_SCALE = 0.92;
 const TIMING = { duration: REMOVAL_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
 
+interface RemovableRowProps {
+  index: number;
+  isRemoved: boolean;
+  children: ReactNode;
+}
+
 /** Fades, shrinks and collapses once `isRemoved`. Under reduced motion it does so at once. */
-export function RemovableRow(props: { isRemoved: boolean; children: ReactNode }): ReactNode {
-  const { isRemoved, children } = props;
+export function RemovableRow(props: RemovableRowProps): ReactNode {
+  const { index, isRemoved, children } = props;
+  const list = useFlashListContext();
   const height = useSharedValue(0);
   const progress = useSharedValue(0);
 
+  // A row that collapses above the screen would shift the visible ones in every frame.
+  const isAboveScreen = useEffectEvent(() => index < (list?.getRef()?.getFirstVisibleIndex() ?? 0));
   // The list recycles rows, so the progress also returns to 0.
-  useLayoutEffect(() => progress.set(isRemoved ? withTiming(1, TIMING) : 0), [isRemoved, progress]);
+  useLayoutEffect(() => {
+    progress.set(isRemoved && !isAboveScreen() ? withTiming(1, TIMING) : 0);
+  }, [isRemoved, progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.8, 1], [1, 0, 0]),

@@ -43,7 +43,8 @@ export function useScrollPosition(
     scrollRef.current.offset = offset;
     if (updatePosition(list, offset)) return list.scrollToOffset({ offset });
     pendingRequestCountRef.current += 1;
-    await list.scrollToIndex({ index });
+    // The list holds its first visible row in position, and rounding must not make that the row above.
+    await list.scrollToIndex({ index, viewOffset: 1 });
     pendingRequestCountRef.current -= 1;
   }
 
