@@ -18,8 +18,8 @@ import { Icon } from '../../../components/Icon';
 import { usePlatform } from '../../../store/hooks';
 import { durationsMs } from '../../../theme';
 
-const LONG_PRESS_MS = 400;
-const SWIPE_START_DISTANCE = 16;
+export const LONG_PRESS_MS = 400;
+export const SWIPE_START_DISTANCE = 16;
 const SWIPE_TRIGGER_DISTANCE = 48;
 const SWIPE_MAX_DISTANCE = 72;
 const SCROLL_DISTANCE = 12;

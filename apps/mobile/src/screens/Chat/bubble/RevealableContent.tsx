@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Pressable, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useRunAction } from '../../../components/useRunAction';
 import type { Message } from '../../../model/message';
@@ -11,6 +11,7 @@ import { REVEAL_FAILURE } from '../failureMessages';
 import { getAuthorName } from '../messageLabels';
 import { BUBBLE_PADDING } from './bubbleColors';
 import { MaskedText } from './MaskedText';
+import { LONG_PRESS_MS, SWIPE_START_DISTANCE } from './MessageGestures';
 import type { MessageAccessibilityProps } from './useMessageCommands';
 
 interface RevealableContentProps {
@@ -36,6 +37,13 @@ export function RevealableContent(props: RevealableContentProps): ReactNode {
   const contentStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const squaresStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
 
+  // A swipe to reply or a long press also ends with a release on the bubble, and must not reveal.
+  const pressStartXRef = useRef(Infinity);
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    const isSwipe = nativeEvent.pageX - pressStartXRef.current > SWIPE_START_DISTANCE;
+    if (!isSwipe) runAction(reveal(message.id), REVEAL_FAILURE);
+  }
+
   const squares = <MaskedText byteCount={message.bodyByteCount} />;
   if (!wasMasked) return children;
   if (!isMasked) {
@@ -54,7 +62,10 @@ export function RevealableContent(props: RevealableContentProps): ReactNode {
       aria-label={`Unread message from ${getAuthorName('in', contactName)}`}
       accessibilityHint="Shows it for 30 seconds"
       style={({ pressed }) => [styles.squares, pressed && styles.pressed]}
-      onPress={() => runAction(reveal(message.id), REVEAL_FAILURE)}
+      delayLongPress={LONG_PRESS_MS}
+      onLongPress={() => undefined}
+      onPressIn={({ nativeEvent }) => (pressStartXRef.current = nativeEvent.pageX)}
+      onPress={handlePress}
       {...accessibilityProps}
     >
       {squares}
