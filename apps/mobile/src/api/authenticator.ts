@@ -22,7 +22,7 @@ export class Authenticator {
     private readonly requester: HttpRequester,
     private readonly clock: Clock,
     private readonly signer: NonceSigner,
-    private readonly onServerTime: (serverTime: number) => void,
+    private readonly onServerTime: (serverTime: number) => void | Promise<void>,
   ) {}
 
   async getCredentials(): Promise<SocketAuth> {
@@ -45,7 +45,7 @@ export class Authenticator {
       return this.fetchCredentials(signal);
     }
     const { nonce, expiresAt, serverTime } = parseResponse(nonceResponse, body);
-    this.onServerTime(serverTime);
+    await this.onServerTime(serverTime);
 
     const credentials = { ...this.signer.signNonce(nonce), nonce };
     const lifetimeMs = expiresAt - serverTime - EXPIRY_MARGIN_MS;

@@ -9,8 +9,8 @@ import type { DeviceSignature, WipeRequest } from './types';
 export interface RelayClientOptions {
   platform: RelayPlatform;
   signer: NonceSigner;
-  /** Called for each new nonce, and so before each connection. */
-  onServerTime: (serverTime: number) => void;
+  /** Called for each new nonce, and so before each connection, which waits for it. */
+  onServerTime: (serverTime: number) => void | Promise<void>;
   /** Defaults to the network, at `platform.relayUrl`. */
   transport?: RelayTransport;
 }

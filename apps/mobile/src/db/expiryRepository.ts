@@ -18,13 +18,22 @@ export function listExpiredContactIds(reader: Reader): Promise<string[]> {
   return reader.selectValues('SELECT id FROM contacts WHERE pairing_expires_at <= :now');
 }
 
-/** The earliest deadline of any message or pairing. It can be in the past. */
-export function findNextDeadline(reader: Reader): Promise<number | null> {
+/** A backward correction can bring back a pairing that had seemed to have expired. */
+export async function recordPairingDeadlineChanges(transaction: Transaction): Promise<void> {
+  const contactIds = await transaction.selectValues<string>(
+    'SELECT id FROM contacts WHERE pairing_expires_at IS NOT NULL',
+  );
+  contactIds.forEach((id) => transaction.changes.recordContact('contactSaved', id));
+}
+
+/** The earliest deadline of any message, or of a pairing after `pairingsAfter`. It can be past. */
+export function findNextDeadline(reader: Reader, pairingsAfter = -1): Promise<number | null> {
   return reader.selectValue(
     `SELECT MIN(deadline) FROM (
        SELECT MIN(expires_at) AS deadline FROM messages
        UNION ALL
-       SELECT MIN(pairing_expires_at) FROM contacts WHERE pairing_expires_at IS NOT NULL)`,
+       SELECT MIN(pairing_expires_at) FROM contacts WHERE pairing_expires_at > :pairingsAfter)`,
+    { pairingsAfter },
   );
 }
 

@@ -83,6 +83,19 @@ export function listControlEntries(
   );
 }
 
+/** The user's messages and notices after `sentAfter` that no envelope has dated, in order. */
+export function listUnsealedMessageKeys(reader: Reader, sentAfter: number): Promise<MessageKey[]> {
+  return reader.selectRows(
+    `SELECT contact_id AS contactId, id FROM messages m
+     WHERE direction = 'out' AND sent_at > :sentAfter
+       AND (status IN ('pending', 'failed') OR kind = 'notice')
+       AND NOT EXISTS (SELECT 1 FROM outbox WHERE contact_id = m.contact_id AND message_id = m.id
+         AND kind = 'message' AND state = 'sealed')
+     ORDER BY sent_at, sender_seq, id`,
+    { sentAfter },
+  );
+}
+
 export function findOutboxEntry(reader: Reader, position: number): Promise<OutboxEntry | null> {
   return reader.selectRow(`SELECT ${ENTRY_COLUMNS} FROM outbox WHERE position = :position`, {
     position,

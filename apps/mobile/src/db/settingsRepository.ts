@@ -5,6 +5,8 @@ export interface ClockState {
   time: number;
   /** Corrected time minus wall-clock time. */
   offsetMs: number;
+  /** Present if the wall clock has jumped since the last correction: the time before the first jump. */
+  verifiedUntil?: number;
 }
 
 interface Settings {

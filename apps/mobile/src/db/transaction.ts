@@ -6,8 +6,8 @@ import { bindNamedParameters, type SqlParameters } from './namedParameters';
 export class Reader {
   constructor(
     private readonly handle: DatabaseHandle,
-    /** The corrected time at which this read or transaction began. */
-    readonly now: number,
+    /** The corrected time at which this read or transaction began. Only a correction changes it. */
+    public now: number,
   ) {}
 
   async selectRows<Row>(sql: string, parameters: SqlParameters = {}): Promise<Row[]> {

@@ -27,6 +27,7 @@ import { createPairingService } from './pairing/pairingService';
 import { UnpairQueue } from './pairing/unpairQueue';
 import { createSubscriptionService } from './subscription/subscriptionService';
 import { Synchronizer } from './sync/synchronizer';
+import { correctClock } from './time/correctClock';
 import { CorrectedClock } from './time/correctedClock';
 import { Sweeper } from './time/sweeper';
 
@@ -75,8 +76,8 @@ async function createContext(
     platform,
     transport,
     signer: { deviceId: identity.deviceId, signNonce: (nonce) => signAuthNonce(identity, nonce) },
-    onServerTime: (serverTime) => {
-      if (!scope.isStopped) events.emit('clockCorrected', { deltaMs: clock.correct(serverTime) });
+    onServerTime: async (serverTime) => {
+      if (!scope.isStopped) await correctClock({ clock, database, events, platform }, serverTime);
     },
   });
   const { deviceId } = identity;
@@ -110,7 +111,7 @@ async function connectServices(
   const outbox = new Outbox(context, connection);
   const inbox = new Inbox(context, connection, claimCollector);
   const notifications = new Notifications(context, inbox, delivery);
-  const sweeper = new Sweeper(context);
+  const sweeper = new Sweeper(context, connection);
   const unpairQueue = new UnpairQueue(context, claimCollector);
   const synchronizer = new Synchronizer(context, {
     connection,

@@ -151,3 +151,130 @@ describe('wrong clocks', () => {
     expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
   });
 });
+
+describe('a clock that is 4 minutes fast while offline', () => {
+  async function writeOnFastClock() {
+    const conversation = await createConversation('5m');
+    const { environment, sender, recipientId } = conversation;
+    await environment.setOnline(sender, false);
+    await changeSystemTime(environment, sender, 4 * MINUTE_MS);
+    await environment.sendText(sender, recipientId, 'question');
+    const writtenAt = environment.clock.getTime();
+    return {
+      ...conversation,
+      expected: { sentAt: writtenAt, expiresAt: writtenAt + 5 * MINUTE_MS },
+    };
+  }
+
+  it.each([0, 4.5])(
+    'restamps a message that waited %d minutes, on both devices',
+    async (minutes) => {
+      const { environment, sender, recipient, senderId, recipientId, expected } =
+        await writeOnFastClock();
+      await environment.advance(minutes * MINUTE_MS);
+
+      await environment.setOnline(sender, true);
+
+      expect(await sender.listMessages(recipientId)).toMatchObject([expected]);
+      expect(await recipient.listMessages(senderId)).toMatchObject([expected]);
+    },
+  );
+
+  it('restamps it after a restart', async () => {
+    const { environment, sender, recipientId, expected } = await writeOnFastClock();
+    await environment.advance(4.5 * MINUTE_MS);
+    await sender.restart();
+
+    await environment.setOnline(sender, true);
+
+    expect(await sender.listMessages(recipientId)).toMatchObject([expected]);
+  });
+
+  it('keeps the times of a message that was written before the clock changed', async () => {
+    const { environment, sender, recipientId } = await createConversation('1h');
+    await environment.setOnline(sender, false);
+    const { sentAt, expiresAt } = await environment.sendText(sender, recipientId, 'hello');
+    await changeSystemTime(environment, sender, 4 * MINUTE_MS);
+
+    await environment.setOnline(sender, true);
+
+    expect(await sender.listMessages(recipientId)).toMatchObject([{ sentAt, expiresAt }]);
+  });
+});
+
+describe('a 1-day pairing on a phone whose date moves 2 days ahead', () => {
+  async function moveDateInBackground() {
+    const conversation = await createConversation();
+    const { environment, sender, recipientId } = conversation;
+    await sender.services.contacts.setPairingLifetime(recipientId, '1d');
+    await setAppState(environment, sender, 'background');
+    sender.platform.clock.shiftWallClock(2 * DAY_MS);
+    const isStored = () => sender.platform.databaseFile.includes(recipientId);
+    return { ...conversation, isStored };
+  }
+
+  it('survives the return to the foreground', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await moveDateInBackground();
+    await environment.advance(MINUTE_MS);
+
+    await setAppState(environment, sender, 'active');
+    await environment.sendText(sender, recipientId, 'hello');
+
+    expect(await recipient.listBodies(senderId)).toContain('hello');
+  });
+
+  it('survives two starts without an answer from the relay', async () => {
+    const { environment, sender, recipientId } = await moveDateInBackground();
+    await sender.restart();
+    await environment.settle();
+    await sender.restart();
+    await environment.settle();
+
+    await setAppState(environment, sender, 'active');
+
+    expect(await sender.getContact(recipientId)).toBeDefined();
+  });
+
+  it('is hidden until the relay answers, and then announced', async () => {
+    const { environment, sender, recipientId } = await moveDateInBackground();
+    environment.relay.setReachable(false);
+    await setAppState(environment, sender, 'active');
+    expect(await sender.getContact(recipientId)).toBeUndefined();
+    const listener = jest.fn();
+    sender.services.events.on('contactsChanged', listener);
+
+    environment.relay.setReachable(true);
+    await environment.advance(SECOND_MS);
+
+    expect(await sender.getContact(recipientId)).toBeDefined();
+    expect(listener).toHaveBeenCalledWith({ contactIds: [recipientId] });
+  });
+
+  it('is deleted once the relay confirms the date', async () => {
+    const { environment, sender, isStored } = await moveDateInBackground();
+    environment.clock.advance(2 * DAY_MS);
+
+    await setAppState(environment, sender, 'active');
+
+    expect(isStored()).toBe(false);
+  });
+
+  it.each([
+    ['without a network', ({ sender }) => sender.platform.network.setConnected(false)],
+    [
+      'when the relay stays unreachable',
+      ({ environment }) => environment.relay.setReachable(false),
+    ],
+  ])('ends %s', async (_situation, goOffline) => {
+    const conversation = await moveDateInBackground();
+    const { environment, sender, recipientId } = conversation;
+    goOffline(conversation);
+    await setAppState(environment, sender, 'active');
+    await environment.advance(MINUTE_MS);
+
+    environment.relay.setReachable(true);
+    await environment.setOnline(sender, true);
+
+    expect(await sender.getContact(recipientId)).toBeUndefined();
+  });
+});

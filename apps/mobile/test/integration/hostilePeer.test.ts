@@ -162,6 +162,36 @@ describe('a hostile peer', () => {
     expect(await device.listBodies(peerId)).toEqual([]);
   });
 
+  it('cannot lengthen its message or a reply with a future sentAt', async () => {
+    const { environment, device, peerId, sendPayload } = await createHostilePeer();
+    const now = environment.clock.getTime();
+    await device.services.contacts.setTimer(peerId, '5m');
+    await sendPayload(createText({ timer: '5m' }), now + 4 * MINUTE_MS);
+
+    await environment.sendText(device, peerId, 'reply');
+
+    const expiresAt = now + 5 * MINUTE_MS;
+    expect(await device.listMessages(peerId)).toMatchObject([
+      { body: 'hello', expiresAt },
+      { body: 'reply', expiresAt },
+    ]);
+  });
+
+  it.each([
+    [MINUTE_MS, MINUTE_MS],
+    [DAY_MS, HOUR_MS],
+  ])(
+    'gives a 1-hour message with a deadline in %i ms a life of %i ms',
+    async (delayMs, expectedMs) => {
+      const { environment, device, peerId, sendPayload } = await createHostilePeer();
+      const now = environment.clock.getTime();
+
+      await sendPayload(createText({ expiresAt: now + delayMs }));
+
+      expect(await device.listMessages(peerId)).toMatchObject([{ expiresAt: now + expectedMs }]);
+    },
+  );
+
   it('cannot extend the pairing', async () => {
     const { environment, device, peerId, sendControl } = await createHostilePeer();
     const now = environment.clock.getTime();

@@ -1,9 +1,12 @@
 import type { ConnectionStatus } from '../../model/connection';
-import { SECOND_MS } from '../../model/timer';
+import { MINUTE_MS, SECOND_MS } from '../../model/timer';
 import type { ServiceContext } from '../context';
 
 /** How long a first attempt can take before the status becomes `offline`. */
 const CONNECTING_GRACE_MS = 3 * SECOND_MS;
+
+/** How long attempts must keep failing before a device with a network counts as offline. */
+const UNREACHABLE_TIMEOUT_MS = MINUTE_MS;
 
 type ConnectionContext = Pick<ServiceContext, 'clock' | 'events' | 'platform' | 'scope' | 'socket'>;
 
@@ -12,6 +15,8 @@ export class ConnectionManager {
   private status: ConnectionStatus = 'connecting';
   private isEnabled = false;
   private holdCount = 0;
+  /** The monotonic time of the first of the current consecutive failed attempts. */
+  private failingSince = Infinity;
   private cancelGraceTimer?: () => void;
   private attemptListeners: ((isConnected: boolean) => void)[] = [];
 
@@ -30,6 +35,13 @@ export class ConnectionManager {
   /** False without a network and while the socket is closed on purpose. */
   canConnect(): boolean {
     return this.isEnabled && this.context.platform.network.isConnected();
+  }
+
+  /** True if the relay is not about to be reached, unlike the status, which reacts within seconds. */
+  isOffline(): boolean {
+    const { clock, network } = this.context.platform;
+    const failureDurationMs = clock.getMonotonicTime() - this.failingSince;
+    return !network.isConnected() || failureDurationMs >= UNREACHABLE_TIMEOUT_MS;
   }
 
   /** Opens or closes the socket to match the app state. */
@@ -103,6 +115,7 @@ export class ConnectionManager {
 
   private disconnect(): void {
     this.isEnabled = false;
+    this.failingSince = Infinity;
     this.context.socket.disconnect();
     // The next foreground starts from this status, so the offline banner does not flash.
     this.setStatus('connecting');
@@ -110,6 +123,11 @@ export class ConnectionManager {
   }
 
   private finishAttempt(isConnected: boolean): void {
+    const { clock, network } = this.context.platform;
+    const isRelayFailing = !isConnected && network.isConnected();
+    this.failingSince = isRelayFailing
+      ? Math.min(this.failingSince, clock.getMonotonicTime())
+      : Infinity;
     this.setStatus(isConnected ? 'online' : 'offline');
     this.notifyAttemptListeners(isConnected);
   }

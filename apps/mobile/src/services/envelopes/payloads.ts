@@ -70,6 +70,8 @@ const messageHeader = z.object({
   id: uuid,
   senderSeq: naturalNumber,
   timer: z.enum(TIMERS).catch('afterRead'),
+  /** The sender's deadline. It can only shorten the timer. */
+  expiresAt: naturalNumber.nullable().catch(null),
   replyToId: uuid.nullable().catch(null),
 });
 
@@ -132,8 +134,8 @@ export function deserializeControl(json: string): Control {
 }
 
 export function encodeMessage(message: Message, file: (Media & MediaSecrets) | null): Uint8Array {
-  const { id, kind, senderSeq, timer, replyToId, body } = message;
-  const header = { type: 'message', id, kind, senderSeq, timer, replyToId, body };
+  const { id, kind, senderSeq, timer, expiresAt, replyToId, body } = message;
+  const header = { type: 'message', id, kind, senderSeq, timer, expiresAt, replyToId, body };
   return encodeUtf8(JSON.stringify(file ? { ...header, media: describeFile(file) } : header));
 }
 

@@ -20,7 +20,8 @@ export async function storeIncomingMessage(
   const key = { contactId, id };
   const earlyReaction = await deleteEarlyReaction(transaction, key);
   const sentAt = clampSentAt(envelopeSentAt, transaction.now);
-  const expiresAt = computeExpiresAt(timer, sentAt);
+  const timerDeadline = computeExpiresAt(timer, Math.min(sentAt, transaction.now));
+  const expiresAt = Math.min(timerDeadline, payload.expiresAt ?? Infinity);
   if (await hasTombstone(transaction, key)) return false;
   if (expiresAt <= transaction.now) {
     if (!(await findMessage(transaction, key))) {

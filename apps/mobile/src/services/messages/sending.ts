@@ -88,7 +88,9 @@ export function createMessageSending(
       timer,
       // The timer of a media message starts when its upload completes.
       expiresAt:
-        content.kind === 'text' ? computeExpiresAt(timer, sentAt) : sentAt + MAX_LIFETIME_MS,
+        content.kind === 'text'
+          ? computeExpiresAt(timer, transaction.now)
+          : transaction.now + MAX_LIFETIME_MS,
     };
     await insertMessage(transaction, message);
     await recordActivity(transaction, contactId, transaction.now);

@@ -7,7 +7,10 @@ import { computeExpiresAt } from '../../model/expiry';
 import type { Message, MessageKey, Reaction } from '../../model/message';
 import { MAX_RECEIPT_IDS, serializeControl, type Control } from '../envelopes/payloads';
 
-/** Later than every message of the conversation, so that a reply follows its question. */
+/**
+ * Later than every message of the conversation, so that a reply follows its question. It can lie in
+ * the future, so timers count from the current time instead.
+ */
 export async function allocateSentAt(reader: Reader, contactId: string): Promise<number> {
   const latestSentAt = (await findLatestSentAt(reader, contactId)) ?? 0;
   return Math.max(reader.now, latestSentAt + 1);
@@ -20,7 +23,7 @@ export function enqueueMessage(transaction: Transaction, key: MessageKey): Promi
 /** Gives the message a new `sentAt`, deadline and envelope. */
 export async function requeueMessage(transaction: Transaction, message: Message): Promise<void> {
   const sentAt = await allocateSentAt(transaction, message.contactId);
-  const expiresAt = computeExpiresAt(message.timer, sentAt);
+  const expiresAt = computeExpiresAt(message.timer, transaction.now);
   await setMessageTimes(transaction, message, { sentAt, expiresAt });
   await repeatMessage(transaction, message);
 }

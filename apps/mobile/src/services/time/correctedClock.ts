@@ -21,7 +21,7 @@ export class CorrectedClock implements PersistentClock {
   /** Corrected time minus monotonic time. */
   private monotonicOffsetMs: number;
   private isForeground = false;
-  private hasJumped = false;
+  private verifiedUntil?: number;
 
   constructor(private readonly clock: Clock) {
     this.monotonicOffsetMs = clock.getTime() - clock.getMonotonicTime();
@@ -49,26 +49,41 @@ export class CorrectedClock implements PersistentClock {
 
   /** False if the wall clock may have been changed since the last `correct`. */
   isVerified(): boolean {
-    return Math.abs(this.measureWallClockLead()) <= TOLERANCE_MS && !this.hasJumped;
+    return (
+      Math.abs(this.measureWallClockLead()) <= TOLERANCE_MS && this.verifiedUntil === undefined
+    );
   }
 
-  /** Returns the change in milliseconds, which is negative if the clock was fast. */
-  correct(serverTime: number): number {
+  /** The earliest time that this clock can have shown while it was `leadMs` fast. */
+  getEarliestFastTime(leadMs: number): number {
+    return (this.verifiedUntil ?? Infinity) + leadMs - TOLERANCE_MS;
+  }
+
+  /** The change that `correct` would make, in milliseconds. It is negative if the clock is fast. */
+  measureCorrection(serverTime: number): number {
     const errorMs = serverTime - this.getTime();
-    const deltaMs = errorMs < 0 && errorMs >= -TOLERANCE_MS ? 0 : errorMs;
+    return errorMs < 0 && errorMs >= -TOLERANCE_MS ? 0 : errorMs;
+  }
+
+  /** Returns the change in milliseconds. */
+  correct(serverTime: number): number {
+    const deltaMs = this.measureCorrection(serverTime);
     this.monotonicOffsetMs += deltaMs;
     this.wallOffsetMs -= this.measureWallClockLead();
-    this.hasJumped = false;
+    this.verifiedUntil = undefined;
     return deltaMs;
   }
 
   getState(): ClockState {
+    const time = this.getTime();
     // Storing a wall clock that was set back as it is would stop time until it had caught up.
     const lagMs = Math.max(0, -this.measureWallClockLead());
-    return { time: this.getTime(), offsetMs: Math.floor(this.wallOffsetMs + lagMs) };
+    const offsetMs = Math.floor(this.wallOffsetMs + lagMs);
+    return { time, offsetMs, verifiedUntil: this.verifiedUntil };
   }
 
-  restoreState({ time, offsetMs }: ClockState): void {
+  restoreState({ time, offsetMs, verifiedUntil }: ClockState): void {
+    this.verifiedUntil = verifiedUntil;
     this.wallOffsetMs = offsetMs;
     this.monotonicOffsetMs = time - this.clock.getMonotonicTime();
     this.reconcileWallClock();
@@ -81,8 +96,10 @@ export class CorrectedClock implements PersistentClock {
 
   private reconcileWallClock(): void {
     const leadMs = this.measureWallClockLead();
+    if (Math.abs(leadMs) > TOLERANCE_MS) {
+      this.verifiedUntil ??= Math.floor(this.clock.getMonotonicTime() + this.monotonicOffsetMs);
+    }
     if (leadMs > 0) this.monotonicOffsetMs += leadMs;
     if (leadMs < -TOLERANCE_MS) this.wallOffsetMs -= leadMs;
-    if (Math.abs(leadMs) > TOLERANCE_MS) this.hasJumped = true;
   }
 }

@@ -12,18 +12,17 @@ import { loadSession, saveSession } from '../envelopes/sessionStore';
 
 const BATCH_SIZE = 200;
 
-/** Deletes one batch, and returns whether more may remain. */
-export async function deleteExpiredData(
+/** Deletes expired contacts, and the expired keys and records of the others. */
+export async function deleteExpiredPairingData(
   transaction: Transaction,
   deviceId: string,
-): Promise<boolean> {
+): Promise<void> {
   for (const contactId of await listExpiredContactIds(transaction)) {
     await removeContact(transaction, deviceId, contactId);
   }
   await deleteExpiredKeys(transaction);
   await deleteExpiredTombstones(transaction);
   await deleteExpiredEarlyReactions(transaction);
-  return (await deleteExpiredMessages(transaction)) === BATCH_SIZE;
 }
 
 async function deleteExpiredKeys(transaction: Transaction): Promise<void> {
@@ -34,7 +33,8 @@ async function deleteExpiredKeys(transaction: Transaction): Promise<void> {
   }
 }
 
-async function deleteExpiredMessages(transaction: Transaction): Promise<number> {
+/** Deletes one batch, and returns whether more may remain. */
+export async function deleteExpiredMessages(transaction: Transaction): Promise<boolean> {
   const messages = await listExpiredMessages(transaction, BATCH_SIZE);
   for (const [contactId, ids] of groupIdsByContact(messages)) {
     await deleteMessages(transaction, contactId, ids);
@@ -44,5 +44,5 @@ async function deleteExpiredMessages(transaction: Transaction): Promise<number> 
     const notice = message.status === 'delivered' ? 'expiredUnread' : 'deliveryUnconfirmed';
     await insertExpiryNotice(transaction, notice, message);
   }
-  return messages.length;
+  return messages.length === BATCH_SIZE;
 }

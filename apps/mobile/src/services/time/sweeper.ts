@@ -2,16 +2,15 @@ import {
   findNextDeadline,
   listExpiredContactIds,
   listExpiredMessages,
-  shiftFutureTimestamps,
 } from '../../db/expiryRepository';
 import { listReplyIds } from '../../db/messageQueries';
-import { NO_LIMIT } from '../../db/transaction';
+import { NO_LIMIT, type Transaction } from '../../db/transaction';
 import { groupIdsByContact } from '../../model/message';
 import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
+import type { ConnectionManager } from '../connection/connectionManager';
 import type { ServiceContext } from '../context';
-import { enqueueControl } from '../outbox/enqueue';
-import { deleteExpiredData } from './deleteExpiredData';
+import { deleteExpiredMessages, deleteExpiredPairingData } from './deleteExpiredData';
 
 const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
 const FAILED_SWEEP_INTERVAL_MS = SECOND_MS;
@@ -21,24 +20,31 @@ type SweeperContext = Pick<
   'clock' | 'database' | 'deviceId' | 'events' | 'platform' | 'scope'
 >;
 
-/** Deletes expired data at each deadline, every SWEEP_INTERVAL_MS and when the app state changes. */
+/**
+ * Deletes expired data at each deadline, every SWEEP_INTERVAL_MS and when the app state changes.
+ * While the clock is unverified and the relay may yet correct it, an expired pairing is only hidden.
+ */
 export class Sweeper {
   private readonly sweepTask: BackgroundTask;
   private readonly deadlineTask: BackgroundTask;
   private cancelDeadlineTimer?: () => void;
+  /** The time of the last sweep, if it left pairings hidden. */
+  private deferredAt?: number;
 
-  constructor(private readonly context: SweeperContext) {
+  constructor(
+    private readonly context: SweeperContext,
+    private readonly connection: Pick<ConnectionManager, 'isOffline' | 'verifyClock'>,
+  ) {
     this.sweepTask = new BackgroundTask(context.scope, () => this.deleteInBatches());
     this.deadlineTask = new BackgroundTask(context.scope, () => this.scheduleNextDeadline());
   }
 
   start(): void {
     const { database, events, platform, scope } = this.context;
-    events.on('clockCorrected', ({ deltaMs }) => {
-      this.applyClockCorrection(deltaMs).catch(scope.reportError);
-    });
+    events.on('clockCorrected', this.sweepTask.request);
     database.onCommit(['messageSaved', 'contactSaved'], this.deadlineTask.request);
     scope.addCleanup(platform.appState.onChange(this.sweepTask.request));
+    scope.addCleanup(platform.network.onChange(this.sweepTask.request));
     this.sweepTask.request();
   }
 
@@ -46,25 +52,13 @@ export class Sweeper {
     await this.sweepTask.run();
   }
 
-  /** Keeps a backward correction from extending the lifetimes that the fast clock had started. */
-  private async applyClockCorrection(deltaMs: number): Promise<void> {
-    if (deltaMs < 0) {
-      await this.context.database.write(async (transaction) => {
-        const pairings = await shiftFutureTimestamps(transaction, -deltaMs);
-        for (const { contactId, expiresAt } of pairings) {
-          await enqueueControl(transaction, contactId, { kind: 'connectionExpiry', expiresAt });
-        }
-      });
-    }
-    this.sweepTask.request();
-  }
-
   private async deleteInBatches(): Promise<void> {
-    const { database, deviceId, platform, scope } = this.context;
+    const { database, platform, scope } = this.context;
     try {
-      while (await database.write((transaction) => deleteExpiredData(transaction, deviceId))) {
+      while (await database.write((transaction) => this.deleteBatch(transaction))) {
         await yieldToUi(platform.appState);
       }
+      if (this.deferredAt !== undefined) await this.hideExpiredPairings();
       this.sweepTask.requestAfter(SWEEP_INTERVAL_MS);
       this.deadlineTask.request();
     } catch (error) {
@@ -72,6 +66,24 @@ export class Sweeper {
       await this.announceExpiredData();
       this.sweepTask.requestAfter(FAILED_SWEEP_INTERVAL_MS);
     }
+  }
+
+  /** Returns whether more may remain. */
+  private async deleteBatch(transaction: Transaction): Promise<boolean> {
+    const { clock, deviceId } = this.context;
+    const isTimeFinal = clock.isVerified() || this.connection.isOffline();
+    this.deferredAt = isTimeFinal ? undefined : transaction.now;
+    if (isTimeFinal) await deleteExpiredPairingData(transaction, deviceId);
+    return deleteExpiredMessages(transaction);
+  }
+
+  /** Listeners read the contacts again, and every query omits an expired one. */
+  private async hideExpiredPairings(): Promise<void> {
+    const { database, events } = this.context;
+    const contactIds = await database.read(listExpiredContactIds);
+    if (contactIds.length === 0) return;
+    events.emit('contactsChanged', { contactIds });
+    this.connection.verifyClock();
   }
 
   /** A full disk fails the sweep. Listeners then read again, and every query omits expired rows. */
@@ -89,7 +101,7 @@ export class Sweeper {
 
   private async scheduleNextDeadline(): Promise<void> {
     const { clock, database, scope } = this.context;
-    const deadline = await database.read(findNextDeadline);
+    const deadline = await database.read((reader) => findNextDeadline(reader, this.deferredAt));
     this.cancelDeadlineTimer?.();
     if (deadline === null) return;
 
