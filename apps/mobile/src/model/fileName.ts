@@ -1,3 +1,4 @@
+import { encodeUtf8 } from './encoding';
 import { normalizeSingleLine } from './text';
 
 /** In Unicode code points. */
@@ -14,4 +15,20 @@ export function normalizeFileName(input: string | null): string | null {
     characters.splice(MAX_FILE_NAME_LENGTH - RETAINED_SUFFIX_LENGTH - 1, excessLength + 1, '…');
   }
   return characters.join('') || null;
+}
+
+/** File systems allow 255 bytes. The rest is for the extension and another app's "(1)". */
+const MAX_BASE_NAME_BYTES = 200;
+
+const RESERVED_CHARACTERS = /[/\\:*?"<>|]/g;
+
+/** Turns a peer's file name without its extension into one visible path segment. */
+export function sanitizeBaseName(baseName: string): string {
+  const characters = Array.from(
+    normalizeSingleLine(baseName)
+      .replace(RESERVED_CHARACTERS, '_')
+      .replace(/^[. ]+/, ''),
+  );
+  while (encodeUtf8(characters.join('')).length > MAX_BASE_NAME_BYTES) characters.pop();
+  return characters.join('') || 'Document';
 }

@@ -46,24 +46,38 @@ describe('file sizes', () => {
 
 describe('file names', () => {
   it.each([
-    ['报告 #1 100%.pdf', '报告 #1 100%.pdf', 'pdf'],
-    ['../../a.db', '../../a.db', 'db'],
-    ['a.pdf/../../b', 'a.pdf/../../b', 'bin'],
-    ['invoice\u202Efdp.exe', 'invoicefdp.exe', 'exe'],
-    ['تقرير.DOCX', 'تقرير.DOCX', 'docx'],
-    [`${'a'.repeat(296)}.txt`, `${'a'.repeat(234)}…${'a'.repeat(16)}.txt`, 'txt'],
-    [null, null, 'bin'],
-  ])('shows %s as text and keeps it out of paths', async (fileName, expectedName, extension) => {
+    ['报告 #1 100%.pdf', '报告 #1 100%.pdf', '报告 #1 100%.pdf'],
+    ['../../a.db', '../../a.db', '_.._a.db'],
+    ['a.pdf/../../b', 'a.pdf/../../b', 'a.pdf_.._.._b.bin'],
+    ['..', '..', 'Document.bin'],
+    ['invoice\u202Efdp.exe', 'invoicefdp.exe', 'invoicefdp.exe'],
+    ['تقرير.DOCX', 'تقرير.DOCX', 'تقرير.docx'],
+    [
+      `${'a'.repeat(296)}.txt`,
+      `${'a'.repeat(234)}…${'a'.repeat(16)}.txt`,
+      `${'a'.repeat(200)}.txt`,
+    ],
+    [`${'报'.repeat(100)}.txt`, `${'报'.repeat(100)}.txt`, `${'报'.repeat(66)}.txt`],
+    [null, null, 'Document.bin'],
+  ])('shows %s as text and opens it under a safe name', async (fileName, shownName, safeName) => {
     const conversation = await createConversation();
     const { recipient } = conversation;
     const { incomingKey, mediaId } = await sendFile(conversation, { ...DOCUMENT, fileName });
-    await recipient.services.media.openMedia(incomingKey);
+    const { path } = await recipient.services.media.openMedia(incomingKey);
 
-    expect((await getMessage(recipient, incomingKey)).media.fileName).toBe(expectedName);
-    expect(recipient.platform.files.listFiles()).toEqual([
-      `/media/${mediaId}/0`,
-      expect.stringMatching(`^/temporary/[0-9a-f-]{36}\\.${extension}$`),
-    ]);
+    expect((await getMessage(recipient, incomingKey)).media.fileName).toBe(shownName);
+    expect(recipient.platform.files.listFiles()).toEqual([`/media/${mediaId}/0`, path]);
+    expect(path.replace(/^\/temporary\/[0-9a-f-]{36}\//, '')).toBe(safeName);
+  });
+
+  it("deletes a document's directory when its viewer closes", async () => {
+    const conversation = await createConversation();
+    const { services, platform } = conversation.recipient;
+    const { incomingKey } = await sendFile(conversation, DOCUMENT);
+
+    await (await services.media.openMedia(incomingKey)).close();
+
+    expect(await platform.files.listDirectory(platform.files.temporaryDirectory)).toEqual([]);
   });
 
   it('takes the extension of an unnamed document from its type', async () => {

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { hasRelayErrorCode, RelayError } from '../../api/relayError';
 import { linkAbortController } from '../../model/abortSignal';
 import { RETRY_DELAYS_MS } from '../../model/retry';
-import type { Clock, NetworkMonitor } from '../../platform';
+import type { Clock, NetworkMonitor, ScreenWakeLock } from '../../platform';
 import { throwIfAborted, waitForEvent } from './cancellation';
 
 /** Across all transfers. It exceeds one transfer's window, so a stalled file does not stop the rest. */
@@ -23,6 +23,7 @@ export class FragmentRequests {
 
   constructor(
     private readonly network: NetworkMonitor,
+    private readonly screenWakeLock: ScreenWakeLock,
     private readonly clock: Pick<Clock, 'schedule'>,
   ) {}
 
@@ -34,7 +35,10 @@ export class FragmentRequests {
         await waitForEvent(signal, (listener) => this.network.onChange(listener));
       }
       try {
-        return await this.limit(() => this.runAttempt(signal, request));
+        // Held for each attempt, so a transfer that waits for the network lets the screen turn off.
+        return await this.screenWakeLock.holdDuring(() =>
+          this.limit(() => this.runAttempt(signal, request)),
+        );
       } catch (error) {
         throwIfAborted(signal);
         if (!isRetryable(error)) throw error;

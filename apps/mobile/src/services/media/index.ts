@@ -44,7 +44,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
   const context: MediaContext = {
     ...dependencies,
     store: new FragmentStore(platform.files, platform.mediaCipher),
-    requests: new FragmentRequests(platform.network, scope),
+    requests: new FragmentRequests(platform.network, platform.screenWakeLock, scope),
   };
   const transfers = new TransferManager(context);
   const cleanup = new MediaCleanup(context, transfers);
@@ -77,7 +77,8 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
     },
 
     pickFile: (kind, source) => pickFile(platform, kind, source),
-    prepareAttachment: (kind, file, options) => prepareAttachment(platform, kind, file, options),
+    prepareAttachment: (kind, file, options) =>
+      platform.screenWakeLock.holdDuring(() => prepareAttachment(platform, kind, file, options)),
     startRecording: (onLevel) => startRecording(platform, onLevel),
     discardAttachment: (attachment) => deleteTemporaryFile(platform.files, attachment.path),
     sendAttachment: (message) => sendAttachment(context, message),

@@ -1,5 +1,6 @@
 import mime from 'mime';
 import { v4 as generateUuid } from 'uuid';
+import { sanitizeBaseName } from '../../model/fileName';
 import type { MediaDescription, MediaKind } from '../../model/media';
 import type { FileSystem } from '../../platform';
 
@@ -40,4 +41,24 @@ export async function createTemporaryPath(files: FileSystem, extension: string):
 /** A failure must not hide the caller's result; the next start deletes what remains. */
 export async function deleteTemporaryFile(files: FileSystem, path: string): Promise<void> {
   await files.deletePath(path).catch(() => undefined);
+}
+
+/** Another app sees a document's name, so each viewed file has a directory to itself. */
+export async function createViewingPath(
+  files: FileSystem,
+  kind: MediaKind,
+  media: Pick<MediaDescription, 'mime' | 'fileName'>,
+): Promise<string> {
+  const directory = `${files.temporaryDirectory}/${generateUuid()}`;
+  await files.createDirectory(directory);
+  const baseName =
+    kind === 'document'
+      ? sanitizeBaseName(media.fileName?.replace(FILE_NAME_EXTENSION, '') ?? '')
+      : kind;
+  return `${directory}/${baseName}.${getFileExtension(kind, media)}`;
+}
+
+/** `path` is a result of createViewingPath. */
+export function deleteViewedFile(files: FileSystem, path: string): Promise<void> {
+  return deleteTemporaryFile(files, path.slice(0, path.lastIndexOf('/')));
 }

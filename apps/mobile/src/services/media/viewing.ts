@@ -8,7 +8,7 @@ import type { MessageKey } from '../../model/message';
 import { toAttachmentError } from './attachmentErrors';
 import { throwIfAborted, waitForEvent } from './cancellation';
 import type { MediaContext } from './context';
-import { createTemporaryPath, deleteTemporaryFile, getFileExtension } from './temporaryFiles';
+import { createViewingPath, deleteViewedFile } from './temporaryFiles';
 
 export interface OpenOptions {
   signal?: AbortSignal;
@@ -108,19 +108,19 @@ export class ViewingManager {
       while (!this.isAppVisible()) await this.waitForVisibilityChange(options.signal);
       const path = await this.decryptMedia(key, options);
       if (this.isAppVisible()) return path;
-      await deleteTemporaryFile(this.context.platform.files, path);
+      await deleteViewedFile(this.context.platform.files, path);
     }
   }
 
   private async decryptMedia(key: MessageKey, options: DecryptOptions): Promise<string> {
     const { database, platform, store } = this.context;
     const { kind, media } = await database.read((reader) => getLocalMedia(reader, key));
-    const path = await createTemporaryPath(platform.files, getFileExtension(kind, media));
+    const path = await createViewingPath(platform.files, kind, media);
     try {
       await store.decryptFile(media, path, options);
       return path;
     } catch (error) {
-      await deleteTemporaryFile(platform.files, path);
+      await deleteViewedFile(platform.files, path);
       throw error;
     }
   }
@@ -135,6 +135,6 @@ export class ViewingManager {
     if (!this.viewings.delete(viewing)) return;
     viewing.controller.abort();
     const path = await viewing.decryption.catch(() => null);
-    if (path !== null) await deleteTemporaryFile(this.context.platform.files, path);
+    if (path !== null) await deleteViewedFile(this.context.platform.files, path);
   }
 }
