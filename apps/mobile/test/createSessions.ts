@@ -6,6 +6,7 @@ import {
   createInitiatorSession,
   createJoinerSession,
   createPrekeys,
+  verifyInitiatorKeys,
 } from '../src/crypto/handshake';
 import { createIdentity, generatePrivateKey, type Identity } from '../src/crypto/keys';
 import type { SealedEnvelope } from '../src/crypto/outerLayer';
@@ -68,7 +69,8 @@ export function createSessions(
 ) {
   const { prekeyBundle, prekeySecrets } = createPrekeys(initiator);
   const initiatorSession = createInitiatorSession(initiator, joiner.publicKey, prekeySecrets);
-  const joinerSession = createJoinerSession(joiner, { ...initiator, prekeyBundle });
+  const initiatorKeys = verifyInitiatorKeys({ ...initiator, prekeyBundle });
+  const joinerSession = createJoinerSession(joiner, initiatorKeys);
   return {
     initiator: new SessionHolder(initiator, joiner.deviceId, initiatorSession),
     joiner: new SessionHolder(joiner, initiator.deviceId, joinerSession),

@@ -2,7 +2,7 @@ import { createSessions } from '../../test/createSessions';
 import { flipBit } from '../../test/flipBit';
 import { DecryptionError, HandshakeError } from './errors';
 import { decodeFrame } from './frame';
-import { createInitiatorSession, createJoinerSession, createPrekeys } from './handshake';
+import { createInitiatorSession, createPrekeys, verifyInitiatorKeys } from './handshake';
 import { createIdentity, generatePrivateKey } from './keys';
 import { decryptOuterLayer } from './outerLayer';
 import { canEncrypt } from './session';
@@ -60,7 +60,7 @@ describe('a new session', () => {
 });
 
 describe('key verification', () => {
-  const [initiator, joiner, thirdParty] = [1, 2, 3].map(() => createIdentity(generatePrivateKey()));
+  const [initiator, thirdParty] = [1, 2].map(() => createIdentity(generatePrivateKey()));
   const { prekeyBundle, prekeySecrets } = createPrekeys(initiator);
   const thirdPartyBundle = createPrekeys(thirdParty).prekeyBundle;
 
@@ -77,7 +77,7 @@ describe('key verification', () => {
   ])('makes the joiner reject %s', (_description, change) => {
     const keys = { ...initiator, prekeyBundle, ...change };
 
-    expect(() => createJoinerSession(joiner, keys)).toThrow(HandshakeError);
+    expect(() => verifyInitiatorKeys(keys)).toThrow(HandshakeError);
   });
 
   it('makes the initiator reject a public key of low order', () => {

@@ -26,6 +26,12 @@ export interface InitiatorKeys {
   prekeyBundle: Uint8Array;
 }
 
+export interface VerifiedInitiatorKeys {
+  publicKey: Uint8Array;
+  prekey: Uint8Array;
+  kemPublicKey: Uint8Array;
+}
+
 /** Creates the one-time keys of one pairing code. */
 export function createPrekeys(identity: Identity): Prekeys {
   const prekey = generateKeyPair();
@@ -39,10 +45,21 @@ export function createPrekeys(identity: Identity): Prekeys {
 }
 
 /** Throws HandshakeError unless the holder of `initiator.publicKey` signed the bundle. */
-export function createJoinerSession(identity: Identity, initiator: InitiatorKeys): ActiveSession {
+export function verifyInitiatorKeys(initiator: InitiatorKeys): VerifiedInitiatorKeys {
   try {
-    const { prekey, kemPublicKey } = verifyPrekeyBundle(initiator);
-    const sharedKey = deriveSharedKey(identity, initiator.publicKey);
+    return { publicKey: initiator.publicKey, ...verifyPrekeyBundle(initiator) };
+  } catch (error) {
+    throw new HandshakeError(error);
+  }
+}
+
+/** Throws HandshakeError if one of the initiator's keys is malformed or of low order. */
+export function createJoinerSession(
+  identity: Identity,
+  { publicKey, prekey, kemPublicKey }: VerifiedInitiatorKeys,
+): ActiveSession {
+  try {
+    const sharedKey = deriveSharedKey(identity, publicKey);
     const { cipherText, sharedSecret } = ml_kem768.encapsulate(kemPublicKey);
     const ratchet = initializeSender(deriveInitialRootKey(sharedSecret, sharedKey), prekey);
     return { phase: 'active', sharedKey, ratchet, kemCiphertext: cipherText };

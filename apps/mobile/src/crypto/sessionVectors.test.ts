@@ -4,7 +4,12 @@ import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 import vectors from '../../test/fixtures/sessionVectors.json';
 import { decodeHex, decodeUtf8, encodeHex, encodeUtf8 } from '../model/encoding';
 import { openEnvelope, sealEnvelope } from './envelope';
-import { createInitiatorSession, createJoinerSession, createPrekeys } from './handshake';
+import {
+  createInitiatorSession,
+  createJoinerSession,
+  createPrekeys,
+  verifyInitiatorKeys,
+} from './handshake';
 import { createIdentity } from './keys';
 import { decryptOuterLayer } from './outerLayer';
 import { generateKeyPair } from './ratchetPrimitives';
@@ -60,7 +65,7 @@ beforeEach(() => {
   prekeys = createPrekeys(initiator);
   sessions = {
     initiator: createInitiatorSession(initiator, joiner.publicKey, prekeys.prekeySecrets),
-    joiner: createJoinerSession(joiner, { ...initiator, prekeyBundle: prekeys.prekeyBundle }),
+    joiner: createJoinerSession(joiner, verifyInitiatorKeys({ ...initiator, ...prekeys })),
   };
 });
 

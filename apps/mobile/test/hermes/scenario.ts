@@ -6,6 +6,7 @@ import {
   createInitiatorSession,
   createJoinerSession,
   createPrekeys,
+  verifyInitiatorKeys,
 } from '../../src/crypto/handshake';
 import { createIdentity, signAuthNonce, type Identity } from '../../src/crypto/keys';
 import type { SealedEnvelope } from '../../src/crypto/outerLayer';
@@ -75,8 +76,11 @@ function pairDevices(): { initiator: Device; joiner: Device } {
   assertEqual('signature', signature, auth.signature);
 
   const { prekeyBundle, prekeySecrets } = measureStep('createCode', () => createPrekeys(initiator));
+  const initiatorKeys = measureStep('verifyInitiator', () =>
+    verifyInitiatorKeys({ ...initiator, prekeyBundle }),
+  );
   const joinerSession = measureStep('joinerHandshake', () =>
-    createJoinerSession(joiner, { ...initiator, prekeyBundle }),
+    createJoinerSession(joiner, initiatorKeys),
   );
   const initiatorSession = measureStep('initiatorHandshake', () =>
     createInitiatorSession(initiator, joiner.publicKey, prekeySecrets),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { sealEnvelope } from '../../src/crypto/envelope';
-import { createJoinerSession } from '../../src/crypto/handshake';
+import { createJoinerSession, verifyInitiatorKeys } from '../../src/crypto/handshake';
 import { createIdentity, generatePrivateKey, signAuthNonce } from '../../src/crypto/keys';
 import { createRelayClient } from '../../src/api/relayClient';
 import { decodeBase64, encodeBase64, encodeUtf8 } from '../../src/model/encoding';
@@ -27,11 +27,12 @@ async function createHostilePeer(nickname = null) {
     publicKey: encodeBase64(identity.publicKey),
     nickname,
   });
-  let session = createJoinerSession(identity, {
+  const initiatorKeys = verifyInitiatorKeys({
     publicKey: decodeBase64(claim.publicKey),
     signingKey: decodeBase64(claim.signingKey),
     prekeyBundle: decodeBase64(claim.prekeyBundle),
   });
+  let session = createJoinerSession(identity, initiatorKeys);
 
   async function sendPayload(payload, sentAt = environment.clock.getTime()) {
     const plaintext = payload instanceof Uint8Array ? payload : encodeUtf8(JSON.stringify(payload));

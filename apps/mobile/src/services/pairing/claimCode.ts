@@ -2,7 +2,7 @@ import { sha256 } from 'js-sha256';
 
 import { RelayError } from '../../api/relayError';
 import type { ClaimResponse } from '../../api/types';
-import { createJoinerSession } from '../../crypto/handshake';
+import { createJoinerSession, verifyInitiatorKeys } from '../../crypto/handshake';
 import { deriveDeviceId, type Identity } from '../../crypto/keys';
 import { findSettingsByDevice } from '../../db/contactRepository';
 import { findContactIdByBundle } from '../../db/sessionRepository';
@@ -63,6 +63,10 @@ async function storeInitiator(
   assertInvitedBy(invitation, deviceId);
 
   const prekeyBundle = decodeBase64(initiator.prekeyBundle);
+  const signingKey = decodeBase64(initiator.signingKey);
+  // This and createJoinerSession each block the UI, so the database read comes between them.
+  const initiatorKeys = verifyInitiatorKeys({ publicKey, signingKey, prekeyBundle });
+
   const bundleHash = sha256(prekeyBundle);
   const pairedId = await database.read((reader) =>
     findContactIdByBundle(reader, deviceId, bundleHash),
@@ -73,8 +77,7 @@ async function storeInitiator(
   const previous = await database.read((reader) => findSettingsByDevice(reader, deviceId));
   if (previous) await pullEnvelopes();
 
-  const signingKey = decodeBase64(initiator.signingKey);
-  const session = createJoinerSession(identity, { publicKey, signingKey, prekeyBundle });
+  const session = createJoinerSession(identity, initiatorKeys);
   const result = await database.write(async (transaction) => {
     const contactId = await storePairing(transaction, identity, {
       peerPublicKey: publicKey,
