@@ -4,8 +4,8 @@ import type { QrScannerProps } from '../platform';
 import { BackCamera } from './BackCamera';
 import { decodeQrCode } from './decodeQrCode';
 
-/** The pause between two scans, in which the JavaScript thread handles input. */
-const SCAN_DELAY_MS = 250;
+/** The shortest pause between two scans, in which the JavaScript thread handles input. */
+const MIN_SCAN_DELAY_MS = 250;
 
 async function scanPreview(camera: CameraRef | null): Promise<string | null> {
   try {
@@ -25,17 +25,19 @@ export function AndroidQrScanner({ onScan, onError }: QrScannerProps): ReactElem
     let isMounted = true;
     let timeoutId: ReturnType<typeof setTimeout>;
 
-    function scheduleScan(): void {
-      timeoutId = setTimeout(() => void scanOnce(), SCAN_DELAY_MS);
+    function scheduleScan(delayMs: number): void {
+      timeoutId = setTimeout(() => void scanOnce(), Math.max(MIN_SCAN_DELAY_MS, delayMs));
     }
     async function scanOnce(): Promise<void> {
+      const startTime = performance.now();
       const payload = await scanPreview(cameraRef.current);
       if (!isMounted) return;
-      scheduleScan();
+      // A detailed scene takes many times longer to search. Half of the time stays free for input.
+      scheduleScan(performance.now() - startTime);
       if (payload !== null) reportPayload(payload);
     }
 
-    scheduleScan();
+    scheduleScan(0);
     return () => {
       isMounted = false;
       clearTimeout(timeoutId);

@@ -17,6 +17,8 @@ beforeEach(() => {
   images = [];
 });
 
+afterEach(() => jest.useRealTimers());
+
 /** `isDark` takes coordinates from 0 to 1. */
 function createImage(width, height, isDark) {
   const image = {
@@ -71,6 +73,21 @@ describe('AndroidQrScanner', () => {
     await waitForPayload(renderAndroidScanner(takeSnapshot));
 
     expect(takeSnapshot.mock.calls.length).toBeGreaterThan(1);
+  });
+
+  it('pauses for as long as a slow scan took', async () => {
+    jest.useFakeTimers();
+    const takeSnapshot = jest.fn(async () => {
+      jest.advanceTimersByTime(900);
+      return createImage(100, 100, () => false);
+    });
+    renderAndroidScanner(takeSnapshot);
+    await jest.advanceTimersToNextTimerAsync();
+
+    await jest.advanceTimersByTimeAsync(899);
+    expect(takeSnapshot).toHaveBeenCalledTimes(1);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(takeSnapshot).toHaveBeenCalledTimes(2);
   });
 });
 
