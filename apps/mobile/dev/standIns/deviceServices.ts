@@ -57,7 +57,8 @@ export function createDeviceServices(
       async shareText(text) {
         store.setState({ systemEvent: { kind: 'share', text } });
       },
-      async openFile({ path, fileName }) {
+      async openFile({ path }) {
+        const fileName = path.slice(path.lastIndexOf('/') + 1);
         const link = document.createElement('a');
         link.href = await files.getFileUri(path);
         link.download = fileName;

@@ -3,6 +3,7 @@ import type { CameraRef } from 'react-native-vision-camera';
 import type { QrScannerProps } from '../platform';
 import { BackCamera } from './BackCamera';
 import { decodeQrCode } from './decodeQrCode';
+import { timeoutClock } from './timeoutClock';
 
 /** The shortest pause between two scans, in which the JavaScript thread handles input. */
 const MIN_SCAN_DELAY_MS = 250;
@@ -29,11 +30,11 @@ export function AndroidQrScanner({ onScan, onError }: QrScannerProps): ReactElem
       timeoutId = setTimeout(() => void scanOnce(), Math.max(MIN_SCAN_DELAY_MS, delayMs));
     }
     async function scanOnce(): Promise<void> {
-      const startTime = performance.now();
+      const startTime = timeoutClock.getMonotonicTime();
       const payload = await scanPreview(cameraRef.current);
       if (!isMounted) return;
       // A detailed scene takes many times longer to search. Half of the time stays free for input.
-      scheduleScan(performance.now() - startTime);
+      scheduleScan(timeoutClock.getMonotonicTime() - startTime);
       if (payload !== null) reportPayload(payload);
     }
 

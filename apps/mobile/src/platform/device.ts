@@ -40,7 +40,8 @@ export interface Clipboard {
 /** Hands data to another app. Cancelling the system sheet resolves; other failures reject. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
-  openFile(file: { path: string; mime: string; fileName: string }): Promise<void>;
+  /** The other app sees the last segment of `path` as the file's name. */
+  openFile(file: { path: string; mime: string }): Promise<void>;
   openUrl(url: string): Promise<void>;
 }
 

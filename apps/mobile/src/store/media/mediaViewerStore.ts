@@ -88,11 +88,7 @@ export function createMediaViewerStore(
       async openWithAnotherApp() {
         const media = get().message?.media;
         if (!media || openedMedia === null) return;
-        const file = {
-          path: openedMedia.path,
-          mime: media.mime,
-          fileName: media.fileName ?? 'Document',
-        };
+        const file = { path: openedMedia.path, mime: media.mime };
         await services.appLock.runSystemPrompt(() => sharing.openFile(file));
         recorder.recordFinish();
       },
