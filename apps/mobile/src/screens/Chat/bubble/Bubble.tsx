@@ -120,7 +120,11 @@ const styles = StyleSheet.create({
   incoming: { borderBottomLeftRadius: 0 },
   outgoing: { borderBottomRightRadius: 0 },
   section: { paddingHorizontal: BUBBLE_PADDING, paddingTop: 10 },
-  maskedCaption: { paddingHorizontal: BUBBLE_PADDING, paddingTop: spacing.lg },
+  maskedCaption: {
+    paddingHorizontal: BUBBLE_PADDING,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   quoteAboveMedia: { paddingBottom: spacing.sm },
   textBelowQuote: { paddingTop: 6 },
   footer: { paddingHorizontal: BUBBLE_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.sm },

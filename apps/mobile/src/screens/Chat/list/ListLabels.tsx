@@ -15,9 +15,8 @@ import { useCurrentTime } from '../../../store/useCurrentTime';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { NOTICE_LABELS } from '../messageLabels';
 
-const NOTICE_ICONS: Record<NoticeKind, IconComponent> = {
+const NOTICE_ICONS: Record<Exclude<NoticeKind, 'expiredUnread'>, IconComponent> = {
   deliveryUnconfirmed: TimerOff,
-  expiredUnread: TimerOff,
   deletionPending: Clock,
   deletionConfirmed: CheckCheck,
   deletionUnconfirmed: CircleAlert,
@@ -71,11 +70,18 @@ export function DividerLabel({ text }: { text: string }): ReactNode {
 
 export function NoticeLabel({ notice, count }: { notice: NoticeKind; count: number }): ReactNode {
   const styles = useStyles();
+  if (notice === 'expiredUnread') {
+    return (
+      <Text variant="label" color="textSecondary" align="center" style={styles.row}>
+        {count > 1 ? `${count} messages expired unread` : NOTICE_LABELS[notice]}
+      </Text>
+    );
+  }
   return (
     <View style={styles.row}>
       <Icon icon={NOTICE_ICONS[notice]} size={14} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {count > 1 ? `${count} messages expired unread` : NOTICE_LABELS[notice]}
+        {NOTICE_LABELS[notice]}
       </Text>
     </View>
   );
