@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 
+import type { Contact } from '../../src/model/contact';
 import type { Message, MessageStatus } from '../../src/model/message';
 import type { MessageModel } from './messageModel';
+import type { PairingModel } from './pairingModel';
 
 const STATUS_RANKS: Record<MessageStatus, number> = {
   pending: 0,
@@ -17,6 +19,10 @@ export interface Observation {
   /** A device in the background shows nothing. */
   isInForeground: boolean[];
   models: MessageModel[];
+  /** Each device's contact for the other one. */
+  contacts: (Contact | undefined)[];
+  isPairedOnRelay: boolean;
+  pairing: PairingModel;
   /** The true time. */
   now: number;
 }
@@ -41,7 +47,9 @@ export class InvariantChecker {
           `"${body}" is shown although its send failed`,
         );
       }
-      observation.models.forEach((model) => this.checkCopy(observation, model, deviceIndex));
+      observation.models
+        .filter((model) => !model.detachedOn.has(deviceIndex))
+        .forEach((model) => this.checkCopy(observation, model, deviceIndex));
     });
   }
 
@@ -51,8 +59,10 @@ export class InvariantChecker {
       checkPresence(observation, model, model.senderIndex);
       checkPresence(observation, model, model.recipientIndex);
       checkReceipt(observation, model);
+      checkReactions(observation, model);
     }
     checkOrder(observation);
+    checkContacts(observation);
   }
 
   private checkCopy(observation: Observation, model: MessageModel, deviceIndex: number): void {
@@ -77,9 +87,11 @@ export class InvariantChecker {
 function checkPresence(observation: Observation, model: MessageModel, deviceIndex: number): void {
   const label = describeCopy(model, deviceIndex);
   if (findCopy(observation, model, deviceIndex)) {
-    assert(!model.deletedOn.has(deviceIndex), `${label} survived its deletion`);
+    // A new pairing delivers again a message whose receipt went with the previous one.
+    const canReturn = model.detachedOn.has(deviceIndex) && !model.isDeletedForBoth;
+    assert(canReturn || !model.deletedOn.has(deviceIndex), `${label} survived its deletion`);
     assert(observation.now < model.getLatestDeadline(), `${label} survived its deadline`);
-  } else if (model.mustArrive) {
+  } else if (model.mustArrive || isDelivered(findCopy(observation, model, model.senderIndex))) {
     assert(!mustExist(observation, model, deviceIndex), `${label} was lost`);
   }
 }
@@ -87,11 +99,48 @@ function checkPresence(observation: Observation, model: MessageModel, deviceInde
 function checkReceipt(observation: Observation, model: MessageModel): void {
   const sent = findCopy(observation, model, model.senderIndex);
   const received = findCopy(observation, model, model.recipientIndex);
-  if (sent && received) {
+  if (!sent || !canExchangeMessages(observation)) return;
+
+  const label = describeCopy(model, model.senderIndex);
+  if (observation.now < model.getEarliestDeadline()) {
+    assert(isDelivered(sent), `${label} is still ${sent.status}`);
+  }
+  if (received && !model.detachedOn.has(model.recipientIndex)) {
     const expectedStatus = model.readAt === null ? 'delivered' : 'read';
-    const label = describeCopy(model, model.senderIndex);
     assert.equal(sent.status, expectedStatus, `${label} is ${sent.status}, not ${expectedStatus}`);
   }
+}
+
+function checkReactions(observation: Observation, model: MessageModel): void {
+  const copies = [0, 1].map((deviceIndex) => findCopy(observation, model, deviceIndex));
+  if (!copies[0] || !copies[1] || !canExchangeMessages(observation)) return;
+  copies.forEach(({ ownReaction }, deviceIndex) => {
+    if (model.detachedOn.has(deviceIndex)) return;
+    const label = describeCopy(model, 1 - deviceIndex);
+    assert.equal(
+      copies[1 - deviceIndex].peerReaction,
+      ownReaction,
+      `${label} has another reaction`,
+    );
+  });
+}
+
+function checkContacts({ contacts, isPairedOnRelay, now, pairing }: Observation): void {
+  contacts.forEach((contact, deviceIndex) => {
+    if (contact) return;
+    const label = `The contact on deviceIndex=${deviceIndex}`;
+    const wasRemoved = pairing.contactIds[deviceIndex] === null;
+    assert(wasRemoved || pairing.mayHaveExpired(deviceIndex, now), `${label} was deleted early`);
+    assert(!isPairedOnRelay || pairing.unfinishedClaimCount > 0, `${label} was never unpaired`);
+  });
+}
+
+function canExchangeMessages({ isPairedOnRelay, pairing }: Observation): boolean {
+  return isPairedOnRelay && pairing.unfinishedClaimCount === 0;
+}
+
+function isDelivered(message: Message | undefined): boolean {
+  return message?.status === 'delivered' || message?.status === 'read';
 }
 
 function checkOrder({ conversations }: Observation): void {
@@ -104,7 +153,8 @@ function checkOrder({ conversations }: Observation): void {
 }
 
 function mustExist(observation: Observation, model: MessageModel, deviceIndex: number): boolean {
-  return !model.deletedOn.has(deviceIndex) && observation.now < model.getEarliestDeadline();
+  const isGone = model.deletedOn.has(deviceIndex) || model.detachedOn.has(deviceIndex);
+  return !isGone && observation.now < model.getEarliestDeadline();
 }
 
 function findCopy(observation: Observation, model: MessageModel, deviceIndex: number) {

@@ -7,8 +7,11 @@ export const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 export class MessageModel {
   /** The indexes of the devices whose copy a user has deleted. */
   readonly deletedOn = new Set<number>();
-  /** False if the sender deleted it before the relay was known to have accepted it. */
+  /** The indexes of the devices whose copy went with a contact. A new pairing can bring it back. */
+  readonly detachedOn = new Set<number>();
+  /** False if it was deleted before the relay accepted it, or its pairing was interrupted. */
   mustArrive = true;
+  isDeletedForBoth = false;
   readAt: number | null = null;
   resentAt: number | null = null;
   /** Until a device has asked the relay, it cannot tell a clock change from elapsed time. */

@@ -1,18 +1,9 @@
 import fc from 'fast-check';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Timer, TIMERS } from '../../src/model/timer';
-import type { FaultEffect, RecordedRequest } from '../relay/faults';
-
-export type Action =
-  | { type: 'send'; timer: Timer }
-  | { type: 'readAll' | 'resendFailed' }
-  | { type: 'deleteForMe' | 'deleteForBoth' | 'duplicateEnvelope'; index: number }
-  | { type: 'injectFault'; operation: RecordedRequest['operation']; fault: FaultEffect }
-  | { type: 'closeSocket' | 'freezeSocket' | 'toggleNetwork' | 'toggleRelay' | 'toggleBackground' }
-  | { type: 'restart' | 'exhaustRetries' }
-  | { type: 'killAfterWrites'; writeCount: number }
-  | { type: 'shiftClock'; deltaMs: number }
-  | { type: 'advanceTime'; durationMs: number };
+import { REACTIONS } from '../../src/model/message';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, TIMERS } from '../../src/model/timer';
+import type { Latency } from '../relay/latency';
+import { type Action, SEQUENCES } from './actions';
 
 export interface Step {
   deviceIndex: number;
@@ -22,8 +13,8 @@ export interface Step {
 }
 
 export interface Schedule {
-  /** Whether responses arrive in a later task, so that local work can overtake them. */
-  hasLatency: boolean;
+  /** For each device. Unequal delays let HTTP and the socket overtake each other. */
+  latencies: Latency[];
   steps: Step[];
 }
 
@@ -32,13 +23,21 @@ function createAction(weight: number, type: Action['type'], fields = {}) {
 }
 
 const index = fc.nat(20);
+const timer = fc.constantFrom(...TIMERS);
+const reaction = fc.constantFrom(...REACTIONS, null);
 
 const action = fc.oneof(
-  createAction(16, 'send', { timer: fc.constantFrom(...TIMERS) }),
+  createAction(16, 'send', { timer }),
   createAction(4, 'readAll'),
   createAction(2, 'resendFailed'),
   createAction(2, 'deleteForMe', { index }),
   createAction(3, 'deleteForBoth', { index }),
+  createAction(5, 'react', { index, reaction }),
+  createAction(1, 'removeContact'),
+  createAction(1, 'createCode'),
+  createAction(1, 'claimCode'),
+  createAction(1, 'setPairingLifetime', { lifetime: fc.constantFrom('1h', '1d') }),
+  createAction(3, 'reorderQueue'),
   createAction(4, 'duplicateEnvelope', { index }),
   createAction(6, 'injectFault', {
     operation: fc.constantFrom(
@@ -72,17 +71,37 @@ const action = fc.oneof(
   }),
 );
 
-const step = fc.record({
-  deviceIndex: fc.nat(1),
-  action,
-  taskCount: fc.constantFrom(null, null, null, 0, 1, 2),
-});
+const deviceIndex = fc.nat(1);
+const taskCount = fc.constantFrom(null, null, null, 0, 1, 2, 5);
+const singleStep = fc.tuple(fc.record({ deviceIndex, action, taskCount }));
+
+/** One of SEQUENCES, with a random actor and random overlaps. */
+const sequence = fc
+  .tuple(
+    fc.constantFrom(...SEQUENCES),
+    deviceIndex,
+    fc.array(taskCount, { minLength: 8, maxLength: 8 }),
+  )
+  .map(([actions, actorIndex, taskCounts]) =>
+    actions.map(([role, action], stepIndex) => ({
+      deviceIndex: role === 'actor' ? actorIndex : 1 - actorIndex,
+      action,
+      taskCount: taskCounts[stepIndex],
+    })),
+  );
+
+const latency = fc.record({ httpTaskCount: fc.nat(4), socketTaskCount: fc.nat(4) });
 
 /** A failing schedule shrinks to the fewest steps that still fail. */
 export const schedules = fc.noBias(
   fc.record({
-    hasLatency: fc.boolean(),
-    steps: fc.array(step, { maxLength: 40, size: 'max' }),
+    latencies: fc.tuple(latency, latency),
+    steps: fc
+      .array(fc.oneof({ weight: 12, arbitrary: singleStep }, { weight: 1, arbitrary: sequence }), {
+        maxLength: 30,
+        size: 'max',
+      })
+      .map((groups) => groups.flat()),
   }),
 ) as fc.Arbitrary<Schedule>;
 

@@ -1,8 +1,10 @@
-import type { Message } from '../../src/model/message';
+import type { Contact } from '../../src/model/contact';
+import type { Message, Reaction } from '../../src/model/message';
 import type { Timer } from '../../src/model/timer';
 import type { CorrectedClock } from '../../src/services/time/correctedClock';
 import type { TestEnvironment } from '../testEnvironment';
 import { MessageModel } from './messageModel';
+import type { PairingModel } from './pairingModel';
 import { pickRecent } from './schedule';
 
 /** Performs the two users' actions, and records in `models` each one that succeeds. */
@@ -16,19 +18,22 @@ export class SimulatedUsers {
 
   constructor(
     private readonly environment: TestEnvironment,
-    private readonly contactIds: string[],
+    private readonly pairing: PairingModel,
   ) {
     this.deviceIds = environment.devices.map(({ deviceId }) => deviceId);
   }
 
   async sendText(deviceIndex: number, timer: Timer): Promise<void> {
     const { contacts, messages } = this.environment.devices[deviceIndex].services;
-    const contactId = this.contactIds[deviceIndex];
+    const contact = await this.findContact(deviceIndex);
+    if (!contact) return;
+    const contactId = contact.id;
     const body = `message ${(this.sendCount += 1)}`;
     await contacts.setTimer(contactId, timer);
     await messages.sendText({ contactId, body, replyToId: null });
     const model = new MessageModel(body, deviceIndex, timer, this.environment.clock.getTime());
     this.uncorrectedShiftsMs.forEach((shiftMs) => (model.toleranceMs += shiftMs));
+    model.mustArrive = !this.pairing.wasInterrupted;
     this.models.push(model);
   }
 
@@ -37,8 +42,9 @@ export class SimulatedUsers {
     const incoming = (await this.listMessages(deviceIndex)).filter(
       ({ direction }) => direction === 'in',
     );
+    if (incoming.length === 0) return;
     const ids = incoming.map(({ id }) => id);
-    await services.messages.markRead(this.contactIds[deviceIndex], ids);
+    await services.messages.markRead(incoming[0].contactId, ids);
     if (platform.appState.getState() === 'active') {
       for (const message of incoming) {
         this.getModel(message).readAt ??= this.environment.clock.getTime();
@@ -48,12 +54,36 @@ export class SimulatedUsers {
 
   async resendFailed(deviceIndex: number): Promise<void> {
     const { messages } = this.environment.devices[deviceIndex].services;
-    for (const message of await this.listMessages(deviceIndex)) {
-      if (message.status === 'failed') {
-        await messages.resend(message);
-        this.getModel(message).resentAt = this.environment.clock.getTime();
-      }
-    }
+    const failed = (await this.listMessages(deviceIndex)).filter(
+      ({ status }) => status === 'failed',
+    );
+    if (failed.length === 0) return;
+    await messages.resendAll(failed[0].contactId);
+    failed.forEach(
+      (message) => (this.getModel(message).resentAt = this.environment.clock.getTime()),
+    );
+  }
+
+  async react(deviceIndex: number, index: number, reaction: Reaction | null): Promise<void> {
+    const candidates = await this.listMessages(deviceIndex);
+    if (candidates.length === 0) return;
+    const { messages } = this.environment.devices[deviceIndex].services;
+    await messages.setReaction(pickRecent(candidates, index), reaction);
+  }
+
+  async removeContact(deviceIndex: number): Promise<void> {
+    const contact = await this.findContact(deviceIndex);
+    if (!contact) return;
+    await this.environment.devices[deviceIndex].services.contacts.removeContact(contact.id);
+    this.pairing.contactIds[deviceIndex] = null;
+    this.detachMessages(deviceIndex);
+  }
+
+  /** Notes a contact that has expired, is hidden, or comes from a new pairing. */
+  recordContact(deviceIndex: number, contact: Contact | undefined): void {
+    const previousId = this.pairing.contactIds[deviceIndex];
+    if (previousId !== null && previousId !== contact?.id) this.detachMessages(deviceIndex);
+    this.pairing.contactIds[deviceIndex] = contact?.id ?? previousId;
   }
 
   async deleteMessage(
@@ -72,9 +102,10 @@ export class SimulatedUsers {
 
     const model = this.getModel(message);
     model.deletedOn.add(deviceIndex);
-    model.mustArrive = message.status !== 'pending' && message.status !== 'failed';
+    model.mustArrive &&= message.status !== 'pending' && message.status !== 'failed';
     if (method === 'deleteForBoth') {
       model.deletedOn.add(model.recipientIndex);
+      model.isDeletedForBoth = true;
     }
   }
 
@@ -82,6 +113,10 @@ export class SimulatedUsers {
     this.environment.devices[deviceIndex].platform.clock.shiftWallClock(deltaMs);
     this.uncorrectedShiftsMs[deviceIndex] += Math.abs(deltaMs);
     this.models.forEach((model) => (model.toleranceMs += Math.abs(deltaMs)));
+  }
+
+  hasWrongClock(deviceIndex: number): boolean {
+    return this.uncorrectedShiftsMs[deviceIndex] > 0;
   }
 
   recordClockCorrections(): void {
@@ -93,10 +128,23 @@ export class SimulatedUsers {
     }
   }
 
+  async findContact(deviceIndex: number): Promise<Contact | undefined> {
+    return (await this.environment.devices[deviceIndex].services.contacts.listContacts())[0];
+  }
+
   async listMessages(deviceIndex: number): Promise<Message[]> {
-    const device = this.environment.devices[deviceIndex];
-    const messages = await device.listMessages(this.contactIds[deviceIndex]);
+    const contact = await this.findContact(deviceIndex);
+    if (!contact) return [];
+    const messages = await this.environment.devices[deviceIndex].listMessages(contact.id);
     return messages.filter(({ kind }) => kind !== 'notice');
+  }
+
+  private detachMessages(deviceIndex: number): void {
+    this.pairing.wasInterrupted = true;
+    for (const model of this.models) {
+      model.detachedOn.add(deviceIndex);
+      model.mustArrive = false;
+    }
   }
 
   private getModel(message: Message): MessageModel {

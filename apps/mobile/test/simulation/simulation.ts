@@ -1,32 +1,46 @@
 import assert from 'node:assert/strict';
 
 import { RelayError } from '../../src/api/relayError';
+import type { Contact } from '../../src/model/contact';
 import type { Message } from '../../src/model/message';
-import { RETRY_DELAYS_MS } from '../../src/model/retry';
+import { SendError } from '../../src/model/sendError';
 import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
-import { NO_LATENCY } from '../relay/latency';
+import { exhaustRetries, REFUSE_SENDS, reverseQueue } from '../integration/helpers';
+import type { Latency } from '../relay/latency';
 import { TestEnvironment } from '../testEnvironment';
 import { waitForNextTask } from '../waitUntil';
+import type { Action } from './actions';
 import { InvariantChecker, type Observation } from './invariants';
 import { CLOCK_TOLERANCE_MS } from './messageModel';
-import { type Action, pickRecent, type Schedule, type Step } from './schedule';
+import { PairingModel } from './pairingModel';
+import { pickRecent, type Schedule, type Step } from './schedule';
+import { SimulatedPairing } from './simulatedPairing';
 import { SimulatedUsers } from './simulatedUsers';
 
 /** Longer than any one timeout or retry delay. */
 const RECOVERY_STEP_MS = MINUTE_MS + SECOND_MS;
 
+/** The app refuses to send once it knows that the pairing has ended. */
+function ignoreSendError(error: unknown): void {
+  if (!(error instanceof SendError)) throw error;
+}
+
 /** Two real clients and the in-memory relay, driven by one schedule. */
 export class Simulation {
   private readonly environment = new TestEnvironment();
   private readonly checker = new InvariantChecker();
+  private pairingModel!: PairingModel;
+  private pairing!: SimulatedPairing;
   private users!: SimulatedUsers;
   private readonly removePullFaults: (() => void)[] = [];
+  private readonly removeSendFaults: (() => void)[] = [];
   private isRelayReachable = true;
+  private hasHandshakeFault = false;
 
   /** Rejects with the first invariant that is violated. */
-  async run({ hasLatency, steps }: Schedule): Promise<void> {
+  async run({ latencies, steps }: Schedule): Promise<void> {
     try {
-      await this.pairDevices(hasLatency);
+      await this.pairDevices(latencies);
       for (const step of steps) {
         await this.runStep(step);
       }
@@ -39,20 +53,26 @@ export class Simulation {
     }
   }
 
-  private async pairDevices(hasLatency: boolean): Promise<void> {
+  private async pairDevices(latencies: Latency[]): Promise<void> {
     const { environment } = this;
-    const transport = environment.relay.createTransport(hasLatency ? undefined : NO_LATENCY);
-    const initiator = await environment.createDevice({ transport });
-    const joiner = await environment.createDevice({ transport });
+    for (const latency of latencies) {
+      await environment.createDevice({ transport: environment.relay.createTransport(latency) });
+    }
+    const [initiator, joiner] = environment.devices;
     await environment.pairDevices(initiator, joiner);
-    this.users = new SimulatedUsers(environment, [
+    this.pairingModel = new PairingModel([
       await initiator.getContactId(joiner),
       await joiner.getContactId(initiator),
     ]);
+    this.pairing = new SimulatedPairing(environment, this.pairingModel);
+    this.users = new SimulatedUsers(environment, this.pairingModel);
   }
 
   private async runStep({ deviceIndex, action, taskCount }: Step): Promise<void> {
-    await this.tolerateKill(deviceIndex, () => this.applyAction(deviceIndex, action));
+    await this.tolerateKill(deviceIndex, () =>
+      this.applyAction(deviceIndex, action).catch(ignoreSendError),
+    );
+    this.recordOfflineDevices();
     if (taskCount === null) {
       await this.environment.settle();
       this.users.recordClockCorrections();
@@ -79,9 +99,27 @@ export class Simulation {
       case 'deleteForMe':
       case 'deleteForBoth':
         return this.users.deleteMessage(deviceIndex, action.type, action.index);
+      case 'react':
+        return this.users.react(deviceIndex, action.index, action.reaction);
+      case 'removeContact':
+        return this.users.removeContact(deviceIndex);
+      case 'createCode':
+      case 'claimCode':
+        return this.pairing[action.type](deviceIndex);
+      case 'setPairingLifetime':
+        return this.pairing.setLifetime(deviceIndex, action.lifetime);
+      case 'reorderQueue':
+        return reverseQueue(this.environment, deviceId);
+      case 'refuseSends':
+        return this.removeSendFaults.push(relay.injectFault({ ...REFUSE_SENDS, deviceId }));
+      case 'allowSends':
+        return this.removeSendFaults.pop()();
+      case 'waitForRetries':
+        return exhaustRetries(this.environment);
       case 'duplicateEnvelope':
         return relay.deliverEnvelope(pickRecent(relay.acceptedEnvelopes, action.index));
       case 'injectFault':
+        this.hasHandshakeFault ||= action.operation === 'POST /auth/nonce';
         return relay.injectFault({ ...action.fault, operation: action.operation, deviceId });
       case 'exhaustRetries':
         return this.exhaustRetries(deviceIndex);
@@ -107,6 +145,16 @@ export class Simulation {
     }
   }
 
+  private recordOfflineDevices(): void {
+    for (const [deviceIndex, { platform }] of this.environment.devices.entries()) {
+      const isOnline =
+        platform.network.isConnected() && this.isRelayReachable && !this.hasHandshakeFault;
+      if (!isOnline && this.users.hasWrongClock(deviceIndex)) {
+        this.pairingModel.offlineWithWrongClock.add(deviceIndex);
+      }
+    }
+  }
+
   /**
    * Makes a message fail although it arrives: the relay stores it but reports a failure, and
    * withholds the receipts until the user resends it.
@@ -126,9 +174,7 @@ export class Simulation {
     });
     try {
       await this.users.sendText(deviceIndex, '1h');
-      for (const delayMs of RETRY_DELAYS_MS) {
-        await this.environment.advance(delayMs);
-      }
+      await exhaustRetries(this.environment);
     } finally {
       removeSendFault();
     }
@@ -179,13 +225,17 @@ export class Simulation {
 
   private async observe(): Promise<Observation> {
     const conversations: Message[][] = [];
+    const contacts: (Contact | undefined)[] = [];
     for (const [deviceIndex, device] of this.environment.devices.entries()) {
       while (!conversations[deviceIndex]) {
         await this.tolerateKill(deviceIndex, async () => {
           if (device.isKilled) {
             await device.start();
           }
-          conversations[deviceIndex] = await this.users.listMessages(deviceIndex);
+          const messages = await this.users.listMessages(deviceIndex);
+          contacts[deviceIndex] = await this.users.findContact(deviceIndex);
+          this.users.recordContact(deviceIndex, contacts[deviceIndex]);
+          conversations[deviceIndex] = messages;
         });
       }
     }
@@ -195,6 +245,9 @@ export class Simulation {
     return {
       conversations,
       isInForeground,
+      contacts,
+      isPairedOnRelay: this.environment.relay.state.pairings.length > 0,
+      pairing: this.pairingModel,
       models: this.users.models,
       now: this.environment.clock.getTime(),
     };
