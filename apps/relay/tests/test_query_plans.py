@@ -35,7 +35,8 @@ def statements():
     recorded_statements = {}
 
     def record_statement(_connection, _cursor, statement, parameters, _context, is_many):
-        if not is_many:
+        # The measurement of all envelopes has no condition. It runs at start-up, in the background.
+        if "WHERE" in statement and not is_many:
             recorded_statements[statement] = parameters
 
     event.listen(Engine, "before_cursor_execute", record_statement)
