@@ -1,8 +1,8 @@
 import { Buffer } from 'node:buffer';
 
-import { SECOND_MS } from '../../src/model/timer';
+import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
-import { listStatuses } from './helpers';
+import { listStatuses, REFUSE_SENDS } from './helpers';
 import { readOpenedFile, sendFile } from './mediaActions';
 
 /** The recipient has removed the sender, and the sender has an open code. */
@@ -107,6 +107,23 @@ describe('pairing again after a removal', () => {
     await sender.services.pairing.claimCode({ code, initiatorId: null }, null);
 
     await environment.setOnline(recipient, true);
+
+    expect(await recipient.listBodies(senderId)).toEqual([]);
+  });
+
+  it.each(['initiator', 'joiner'])('keeps the %s’s session while its pulls fail', async (role) => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    const { deviceId } = recipient;
+    environment.relay.injectFault({ ...REFUSE_SENDS, operation: 'envelope:pull', deviceId });
+    await sender.services.messages.deleteForBoth(message);
+    await sender.services.contacts.removeContact(recipientId);
+    const [initiator, joiner] = role === 'initiator' ? [recipient, sender] : [sender, recipient];
+    await environment.pairDevices(initiator, joiner).catch(() => undefined);
+    await environment.advance(MINUTE_MS);
+
+    environment.relay.clearFaults();
+    await environment.advance(MINUTE_MS);
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
   });

@@ -22,11 +22,7 @@ it.each(SEEDS)(
   (seed) =>
     fc.assert(
       fc.asyncProperty(schedules, (schedule) => new Simulation().run(schedule)),
-      {
-        seed,
-        numRuns: SCHEDULES_PER_SEED,
-        includeErrorInReport: true,
-      },
+      { seed, numRuns: SCHEDULES_PER_SEED, includeErrorInReport: true },
     ),
   TIMEOUT_MS,
 );

@@ -90,7 +90,7 @@ export class Inbox {
     if (unopened.length === 0) return;
     // A joiner's first envelopes can arrive before its claim has been collected. The rest of the
     // page came first, because the claim can replace the session that opens it.
-    await this.claimCollector.collectClaims();
+    await this.claimCollector.collectClaims({ hasPulled: true });
     const invalid = await this.applyEnvelopes(unopened, committedIds, newMessages);
     committedIds.push(...invalid.map(({ id }) => id));
   }

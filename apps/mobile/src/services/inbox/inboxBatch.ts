@@ -23,6 +23,7 @@ export class InboxBatch {
   private readonly newMessages: MessageKey[] = [];
   /** The new messages without a file. A file is delivered once its download has been verified. */
   private readonly deliveredMessages: MessageKey[] = [];
+  private readonly latestSentAtByContact = new Map<string, number>();
 
   constructor(
     private readonly transaction: Transaction,
@@ -50,7 +51,7 @@ export class InboxBatch {
         return { type: 'applied' };
       case 'unsupportedVersion':
         await replaceUpdateNotice(transaction, contact.id);
-        await recordActivity(transaction, contact.id, envelope.sentAt);
+        this.noteActivity(contact.id, envelope.sentAt);
         return { type: 'applied' };
       default:
         return outcome;
@@ -69,7 +70,15 @@ export class InboxBatch {
       // A resend can follow an attempt that expired on the relay.
       await deleteExpiryNotices(transaction, contactId, ids);
     }
+    for (const [contactId, sentAt] of this.latestSentAtByContact) {
+      await recordActivity(transaction, contactId, sentAt);
+    }
     return newMessages;
+  }
+
+  private noteActivity(contactId: string, sentAt: number): void {
+    const latestSentAt = this.latestSentAtByContact.get(contactId) ?? 0;
+    this.latestSentAtByContact.set(contactId, Math.max(latestSentAt, sentAt));
   }
 
   private async applyPayload(
@@ -84,7 +93,7 @@ export class InboxBatch {
       const sentAt = Math.max(0, Math.floor(envelope.sentAt));
       const isNew = await storeIncomingMessage(this.transaction, contactId, payload, sentAt);
       if (!isNew) return;
-      await recordActivity(this.transaction, contactId, sentAt);
+      this.noteActivity(contactId, sentAt);
       const key = { contactId, id: payload.id };
       this.newMessages.push(key);
       if (!('media' in payload)) this.deliveredMessages.push(key);

@@ -73,7 +73,8 @@ async function storeInitiator(
   );
   if (pairedId !== null) return { contactId: pairedId, wasAlreadyPaired: true };
 
-  // The new session cannot open what the peer sent with the previous one.
+  // The new session cannot open what the peer sent with the previous one. If the pull fails, the
+  // same code can be claimed again.
   const previous = await database.read((reader) => findSettingsByDevice(reader, deviceId));
   if (previous) await pullEnvelopes();
 

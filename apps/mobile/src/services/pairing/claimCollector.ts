@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
+import mitt from 'mitt';
 
 import { hasRelayErrorCode } from '../../api/relayError';
 import type { Peer } from '../../api/types';
 import { HandshakeError } from '../../crypto/errors';
 import { createInitiatorSession } from '../../crypto/handshake';
-import type { Identity } from '../../crypto/keys';
+import { deriveDeviceId, type Identity } from '../../crypto/keys';
+import { findSettingsByDevice } from '../../db/contactRepository';
 import {
   deleteCode,
   listCodes,
@@ -34,6 +36,9 @@ type ClaimCollectorContext = Pick<
 
 /** Follows this device's codes until the relay reports each one claimed or ended. */
 export class ClaimCollector {
+  /** `pullRequired`: a claim waits, because it would replace a session. */
+  readonly events = mitt<{ pullRequired: undefined }>();
+
   private readonly mutex = new Mutex();
   private readonly task: BackgroundTask;
 
@@ -42,13 +47,8 @@ export class ClaimCollector {
     private readonly identity: Identity,
   ) {
     this.task = new BackgroundTask(context.scope, async () => {
-      if (context.socket.isConnected()) await this.collectClaims();
+      if (context.socket.isConnected()) await this.collectClaims({ hasPulled: false });
     });
-  }
-
-  /** Like `collectClaims`, but it retries a failure and never rejects. */
-  async collectWithRetries(): Promise<void> {
-    await this.task.run();
   }
 
   async addCode(code: string, prekeySecrets: Uint8Array): Promise<void> {
@@ -62,12 +62,15 @@ export class ClaimCollector {
     await this.task.run();
   }
 
-  /** Resolves once every claim that the relay held at the time of the call has been stored. */
-  collectClaims(): Promise<void> {
+  /**
+   * Stores the claims that the relay holds. A contact's claim replaces its session, so it is stored
+   * only if the caller has just pulled the envelopes that the session can open.
+   */
+  collectClaims({ hasPulled }: { hasPulled: boolean }): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const { database } = this.context;
       for (const storedCode of await database.read(listCodes)) {
-        if (await this.synchronizeCode(storedCode)) {
+        if (await this.synchronizeCode(storedCode, hasPulled)) {
           await database.write((transaction) => deleteCode(transaction, storedCode.code));
         } else {
           this.task.requestAfter(POLL_INTERVAL_MS);
@@ -77,13 +80,20 @@ export class ClaimCollector {
   }
 
   /** Returns whether the code has ended. */
-  private async synchronizeCode({ code, prekeySecrets, isCancelled }: StoredCode) {
+  private async synchronizeCode(
+    { code, prekeySecrets, isCancelled }: StoredCode,
+    hasPulled: boolean,
+  ) {
     const { http } = this.context;
     try {
       if (prekeySecrets) {
         if (isCancelled && (await this.cancelOnRelay(code))) return true;
         const { state, joiner, expiresAt } = await http.getCode(code);
         if (!joiner) return state === 'expired';
+        if (!hasPulled && (await this.isContact(joiner))) {
+          this.events.emit('pullRequired');
+          return false;
+        }
         await this.storeClaim({ code, joiner, expiresAt }, prekeySecrets);
       }
       await http.collectClaim(code);
@@ -106,6 +116,14 @@ export class ClaimCollector {
       if (hasRelayErrorCode(error, 'code_already_used')) return false;
       throw error;
     }
+  }
+
+  private async isContact({ publicKey }: Peer): Promise<boolean> {
+    const deviceId = deriveDeviceId(decodeBase64(publicKey));
+    return (
+      (await this.context.database.read((reader) => findSettingsByDevice(reader, deviceId))) !==
+      null
+    );
   }
 
   private async storeClaim(

@@ -32,7 +32,7 @@ export interface PairingService {
 
 interface PairingDependencies {
   connection: Pick<ConnectionManager, 'ensureConnected'>;
-  inbox: { pull(): Promise<unknown> };
+  inbox: { pull(): Promise<boolean> };
   claimCollector: ClaimCollector;
   unpairQueue: UnpairQueue;
   synchronizer: { flush(): Promise<boolean> };
@@ -60,7 +60,8 @@ export function createPairingService(
   const { database, events, http } = context;
 
   async function pullEnvelopes(): Promise<void> {
-    if (await connection.ensureConnected()) await inbox.pull();
+    const hasPulled = (await connection.ensureConnected()) && (await inbox.pull());
+    if (!hasPulled) throw new RelayError('network');
   }
 
   async function runPairingStep<Result>(step: () => Promise<Result>): Promise<Result> {

@@ -33,7 +33,7 @@ export class UnpairQueue {
     const { database, http } = this.context;
     if ((await database.read(listReadyUnpairs)).length === 0) return;
     // A claim by a removed contact cancels its unpair.
-    await this.claimCollector.collectClaims();
+    await this.claimCollector.collectClaims({ hasPulled: false });
     for (const { contactId, deviceId } of await database.read(listReadyUnpairs)) {
       await http.deletePairing(deviceId);
       await database.write((transaction) => deletePendingUnpair(transaction, contactId));

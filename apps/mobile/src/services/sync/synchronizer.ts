@@ -32,10 +32,11 @@ export class Synchronizer {
       this.synchronization = this.task.run();
     });
     socket.events.on('codeClaimed', this.task.request);
+    services.claimCollector.events.on('pullRequired', this.task.request);
     services.outbox.events.on('idle', () => void services.unpairQueue.sendReadyUnpairs());
   }
 
-  /** Connects, sends what is due, and resolves to whether no unpair is left undone. Never rejects. */
+  /** Connects, sends what is due, and resolves to whether it connected and no unpair failed. */
   async flush(): Promise<boolean> {
     const { connection, outbox, unpairQueue } = this.services;
     if (!(await connection.ensureConnected())) return false;
@@ -52,21 +53,23 @@ export class Synchronizer {
     // 1. Correct the clock. Each handshake does, so a clock that has changed since reconnects.
     if (!socket.isConnected() || !connection.verifyClock()) return;
 
-    // 2. Pull, while the sessions that a claim would replace can still open their envelopes.
-    const hasPulled = await inbox.pull();
+    try {
+      // 2. Pull, while the sessions that a claim would replace can still open their envelopes.
+      if (!(await inbox.pull())) throw new RelayError('network');
 
-    // 3. Collect claims, so that nothing is sealed with a session that the peer has replaced.
-    if (hasPulled) await claimCollector.collectWithRetries();
+      // 3. Collect claims, so that nothing is sealed with a session that the peer has replaced.
+      await claimCollector.collectClaims({ hasPulled: true });
+    } finally {
+      // A failure above is retried, and does not hold up sending: a claim that is collected later
+      // sends again what was not delivered. A newer connection starts from step 1.
+      if (socket.isConnected() && connectionCount === this.connectionCount) {
+        // 4. Send.
+        await outbox.resume();
 
-    // 4. Send, even after a failure above. A later claim sends again what was not delivered.
-    if (!socket.isConnected() || connectionCount !== this.connectionCount) return;
-    await outbox.resume();
-
-    // 5. Unpair, once the removed contacts' last control messages have been accepted.
-    await unpairQueue.sendReadyUnpairs();
-
-    events.emit('synchronized');
-    // The task's retry collects the claims.
-    if (!hasPulled) throw new RelayError('network');
+        // 5. Unpair, once the removed contacts' last control messages have been accepted.
+        await unpairQueue.sendReadyUnpairs();
+        events.emit('synchronized');
+      }
+    }
   }
 }
