@@ -52,7 +52,7 @@ function openSocket(url: string, auth: SocketAuth, listener: SocketListener): So
   socket.on('connect', () => listener.onConnect());
   socket.on('connect_error', () => listener.onClose());
   socket.on('disconnect', () => listener.onClose());
-  socket.onAny((name, payload) => listener.onEvent(name, payload));
+  socket.onAny((name, payload, sendAck) => listener.onEvent(name, payload, sendAck));
   return {
     emit: (name, payload, onAck) => socket.emit(name, payload, onAck),
     close: () => socket.off().offAny().disconnect(),

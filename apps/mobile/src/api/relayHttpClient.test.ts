@@ -4,6 +4,7 @@ import { createTestClient, pairClients } from '../../test/relay/createTestClient
 import { InMemoryRelay } from '../../test/relay/inMemoryRelay';
 import { NO_LATENCY } from '../../test/relay/latency';
 import { MINUTE_MS } from '../model/timer';
+import { timeoutClock } from '../native/timeoutClock';
 import { REQUEST_TIMEOUT_MS } from './httpRequester';
 import { FRAGMENT_TIMEOUT_MS } from './relayHttpClient';
 
@@ -12,7 +13,7 @@ let client;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  relay = new InMemoryRelay({ getTime: Date.now });
+  relay = new InMemoryRelay(timeoutClock);
   client = createTestClient({ transport: relay.createTransport(NO_LATENCY) });
 });
 

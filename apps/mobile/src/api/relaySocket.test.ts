@@ -2,6 +2,7 @@ import { createEnvelope, createTestClient, pairClients } from '../../test/relay/
 import { InMemoryRelay } from '../../test/relay/inMemoryRelay';
 import { NO_LATENCY } from '../../test/relay/latency';
 import { HOUR_MS } from '../model/timer';
+import { timeoutClock } from '../native/timeoutClock';
 import {
   ACK_TIMEOUT_MS,
   CONNECT_TIMEOUT_MS,
@@ -17,7 +18,7 @@ let eventNames;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  relay = new InMemoryRelay({ getTime: Date.now });
+  relay = new InMemoryRelay(timeoutClock);
   client = createTestClient({ transport: relay.createTransport(NO_LATENCY) });
   const peer = createTestClient({ transport: relay.createTransport(NO_LATENCY) });
   await pairClients(client, peer);

@@ -23,9 +23,13 @@ export type RelaySocketEvents = {
   disconnected: undefined;
   /** A connection attempt has failed. */
   connectFailed: undefined;
+  /** The relay has stored this envelope. */
   envelopeNew: Envelope;
   codeClaimed: { code: string };
 };
+
+/** Resolves to true once `envelope` is committed, or to false to make the relay store it. */
+export type OfferHandler = (envelope: Envelope) => Promise<boolean>;
 
 /**
  * Between `connect` and `disconnect`, keeps one authenticated socket open: it reconnects with
@@ -38,6 +42,7 @@ export class RelaySocket {
   private connection: SocketConnection | null = null;
   /** Aborted when the current attempt, or the connection that it opened, ends. */
   private lifetime = new AbortController();
+  private offerHandler: OfferHandler | null = null;
   private failureCount = 0;
   private pullCount = 0;
   /** Cancels the connection timeout or the reconnection delay. */
@@ -52,6 +57,11 @@ export class RelaySocket {
 
   isConnected(): boolean {
     return this.state === 'connected';
+  }
+
+  /** From the next connection on, asks the relay to offer envelopes before it stores them. */
+  setOfferHandler(handler: OfferHandler): void {
+    this.offerHandler = handler;
   }
 
   /** Starts an attempt at once, unless one is running or the socket is open. */
@@ -69,7 +79,7 @@ export class RelaySocket {
     this.closeConnection('stopped');
   }
 
-  /** Resolves once the relay has committed the envelope. */
+  /** Resolves once the relay or the recipient has committed the envelope. */
   async sendEnvelope(envelope: Envelope): Promise<void> {
     await this.request('envelope:send', envelope, schemas.acceptedAck);
   }
@@ -132,7 +142,7 @@ export class RelaySocket {
       .fetchCredentials(signal)
       .then((auth) => {
         if (!signal.aborted) {
-          this.openConnection(auth);
+          this.openConnection({ ...auth, acknowledgesEnvelopes: this.offerHandler !== null });
         }
       })
       .catch(() => {
@@ -147,7 +157,7 @@ export class RelaySocket {
     this.connection = this.transport.openSocket(auth, {
       onConnect: () => this.handleConnect(),
       onClose: () => this.handleFailure(),
-      onEvent: (name, payload) => this.handleEvent(name, payload),
+      onEvent: (name, payload, sendAck) => this.handleEvent(name, payload, sendAck),
     });
   }
 
@@ -158,10 +168,12 @@ export class RelaySocket {
     this.events.emit('connected');
   }
 
-  private handleEvent(name: string, payload: unknown): void {
+  private handleEvent(name: string, payload: unknown, sendAck?: (ack: object) => void): void {
     if (name === 'envelope:new') {
       const envelope = schemas.envelope.safeParse(payload);
-      if (envelope.success) {
+      if (envelope.success && sendAck) {
+        void this.offerHandler?.(envelope.data).then((accepted) => sendAck({ accepted }));
+      } else if (envelope.success) {
         this.events.emit('envelopeNew', envelope.data);
       }
     } else if (name === 'code:claimed') {

@@ -25,7 +25,8 @@ export interface SocketListener {
   onConnect(): void;
   /** The connection failed, was refused, or has ended. */
   onClose(): void;
-  onEvent(name: string, payload: unknown): void;
+  /** `sendAck` is present if the relay expects an answer. After `close` it does nothing. */
+  onEvent(name: string, payload: unknown, sendAck?: (ack: object) => void): void;
 }
 
 /** One connection, which never reconnects or buffers. */

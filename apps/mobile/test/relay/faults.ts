@@ -1,10 +1,12 @@
 import type { ErrorCode, RefusalCode } from '../../src/api/types';
 import type { HttpRoute } from './httpRoutes';
+import { getRefusal, Refusal } from './refusal';
 
 export type SocketEvent = 'envelope:send' | 'envelope:pull' | 'envelope:delete';
 
 export interface RecordedRequest {
-  operation: HttpRoute | SocketEvent;
+  /** `envelope:new` is an offer to `deviceId`. Unless it is `loseResponse`, a fault skips it. */
+  operation: HttpRoute | SocketEvent | 'envelope:new';
   deviceId: string | undefined;
   /** Media routes only. */
   fragmentIndex?: number;
@@ -56,4 +58,17 @@ function matchesRequest(fault: Fault, request: RecordedRequest): boolean {
   return (['operation', 'deviceId', 'fragmentIndex'] as const).every(
     (field) => fault[field] === undefined || fault[field] === request[field],
   );
+}
+
+/** Returns the result of `operation` as `fault` changes it, or the Refusal that it throws. */
+export function runOperation(fault: Fault | undefined, operation: () => unknown): unknown {
+  if (fault?.effect === 'refuse') {
+    return new Refusal(fault.code);
+  }
+  try {
+    const result = operation();
+    return fault?.effect === 'alterResponse' ? fault.alter(result as never) : result;
+  } catch (error) {
+    return getRefusal(error);
+  }
 }

@@ -5,11 +5,12 @@ import type { HttpResponse, RelayTransport } from '../../src/api/transport';
 import type { Envelope, SocketAuth } from '../../src/api/types';
 import type { Clock } from '../../src/platform';
 import { type Caller, verifyNonceSignature, verifyPurgeSignature } from './authentication';
-import { type Fault, FaultSchedule, type RecordedRequest, type SocketEvent } from './faults';
+import { DirectChannel } from './directChannel';
+import { type Fault, FaultSchedule, type RecordedRequest, runOperation, type SocketEvent } from './faults';
 import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
 import { createInProcessTransport } from './inProcessTransport';
 import { DEFAULT_LATENCY, DelayQueue } from './latency';
-import { Refusal } from './refusal';
+import { getRefusal, Refusal } from './refusal';
 import { RelayState, RETENTION_MS } from './relayState';
 import type { IncomingRequest, RelayEndpoint, ServerSocket } from './relayEndpoint';
 
@@ -22,6 +23,13 @@ const envelopeSchema = z.object({
   sentAt: z.int().min(0),
 });
 
+interface Client {
+  deviceId: string;
+  isResponsive: boolean;
+  /** Null unless the client asked for direct delivery. */
+  channel: DirectChannel | null;
+}
+
 /**
  * The relay's behaviour without PostgreSQL, rate limits or quotas, plus fault injection.
  * The tests in contract/ keep it equivalent to the real relay. Clients reach it through
@@ -30,17 +38,17 @@ const envelopeSchema = z.object({
 export class InMemoryRelay implements RelayEndpoint {
   readonly state = new RelayState();
   readonly requests: RecordedRequest[] = [];
-  /** Every envelope that was ever stored, in order. */
+  /** Every envelope that was ever stored or offered, in order. */
   readonly acceptedEnvelopes: Envelope[] = [];
   /** `wake` fires when an envelope is stored for a device with a push token and no socket. */
   readonly events = mitt<{ wake: { deviceId: string; token: string } }>();
 
   private readonly packets = new DelayQueue();
   private readonly faults = new FaultSchedule();
-  private readonly sockets = new Map<ServerSocket, { deviceId: string; isResponsive: boolean }>();
+  private readonly sockets = new Map<ServerSocket, Client>();
   private isReachable = true;
 
-  constructor(private readonly clock: Pick<Clock, 'getTime'>) {}
+  constructor(private readonly clock: Pick<Clock, 'getTime' | 'schedule'>) {}
 
   /** A deterministic transport with no port. */
   createTransport(latency = DEFAULT_LATENCY): RelayTransport {
@@ -87,7 +95,7 @@ export class InMemoryRelay implements RelayEndpoint {
   /** The device's current sockets stay open but carry nothing. A new socket works. */
   makeSocketsUnresponsive(deviceId: string): void {
     for (const socket of this.getSockets(deviceId)) {
-      this.sockets.set(socket, { deviceId, isResponsive: false });
+      this.sockets.get(socket)!.isResponsive = false;
     }
   }
 
@@ -142,15 +150,19 @@ export class InMemoryRelay implements RelayEndpoint {
     if (!this.isReachable || result instanceof Refusal) {
       return false;
     }
-    this.sockets.set(socket, { deviceId: auth.deviceId, isResponsive: true });
+    const channel = auth.acknowledgesEnvelopes
+      ? new DirectChannel(this.clock, (envelope, onAck) => this.sendOffer(socket, envelope, onAck))
+      : null;
+    this.sockets.set(socket, { deviceId: auth.deviceId, isResponsive: true, channel });
     return true;
   }
 
   removeSocket(socket: ServerSocket): void {
+    this.sockets.get(socket)?.channel?.close();
     this.sockets.delete(socket);
   }
 
-  handleEvent(socket: ServerSocket, name: string, payload: unknown): unknown {
+  async handleEvent(socket: ServerSocket, name: string, payload: unknown): Promise<unknown> {
     const client = this.sockets.get(socket);
     if (!client?.isResponsive) {
       return undefined;
@@ -162,7 +174,9 @@ export class InMemoryRelay implements RelayEndpoint {
     if (fault?.effect === 'stall' || fault?.effect === 'disconnect') {
       return undefined;
     }
-    const result = runOperation(fault, () => this.applyEvent(client.deviceId, name, payload));
+    const result = await Promise.resolve(
+      runOperation(fault, () => this.applyEvent(client, name, payload)),
+    ).catch(getRefusal);
     if (fault?.effect === 'loseResponse') {
       return undefined;
     }
@@ -203,14 +217,14 @@ export class InMemoryRelay implements RelayEndpoint {
     return verifyNonceSignature(auth, this.clock.getTime());
   }
 
-  private applyEvent(deviceId: string, name: string, payload: unknown): object {
+  private applyEvent({ deviceId, channel }: Client, name: string, payload: unknown): object {
     switch (name) {
       case 'envelope:send':
-        this.acceptEnvelope(deviceId, payload);
-        return { accepted: true };
+        return this.acceptEnvelope(deviceId, payload).then(() => ({ accepted: true }));
       case 'envelope:pull': {
         const { limit } = payload as { limit: number };
         const queue = this.getEnvelopes(deviceId);
+        if (queue.length === 0) channel?.handleEmptyPull();
         return { accepted: true, envelopes: queue.slice(0, limit), hasMore: queue.length > limit };
       }
       case 'envelope:delete': {
@@ -223,18 +237,35 @@ export class InMemoryRelay implements RelayEndpoint {
     }
   }
 
-  private acceptEnvelope(senderId: string, payload: unknown): void {
+  private async acceptEnvelope(senderId: string, payload: unknown): Promise<void> {
     const envelope = envelopeSchema.safeParse(payload).data;
     if (envelope?.from !== senderId) {
       throw new Refusal('invalid_envelope');
     }
-    if (!this.state.isPaired(senderId, envelope.to)) {
-      throw new Refusal('not_paired');
-    }
-    if (!this.getEnvelopes(envelope.to).some(({ id }) => id === envelope.id)) {
-      this.acceptedEnvelopes.push(envelope);
-      this.deliverEnvelope(envelope);
-    }
+    this.checkPairing(envelope);
+    if (!this.isStored(envelope)) this.acceptedEnvelopes.push(envelope);
+    const store = () => {
+      this.checkPairing(envelope);
+      if (!this.isStored(envelope)) this.deliverEnvelope(envelope);
+    };
+    const channels = this.getSockets(envelope.to).map((item) => this.sockets.get(item)?.channel);
+    const newestChannel = channels.filter(Boolean).at(-1);
+    return newestChannel ? newestChannel.deliverEnvelope(envelope, store) : store();
+  }
+
+  private checkPairing({ from, to }: Envelope): void {
+    if (!this.state.isPaired(from, to)) throw new Refusal('not_paired');
+  }
+
+  private isStored(envelope: Envelope): boolean {
+    return this.getEnvelopes(envelope.to).some(({ id }) => id === envelope.id);
+  }
+
+  private sendOffer(socket: ServerSocket, envelope: Envelope, onAck: (ack: unknown) => void) {
+    const fault = this.faults.take({ operation: 'envelope:new', deviceId: envelope.to });
+    if (fault && fault.effect !== 'loseResponse') return onAck({ accepted: false });
+    if (!this.sockets.get(socket)?.isResponsive) return;
+    socket.emit('envelope:new', envelope, fault ? () => undefined : onAck);
   }
 
   private getSockets(deviceId: string): ServerSocket[] {
@@ -246,21 +277,5 @@ export class InMemoryRelay implements RelayEndpoint {
   private closeSocket(socket: ServerSocket): void {
     this.removeSocket(socket);
     socket.close();
-  }
-}
-
-/** Returns the result of `operation` as `fault` changes it, or the Refusal that it throws. */
-function runOperation(fault: Fault | undefined, operation: () => unknown): unknown {
-  if (fault?.effect === 'refuse') {
-    return new Refusal(fault.code);
-  }
-  try {
-    const result = operation();
-    return fault?.effect === 'alterResponse' ? fault.alter(result as never) : result;
-  } catch (error) {
-    if (error instanceof Refusal) {
-      return error;
-    }
-    throw error;
   }
 }

@@ -18,7 +18,10 @@ export function createInProcessTransport(
       let isClosed = false;
       const sendToClient = (callback: () => void) => transmit(() => !isClosed && callback());
       const socket: ServerSocket = {
-        emit: (name, payload) => sendToClient(() => listener.onEvent(name, copyJson(payload))),
+        emit(name, payload, onAck) {
+          const sendAck = onAck && ((ack: object) => !isClosed && transmit(() => onAck(ack)));
+          sendToClient(() => listener.onEvent(name, copyJson(payload), sendAck));
+        },
         close: () => sendToClient(listener.onClose),
       };
       transmit(() =>
@@ -26,8 +29,8 @@ export function createInProcessTransport(
       );
       return {
         emit: (name, payload, onAck) =>
-          transmit(() => {
-            const ack = relay.handleEvent(socket, name, copyJson(payload));
+          transmit(async () => {
+            const ack = await relay.handleEvent(socket, name, copyJson(payload));
             if (ack !== undefined) {
               sendToClient(() => onAck(copyJson(ack)));
             }

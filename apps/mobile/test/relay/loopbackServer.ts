@@ -55,12 +55,12 @@ function serveRequest(
 
 function attachSocket(relay: RelayEndpoint, socket: Socket): boolean {
   const serverSocket: ServerSocket = {
-    emit: (name, payload) => socket.emit(name, payload),
+    emit: (name, ...payloadAndCallback) => socket.emit(name, ...payloadAndCallback),
     close: () => socket.disconnect(true),
   };
   socket.on('disconnect', () => relay.removeSocket(serverSocket));
-  socket.onAny((name, payload, sendAck) => {
-    const ack = relay.handleEvent(serverSocket, name, payload);
+  socket.onAny(async (name, payload, sendAck) => {
+    const ack = await relay.handleEvent(serverSocket, name, payload);
     if (ack !== undefined) {
       sendAck(ack);
     }

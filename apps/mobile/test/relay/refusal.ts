@@ -41,3 +41,9 @@ export class Refusal extends Error {
     return { accepted: false, code: this.code };
   }
 }
+
+/** Returns `error` if it is a Refusal, and otherwise throws it. */
+export function getRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}

@@ -11,7 +11,8 @@ export interface IncomingRequest {
 }
 
 export interface ServerSocket {
-  emit(name: string, payload: unknown): void;
+  /** With `onAck`, the client is asked to answer. */
+  emit(name: string, payload: unknown, onAck?: (ack: unknown) => void): void;
   close(): void;
 }
 
@@ -20,6 +21,6 @@ export interface RelayEndpoint {
   handleRequest(request: IncomingRequest): HttpResponse | 'stall' | 'disconnect';
   acceptSocket(socket: ServerSocket, auth: SocketAuth): boolean;
   removeSocket(socket: ServerSocket): void;
-  /** Returns the acknowledgment, or undefined if none is sent. */
-  handleEvent(socket: ServerSocket, name: string, payload: unknown): unknown;
+  /** Resolves to the acknowledgment, or to undefined if none is sent. */
+  handleEvent(socket: ServerSocket, name: string, payload: unknown): Promise<unknown>;
 }

@@ -1,6 +1,6 @@
 import mitt from 'mitt';
 
-import type { Envelope } from '../../api/types';
+import type { Envelope, PullAck } from '../../api/types';
 import type { MessageKey } from '../../model/message';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
@@ -8,6 +8,7 @@ import type { ServiceContext } from '../context';
 import type { ClaimCollector } from '../pairing/claimCollector';
 import { EnvelopeOpener } from './envelopeOpener';
 import { InboxBatch, type EnvelopeOutcome } from './inboxBatch';
+import { OfferQueue } from './offerQueue';
 
 const PULL_LIMIT = 200;
 const MAX_BATCH_SIZE = 50;
@@ -18,10 +19,13 @@ type ProcessedEnvelope = EnvelopeOutcome & { envelope: Envelope };
 
 type InboxContext = Pick<ServiceContext, 'database' | 'platform' | 'scope' | 'socket'>;
 
-/** Pulls envelopes in the relay's order, commits them, and then deletes them from the relay. */
+/**
+ * Pulls stored envelopes in the relay's order, commits them, and then deletes them from the relay.
+ * While none is stored, it commits the envelopes that the relay offers directly.
+ */
 export class Inbox {
   readonly events = mitt<{
-    /** A pull has ended, and it stored these messages. */
+    /** A pull or an offer has ended, and it stored these messages. */
     received: MessageKey[];
     /** A pull has left no envelope on the relay. */
     drained: undefined;
@@ -29,6 +33,8 @@ export class Inbox {
 
   private readonly task: BackgroundTask;
   private readonly opener: EnvelopeOpener;
+  /** `checking`: a pull is in flight, and no envelope is known to have been stored since it began. */
+  private backlog: 'possible' | 'checking' | 'none' = 'possible';
 
   constructor(
     private readonly context: InboxContext,
@@ -37,7 +43,15 @@ export class Inbox {
   ) {
     this.opener = new EnvelopeOpener(context);
     this.task = new BackgroundTask(context.scope, () => this.pullEnvelopes());
-    context.socket.events.on('envelopeNew', this.task.request);
+    const { scope, socket } = context;
+    socket.events.on('disconnected', () => (this.backlog = 'possible'));
+    socket.events.on('envelopeNew', () => {
+      this.backlog = 'possible';
+      this.task.request();
+    });
+    const offers = new OfferQueue(scope, (...parameters) => this.commitOffers(...parameters));
+    // An accepted envelope would overtake the backlog.
+    socket.setOfferHandler(async (envelope) => this.backlog === 'none' && offers.add(envelope));
   }
 
   /** Resolves to whether a pull that started after this call succeeded. Never rejects. */
@@ -64,7 +78,7 @@ export class Inbox {
     try {
       let hasMore = true;
       while (hasMore && socket.isConnected()) {
-        const page = await socket.pullEnvelopes(PULL_LIMIT);
+        const page = await this.pullPage();
         const committedIds: string[] = [];
         try {
           await this.processPage(page.envelopes, committedIds, newMessages);
@@ -73,8 +87,28 @@ export class Inbox {
         }
         const isDrained = !page.hasMore && committedIds.length === page.envelopes.length;
         if (isDrained) this.events.emit('drained');
+        // The relay offers envelopes again only after a pull that returns none.
+        if (isDrained && page.envelopes.length > 0) this.task.request();
         hasMore = page.hasMore && committedIds.length > 0;
       }
+    } finally {
+      if (newMessages.length > 0) this.events.emit('received', newMessages);
+    }
+  }
+
+  private async pullPage(): Promise<PullAck> {
+    if (this.backlog === 'possible') this.backlog = 'checking';
+    const page = await this.context.socket.pullEnvelopes(PULL_LIMIT);
+    if (page.envelopes.length > 0) this.backlog = 'possible';
+    else if (this.backlog === 'checking') this.backlog = 'none';
+    return page;
+  }
+
+  /** Leaves an envelope that no current session opens to the pull, which collects claims first. */
+  private async commitOffers(envelopes: Envelope[], committedIds: string[]): Promise<void> {
+    const newMessages: MessageKey[] = [];
+    try {
+      await this.applyEnvelopes(envelopes, committedIds, newMessages);
     } finally {
       if (newMessages.length > 0) this.events.emit('received', newMessages);
     }

@@ -1,5 +1,6 @@
 import axios from 'axios';
 
+import { timeoutClock } from '../../../src/native/timeoutClock';
 import { InMemoryRelay } from '../inMemoryRelay';
 import { startLoopbackServer } from '../loopbackServer';
 import { startDevelopmentRelay } from '../startDevelopmentRelay';
@@ -18,7 +19,7 @@ export async function startRealRelay(): Promise<RunningRelay> {
 
 export async function startInMemoryRelay(): Promise<RunningRelay> {
   let offsetMs = 0;
-  const relay = new InMemoryRelay({ getTime: () => Date.now() + offsetMs });
+  const relay = new InMemoryRelay({ ...timeoutClock, getTime: () => Date.now() + offsetMs });
   const { url, stop } = await startLoopbackServer(relay);
   return { url, stop, advanceClock: async (advanceMs) => (offsetMs += advanceMs) };
 }

@@ -1,5 +1,6 @@
 import { setUpRelay, startInMemoryRelay, startRealRelay } from './contractRelay';
 import { describeDeviceContract } from './deviceContract';
+import { describeDirectDeliveryContract } from './directDeliveryContract';
 import { describeEnvelopeContract } from './envelopeContract';
 import { describeMediaContract } from './mediaContract';
 import { describePairingContract } from './pairingContract';
@@ -13,6 +14,7 @@ describe.each([
 
   describePairingContract(relay);
   describeEnvelopeContract(relay);
+  describeDirectDeliveryContract(relay);
   describeMediaContract(relay);
   describeDeviceContract(relay);
 });
