@@ -11,7 +11,9 @@ export type ChangeKind =
   /** A media row was inserted, or its state or transfer error was set. */
   | 'mediaStateChanged'
   | 'mediaDeletionQueued'
+  /** Any entry except a `delivered` receipt. */
   | 'outboxEntryQueued'
+  | 'deliveredReceiptQueued'
   | 'unpairQueued';
 
 /**

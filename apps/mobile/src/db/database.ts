@@ -71,9 +71,9 @@ export class Database {
   }
 
   /** Calls `listener` after each commit that includes a change of one of `kinds`. */
-  onCommit(kinds: readonly ChangeKind[], listener: () => void): Unsubscribe {
+  onCommit(kinds: readonly ChangeKind[], listener: (changes: ChangeSet) => void): Unsubscribe {
     const handleCommit = (changes: ChangeSet) => {
-      if (changes.includesAny(kinds)) listener();
+      if (changes.includesAny(kinds)) listener(changes);
     };
     this.events.on('committed', handleCommit);
     return () => this.events.off('committed', handleCommit);

@@ -37,13 +37,14 @@ export async function insertOutboxEntry(
   transaction: Transaction,
   contactId: string,
   content: OutboxContent,
+  changeKind: 'outboxEntryQueued' | 'deliveredReceiptQueued' = 'outboxEntryQueued',
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO outbox (contact_id, kind, message_id, control)
      VALUES (:contactId, :kind, :messageId, :control)`,
     { contactId, messageId: null, control: null, ...content },
   );
-  transaction.changes.record('outboxEntryQueued');
+  transaction.changes.record(changeKind);
 }
 
 /** For each contact, when the first of its entries outside `excludedPositions` is due. */

@@ -108,7 +108,7 @@ async function connectServices(
   const connection = new ConnectionManager(context);
   const delivery = await createDeliveryService(context, connection, appLock);
   const claimCollector = new ClaimCollector(context, identity);
-  const outbox = new Outbox(context, connection);
+  const outbox = new Outbox(context, connection, messages.isChatVisible);
   const inbox = new Inbox(context, connection, claimCollector);
   const notifications = new Notifications(context, inbox, delivery);
   const sweeper = new Sweeper(context, connection);

@@ -6,7 +6,13 @@ import type { Envelope, SocketAuth } from '../../src/api/types';
 import type { Clock } from '../../src/platform';
 import { type Caller, verifyNonceSignature, verifyPurgeSignature } from './authentication';
 import { DirectChannel } from './directChannel';
-import { type Fault, FaultSchedule, type RecordedRequest, runOperation, type SocketEvent } from './faults';
+import {
+  type Fault,
+  FaultSchedule,
+  type RecordedRequest,
+  runOperation,
+  type SocketEvent,
+} from './faults';
 import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
 import { createInProcessTransport } from './inProcessTransport';
 import { DEFAULT_LATENCY, DelayQueue } from './latency';

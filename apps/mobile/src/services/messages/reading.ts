@@ -49,6 +49,10 @@ export interface MessageReading {
 
   /** Sets the media `ready`, and only now reports its message as delivered. */
   completeDownload(key: MessageKey): Promise<void>;
+
+  /** A visible chat's `delivered` receipts wait briefly, so that `read` can replace them. */
+  setChatVisible(contactId: string, isVisible: boolean): void;
+  isChatVisible(contactId: string): boolean;
 }
 
 async function startCountdown(
@@ -91,6 +95,8 @@ export function createMessageReading(
   { database, platform }: Pick<ServiceContext, 'database' | 'platform'>,
   appLock: Pick<AppLock, 'isLocked'>,
 ): MessageReading {
+  const visibleContactIds = new Set<string>();
+
   /** Checks inside the transaction, since the user can leave while it waits for the database. */
   function writeIfVisible<Result>(work: (transaction: Transaction) => Promise<Result>) {
     return database.write(async (transaction) => {
@@ -100,6 +106,13 @@ export function createMessageReading(
   }
 
   return {
+    isChatVisible: (contactId) => visibleContactIds.has(contactId),
+
+    setChatVisible(contactId, isVisible) {
+      if (isVisible) visibleContactIds.add(contactId);
+      else visibleContactIds.delete(contactId);
+    },
+
     async markRead(contactId, ids) {
       await writeIfVisible(async (transaction) => {
         const messages = (await findMessages(transaction, contactId, ids)).filter(

@@ -1,11 +1,21 @@
 import { allocateSenderSeq } from '../../db/contactRepository';
 import { findLatestSentAt } from '../../db/messageQueries';
 import { setMessageTimes } from '../../db/messageRepository';
-import { deleteMessageEntry, insertOutboxEntry } from '../../db/outboxRepository';
+import {
+  deleteMessageEntry,
+  deleteOutboxEntry,
+  insertOutboxEntry,
+  listControlEntries,
+} from '../../db/outboxRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { computeExpiresAt } from '../../model/expiry';
 import type { Message, MessageKey, Reaction } from '../../model/message';
-import { MAX_RECEIPT_IDS, serializeControl, type Control } from '../envelopes/payloads';
+import {
+  deserializeControl,
+  MAX_RECEIPT_IDS,
+  serializeControl,
+  type Control,
+} from '../envelopes/payloads';
 
 /**
  * Later than every message of the conversation, so that a reply follows its question. It can lie in
@@ -41,10 +51,9 @@ export function enqueueControl(
   contactId: string,
   control: Control,
 ): Promise<void> {
-  return insertOutboxEntry(transaction, contactId, {
-    kind: 'control',
-    control: serializeControl(control),
-  });
+  const content = { kind: 'control', control: serializeControl(control) } as const;
+  const changeKind = control.kind === 'delivered' ? 'deliveredReceiptQueued' : 'outboxEntryQueued';
+  return insertOutboxEntry(transaction, contactId, content, changeKind);
 }
 
 export async function enqueueReceipts(
@@ -52,9 +61,27 @@ export async function enqueueReceipts(
   contactId: string,
   receipt: Extract<Control, { ids: string[] }>,
 ): Promise<void> {
+  if (receipt.kind === 'read' && receipt.ids.length > 0) {
+    await cancelDeliveredReceipts(transaction, contactId, new Set(receipt.ids));
+  }
   for (let index = 0; index < receipt.ids.length; index += MAX_RECEIPT_IDS) {
     const ids = receipt.ids.slice(index, index + MAX_RECEIPT_IDS);
     await enqueueControl(transaction, contactId, { ...receipt, ids });
+  }
+}
+
+/** `read` implies `delivered`, so an unsent receipt for these messages alone is not needed. */
+async function cancelDeliveredReceipts(
+  transaction: Transaction,
+  contactId: string,
+  readIds: Set<string>,
+): Promise<void> {
+  for (const entry of await listControlEntries(transaction, contactId)) {
+    if (entry.state !== 'queued') continue;
+    const control = deserializeControl(entry.control);
+    if (control.kind === 'delivered' && control.ids.every((id) => readIds.has(id))) {
+      await deleteOutboxEntry(transaction, entry.position);
+    }
   }
 }
 

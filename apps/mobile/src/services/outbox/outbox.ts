@@ -1,7 +1,7 @@
 import mitt from 'mitt';
 
 import { hasRelayErrorCode } from '../../api/relayError';
-import type { ChangeKind } from '../../db/changeSet';
+import type { ChangeKind, ChangeSet } from '../../db/changeSet';
 import {
   listOutboxSchedule,
   listSendableEntries,
@@ -17,13 +17,12 @@ import { SessionCache } from '../envelopes/sessionStore';
 import { recordAttemptResults, type AttemptOutcome, type AttemptResult } from './attemptResults';
 import { sealEntry } from './sealEntry';
 
+const URGENT_CHANGES: ChangeKind[] = ['outboxEntryQueued', 'sessionActivated', 'unpairQueued'];
 /** The changes after which there can be something new to send. */
-export const OUTBOX_CHANGES: ChangeKind[] = [
-  'outboxEntryQueued',
-  'sessionActivated',
-  'unpairQueued',
-];
+export const OUTBOX_CHANGES: ChangeKind[] = [...URGENT_CHANGES, 'deliveredReceiptQueued'];
 
+/** How long a visible chat has to replace a `delivered` receipt with a `read` one. */
+export const DELIVERED_RECEIPT_DELAY_MS = SECOND_MS;
 const SEAL_BATCH_SIZE = 10;
 const MAX_BATCHES_IN_FLIGHT = 10;
 const STORAGE_RETRY_DELAY_MS = 2 * SECOND_MS;
@@ -56,9 +55,10 @@ export class Outbox {
   constructor(
     private readonly context: OutboxContext,
     private readonly connection: ConnectionManager,
+    private readonly isChatVisible: (contactId: string) => boolean,
   ) {
     this.task = new BackgroundTask(context.scope, () => this.processEntries());
-    context.database.onCommit(OUTBOX_CHANGES, this.task.request);
+    context.database.onCommit(OUTBOX_CHANGES, (changes) => this.handleChanges(changes));
     context.socket.events.on('connectFailed', this.task.request);
     context.socket.events.on('disconnected', () => (this.state = 'paused'));
   }
@@ -73,6 +73,15 @@ export class Outbox {
   async flush(): Promise<void> {
     await this.task.run();
     await Promise.all(this.batchesInFlight);
+  }
+
+  private handleChanges(changes: ChangeSet): void {
+    const mayBeReadSoon = [...changes.messageIdsByContact.keys()].some(this.isChatVisible);
+    if (mayBeReadSoon && !changes.includesAny(URGENT_CHANGES)) {
+      this.context.scope.schedule(DELIVERED_RECEIPT_DELAY_MS, this.task.request);
+    } else {
+      this.task.request();
+    }
   }
 
   private async processEntries(): Promise<void> {

@@ -49,7 +49,11 @@ export function createRevealStore(
       isChatVisible: false,
 
       start: () => messageList.subscribe(handleListChange),
-      setChatVisible: (isChatVisible) => set({ isChatVisible }),
+
+      setChatVisible(isChatVisible) {
+        messages.setChatVisible(contactId, isChatVisible);
+        set({ isChatVisible });
+      },
 
       recordInteraction() {
         lastInteractionAt = clock.getTime();

@@ -15,7 +15,10 @@ export function InteractionArea({ isCovered, children }: InteractionAreaProps): 
   const recordInteraction = useRevealStore((state) => state.recordInteraction);
 
   const isChatVisible = useIsScreenVisible() && !isCovered;
-  useEffect(() => setChatVisible(isChatVisible), [isChatVisible, setChatVisible]);
+  useEffect(() => {
+    setChatVisible(isChatVisible);
+    return () => setChatVisible(false);
+  }, [isChatVisible, setChatVisible]);
 
   // The keyboard is outside this view, so typing causes no touch event.
   const draft = useComposerStore((state) => state.draft);
