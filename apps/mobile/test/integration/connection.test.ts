@@ -1,5 +1,5 @@
 import { createConversation } from '../createTestEnvironment';
-import { setAppState } from './helpers';
+import { setAppState, SKIP_OFFERS } from './helpers';
 
 describe('connection status', () => {
   it('is offline while the relay is unreachable', async () => {
@@ -43,6 +43,7 @@ describe('connection status', () => {
 
   it('pulls before it disconnects in the background', async () => {
     const { environment, sender, recipient, recipientId } = await createConversation();
+    environment.relay.injectFault(SKIP_OFFERS);
     environment.relay.injectFault({
       operation: 'envelope:pull',
       deviceId: recipient.deviceId,

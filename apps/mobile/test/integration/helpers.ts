@@ -11,6 +11,9 @@ export const REFUSE_SENDS = {
   count: Infinity,
 } as const;
 
+/** The relay stores every envelope, as it does for a recipient on another relay process. */
+export const SKIP_OFFERS = { operation: 'envelope:new', effect: 'stall', count: Infinity } as const;
+
 export async function listStatuses(
   device: TestDevice,
   contactId: string,

@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
-import { listStatuses, REFUSE_SENDS } from './helpers';
+import { listStatuses, REFUSE_SENDS, SKIP_OFFERS } from './helpers';
 import { readOpenedFile, sendFile } from './mediaActions';
 
 /** The recipient has removed the sender, and the sender has an open code. */
@@ -82,6 +82,7 @@ describe('pairing again after a removal', () => {
   it('lets a joiner open the previous session’s last deletion request', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');
+    environment.relay.injectFault(SKIP_OFFERS);
     environment.relay.makeSocketsUnresponsive(recipient.deviceId);
     await sender.services.messages.deleteForBoth(message);
     await sender.services.contacts.removeContact(recipientId);

@@ -9,7 +9,7 @@ import { generateKeyPair } from '../../src/crypto/ratchetPrimitives';
 import { HOUR_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { waitForNextTask, waitUntil } from '../waitUntil';
-import { listStatuses } from './helpers';
+import { listStatuses, SKIP_OFFERS } from './helpers';
 
 const LARGE_GAP = chainGap.MAX_SKIP_PER_STEP + 1;
 
@@ -146,6 +146,7 @@ describe('a programming error while an envelope is opened', () => {
 
   async function sendIntoError() {
     const conversation = await createConversation('1d');
+    conversation.environment.relay.injectFault(SKIP_OFFERS);
     jest.spyOn(ratchet, 'deriveReceivingKey').mockImplementationOnce(() => {
       throw error;
     });

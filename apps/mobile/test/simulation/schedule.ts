@@ -43,6 +43,7 @@ const action = fc.oneof(
     operation: fc.constantFrom(
       'envelope:send',
       'envelope:send',
+      'envelope:new',
       'envelope:pull',
       'envelope:delete',
       'POST /auth/nonce',

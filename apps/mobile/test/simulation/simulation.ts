@@ -165,6 +165,7 @@ export class Simulation {
     const code = 'unavailable';
     this.removePullFaults.push(
       relay.injectFault({ ...target, operation: 'envelope:pull', effect: 'refuse', code }),
+      relay.injectFault({ ...target, operation: 'envelope:new', effect: 'refuse', code }),
     );
     const removeSendFault = relay.injectFault({
       ...target,
