@@ -16,7 +16,7 @@ export const NOTICE_LABELS: Record<NoticeKind, string> = {
   expiredUnread: 'A message expired unread',
   deletionPending: 'Waiting for their phone',
   deletionConfirmed: 'Their phone confirmed the deletion',
-  deletionUnconfirmed: 'The connection ended before their phone confirmed the deletion',
+  deletionUnconfirmed: 'Connection ended · deletion not confirmed',
   updateRequired: 'They use a newer Mayfly. Update yours, then ask them to resend',
   pairingExpirySet: 'A countdown started for this connection',
 };

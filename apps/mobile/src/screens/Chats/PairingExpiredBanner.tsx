@@ -28,7 +28,7 @@ export function PairingExpiredBanner({ contactId }: { contactId: string }): Reac
       <Banner
         icon={Hourglass}
         message={MESSAGE}
-        description="The chat is gone, with anything you hadn’t sent."
+        description="The chat and any draft are gone."
         trailing={<IconButton icon={X} label="Dismiss" size={20} onPress={dismiss} />}
       />
     )

@@ -10,6 +10,7 @@ export interface ConversationActions {
   markVisible: (visibleMessages: Message[]) => Promise<void>;
   reveal: (id: string) => Promise<void>;
   resend: (id: string) => Promise<void>;
+  resendAll: () => Promise<void>;
   deleteForMe: (id: string) => Promise<{ wasPending: boolean }>;
   deleteForBoth: (id: string) => Promise<void>;
   setReaction: (id: string, reaction: Reaction | null) => Promise<void>;
@@ -30,6 +31,7 @@ export function createConversationActions(
     },
     reveal: (id) => messages.markRead(contactId, [id]),
     resend: (id) => messages.resend({ contactId, id }),
+    resendAll: () => messages.resendAll(contactId),
     deleteForMe: (id) => messages.deleteForMe({ contactId, id }),
     deleteForBoth: (id) => messages.deleteForBoth({ contactId, id }),
     setReaction: (id, reaction) => messages.setReaction({ contactId, id }, reaction),

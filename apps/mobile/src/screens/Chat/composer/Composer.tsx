@@ -11,6 +11,7 @@ import { useChat } from '../chatContext';
 import { RecordingStopMessage } from '../media/RecordingBar';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import { useReportFailure } from '../useReportFailure';
+import { FailedMessagesBar } from './FailedMessagesBar';
 import { countExcessCharacters, LengthLimitMessage } from './LengthLimitMessage';
 import { MessageInput } from './MessageInput';
 import { ReplyBar } from './ReplyBar';
@@ -49,6 +50,7 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
 
   return (
     <View style={styles.composer}>
+      <FailedMessagesBar />
       {reply && <ReplyBar quote={reply.quote} onCancel={cancelReply} />}
       <LengthLimitMessage text={draft} maxLength={MAX_TEXT_LENGTH} />
       <RecordingStopMessage />

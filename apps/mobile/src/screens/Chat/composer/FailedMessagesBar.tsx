@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { formatCount } from '../../../components/format';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useConversationActions } from '../../../store/conversation/context';
+import { useContactsStore } from '../../../store/hooks';
+import { useChat } from '../chatContext';
+import { useReportFailure } from '../useReportFailure';
+import { ComposerBar } from './ComposerBar';
+
+/** Renders nothing unless the chat has a failed message. */
+export function FailedMessagesBar(): ReactNode {
+  const { contactId, jumpToLatest } = useChat();
+  const failedCount = useContactsStore(
+    ({ contactsById }) => contactsById.get(contactId)?.failedCount ?? 0,
+  );
+  const { resendAll } = useConversationActions();
+  const reportFailure = useReportFailure();
+  const title = failedCount > 0 ? `${formatCount(failedCount, 'message')} not sent` : null;
+  useAnnouncement(title);
+
+  return (
+    title && (
+      <ComposerBar
+        isError
+        title={title}
+        actionLabel={failedCount > 1 ? 'Resend all' : 'Resend'}
+        onAction={() => void resendAll().then(jumpToLatest, reportFailure)}
+      />
+    )
+  );
+}
