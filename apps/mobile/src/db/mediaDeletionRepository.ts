@@ -68,3 +68,14 @@ export function deferRelayDeletion(transaction: Transaction, key: MessageKey): P
     { ...key },
   );
 }
+
+/** The peer has the file, and a request at the deferred time would tell the relay its timer. */
+export async function cancelDeferral(transaction: Transaction, mediaId: string): Promise<void> {
+  await transaction.execute(
+    'UPDATE media_deletions SET relay_due_at = 0 WHERE media_id = :mediaId',
+    {
+      mediaId,
+    },
+  );
+  transaction.changes.record('mediaDeletionQueued');
+}

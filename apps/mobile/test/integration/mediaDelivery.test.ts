@@ -160,6 +160,22 @@ describe('the relay’s fragments', () => {
     expect(environment.relay.getFragmentCount(mediaId)).toBe(0);
   });
 
+  it('are not deleted again at expiry if the file is delivered after Delete for me', async () => {
+    const conversation = await createConversation('1h');
+    const { environment, sender, recipient } = conversation;
+    await environment.setOnline(recipient, false);
+    await sender.services.messages.deleteForMe(
+      (await sendFile(conversation, SMALL_FILE)).outgoingKey,
+    );
+    await environment.setOnline(recipient, true);
+    environment.relay.requests.length = 0;
+
+    await environment.advance(2 * HOUR_MS);
+
+    const operations = environment.relay.requests.map(({ operation }) => operation);
+    expect(operations).not.toContain('DELETE /media/:id');
+  });
+
   it('are removed when an undelivered file expires after Delete for me', async () => {
     const conversation = await createConversation('1h');
     const { environment, sender, recipient } = conversation;

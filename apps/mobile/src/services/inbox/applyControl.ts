@@ -1,5 +1,6 @@
 import { shortenPairing } from '../../db/contactRepository';
 import { deleteEarlyReaction } from '../../db/earlyReactionRepository';
+import { cancelDeferral } from '../../db/mediaDeletionRepository';
 import { queueRelayMediaDeletion } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import {
@@ -42,6 +43,7 @@ export async function applyControl(
     case 'deleteAck':
       return confirmDeletionNotice(transaction, { contactId, id: control.targetId });
     case 'mediaAck':
+      await cancelDeferral(transaction, control.mediaId);
       return queueRelayMediaDeletion(transaction, contactId, control.mediaId);
     case 'reaction':
       return applyReaction(transaction, contactId, control);
