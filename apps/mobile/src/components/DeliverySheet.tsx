@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { DeliveryMode } from '../model/delivery';
 import { useDeliveryStore } from '../store/hooks';
 import { spacing } from '../theme';
 import { Button } from './Button';

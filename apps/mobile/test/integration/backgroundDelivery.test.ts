@@ -199,15 +199,18 @@ describe('delivery only when open', () => {
     expect(environment.relay.requests).toHaveLength(expectedCount);
   });
 
-  it('still deletes expired messages in a wake', async () => {
+  it('deletes expired messages in a wake, without the relay', async () => {
     const { environment, recipient, push, sendMessage } = await createAbsentRecipient('whenOpen');
     await setAppState(environment, recipient, 'active');
     await sendMessage();
     await setAppState(environment, recipient, 'background');
     recipient.platform.clock.shiftWallClock(15 * MINUTE_MS);
+    const expectedCount = environment.relay.requests.length;
 
     await push.fireWake();
+    await environment.settle();
 
     expect(recipient.platform.databaseFile.includes('hello')).toBe(false);
+    expect(environment.relay.requests).toHaveLength(expectedCount);
   });
 });
