@@ -15,11 +15,12 @@ test('acceptance 11: after the trial, sending opens the Paywall and messages sti
   advanceClock,
 }) => {
   await advanceClock(TRIAL_MS);
+  await sendIntoPaywall(initiator, 'Without a subscription');
+
   await sendIntoPaywall(joiner, 'From a subscriber');
   await joiner.tap('Subscribe', 'Send');
-
-  await sendIntoPaywall(initiator, 'Without a subscription');
-  await initiator.tap('Close');
+  await expect(joiner.getStatusIcon('From a subscriber', 'Delivered')).toBeVisible();
+  await initiator.tap('Close', 'Show next');
 
   await expect(initiator.getBubble('From a subscriber')).toBeVisible();
   await expect(initiator.getBubble('Without a subscription')).toBeHidden();
@@ -35,6 +36,7 @@ test('restoring a purchase on the Paywall lets the kept draft be sent', async ({
 
   await initiator.tap('Restore purchases', 'Send');
 
+  await joiner.tap('Show next');
   await expect(joiner.getBubble('Kept as a draft')).toBeVisible();
 });
 
@@ -76,9 +78,9 @@ test('a build without a store has no trial, Paywall or Subscription section', as
   await advanceClock(TRIAL_MS + DAY_MS);
 
   await device.send('On day 8');
-  await device.tap('Back', 'Settings');
 
-  await expect(peer.getBubble(/./)).toBeVisible();
+  await expect(device.getStatusIcon('On day 8', 'Delivered')).toBeVisible();
+  await device.tap('Back', 'Settings');
   await expect(device.getControl('Wipe identity')).toBeVisible();
   await expect(device.getText('Subscription')).toBeHidden();
 });
