@@ -74,7 +74,7 @@ test('closing the viewer leaves the list where it was', async ({ pair: { initiat
   await initiator.setTimer('1 hour');
   await initiator.sendNumberedTexts(12);
   await sendFile(initiator, 'Choose photo', await readPhoto(), 'The bridge');
-  await initiator.sendNumberedTexts(12);
+  for (let number = 1; number <= 12; number++) await initiator.send(`Later ${number}.`);
   await scrollView(initiator, 'message-list', -600);
   await expect(initiator.getControl('Photo')).toBeInViewport({ ratio: 1 });
   await initiator.waitPastReadDelay();

@@ -38,10 +38,18 @@ export function RevealableContent(props: RevealableContentProps): ReactNode {
   const squaresStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
 
   // A swipe to reply or a long press also ends with a release on the bubble, and must not reveal.
-  const pressStartXRef = useRef(Infinity);
-  function handlePress({ nativeEvent }: GestureResponderEvent): void {
-    const isSwipe = nativeEvent.pageX - pressStartXRef.current > SWIPE_START_DISTANCE;
-    if (!isSwipe) runAction(reveal(message.id), REVEAL_FAILURE);
+  const pressStartRef = useRef<{ x: number; time: number } | null>(null);
+  function handlePressIn({ nativeEvent, timeStamp }: GestureResponderEvent): void {
+    pressStartRef.current = { x: nativeEvent.pageX, time: timeStamp };
+  }
+  function handlePress({ nativeEvent, timeStamp }: GestureResponderEvent): void {
+    const start = pressStartRef.current;
+    pressStartRef.current = null;
+    const isGesture =
+      start &&
+      (nativeEvent.pageX - start.x > SWIPE_START_DISTANCE ||
+        timeStamp - start.time >= LONG_PRESS_MS);
+    if (!isGesture) runAction(reveal(message.id), REVEAL_FAILURE);
   }
 
   const squares = <MaskedText byteCount={message.bodyByteCount} />;
@@ -62,9 +70,7 @@ export function RevealableContent(props: RevealableContentProps): ReactNode {
       aria-label={`Unread message from ${getAuthorName('in', contactName)}`}
       accessibilityHint="Shows it for 30 seconds"
       style={({ pressed }) => [styles.squares, pressed && styles.pressed]}
-      delayLongPress={LONG_PRESS_MS}
-      onLongPress={() => undefined}
-      onPressIn={({ nativeEvent }) => (pressStartXRef.current = nativeEvent.pageX)}
+      onPressIn={handlePressIn}
       onPress={handlePress}
       {...accessibilityProps}
     >
