@@ -38,7 +38,8 @@ DATABASE_ERRORS = (
     OSError,
 )
 
-# An acknowledgment promises durability, whatever the server's default is.
+# An acknowledgment promises durability, whatever the server's default is. Compiling a statement
+# would take longer than running it.
 SESSION_SETTINGS = {"application_name": "mayfly-relay", "synchronous_commit": "on", "jit": "off"}
 
 DeviceIdText = Text(collation="C")
