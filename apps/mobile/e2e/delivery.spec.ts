@@ -79,6 +79,7 @@ test('a message fails while the relay is unreachable, and Resend delivers it', a
   pair: { initiator, joiner },
   advanceClock,
 }) => {
+  await initiator.setTimer('1 day');
   const unblockRelay = await initiator.blockRelay();
   await initiator.openChat('Wren');
   await initiator.send('Second try');

@@ -170,6 +170,22 @@ describe('a programming error while an envelope is opened', () => {
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });
 
+  it('does not stop the recipient from sending after it reconnects', async () => {
+    const { environment, sender, recipient, senderId, recipientId } =
+      await createConversation('1d');
+    await environment.setOnline(recipient, false);
+    await environment.sendText(sender, recipientId, 'first');
+    await environment.setOnline(sender, false);
+    jest.spyOn(ratchet, 'deriveReceivingKey').mockImplementation(() => {
+      throw error;
+    });
+    await environment.setOnline(recipient, true);
+
+    await environment.sendText(recipient, senderId, 'answer');
+
+    expect(await listStatuses(recipient, senderId)).toEqual(['sent']);
+  });
+
   it('does not stop the envelopes behind it', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await sendIntoError();
     jest.spyOn(ratchet, 'deriveReceivingKey').mockImplementationOnce(() => {
