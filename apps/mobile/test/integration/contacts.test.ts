@@ -105,7 +105,7 @@ describe('removing a contact', () => {
   });
 
   it('sends a refused deletion request before it unpairs', async () => {
-    const { environment, sender, recipient, senderId } = await removeWhileSendsAreRefused();
+    const { environment, recipient, senderId } = await removeWhileSendsAreRefused();
     await exhaustRetries(environment);
 
     environment.relay.clearFaults();
