@@ -12,7 +12,7 @@ import { PALETTES } from './theme';
 
 /**
  * Starts the runtime and returns the root component. The runtime lives outside React, because a
- * push wake runs without a UI and Android can remount the root in a running process.
+ * wake runs without a UI and Android can remount the root in a running process.
  */
 export function createApp(platform: Platform): ComponentType {
   const runtime = new Runtime(platform);

@@ -19,7 +19,7 @@ export const keyStore: KeyStore = {
   async writePrivateKey(privateKey) {
     const result = await setGenericPassword('privateKey', encodeBase64(privateKey), {
       service,
-      // A push wake reads the key while the phone is locked, so it requires no authentication.
+      // A wake reads the key while the phone is locked, so it requires no authentication.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
