@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp } from '../../../test/renderApp';
 
@@ -22,6 +22,7 @@ it.each([
   typeNickname(input);
 
   await pressButtons('Get started');
+  await act(() => environment.settle());
 
   await screen.findByText('No connections yet');
   expect(device.services.profile.getNickname()).toBe(expectedNickname);
