@@ -26,7 +26,7 @@ export interface DeviceSettings {
   /** An image that is held in front of the camera. */
   cameraImageUrl: string | null;
   isKeyStoreFailing: boolean;
-  /** Holds each read of the key until this setting changes. */
+  /** Holds each keystore call until this setting changes. */
   isKeyStoreSlow: boolean;
   /** Every SQL statement that contains this text fails. */
   failingSql: string | null;

@@ -39,6 +39,8 @@ export class TestDevice {
   readonly taskErrors: unknown[] = [];
   /** Runs before each SQL statement. It can throw to model a storage failure. */
   onStatement: (sql: string) => void = () => undefined;
+  /** Runs before each storage write. It can throw to model a failure. */
+  onWrite: (methodName: string) => void = () => undefined;
 
   private process = { isKilled: true };
   private writesUntilKill = Infinity;
@@ -146,7 +148,9 @@ export class TestDevice {
         const member = Reflect.get(target, name);
         if (typeof member !== 'function') return member;
         return async (...parameters: unknown[]) => {
-          this.recordOperation(process, WRITE_METHOD.test(String(name)));
+          const isWrite = WRITE_METHOD.test(String(name));
+          this.recordOperation(process, isWrite);
+          if (isWrite) this.onWrite(String(name));
           return member.apply(target, parameters);
         };
       },

@@ -1,34 +1,59 @@
 import { createStore, del, get, set } from 'idb-keyval';
+import { decodeUtf8, encodeUtf8 } from '../../src/model/encoding';
 import type { KeyStore, PreferenceStore } from '../../src/platform';
 import { waitForChange, type DeviceStore } from '../deviceState';
 
 const PRIVATE_KEY_ENTRY = 'privateKey';
+const PURGES_ENTRY = 'requests';
+
+/** As on a phone, an entry is encrypted with a key that cannot be exported. */
+interface EncryptedEntry {
+  key: CryptoKey;
+  algorithm: AesGcmParams;
+  ciphertext: ArrayBuffer;
+}
+
+async function encryptText(text: string): Promise<EncryptedEntry> {
+  const algorithm = {
+    name: 'AES-GCM',
+    length: 256,
+    iv: crypto.getRandomValues(new Uint8Array(12)),
+  };
+  const key = await crypto.subtle.generateKey(algorithm, false, ['encrypt', 'decrypt']);
+  const plaintext = Uint8Array.from(encodeUtf8(text));
+  return { key, algorithm, ciphertext: await crypto.subtle.encrypt(algorithm, key, plaintext) };
+}
+
+async function decryptText({ key, algorithm, ciphertext }: EncryptedEntry): Promise<string> {
+  return decodeUtf8(new Uint8Array(await crypto.subtle.decrypt(algorithm, key, ciphertext)));
+}
 
 export function createKeyStore(deviceName: string, store: DeviceStore): KeyStore {
   const entries = createStore(`mayfly-${deviceName}-keystore`, 'entries');
 
-  function assertAvailable(): void {
+  async function accessEntries<Result>(operation: () => Promise<Result>): Promise<Result> {
+    if (store.getState().isKeyStoreSlow) await waitForChange(store, 'isKeyStoreSlow');
     if (store.getState().isKeyStoreFailing) {
       throw new Error('Keystore access failed: isKeyStoreFailing=true');
     }
+    return operation();
   }
 
   return {
-    async readPrivateKey() {
-      if (store.getState().isKeyStoreSlow) {
-        await waitForChange(store, 'isKeyStoreSlow');
-      }
-      assertAvailable();
-      return (await get<Uint8Array>(PRIVATE_KEY_ENTRY, entries)) ?? null;
-    },
-    async writePrivateKey(privateKey) {
-      assertAvailable();
-      await set(PRIVATE_KEY_ENTRY, privateKey, entries);
-    },
-    async deletePrivateKey() {
-      assertAvailable();
-      await del(PRIVATE_KEY_ENTRY, entries);
-    },
+    readPrivateKey: () =>
+      accessEntries(async () => (await get<Uint8Array>(PRIVATE_KEY_ENTRY, entries)) ?? null),
+    writePrivateKey: (privateKey) =>
+      accessEntries(() => set(PRIVATE_KEY_ENTRY, privateKey, entries)),
+    deletePrivateKey: () => accessEntries(() => del(PRIVATE_KEY_ENTRY, entries)),
+
+    readPendingPurges: () =>
+      accessEntries(async () => {
+        const entry = await get<EncryptedEntry>(PURGES_ENTRY, entries);
+        return entry ? decryptText(entry) : null;
+      }),
+    writePendingPurges: (json) =>
+      accessEntries(async () => set(PURGES_ENTRY, await encryptText(json), entries)),
+    deletePendingPurges: () => accessEntries(() => del(PURGES_ENTRY, entries)),
   };
 }
 

@@ -11,7 +11,9 @@ function dumpStorage({ page }: Device): Promise<string> {
       const database = await waitForResult(indexedDB.open(name!));
       for (const storeName of database.objectStoreNames) {
         const store = database.transaction(storeName).objectStore(storeName);
-        parts.push(...(await waitForResult(store.getAll())));
+        // A keystore entry is an object, of which only the ciphertext can be exported.
+        const values = await waitForResult(store.getAll());
+        parts.push(...values.map((value) => value.ciphertext ?? value));
       }
       database.close();
     }

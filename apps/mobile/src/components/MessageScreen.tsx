@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { BulletList, type Bullet } from './BulletList';
 import { Heading } from './Heading';
 import { Logo } from './Logo';
 import { Screen } from './Screen';
@@ -9,22 +10,35 @@ import { Text } from './Text';
 
 interface MessageScreenProps {
   title: string;
+  punctuation?: '.' | '?';
   description: string;
+  bullets?: readonly Bullet[];
   footer: ReactNode;
 }
 
 /** A full screen that states one thing and offers one action. */
-export function MessageScreen({ title, description, footer }: MessageScreenProps): ReactNode {
+export function MessageScreen({
+  title,
+  punctuation,
+  description,
+  bullets,
+  footer,
+}: MessageScreenProps): ReactNode {
   return (
     <Screen>
       <ScreenBody contentStyle={styles.content} footer={footer}>
         <Logo size={76} />
-        <Heading align="center" style={styles.title}>
+        <Heading align="center" punctuation={punctuation} style={styles.title}>
           {title}
         </Heading>
         <Text color="textSecondary" align="center" style={styles.description}>
           {description}
         </Text>
+        {bullets && (
+          <View style={styles.bullets}>
+            <BulletList items={bullets} />
+          </View>
+        )}
       </ScreenBody>
     </Screen>
   );
@@ -34,4 +48,5 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xxl },
   title: { marginTop: spacing.xl },
   description: { marginTop: spacing.md, maxWidth: 300 },
+  bullets: { alignSelf: 'stretch', marginTop: spacing.xxxl },
 });

@@ -9,8 +9,9 @@ export interface ClockState {
   verifiedUntil?: number;
 }
 
-interface Settings {
+export interface Settings {
   clock: ClockState;
+  profile: { nickname: string | null };
   lockDelayMs: number | null;
   pushToken: string;
   deliveryMode: DeliveryMode;
@@ -35,4 +36,13 @@ export function writeSetting<Key extends keyof Settings>(
     key,
     json: JSON.stringify(value),
   });
+}
+
+export async function writeSettings(
+  transaction: Transaction,
+  settings: Partial<Settings>,
+): Promise<void> {
+  for (const [key, value] of Object.entries(settings)) {
+    await writeSetting(transaction, key as keyof Settings, value);
+  }
 }

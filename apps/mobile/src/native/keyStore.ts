@@ -8,25 +8,39 @@ import {
 import { decodeBase64, encodeBase64 } from '../model/encoding';
 import type { KeyStore } from '../platform';
 
-const service = 'app.mayfly.identity';
+const IDENTITY_SERVICE = 'app.mayfly.identity';
+/** Entries can be listed without being decrypted, so the name does not mention a wipe. */
+const PURGES_SERVICE = 'app.mayfly.requests';
+
+async function readEntry(service: string): Promise<string | null> {
+  const entry = await getGenericPassword({ service });
+  return entry ? entry.password : null;
+}
+
+async function writeEntry(service: string, username: string, value: string): Promise<void> {
+  const result = await setGenericPassword(username, value, {
+    service,
+    // A wake reads the entry while the phone is locked, so it requires no authentication.
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+  if (!result) throw new Error(`Keychain write failed: service=${service}`);
+}
+
+async function deleteEntry(service: string): Promise<void> {
+  await resetGenericPassword({ service });
+}
 
 export const keyStore: KeyStore = {
   async readPrivateKey() {
-    const entry = await getGenericPassword({ service });
-    return entry ? decodeBase64(entry.password) : null;
+    const value = await readEntry(IDENTITY_SERVICE);
+    return value === null ? null : decodeBase64(value);
   },
+  writePrivateKey: (privateKey) =>
+    writeEntry(IDENTITY_SERVICE, 'privateKey', encodeBase64(privateKey)),
+  deletePrivateKey: () => deleteEntry(IDENTITY_SERVICE),
 
-  async writePrivateKey(privateKey) {
-    const result = await setGenericPassword('privateKey', encodeBase64(privateKey), {
-      service,
-      // A wake reads the key while the phone is locked, so it requires no authentication.
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!result) throw new Error(`Keychain write failed: service=${service}`);
-  },
-
-  async deletePrivateKey() {
-    await resetGenericPassword({ service });
-  },
+  readPendingPurges: () => readEntry(PURGES_SERVICE),
+  writePendingPurges: (json) => writeEntry(PURGES_SERVICE, 'requests', json),
+  deletePendingPurges: () => deleteEntry(PURGES_SERVICE),
 };

@@ -6,6 +6,7 @@ import { CrashScreen } from '../screens/Crash/CrashScreen';
 import { FirstLaunchScreen } from '../screens/FirstLaunch/FirstLaunchScreen';
 import { StartupFailureScreen } from '../screens/Startup/StartupFailureScreen';
 import { StartupScreen } from '../screens/Startup/StartupScreen';
+import { WipeIncompleteScreen } from '../screens/Startup/WipeIncompleteScreen';
 import { IdentityStoresContext } from '../store/context';
 import { useAppStore } from '../store/hooks';
 import { BrandTheme, ThemeProvider, type ThemeName } from '../theme';
@@ -37,13 +38,15 @@ function LifecycleContent(): ReactNode {
       return <StartupScreen />;
     case 'wiping':
       return <StartupScreen message="Wiping this identity…" />;
+    case 'wipeIncomplete':
+      return <WipeIncompleteScreen remnants={lifecycle.remnants} />;
     case 'failed':
       return <StartupFailureScreen reason={lifecycle.reason} />;
     case 'firstLaunch':
       return <FirstLaunchScreen />;
     case 'ready':
       return (
-        <IdentityStoresContext value={lifecycle.stores}>
+        <IdentityStoresContext key={lifecycle.stores.services.deviceId} value={lifecycle.stores}>
           <LockGate>
             <ThemeProvider name={themeName}>
               <ToastProvider>

@@ -1,9 +1,13 @@
-/** Holds the 32-byte identity seed, bound to this device. */
+/** Encrypted by the system and bound to this device. Holds the 32-byte identity seed. */
 export interface KeyStore {
   /** Resolves to null only if no key exists. Rejects if the keystore cannot be read. */
   readPrivateKey(): Promise<Uint8Array | null>;
   writePrivateKey(privateKey: Uint8Array): Promise<void>;
   deletePrivateKey(): Promise<void>;
+  /** A second entry, which outlives a wipe. Resolves to null if it does not exist. */
+  readPendingPurges(): Promise<string | null>;
+  writePendingPurges(json: string): Promise<void>;
+  deletePendingPurges(): Promise<void>;
 }
 
 export type SqlValue = string | number | Uint8Array | null;
@@ -24,7 +28,7 @@ export interface DatabaseDriver {
   delete(): Promise<void>;
 }
 
-/** Unencrypted key-value storage. Never holds message content, contacts or secret keys. */
+/** Unencrypted key-value storage. Never holds content, contacts, names, device IDs or keys. */
 export interface PreferenceStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -2,8 +2,14 @@ import { APPEARANCES } from '../model/appearance';
 import { z } from '../model/zod';
 import type { PreferenceStore } from '../platform';
 
+const PENDING_PURGE = z.object({
+  deviceId: z.string(),
+  signingKey: z.string(),
+  signature: z.string(),
+  keepEnvelopeIds: z.array(z.string()).optional(),
+});
+
 const SCHEMAS = {
-  nickname: z.string().nullable(),
   appearance: z.enum(APPEARANCES),
   billingStatus: z.object({
     active: z.boolean(),
@@ -13,26 +19,41 @@ const SCHEMAS = {
   }),
   /** `endsAt` counts only if `isVerified`, which says that it derives from the relay's time. */
   trial: z.object({ endsAt: z.number(), isVerified: z.boolean() }),
-  pendingPurges: z.array(
-    z.object({ deviceId: z.string(), signingKey: z.string(), signature: z.string() }),
-  ),
+  /** A wipe has begun and not finished. */
+  pendingWipe: z.object({ keepEnvelopeIds: z.array(z.string()).optional() }),
+
+  // Version 1 of the preferences wrote these. They are only read, to be moved.
+  /** Moves to the database. */
+  nickname: z.string().nullable(),
+  /** Moves to the keystore, in the same format. */
+  pendingPurges: z.array(PENDING_PURGE),
+  /** Counts as `pendingWipe`. */
   isWiping: z.boolean(),
 };
 
 export type PreferenceKey = keyof typeof SCHEMAS;
 export type Preference<Key extends PreferenceKey> = z.infer<(typeof SCHEMAS)[Key]>;
+export type PendingPurge = z.infer<typeof PENDING_PURGE>;
 
-/** Resolves to null if the value is missing or malformed. */
-export async function readPreference<Key extends PreferenceKey>(
-  store: PreferenceStore,
+export const PREFERENCE_KEYS = Object.keys(SCHEMAS) as PreferenceKey[];
+
+/** Returns null if the value is missing or malformed. */
+export function parsePreference<Key extends PreferenceKey>(
   key: Key,
-): Promise<Preference<Key> | null> {
-  const json = await store.getItem(key);
+  json: string | null,
+): Preference<Key> | null {
   try {
     return json === null ? null : (SCHEMAS[key].parse(JSON.parse(json)) as Preference<Key>);
   } catch {
     return null;
   }
+}
+
+export async function readPreference<Key extends PreferenceKey>(
+  store: PreferenceStore,
+  key: Key,
+): Promise<Preference<Key> | null> {
+  return parsePreference(key, await store.getItem(key));
 }
 
 export function writePreference<Key extends PreferenceKey>(

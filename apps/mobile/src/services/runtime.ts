@@ -6,15 +6,20 @@ import type { RelayTransport } from '../api/transport';
 import type { Identity } from '../crypto/keys';
 import type { Appearance } from '../model/appearance';
 import { parseNickname } from '../model/nickname';
+import type { WipeRemnant } from '../model/wipe';
 import type { Platform } from '../platform';
 import { TaskScope } from './backgroundTask';
-import {
-  KeyStoreError,
-  loadIdentity,
-  markWipeStarted,
-  storeNewIdentity,
-} from './identity/identityStorage';
+import { readIdentity, storeNewIdentity } from './identity/identityStorage';
+import { KeyStoreError } from './identity/keyStoreAccess';
 import { PurgeQueue } from './identity/purgeQueue';
+import {
+  eraseIdentity,
+  finishWipe,
+  readPendingWipe,
+  savePendingWipe,
+  type PendingWipe,
+  type WipeContext,
+} from './identity/wipe';
 import { readPreference, writePreference } from './preferences';
 import { startServices, type RunningServices } from './startServices';
 
@@ -23,14 +28,18 @@ export type RuntimeState =
   | { phase: 'firstLaunch' }
   | { phase: 'ready'; services: Services }
   | { phase: 'wiping' }
+  | { phase: 'wipeIncomplete'; remnants: WipeRemnant[] }
   | { phase: 'failed'; reason: 'keyStore' | 'storage' };
 
 export type RuntimeEvents = {
   stateChanged: RuntimeState;
   appearanceChanged: Appearance;
+  pendingPurgesChanged: undefined;
   /** Start-up, a wipe or a relay purge has failed. Each of them is retried. */
   taskFailed: unknown;
 };
+
+const STARTABLE_PHASES: RuntimeState['phase'][] = ['starting', 'failed', 'wipeIncomplete'];
 
 /** The life cycle of the identity and its services. It needs no UI, and runs once per process. */
 export class Runtime {
@@ -39,9 +48,12 @@ export class Runtime {
   private readonly mutex = new Mutex();
   private readonly scope: TaskScope;
   private readonly purgeQueue: PurgeQueue;
+  private readonly wipeContext: WipeContext;
   private state: RuntimeState = { phase: 'starting' };
   private appearance: Appearance = 'system';
-  private running: RunningServices | null = null;
+  private running: (RunningServices & { identity: Identity }) | null = null;
+  /** Also held in memory, because storing it can fail. */
+  private pendingWipe: PendingWipe | null = null;
 
   constructor(
     private readonly platform: Platform,
@@ -49,11 +61,17 @@ export class Runtime {
   ) {
     this.scope = new TaskScope(platform.clock, (error) => this.events.emit('taskFailed', error));
     this.purgeQueue = new PurgeQueue(platform, this.scope, transport);
+    this.wipeContext = {
+      platform,
+      purgeQueue: this.purgeQueue,
+      reportError: this.scope.reportError,
+    };
+    this.purgeQueue.events.on('changed', () => this.events.emit('pendingPurgesChanged'));
     this.scope.addCleanup(platform.push.onWake(() => this.handleWake()));
     this.scope.addCleanup(
       platform.appState.onChange((appState) => {
         // The keystore cannot be read before the phone's first unlock.
-        if (appState === 'active' && this.state.phase === 'failed') void this.start();
+        if (appState === 'active' && this.state.phase !== 'starting') void this.start();
       }),
     );
   }
@@ -65,9 +83,9 @@ export class Runtime {
   /** Also retries after a failure. Never rejects: a failure becomes the `failed` phase. */
   start(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const { phase } = this.state;
-      if (this.scope.isStopped || (phase !== 'starting' && phase !== 'failed')) return;
-      await this.load();
+      if (this.scope.isStopped || !STARTABLE_PHASES.includes(this.state.phase)) return;
+      await this.load().catch((error) => this.fail(error));
+      this.purgeQueue.requestSend();
     });
   }
 
@@ -81,18 +99,22 @@ export class Runtime {
   createIdentity(nickname: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.state.phase !== 'firstLaunch') return;
-      await this.startIdentity(await storeNewIdentity(this.platform, parseNickname(nickname)));
+      const profile = { nickname: parseNickname(nickname) };
+      await this.startIdentity(await storeNewIdentity(this.platform, { profile }));
     });
   }
 
-  /** Rejects only if the wipe could not begin. Once begun, `start` finishes it after a failure. */
+  /** Works in every phase, and never rejects. If something remains, `start` tries again. */
   wipeIdentity(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await markWipeStarted(this.platform);
       this.setState({ phase: 'wiping' });
-      await this.stopServices().catch(this.scope.reportError);
-      await this.load();
+      await this.wipe({}).catch((error) => this.fail(error));
     });
+  }
+
+  /** True until the relay has deleted the data of every wiped identity. */
+  hasPendingPurges(): boolean {
+    return this.purgeQueue.hasPendingPurges();
   }
 
   getAppearance(): Appearance {
@@ -105,19 +127,47 @@ export class Runtime {
   }
 
   private async load(): Promise<void> {
-    try {
-      await this.loadAppearance();
-      // A killed process can leave plaintext. Failing to delete it must not lock the user out.
-      await this.platform.files.deleteTemporaryFiles().catch(this.scope.reportError);
-      const identity = await loadIdentity(this.platform, this.purgeQueue);
-      if (identity) return await this.startIdentity(identity);
-      await this.loadAppearance();
-      this.setState({ phase: 'firstLaunch' });
-    } catch (error) {
-      this.scope.reportError(error);
-      const reason = error instanceof KeyStoreError ? 'keyStore' : 'storage';
-      this.setState({ phase: 'failed', reason });
-    }
+    const { platform } = this;
+    await this.loadAppearance();
+    // A killed process can leave plaintext. Failing to delete it must not lock the user out.
+    await platform.files.deleteTemporaryFiles().catch(this.scope.reportError);
+    const pendingWipe = (await readPendingWipe(platform)) ?? this.pendingWipe;
+    if (pendingWipe) return this.wipe(pendingWipe);
+
+    const identity = await readIdentity(platform);
+    const hasDatabase = await platform.database.exists();
+    if (identity && hasDatabase) return this.startIdentity(identity);
+    // A reinstall leaves a key without a database.
+    if (identity || hasDatabase) return this.wipe({});
+
+    // A wipe that could not be recorded can have left files or preferences.
+    await eraseIdentity(this.wipeContext, {}, null);
+    await this.loadAppearance();
+    this.setState({ phase: 'firstLaunch' });
+  }
+
+  private async wipe(wipe: PendingWipe): Promise<void> {
+    const { platform, scope } = this;
+    this.pendingWipe = wipe;
+    await savePendingWipe(platform, wipe).catch(scope.reportError);
+    // A key that cannot be read cannot sign a purge, but it is still deleted.
+    const identity =
+      this.running?.identity ?? (await readIdentity(platform).catch(scope.reportError)) ?? null;
+    await this.stopServices().catch(scope.reportError);
+
+    const remnants = await eraseIdentity(this.wipeContext, wipe, identity);
+    if (remnants.length > 0) return this.setState({ phase: 'wipeIncomplete', remnants });
+
+    await this.loadAppearance();
+    await finishWipe(platform);
+    this.pendingWipe = null;
+    this.setState({ phase: 'firstLaunch' });
+  }
+
+  private fail(error: unknown): void {
+    this.scope.reportError(error);
+    const reason = error instanceof KeyStoreError ? 'keyStore' : 'storage';
+    this.setState({ phase: 'failed', reason });
   }
 
   private async loadAppearance(): Promise<void> {
@@ -126,7 +176,7 @@ export class Runtime {
   }
 
   private async startIdentity(identity: Identity): Promise<void> {
-    this.running = await startServices(this.platform, identity, this.transport);
+    this.running = { ...(await startServices(this.platform, identity, this.transport)), identity };
     this.setState({ phase: 'ready', services: this.running.services });
   }
 

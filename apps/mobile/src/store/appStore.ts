@@ -9,6 +9,8 @@ export type Lifecycle =
 export interface AppStoreState {
   lifecycle: Lifecycle;
   appearance: Appearance;
+  /** The relay still holds the data of a wiped identity. */
+  hasPendingPurges: boolean;
   start: () => Promise<void>;
   createIdentity: (nickname: string) => Promise<void>;
   wipeIdentity: () => Promise<void>;
@@ -28,6 +30,7 @@ export function createAppStore(runtime: Runtime): AppStore {
   const store = createStore<AppStoreState>(() => ({
     lifecycle: createLifecycle(runtime.getState()),
     appearance: runtime.getAppearance(),
+    hasPendingPurges: runtime.hasPendingPurges(),
     start: () => runtime.start(),
     createIdentity: (nickname) => runtime.createIdentity(nickname),
     wipeIdentity: () => runtime.wipeIdentity(),
@@ -37,5 +40,8 @@ export function createAppStore(runtime: Runtime): AppStore {
     store.setState({ lifecycle: createLifecycle(state), appearance: runtime.getAppearance() }),
   );
   runtime.events.on('appearanceChanged', (appearance) => store.setState({ appearance }));
+  runtime.events.on('pendingPurgesChanged', () =>
+    store.setState({ hasPendingPurges: runtime.hasPendingPurges() }),
+  );
   return store;
 }

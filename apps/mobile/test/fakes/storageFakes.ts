@@ -2,6 +2,7 @@ import type { KeyStore, PreferenceStore } from '../../src/platform';
 
 export class FakeKeyStore implements KeyStore {
   privateKey: Uint8Array | null = null;
+  pendingPurges: string | null = null;
   /** How many of the next reads reject, as they do while the phone is locked. */
   failingReadCount = 0;
 
@@ -19,6 +20,18 @@ export class FakeKeyStore implements KeyStore {
 
   async deletePrivateKey(): Promise<void> {
     this.privateKey = null;
+  }
+
+  async readPendingPurges(): Promise<string | null> {
+    return this.pendingPurges;
+  }
+
+  async writePendingPurges(json: string): Promise<void> {
+    this.pendingPurges = json;
+  }
+
+  async deletePendingPurges(): Promise<void> {
+    this.pendingPurges = null;
   }
 }
 

@@ -5,6 +5,7 @@ import scenario from '../fixtures/released/scenario.json';
 import { restoreDevice, restoreRelay, type ReleasedDevice } from '../restoreReleasedData';
 import type { TestEnvironment } from '../testEnvironment';
 import { readOpenedFile } from './mediaActions';
+import { findPlaintext } from './storageInspection';
 
 /** The release used "connection" in the names that now use "pairing". */
 const conversations: typeof releasedConversations = JSON.parse(
@@ -106,6 +107,31 @@ describe('released data, opened offline', () => {
 
     expect(owner.services.profile.getNickname()).toBe('Owner');
     expect(owner.runtime.getAppearance()).toBe('dark');
+  });
+
+  it('moves the nickname into the database', async () => {
+    const owner = await restoreOfflineOwner();
+
+    await owner.restart();
+
+    expect(owner.services.profile.getNickname()).toBe('Owner');
+    expect(await findPlaintext(owner, ['Owner'])).toEqual([]);
+  });
+
+  it('moves a pending purge into the keystore', async () => {
+    const joiner = await restoreDevice(await restoreRelay(), 'joiner', { isOnline: false });
+
+    expect(joiner.platform.keyStore.pendingPurges).toContain(scenario.wipedDeviceId);
+    expect(await findPlaintext(joiner, [scenario.wipedDeviceId])).toEqual([]);
+  });
+
+  it('finishes an interrupted wipe', async () => {
+    const owner = await restoreOfflineOwner();
+    await owner.platform.preferences.setItem('isWiping', 'true');
+
+    await owner.restart();
+
+    expect(owner.runtime.getState()).toEqual({ phase: 'firstLaunch' });
   });
 
   it('keeps the subscription and the trial date', async () => {

@@ -5,6 +5,7 @@ import { LOCAL_CONTACT_IDS } from './002_local_contact_ids';
 import { DRAFTS_AND_DELETIONS } from './003_drafts_and_deletions';
 import { OUTBOX_STATES } from './004_outbox_states';
 import { READING_PROGRESS } from './005_reading_progress';
+import { DELETION_REQUESTS } from './006_deletion_requests';
 
 /** Append only. `PRAGMA user_version` counts the migrations that have been applied. */
 const MIGRATIONS = [
@@ -13,6 +14,7 @@ const MIGRATIONS = [
   DRAFTS_AND_DELETIONS,
   OUTBOX_STATES,
   READING_PROGRESS,
+  DELETION_REQUESTS,
 ];
 
 export async function migrateDatabase(handle: DatabaseHandle, now: number): Promise<void> {

@@ -1,5 +1,7 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { BulletList } from '../../components/BulletList';
 import { Button } from '../../components/Button';
 import { FadeIn } from '../../components/FadeIn';
@@ -24,6 +26,7 @@ const TRIAL = { title: 'Free for 7 days', description: 'Then sending needs a sub
 
 export function FirstLaunchScreen(): ReactNode {
   const createIdentity = useAppStore((state) => state.createIdentity);
+  const hasPendingPurges = useAppStore((state) => state.hasPendingPurges);
   const hasStore = usePlatform().billing !== null;
   const isShortScreen = useIsShortScreen();
   const [nickname, setNickname] = useState('');
@@ -54,6 +57,12 @@ export function FirstLaunchScreen(): ReactNode {
 
   return (
     <Screen>
+      {hasPendingPurges && (
+        <Banner
+          icon={CloudOff}
+          message="This phone is wiped. The relay still holds your old data, until Mayfly can reach it."
+        />
+      )}
       <ScreenBody footer={footer}>
         <FadeIn style={styles.introduction}>
           {!isShortScreen && (

@@ -1,14 +1,33 @@
 import type { ReactNode } from 'react';
+import type { Bullet } from '../../components/BulletList';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { formatCount } from '../../components/format';
-import { useRunAction } from '../../components/useRunAction';
+import type { DeletionRequestCounts } from '../../model/wipe';
 import { useAppStore, useContactsStore, useIsOffline } from '../../store/hooks';
+import { useDeletionRequestCounts } from '../../store/useDeletionRequestCounts';
+
+function describeDeletionRequests({ keptCount, lostCount }: DeletionRequestCounts): Bullet[] {
+  const bullets: Bullet[] = [];
+  if (keptCount > 0) {
+    bullets.push({
+      title: `${formatCount(keptCount, 'deletion request')} will still be delivered`,
+      description: 'Until then, the relay keeps your old ID, for up to 7 days.',
+    });
+  }
+  if (lostCount > 0) {
+    bullets.push({
+      title: `${formatCount(lostCount, 'deletion request')} can’t be sent`,
+      description: 'What you asked to delete stays on their phone until it expires.',
+    });
+  }
+  return bullets;
+}
 
 export function WipeSheet({ onClose }: { onClose: () => void }): ReactNode {
   const wipeIdentity = useAppStore((state) => state.wipeIdentity);
   const contactCount = useContactsStore((state) => state.contactsById.size);
   const isOffline = useIsOffline();
-  const runAction = useRunAction();
+  const requestCounts = useDeletionRequestCounts();
   const consequences = [
     {
       title: 'Gone from this phone',
@@ -21,6 +40,7 @@ export function WipeSheet({ onClose }: { onClose: () => void }): ReactNode {
       title: 'Gone from the relay',
       description: `Anything still waiting to be delivered${isOffline ? ', once this phone is back online' : ''}.`,
     },
+    ...(requestCounts ? describeDeletionRequests(requestCounts) : []),
     { title: 'No way back', description: 'To talk again, you pair again.' },
   ];
   return (
@@ -30,7 +50,7 @@ export function WipeSheet({ onClose }: { onClose: () => void }): ReactNode {
       cancelLabel="Keep it"
       confirmLabel="Wipe identity"
       isDestructive
-      onConfirm={() => runAction(wipeIdentity(), 'Couldn’t wipe this identity. Try again.')}
+      onConfirm={() => void wipeIdentity()}
       onClose={onClose}
     />
   );

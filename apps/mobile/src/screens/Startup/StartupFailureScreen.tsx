@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { MessageScreen } from '../../components/MessageScreen';
-import { useAppStore } from '../../store/hooks';
+import { EraseScreen } from './EraseScreen';
+import { RetryButton } from './RetryButton';
 
 const FAILURE_TEXTS = {
   keyStore: {
     title: 'Your keys are out of reach',
     description:
-      'This phone’s secure storage didn’t answer. Make sure the phone is unlocked, then retry. Your identity hasn’t been replaced.',
+      'This phone’s secure storage didn’t answer. Make sure the phone is unlocked, then retry.',
   },
   storage: {
     title: 'Your chats didn’t open',
@@ -16,16 +17,32 @@ const FAILURE_TEXTS = {
   },
 };
 
+const ERASE_DESCRIPTIONS = {
+  keyStore:
+    'Without your keys, Mayfly can’t tell the relay. It keeps your connections, and deletes waiting messages within 7 days.',
+  storage: 'Do this only if trying again doesn’t help. The relay deletes your data too.',
+};
+
 export function StartupFailureScreen({
   reason,
 }: {
   reason: keyof typeof FAILURE_TEXTS;
 }): ReactNode {
-  const start = useAppStore((state) => state.start);
+  const [isErasing, setIsErasing] = useState(false);
+  if (isErasing) {
+    return (
+      <EraseScreen description={ERASE_DESCRIPTIONS[reason]} onCancel={() => setIsErasing(false)} />
+    );
+  }
   return (
     <MessageScreen
       {...FAILURE_TEXTS[reason]}
-      footer={<Button label="Try again" onPress={() => void start()} />}
+      footer={
+        <>
+          <RetryButton />
+          <Button variant="text" label="Erase and start over" onPress={() => setIsErasing(true)} />
+        </>
+      }
     />
   );
 }

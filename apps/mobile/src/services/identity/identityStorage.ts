@@ -1,74 +1,42 @@
-import { createIdentity, generatePrivateKey, signPurge, type Identity } from '../../crypto/keys';
+import {
+  createIdentity,
+  deriveDatabaseKey,
+  generatePrivateKey,
+  type Identity,
+} from '../../crypto/keys';
+import { Database } from '../../db/database';
+import { writeSettings, type Settings } from '../../db/settingsRepository';
 import type { Platform } from '../../platform';
-import { readPreference, removePreferences, writePreference } from '../preferences';
-import type { PurgeQueue } from './purgeQueue';
+import { CorrectedClock } from '../time/correctedClock';
+import { callKeyStore } from './keyStoreAccess';
 
-export class KeyStoreError extends Error {
-  constructor(readonly cause: unknown) {
-    super('The keystore could not be read');
-    this.name = 'KeyStoreError';
-  }
-}
-
-async function readIdentity({ keyStore }: Platform): Promise<Identity | null> {
-  const privateKey = await keyStore.readPrivateKey().catch((error) => {
-    throw new KeyStoreError(error);
-  });
+/** Resolves to null only if the keystore has no key. */
+export async function readIdentity(platform: Platform): Promise<Identity | null> {
+  const privateKey = await callKeyStore(platform, (keyStore) => keyStore.readPrivateKey());
   return privateKey && createIdentity(privateKey);
 }
 
-/**
- * Resolves to null if there is no identity. First finishes an interrupted wipe, and erases a key
- * without a database (a reinstall) or a database without a key. A keystore error erases nothing.
- */
-export async function loadIdentity(
+/** Opens the identity's database for `work`. No service may be running. */
+export async function withDatabase<Result>(
   platform: Platform,
-  purgeQueue: PurgeQueue,
-): Promise<Identity | null> {
-  if (!(await readPreference(platform.preferences, 'isWiping'))) {
-    const identity = await readIdentity(platform);
-    const hasDatabase = await platform.database.exists();
-    if (hasDatabase === (identity !== null)) return identity;
-    await markWipeStarted(platform);
-  }
-  await eraseIdentity(platform, purgeQueue);
-  return null;
+  { privateKey }: Identity,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const clock = new CorrectedClock(platform.clock);
+  const database = await Database.open(platform.database, deriveDatabaseKey(privateKey), clock);
+  return work(database).finally(() => database.close());
 }
 
 export async function storeNewIdentity(
   platform: Platform,
-  nickname: string | null,
+  settings: Partial<Settings>,
 ): Promise<Identity> {
-  const privateKey = generatePrivateKey();
+  const identity = createIdentity(generatePrivateKey());
   // A failed attempt can leave a database that is encrypted with another key.
   await platform.database.delete();
-  await writePreference(platform.preferences, 'nickname', nickname);
-  await platform.keyStore.writePrivateKey(privateKey);
-  return createIdentity(privateKey);
-}
-
-/** From this write on, `loadIdentity` erases the identity, in this process or the next. */
-export function markWipeStarted({ preferences }: Platform): Promise<void> {
-  return writePreference(preferences, 'isWiping', true);
-}
-
-/** Every step can be repeated. The trial date and the pending purges stay. */
-async function eraseIdentity(platform: Platform, purgeQueue: PurgeQueue): Promise<void> {
-  const { files } = platform;
-  await platform.database.delete();
-
-  const identity = await readIdentity(platform);
-  if (identity) await purgeQueue.add(signPurge(identity));
-  await platform.keyStore.deletePrivateKey();
-
-  await files.deletePath(files.mediaDirectory);
-  await files.deleteTemporaryFiles();
-  await platform.authenticator.unenroll();
-  await platform.notifier.cancelAll();
-  await removePreferences(platform.preferences, [
-    'nickname',
-    'appearance',
-    'billingStatus',
-    'isWiping',
-  ]);
+  await callKeyStore(platform, (keyStore) => keyStore.writePrivateKey(identity.privateKey));
+  await withDatabase(platform, identity, (database) =>
+    database.write((transaction) => writeSettings(transaction, settings)),
+  );
+  return identity;
 }

@@ -1,6 +1,8 @@
+import { readSetting, writeSetting } from '../../db/settingsRepository';
 import { parseNickname } from '../../model/nickname';
+import { BackgroundTask } from '../backgroundTask';
 import type { ServiceContext } from '../context';
-import { readPreference, writePreference } from '../preferences';
+import { readPreference, removePreferences } from '../preferences';
 
 export interface ProfileService {
   getNickname(): string | null;
@@ -9,18 +11,31 @@ export interface ProfileService {
 }
 
 export async function createProfileService(
-  context: Pick<ServiceContext, 'events' | 'platform'>,
+  context: Pick<ServiceContext, 'database' | 'events' | 'platform' | 'scope'>,
 ): Promise<ProfileService> {
-  const { preferences } = context.platform;
-  let nickname = await readPreference(preferences, 'nickname');
+  const { database, events, platform, scope } = context;
+  const plaintextNickname = await readPreference(platform.preferences, 'nickname');
+  let profile = (await database.read((reader) => readSetting(reader, 'profile'))) ?? {
+    nickname: plaintextNickname,
+  };
+
+  // A task, so that a full disk delays the migration without failing the start.
+  const migrationTask = new BackgroundTask(scope, async () => {
+    await database.write(async (transaction) => {
+      if (await readSetting(transaction, 'profile')) return;
+      await writeSetting(transaction, 'profile', profile);
+    });
+    await removePreferences(platform.preferences, ['nickname']);
+  });
+  if (plaintextNickname !== null) await migrationTask.run();
 
   return {
-    getNickname: () => nickname,
+    getNickname: () => profile.nickname,
     async setNickname(input) {
-      const newNickname = parseNickname(input);
-      await writePreference(preferences, 'nickname', newNickname);
-      nickname = newNickname;
-      context.events.emit('nicknameChanged', nickname);
+      const newProfile = { nickname: parseNickname(input) };
+      await database.write((transaction) => writeSetting(transaction, 'profile', newProfile));
+      profile = newProfile;
+      events.emit('nicknameChanged', profile.nickname);
     },
   };
 }

@@ -1,8 +1,10 @@
 import { findContactSettings } from '../../db/contactRepository';
+import { countDeletionRequests } from '../../db/deletionRequestRepository';
 import { deferRelayDeletion } from '../../db/mediaDeletionRepository';
 import { findMessage } from '../../db/messageQueries';
 import { deleteMessages, setOwnReaction } from '../../db/messageRepository';
 import type { MessageKey, Reaction } from '../../model/message';
+import type { DeletionRequestCounts } from '../../model/wipe';
 import type { ServiceContext } from '../context';
 import { enqueueControl, enqueueReaction } from '../outbox/enqueue';
 import { insertDeletionNotice } from './notices';
@@ -12,6 +14,7 @@ export interface MessageActions {
   deleteForMe(key: MessageKey): Promise<{ wasPending: boolean }>;
   /** For the user's own messages. Leaves a notice that follows the peer's confirmation. */
   deleteForBoth(key: MessageKey): Promise<void>;
+  countDeletionRequests(): Promise<DeletionRequestCounts>;
   setReaction(key: MessageKey, reaction: Reaction | null): Promise<void>;
 }
 
@@ -41,6 +44,8 @@ export function createMessageActions({
         await enqueueControl(transaction, contactId, { kind: 'deleteRequest', targetId: id });
         await insertDeletionNotice(transaction, message, 'deletionPending');
       }),
+
+    countDeletionRequests: () => database.read(countDeletionRequests),
 
     setReaction: (key, reaction) =>
       database.write(async (transaction) => {

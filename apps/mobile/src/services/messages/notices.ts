@@ -1,5 +1,6 @@
 // A notice is a local row without content. Its ID is not a UUID, so a peer cannot address it.
 
+import { deleteDeletionRequest } from '../../db/deletionRequestRepository';
 import { findMessage, findMessages } from '../../db/messageQueries';
 import { deleteMessages, insertMessage } from '../../db/messageRepository';
 import type { Transaction } from '../../db/transaction';
@@ -88,6 +89,7 @@ export async function confirmDeletionNotice(
   transaction: Transaction,
   { contactId, id }: MessageKey,
 ): Promise<void> {
+  await deleteDeletionRequest(transaction, { contactId, id });
   const notice = await findMessage(transaction, { contactId, id: getDeletionNoticeId(id) });
   if (notice && notice.notice !== 'deletionConfirmed') {
     await replaceNotice(transaction, 'deletionConfirmed', notice);

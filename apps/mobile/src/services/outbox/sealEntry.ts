@@ -3,12 +3,13 @@ import { v4 as generateUuid } from 'uuid';
 import { sealEnvelope } from '../../crypto/envelope';
 import { canEncrypt } from '../../crypto/session';
 import { findPeerDeviceId } from '../../db/contactRepository';
+import { saveDeletionRequest } from '../../db/deletionRequestRepository';
 import { findMediaWithSecrets } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import { saveEnvelope, type OutboxEntry, type SealedEntry } from '../../db/outboxRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { encodeUtf8 } from '../../model/encoding';
-import { encodeMessage } from '../envelopes/payloads';
+import { deserializeControl, encodeMessage } from '../envelopes/payloads';
 import type { SessionCache } from '../envelopes/sessionStore';
 
 /**
@@ -38,6 +39,11 @@ export async function sealEntry(
   sessions.set(entry.contactId, sealed.session);
   const envelope = JSON.stringify(sealed.envelope);
   await saveEnvelope(transaction, entry.position, envelope);
+  const control = entry.kind === 'control' ? deserializeControl(entry.control) : null;
+  if (control?.kind === 'deleteRequest') {
+    const target = { contactId: entry.contactId, id: control.targetId };
+    await saveDeletionRequest(transaction, target, metadata);
+  }
   return { ...entry, state: 'sealed', envelope };
 }
 

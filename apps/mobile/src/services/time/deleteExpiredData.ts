@@ -1,4 +1,5 @@
 import { pruneSkippedKeys } from '../../crypto/session';
+import { deleteExpiredDeletionRequests } from '../../db/deletionRequestRepository';
 import { deleteExpiredEarlyReactions } from '../../db/earlyReactionRepository';
 import { listExpiredContactIds, listExpiredMessages } from '../../db/expiryRepository';
 import { deleteMessages } from '../../db/messageRepository';
@@ -23,6 +24,7 @@ export async function deleteExpiredPairingData(
   await deleteExpiredKeys(transaction);
   await deleteExpiredTombstones(transaction);
   await deleteExpiredEarlyReactions(transaction);
+  await deleteExpiredDeletionRequests(transaction);
 }
 
 async function deleteExpiredKeys(transaction: Transaction): Promise<void> {

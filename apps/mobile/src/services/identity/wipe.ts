@@ -1,0 +1,123 @@
+import { signPurge, type Identity } from '../../crypto/keys';
+import { listKeptEnvelopeIds } from '../../db/deletionRequestRepository';
+import type { WipeRemnant } from '../../model/wipe';
+import type { Platform } from '../../platform';
+import {
+  PREFERENCE_KEYS,
+  readPreference,
+  removePreferences,
+  writePreference,
+  type PendingPurge,
+  type Preference,
+  type PreferenceKey,
+} from '../preferences';
+import { withDatabase } from './identityStorage';
+import { callKeyStore } from './keyStoreAccess';
+import type { PurgeQueue } from './purgeQueue';
+
+export type PendingWipe = Preference<'pendingWipe'>;
+
+/** PurgeQueue removes `pendingPurges`, and `finishWipe` removes `pendingWipe`. */
+const PREFERENCES_KEPT_BY_ANY_WIPE: PreferenceKey[] = ['trial', 'pendingPurges', 'pendingWipe'];
+
+export interface WipeContext {
+  platform: Platform;
+  purgeQueue: PurgeQueue;
+  reportError(error: unknown): void;
+}
+
+interface WipeStep {
+  /** What stays if the step fails. Null if that is nothing of the user's. */
+  remnant: WipeRemnant | null;
+  run(): Promise<void>;
+}
+
+/** After this write, the next start finishes the wipe if this process does not. */
+export function savePendingWipe({ preferences }: Platform, wipe: PendingWipe): Promise<void> {
+  return writePreference(preferences, 'pendingWipe', wipe);
+}
+
+export async function readPendingWipe({ preferences }: Platform): Promise<PendingWipe | null> {
+  const wipe = await readPreference(preferences, 'pendingWipe');
+  return wipe ?? ((await readPreference(preferences, 'isWiping')) ? {} : null);
+}
+
+export function finishWipe({ preferences }: Platform): Promise<void> {
+  return removePreferences(preferences, ['pendingWipe']);
+}
+
+/**
+ * Erases all that it can, queues the relay's purge, and resolves to what remains. It never rejects,
+ * and it can be repeated.
+ */
+export async function eraseIdentity(
+  context: WipeContext,
+  wipe: PendingWipe,
+  identity: Identity | null,
+): Promise<WipeRemnant[]> {
+  const { platform, purgeQueue, reportError } = context;
+  const purges = identity ? await signPurges(context, identity, wipe) : [];
+
+  const failedSteps = await runSteps(context, listSteps(context, purges));
+  // A step that needs free space can succeed now that the others have freed some.
+  const remnants = (await runSteps(context, failedSteps)).flatMap(({ remnant }) => remnant ?? []);
+  purgeQueue.requestSend();
+
+  if (identity && remnants.includes('key')) {
+    // The next attempt signs the purge again, and then has no database to read these from.
+    const keepEnvelopeIds = purges[0]?.keepEnvelopeIds;
+    await savePendingWipe(platform, { ...wipe, keepEnvelopeIds }).catch(reportError);
+  }
+  return [...new Set(remnants)];
+}
+
+/** The device key's purge is first. It is signed even if the database cannot be read. */
+async function signPurges(
+  { platform, reportError }: WipeContext,
+  identity: Identity,
+  wipe: PendingWipe,
+): Promise<PendingPurge[]> {
+  try {
+    if (await platform.database.exists()) {
+      return await withDatabase(platform, identity, (database) =>
+        database.read(async (reader) => {
+          const keepEnvelopeIds = await listKeptEnvelopeIds(reader, identity.deviceId);
+          return [{ ...signPurge(identity), keepEnvelopeIds }];
+        }),
+      );
+    }
+  } catch (error) {
+    reportError(error);
+  }
+  return [{ ...signPurge(identity), keepEnvelopeIds: wipe.keepEnvelopeIds }];
+}
+
+function listSteps({ platform, purgeQueue }: WipeContext, purges: PendingPurge[]): WipeStep[] {
+  const { authenticator, database, files, notifier, preferences } = platform;
+  const erasedKeys = PREFERENCE_KEYS.filter((key) => !PREFERENCES_KEPT_BY_ANY_WIPE.includes(key));
+  return [
+    { remnant: null, run: () => purgeQueue.add(purges) },
+    { remnant: 'database', run: () => database.delete() },
+    { remnant: 'files', run: () => files.deletePath(files.mediaDirectory) },
+    { remnant: 'files', run: () => files.deleteTemporaryFiles() },
+    ...erasedKeys.map((key): WipeStep => ({
+      remnant: 'preferences',
+      run: () => preferences.removeItem(key),
+    })),
+    { remnant: null, run: () => notifier.cancelAll() },
+    { remnant: 'key', run: () => callKeyStore(platform, (store) => store.deletePrivateKey()) },
+    { remnant: null, run: () => callKeyStore(platform, () => authenticator.unenroll()) },
+  ];
+}
+
+/** Runs every step, and resolves to those that failed. */
+async function runSteps({ reportError }: WipeContext, steps: WipeStep[]): Promise<WipeStep[]> {
+  const failedSteps: WipeStep[] = [];
+  for (const step of steps) {
+    await step.run().catch((error) => {
+      reportError(error);
+      failedSteps.push(step);
+    });
+  }
+  return failedSteps;
+}
