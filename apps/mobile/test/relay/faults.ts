@@ -72,3 +72,14 @@ export function runOperation(fault: Fault | undefined, operation: () => unknown)
     return getRefusal(error);
   }
 }
+
+/** Like `runOperation`. The fault changes the value that `operation` resolves to. */
+export async function runAsyncOperation(
+  fault: Fault | undefined,
+  operation: () => Promise<unknown>,
+): Promise<unknown> {
+  if (fault?.effect === 'refuse') {
+    return new Refusal(fault.code);
+  }
+  return operation().then((result) => runOperation(fault, () => result), getRefusal);
+}

@@ -10,13 +10,14 @@ import {
   type Fault,
   FaultSchedule,
   type RecordedRequest,
+  runAsyncOperation,
   runOperation,
   type SocketEvent,
 } from './faults';
 import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
 import { createInProcessTransport } from './inProcessTransport';
 import { DEFAULT_LATENCY, DelayQueue } from './latency';
-import { getRefusal, Refusal } from './refusal';
+import { Refusal } from './refusal';
 import { RelayState, RETENTION_MS } from './relayState';
 import type { IncomingRequest, RelayEndpoint, ServerSocket } from './relayEndpoint';
 
@@ -180,9 +181,7 @@ export class InMemoryRelay implements RelayEndpoint {
     if (fault?.effect === 'stall' || fault?.effect === 'disconnect') {
       return undefined;
     }
-    const result = await Promise.resolve(
-      runOperation(fault, () => this.applyEvent(client, name, payload)),
-    ).catch(getRefusal);
+    const result = await runAsyncOperation(fault, () => this.applyEvent(client, name, payload));
     if (fault?.effect === 'loseResponse') {
       return undefined;
     }
@@ -223,10 +222,11 @@ export class InMemoryRelay implements RelayEndpoint {
     return verifyNonceSignature(auth, this.clock.getTime());
   }
 
-  private applyEvent({ deviceId, channel }: Client, name: string, payload: unknown): object {
+  private async applyEvent({ deviceId, channel }: Client, name: string, payload: unknown) {
     switch (name) {
       case 'envelope:send':
-        return this.acceptEnvelope(deviceId, payload).then(() => ({ accepted: true }));
+        await this.acceptEnvelope(deviceId, payload);
+        return { accepted: true };
       case 'envelope:pull': {
         const { limit } = payload as { limit: number };
         const queue = this.getEnvelopes(deviceId);
