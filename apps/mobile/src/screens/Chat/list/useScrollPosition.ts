@@ -15,7 +15,10 @@ export function getEndOffset(list: List): number {
   return Math.max(0, list.getChildContainerDimensions().height - list.getWindowSize().height);
 }
 
-/** Applies scroll requests, and keeps a list that is at its end there. Pass the result to the list. */
+/**
+ * Applies scroll requests, and keeps a list that is at its end there. Pass the result to the list.
+ * No scroll is animated: an animation would overrun the list's correction for an expired row.
+ */
 export function useScrollPosition(
   listRef: RefObject<List | null>,
   items: ListItem[],
@@ -41,10 +44,10 @@ export function useScrollPosition(
     if (!list || !isLoadedRef.current) return;
     const offset = Math.min(list.getLayout(index)?.y ?? Infinity, getEndOffset(list));
     scrollRef.current.offset = offset;
-    if (updatePosition(list, offset)) return list.scrollToOffset({ offset });
+    if (updatePosition(list, offset)) return list.scrollToOffset({ offset, animated: false });
     pendingRequestCountRef.current += 1;
     // The list holds its first visible row in position, and rounding must not make that the row above.
-    await list.scrollToIndex({ index, viewOffset: 1 });
+    await list.scrollToIndex({ index, viewOffset: 1, animated: false });
     pendingRequestCountRef.current -= 1;
   }
 
@@ -54,13 +57,13 @@ export function useScrollPosition(
     const { offset } = scrollRef.current;
     const isMoving = isDraggingRef.current || pendingRequestCountRef.current > 0;
     if (!list || !isLoadedRef.current || isMoving) return;
-    // Expiry can shrink the content to the current offset, which causes no scroll event.
-    if (store.getState().position !== 'end' && !updatePosition(list, offset)) return;
+    // Expiry can shrink the content until it fits, which causes no scroll event.
+    if (store.getState().position !== 'end' && !updatePosition(list, 0)) return;
 
     const runOffset = list.getLayout(findRunStart(items))?.y ?? Infinity;
     const target = Math.min(runOffset >= offset - 1 ? runOffset : Infinity, getEndOffset(list));
     updatePosition(list, target);
-    list.scrollToOffset({ offset: target });
+    list.scrollToOffset({ offset: target, animated: false });
   }
 
   const applyRequest = useEffectEvent(() => void scrollToRow(requestedIndex));
