@@ -61,7 +61,7 @@ test('a message is neither shown nor read while the app is locked', async ({
   await expect(initiator.getStatusIcon('Behind the lock', 'Read')).toBeHidden();
 
   await joiner.configure({ authenticationResult: 'authenticated' });
-  await joiner.tap('Unlock');
+  await joiner.tap('Unlock', 'Show next');
   await expect(messageOnScreen).toBeVisible();
   await expect(initiator.getStatusIcon('Behind the lock', 'Read')).toBeVisible();
 });
