@@ -9,7 +9,7 @@ export const EMOJI_NAME = 'Harbour desk ⚓👨‍👩‍👧‍👦';
 /** Approximates 200% system text, which a browser lacks. Headings scale less, as in `Text`. */
 async function enlargeText(device: Device): Promise<() => Promise<void>> {
   const animations = await device.page.evaluateHandle(() =>
-    [...document.querySelectorAll('[dir="auto"]')].flatMap((element) => {
+    [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')].flatMap((element) => {
       const style = getComputedStyle(element);
       const fontSize = parseFloat(style.fontSize);
       const scale = fontSize >= 28 ? 1.1 : fontSize >= 22 ? 1.6 : 2;

@@ -12,6 +12,7 @@ export interface TextProps extends NativeTextProps {
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   code: 1.1,
+  emoji: 1.1,
   heading: 1.4,
   title: 1.6,
 };

@@ -8,7 +8,10 @@ const TEXT_ON_BACKGROUND = [
   ),
   ['onAccent', 'accent'],
   ['onAccent', 'accentPressed'],
-  ['onAccentSecondary', 'accent'],
+  ...['textPrimary', 'onOutgoingSecondary', 'textAccent', 'textError'].map((text) => [
+    text,
+    'outgoing',
+  ]),
 ];
 
 /** Relative luminance, as WCAG 2 defines it. */

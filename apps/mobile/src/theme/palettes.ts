@@ -10,7 +10,8 @@ export interface Palette {
   accent: string;
   accentPressed: string;
   onAccent: string;
-  onAccentSecondary: string;
+  outgoing: string;
+  onOutgoingSecondary: string;
   scrim: string;
 }
 
@@ -21,7 +22,6 @@ const SHARED_COLORS = {
   accent: '#F0B04A',
   accentPressed: '#D6972F',
   onAccent: '#12100A',
-  onAccentSecondary: '#46361A',
   scrim: '#00000099',
 };
 
@@ -36,6 +36,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
     textSecondary: '#A3A199',
     textAccent: '#F0B04A',
     textError: '#F58079',
+    outgoing: '#42310F',
+    onOutgoingSecondary: '#D3C19C',
   },
   light: {
     ...SHARED_COLORS,
@@ -47,6 +49,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
     textSecondary: '#545C58',
     textAccent: '#7A4E00',
     textError: '#A82424',
+    outgoing: '#F6D596',
+    onOutgoingSecondary: '#54431F',
   },
   brand: {
     ...SHARED_COLORS,
@@ -58,5 +62,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     textSecondary: '#9FAAA4',
     textAccent: '#F0B04A',
     textError: '#F58079',
+    outgoing: '#42310F',
+    onOutgoingSecondary: '#D3C19C',
   },
 };

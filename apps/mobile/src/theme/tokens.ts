@@ -43,6 +43,7 @@ export const typography = {
     textTransform: 'uppercase',
   },
   footnote: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+  emoji: { fontSize: 44, lineHeight: 54 },
   code: { ...monospace, fontSize: 40, lineHeight: 52 },
   monoLarge: { ...monospace, fontSize: 20, lineHeight: 26 },
   mono: { ...monospace, fontSize: 16, lineHeight: 22 },

@@ -1,3 +1,6 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatClockTime } from '../../components/format';
 import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
 
@@ -29,6 +32,18 @@ export function getOpenFailureLabel(kind: MessageKind): string {
 
 export function getAuthorName(direction: Direction, contactName: string): string {
   return direction === 'out' ? 'You' : isolateBidi(contactName);
+}
+
+function formatDay(time: number, now: number): string {
+  const dayCount = differenceInCalendarDays(now, time);
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  return format(time, 'EEEE d MMM');
+}
+
+/** "Today · 14:02", "Monday 4 Jan · 09:30". */
+export function formatDayAndTime(time: number, now: number): string {
+  return `${formatDay(time, now)} · ${formatClockTime(time)}`;
 }
 
 export function getQuoteText(quote: Quote | null): string {

@@ -1,4 +1,5 @@
-import { createListItems } from './listItems';
+import { MINUTE_MS } from '../../model/timer';
+import { createListItems, findRunStart } from './listItems';
 
 const MONDAY = new Date(2026, 5, 1, 23, 59).getTime();
 const TUESDAY = new Date(2026, 5, 2, 0, 1).getTime();
@@ -29,12 +30,42 @@ describe('createListItems', () => {
 
     expect(listTypes(items)).toEqual([
       'encryptionLabel',
-      'dateLabel',
+      'timeLabel',
       'message',
       'message',
-      'dateLabel',
+      'timeLabel',
       'message',
     ]);
+  });
+
+  it.each([
+    [10 * MINUTE_MS - 1, ['message', 'message']],
+    [10 * MINUTE_MS, ['message', 'timeLabel', 'message']],
+  ])('after a pause of %i ms lists %j', (pauseMs, expectedTypes) => {
+    const messages = [createMessage('a', TUESDAY), createMessage('b', TUESDAY + pauseMs)];
+
+    expect(listTypes(createItems(messages, { hasOlder: true }))).toEqual(expectedTypes);
+  });
+
+  it('ends a run where the sender changes', () => {
+    const messages = ['in', 'in', 'out'].map((direction, index) => ({
+      ...createMessage(String(index)),
+      direction,
+    }));
+
+    expect(createItems(messages, { hasOlder: true })).toMatchObject([
+      { isRunEnd: false },
+      { isRunEnd: true },
+      { isRunEnd: true },
+    ]);
+  });
+
+  it('ends a run at a time label', () => {
+    const items = createItems([createMessage('a'), createMessage('b', TUESDAY)], {
+      hasOlder: true,
+    });
+
+    expect(items[0]).toMatchObject({ isRunEnd: true });
   });
 
   it('starts with a message while an older page exists', () => {
@@ -74,4 +105,10 @@ describe('createListItems', () => {
 
     expect(new Set(items.map((item) => item.key)).size).toBe(items.length);
   });
+});
+
+it('finds the first unread message across a time label', () => {
+  const items = createItems([createMasked('a'), { ...createMasked('b'), sentAt: TUESDAY }]);
+
+  expect(items[findRunStart(items)]).toMatchObject({ key: 'message:a' });
 });

@@ -1,17 +1,32 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Message, NoticeKind } from '../../model/message';
 import { isCountingDown, isMasked, isUnread } from '../../model/reading';
+import { MINUTE_MS } from '../../model/timer';
+
+/** A message that follows a pause of at least this length gets a time label. */
+const LABELLED_PAUSE_MS = 10 * MINUTE_MS;
 
 /** `unread` moves down as messages are revealed. `new` stays where it was when the chat opened. */
 export type Divider = 'unread' | 'new';
 
+interface MessageItem {
+  type: 'message';
+  key: string;
+  message: Message;
+  /** Part of its message's row. As a row that moves, it would take the list with it. */
+  divider: Divider | null;
+  /** A run is one sender's consecutive messages, with no label or notice between them. */
+  isRunEnd: boolean;
+  isRemoved: boolean;
+}
+
 export type ListItem =
   | { type: 'encryptionLabel'; key: string }
-  | { type: 'dateLabel'; key: string; dayStart: number }
+  | { type: 'timeLabel'; key: string; time: number; hasDay: boolean }
   | { type: 'notice'; key: string; notice: NoticeKind; count: number; isRemoved: boolean }
-  // A divider is part of its message's row. As a row that moves, it would take the list with it.
-  | { type: 'message'; key: string; message: Message; divider: Divider | null; isRemoved: boolean };
+  | MessageItem;
 
 export interface ListSource {
   messages: Message[];
@@ -24,29 +39,35 @@ export function createListItems(source: ListSource): ListItem[] {
   const { messages, hasOlder, firstUnreadId, removedIds } = source;
   const items: ListItem[] = hasOlder ? [] : [{ type: 'encryptionLabel', key: 'encryptionLabel' }];
   const firstMasked = messages.find((message) => isMasked(message) && isUnread(message));
-  let previousDayStart: number | null = null;
+  // The list keeps its first visible row in position when a page is prepended, so that row must
+  // not be a time label, which could move above the new page.
+  let previousTime = hasOlder ? messages[0]?.sentAt : undefined;
 
   function getDivider(message: Message): Divider | null {
     if (firstMasked) return message === firstMasked ? 'unread' : null;
     return message.id === firstUnreadId && message.timer !== 'afterRead' ? 'new' : null;
   }
 
-  for (const [index, message] of messages.entries()) {
-    const dayStart = startOfDay(message.sentAt).getTime();
-    // The list keeps its first visible row in position when a page is prepended, so that row must
-    // not be a date label, which would move above the new page.
-    const continuesOlderPage = hasOlder && index === 0;
-    if (dayStart !== previousDayStart && !continuesOlderPage) {
-      items.push({ type: 'dateLabel', key: `date:${dayStart}`, dayStart });
-    }
-    previousDayStart = dayStart;
+  for (const message of messages) {
+    const label = createTimeLabel(message, previousTime);
+    if (label) items.push(label);
+    if (label || message.notice === null) previousTime = message.sentAt;
 
     // The prefix keeps an ID that the peer chose from colliding with the key of a label.
     const row = { key: `message:${message.id}`, isRemoved: removedIds.has(message.id) };
     const { notice } = message;
     const previous = items.at(-1);
     if (notice === null) {
-      items.push({ ...row, type: 'message', message, divider: getDivider(message) });
+      if (previous?.type === 'message') {
+        previous.isRunEnd = previous.message.direction !== message.direction;
+      }
+      items.push({
+        ...row,
+        type: 'message',
+        message,
+        divider: getDivider(message),
+        isRunEnd: true,
+      });
     } else if (notice === 'expiredUnread' && isNotice(previous, notice)) {
       previous.count += 1;
     } else {
@@ -54,6 +75,15 @@ export function createListItems(source: ListSource): ListItem[] {
     }
   }
   return items;
+}
+
+function createTimeLabel(message: Message, previousTime: number | undefined): ListItem | null {
+  const { id, sentAt: time, notice } = message;
+  if (previousTime === undefined || !isSameDay(previousTime, time)) {
+    return { type: 'timeLabel', key: `day:${startOfDay(time).getTime()}`, time, hasDay: true };
+  }
+  if (notice !== null || time - previousTime < LABELLED_PAUSE_MS) return null;
+  return { type: 'timeLabel', key: `time:${id}`, time, hasDay: false };
 }
 
 function isNotice(
@@ -75,6 +105,8 @@ export function findRunStart(items: ListItem[]): number {
   const last = items.at(-1);
   if (last?.type !== 'message' || !isUnread(last.message)) return items.length;
   const isInRun = (item: ListItem): boolean =>
-    item.type === 'message' && (isUnread(item.message) || isCountingDown(item.message));
-  return items.map(isInRun).lastIndexOf(false) + 1;
+    item.type === 'timeLabel' ||
+    (item.type === 'message' && (isUnread(item.message) || isCountingDown(item.message)));
+  const startIndex = items.map(isInRun).lastIndexOf(false) + 1;
+  return items[startIndex]?.type === 'timeLabel' ? startIndex + 1 : startIndex;
 }

@@ -2,45 +2,43 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../../model/message';
 import { isLongMessage, isMasked, isUnread } from '../../../model/reading';
-import { sizes, spacing, useTheme } from '../../../theme';
-import { useChat } from '../chatContext';
+import { spacing } from '../../../theme';
 import { MediaContent } from '../media/MediaContent';
-import { getThumbnailSize } from '../media/thumbnailSize';
-import { getAuthorName, KIND_LABELS } from '../messageLabels';
-import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
+import { getThumbnailSize, isThumbnailShown } from '../media/thumbnailSize';
+import { KIND_LABELS } from '../messageLabels';
+import { BUBBLE_COLORS, BUBBLE_PADDING, CARD_PADDING } from './bubbleColors';
 import { BubbleFooter } from './BubbleFooter';
-import { LinkedText } from './LinkedText';
+import { BubbleFrame } from './BubbleFrame';
+import { BubbleText, EmojiText } from './BubbleText';
 import { LongMessageCard } from './LongMessageCard';
 import { MaskedText } from './MaskedText';
 import { QuoteBlock } from './QuoteBlock';
 import { RevealableContent } from './RevealableContent';
+import { isLargeEmoji } from './textLayout';
 import type { MessageAccessibilityProps } from './useMessageCommands';
 
 const VOICE_BUBBLE_WIDTH = 260;
 
-interface BubbleProps {
+interface ContentProps {
   message: Message;
   accessibilityProps: MessageAccessibilityProps;
 }
 
-/** A bubble without a fixed width fits its content. */
 function getFixedWidth(message: Message): number | undefined {
   return message.kind === 'voice' ? VOICE_BUBBLE_WIDTH : getThumbnailSize(message)?.width;
 }
 
-export function Bubble(props: BubbleProps): ReactNode {
+export function Bubble({ isRunEnd, ...props }: ContentProps & { isRunEnd: boolean }): ReactNode {
   const { message } = props;
-  const { direction, timer } = message;
-  const { colors } = useTheme();
-  const content = <BubbleContent {...props} />;
+  const { direction, timer, kind, body, replyToId } = message;
+  const isEmoji = kind === 'text' && replyToId === null && body !== null && isLargeEmoji(body);
+  const content = isEmoji ? <EmojiText {...props} text={body} /> : <BubbleContent {...props} />;
   return (
-    <View
-      testID="message-bubble"
-      style={[
-        styles.bubble,
-        direction === 'out' ? styles.outgoing : styles.incoming,
-        { backgroundColor: colors[BUBBLE_COLORS[direction].fill], width: getFixedWidth(message) },
-      ]}
+    <BubbleFrame
+      direction={direction}
+      isRunEnd={isRunEnd}
+      width={getFixedWidth(message)}
+      hasFill={!isEmoji}
     >
       {direction === 'in' && timer === 'afterRead' ? (
         <RevealableContent key={message.id} {...props}>
@@ -49,19 +47,18 @@ export function Bubble(props: BubbleProps): ReactNode {
       ) : (
         content
       )}
-    </View>
+    </BubbleFrame>
   );
 }
 
-function BubbleContent(props: BubbleProps): ReactNode {
-  const { message, accessibilityProps } = props;
+function BubbleContent(props: ContentProps): ReactNode {
+  const { message } = props;
   const { direction, media, replyToId } = message;
   const bubbleColors = BUBBLE_COLORS[direction];
-  const isCard = isLongMessage(message);
   return (
     <>
       {replyToId !== null && (
-        <View style={[styles.section, media && styles.quoteAboveMedia]}>
+        <View style={[styles.quote, media && styles.quoteAboveMedia]}>
           <QuoteBlock
             quote={message.quote}
             lineColor={bubbleColors.accent}
@@ -70,62 +67,50 @@ function BubbleContent(props: BubbleProps): ReactNode {
         </View>
       )}
       {media && <MediaContent message={message} media={media} />}
-      {isCard ? <LongMessageCard {...props} /> : <Body {...props} />}
-      {isCard && isUnread(message) ? (
-        <View style={styles.footer} />
-      ) : (
-        <View accessible style={styles.footer} {...accessibilityProps}>
-          <BubbleFooter message={message} />
-        </View>
-      )}
+      <Body {...props} />
     </>
   );
 }
 
-/** The text or the caption. */
-function Body({ message, accessibilityProps }: BubbleProps): ReactNode {
-  const { contactName, openSheet } = useChat();
-  const { id, direction, kind, media, replyToId, bodyByteCount } = message;
-  const bubbleColors = BUBBLE_COLORS[direction];
-  const text = kind === 'unsupported' ? KIND_LABELS.unsupported : message.body;
+/** The text or the caption, or what stands for it, and the footer. */
+function Body(props: ContentProps): ReactNode {
+  const { message } = props;
+  const { kind, body, bodyByteCount } = message;
 
-  if (isMasked(message) && bodyByteCount > 0) {
+  if (isLongMessage(message)) {
     return (
-      <View style={styles.maskedCaption}>
-        <MaskedText byteCount={bodyByteCount} />
-      </View>
+      <>
+        <LongMessageCard {...props} />
+        {isUnread(message) ? (
+          <View style={styles.cardEnd} />
+        ) : (
+          <BubbleFooter {...props} placement="below" />
+        )}
+      </>
     );
   }
-  if (text === null) return null;
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${getAuthorName(direction, contactName)}: ${text}`}
-      style={[styles.section, replyToId !== null && !media && styles.textBelowQuote]}
-      {...accessibilityProps}
-    >
-      <LinkedText
-        text={text}
-        color={kind === 'unsupported' ? bubbleColors.secondary : bubbleColors.text}
-        linkColor={bubbleColors.accent}
-        onLinkPress={(url) => openSheet({ type: 'link', messageId: id, url })}
-      />
-    </View>
-  );
+  if (isMasked(message) && bodyByteCount > 0) {
+    return (
+      <>
+        <View style={styles.maskedCaption}>
+          <MaskedText byteCount={bodyByteCount} />
+        </View>
+        <BubbleFooter {...props} placement="below" />
+      </>
+    );
+  }
+  const text = kind === 'unsupported' ? KIND_LABELS.unsupported : body;
+  if (text !== null) return <BubbleText {...props} text={text} />;
+  return <BubbleFooter {...props} placement={isThumbnailShown(message) ? 'overlay' : 'below'} />;
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '78%', borderRadius: sizes.bubbleRadius, overflow: 'hidden' },
-  incoming: { borderBottomLeftRadius: 0 },
-  outgoing: { borderBottomRightRadius: 0 },
-  section: { paddingHorizontal: BUBBLE_PADDING, paddingTop: 10 },
+  quote: { paddingHorizontal: BUBBLE_PADDING, paddingTop: 10, marginBottom: -2 },
+  quoteAboveMedia: { marginBottom: spacing.sm },
   maskedCaption: {
     paddingHorizontal: BUBBLE_PADDING,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  quoteAboveMedia: { paddingBottom: spacing.sm },
-  textBelowQuote: { paddingTop: 6 },
-  footer: { paddingHorizontal: BUBBLE_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  cardEnd: { height: CARD_PADDING },
 });

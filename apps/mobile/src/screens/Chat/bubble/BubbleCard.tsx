@@ -4,7 +4,7 @@ import { Icon, type IconComponent } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { Direction } from '../../../model/message';
 import { sizes, spacing, useTheme } from '../../../theme';
-import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
+import { BUBBLE_COLORS, CARD_PADDING } from './bubbleColors';
 import type { MessageAccessibilityProps } from './useMessageCommands';
 
 interface BubbleCardProps extends MessageAccessibilityProps {
@@ -28,7 +28,7 @@ export function BubbleCard(props: BubbleCardProps): ReactNode {
   const content = (
     <>
       {leading ?? (
-        <View style={[styles.icon, { backgroundColor: colors[bubbleColors.iconFill] }]}>
+        <View style={[styles.icon, { backgroundColor: colors.background }]}>
           <Icon icon={icon} color={isError ? bubbleColors.error : bubbleColors.accent} />
         </View>
       )}
@@ -74,8 +74,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: BUBBLE_PADDING,
-    paddingTop: spacing.md,
+    paddingLeft: CARD_PADDING,
+    paddingRight: spacing.lg,
+    paddingTop: CARD_PADDING,
   },
   icon: {
     width: sizes.touchTarget,

@@ -1,80 +1,76 @@
-import Check from 'lucide-react-native/icons/check';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { formatClockTime } from '../../../components/format';
-import { Icon } from '../../../components/Icon';
+import { StyleSheet, View } from 'react-native';
+import { STATUS_MARK_SIZE, StatusMark } from '../../../components/StatusMark';
 import { Text } from '../../../components/Text';
-import type { Message, MessageStatus } from '../../../model/message';
-import { createThemedStyles, spacing } from '../../../theme';
-import { BUBBLE_COLORS } from './bubbleColors';
-import { Countdown } from './Countdown';
+import type { Message } from '../../../model/message';
+import { PALETTES, spacing, ThemeProvider } from '../../../theme';
+import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
+import { Countdown, getNotStartedLabel, isCountdownRunning } from './Countdown';
+import type { MessageAccessibilityProps } from './useMessageCommands';
 
-const ICON_SIZE = 14;
+const RING_SIZE = 12;
+const GAP = spacing.xs;
+const INSET = 10;
+const WIDEST_TIME_LEFT = '00m';
 
-export function BubbleFooter({ message }: { message: Message }): ReactNode {
-  const styles = useStyles();
-  const color = BUBBLE_COLORS[message.direction].secondary;
-  return (
-    <View style={styles.footer}>
+/** `inline` shares the text's last line, `below` has its own, and `overlay` lies on a picture. */
+type FooterPlacement = 'inline' | 'below' | 'overlay' | 'besideEmoji';
+
+interface BubbleFooterProps {
+  message: Message;
+  placement: FooterPlacement;
+  accessibilityProps: MessageAccessibilityProps;
+}
+
+/** The countdown and, for an outgoing message, the status. */
+export function BubbleFooter(props: BubbleFooterProps): ReactNode {
+  const { message, placement, accessibilityProps } = props;
+  const { direction, status } = message;
+  const isOverlay = placement === 'overlay';
+  const color = isOverlay ? 'textPrimary' : BUBBLE_COLORS[direction].secondary;
+  const footer = (
+    <View accessible style={[styles.footer, styles[placement]]} {...accessibilityProps}>
       <Countdown
         message={message}
         variant="footnote"
         color={color}
         ringColor={color}
-        ringSize={12}
+        ringSize={RING_SIZE}
       />
-      <Text variant="footnote" color={color}>
-        {`· ${formatClockTime(message.sentAt)}`}
-      </Text>
-      {message.direction === 'out' && <StatusIcon status={message.status} />}
+      {direction === 'out' && status !== 'failed' && <StatusMark status={status} color={color} />}
+    </View>
+  );
+  return isOverlay ? <ThemeProvider name="dark">{footer}</ThemeProvider> : footer;
+}
+
+/**
+ * Ends a text with a blank as wide as its `inline` footer. The text engine then wraps the blank
+ * when the last line is full, in the same layout pass, and a tick of the countdown moves nothing.
+ */
+export function FooterSpacer({ message }: { message: Message }): ReactNode {
+  const isRunning = isCountdownRunning(message);
+  const ringWidth = isRunning ? RING_SIZE + GAP : 0;
+  const statusWidth = message.direction === 'out' ? STATUS_MARK_SIZE + GAP : 0;
+  return (
+    <View aria-hidden style={[styles.spacer, { paddingRight: ringWidth + statusWidth }]}>
+      <Text variant="footnote">{isRunning ? WIDEST_TIME_LEFT : getNotStartedLabel(message)}</Text>
     </View>
   );
 }
 
-function StatusIcon({ status }: { status: MessageStatus }): ReactNode {
-  const styles = useStyles();
-  const iconProps = { size: ICON_SIZE, color: 'onAccent', strokeWidth: 2 } as const;
-  switch (status) {
-    case 'pending':
-      return (
-        <View style={styles.status}>
-          <Icon {...iconProps} icon={Clock} size={12} label="Pending" />
-        </View>
-      );
-    case 'sent':
-      return (
-        <View style={styles.status}>
-          <Icon {...iconProps} icon={Check} label="Sent" />
-        </View>
-      );
-    case 'delivered':
-      return (
-        <View style={styles.status}>
-          <Icon {...iconProps} icon={CheckCheck} label="Delivered" />
-        </View>
-      );
-    case 'read':
-      return (
-        <View style={[styles.status, styles.inverted]}>
-          <Icon {...iconProps} icon={CheckCheck} color="accent" label="Read" />
-        </View>
-      );
-    case 'failed':
-      return null;
-  }
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP },
+  inline: { position: 'absolute', right: INSET, bottom: spacing.sm },
+  below: { paddingLeft: BUBBLE_PADDING, paddingRight: INSET, paddingTop: 2, paddingBottom: 8 },
+  overlay: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    backgroundColor: PALETTES.dark.background,
+    pointerEvents: 'none',
   },
-  // One size for every status, so that a receipt does not resize the bubble.
-  status: { width: 18, height: ICON_SIZE, alignItems: 'center', justifyContent: 'center' },
-  inverted: { backgroundColor: colors.onAccent },
-}));
+  besideEmoji: { marginLeft: 'auto', paddingBottom: 6 },
+  spacer: { opacity: 0, paddingLeft: spacing.sm, pointerEvents: 'none' },
+});

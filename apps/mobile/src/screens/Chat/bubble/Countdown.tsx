@@ -27,20 +27,30 @@ interface CountdownProps {
   notStartedLabel?: string;
 }
 
+export function isCountdownRunning({ timer, readAt }: Message): boolean {
+  return timer !== 'afterRead' || readAt !== null;
+}
+
+/** Opened, but not yet read or played to the end. */
+export function isUnfinished(message: Message): boolean {
+  return !isCountdownRunning(message) && message.status === 'read';
+}
+
+export function getNotStartedLabel({ kind }: Message): string {
+  return NOT_STARTED_LABELS[kind] ?? 'After read';
+}
+
 /** The time that a message has left, or what will start its countdown. */
 export function Countdown(props: CountdownProps): ReactNode {
   const { message, variant, color, notStartedLabel } = props;
-  if (message.timer !== 'afterRead' || message.readAt !== null) {
-    return <RunningCountdown {...props} />;
-  }
-  const defaultLabel =
-    message.status === 'read' ? (
-      <UnfinishedLabel message={message} />
-    ) : (
-      (NOT_STARTED_LABELS[message.kind] ?? 'After read')
-    );
+  if (isCountdownRunning(message)) return <RunningCountdown {...props} />;
+  const defaultLabel = isUnfinished(message) ? (
+    <UnfinishedLabel message={message} />
+  ) : (
+    getNotStartedLabel(message)
+  );
   return (
-    <Text variant={variant} color={color} align="right">
+    <Text variant={variant} color={color} align="right" style={styles.label}>
       {notStartedLabel ?? defaultLabel}
     </Text>
   );
@@ -80,5 +90,6 @@ function RunningCountdown({
 
 const styles = StyleSheet.create({
   countdown: { flexDirection: 'row', alignItems: 'center' },
+  label: { flexShrink: 1 },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -13,14 +13,26 @@ import { MessageGestures } from './MessageGestures';
 import { ReactionBadges } from './ReactionBadges';
 import { useMessageCommands } from './useMessageCommands';
 
-export const MessageRow = memo(function MessageRow({ message }: { message: Message }): ReactNode {
+interface MessageRowProps {
+  message: Message;
+  isRunEnd: boolean;
+}
+
+export const MessageRow = memo(function MessageRow({
+  message,
+  isRunEnd,
+}: MessageRowProps): ReactNode {
   const commands = useMessageCommands(message);
   const alignment = message.direction === 'out' ? styles.outgoing : styles.incoming;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRunEnd && styles.runEnd]}>
       <MessageGestures onLongPress={commands.openActions} onSwipe={commands.reply}>
         <View style={alignment}>
-          <Bubble message={message} accessibilityProps={commands.accessibilityProps} />
+          <Bubble
+            message={message}
+            isRunEnd={isRunEnd}
+            accessibilityProps={commands.accessibilityProps}
+          />
           <ReactionBadges message={message} />
         </View>
       </MessageGestures>
@@ -53,7 +65,8 @@ const FAILURE_HEIGHT = 28;
 const FAILURE_HIT_SLOP = (sizes.touchTarget - FAILURE_HEIGHT) / 2;
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: 2 },
+  runEnd: { paddingBottom: spacing.md },
   incoming: { alignItems: 'flex-start' },
   outgoing: { alignItems: 'flex-end' },
   failure: {

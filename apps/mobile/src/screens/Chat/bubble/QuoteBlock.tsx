@@ -34,4 +34,6 @@ export function QuoteBlock({ quote, lineColor, textColor }: QuoteBlockProps): Re
   );
 }
 
-const styles = StyleSheet.create({ quote: { borderLeftWidth: 2, paddingLeft: spacing.sm } });
+const styles = StyleSheet.create({
+  quote: { borderLeftWidth: 2, paddingLeft: spacing.sm, overflow: 'hidden' },
+});

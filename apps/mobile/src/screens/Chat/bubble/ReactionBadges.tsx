@@ -39,6 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     gap: spacing.xs,
     marginTop: -spacing.xs,
+    marginBottom: 2,
     marginHorizontal: spacing.sm,
   },
   badge: {

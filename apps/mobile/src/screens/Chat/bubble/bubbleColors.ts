@@ -3,8 +3,6 @@ import type { ColorName } from '../../../theme';
 
 export interface BubbleColors {
   fill: ColorName;
-  pressedFill: ColorName;
-  iconFill: ColorName;
   text: ColorName;
   secondary: ColorName;
   accent: ColorName;
@@ -14,22 +12,19 @@ export interface BubbleColors {
 export const BUBBLE_COLORS: Record<Direction, BubbleColors> = {
   in: {
     fill: 'surface',
-    pressedFill: 'surfacePressed',
-    iconFill: 'background',
     text: 'textPrimary',
     secondary: 'textSecondary',
     accent: 'textAccent',
     error: 'textError',
   },
   out: {
-    fill: 'accent',
-    pressedFill: 'accentPressed',
-    iconFill: 'accentPressed',
-    text: 'onAccent',
-    secondary: 'onAccentSecondary',
-    accent: 'onAccent',
-    error: 'onAccent',
+    fill: 'outgoing',
+    text: 'textPrimary',
+    secondary: 'onOutgoingSecondary',
+    accent: 'textAccent',
+    error: 'textError',
   },
 };
 
-export const BUBBLE_PADDING = 14;
+export const BUBBLE_PADDING = 12;
+export const CARD_PADDING = 10;

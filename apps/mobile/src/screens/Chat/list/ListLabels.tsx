@@ -1,5 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,13 +5,14 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatClockTime } from '../../../components/format';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { NoticeKind } from '../../../model/message';
 import { MINUTE_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
-import { NOTICE_LABELS } from '../messageLabels';
+import { formatDayAndTime, NOTICE_LABELS } from '../messageLabels';
 
 const NOTICE_ICONS: Record<Exclude<NoticeKind, 'expiredUnread'>, IconComponent> = {
   deliveryUnconfirmed: TimerOff,
@@ -23,13 +22,6 @@ const NOTICE_ICONS: Record<Exclude<NoticeKind, 'expiredUnread'>, IconComponent> 
   updateRequired: CircleAlert,
   pairingExpirySet: Hourglass,
 };
-
-function formatDay(dayStart: number, now: number): string {
-  const dayCount = differenceInCalendarDays(now, dayStart);
-  if (dayCount === 0) return 'Today';
-  if (dayCount === 1) return 'Yesterday';
-  return format(dayStart, 'EEEE d MMM');
-}
 
 export function EncryptionLabel(): ReactNode {
   const styles = useStyles();
@@ -43,13 +35,13 @@ export function EncryptionLabel(): ReactNode {
   );
 }
 
-export function DateLabel({ dayStart }: { dayStart: number }): ReactNode {
+export function TimeLabel({ time, hasDay }: { time: number; hasDay: boolean }): ReactNode {
   const styles = useStyles();
   const now = useCurrentTime(MINUTE_MS);
   return (
     <View style={styles.row}>
-      <Text role="heading" variant="label" color="textSecondary">
-        {formatDay(dayStart, now)}
+      <Text role="heading" variant="label" color="textSecondary" align="center" style={styles.text}>
+        {hasDay ? formatDayAndTime(time, now) : formatClockTime(time)}
       </Text>
     </View>
   );
@@ -94,11 +86,10 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
   firstRow: { paddingTop: spacing.xl },
-  divider: { paddingTop: spacing.md },
+  divider: { paddingTop: 10 },
   text: { flexShrink: 1 },
   square: { width: 6, height: 6, backgroundColor: colors.accent },
   line: { flex: 1, height: sizes.hairline, backgroundColor: colors.textAccent, opacity: 0.5 },

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { createListItems, type ListItem } from '../../../store/conversation/listItems';
-import { spacing } from '../../../theme';
 import { MessageRow } from '../bubble/MessageRow';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { ListCell } from './ListCell';
-import { DateLabel, DividerLabel, EncryptionLabel, NoticeLabel } from './ListLabels';
+import { DividerLabel, EncryptionLabel, NoticeLabel, TimeLabel } from './ListLabels';
 import { RemovableRow } from './RemovableRow';
 import { useReadTracking } from './useReadTracking';
 import { useScrollPosition, type List } from './useScrollPosition';
@@ -19,8 +18,8 @@ function renderItem({ item, index, extraData: unreadCount }: ListRenderItemInfo<
   switch (item.type) {
     case 'encryptionLabel':
       return <EncryptionLabel />;
-    case 'dateLabel':
-      return <DateLabel dayStart={item.dayStart} />;
+    case 'timeLabel':
+      return <TimeLabel time={item.time} hasDay={item.hasDay} />;
     case 'notice':
       return (
         <RemovableRow index={index} isRemoved={item.isRemoved}>
@@ -34,7 +33,7 @@ function renderItem({ item, index, extraData: unreadCount }: ListRenderItemInfo<
           {item.divider === 'unread' && unreadCount > 0 && (
             <DividerLabel text={`${unreadCount} unread`} />
           )}
-          <MessageRow message={item.message} />
+          <MessageRow message={item.message} isRunEnd={item.isRunEnd} />
         </RemovableRow>
       );
   }
@@ -88,4 +87,4 @@ export function MessageList({ unreadCount }: { unreadCount: number }): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ container: { flex: 1 } });

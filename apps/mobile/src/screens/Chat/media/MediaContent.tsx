@@ -9,7 +9,7 @@ import { useReportFailure } from '../useReportFailure';
 import type { Navigation } from '../../routes';
 import { MediaCard } from './MediaCard';
 import { Thumbnail } from './Thumbnail';
-import { getThumbnailSize } from './thumbnailSize';
+import { getThumbnailSize, isThumbnailShown } from './thumbnailSize';
 import { getTransferStatus } from './transferStatus';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -49,7 +49,7 @@ export function MediaContent({ message, media }: { message: Message; media: Medi
     onPress: getPressHandler(),
     onCancel: () => runAction(cancelTransfer(id)),
   };
-  return thumbnailSize && transfer.type !== 'stopped' && !message.hasOpenFailed ? (
+  return thumbnailSize && isThumbnailShown(message) ? (
     <Thumbnail {...props} aspectRatio={thumbnailSize.aspectRatio} />
   ) : (
     <MediaCard {...props} />

@@ -68,7 +68,6 @@ export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): Reac
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
-    marginBottom: 2,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: PALETTES.brand.surface,
@@ -84,7 +83,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.sm,
     right: spacing.sm,
-    bottom: spacing.sm,
+    top: spacing.sm,
     alignItems: 'flex-start',
   },
   badge: { paddingHorizontal: 6, paddingVertical: 3, backgroundColor: PALETTES.brand.background },

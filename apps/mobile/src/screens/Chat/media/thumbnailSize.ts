@@ -1,4 +1,5 @@
 import type { Message } from '../../../model/message';
+import { getTransferStatus } from './transferStatus';
 
 const WIDTH = 240;
 const MIN_ASPECT_RATIO = 3 / 4;
@@ -16,4 +17,11 @@ export function getThumbnailSize({
     width: WIDTH,
     aspectRatio: Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO),
   };
+}
+
+/** A card replaces the thumbnail after a stopped transfer or a failure to open. */
+export function isThumbnailShown(message: Message): boolean {
+  const { media, status, hasOpenFailed } = message;
+  if (media === null || hasOpenFailed || getThumbnailSize(message) === null) return false;
+  return getTransferStatus(media, status).type !== 'stopped';
 }

@@ -10,12 +10,14 @@ import { useShowToast } from '../../../components/Toast';
 import { useCopyText } from '../../../components/useCopyText';
 import { useRunAction } from '../../../components/useRunAction';
 import { REACTIONS, type Message, type Reaction } from '../../../model/message';
+import { MINUTE_MS } from '../../../model/timer';
 import { useComposerStore, useConversationActions } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
+import { useCurrentTime } from '../../../store/useCurrentTime';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useChat } from '../chatContext';
-import { KIND_LABELS } from '../messageLabels';
+import { formatDayAndTime, KIND_LABELS } from '../messageLabels';
 
 const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
 /** A pending message may have reached the relay without an acknowledgment. */
@@ -66,11 +68,17 @@ function MessageExcerpt({ message }: { message: Message }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, text } = BUBBLE_COLORS[message.direction];
+  const now = useCurrentTime(MINUTE_MS);
   return (
-    <View style={[styles.excerpt, { backgroundColor: colors[fill] }]}>
-      <Text color={text} numberOfLines={2}>
-        {message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
+    <View style={styles.header}>
+      <Text variant="label" color="textSecondary">
+        {formatDayAndTime(message.sentAt, now)}
       </Text>
+      <View style={[styles.excerpt, { backgroundColor: colors[fill] }]}>
+        <Text color={text} numberOfLines={2}>
+          {message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -115,13 +123,13 @@ function ReactionPicker({ message }: { message: Message }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  header: { alignItems: 'flex-start', gap: spacing.sm, marginBottom: spacing.sm },
   excerpt: {
-    alignSelf: 'flex-start',
     maxWidth: '100%',
-    marginBottom: spacing.sm,
     paddingHorizontal: BUBBLE_PADDING,
-    paddingVertical: 10,
+    paddingVertical: spacing.sm,
     borderRadius: sizes.bubbleRadius,
+    overflow: 'hidden',
   },
   reactions: { flexDirection: 'row', backgroundColor: colors.surface },
   reaction: {
