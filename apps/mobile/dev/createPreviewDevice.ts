@@ -46,7 +46,7 @@ export async function createPreviewDevice({
 
     keyStore: createKeyStore(deviceName, store),
     database: await createDatabaseDriver(deviceName, store),
-    preferences: createPreferenceStore(deviceName),
+    preferences: createPreferenceStore(deviceName, store),
     files,
 
     ...createDeviceServices(store, files),

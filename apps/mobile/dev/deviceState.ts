@@ -30,6 +30,7 @@ export interface DeviceSettings {
   isKeyStoreSlow: boolean;
   /** Every SQL statement that contains this text fails. */
   failingSql: string | null;
+  /** Fails the writes of the database, the preferences and the files. */
   isDiskFull: boolean;
   isScreenReaderEnabled: boolean;
 }
@@ -39,6 +40,7 @@ export interface DeviceState extends DeviceSettings {
   /** The text of the notification that is showing. */
   notification: string | null;
   isForegroundServiceRunning: boolean;
+  diskReserve: 'none' | 'allocated' | 'released';
   /** The last thing that the app handed to the operating system. */
   systemEvent: {
     kind: 'copy' | 'share' | 'openFile' | 'openUrl' | 'settings';
@@ -91,6 +93,7 @@ const INITIAL_STATE: DeviceState = {
   isScreenReaderEnabled: false,
   subscription: null,
   notification: null,
+  diskReserve: 'none',
 };
 
 export function createDeviceStore(deviceName: string): DeviceStore {

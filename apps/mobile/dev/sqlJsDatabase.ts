@@ -13,7 +13,10 @@ const HANDLE_PRAGMA = /^\s*PRAGMA (foreign_keys|secure_delete|journal_mode)\s*=/
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP|ALTER)\b/i;
 
 /** An unencrypted SQLite driver for the preview. */
-export function createSqlJsDriver(sqlJs: SqlJsStatic, store: DatabaseFileStore): DatabaseDriver {
+export function createSqlJsDriver(
+  sqlJs: SqlJsStatic,
+  store: DatabaseFileStore,
+): Pick<DatabaseDriver, 'exists' | 'delete' | 'open'> {
   return {
     exists: async () => (await store.load()) !== null,
     delete: () => store.save(null),

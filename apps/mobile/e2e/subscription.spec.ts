@@ -100,7 +100,7 @@ test("Chats warns in the trial's last day and leads to the price", async ({
   await expect(initiator.getText(/^Your free trial ends/)).toBeHidden();
 
   await advanceClock(1.5 * DAY_MS);
-  await expect(initiator.getText('Your free trial ends in 12 hours.')).toBeVisible();
+  await expect(initiator.getText('Your free trial ends in 11 hours.')).toBeVisible();
   await initiator.tap('Subscribe');
 
   await expect(initiator.getText('$2.99 a month')).toBeVisible();

@@ -123,7 +123,7 @@ export class TestDevice {
 
   private createProcessPlatform(): Platform {
     const { platform, process } = this;
-    const driver = createDatabaseDriver(this.guardStorage(platform.databaseFile));
+    const driver = createDatabaseDriver(this.guardStorage(platform.databaseFile), platform.disk);
     const guardHandle = (handle: DatabaseHandle): DatabaseHandle => ({
       close: () => handle.close(),
       execute: async (sql, parameters) => {

@@ -43,6 +43,8 @@ export function createSqlCipherDriver(path: string): DatabaseDriver {
   return {
     exists: async () => existsSync(path),
     open: async (key) => createSqlCipherHandle(openSqlCipher(path, formatSqlCipherKey(key))),
+    allocateReserve: async () => undefined,
+    releaseReserve: async () => undefined,
     async delete() {
       for (const suffix of ['', ...JOURNAL_SUFFIXES]) rmSync(path + suffix, { force: true });
     },

@@ -27,6 +27,7 @@ export function createAudioRecorder(files: IndexedDbFileSystem): AudioRecorder {
 
   return {
     async start(path, onLevel) {
+      await files.writeBlob(path, new Blob());
       const stream = await navigator.mediaDevices.getUserMedia({ audio: { channelCount: 1 } });
       const recorder = new MediaRecorder(stream, {
         mimeType: 'audio/mp4',
@@ -44,7 +45,7 @@ export function createAudioRecorder(files: IndexedDbFileSystem): AudioRecorder {
         recorder.stop();
         stopLevelMeter();
         stream.getTracks().forEach((track) => track.stop());
-        await files.writeBlob(path, await recording);
+        await files.storeBlob(path, await recording);
         return { durationMs };
       };
     },

@@ -4,6 +4,7 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { DatabaseDriver, DatabaseHandle } from '../../src/platform';
 import type { DeviceStore } from '../deviceState';
 import { createSqlJsDriver } from '../sqlJsDatabase';
+import { assertFreeSpace } from './disk';
 
 const FILE_ENTRY = 'file';
 
@@ -16,7 +17,20 @@ export async function createDatabaseDriver(
     load: async () => (await get<Uint8Array>(FILE_ENTRY, entries)) ?? null,
     save: (bytes) => (bytes === null ? del(FILE_ENTRY, entries) : set(FILE_ENTRY, bytes, entries)),
   });
-  return { ...driver, open: async (key) => injectFailures(await driver.open(key), store) };
+  async function releaseReserve(): Promise<void> {
+    if (store.getState().diskReserve === 'allocated') store.setState({ diskReserve: 'released' });
+  }
+  return {
+    exists: driver.exists,
+    open: async (key) => injectFailures(await driver.open(key), store),
+    delete: () => driver.delete().then(releaseReserve),
+    releaseReserve,
+    async allocateReserve() {
+      if (store.getState().diskReserve === 'allocated') return;
+      assertFreeSpace(store);
+      store.setState({ diskReserve: 'allocated' });
+    },
+  };
 }
 
 function injectFailures(handle: DatabaseHandle, store: DeviceStore): DatabaseHandle {
@@ -27,6 +41,7 @@ function injectFailures(handle: DatabaseHandle, store: DeviceStore): DatabaseHan
       if (failingSql !== null && sql.includes(failingSql)) {
         throw new Error(`Statement failed: failingSql=${failingSql}`);
       }
+      if (sql === 'COMMIT') assertFreeSpace(store);
       return handle.execute(sql, parameters);
     },
   };

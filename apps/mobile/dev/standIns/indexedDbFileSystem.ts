@@ -1,7 +1,7 @@
 import { createStore, keys, promisifyRequest, type UseStore } from 'idb-keyval';
 import type { FileSystem } from '../../src/platform';
-import { DiskFullError } from '../../src/platform/errors';
 import type { DeviceStore } from '../deviceState';
+import { assertFreeSpace } from './disk';
 
 type ChunkKey = [path: string, chunkIndex: number];
 
@@ -57,7 +57,7 @@ export class IndexedDbFileSystem implements FileSystem {
   }
 
   async appendFile(path: string, bytes: Uint8Array): Promise<void> {
-    this.assertFreeSpace();
+    assertFreeSpace(this.store);
     await this.useChunks('readwrite', async (chunks) => {
       const chunkCount = await promisifyRequest(chunks.count(getFileRange(path)));
       chunks.put(createBlob(bytes), [path, chunkCount]);
@@ -95,7 +95,12 @@ export class IndexedDbFileSystem implements FileSystem {
   }
 
   async writeBlob(path: string, blob: Blob): Promise<void> {
-    this.assertFreeSpace();
+    assertFreeSpace(this.store);
+    await this.storeBlob(path, blob);
+  }
+
+  /** For content that a phone would have written earlier, so it needs no free space now. */
+  async storeBlob(path: string, blob: Blob): Promise<void> {
     await this.useChunks('readwrite', (chunks) => {
       chunks.delete(getFileRange(path));
       chunks.put(blob, [path, 0]);
@@ -108,12 +113,6 @@ export class IndexedDbFileSystem implements FileSystem {
     const path = `${this.temporaryDirectory}/${crypto.randomUUID()}`;
     await this.writeBlob(path, blob);
     return path;
-  }
-
-  private assertFreeSpace(): void {
-    if (this.store.getState().isDiskFull) {
-      throw new DiskFullError();
-    }
   }
 
   private revokeObjectUrls(deletedPath: string): void {

@@ -2,6 +2,7 @@ import { createStore, del, get, set } from 'idb-keyval';
 import { decodeUtf8, encodeUtf8 } from '../../src/model/encoding';
 import type { KeyStore, PreferenceStore } from '../../src/platform';
 import { waitForChange, type DeviceStore } from '../deviceState';
+import { assertFreeSpace } from './disk';
 
 const PRIVATE_KEY_ENTRY = 'privateKey';
 const PURGES_ENTRY = 'requests';
@@ -57,11 +58,17 @@ export function createKeyStore(deviceName: string, store: DeviceStore): KeyStore
   };
 }
 
-export function createPreferenceStore(deviceName: string): PreferenceStore {
+export function createPreferenceStore(deviceName: string, store: DeviceStore): PreferenceStore {
   const entries = createStore(`mayfly-${deviceName}-preferences`, 'entries');
   return {
     getItem: async (key) => (await get<string>(key, entries)) ?? null,
-    setItem: (key, value) => set(key, value, entries),
-    removeItem: (key) => del(key, entries),
+    async setItem(key, value) {
+      assertFreeSpace(store);
+      await set(key, value, entries);
+    },
+    async removeItem(key) {
+      assertFreeSpace(store);
+      await del(key, entries);
+    },
   };
 }

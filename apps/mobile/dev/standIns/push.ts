@@ -56,13 +56,13 @@ export class PollingPushGateway implements PushGateway {
 
 export function createNotifier(store: DeviceStore): Notifier {
   const isAllowed = async () => !store.getState().deniedPermissions.includes('notifications');
+  async function showNotification(notification: string): Promise<void> {
+    if (await isAllowed()) store.setState({ notification });
+  }
   return {
     isAllowed,
-    async showNewMessage() {
-      if (await isAllowed()) {
-        store.setState({ notification: 'New message' });
-      }
-    },
+    showNewMessage: () => showNotification('New message'),
+    showDiskFull: () => showNotification('Out of space'),
     async cancelAll() {
       store.setState({ notification: null });
     },

@@ -125,7 +125,12 @@ test('transfers', async ({ pair: { initiator, joiner }, browser, relayUrl }) => 
   );
   await sendFile(initiator, 'Choose photo', photo);
   await expect(joiner.getText('Media damaged — ask to resend')).toBeVisible();
-  await joiner.configure({ isDiskFull: true });
+  // The disk fills up after the message has arrived, and before its file has.
+  await joiner.page.route(
+    `${relayUrl}/media/*/0`,
+    (route) => joiner.configure({ isDiskFull: true }).then(() => route.continue()),
+    { times: 1 },
+  );
   await sendFile(initiator, 'Document', createDocument('floor-plan.pdf', '%PDF'));
   await expect(joiner.getText(/^Your phone is out of space/)).toBeVisible();
   await joiner.configure({ isDiskFull: false });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isNicknameTooLong } from '../model/nickname';
 import { spacing } from '../theme';
 import { Button } from './Button';
+import { describeFailure } from './describeFailure';
 import { NameField } from './NameField';
 import { Sheet, useCloseSheet } from './Sheet';
 
@@ -45,7 +46,7 @@ function NameForm({ fieldLabel, name, input, onInputChange, onSave }: NameFormPr
     if (isNicknameTooLong(value)) return;
     onSave(value).then(
       () => closeSheet(),
-      () => setError('Couldn’t save the name. Try again.'),
+      (cause) => setError(describeFailure(cause, 'Couldn’t save the name. Try again.')),
     );
   };
 

@@ -8,6 +8,7 @@ import {
   formatRelativeTime,
   formatTimeLeft,
   formatTimeLeftInWords,
+  formatUpperBound,
 } from './format';
 
 const SUNDAY_NOON = new Date(2027, 0, 10, 12).getTime();
@@ -43,9 +44,10 @@ it.each([
   [-SECOND_MS, '0:00'],
   [5 * MINUTE_MS, '5:00'],
   [42 * MINUTE_MS, '42m'],
-  [HOUR_MS - SECOND_MS, '1h'],
-  [DAY_MS - SECOND_MS, '1d'],
-  [7 * DAY_MS - SECOND_MS, '7d'],
+  [HOUR_MS - SECOND_MS, '59m'],
+  [DAY_MS - SECOND_MS, '23h'],
+  [36 * HOUR_MS, '36h'],
+  [7 * DAY_MS - SECOND_MS, '6d'],
 ])('formats %d ms left as %s', (remainingMs, expected) => {
   expect(formatTimeLeft(remainingMs)).toBe(expected);
 });
@@ -54,9 +56,18 @@ it.each([
   [-SECOND_MS, 'less than a minute'],
   [MINUTE_MS, '1 minute'],
   [5 * HOUR_MS, '5 hours'],
-  [7 * DAY_MS - SECOND_MS, '7 days'],
+  [7 * DAY_MS - SECOND_MS, '6 days'],
 ])('formats %d ms left in words as %s', (remainingMs, expected) => {
   expect(formatTimeLeftInWords(remainingMs)).toBe(expected);
+});
+
+it.each([
+  [-SECOND_MS, '1 minute'],
+  [HOUR_MS + SECOND_MS, '2 hours'],
+  [35 * HOUR_MS, '35 hours'],
+  [2 * DAY_MS + SECOND_MS, '3 days'],
+])('formats an upper bound of %d ms as %s', (durationMs, expected) => {
+  expect(formatUpperBound(durationMs)).toBe(expected);
 });
 
 it.each([

@@ -71,26 +71,35 @@ export function formatCountdown(remainingMs: number): string {
   return formatDuration(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
 }
 
-/** Rounds to the largest unit that the rounded value fills: 59.7 minutes is 1 hour. */
-function roundToLargestUnit(durationMs: number): { count: number; unit: string } {
-  const minutes = Math.round(durationMs / MINUTE_MS);
+/** Days start at two, because whole days would misstate 36 hours by a third. */
+function roundToUnit(
+  durationMs: number,
+  round: (count: number) => number,
+): { count: number; unit: string } {
+  const minutes = round(durationMs / MINUTE_MS);
   if (minutes < 60) return { count: minutes, unit: 'minute' };
-  const hours = Math.round(durationMs / HOUR_MS);
-  if (hours < 24) return { count: hours, unit: 'hour' };
-  return { count: Math.round(durationMs / DAY_MS), unit: 'day' };
+  const hours = round(durationMs / HOUR_MS);
+  if (hours < 48) return { count: hours, unit: 'hour' };
+  return { count: round(durationMs / DAY_MS), unit: 'day' };
 }
 
-/** "0:08" in the last 5 minutes, otherwise "42m", "23h" or "7d". */
+/** "0:08" in the last 5 minutes, otherwise "42m", "36h" or "6d", rounded down. */
 export function formatTimeLeft(remainingMs: number): string {
   if (remainingMs <= 5 * MINUTE_MS) return formatCountdown(remainingMs);
-  const { count, unit } = roundToLargestUnit(remainingMs);
+  const { count, unit } = roundToUnit(remainingMs, Math.floor);
   return `${count}${unit.charAt(0)}`;
 }
 
-/** "less than a minute", "42 minutes", "1 hour", "7 days". */
+/** "less than a minute", "42 minutes", "1 hour", "6 days". Rounds down. */
 export function formatTimeLeftInWords(remainingMs: number): string {
   if (remainingMs < MINUTE_MS) return 'less than a minute';
-  const { count, unit } = roundToLargestUnit(remainingMs);
+  const { count, unit } = roundToUnit(remainingMs, Math.floor);
+  return formatCount(count, unit);
+}
+
+/** "1 minute", "35 hours", "7 days". Rounds up, for a promise such as "at the latest". */
+export function formatUpperBound(durationMs: number): string {
+  const { count, unit } = roundToUnit(Math.max(1, durationMs), Math.ceil);
   return formatCount(count, unit);
 }
 

@@ -1,4 +1,5 @@
 import type { PairingFailure } from '../model/pairingCode';
+import { DISK_FULL_MESSAGE } from './describeFailure';
 
 export const PAIRING_FAILURE_MESSAGES: Record<PairingFailure, string> = {
   notFound: 'Code not found or expired',
@@ -9,5 +10,6 @@ export const PAIRING_FAILURE_MESSAGES: Record<PairingFailure, string> = {
   tooManyCodes: 'You have too many open codes. They expire within 10 minutes.',
   keyMismatch:
     'Their key doesn’t match this code. Someone may be in between, so you weren’t paired.',
+  diskFull: DISK_FULL_MESSAGE,
   relayError: 'Pairing didn’t work. Try again in a moment.',
 };

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { describeFailure } from './describeFailure';
 import { useShowToast } from './Toast';
 
 const DEFAULT_FAILURE_MESSAGE = 'That didn’t work. Try again.';
@@ -10,7 +11,7 @@ export function useRunAction(): RunAction {
   const showToast = useShowToast();
   return useCallback(
     (action, failureMessage = DEFAULT_FAILURE_MESSAGE) => {
-      action.catch(() => showToast(failureMessage));
+      action.catch((error) => showToast(describeFailure(error, failureMessage)));
     },
     [showToast],
   );

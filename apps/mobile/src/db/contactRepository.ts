@@ -1,4 +1,4 @@
-import { EMPTY_DRAFT, type Contact, type Draft } from '../model/contact';
+import { DRAFT_LIFETIME_MS, EMPTY_DRAFT, type Contact, type Draft } from '../model/contact';
 import { CODE_LIFETIME_MS } from '../model/pairingCode';
 import { inList, type SqlParameters } from './namedParameters';
 import type { Reader, Transaction } from './transaction';
@@ -27,7 +27,7 @@ const SELECT_CONTACTS = `
   SELECT id, device_id AS deviceId, nickname, local_name AS localName, fingerprint,
     is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
     last_activity_at AS lastActivityAt, pairing_expires_at AS pairingExpiresAt,
-    has_ended AS hasEnded, draft != '' AS hasDraft,
+    has_ended AS hasEnded, draft != '' AND draft_expires_at > :now AS hasDraft,
     ${countMessages('messages_unread', "direction = 'in' AND status = 'delivered'")} AS unreadCount,
     ${countMessages('messages_pending', "status = 'pending'")} AS pendingCount,
     ${countMessages('messages_failed', "status = 'failed'")} AS failedCount
@@ -97,7 +97,8 @@ export function findPeerDeviceId(reader: Reader, contactId: string): Promise<str
 
 export async function readDraft(reader: Reader, contactId: string): Promise<Draft> {
   const draft = await reader.selectRow<Draft>(
-    'SELECT draft AS text, draft_reply_to_id AS replyToId FROM contacts WHERE id = :contactId',
+    `SELECT draft AS text, draft_reply_to_id AS replyToId FROM contacts
+     WHERE id = :contactId AND draft_expires_at > :now`,
     { contactId },
   );
   return draft ?? EMPTY_DRAFT;
@@ -108,11 +109,17 @@ export async function writeDraft(
   contactId: string,
   draft: Draft,
 ): Promise<void> {
+  const isEmpty = draft.text === '' && draft.replyToId === null;
   await transaction.execute(
-    'UPDATE contacts SET draft = :text, draft_reply_to_id = :replyToId WHERE id = :contactId',
-    { ...draft, contactId },
+    `UPDATE contacts SET draft = :text, draft_reply_to_id = :replyToId, draft_expires_at = :expiresAt
+     WHERE id = :contactId`,
+    { ...draft, contactId, expiresAt: isEmpty ? null : transaction.now + DRAFT_LIFETIME_MS },
   );
   transaction.changes.recordContact('contactSaved', contactId);
+}
+
+export function listExpiredDraftIds(reader: Reader): Promise<string[]> {
+  return reader.selectValues('SELECT id FROM contacts WHERE draft_expires_at <= :now');
 }
 
 /** Pairing again keeps the conversation, the local name and any pairing deadline. */

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
 import type { DatabaseDriver, DatabaseHandle, Unsubscribe } from '../platform';
+import { DiskFullError } from '../platform/errors';
 import type { ChangeKind, ChangeSet } from './changeSet';
 import { migrateDatabase } from './migrations';
 import { readSetting, writeSetting, type ClockState } from './settingsRepository';
@@ -21,16 +22,25 @@ export interface PersistentClock {
   restoreState(state: ClockState): void;
 }
 
+type Work<Result> = (transaction: Transaction) => Promise<Result>;
+
+interface Commit<Result> {
+  result: Result;
+  changes: ChangeSet;
+}
+
 /**
  * The only access to the DatabaseHandle. Reads and transactions run one at a time, so a reader never
  * sees an uncommitted row. A callback must not call `read` or `write`, or wait for the network.
  */
 export class Database {
-  readonly events = mitt<{ committed: ChangeSet }>();
+  readonly events = mitt<{ committed: ChangeSet; diskFullChanged: boolean }>();
   private readonly mutex = new Mutex();
   private isClosed = false;
+  private hasFailedForSpace = false;
 
   private constructor(
+    private readonly driver: DatabaseDriver,
     private readonly handle: DatabaseHandle,
     private readonly clock: PersistentClock,
   ) {}
@@ -46,7 +56,7 @@ export class Database {
       await migrateDatabase(handle, clock.getTime());
       const clockState = await readSetting(new Reader(handle, clock.getTime()), 'clock');
       if (clockState) clock.restoreState(clockState);
-      return new Database(handle, clock);
+      return new Database(driver, handle, clock);
     } catch (error) {
       await handle.close();
       throw error;
@@ -57,17 +67,38 @@ export class Database {
     return this.runExclusive(() => work(new Reader(this.handle, this.clock.getTime())));
   }
 
-  async write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    const { result, changes } = await this.runExclusive(() =>
-      runInTransaction(this.handle, async () => {
-        const transaction = new Transaction(this.handle, this.clock.getTime());
-        const result = await work(transaction);
-        await writeSetting(transaction, 'clock', this.clock.getState());
-        return { result, changes: transaction.changes };
-      }),
-    );
-    this.events.emit('committed', changes);
-    return result;
+  write<Result>(work: Work<Result>): Promise<Result> {
+    return this.commit(() => this.runTransaction(work));
+  }
+
+  /**
+   * Like `write`, for what must succeed on a full disk. Even a deletion needs space for its journal,
+   * so `work` then runs a second time while the reserve is released.
+   */
+  writeUsingReserve<Result>(work: Work<Result>): Promise<Result> {
+    return this.commit(async () => {
+      try {
+        return await this.runTransaction(work);
+      } catch (error) {
+        if (!(error instanceof DiskFullError)) throw error;
+      }
+      await this.driver.releaseReserve();
+      try {
+        return await this.executeWork(work);
+      } finally {
+        // Other writes would use up the space. What is missing is allocated once there is more.
+        await this.driver.allocateReserve().catch(() => undefined);
+      }
+    });
+  }
+
+  allocateReserve(): Promise<void> {
+    return this.runExclusive(() => this.driver.allocateReserve());
+  }
+
+  /** Whether the latest write found the disk full. */
+  isDiskFull(): boolean {
+    return this.hasFailedForSpace;
   }
 
   /** Calls `listener` after each commit that includes a change of one of `kinds`. */
@@ -86,6 +117,39 @@ export class Database {
       this.isClosed = true;
       await this.handle.close();
     });
+  }
+
+  private async commit<Result>(run: () => Promise<Commit<Result>>): Promise<Result> {
+    const { result, changes } = await this.runExclusive(run);
+    this.events.emit('committed', changes);
+    return result;
+  }
+
+  /** Also records whether the disk is full. */
+  private async runTransaction<Result>(work: Work<Result>): Promise<Commit<Result>> {
+    try {
+      const commit = await this.executeWork(work);
+      this.setDiskFull(false);
+      return commit;
+    } catch (error) {
+      if (error instanceof DiskFullError) this.setDiskFull(true);
+      throw error;
+    }
+  }
+
+  private executeWork<Result>(work: Work<Result>): Promise<Commit<Result>> {
+    return runInTransaction(this.handle, async () => {
+      const transaction = new Transaction(this.handle, this.clock.getTime());
+      const result = await work(transaction);
+      await writeSetting(transaction, 'clock', this.clock.getState());
+      return { result, changes: transaction.changes };
+    });
+  }
+
+  private setDiskFull(isDiskFull: boolean): void {
+    if (isDiskFull === this.hasFailedForSpace) return;
+    this.hasFailedForSpace = isDiskFull;
+    this.events.emit('diskFullChanged', isDiskFull);
   }
 
   private runExclusive<Result>(work: () => Promise<Result>): Promise<Result> {

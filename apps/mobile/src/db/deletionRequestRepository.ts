@@ -33,6 +33,16 @@ export function deleteExpiredDeletionRequests(transaction: Transaction): Promise
   return transaction.execute('DELETE FROM deletion_requests WHERE expires_at <= :now');
 }
 
+export async function hasUnconfirmedDeletions(reader: Reader, contactId: string): Promise<boolean> {
+  const row = await reader.selectRow(
+    `SELECT 1 FROM deletion_requests WHERE contact_id = :contactId
+     UNION ALL SELECT 1 FROM ${UNSENT_REQUESTS} AND contact_id = :contactId AND state = 'queued'
+     LIMIT 1`,
+    { contactId },
+  );
+  return row !== null;
+}
+
 /** The envelopes that the purge of `senderId` leaves on the relay, oldest first. */
 export function listKeptEnvelopeIds(reader: Reader, senderId: string): Promise<string[]> {
   return reader.selectValues(

@@ -1,3 +1,4 @@
+import { DRAFT_LIFETIME_MS } from '../model/contact';
 import { MAX_CLOCK_SKEW_MS, UNFINISHED_LIFETIME_MS } from '../model/expiry';
 import type { Message, MessageKey } from '../model/message';
 import { TIMER_DURATIONS_MS } from '../model/timer';
@@ -70,6 +71,11 @@ export async function shiftFutureTimestamps(
     transaction.changes.recordMessages('messageSaved', contactId, [id]);
   }
   await makeEntriesDue(transaction);
+  await transaction.execute(
+    `UPDATE contacts SET draft_expires_at = draft_expires_at - :deltaMs
+     WHERE draft_expires_at > :now + :lifetimeMs`,
+    { deltaMs, lifetimeMs: DRAFT_LIFETIME_MS },
+  );
 
   const activeContactIds = await transaction.selectValues<string>(
     'UPDATE contacts SET last_activity_at = :now WHERE last_activity_at > :now RETURNING id',

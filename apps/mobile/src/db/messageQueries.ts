@@ -214,3 +214,11 @@ export function findLatestSentAt(reader: Reader, contactId: string): Promise<num
     contactId,
   });
 }
+
+/** Newest first, notices and expired rows included. */
+export function listMessageIds(reader: Reader, contactId: string): Promise<string[]> {
+  return reader.selectValues(
+    'SELECT id FROM messages WHERE contact_id = :contactId ORDER BY sent_at DESC',
+    { contactId },
+  );
+}

@@ -47,7 +47,10 @@ export function isPermissionDenied(error: unknown): boolean {
 export type ProgressListener = (fraction: number) => void;
 
 export interface Recording {
-  /** Resolves to the recording so far. The caller sends or discards it. */
+  /**
+   * Resolves to the recording so far. The caller sends or discards it. After the failure `diskFull`
+   * the audio is kept, until another `stop` or `cancel`.
+   */
   stop(): Promise<Attachment>;
   cancel(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { Timer } from './timer';
+import { DAY_MS, type Timer } from './timer';
 
 export interface Contact {
   /** Local to this device: neither the peer nor the relay sees it. */
@@ -29,6 +29,8 @@ export interface Draft {
   text: string;
   replyToId: string | null;
 }
+
+export const DRAFT_LIFETIME_MS = DAY_MS;
 
 export const EMPTY_DRAFT: Draft = { text: '', replyToId: null };
 

@@ -88,3 +88,6 @@ export function compareMessages(first: MessageCursor, second: MessageCursor): nu
     Number(first.id > second.id) - Number(first.id < second.id)
   );
 }
+
+/** Whose phone Clear chat deletes from. */
+export type ClearScope = 'me' | 'both';

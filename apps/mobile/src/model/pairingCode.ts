@@ -35,6 +35,7 @@ export type PairingFailure =
   | 'rateLimited'
   | 'tooManyCodes'
   | 'keyMismatch'
+  | 'diskFull'
   | 'relayError';
 
 export class PairingError extends Error {

@@ -3,8 +3,15 @@ import { isSQLCipher, open, type Scalar } from '@op-engineering/op-sqlite';
 import { formatSqlCipherKey } from '../crypto/keys';
 import type { DatabaseDriver, SqlRow, SqlValue } from '../platform';
 import { createDirectory, DATABASE_DIRECTORY, deletePath } from './directories';
+import { detectDiskFull } from './diskFull';
+import { files } from './files';
 
 const DATABASE_NAME = 'mayfly.db';
+
+const RESERVE_PATH = `${DATABASE_DIRECTORY}/reserve`;
+/** Holds the journal of a transaction that deletes this much. */
+const RESERVE_BYTES = 8 * 1024 * 1024;
+const RESERVE_CHUNK_BYTES = 512 * 1024;
 
 function convertRow(row: Record<string, Scalar>): SqlRow {
   const convertedRow: SqlRow = {};
@@ -16,9 +23,18 @@ function convertRow(row: Record<string, Scalar>): SqlRow {
   return convertedRow;
 }
 
+async function allocateReserve(): Promise<void> {
+  let sizeBytes = (await exists(RESERVE_PATH)) ? await files.getFileSize(RESERVE_PATH) : 0;
+  for (; sizeBytes < RESERVE_BYTES; sizeBytes += RESERVE_CHUNK_BYTES) {
+    await files.appendFile(RESERVE_PATH, new Uint8Array(RESERVE_CHUNK_BYTES));
+  }
+}
+
 export const database: DatabaseDriver = {
   exists: () => exists(`${DATABASE_DIRECTORY}/${DATABASE_NAME}`),
   delete: () => deletePath(DATABASE_DIRECTORY),
+  allocateReserve,
+  releaseReserve: () => deletePath(RESERVE_PATH),
 
   async open(encryptionKey) {
     // A build without SQLCipher ignores encryptionKey and writes plaintext.
@@ -33,7 +49,7 @@ export const database: DatabaseDriver = {
     });
     return {
       async execute(sql, parameters = []) {
-        const { rows } = await handle.execute(sql, [...parameters]);
+        const { rows } = await detectDiskFull(handle.execute(sql, [...parameters]));
         return rows.map(convertRow);
       },
       close: () => handle.closeAsync(),

@@ -1,14 +1,6 @@
-import {
-  appendFile,
-  getFSInfo,
-  read,
-  readFile,
-  stat,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { appendFile, read, readFile, stat, writeFile } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { FileSystem } from '../platform';
-import { DiskFullError } from '../platform/errors';
 import {
   createDirectory,
   deletePath,
@@ -16,28 +8,16 @@ import {
   MEDIA_DIRECTORY,
   PLAINTEXT_DIRECTORY,
 } from './directories';
+import { detectDiskFull } from './diskFull';
 import { convertPathToUri } from './fileUri';
 import { deleteTemporaryFiles } from './temporaryFiles';
-
-/** File systems reserve blocks, so a write fails before the reported free space reaches zero. */
-const RESERVED_DISK_BYTES = 16 * 1024 * 1024;
 
 async function getFileSize(path: string): Promise<number> {
   return (await stat(path)).size;
 }
 
-async function writeBytes(
-  write: typeof appendFile,
-  path: string,
-  bytes: Uint8Array,
-): Promise<void> {
-  try {
-    await write(path, fromByteArray(bytes), 'base64');
-  } catch (error) {
-    // The error does not name the cause: iOS reports every failed write as ENOENT.
-    const { freeSpace } = await getFSInfo();
-    throw freeSpace < bytes.length + RESERVED_DISK_BYTES ? new DiskFullError() : error;
-  }
+function writeBytes(write: typeof appendFile, path: string, bytes: Uint8Array): Promise<void> {
+  return detectDiskFull(write(path, fromByteArray(bytes), 'base64'), bytes.length);
 }
 
 export const files: FileSystem = {

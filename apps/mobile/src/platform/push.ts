@@ -13,5 +13,7 @@ export interface Notifier {
   /** False if the system would not show it. Never prompts. */
   isAllowed(): Promise<boolean>;
   showNewMessage(): Promise<void>;
+  /** Replaces "New message", and is replaced by it. */
+  showDiskFull(): Promise<void>;
   cancelAll(): Promise<void>;
 }

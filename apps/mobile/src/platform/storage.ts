@@ -1,3 +1,5 @@
+// On a full disk, a write to the database, the preferences or a file rejects with DiskFullError.
+
 /** Encrypted by the system and bound to this device. Holds the 32-byte identity seed. */
 export interface KeyStore {
   /** Resolves to null only if no key exists. Rejects if the keystore cannot be read. */
@@ -24,8 +26,11 @@ export interface DatabaseDriver {
   exists(): Promise<boolean>;
   /** Opens or creates the database, encrypted with the 32-byte `encryptionKey`. */
   open(encryptionKey: Uint8Array): Promise<DatabaseHandle>;
-  /** Deletes the closed database and its journal, if they exist. */
+  /** Deletes the closed database, its journal and its reserve, if they exist. */
   delete(): Promise<void>;
+  /** Occupies disk space beside the database, unless it already does. */
+  allocateReserve(): Promise<void>;
+  releaseReserve(): Promise<void>;
 }
 
 /** Unencrypted key-value storage. Never holds content, contacts, names, device IDs or keys. */
@@ -35,7 +40,7 @@ export interface PreferenceStore {
   removeItem(key: string): Promise<void>;
 }
 
-/** Paths are absolute, with no URI scheme. A write to a full disk rejects with DiskFullError. */
+/** Paths are absolute, with no URI scheme. */
 export interface FileSystem {
   /** Persistent and excluded from backups. Holds ciphertext only. */
   mediaDirectory: string;

@@ -27,6 +27,8 @@ export type ServiceEvents = {
   synchronized: undefined;
   subscriptionChanged: Subscription;
   lockChanged: undefined;
+  diskFullChanged: boolean;
+  draftsExpired: { contactIds: string[] };
   nicknameChanged: string | null;
   /** The relay has reported its time. `deltaMs` is negative if the clock was fast. */
   clockCorrected: { deltaMs: number };

@@ -4,6 +4,7 @@ import type { DeviceReport } from '../api/types';
 import type { ConnectionManager } from './connection/connectionManager';
 import type { ContactService } from './contacts/contactService';
 import type { ServiceEvents } from './context';
+import type { DiskSpace } from './diskSpace';
 import type { AppLock } from './identity/appLock';
 import type { ProfileService } from './identity/profileService';
 import type { MediaService } from './media';
@@ -29,5 +30,6 @@ export interface Services {
   media: MediaService;
   subscription: SubscriptionService;
   appLock: AppLock;
+  diskSpace: DiskSpace;
   relayData: { fetchReport(): Promise<DeviceReport> };
 }

@@ -15,6 +15,7 @@ import { Notifications } from './sync/notifications';
 import { startPushRegistration } from './sync/pushRegistration';
 import { createContactService } from './contacts/contactService';
 import type { ServiceContext, ServiceEvents } from './context';
+import { monitorDiskSpace } from './diskSpace';
 import { createAppLock, type AppLock } from './identity/appLock';
 import { createProfileService } from './identity/profileService';
 import { Inbox } from './inbox/inbox';
@@ -150,6 +151,7 @@ async function connectServices(
       media: withSystemPrompts(media, appLock),
       subscription,
       appLock,
+      diskSpace: monitorDiskSpace(context),
       relayData: { fetchReport: () => http.getDevice() },
     },
     handleWake: () => handleWake(syncServices),

@@ -1,21 +1,27 @@
 import { useEffect, useState } from 'react';
+import { MINUTE_MS } from '../model/timer';
 import type { DeviceReport } from '../services';
 import { useServices } from './context';
 import { useIsOffline } from './hooks';
+import { useAppState } from './useAppState';
+import { useCurrentTime } from './useCurrentTime';
 
 export type { DeviceReport };
 
 export type RelayReportStatus =
   { kind: 'loading' } | { kind: 'ready'; report: DeviceReport } | { kind: 'failed' };
 
-/** Fetches the report on mount, on `refresh`, and when the connection status changes. */
+/** Fetches the report on mount, on `refresh`, each minute, and after the background or an outage. */
 export function useRelayReport(): { status: RelayReportStatus; refresh: () => void } {
   const { relayData } = useServices();
   const isOffline = useIsOffline();
+  const isInBackground = useAppState() === 'background';
+  const minute = Math.floor(useCurrentTime(MINUTE_MS) / MINUTE_MS);
   const [status, setStatus] = useState<RelayReportStatus>({ kind: 'loading' });
   const [refreshCount, setRefreshCount] = useState(0);
 
   useEffect(() => {
+    if (isInBackground) return;
     let isCurrent = true;
     relayData.fetchReport().then(
       (report) => isCurrent && setStatus({ kind: 'ready', report }),
@@ -24,7 +30,7 @@ export function useRelayReport(): { status: RelayReportStatus; refresh: () => vo
     return () => {
       isCurrent = false;
     };
-  }, [relayData, isOffline, refreshCount]);
+  }, [relayData, isOffline, isInBackground, minute, refreshCount]);
 
   const refresh = (): void => {
     setStatus({ kind: 'loading' });

@@ -101,6 +101,7 @@ class FakePushGateway implements PushGateway {
 
 class FakeNotifier implements Notifier {
   isShowing = false;
+  isShowingDiskFull = false;
 
   constructor(private readonly permissions: FakePermissions) {}
 
@@ -108,10 +109,17 @@ class FakeNotifier implements Notifier {
 
   async showNewMessage(): Promise<void> {
     this.isShowing = true;
+    this.isShowingDiskFull = false;
+  }
+
+  async showDiskFull(): Promise<void> {
+    this.isShowing = false;
+    this.isShowingDiskFull = true;
   }
 
   async cancelAll(): Promise<void> {
     this.isShowing = false;
+    this.isShowingDiskFull = false;
   }
 }
 

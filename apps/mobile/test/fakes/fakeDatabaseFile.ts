@@ -6,6 +6,7 @@ import { join } from 'node:path';
 
 import type { DatabaseDriver, DatabaseHandle } from '../../src/platform';
 import { createSqlCipherDriver, JOURNAL_SUFFIXES } from '../sqlCipherDriver';
+import { FakeDisk } from './fakeDisk';
 
 const AES_BLOCK_BYTES = 16;
 
@@ -52,7 +53,11 @@ export class FakeDatabaseFile {
 }
 
 /** Each handle works on its own copy, so a killed process holds no lock and saves nothing. */
-async function openCopy(file: FakeDatabaseFile, key: Uint8Array): Promise<DatabaseHandle> {
+async function openCopy(
+  file: FakeDatabaseFile,
+  disk: FakeDisk,
+  key: Uint8Array,
+): Promise<DatabaseHandle> {
   let savedBytes = (await file.load()) ?? new Uint8Array();
   const directory = mkdtempSync(join(tmpdir(), 'mayfly-database-'));
   workingDirectories.push(directory);
@@ -75,6 +80,7 @@ async function openCopy(file: FakeDatabaseFile, key: Uint8Array): Promise<Databa
 
   return {
     async execute(sql, parameters) {
+      if (sql === 'COMMIT') disk.assertFreeSpace();
       const rows = await handle.execute(sql, parameters);
       if (sql.startsWith('BEGIN')) isInTransaction = true;
       if (sql === 'COMMIT' || sql === 'ROLLBACK') isInTransaction = false;
@@ -85,10 +91,18 @@ async function openCopy(file: FakeDatabaseFile, key: Uint8Array): Promise<Databa
   };
 }
 
-export function createDatabaseDriver(file: FakeDatabaseFile): DatabaseDriver {
+export function createDatabaseDriver(
+  file: FakeDatabaseFile,
+  disk = new FakeDisk(),
+): DatabaseDriver {
   return {
     exists: async () => (await file.load()) !== null,
-    delete: () => file.save(null),
-    open: (key) => openCopy(file, key),
+    open: (key) => openCopy(file, disk, key),
+    allocateReserve: () => disk.allocateReserve(),
+    releaseReserve: () => disk.releaseReserve(),
+    async delete() {
+      if (file.bytes !== null) disk.deleteDatabase();
+      await file.save(null);
+    },
   };
 }

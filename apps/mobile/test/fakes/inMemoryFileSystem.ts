@@ -3,6 +3,7 @@ import { dirname } from 'node:path/posix';
 
 import type { FileSystem } from '../../src/platform';
 import { DiskFullError } from '../../src/platform/errors';
+import { FakeDisk } from './fakeDisk';
 
 export class InMemoryFileSystem implements FileSystem {
   readonly mediaDirectory = '/media';
@@ -13,6 +14,8 @@ export class InMemoryFileSystem implements FileSystem {
   /** A file is a list of chunks, so that an append copies only its own bytes. */
   private readonly files = new Map<string, Uint8Array[]>();
   private readonly directories = new Set<string>();
+
+  constructor(private readonly disk = new FakeDisk()) {}
 
   /** The paths of all files under `directory`, at any depth. */
   listFiles(directory = ''): string[] {
@@ -56,6 +59,7 @@ export class InMemoryFileSystem implements FileSystem {
 
   async appendFile(path: string, bytes: Uint8Array): Promise<void> {
     if (!this.directories.has(dirname(path))) throw new Error(`No directory for path=${path}`);
+    this.disk.assertFreeSpace();
     if (this.getUsedBytes() + bytes.length > this.capacityBytes) throw new DiskFullError();
     this.files.set(path, [...(this.files.get(path) ?? []), new Uint8Array(bytes)]);
   }

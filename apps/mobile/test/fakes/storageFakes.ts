@@ -1,4 +1,5 @@
 import type { KeyStore, PreferenceStore } from '../../src/platform';
+import { FakeDisk } from './fakeDisk';
 
 export class FakeKeyStore implements KeyStore {
   privateKey: Uint8Array | null = null;
@@ -38,15 +39,19 @@ export class FakeKeyStore implements KeyStore {
 export class FakePreferences implements PreferenceStore {
   readonly items = new Map<string, string>();
 
+  constructor(private readonly disk = new FakeDisk()) {}
+
   async getItem(key: string): Promise<string | null> {
     return this.items.get(key) ?? null;
   }
 
   async setItem(key: string, value: string): Promise<void> {
+    this.disk.assertFreeSpace();
     this.items.set(key, value);
   }
 
   async removeItem(key: string): Promise<void> {
+    if (this.items.has(key)) this.disk.assertFreeSpace();
     this.items.delete(key);
   }
 }

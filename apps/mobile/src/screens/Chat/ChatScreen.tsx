@@ -2,6 +2,7 @@ import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OfflineBanner } from '../../components/Banner';
+import { DiskFullBanner } from '../../components/DiskFullBanner';
 import { Screen } from '../../components/Screen';
 import { getContactName, type Contact } from '../../model/contact';
 import { ConversationProvider, useMessageListStore } from '../../store/conversation/context';
@@ -64,6 +65,7 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
     <ChatContext value={chat}>
       <InteractionArea isCovered={sheet !== null}>
         <ChatHeader contact={contact} />
+        <DiskFullBanner />
         <OfflineBanner />
         {pairingExpiresAt !== null && <PairingExpiryBanner expiresAt={pairingExpiresAt} />}
         <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -1,10 +1,13 @@
 import { createContext } from 'react';
+import type { ClearScope } from '../../model/message';
 import { useRequiredContext } from '../../store/context';
 
 export type DeniedAccess = 'camera' | 'microphone' | 'library';
 
 export type ChatSheet =
   | { type: 'menu' | 'timer' | 'connectionExpiry' | 'removeContact' | 'attach' }
+  /** Without a `scope`, the sheet asks for one. */
+  | { type: 'clearChat'; scope?: ClearScope }
   /** The system's picker or camera, which covers the chat while the app stays active on iOS. */
   | { type: 'systemPicker' }
   | { type: 'messageActions'; messageId: string }

@@ -1,7 +1,9 @@
+import { DISK_FULL_FAILURE } from '../../components/describeFailure';
 import { formatFileSize } from '../../components/format';
 import { AttachmentError, type AttachmentFailure } from '../../model/attachment';
 import { MAX_FILE_BYTES } from '../../model/media';
 import { SendError, type SendFailure } from '../../model/sendError';
+import { DiskFullError } from '../../platform/errors';
 
 export interface FailureMessage {
   title: string;
@@ -32,7 +34,7 @@ export const ATTACHMENT_FAILURES: Record<AttachmentFailure, FailureMessage> = {
     title: 'This file can’t be cleaned',
     description: 'Mayfly couldn’t remove its location and device details, so it won’t send it.',
   },
-  diskFull: { title: 'Your phone is out of space', description: 'Free some space and try again.' },
+  diskFull: DISK_FULL_FAILURE,
   damaged: {
     title: 'Media damaged — ask to resend',
     description: 'It doesn’t match what was sent, so Mayfly won’t open it.',
@@ -58,5 +60,6 @@ const UNKNOWN_FAILURE = { title: 'That didn’t work', description: 'Try again.'
 export function getFailureMessage(error: unknown): FailureMessage {
   if (error instanceof AttachmentError) return ATTACHMENT_FAILURES[error.reason];
   if (error instanceof SendError) return SEND_FAILURES[error.reason];
+  if (error instanceof DiskFullError) return DISK_FULL_FAILURE;
   return UNKNOWN_FAILURE;
 }

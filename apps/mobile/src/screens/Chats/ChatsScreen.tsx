@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar } from '../../components/AppBar';
 import { OfflineBanner } from '../../components/Banner';
+import { DiskFullBanner } from '../../components/DiskFullBanner';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Heading } from '../../components/Heading';
@@ -43,6 +44,7 @@ export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactN
           />
         }
       />
+      <DiskFullBanner />
       <OfflineBanner />
       <TrialBanner onSubscribe={() => navigation.navigate('Paywall')} />
       {expiredContactId && <PairingExpiredBanner contactId={expiredContactId} />}

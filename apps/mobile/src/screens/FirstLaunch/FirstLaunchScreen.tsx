@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BulletList } from '../../components/BulletList';
 import { Button } from '../../components/Button';
+import { describeFailure } from '../../components/describeFailure';
 import { FadeIn } from '../../components/FadeIn';
 import { Heading } from '../../components/Heading';
 import { Logo } from '../../components/Logo';
@@ -30,11 +31,16 @@ export function FirstLaunchScreen(): ReactNode {
   const hasStore = usePlatform().billing !== null;
   const isShortScreen = useIsShortScreen();
   const [nickname, setNickname] = useState('');
-  const [status, setStatus] = useState<'idle' | 'creating' | 'failed'>('idle');
+  const [isCreating, setIsCreating] = useState(false);
+  const [error, setError] = useState<string | null>(null);
 
   const submitNickname = (): void => {
-    setStatus('creating');
-    createIdentity(nickname).catch(() => setStatus('failed'));
+    setIsCreating(true);
+    setError(null);
+    createIdentity(nickname).catch((cause) => {
+      setIsCreating(false);
+      setError(describeFailure(cause, 'Couldn’t save your keys on this phone. Try again.'));
+    });
   };
 
   const footer = (
@@ -43,12 +49,12 @@ export function FirstLaunchScreen(): ReactNode {
         label="Nickname · optional"
         placeholder="No name"
         value={nickname}
-        error={status === 'failed' ? 'Couldn’t save your keys on this phone. Try again.' : null}
+        error={error}
         onChangeText={setNickname}
       />
       <Button
         label="Get started"
-        busy={status === 'creating'}
+        busy={isCreating}
         disabled={isNicknameTooLong(nickname)}
         onPress={submitNickname}
       />

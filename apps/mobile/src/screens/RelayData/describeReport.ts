@@ -1,4 +1,4 @@
-import { formatFileSize, formatTimeLeftInWords } from '../../components/format';
+import { formatFileSize, formatUpperBound } from '../../components/format';
 import type { DeviceReport } from '../../store/useRelayReport';
 
 export interface ReportRow {
@@ -64,7 +64,7 @@ export function describeReport(report: DeviceReport, now: number): ReportRow[] {
       description:
         lastExpiresAt === null
           ? deletion
-          : `${deletion} Gone in ${formatTimeLeftInWords(lastExpiresAt - now)} at the latest.`,
+          : `${deletion} Gone in ${formatUpperBound(lastExpiresAt - now)} at the latest.`,
     };
   });
 }

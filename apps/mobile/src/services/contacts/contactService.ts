@@ -35,6 +35,7 @@ export interface ContactService {
   setPairingLifetime(id: string, lifetime: PairingLifetime): Promise<void>;
   removeContact(id: string): Promise<void>;
   getDraft(id: string): Promise<Draft>;
+  /** The draft expires DRAFT_LIFETIME_MS after this call. */
   saveDraft(id: string, draft: Draft): Promise<void>;
 }
 
@@ -72,10 +73,10 @@ export function createContactService({
       }),
 
     removeContact: (id) =>
-      database.write((transaction) => removeContact(transaction, deviceId, id)),
+      database.writeUsingReserve((transaction) => removeContact(transaction, deviceId, id)),
     getDraft: (id) => database.read((reader) => readDraft(reader, id)),
     saveDraft: (id, { text, replyToId }) =>
-      database.write((transaction) =>
+      database.writeUsingReserve((transaction) =>
         writeDraft(transaction, id, {
           text: text.trim() && removeUnprintableCharacters(text),
           replyToId,

@@ -2,6 +2,7 @@ import mitt from 'mitt';
 
 import type { Envelope, PullAck } from '../../api/types';
 import type { MessageKey } from '../../model/message';
+import { DiskFullError } from '../../platform/errors';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
 import type { ServiceContext } from '../context';
@@ -29,6 +30,8 @@ export class Inbox {
     received: MessageKey[];
     /** A pull has left no envelope on the relay. */
     drained: undefined;
+    /** A pull has left its envelopes on the relay, because the disk is full. */
+    diskFull: undefined;
   }>();
 
   private readonly task: BackgroundTask;
@@ -91,6 +94,9 @@ export class Inbox {
         if (isDrained && page.envelopes.length > 0) this.task.request();
         hasMore = page.hasMore && committedIds.length > 0;
       }
+    } catch (error) {
+      if (error instanceof DiskFullError) this.events.emit('diskFull');
+      throw error;
     } finally {
       if (newMessages.length > 0) this.events.emit('received', newMessages);
     }

@@ -44,7 +44,7 @@ async function recordFailure(
   // Deleting first frees a full disk for this commit and for other messages.
   const canResume = reason === 'network';
   if (!canResume) await store.deleteFragments(mediaId);
-  await database.write(async (transaction) => {
+  await database.writeUsingReserve(async (transaction) => {
     if (!canResume) await setNextFragmentIndex(transaction, key, 0);
     await setTransferError(transaction, key, reason);
   });

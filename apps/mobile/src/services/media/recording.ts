@@ -19,13 +19,15 @@ export function createWaveform(levels: number[]): number[] {
 }
 
 async function finishRecording(
-  { files, recorder }: RecordingPlatform,
+  { files }: RecordingPlatform,
   path: string,
   levels: number[],
+  stopResult: Promise<{ durationMs: number }>,
 ): Promise<Attachment> {
   try {
-    const { durationMs } = await recorder.stop();
+    const { durationMs } = await stopResult;
     const file = await createCleanFile(files, 'voice', path);
+    await deleteTemporaryFile(files, path);
     return {
       ...file,
       kind: 'voice',
@@ -40,9 +42,9 @@ async function finishRecording(
     };
   } catch (error) {
     // Android's recorder fails to stop when it has captured no audio.
-    throw toAttachmentError(error, 'empty');
-  } finally {
-    await deleteTemporaryFile(files, path);
+    const attachmentError = toAttachmentError(error, 'empty');
+    if (attachmentError.reason !== 'diskFull') await deleteTemporaryFile(files, path);
+    throw attachmentError;
   }
 }
 
@@ -65,10 +67,12 @@ export async function startRecording(
     await deleteTemporaryFile(files, path);
     throw toAttachmentError(error, 'microphoneUnavailable');
   }
+  let stopResult: Promise<{ durationMs: number }> | undefined;
+  const stopRecorder = () => (stopResult ??= recorder.stop());
   return {
-    stop: () => finishRecording(platform, path, levels),
+    stop: () => finishRecording(platform, path, levels, stopRecorder()),
     async cancel() {
-      await recorder.stop().catch(() => undefined);
+      await stopRecorder().catch(() => undefined);
       await deleteTemporaryFile(files, path);
     },
   };

@@ -34,7 +34,7 @@ export class TransferManager {
 
   /** An upload is deleted with its message; a download can be retried. */
   cancelTransfer(key: MessageKey): Promise<void> {
-    return this.context.database.write(async (transaction) => {
+    return this.context.database.writeUsingReserve(async (transaction) => {
       const state = (await findMessage(transaction, key))?.media?.state;
       if (state === 'uploading') await deleteMessages(transaction, key.contactId, [key.id]);
       if (state === 'downloading') await setTransferError(transaction, key, 'cancelled');

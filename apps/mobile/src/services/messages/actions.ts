@@ -3,10 +3,11 @@ import { countDeletionRequests } from '../../db/deletionRequestRepository';
 import { deferRelayDeletion } from '../../db/mediaDeletionRepository';
 import { findMessage } from '../../db/messageQueries';
 import { deleteMessages, setOwnReaction } from '../../db/messageRepository';
-import type { MessageKey, Reaction } from '../../model/message';
+import type { ClearScope, MessageKey, Reaction } from '../../model/message';
 import type { DeletionRequestCounts } from '../../model/wipe';
 import type { ServiceContext } from '../context';
 import { enqueueControl, enqueueReaction } from '../outbox/enqueue';
+import { clearChat } from './clearChat';
 import { insertDeletionNotice } from './notices';
 
 export interface MessageActions {
@@ -14,16 +15,19 @@ export interface MessageActions {
   deleteForMe(key: MessageKey): Promise<{ wasPending: boolean }>;
   /** For the user's own messages. Leaves a notice that follows the peer's confirmation. */
   deleteForBoth(key: MessageKey): Promise<void>;
+  /** `both` also asks the peer to delete the user's own messages, and leaves one notice. */
+  clearChat(contactId: string, scope: ClearScope): Promise<void>;
   countDeletionRequests(): Promise<DeletionRequestCounts>;
   setReaction(key: MessageKey, reaction: Reaction | null): Promise<void>;
 }
 
-export function createMessageActions({
-  database,
-}: Pick<ServiceContext, 'database'>): MessageActions {
+export function createMessageActions(
+  context: Pick<ServiceContext, 'database' | 'platform'>,
+): MessageActions {
+  const { database } = context;
   return {
     deleteForMe: (key) =>
-      database.write(async (transaction) => {
+      database.writeUsingReserve(async (transaction) => {
         const message = await findMessage(transaction, key);
         await deferRelayDeletion(transaction, key);
         await deleteMessages(transaction, key.contactId, [key.id]);
@@ -31,7 +35,7 @@ export function createMessageActions({
       }),
 
     deleteForBoth: (key) =>
-      database.write(async (transaction) => {
+      database.writeUsingReserve(async (transaction) => {
         const { contactId, id } = key;
         const message = await findMessage(transaction, key);
         if (message?.direction !== 'out' || message.kind === 'notice') return;
@@ -45,6 +49,7 @@ export function createMessageActions({
         await insertDeletionNotice(transaction, message, 'deletionPending');
       }),
 
+    clearChat: (contactId, scope) => clearChat(context, contactId, scope),
     countDeletionRequests: () => database.read(countDeletionRequests),
 
     setReaction: (key, reaction) =>

@@ -1,6 +1,7 @@
 // A notice is a local row without content. Its ID is not a UUID, so a peer cannot address it.
 
-import { deleteDeletionRequest } from '../../db/deletionRequestRepository';
+import { findContactSettings } from '../../db/contactRepository';
+import { deleteDeletionRequest, hasUnconfirmedDeletions } from '../../db/deletionRequestRepository';
 import { findMessage, findMessages } from '../../db/messageQueries';
 import { deleteMessages, insertMessage } from '../../db/messageRepository';
 import type { Transaction } from '../../db/transaction';
@@ -21,6 +22,7 @@ const NOTICE_TIMERS: Record<NoticeKind, Timer> = {
 };
 
 const PAIRING_EXPIRY_NOTICE_ID = 'pairingExpiry';
+const CLEAR_NOTICE_ID = 'clear';
 const UPDATE_NOTICE_ID = 'update';
 const getExpiryNoticeId = (messageId: string) => `undelivered:${messageId}`;
 const getDeletionNoticeId = (messageId: string) => `deletion:${messageId}`;
@@ -94,6 +96,27 @@ export async function confirmDeletionNotice(
   if (notice && notice.notice !== 'deletionConfirmed') {
     await replaceNotice(transaction, 'deletionConfirmed', notice);
   }
+  await confirmClearNotice(transaction, contactId);
+}
+
+/** One notice stands for all the deletion requests of Clear chat. */
+export async function replaceClearNotice(
+  transaction: Transaction,
+  contactId: string,
+): Promise<void> {
+  const contact = await findContactSettings(transaction, contactId);
+  if (!contact) return;
+  const key = { contactId, id: CLEAR_NOTICE_ID };
+  if (contact.hasEnded) return appendNotice(transaction, 'deletionUnconfirmed', key, 'out');
+  await appendNotice(transaction, 'deletionPending', key, 'out');
+  await confirmClearNotice(transaction, contactId);
+}
+
+async function confirmClearNotice(transaction: Transaction, contactId: string): Promise<void> {
+  const notice = await findMessage(transaction, { contactId, id: CLEAR_NOTICE_ID });
+  if (notice?.notice !== 'deletionPending') return;
+  if (await hasUnconfirmedDeletions(transaction, contactId)) return;
+  await replaceNotice(transaction, 'deletionConfirmed', notice);
 }
 
 /** The contact's one notice with this ID moves to the end of the conversation. */

@@ -84,7 +84,7 @@ export async function finishInterruptedViewings({
 }: Pick<ServiceContext, 'database'>): Promise<void> {
   const viewings = await database.read(listFinishedViewings);
   if (viewings.length === 0) return;
-  await database.write(async (transaction) => {
+  await database.writeUsingReserve(async (transaction) => {
     for (const { contactId, id, finishedAt } of viewings) {
       await startCountdown(transaction, contactId, [id], finishedAt);
     }

@@ -11,6 +11,7 @@ import {
   type Invitation,
   type PairingFailure,
 } from '../../model/pairingCode';
+import { DiskFullError } from '../../platform/errors';
 import type { ConnectionManager } from '../connection/connectionManager';
 import type { ServiceContext } from '../context';
 import { claimCode, type ClaimResult } from './claimCode';
@@ -49,6 +50,7 @@ const FAILURES: Partial<Record<RelayErrorCode, PairingFailure>> = {
 
 function toPairingError(error: unknown): unknown {
   if (error instanceof RelayError) return new PairingError(FAILURES[error.code] ?? 'relayError');
+  if (error instanceof DiskFullError) return new PairingError('diskFull');
   return error instanceof HandshakeError ? new PairingError('keyMismatch') : error;
 }
 
@@ -66,6 +68,8 @@ export function createPairingService(
 
   async function runPairingStep<Result>(step: () => Promise<Result>): Promise<Result> {
     try {
+      // A full disk fails this write, before the relay has used up a code.
+      await database.write(async () => undefined);
       // Until its unpair is sent, the relay refuses a removed contact as already paired.
       const hasUnpairs = await database.read(hasPendingUnpairs);
       if (hasUnpairs && !(await synchronizer.flush())) throw new RelayError('network');

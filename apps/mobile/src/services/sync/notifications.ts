@@ -10,13 +10,14 @@ type NotificationsContext = Pick<ServiceContext, 'database' | 'events' | 'platfo
 
 /**
  * Shows "New message" for a message that arrives in the background, and cancels it when the app is
- * opened or no unread message remains.
+ * opened or no unread message remains. While a full disk refuses envelopes, it names that instead.
  */
 export class Notifications {
   private readonly task: BackgroundTask;
   private receivedMessages: MessageKey[] = [];
   /** A notification can be left from an earlier process. */
   private mayBeShowing = true;
+  private diskFullNotice: 'none' | 'due' | 'shown' = 'none';
 
   constructor(
     private readonly context: NotificationsContext,
@@ -27,6 +28,15 @@ export class Notifications {
     this.task = new BackgroundTask(scope, () => this.synchronize());
     inbox.events.on('received', (messages) => {
       this.receivedMessages = this.receivedMessages.concat(messages);
+      this.task.request();
+    });
+    inbox.events.on('diskFull', () => {
+      if (this.diskFullNotice === 'none') this.diskFullNotice = 'due';
+      this.task.request();
+    });
+    inbox.events.on('drained', () => {
+      if (this.diskFullNotice === 'none') return;
+      this.diskFullNotice = 'none';
       this.task.request();
     });
     events.on('contactsChanged', this.task.request);
@@ -42,11 +52,11 @@ export class Notifications {
     const messages = this.receivedMessages.splice(0);
     const appState = platform.appState.getState();
 
-    const shouldNotify =
-      appState === 'background' &&
-      this.delivery.getMode() !== 'whenOpen' &&
-      (await database.read((reader) => isAnyUnread(reader, messages)));
-    if (shouldNotify) {
+    const canNotify = appState === 'background' && this.delivery.getMode() !== 'whenOpen';
+    if (canNotify && this.diskFullNotice !== 'none') return this.showDiskFullOnce();
+    if (this.diskFullNotice === 'shown') this.diskFullNotice = 'none';
+
+    if (canNotify && (await database.read((reader) => isAnyUnread(reader, messages)))) {
       if (scope.isStopped) return;
       this.mayBeShowing = true;
       await platform.notifier.showNewMessage();
@@ -55,6 +65,13 @@ export class Notifications {
       await platform.notifier.cancelAll();
       this.mayBeShowing = false;
     }
+  }
+
+  private async showDiskFullOnce(): Promise<void> {
+    if (this.diskFullNotice === 'shown') return;
+    this.diskFullNotice = 'shown';
+    this.mayBeShowing = true;
+    await this.context.platform.notifier.showDiskFull();
   }
 }
 

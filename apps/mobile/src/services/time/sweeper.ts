@@ -1,10 +1,12 @@
+import { listExpiredDraftIds, writeDraft } from '../../db/contactRepository';
 import {
   findNextDeadline,
   listExpiredContactIds,
   listExpiredMessages,
 } from '../../db/expiryRepository';
 import { listReplyIds } from '../../db/messageQueries';
-import { NO_LIMIT, type Transaction } from '../../db/transaction';
+import { NO_LIMIT, type Reader, type Transaction } from '../../db/transaction';
+import { EMPTY_DRAFT } from '../../model/contact';
 import { groupIdsByContact } from '../../model/message';
 import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
@@ -19,6 +21,15 @@ type SweeperContext = Pick<
   ServiceContext,
   'clock' | 'database' | 'deviceId' | 'events' | 'platform' | 'scope'
 >;
+
+async function hasExpiredContent(reader: Reader): Promise<boolean> {
+  const expiredLists = [
+    await listExpiredMessages(reader, 1),
+    await listExpiredContactIds(reader),
+    await listExpiredDraftIds(reader),
+  ];
+  return expiredLists.some((list) => list.length > 0);
+}
 
 /**
  * Deletes expired data at each deadline, every SWEEP_INTERVAL_MS and when the app state changes.
@@ -53,11 +64,9 @@ export class Sweeper {
   }
 
   private async deleteInBatches(): Promise<void> {
-    const { database, platform, scope } = this.context;
+    const { platform, scope } = this.context;
     try {
-      while (await database.write((transaction) => this.deleteBatch(transaction))) {
-        await yieldToUi(platform.appState);
-      }
+      while (await this.commitBatch()) await yieldToUi(platform.appState);
       if (this.deferredAt !== undefined) await this.hideExpiredPairings();
       this.sweepTask.requestAfter(SWEEP_INTERVAL_MS);
       this.deadlineTask.request();
@@ -68,13 +77,28 @@ export class Sweeper {
     }
   }
 
+  /** The reserve is rewritten each time that it is used, so an empty sweep does not use it. */
+  private async commitBatch(): Promise<boolean> {
+    const { database } = this.context;
+    const work = (transaction: Transaction) => this.deleteBatch(transaction);
+    const needsReserve = database.isDiskFull() && (await database.read(hasExpiredContent));
+    return needsReserve ? database.writeUsingReserve(work) : database.write(work);
+  }
+
   /** Returns whether more may remain. */
   private async deleteBatch(transaction: Transaction): Promise<boolean> {
     const { clock, deviceId } = this.context;
     const isTimeFinal = clock.isVerified() || this.connection.isOffline();
     this.deferredAt = isTimeFinal ? undefined : transaction.now;
     if (isTimeFinal) await deleteExpiredPairingData(transaction, deviceId);
+    if (isTimeFinal) await this.deleteExpiredDrafts(transaction);
     return deleteExpiredMessages(transaction);
+  }
+
+  private async deleteExpiredDrafts(transaction: Transaction): Promise<void> {
+    const contactIds = await listExpiredDraftIds(transaction);
+    for (const contactId of contactIds) await writeDraft(transaction, contactId, EMPTY_DRAFT);
+    if (contactIds.length > 0) this.context.events.emit('draftsExpired', { contactIds });
   }
 
   /** Listeners read the contacts again, and every query omits an expired one. */
@@ -86,7 +110,7 @@ export class Sweeper {
     this.connection.verifyClock();
   }
 
-  /** A full disk fails the sweep. Listeners then read again, and every query omits expired rows. */
+  /** After a failed sweep, listeners read again, and every query omits expired rows. */
   private async announceExpiredData(): Promise<void> {
     const { database, events } = this.context;
     const messages = await database.read((reader) => listExpiredMessages(reader, NO_LIMIT));

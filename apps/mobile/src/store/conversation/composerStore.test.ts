@@ -33,6 +33,26 @@ describe('composer store', () => {
     expect(await readStoredDraft()).toBe('Half a thought');
   });
 
+  it('keeps a draft that a full disk refused to send', async () => {
+    const { composer, sender, reopen } = await openComposer();
+    sender.platform.disk.setFull(true);
+    composer.setDraft('Half a thought');
+
+    await expect(composer.sendDraft()).rejects.toMatchObject({ name: 'DiskFullError' });
+
+    expect((await reopen()).draft).toBe('Half a thought');
+  });
+
+  it('empties an open composer when its draft expires', async () => {
+    const { environment, composer, store } = await openComposer();
+    composer.setDraft('Half a thought');
+    await environment.advance(SECOND_MS);
+
+    await environment.advance(DAY_MS);
+
+    expect(store.getState().draft).toBe('');
+  });
+
   it('saves the draft when the app leaves the foreground', async () => {
     const { composer, sender, readStoredDraft } = await openComposer();
     composer.setDraft('Half a thought');

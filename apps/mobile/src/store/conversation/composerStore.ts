@@ -90,6 +90,11 @@ export function createComposerStore(
       if (event.contactId === contactId && get().reply) editDraft({ reply: null });
     }
 
+    function handleDraftsExpired({ contactIds }: { contactIds: string[] }): void {
+      const hasUnsavedEdit = cancelScheduledSave !== null;
+      if (contactIds.includes(contactId) && !hasUnsavedEdit) set({ draft: '', reply: null });
+    }
+
     return {
       draft: '',
       reply: null,
@@ -97,12 +102,14 @@ export function createComposerStore(
       start() {
         services.events.on('messagesChanged', handleMessagesChanged);
         services.events.on('mediaQueued', handleMediaQueued);
+        services.events.on('draftsExpired', handleDraftsExpired);
         // The system can kill the process at any time after the app leaves the foreground.
         const unsubscribeFromAppState = appState.onChange(saveChangedDraft);
         void loadDraft();
         return () => {
           services.events.off('messagesChanged', handleMessagesChanged);
           services.events.off('mediaQueued', handleMediaQueued);
+          services.events.off('draftsExpired', handleDraftsExpired);
           unsubscribeFromAppState();
           saveChangedDraft();
         };

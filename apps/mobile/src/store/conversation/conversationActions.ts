@@ -1,5 +1,5 @@
 import type { PickableKind } from '../../model/attachment';
-import type { Message, Reaction } from '../../model/message';
+import type { ClearScope, Message, Reaction } from '../../model/message';
 import { isReadWhenVisible } from '../../model/reading';
 import type { CaptureSource, PickedFile } from '../../platform';
 import type { Services } from '../../services';
@@ -13,6 +13,7 @@ export interface ConversationActions {
   resendAll: () => Promise<void>;
   deleteForMe: (id: string) => Promise<{ wasPending: boolean }>;
   deleteForBoth: (id: string) => Promise<void>;
+  clearChat: (scope: ClearScope) => Promise<void>;
   setReaction: (id: string, reaction: Reaction | null) => Promise<void>;
   cancelTransfer: (id: string) => Promise<void>;
   retryDownload: (id: string) => Promise<void>;
@@ -34,6 +35,7 @@ export function createConversationActions(
     resendAll: () => messages.resendAll(contactId),
     deleteForMe: (id) => messages.deleteForMe({ contactId, id }),
     deleteForBoth: (id) => messages.deleteForBoth({ contactId, id }),
+    clearChat: (scope) => messages.clearChat(contactId, scope),
     setReaction: (id, reaction) => messages.setReaction({ contactId, id }, reaction),
     cancelTransfer: (id) => media.cancelTransfer({ contactId, id }),
     retryDownload: (id) => media.retryDownload({ contactId, id }),

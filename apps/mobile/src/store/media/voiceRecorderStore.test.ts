@@ -34,6 +34,20 @@ describe('voice recorder store', () => {
     expect(await sender.listMessages(recipientId)).toEqual([]);
   });
 
+  it('keeps a recording on a full disk and sends it once there is space', async () => {
+    const { environment, recorder, sender, recipientId } = await openRecorder();
+    await recorder.startRecording({ isLocked: false });
+    await environment.advance(SECOND_MS);
+    sender.platform.disk.setFull(true);
+    await expect(recorder.send(null)).rejects.toMatchObject({ reason: 'diskFull' });
+
+    sender.platform.disk.setFull(false);
+    await recorder.send(null);
+
+    expect(await sender.listMessages(recipientId)).toMatchObject([{ kind: 'voice' }]);
+    expect(listTemporaryFiles(sender)).toEqual([]);
+  });
+
   it('keeps a gated recording and sends it after a subscription', async () => {
     const { environment, recorder, sender, recipientId } = await openRecorder();
     await environment.advance(8 * DAY_MS);

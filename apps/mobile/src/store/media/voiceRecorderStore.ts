@@ -29,7 +29,7 @@ export interface VoiceRecorderState {
   lock: () => void;
   interrupt: () => void;
   discard: () => Promise<void>;
-  /** Keeps the recording if it rejects with SendError. */
+  /** Keeps the recording if it rejects with SendError or for a full disk. */
   send: (replyToId: string | null) => Promise<'sent' | 'tooShort' | 'nothingRecorded'>;
 }
 
@@ -48,6 +48,8 @@ export function createVoiceRecorderStore(
   // A finger can lift while the recorder is still starting, so commands run in order.
   const mutex = new Mutex();
   let recording: Recording | null = null;
+  /** Stopped, but a full disk has left no space for its attachment. */
+  let unfinishedRecording: Recording | null = null;
   let attachment: Attachment | null = null;
   let startedAt = 0;
   let cancelLimitTimer: (() => void) | null = null;
@@ -56,6 +58,7 @@ export function createVoiceRecorderStore(
     const getElapsedMs = () =>
       Math.min(services.clock.getTime() - startedAt, MAX_VOICE_DURATION_MS);
     const isTooShort = () => recording !== null && getElapsedMs() < MIN_RECORDING_MS;
+    const hasStoppedRecording = () => attachment !== null || unfinishedRecording !== null;
 
     function handleLevel(level: number): void {
       if (get().phase !== 'recording') return;
@@ -64,17 +67,22 @@ export function createVoiceRecorderStore(
     }
 
     function takeRecording(): Recording | null {
-      const activeRecording = recording;
+      const activeRecording = recording ?? unfinishedRecording;
       recording = null;
+      unfinishedRecording = null;
       cancelLimitTimer?.();
       return activeRecording;
     }
 
     async function finishRecording(): Promise<void> {
+      if (recording !== null) set({ durationMs: getElapsedMs() });
       const activeRecording = takeRecording();
       if (activeRecording === null) return;
-      set({ durationMs: getElapsedMs() });
-      attachment = await activeRecording.stop();
+      attachment = await activeRecording.stop().catch((error) => {
+        const isKept = error instanceof AttachmentError && error.reason === 'diskFull';
+        if (isKept) unfinishedRecording = activeRecording;
+        throw error;
+      });
       set({ levels: attachment.waveform ?? [] });
     }
 
@@ -90,7 +98,8 @@ export function createVoiceRecorderStore(
       void mutex.runExclusive(async () => {
         if (recording === null) return;
         if (isTooShort()) return reset();
-        await finishRecording().then(() => set({ phase: 'stopped', stopReason }), reset);
+        await finishRecording().catch(() => undefined);
+        set(hasStoppedRecording() ? { phase: 'stopped', stopReason } : IDLE_STATE);
       });
     }
 
@@ -138,7 +147,9 @@ export function createVoiceRecorderStore(
               replyToId,
             });
           } catch (error) {
-            set(attachment ? { phase: 'stopped', stopReason: 'sendFailure' } : IDLE_STATE);
+            set(
+              hasStoppedRecording() ? { phase: 'stopped', stopReason: 'sendFailure' } : IDLE_STATE,
+            );
             throw error;
           }
           attachment = null;

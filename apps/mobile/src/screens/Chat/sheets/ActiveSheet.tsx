@@ -8,6 +8,7 @@ import { AttachMenuSheet } from '../media/AttachMenuSheet';
 import { PermissionSheet } from '../media/PermissionSheet';
 import { PickerProgress } from '../media/PickerProgress';
 import { ChatMenuSheet } from './ChatMenuSheet';
+import { ClearChatSheet, ClearScopeSheet } from './ClearChatSheet';
 import { LinkSheet } from './LinkSheet';
 import { MessageActionsSheet } from './MessageActionsSheet';
 import { TimerSheet } from './TimerSheet';
@@ -37,6 +38,12 @@ export function ActiveSheet({ sheet, contact, onClose }: ActiveSheetProps): Reac
       return <TimerSheet contact={contact} onClose={onClose} />;
     case 'connectionExpiry':
       return <PairingExpirySheet contact={contact} onClose={onClose} />;
+    case 'clearChat':
+      return sheet.scope ? (
+        <ClearChatSheet scope={sheet.scope} onClose={onClose} />
+      ) : (
+        <ClearScopeSheet onClose={onClose} />
+      );
     case 'removeContact':
       return <RemoveContactSheet contact={contact} onClose={onClose} />;
     case 'attach':

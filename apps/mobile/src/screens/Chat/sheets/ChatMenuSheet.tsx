@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TimerIcon from 'lucide-react-native/icons/timer';
@@ -46,6 +47,12 @@ export function ChatMenuSheet(props: { contact: Contact; onClose: () => void }):
           onPress={() => openSheet({ type: 'connectionExpiry' })}
         />
       )}
+      <ActionCard
+        icon={Eraser}
+        title="Clear chat"
+        isDestructive
+        onPress={() => openSheet({ type: 'clearChat', scope: hasEnded ? 'me' : undefined })}
+      />
       <ActionCard
         icon={UserX}
         title="Remove contact"

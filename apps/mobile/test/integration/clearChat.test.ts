@@ -1,0 +1,82 @@
+import { DAY_MS, HOUR_MS } from '../../src/model/timer';
+import { createConversation } from '../createTestEnvironment';
+
+async function createChat() {
+  const conversation = await createConversation('7d');
+  const { environment, sender, recipient, senderId, recipientId } = conversation;
+  await environment.sendText(sender, recipientId, 'own 1');
+  await environment.sendText(recipient, senderId, 'theirs');
+  await environment.sendText(sender, recipientId, 'own 2');
+  return conversation;
+}
+
+describe('Clear chat', () => {
+  it('for me empties only this device', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createChat();
+
+    await sender.services.messages.clearChat(recipientId, 'me');
+    await environment.settle();
+
+    expect(await sender.listBodies(recipientId)).toEqual([]);
+    expect(await recipient.listBodies(senderId)).toEqual(['own 1', 'theirs', 'own 2']);
+  });
+
+  it('for both leaves the peer its own messages', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createChat();
+
+    await sender.services.messages.clearChat(recipientId, 'both');
+    await environment.settle();
+
+    expect(await recipient.listBodies(senderId)).toEqual(['theirs']);
+  });
+
+  it('for both shows one notice until the peer has confirmed', async () => {
+    const { environment, sender, recipient, recipientId } = await createChat();
+    await environment.setOnline(recipient, false);
+    await sender.services.messages.clearChat(recipientId, 'both');
+    await environment.settle();
+    expect(await sender.listBodies(recipientId)).toEqual(['deletionPending']);
+
+    await environment.setOnline(recipient, true);
+
+    expect(await sender.listBodies(recipientId)).toEqual(['deletionConfirmed']);
+  });
+
+  it('for both stays pending while one request is unconfirmed', async () => {
+    const { environment, sender, recipient, recipientId } = await createChat();
+    await environment.setOnline(recipient, false);
+    await sender.services.messages.clearChat(recipientId, 'both');
+    await environment.settle();
+    const [lostRequest] = environment.relay.getEnvelopes(recipient.deviceId);
+    environment.relay.state.deleteEnvelopes(({ id }) => id === lostRequest.id);
+
+    await environment.setOnline(recipient, true);
+
+    expect(await sender.listBodies(recipientId)).toEqual(['deletionPending']);
+  });
+});
+
+describe('a draft', () => {
+  const DRAFT = { text: 'Half a thought', replyToId: null };
+
+  it('is erased after 1 day', async () => {
+    const { environment, sender, recipientId } = await createConversation();
+    await sender.services.contacts.saveDraft(recipientId, DRAFT);
+
+    await environment.advance(DAY_MS);
+
+    expect((await sender.getContact(recipientId)).hasDraft).toBe(false);
+    expect(sender.platform.databaseFile.includes(DRAFT.text)).toBe(false);
+  });
+
+  it('lasts 1 day from its last edit', async () => {
+    const { environment, sender, recipientId } = await createConversation();
+    await sender.services.contacts.saveDraft(recipientId, { ...DRAFT, text: 'Half' });
+    await environment.advance(23 * HOUR_MS);
+    await sender.services.contacts.saveDraft(recipientId, DRAFT);
+
+    await environment.advance(23 * HOUR_MS);
+
+    expect(await sender.services.contacts.getDraft(recipientId)).toEqual(DRAFT);
+  });
+});

@@ -1,0 +1,135 @@
+import { DAY_MS, MINUTE_MS } from '../../src/model/timer';
+import { DiskFullError } from '../../src/platform/errors';
+import { createConversation } from '../createTestEnvironment';
+import { setAppState } from './helpers';
+import { describeStorage } from './storageInspection';
+
+/** The recipient holds one message, and its disk is full. */
+async function createFullRecipient() {
+  const conversation = await createConversation('1d');
+  const { environment, sender, recipient, senderId, recipientId } = conversation;
+  const { id } = await environment.sendText(sender, recipientId, 'earlier');
+  recipient.platform.disk.setFull(true);
+  return { ...conversation, key: { contactId: senderId, id } };
+}
+
+describe('a message for a full disk', () => {
+  it('waits on the relay, and arrives once there is space', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createFullRecipient();
+    await environment.sendText(sender, recipientId, 'waiting');
+    expect(environment.relay.getEnvelopes(recipient.deviceId)).toHaveLength(1);
+
+    recipient.platform.disk.setFull(false);
+    await environment.advance(MINUTE_MS);
+
+    expect(await recipient.listBodies(senderId)).toEqual(['earlier', 'waiting']);
+    expect(recipient.services.diskSpace.isFull()).toBe(false);
+  });
+
+  it('is reported after a restart', async () => {
+    const { environment, sender, recipient, recipientId } = await createFullRecipient();
+    await environment.sendText(sender, recipientId, 'waiting');
+
+    await recipient.restart();
+    await environment.settle();
+
+    expect(recipient.services.diskSpace.isFull()).toBe(true);
+  });
+
+  it('shows a notification that names the cause', async () => {
+    const { environment, sender, recipient, recipientId } = await createFullRecipient();
+    await setAppState(environment, recipient, 'background');
+    await environment.sendText(sender, recipientId, 'waiting');
+
+    void recipient.platform.push.fireWake();
+    await environment.settle();
+
+    expect(recipient.platform.notifier.isShowingDiskFull).toBe(true);
+  });
+
+  it('is not announced when none is waiting', async () => {
+    const { environment, recipient } = await createFullRecipient();
+    await setAppState(environment, recipient, 'background');
+
+    await recipient.platform.push.fireWake();
+
+    expect(recipient.platform.notifier.isShowingDiskFull).toBe(false);
+  });
+});
+
+describe('on a full disk', () => {
+  it.each([
+    [
+      'sending',
+      ({ messages }, contactId) => messages.sendText({ contactId, body: 'x', replyToId: null }),
+    ],
+    ['renaming a contact', ({ contacts }, contactId) => contacts.setLocalName(contactId, 'Name')],
+    ['changing the nickname', ({ profile }) => profile.setNickname('Name')],
+  ])('%s names the cause', async (_name, runAction) => {
+    const { recipient, senderId } = await createFullRecipient();
+
+    await expect(runAction(recipient.services, senderId)).rejects.toThrow(DiskFullError);
+  });
+
+  it('creating a code names the cause', async () => {
+    const { recipient } = await createFullRecipient();
+
+    const creation = recipient.services.pairing.createCode(null);
+
+    await expect(creation).rejects.toMatchObject({ reason: 'diskFull' });
+  });
+
+  it('joining names the cause and leaves the code unused', async () => {
+    const { environment, recipient } = await createFullRecipient();
+    const initiator = await environment.createDevice();
+    const { code } = await initiator.services.pairing.createCode(null);
+
+    const claim = recipient.services.pairing.claimCode({ code, initiatorId: null }, null);
+
+    await expect(claim).rejects.toMatchObject({ reason: 'diskFull' });
+    await environment.settle();
+    expect(await initiator.services.contacts.listContacts()).toEqual([]);
+  });
+
+  it.each([
+    ['deleting a message', ({ messages }, key) => messages.deleteForMe(key)],
+    ['clearing the chat', ({ messages }, key) => messages.clearChat(key.contactId, 'me')],
+    ['removing the contact', ({ contacts }, key) => contacts.removeContact(key.contactId)],
+  ])('%s erases it', async (_name, runAction) => {
+    const { recipient, key } = await createFullRecipient();
+
+    await runAction(recipient.services, key);
+
+    expect(recipient.platform.databaseFile.includes('earlier')).toBe(false);
+  });
+
+  it('a deletion leaves the reserve for the next one', async () => {
+    const { recipient, senderId, key } = await createFullRecipient();
+    await recipient.services.messages.deleteForMe(key);
+
+    await expect(recipient.services.contacts.setTimer(senderId, '5m')).rejects.toThrow(
+      DiskFullError,
+    );
+    await expect(recipient.services.contacts.removeContact(senderId)).resolves.toBeUndefined();
+  });
+
+  it('an expired message is erased', async () => {
+    const { environment, recipient } = await createFullRecipient();
+
+    await environment.advance(DAY_MS);
+    await environment.advance(MINUTE_MS);
+
+    expect(recipient.platform.databaseFile.includes('earlier')).toBe(false);
+  });
+
+  it('a wipe erases everything and purges the relay', async () => {
+    const { environment, recipient } = await createFullRecipient();
+
+    await recipient.runtime.wipeIdentity();
+    await environment.settle();
+
+    expect(recipient.runtime.getState()).toEqual({ phase: 'firstLaunch' });
+    expect(describeStorage(recipient)).toMatchObject({ privateKey: null, database: null });
+    expect(environment.relay.state.pairings).toEqual([]);
+  });
+});
