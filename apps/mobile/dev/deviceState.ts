@@ -20,6 +20,8 @@ export interface DeviceSettings {
   /** The store account owns a subscription that this phone has not restored yet. */
   hasEarlierPurchase: boolean;
   authenticationResult: AuthenticationResult;
+  /** A fingerprint or face has been added since the app lock enrolled. */
+  hasEnrolmentChanged: boolean;
   deniedPermissions: (PermissionName | 'library')[];
   /** `simulated` sees only `cameraImageUrl`. `crashing` throws when the scanner renders. */
   camera: 'simulated' | 'webcam' | 'broken' | 'crashing';
@@ -84,6 +86,7 @@ const INITIAL_STATE: DeviceState = {
   billingResult: 'success',
   hasEarlierPurchase: false,
   authenticationResult: 'authenticated',
+  hasEnrolmentChanged: false,
   deniedPermissions: [],
   camera: 'simulated',
   isKeyStoreFailing: false,

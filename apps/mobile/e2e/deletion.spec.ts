@@ -45,3 +45,19 @@ test('removing a contact ends the pairing for the peer', async ({
   await expect(joiner.getText('This connection has ended')).toBeVisible();
   await expect(joiner.getControl('Remove contact')).toBeVisible();
 });
+
+test('Clear chat for both deletes only one’s own messages on the other phone', async ({
+  pair: { initiator, joiner },
+}) => {
+  await Promise.all([initiator.setTimer('1 day'), joiner.setTimer('1 day')]);
+  await initiator.sendUntilRead('From Kite', joiner);
+  await joiner.sendUntilRead('From Wren', initiator);
+
+  await initiator.tap('Chat menu', 'Clear chat', 'For both');
+  await initiator.confirm('Clear this chat for both?', 'Clear for both');
+
+  await expect(initiator.getText('Their phone confirmed the deletion')).toBeVisible();
+  await expect(initiator.getBubble('From Wren')).toBeHidden();
+  await expect(joiner.getBubble('From Kite')).toBeHidden();
+  await expect(joiner.getBubble('From Wren')).toBeVisible();
+});

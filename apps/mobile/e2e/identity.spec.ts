@@ -48,10 +48,13 @@ test('an offline wipe erases the phone at once and purges the relay after a rest
   await initiator.tap('Back', 'Settings', 'Wipe identity');
   await initiator.confirm('Wipe this identity?', 'Wipe identity');
   await expect(initiator.getControl('Get started')).toBeVisible();
+  await expect(initiator.getText(/The relay still holds your old data/)).toBeVisible();
   expect(await isTextStored(initiator, joiner.deviceId)).toBe(false);
+  expect(await isTextStored(initiator, wipedId)).toBe(false);
 
   await initiator.launch({ isOnline: true });
   await expect.poll(() => fetchEnvelopes(relayUrl, wipedId)).toEqual([]);
+  await expect(initiator.getText(/The relay still holds/)).toBeHidden();
 });
 
 test('a keystore failure at start-up keeps the identity', async ({ createDevice }) => {
@@ -65,4 +68,40 @@ test('a keystore failure at start-up keeps the identity', async ({ createDevice 
   await device.tap('Try again', 'Settings');
 
   await expect(device.getTestId('device-fingerprint')).toHaveText(expectedFingerprint);
+});
+
+test('a wipe with a failing keystore says what remains, and can be finished', async ({
+  createDevice,
+}) => {
+  const device = await createDevice('Kite');
+  await device.configure({ isKeyStoreFailing: true });
+
+  await device.tap('Settings', 'Wipe identity');
+  await device.confirm('Wipe this identity?', 'Wipe identity');
+  await expect(device.getText('Your identity key')).toBeVisible();
+  expect(await isTextStored(device, 'Kite')).toBe(false);
+
+  await device.configure({ isKeyStoreFailing: false });
+  await device.tap('Try again');
+  await expect(device.getControl('Get started')).toBeVisible();
+});
+
+test('an unreadable database can be erased after a confirmation', async ({ createDevice }) => {
+  const device = await createDevice('Kite');
+  await device.launch({ failingSql: 'PRAGMA' });
+
+  await device.tap('Erase and start over', 'Erase everything');
+
+  await expect(device.getControl('Get started')).toBeVisible();
+});
+
+test('About names the version, the relay and the licences', async ({ createDevice, relayUrl }) => {
+  const device = await createDevice();
+
+  await device.tap('Settings', 'About');
+  await expect(device.getRow('Version')).toContainText(/\d+\.\d+\.\d+/);
+  await expect(device.getRow('Relay')).toContainText(new URL(relayUrl).host);
+
+  await device.tap('JetBrains Mono');
+  await expect(device.getText(/The JetBrains Mono Project Authors/)).toBeVisible();
 });

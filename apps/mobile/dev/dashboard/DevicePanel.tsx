@@ -115,6 +115,11 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
           optionLabels={{ authenticated: 'Accept', rejected: 'Reject', unavailable: 'Not set up' }}
           onChange={(authenticationResult) => store.setState({ authenticationResult })}
         />
+        <Switch
+          label="New fingerprint"
+          isOn={state.hasEnrolmentChanged}
+          onChange={(hasEnrolmentChanged) => store.setState({ hasEnrolmentChanged })}
+        />
         <Select
           label="Scanner"
           value={state.camera}

@@ -1,3 +1,4 @@
+import { argon2idAsync } from '@noble/hashes/argon2.js';
 import type { Platform } from '../../src/platform';
 import { subscribeToKey, type DeviceStore } from '../deviceState';
 import type { IndexedDbFileSystem } from './indexedDbFileSystem';
@@ -8,6 +9,8 @@ type DeviceServices = Pick<
   | 'appState'
   | 'permissions'
   | 'authenticator'
+  | 'biometrics'
+  | 'passwordHasher'
   | 'screenWakeLock'
   | 'clipboard'
   | 'sharing'
@@ -41,6 +44,24 @@ export function createDeviceServices(
       enroll: async () => store.getState().authenticationResult,
       authenticate: async () => store.getState().authenticationResult,
       unenroll: async () => {},
+    },
+
+    biometrics: {
+      isAvailable: async () => store.getState().authenticationResult !== 'unavailable',
+      async enroll() {
+        store.setState({ hasEnrolmentChanged: false });
+        return store.getState().authenticationResult;
+      },
+      async authenticate() {
+        const { authenticationResult, hasEnrolmentChanged } = store.getState();
+        return hasEnrolmentChanged ? 'unavailable' : authenticationResult;
+      },
+      unenroll: async () => {},
+    },
+
+    passwordHasher: {
+      computeArgon2id: ({ password, salt, memoryKib, passCount, hashBytes }) =>
+        argon2idAsync(password, salt, { m: memoryKib, t: passCount, p: 1, dkLen: hashBytes }),
     },
 
     // The preview keeps running when the screen turns off.

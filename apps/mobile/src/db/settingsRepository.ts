@@ -1,3 +1,4 @@
+import type { PasscodeFailures, PasscodeSettings } from '../model/appLock';
 import type { DeliveryMode } from '../model/delivery';
 import type { Reader, Transaction } from './transaction';
 
@@ -13,6 +14,8 @@ export interface Settings {
   clock: ClockState;
   profile: { nickname: string | null };
   lockDelayMs: number | null;
+  passcode: PasscodeSettings | null;
+  passcodeFailures: PasscodeFailures;
   pushToken: string;
   deliveryMode: DeliveryMode;
 }

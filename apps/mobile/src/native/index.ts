@@ -7,6 +7,7 @@ import { appState } from './appState';
 import { createAudioPlayer } from './audioPlayer';
 import { authenticator } from './authenticator';
 import { billing } from './billing';
+import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { database } from './database';
@@ -21,6 +22,7 @@ import { IosQrScanner } from './IosQrScanner';
 import { keyStore } from './keyStore';
 import { createNetworkMonitor } from './network';
 import { notifier } from './notifier';
+import { passwordHasher } from './passwordHasher';
 import { arePeriodicWakesAllowed } from './periodicWakes';
 import { permissions } from './permissions';
 import { preferences } from './preferences';
@@ -48,6 +50,8 @@ export function createNativePlatform(): Platform {
     appState,
     permissions,
     authenticator,
+    biometrics,
+    passwordHasher,
     screenWakeLock,
     clipboard,
     sharing,

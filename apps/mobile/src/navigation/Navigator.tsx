@@ -10,6 +10,10 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { AboutScreen } from '../screens/About/AboutScreen';
+import { LicenseScreen, LicensesScreen } from '../screens/About/LicensesScreen';
+import { AppLockScreen } from '../screens/AppLock/AppLockScreen';
+import { NewPasscodeScreen } from '../screens/AppLock/NewPasscodeScreen';
 import { AttachmentPreviewScreen } from '../screens/AttachmentPreview/AttachmentPreviewScreen';
 import { ChatScreen } from '../screens/Chat/ChatScreen';
 import { ChatsScreen } from '../screens/Chats/ChatsScreen';
@@ -56,7 +60,12 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="RelayData" component={RelayDataScreen} />
+        <Stack.Screen name="AppLock" component={AppLockScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
         <Stack.Group screenLayout={renderBrandLayout}>
+          <Stack.Screen name="NewPasscode" component={NewPasscodeScreen} />
           <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
           <Stack.Screen name="Join" component={JoinScreen} />
           <Stack.Screen name="Verify" component={VerifyScreen} />

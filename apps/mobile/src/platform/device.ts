@@ -33,6 +33,27 @@ export interface DeviceAuthenticator {
   unenroll(): Promise<void>;
 }
 
+/**
+ * The fingerprints or faces that were enrolled when `enroll` ran, and never the device passcode.
+ * `authenticate` resolves to `unavailable` once that set has changed.
+ */
+export interface BiometricAuthenticator extends DeviceAuthenticator {
+  isAvailable(): Promise<boolean>;
+}
+
+export interface Argon2Input {
+  password: Uint8Array;
+  salt: Uint8Array;
+  memoryKib: number;
+  passCount: number;
+  hashBytes: number;
+}
+
+export interface PasswordHasher {
+  /** Argon2id, version 1.3, with one lane. It does not block the UI. */
+  computeArgon2id(input: Argon2Input): Promise<Uint8Array>;
+}
+
 export interface Clipboard {
   writeText(text: string): Promise<void>;
 }

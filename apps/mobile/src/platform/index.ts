@@ -1,9 +1,11 @@
 import type {
   AppStateMonitor,
+  BiometricAuthenticator,
   Clipboard,
   DeviceAuthenticator,
   Haptics,
   NetworkMonitor,
+  PasswordHasher,
   Permissions,
   ScreenReader,
   ScreenWakeLock,
@@ -47,6 +49,8 @@ export interface Platform {
   appState: AppStateMonitor;
   permissions: Permissions;
   authenticator: DeviceAuthenticator;
+  biometrics: BiometricAuthenticator;
+  passwordHasher: PasswordHasher;
   screenWakeLock: ScreenWakeLock;
   clipboard: Clipboard;
   sharing: Sharing;

@@ -24,7 +24,12 @@ export type RouteParams = {
   MediaViewer: { contactId: string; id: string };
   Reader: { contactId: string; id: string };
   Settings: undefined;
+  AppLock: undefined;
+  NewPasscode: { kind: 'passcode' | 'duress' };
   RelayData: undefined;
+  About: undefined;
+  Licenses: undefined;
+  License: { name: string };
   Paywall: undefined;
 };
 

@@ -3,6 +3,7 @@ import type { Emitter } from 'mitt';
 import type { RelayHttpClient } from '../api/relayHttpClient';
 import type { RelaySocket } from '../api/relaySocket';
 import type { Database } from '../db/database';
+import type { Settings } from '../db/settingsRepository';
 import type { ConnectionStatus } from '../model/connection';
 import type { DeliveryMode } from '../model/delivery';
 import type { Subscription } from '../model/subscription';
@@ -27,6 +28,9 @@ export type ServiceEvents = {
   synchronized: undefined;
   subscriptionChanged: Subscription;
   lockChanged: undefined;
+  /** The runtime wipes the identity after these two. */
+  passcodeFailuresExceeded: undefined;
+  duressPasscodeEntered: { passcode: string; successorSettings: Partial<Settings> };
   diskFullChanged: boolean;
   draftsExpired: { contactIds: string[] };
   nicknameChanged: string | null;

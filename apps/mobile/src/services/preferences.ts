@@ -20,7 +20,11 @@ const SCHEMAS = {
   /** `endsAt` counts only if `isVerified`, which says that it derives from the relay's time. */
   trial: z.object({ endsAt: z.number(), isVerified: z.boolean() }),
   /** A wipe has begun and not finished. */
-  pendingWipe: z.object({ keepEnvelopeIds: z.array(z.string()).optional() }),
+  pendingWipe: z.object({
+    keepEnvelopeIds: z.array(z.string()).optional(),
+    /** Present for a duress wipe: the database settings of the identity that it creates. */
+    successorSettings: z.record(z.string(), z.unknown()).optional(),
+  }),
 
   // Version 1 of the preferences wrote these. They are only read, to be moved.
   /** Moves to the database. */

@@ -4,6 +4,7 @@ import mitt from 'mitt';
 import type { Services } from '.';
 import type { RelayTransport } from '../api/transport';
 import type { Identity } from '../crypto/keys';
+import type { Settings } from '../db/settingsRepository';
 import type { Appearance } from '../model/appearance';
 import { parseNickname } from '../model/nickname';
 import type { WipeRemnant } from '../model/wipe';
@@ -146,7 +147,14 @@ export class Runtime {
     this.setState({ phase: 'firstLaunch' });
   }
 
-  private async wipe(wipe: PendingWipe): Promise<void> {
+  /** The phase stays `ready`, so the lock screen shows until the empty identity opens. */
+  private wipeUnderDuress(passcode: string, successorSettings: Partial<Settings>): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      this.wipe({ successorSettings }, passcode).catch((error) => this.fail(error)),
+    );
+  }
+
+  private async wipe(wipe: PendingWipe, duressPasscode?: string): Promise<void> {
     const { platform, scope } = this;
     this.pendingWipe = wipe;
     await savePendingWipe(platform, wipe).catch(scope.reportError);
@@ -156,12 +164,17 @@ export class Runtime {
     await this.stopServices().catch(scope.reportError);
 
     const remnants = await eraseIdentity(this.wipeContext, wipe, identity);
-    if (remnants.length > 0) return this.setState({ phase: 'wipeIncomplete', remnants });
+    // A duress wipe never shows what remains: its successor replaces the key and the database.
+    const successor =
+      wipe.successorSettings && (await storeNewIdentity(platform, wipe.successorSettings));
+    if (!successor && remnants.length > 0)
+      return this.setState({ phase: 'wipeIncomplete', remnants });
 
     await this.loadAppearance();
     await finishWipe(platform);
     this.pendingWipe = null;
-    this.setState({ phase: 'firstLaunch' });
+    if (successor) await this.startIdentity(successor, duressPasscode);
+    else this.setState({ phase: 'firstLaunch' });
   }
 
   private fail(error: unknown): void {
@@ -175,9 +188,19 @@ export class Runtime {
     this.events.emit('appearanceChanged', this.appearance);
   }
 
-  private async startIdentity(identity: Identity): Promise<void> {
+  /** `passcode` unlocks the identity before it is shown. */
+  private async startIdentity(identity: Identity, passcode?: string): Promise<void> {
     this.running = { ...(await startServices(this.platform, identity, this.transport)), identity };
-    this.setState({ phase: 'ready', services: this.running.services });
+    const { services } = this.running;
+    services.events.on('passcodeFailuresExceeded', () => void this.wipeIdentity());
+    services.events.on(
+      'duressPasscodeEntered',
+      (event) => void this.wipeUnderDuress(event.passcode, event.successorSettings),
+    );
+    if (passcode && this.platform.appState.getState() !== 'background') {
+      await services.appLock.unlockWithPasscode(passcode).catch(this.scope.reportError);
+    }
+    this.setState({ phase: 'ready', services });
   }
 
   private async stopServices(): Promise<void> {

@@ -1,25 +1,30 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { AuthenticationResult } from '../platform';
+import type { LockMethod, PasscodeStatus } from '../model/appLock';
 import type { Services } from '../services';
 
-export interface AppLockState {
+type AppLockActions = Omit<
+  Services['appLock'],
+  'isLocked' | 'getMethod' | 'getDelayMs' | 'getPasscodeStatus'
+>;
+
+export interface AppLockState extends AppLockActions {
   isLocked: boolean;
+  method: LockMethod;
   /** Null when the app lock is off. */
   delayMs: number | null;
-  setDelayMs: (delayMs: number | null) => Promise<AuthenticationResult>;
-  unlock: () => Promise<AuthenticationResult>;
-  /** Keeps a permission dialog or share sheet from counting as leaving the app. */
-  runSystemPrompt: <Result>(prompt: () => Promise<Result>) => Promise<Result>;
+  /** Null unless `method` is `passcode`. */
+  passcodeStatus: PasscodeStatus | null;
 }
 
 export function createAppLockStore({ appLock, events }: Services): StoreApi<AppLockState> {
-  const readLock = () => ({ isLocked: appLock.isLocked(), delayMs: appLock.getDelayMs() });
-  const store = createStore<AppLockState>(() => ({
-    ...readLock(),
-    setDelayMs: (delayMs) => appLock.setDelayMs(delayMs),
-    unlock: () => appLock.unlock(),
-    runSystemPrompt: (prompt) => appLock.runSystemPrompt(prompt),
-  }));
+  const { isLocked, getMethod, getDelayMs, getPasscodeStatus, ...actions } = appLock;
+  const readLock = () => ({
+    isLocked: isLocked(),
+    method: getMethod(),
+    delayMs: getDelayMs(),
+    passcodeStatus: getPasscodeStatus(),
+  });
+  const store = createStore<AppLockState>(() => ({ ...actions, ...readLock() }));
   events.on('lockChanged', () => store.setState(readLock()));
   return store;
 }

@@ -1,6 +1,9 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+
 import type {
   AppState,
   AppStateMonitor,
+  Argon2Input,
   AuthenticationResult,
   Clipboard,
   DeviceAuthenticator,
@@ -63,6 +66,8 @@ class FakeAuthenticator implements DeviceAuthenticator {
   isEnrolled = false;
   /** Runs while the prompt is open. */
   onPrompt: () => void = () => undefined;
+
+  isAvailable = async () => this.result !== 'unavailable';
 
   async enroll(): Promise<AuthenticationResult> {
     const result = await this.authenticate();
@@ -166,6 +171,12 @@ export function createDeviceFakes() {
     appState,
     permissions,
     authenticator: new FakeAuthenticator(),
+    biometrics: new FakeAuthenticator(),
+    // Salted like Argon2, but fast.
+    passwordHasher: {
+      computeArgon2id: async ({ password, salt }: Argon2Input) =>
+        sha256(Uint8Array.of(...salt, ...password)),
+    },
     screenWakeLock: new FakeScreenWakeLock(),
     clipboard: new FakeClipboard(),
     sharing: new FakeSharing(),

@@ -1,5 +1,6 @@
-import { HOUR_MS, MINUTE_MS } from '../../src/model/timer';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation, createTestEnvironment } from '../createTestEnvironment';
+import { PASSCODE } from '../passcodes';
 import { listStatuses } from './helpers';
 
 async function createDeviceWithLock(delayMs) {
@@ -94,8 +95,8 @@ describe('app lock', () => {
   });
 
   it.each([
-    [MINUTE_MS, false],
-    [HOUR_MS, true],
+    [20 * SECOND_MS, false],
+    [100 * SECOND_MS, true],
   ])('after %i ms in a system picker has isLocked=%s', async (durationMs, isLocked) => {
     const { device, appLock, platform } = await createDeviceWithLock(0);
     platform.picker.pickDocument = async () => {
@@ -108,15 +109,31 @@ describe('app lock', () => {
     expect(appLock.isLocked()).toBe(isLocked);
   });
 
-  it('turns itself off when the device passcode has been removed', async () => {
-    const { appLock, platform } = await createDeviceWithLock(0);
-    simulateBackgroundPeriod(platform, 0);
-    platform.authenticator.result = 'unavailable';
+  describe('after the device passcode has been removed', () => {
+    async function createLockedDevice() {
+      const lockedDevice = await createDeviceWithLock(0);
+      simulateBackgroundPeriod(lockedDevice.platform, 0);
+      lockedDevice.platform.authenticator.result = 'unavailable';
+      return lockedDevice;
+    }
 
-    await appLock.unlock();
+    it('stays locked until the user has chosen', async () => {
+      const { appLock } = await createLockedDevice();
 
-    expect(appLock.isLocked()).toBe(false);
-    expect(appLock.getDelayMs()).toBeNull();
+      expect(await appLock.unlock()).toBe('unavailable');
+      expect(appLock.isLocked()).toBe(true);
+    });
+
+    it.each([
+      ['off', (appLock) => appLock.setDelayMs(null)],
+      ['passcode', (appLock) => appLock.setPasscode(PASSCODE)],
+    ])('opens with the method %s', async (expectedMethod, choose) => {
+      const { appLock } = await createLockedDevice();
+
+      await choose(appLock);
+
+      expect([appLock.getMethod(), appLock.isLocked()]).toEqual([expectedMethod, false]);
+    });
   });
 
   it('marks nothing read while locked', async () => {

@@ -1,41 +1,95 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { describeFailure } from '../../components/describeFailure';
 import { InlineMessage } from '../../components/InlineMessage';
 import { MessageScreen } from '../../components/MessageScreen';
 import { useAppLockStore } from '../../store/hooks';
-import { useAppState } from '../../store/useAppState';
+import { EraseScreen } from '../Startup/EraseScreen';
+import { NewPasscodeEntry } from './NewPasscodeEntry';
+import { PasscodePrompt } from './PasscodePrompt';
+import { useUnlockPrompt } from './useUnlockPrompt';
 
 export function LockScreen(): ReactNode {
-  const unlock = useAppLockStore((state) => state.unlock);
-  const appState = useAppState();
-  const [wasRejected, setWasRejected] = useState(false);
-  const hasPromptedRef = useRef(false);
+  const method = useAppLockStore((state) => state.method);
+  return method === 'passcode' ? <PasscodeLock /> : <DeviceLock />;
+}
 
-  const requestUnlock = useCallback(() => {
-    unlock().then(
-      (result) => setWasRejected(result === 'rejected'),
-      () => setWasRejected(true),
+function PasscodeLock(): ReactNode {
+  const unlockWithPasscode = useAppLockStore((state) => state.unlockWithPasscode);
+  const usesBiometrics = useAppLockStore((state) => state.passcodeStatus?.usesBiometrics ?? false);
+  const { result, requestUnlock } = useUnlockPrompt(usesBiometrics);
+  const [isErasing, setIsErasing] = useState(false);
+
+  if (isErasing) {
+    return (
+      <EraseScreen
+        description="A passcode can’t be reset or recovered. The only way in is to wipe this identity."
+        onCancel={() => setIsErasing(false)}
+      />
     );
-  }, [unlock]);
+  }
+  const biometricsKey = {
+    icon: FingerprintPattern,
+    label: 'Use biometrics',
+    onPress: requestUnlock,
+  };
+  return (
+    <PasscodePrompt
+      description={
+        result === 'unavailable'
+          ? 'This phone’s fingerprints or faces changed, so biometrics are now off.'
+          : undefined
+      }
+      extraKey={usesBiometrics ? biometricsKey : undefined}
+      footer={<Button variant="text" label="Forgot passcode" onPress={() => setIsErasing(true)} />}
+      onSubmit={unlockWithPasscode}
+    />
+  );
+}
 
-  // Prompts by itself only once: the prompt changes the app state, so a repeat would never end.
-  useEffect(() => {
-    if (appState !== 'active' || hasPromptedRef.current) return;
-    hasPromptedRef.current = true;
-    requestUnlock();
-  }, [appState, requestUnlock]);
-
+function DeviceLock(): ReactNode {
+  const { result, requestUnlock } = useUnlockPrompt(true);
+  if (result === 'unavailable') return <MissingDeviceLock />;
   return (
     <MessageScreen
       title="Mayfly is locked"
       description="Your chats stay hidden and unread until you unlock it."
       footer={
         <>
-          {wasRejected && (
+          {result === 'rejected' && (
             <InlineMessage message="Your phone didn’t confirm that it’s you. Try again." />
           )}
           <Button icon={LockOpen} label="Unlock" onPress={requestUnlock} />
+        </>
+      }
+    />
+  );
+}
+
+function MissingDeviceLock(): ReactNode {
+  const setDelayMs = useAppLockStore((state) => state.setDelayMs);
+  const [isChoosingPasscode, setIsChoosingPasscode] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+
+  if (isChoosingPasscode) {
+    return <NewPasscodeEntry kind="passcode" onBack={() => setIsChoosingPasscode(false)} />;
+  }
+  const turnLockOff = (): void => {
+    setDelayMs(null).catch((cause) =>
+      setError(describeFailure(cause, 'Couldn’t turn it off. Try again.')),
+    );
+  };
+  return (
+    <MessageScreen
+      title="Your phone’s lock was removed"
+      description="The app lock relied on it. Set a passcode to keep your chats locked."
+      footer={
+        <>
+          {error !== null && <InlineMessage message={error} />}
+          <Button variant="outlined" label="Turn app lock off" onPress={turnLockOff} />
+          <Button label="Set a passcode" onPress={() => setIsChoosingPasscode(true)} />
         </>
       }
     />

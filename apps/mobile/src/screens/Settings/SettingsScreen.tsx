@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { ListRow, SectionLabel } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
+import { useAppLockStore } from '../../store/hooks';
+import { METHOD_LABELS } from '../AppLock/lockLabels';
 import type { ScreenProps } from '../routes';
 import { AppearanceRow } from './AppearanceRow';
-import { AppLockRow } from './AppLockRow';
 import { DeliveryRow } from './DeliveryRow';
 import { ProfileRow } from './ProfileRow';
 import { SubscriptionRows } from './SubscriptionRows';
@@ -11,6 +12,7 @@ import { WipeSheet } from './WipeSheet';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const [isWipeSheetOpen, setIsWipeSheetOpen] = useState(false);
+  const lockMethod = useAppLockStore((state) => state.method);
   return (
     <ListScreen title="Settings" onBack={navigation.goBack}>
       <ProfileRow />
@@ -20,12 +22,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <AppearanceRow />
 
       <SectionLabel>Privacy</SectionLabel>
-      <AppLockRow />
+      <ListRow
+        title="App lock"
+        value={METHOD_LABELS[lockMethod]}
+        onPress={() => navigation.navigate('AppLock')}
+      />
       <ListRow title="What the relay holds" onPress={() => navigation.navigate('RelayData')} />
 
       <SubscriptionRows />
 
       <SectionLabel>This phone</SectionLabel>
+      <ListRow title="About" onPress={() => navigation.navigate('About')} />
       <ListRow title="Wipe identity" isDestructive onPress={() => setIsWipeSheetOpen(true)} />
       {isWipeSheetOpen && <WipeSheet onClose={() => setIsWipeSheetOpen(false)} />}
     </ListScreen>

@@ -1,121 +1,155 @@
 import { readSetting, writeSetting } from '../../db/settingsRepository';
-import { MINUTE_MS } from '../../model/timer';
-import type { AppState, AuthenticationResult } from '../../platform';
+import type { LockMethod, PasscodeResult, PasscodeStatus } from '../../model/appLock';
+import type { AuthenticationResult } from '../../platform';
 import type { ServiceContext } from '../context';
+import { createLockState, type LockState } from './lockState';
+import { Passcode, type PasscodeChange, type PasscodeContext } from './passcode';
 
 const UNLOCK_PROMPT = 'Unlock Mayfly';
 const SETTINGS_PROMPT = 'Confirm it’s you to change the app lock';
 
-/** The shortest lock delay while a system picker or prompt has put the app in the background. */
-const SYSTEM_PROMPT_DELAY_MS = 2 * MINUTE_MS;
-
-interface BackgroundPeriod {
-  startedAt: number;
-  wallTimeAtStart: number;
-  allowedMs: number;
-}
-
-export interface AppLock {
-  isLocked(): boolean;
+/**
+ * While the phone's lock guards the app, each change prompts for it. While a passcode does, the
+ * screen that makes the changes calls `verifyPasscode` first.
+ */
+export interface AppLock extends Pick<LockState, 'isLocked' | 'runSystemPrompt'> {
+  getMethod(): LockMethod;
   /** Null while the lock is off. */
   getDelayMs(): number | null;
-  /** Takes effect only if the result is `authenticated`. */
-  setDelayMs(delayMs: number | null): Promise<AuthenticationResult>;
+  getPasscodeStatus(): PasscodeStatus | null;
+  /** How long until the next passcode is checked. */
+  getPasscodeDelayMs(): number;
+
+  /** Prompts for the phone's lock, or for the biometrics that go with a passcode. */
   unlock(): Promise<AuthenticationResult>;
-  /** Runs a system picker or dialog, which Android reports as leaving the app. */
-  runSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result>;
+  /** The duress passcode also resolves to `accepted`. The runtime then replaces this identity. */
+  unlockWithPasscode(passcode: string): Promise<PasscodeResult>;
+  verifyPasscode(passcode: string): Promise<PasscodeResult>;
+
+  /** Turns the phone's lock on if the lock is off. Null turns any lock off. */
+  setDelayMs(delayMs: number | null): Promise<AuthenticationResult>;
+  /** Replaces the passcode, if there is one. */
+  enableDeviceLock(): Promise<AuthenticationResult>;
+  setPasscode(passcode: string): Promise<PasscodeChange | 'rejected'>;
+  setDuressPasscode(passcode: string | null): Promise<PasscodeChange>;
+  /** Biometrics are `unavailable` while a duress passcode is set. */
+  setBiometrics(isEnabled: boolean): Promise<AuthenticationResult>;
+  setErasesAfterFailures(isEnabled: boolean): Promise<void>;
 }
 
 export async function createAppLock(
-  context: Pick<ServiceContext, 'clock' | 'database' | 'events' | 'platform' | 'scope'>,
+  context: PasscodeContext & Pick<ServiceContext, 'clock'>,
 ): Promise<AppLock> {
-  const { clock, database, events, platform, scope } = context;
-  const { authenticator } = platform;
+  const { database, events, platform, scope } = context;
+  const { authenticator, biometrics } = platform;
 
   let delayMs = await database.read((reader) => readSetting(reader, 'lockDelayMs'));
-  let isLocked = delayMs !== null;
-  let openPromptCount = 0;
+  const passcode = await Passcode.load(context);
+  const lockState = createLockState(context, () => delayMs);
+  const { runSystemPrompt } = lockState;
   let pendingUnlock: Promise<AuthenticationResult> | null = null;
-  /** Set while the app is in the background. */
-  let backgroundPeriod: BackgroundPeriod | null = null;
 
-  function setLocked(value: boolean): void {
-    isLocked = value;
+  function getMethod(): LockMethod {
+    if (delayMs === null) return 'off';
+    return passcode.getStatus() ? 'passcode' : 'device';
+  }
+
+  function applyDelay(newDelayMs: number | null): void {
+    delayMs = newDelayMs;
     events.emit('lockChanged');
   }
 
-  function startBackgroundPeriod(allowedMs: number): BackgroundPeriod {
-    return { startedAt: clock.getTime(), wallTimeAtStart: platform.clock.getTime(), allowedMs };
+  /** Removing the phone's lock required it, so its absence authorizes a change too. */
+  async function authorizeChange(): Promise<boolean> {
+    if (getMethod() !== 'device') return true;
+    const result = await runSystemPrompt(() => authenticator.authenticate(SETTINGS_PROMPT));
+    return result !== 'rejected';
   }
 
-  function handleAppState(state: AppState): void {
-    if (state === 'background' && delayMs !== null) {
-      const allowedMs = openPromptCount > 0 ? Math.max(delayMs, SYSTEM_PROMPT_DELAY_MS) : delayMs;
-      backgroundPeriod ??= startBackgroundPeriod(allowedMs);
-    }
-    if (!backgroundPeriod) return;
-
-    const elapsedMs = clock.getTime() - backgroundPeriod.startedAt;
-    // Setting the clock back hides the time that the phone slept.
-    const wasClockSetBack =
-      elapsedMs < 0 || platform.clock.getTime() < backgroundPeriod.wallTimeAtStart;
-    if (elapsedMs >= backgroundPeriod.allowedMs || wasClockSetBack) setLocked(true);
-    if (state !== 'background') backgroundPeriod = null;
+  async function leaveDeviceLock(): Promise<void> {
+    lockState.unlock();
+    await authenticator.unenroll().catch(scope.reportError);
   }
 
-  async function runSystemPrompt<Result>(prompt: () => Promise<Result>): Promise<Result> {
-    openPromptCount += 1;
-    try {
-      return await prompt();
-    } finally {
-      openPromptCount -= 1;
-    }
-  }
-
-  async function storeDelay(newDelayMs: number | null): Promise<void> {
-    await database.write((transaction) => writeSetting(transaction, 'lockDelayMs', newDelayMs));
-    delayMs = newDelayMs;
-    if (newDelayMs === null) {
-      backgroundPeriod = null;
-      await authenticator.unenroll();
-    }
-  }
-
-  async function authenticateAndUnlock(): Promise<AuthenticationResult> {
-    const result = await runSystemPrompt(() => authenticator.authenticate(UNLOCK_PROMPT));
-    if (result === 'rejected') return result;
-    // The passcode has been removed, which required it. The lock could never be opened again.
-    if (result === 'unavailable') await storeDelay(null);
-    backgroundPeriod &&= startBackgroundPeriod(backgroundPeriod.allowedMs);
-    setLocked(false);
+  async function enableDeviceLock(newDelayMs: number): Promise<AuthenticationResult> {
+    const result = await runSystemPrompt(() => authenticator.enroll(SETTINGS_PROMPT));
+    if (result !== 'authenticated') return result;
+    await passcode.remove({ lockDelayMs: newDelayMs });
+    applyDelay(newDelayMs);
     return result;
   }
 
-  scope.addCleanup(platform.appState.onChange(handleAppState));
+  async function promptForBiometrics(): Promise<AuthenticationResult> {
+    if (!passcode.getStatus()?.usesBiometrics) return 'unavailable';
+    const result = await runSystemPrompt(() => biometrics.authenticate(UNLOCK_PROMPT));
+    if (result === 'authenticated') await passcode.throttle.reset();
+    if (result === 'unavailable') await passcode.update({ usesBiometrics: false });
+    return result;
+  }
+
+  async function promptAndUnlock(): Promise<AuthenticationResult> {
+    const result =
+      getMethod() === 'passcode'
+        ? await promptForBiometrics()
+        : await runSystemPrompt(() => authenticator.authenticate(UNLOCK_PROMPT));
+    if (result === 'authenticated') lockState.unlock();
+    return result;
+  }
+
+  async function checkPasscode(input: string, isUnlocking: boolean): Promise<PasscodeResult> {
+    const result = await passcode.check(input, { acceptsDuress: isUnlocking });
+    if (result === 'accepted' && isUnlocking) lockState.unlock();
+    return result === 'duress' ? 'accepted' : result;
+  }
 
   return {
-    isLocked: () => isLocked,
-    getDelayMs: () => delayMs,
+    isLocked: lockState.isLocked,
     runSystemPrompt,
+    getMethod,
+    getDelayMs: () => delayMs,
+    getPasscodeStatus: () => passcode.getStatus(),
+    getPasscodeDelayMs: passcode.throttle.getRemainingDelayMs,
+
+    unlock: () => (pendingUnlock ??= promptAndUnlock().finally(() => (pendingUnlock = null))),
+    unlockWithPasscode: (input) => checkPasscode(input, true),
+    verifyPasscode: (input) => checkPasscode(input, false),
 
     async setDelayMs(newDelayMs) {
-      const result = await runSystemPrompt(() =>
-        delayMs === null
-          ? authenticator.enroll(SETTINGS_PROMPT)
-          : authenticator.authenticate(SETTINGS_PROMPT),
-      );
-      if (result === 'authenticated') {
-        await storeDelay(newDelayMs);
-        events.emit('lockChanged');
-      }
-      return result;
+      const method = getMethod();
+      if (method === 'off' && newDelayMs !== null) return enableDeviceLock(newDelayMs);
+      if (!(await authorizeChange())) return 'rejected';
+      if (newDelayMs === null) await passcode.remove({ lockDelayMs: null });
+      else
+        await database.write((transaction) => writeSetting(transaction, 'lockDelayMs', newDelayMs));
+      applyDelay(newDelayMs);
+      if (method === 'device' && newDelayMs === null) await leaveDeviceLock();
+      return 'authenticated';
     },
 
-    unlock() {
-      pendingUnlock ??= authenticateAndUnlock().finally(() => {
-        pendingUnlock = null;
-      });
-      return pendingUnlock;
+    enableDeviceLock: () => enableDeviceLock(delayMs ?? 0),
+
+    async setPasscode(input) {
+      const method = getMethod();
+      if (!(await authorizeChange())) return 'rejected';
+      const lockDelayMs = delayMs ?? 0;
+      const change = await passcode.set(input, { lockDelayMs });
+      applyDelay(lockDelayMs);
+      if (method === 'device') await leaveDeviceLock();
+      return change;
     },
+
+    setDuressPasscode: (input) => passcode.setDuress(input),
+
+    async setBiometrics(usesBiometrics) {
+      if (usesBiometrics) {
+        if (passcode.getStatus()?.hasDuressPasscode) return 'unavailable';
+        const result = await runSystemPrompt(() => biometrics.enroll(SETTINGS_PROMPT));
+        if (result !== 'authenticated') return result;
+      }
+      await passcode.update({ usesBiometrics });
+      return 'authenticated';
+    },
+
+    setErasesAfterFailures: (erasesAfterFailures) => passcode.update({ erasesAfterFailures }),
   };
 }

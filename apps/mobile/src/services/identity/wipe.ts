@@ -11,6 +11,7 @@ import {
   type Preference,
   type PreferenceKey,
 } from '../preferences';
+import { KEPT_BY_DURESS_WIPE } from './duress';
 import { withDatabase } from './identityStorage';
 import { callKeyStore } from './keyStoreAccess';
 import type { PurgeQueue } from './purgeQueue';
@@ -58,7 +59,7 @@ export async function eraseIdentity(
   const { platform, purgeQueue, reportError } = context;
   const purges = identity ? await signPurges(context, identity, wipe) : [];
 
-  const failedSteps = await runSteps(context, listSteps(context, purges));
+  const failedSteps = await runSteps(context, listSteps(context, wipe, purges));
   // A step that needs free space can succeed now that the others have freed some.
   const remnants = (await runSteps(context, failedSteps)).flatMap(({ remnant }) => remnant ?? []);
   purgeQueue.requestSend();
@@ -92,9 +93,16 @@ async function signPurges(
   return [{ ...signPurge(identity), keepEnvelopeIds: wipe.keepEnvelopeIds }];
 }
 
-function listSteps({ platform, purgeQueue }: WipeContext, purges: PendingPurge[]): WipeStep[] {
-  const { authenticator, database, files, notifier, preferences } = platform;
-  const erasedKeys = PREFERENCE_KEYS.filter((key) => !PREFERENCES_KEPT_BY_ANY_WIPE.includes(key));
+function listSteps(
+  { platform, purgeQueue }: WipeContext,
+  wipe: PendingWipe,
+  purges: PendingPurge[],
+): WipeStep[] {
+  const { authenticator, biometrics, database, files, notifier, preferences } = platform;
+  const keptKeys = PREFERENCES_KEPT_BY_ANY_WIPE.concat(
+    wipe.successorSettings ? KEPT_BY_DURESS_WIPE.preferences : [],
+  );
+  const erasedKeys = PREFERENCE_KEYS.filter((key) => !keptKeys.includes(key));
   return [
     { remnant: null, run: () => purgeQueue.add(purges) },
     { remnant: 'database', run: () => database.delete() },
@@ -107,6 +115,7 @@ function listSteps({ platform, purgeQueue }: WipeContext, purges: PendingPurge[]
     { remnant: null, run: () => notifier.cancelAll() },
     { remnant: 'key', run: () => callKeyStore(platform, (store) => store.deletePrivateKey()) },
     { remnant: null, run: () => callKeyStore(platform, () => authenticator.unenroll()) },
+    { remnant: null, run: () => callKeyStore(platform, () => biometrics.unenroll()) },
   ];
 }
 

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Heading } from '../../components/Heading';
+import { ListRow, SectionLabel } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { Logo } from '../../components/Logo';
+import { Text } from '../../components/Text';
+import { usePlatform } from '../../store/hooks';
+import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
+import credits from './generated/credits.json';
+
+export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
+  const relayHost = usePlatform().relayUrl.split('/')[2];
+  return (
+    <ListScreen title="About" onBack={navigation.goBack}>
+      <View style={styles.header}>
+        <Logo size={64} />
+        <Heading>mayfly</Heading>
+        <Text color="textSecondary" align="center">
+          Messages that don’t stick around.
+        </Text>
+      </View>
+      <ListRow title="Version" value={credits.version} />
+      <ListRow title="Relay" value={relayHost} />
+
+      <SectionLabel>Licences</SectionLabel>
+      {credits.fonts.map(({ name, license }) => (
+        <ListRow
+          key={name}
+          title={name}
+          value={`Font · ${license}`}
+          onPress={() => navigation.navigate('License', { name })}
+        />
+      ))}
+      <ListRow
+        title="Libraries"
+        value={String(credits.libraries.length)}
+        onPress={() => navigation.navigate('Licenses')}
+      />
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm, padding: spacing.xxxl },
+});

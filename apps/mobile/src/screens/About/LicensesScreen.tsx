@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppBar } from '../../components/AppBar';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
+import credits from './generated/credits.json';
+
+export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNode {
+  return (
+    <Screen>
+      <AppBar title="Libraries" onBack={navigation.goBack} />
+      <FlashList
+        data={credits.libraries}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item: { name, license } }) => (
+          <ListRow
+            title={name}
+            value={license}
+            onPress={() => navigation.navigate('License', { name })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function LicenseScreen({ navigation, route }: ScreenProps<'License'>): ReactNode {
+  const { name } = route.params;
+  const entry = [...credits.fonts, ...credits.libraries].find((other) => other.name === name);
+  const paragraphs = entry?.paragraphIndexes.map((index) => credits.paragraphs[index]) ?? [];
+  return (
+    <ListScreen title={name} onBack={navigation.goBack}>
+      <View style={styles.text}>
+        <Text variant="bodyMedium">{entry?.license}</Text>
+        <Text variant="caption" color="textSecondary">
+          {paragraphs.join('\n\n') ||
+            'The package names this licence, and includes no text for it.'}
+        </Text>
+      </View>
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({ text: { padding: spacing.lg, gap: spacing.lg } });

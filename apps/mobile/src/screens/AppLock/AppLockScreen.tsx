@@ -1,0 +1,121 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OptionCard, OptionGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { OptionSheet, type Option } from '../../components/OptionSheet';
+import { useShowToast } from '../../components/Toast';
+import { useRunAction } from '../../components/useRunAction';
+import { LOCK_DELAYS_MS, type LockMethod } from '../../model/appLock';
+import type { AuthenticationResult } from '../../platform';
+import { useAppLockStore } from '../../store/hooks';
+import { useIsContentHidden } from '../../store/useIsContentHidden';
+import { BrandTheme, spacing } from '../../theme';
+import { PasscodePrompt } from '../Lock/PasscodePrompt';
+import type { ScreenProps } from '../routes';
+import { formatLockDelay, METHOD_LABELS, UNCONFIRMED_MESSAGE } from './lockLabels';
+import { PasscodeRows } from './PasscodeRows';
+
+const METHODS: Omit<Option<LockMethod>, 'title'>[] = [
+  { value: 'off', icon: LockOpen },
+  {
+    value: 'device',
+    icon: Smartphone,
+    description: 'Whoever can unlock this phone can open Mayfly',
+  },
+  { value: 'passcode', icon: KeyRound, description: 'Six digits that only Mayfly asks for' },
+];
+
+const DELAY_OPTIONS = LOCK_DELAYS_MS.map((value) => ({ value, title: formatLockDelay(value) }));
+
+const FAILURE_MESSAGES = {
+  rejected: UNCONFIRMED_MESSAGE,
+  unavailable: 'This phone has no lock. Choose a passcode instead.',
+};
+
+/** Asks for the passcode first, and again after the app has been hidden. */
+export function AppLockScreen(props: ScreenProps<'AppLock'>): ReactNode {
+  const hasPasscode = useAppLockStore((state) => state.method === 'passcode');
+  const verifyPasscode = useAppLockStore((state) => state.verifyPasscode);
+  const isHidden = useIsContentHidden();
+  const [isVerified, setIsVerified] = useState(!hasPasscode);
+  if (isHidden && hasPasscode && isVerified) setIsVerified(false);
+
+  if (isVerified) return <AppLockSettings {...props} />;
+  return (
+    <BrandTheme>
+      <PasscodePrompt
+        description="To change the app lock."
+        onBack={props.navigation.goBack}
+        onSubmit={async (passcode) => {
+          const result = await verifyPasscode(passcode);
+          setIsVerified(result === 'accepted');
+          return result;
+        }}
+      />
+    </BrandTheme>
+  );
+}
+
+function AppLockSettings({ navigation }: ScreenProps<'AppLock'>): ReactNode {
+  const { method, delayMs, passcodeStatus, setDelayMs, enableDeviceLock } = useAppLockStore(
+    (state) => state,
+  );
+  const showToast = useShowToast();
+  const runAction = useRunAction();
+  const [isDelaySheetOpen, setIsDelaySheetOpen] = useState(false);
+
+  function runChange(change: Promise<AuthenticationResult>): void {
+    runAction(
+      change.then((result) => result !== 'authenticated' && showToast(FAILURE_MESSAGES[result])),
+    );
+  }
+
+  function selectMethod(newMethod: LockMethod): void {
+    if (newMethod === method) return;
+    if (newMethod === 'passcode') navigation.navigate('NewPasscode', { kind: 'passcode' });
+    else runChange(newMethod === 'device' ? enableDeviceLock() : setDelayMs(null));
+  }
+
+  return (
+    <ListScreen title="App lock" onBack={navigation.goBack}>
+      <View style={styles.methods}>
+        <OptionGroup label="Unlock with">
+          {METHODS.map(({ value, ...content }) => (
+            <OptionCard
+              key={value}
+              {...content}
+              title={METHOD_LABELS[value]}
+              isSelected={value === method}
+              onPress={() => selectMethod(value)}
+            />
+          ))}
+        </OptionGroup>
+      </View>
+      {delayMs !== null && (
+        <ListRow
+          title="Lock"
+          value={formatLockDelay(delayMs)}
+          onPress={() => setIsDelaySheetOpen(true)}
+        />
+      )}
+      {passcodeStatus && <PasscodeRows status={passcodeStatus} />}
+      {isDelaySheetOpen && (
+        <OptionSheet<number | null>
+          title="Lock"
+          description="Choose how soon Mayfly locks after you leave it."
+          footnote="While locked, nothing is shown or marked read."
+          options={DELAY_OPTIONS}
+          selectedValue={delayMs}
+          onSelect={(value) => value !== delayMs && runChange(setDelayMs(value))}
+          onClose={() => setIsDelaySheetOpen(false)}
+        />
+      )}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({ methods: { padding: spacing.lg } });

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useShowToast } from '../../components/Toast';
+import { NewPasscodeEntry } from '../Lock/NewPasscodeEntry';
+import type { ScreenProps } from '../routes';
+
+export function NewPasscodeScreen({ navigation, route }: ScreenProps<'NewPasscode'>): ReactNode {
+  const showToast = useShowToast();
+  const { kind } = route.params;
+  const handleSaved = (): void => {
+    showToast(kind === 'duress' ? 'Duress passcode set' : 'Passcode set');
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  return <NewPasscodeEntry kind={kind} onBack={navigation.goBack} onSaved={handleSaved} />;
+}

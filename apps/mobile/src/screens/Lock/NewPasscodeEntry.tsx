@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useAppLockStore, usePlatform } from '../../store/hooks';
+import { UNCONFIRMED_MESSAGE } from '../AppLock/lockLabels';
+import { PasscodeEntry } from './PasscodeEntry';
+
+const TEXTS = {
+  passcode: {
+    title: 'Choose a passcode',
+    description:
+      'Make it different from your phone’s. If you forget it, the only way in is a wipe.',
+    conflict: 'That is your duress passcode. Choose another.',
+  },
+  duress: {
+    title: 'Choose a duress passcode',
+    description: 'Entering it on the lock screen erases everything, without asking.',
+    conflict: 'That is your passcode. Choose another.',
+  },
+};
+
+export type PasscodeKind = keyof typeof TEXTS;
+
+interface NewPasscodeEntryProps {
+  kind: PasscodeKind;
+  onBack: () => void;
+  onSaved?: () => void;
+}
+
+/** Asks for a new passcode twice, and saves it. */
+export function NewPasscodeEntry({ kind, onBack, onSaved }: NewPasscodeEntryProps): ReactNode {
+  const savePasscode = useAppLockStore((state) =>
+    kind === 'duress' ? state.setDuressPasscode : state.setPasscode,
+  );
+  const { haptics } = usePlatform();
+  const [firstEntry, setFirstEntry] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const { title, description, conflict } = TEXTS[kind];
+  const errors = {
+    mismatch: 'They didn’t match. Start again.',
+    conflict,
+    rejected: UNCONFIRMED_MESSAGE,
+  };
+
+  async function submitPasscode(passcode: string): Promise<boolean> {
+    setError(null);
+    if (firstEntry === null) {
+      setFirstEntry(passcode);
+      return false;
+    }
+    const result = passcode === firstEntry ? await savePasscode(passcode) : 'mismatch';
+    haptics.play(result === 'saved' ? 'success' : 'warning');
+    if (result === 'saved') {
+      onSaved?.();
+      return true;
+    }
+    setFirstEntry(null);
+    setError(errors[result]);
+    return false;
+  }
+
+  return (
+    <PasscodeEntry
+      title={firstEntry === null ? title : 'Enter it again'}
+      description={description}
+      error={error}
+      onBack={onBack}
+      onSubmit={submitPasscode}
+    />
+  );
+}
