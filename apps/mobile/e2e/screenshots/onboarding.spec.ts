@@ -1,4 +1,5 @@
 import { expect, test } from '../harness/fixtures';
+import { enableDeviceLock } from '../harness/lock';
 import { captureVariants, LONG_NAME } from './variants';
 
 test('first launch', async ({ launchDevice }) => {
@@ -13,10 +14,7 @@ test('first launch', async ({ launchDevice }) => {
 
 test('lock screen', async ({ createDevice }) => {
   const device = await createDevice();
-  await device.tap('Settings', 'App lock');
-  await device.captureScreenshot('settings-app-lock-sheet');
-  await device.tap('Immediately');
-  await expect(device.getControl('App lock Immediately')).toBeVisible();
+  await enableDeviceLock(device, 'Immediately');
 
   await device.configure({ appState: 'background', authenticationResult: 'rejected' });
   await expect(device.getControl('Unlock')).toBeVisible();

@@ -18,10 +18,10 @@ test('settings', async ({ createDevice }) => {
 
 test('a sheet on a small phone', async ({ createDevice }) => {
   const device = await createDevice('Kite', { viewport: SMALL_VIEWPORT });
-  await device.tap('Settings', 'App lock');
+  await device.tap('Settings', 'App lock', 'Phone’s lock', 'Lock');
   await device.captureScreenshot('settings-app-lock-sheet-small');
   await device.tap('After 1 hour');
-  await expect(device.getControl('App lock After 1 hour')).toBeVisible();
+  await expect(device.getControl('Lock After 1 hour')).toBeVisible();
 });
 
 test('subscription in settings', async ({ createDevice }) => {

@@ -1,13 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
+import type { AppLock } from '../../src/services/identity/appLock';
 import { createTestEnvironment } from '../createTestEnvironment';
 import { DURESS_PASSCODE, PASSCODE, WRONG_PASSCODE } from '../passcodes';
 
 /** `configure` runs while the app is unlocked. The device is then restarted, which locks it. */
-async function createLockedDevice(configure = async (_appLock) => undefined) {
+async function createLockedDevice(configure?: (appLock: AppLock) => Promise<unknown>) {
   const environment = createTestEnvironment();
   const device = await environment.createDevice();
   await device.services.appLock.setPasscode(PASSCODE);
-  await configure(device.services.appLock);
+  await configure?.(device.services.appLock);
   await device.restart();
 
   /** Waits out each delay but the last, and resolves to the delay after each failure. */
