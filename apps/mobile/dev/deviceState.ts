@@ -32,6 +32,8 @@ export interface DeviceSettings {
   isKeyStoreSlow: boolean;
   /** Every SQL statement that contains this text fails. */
   failingSql: string | null;
+  /** Holds every SQL statement that contains this text until this setting changes. */
+  slowSql: string | null;
   /** Fails the writes of the database, the preferences and the files. */
   isDiskFull: boolean;
   isScreenReaderEnabled: boolean;
@@ -92,6 +94,7 @@ const INITIAL_STATE: DeviceState = {
   isKeyStoreFailing: false,
   isKeyStoreSlow: false,
   failingSql: null,
+  slowSql: null,
   isDiskFull: false,
   isScreenReaderEnabled: false,
   subscription: null,

@@ -13,7 +13,7 @@ test('acceptance 6: an "After read" message leaves both devices 30 seconds after
 
   await joiner.openChat('Kite');
   await expect(initiator.getStatusIcon('Read me once', 'Read')).toBeVisible();
-  await expect(joiner.getBubble('Read me once').getByRole('timer')).toHaveText(/0:[1-3]\d/);
+  await expect(joiner.getBubble('Read me once').getByRole('timer')).toHaveText(/^[1-3]\ds$/);
   await advanceClock(30 * SECOND_MS);
 
   for (const device of [initiator, joiner]) {
@@ -34,7 +34,7 @@ test('a fixed timer removes a message from both phones while they are offline', 
   ]);
 
   await advanceClock(55 * MINUTE_MS);
-  await expect(joiner.getBubble('For an hour').getByRole('timer')).toHaveText(/^[34]:\d\d$/);
+  await expect(joiner.getBubble('For an hour').getByRole('timer')).toHaveText(/^[34]m$/);
   await advanceClock(5 * MINUTE_MS);
 
   await expect(initiator.getBubble('For an hour')).toBeHidden();

@@ -2,7 +2,7 @@ import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { DatabaseDriver, DatabaseHandle } from '../../src/platform';
-import type { DeviceStore } from '../deviceState';
+import { waitForChange, type DeviceStore } from '../deviceState';
 import { createSqlJsDriver } from '../sqlJsDatabase';
 import { assertFreeSpace } from './disk';
 
@@ -37,7 +37,8 @@ function injectFailures(handle: DatabaseHandle, store: DeviceStore): DatabaseHan
   return {
     ...handle,
     async execute(sql, parameters) {
-      const { failingSql } = store.getState();
+      const { failingSql, slowSql } = store.getState();
+      if (slowSql !== null && sql.includes(slowSql)) await waitForChange(store, 'slowSql');
       if (failingSql !== null && sql.includes(failingSql)) {
         throw new Error(`Statement failed: failingSql=${failingSql}`);
       }

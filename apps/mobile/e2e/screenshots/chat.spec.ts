@@ -129,11 +129,13 @@ test('long, right-to-left and emoji text', async ({ createDevice }) => {
 test('ended pairing', async ({ pair: { initiator, joiner } }) => {
   await joiner.setTimer('1 hour');
   await joiner.send('See you at the bridge.');
+  await joiner.tap('Chat menu', 'Connection expiry', 'In 1 hour', 'Start countdown');
   await initiator.tap('Chat menu', 'Remove contact');
   await expect(initiator.getControl('Keep contact')).toBeVisible();
   await initiator.tap('Remove contact');
   await expect(initiator.getText('No connections yet')).toBeVisible();
   await joiner.send('Are you there?');
   await expect(joiner.getText('This connection has ended')).toBeVisible();
+  await expect(joiner.getText(/^This chat will be deleted in/)).toBeVisible();
   await captureVariants(joiner, 'chat-ended');
 });

@@ -13,6 +13,13 @@ test('chats', async ({ createDevice, advanceClock }) => {
   for (const nickname of [LONG_NAME, EMOJI_NAME, ARABIC_NAME, '']) {
     const peer = await createDevice(nickname);
     await device.pairWith(peer);
+    if (nickname === LONG_NAME || nickname === ARABIC_NAME) {
+      await device.setTimer('1 day');
+      if (nickname === ARABIC_NAME) await peer.tap('Back');
+      await device.send('See you there.');
+      const status = nickname === LONG_NAME ? 'Read' : 'Delivered';
+      await expect(device.getStatusIcon('See you there.', status)).toBeVisible();
+    }
     await device.tap('Back');
     await peer.kill();
     await advanceClock(25 * MINUTE_MS);

@@ -83,7 +83,7 @@ test('documents, tiles and voice', async ({ pair: { initiator, joiner }, browser
   await sendVoiceMessage(initiator, 14);
   await expect(joiner.getControl('Play voice message')).toHaveCount(2);
   await joiner.page.getByRole('slider').last().click();
-  await joiner.tap('Pause voice message', 'Playback speed');
+  await joiner.tap('Play voice message', 'Pause voice message', 'Playback speed');
   await captureVariants(joiner, 'chat-files');
 
   await joiner.tap('minutes-march.pdf');

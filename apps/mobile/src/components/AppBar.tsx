@@ -52,7 +52,7 @@ export function AppBar({
           <Text
             variant="label"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}
@@ -99,6 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  titles: { flex: 1, gap: 1 },
+  titles: { flex: 1, gap: 1, paddingVertical: spacing.xs, overflow: 'hidden' },
   pressed: { opacity: 0.6 },
 }));

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { createThemedStyles, sizes, useTheme } from '../theme';
+import { AVATAR_COLORS } from '../theme';
 import { AVATAR_GRID_SIZE, createAvatarPattern } from './avatarPattern';
 
+const WEAK_OPACITY = 0.45;
+
 export function Avatar({ deviceId, size = 44 }: { deviceId: string; size?: number }): ReactNode {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { primaryPath, accentPath } = createAvatarPattern(deviceId);
+  const { hue, strongPath, weakPath } = createAvatarPattern(deviceId);
   // Whole-point cells and margins keep the edges sharp.
   const patternSize = Math.round(size / 8) * AVATAR_GRID_SIZE;
-  const padding = Math.floor((size - patternSize) / 2) - sizes.hairline;
+  const padding = Math.floor((size - patternSize) / 2);
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size, padding }]}>
       <Svg
@@ -18,17 +18,11 @@ export function Avatar({ deviceId, size = 44 }: { deviceId: string; size?: numbe
         height={patternSize}
         viewBox={`0 0 ${AVATAR_GRID_SIZE} ${AVATAR_GRID_SIZE}`}
       >
-        <Path d={primaryPath} fill={colors.textPrimary} />
-        <Path d={accentPath} fill={colors.textAccent} />
+        <Path d={strongPath} fill={hue} />
+        <Path d={weakPath} fill={hue} fillOpacity={WEAK_OPACITY} />
       </Svg>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    backgroundColor: colors.surface,
-    borderWidth: sizes.hairline,
-    borderColor: colors.border,
-  },
-}));
+const styles = StyleSheet.create({ frame: { backgroundColor: AVATAR_COLORS.background } });

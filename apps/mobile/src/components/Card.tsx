@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { usePlatform } from '../store/hooks';
@@ -80,9 +79,9 @@ export function OptionCard({
     haptics.play('selection');
     onPress();
   };
-  const checkbox = (
-    <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
-      {isSelected && <Icon icon={Check} size={14} color="onAccent" strokeWidth={3} />}
+  const radioMark = (
+    <View style={[styles.radio, isSelected && styles.selected]}>
+      {isSelected && <View style={styles.radioDot} />}
     </View>
   );
   return (
@@ -90,7 +89,7 @@ export function OptionCard({
       {...content}
       role="radio"
       aria-checked={isSelected}
-      trailing={checkbox}
+      trailing={radioMark}
       onPress={handlePress}
     />
   );
@@ -116,24 +115,25 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: 14,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     backgroundColor: colors.surface,
     borderWidth: sizes.hairline,
     borderColor: colors.surface,
   },
-  selected: { borderColor: colors.textAccent },
   pressed: { backgroundColor: colors.surfacePressed },
   texts: { flex: 1 },
-  checkbox: {
+  radio: {
     width: 20,
     height: 20,
+    borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: sizes.hairline,
     borderColor: colors.textSecondary,
   },
-  checkedBox: { backgroundColor: colors.accent, borderColor: colors.accent },
+  selected: { borderColor: colors.textAccent },
+  radioDot: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.textAccent },
   group: { gap: spacing.sm },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useTheme } from '../theme';
+import { ToastArea } from './Toast';
 
 interface ScreenProps {
   children?: ReactNode;
@@ -9,7 +10,7 @@ interface ScreenProps {
   hasBottomInset?: boolean;
 }
 
-/** The root of every screen: background, status bar style and safe-area insets. */
+/** The root of every screen: background, status bar style, safe-area insets and toast. */
 export function Screen({ children, hasBottomInset = true }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { name } = useTheme();
@@ -23,7 +24,7 @@ export function Screen({ children, hasBottomInset = true }: ScreenProps): ReactN
   return (
     <View style={[styles.screen, padding]}>
       <StatusBar barStyle={name === 'light' ? 'dark-content' : 'light-content'} />
-      {children}
+      <ToastArea>{children}</ToastArea>
     </View>
   );
 }

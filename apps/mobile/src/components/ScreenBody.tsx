@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { spacing } from '../theme';
+import { BottomBar } from './Toast';
 
 interface ScreenBodyProps {
   children: ReactNode;
@@ -21,7 +22,7 @@ export function ScreenBody({ children, footer, contentStyle }: ScreenBodyProps):
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <BottomBar style={styles.footer}>{footer}</BottomBar>}
     </KeyboardAvoidingView>
   );
 }

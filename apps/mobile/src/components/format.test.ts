@@ -4,6 +4,7 @@ import {
   formatDuration,
   formatFileSize,
   formatFingerprint,
+  formatMediaDuration,
   formatNameInSentence,
   formatRelativeTime,
   formatTimeLeft,
@@ -40,9 +41,15 @@ it('rounds a countdown up', () => {
   expect(formatCountdown(1)).toBe('0:01');
 });
 
+it('shows a recording under a second as one second', () => {
+  expect(formatMediaDuration(700)).toBe('0:01');
+});
+
 it.each([
-  [-SECOND_MS, '0:00'],
-  [5 * MINUTE_MS, '5:00'],
+  [-SECOND_MS, '0s'],
+  [20_001, '21s'],
+  [MINUTE_MS - 1, '1m'],
+  [5 * MINUTE_MS - SECOND_MS, '4m'],
   [42 * MINUTE_MS, '42m'],
   [HOUR_MS - SECOND_MS, '59m'],
   [DAY_MS - SECOND_MS, '23h'],

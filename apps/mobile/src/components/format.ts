@@ -66,6 +66,11 @@ export function formatDuration(durationMs: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** The length of a recording or a video. One under a second is "0:01". */
+export function formatMediaDuration(durationMs: number): string {
+  return formatDuration(Math.max(durationMs, SECOND_MS));
+}
+
 /** "0:08", "4:59". Rounds up, so that it reads "0:00" only at the deadline. */
 export function formatCountdown(remainingMs: number): string {
   return formatDuration(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
@@ -83,10 +88,11 @@ function roundToUnit(
   return { count: round(durationMs / DAY_MS), unit: 'day' };
 }
 
-/** "0:08" in the last 5 minutes, otherwise "42m", "36h" or "6d", rounded down. */
+/** "21s", and from one minute "42m", "36h" or "6d", rounded down. */
 export function formatTimeLeft(remainingMs: number): string {
-  if (remainingMs <= 5 * MINUTE_MS) return formatCountdown(remainingMs);
-  const { count, unit } = roundToUnit(remainingMs, Math.floor);
+  const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+  if (seconds < 60) return `${seconds}s`;
+  const { count, unit } = roundToUnit(seconds * SECOND_MS, Math.floor);
   return `${count}${unit.charAt(0)}`;
 }
 

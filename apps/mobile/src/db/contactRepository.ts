@@ -23,6 +23,12 @@ const countMessages = (index: string, condition: string): string =>
   `(SELECT COUNT(*) FROM messages INDEXED BY ${index}
     WHERE contact_id = contacts.id AND ${condition} AND expires_at > :now)`;
 
+/** The limit keeps the search for an outgoing message from reading a whole backlog. */
+const LATEST_MESSAGES = `
+  SELECT sent_at, direction, status FROM messages
+  WHERE contact_id = contacts.id AND kind != 'notice' AND expires_at > :now
+  ORDER BY sent_at DESC, sender_seq DESC, id DESC LIMIT 50`;
+
 const SELECT_CONTACTS = `
   SELECT id, device_id AS deviceId, nickname, local_name AS localName, fingerprint,
     is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
@@ -30,7 +36,9 @@ const SELECT_CONTACTS = `
     has_ended AS hasEnded, draft != '' AND draft_expires_at > :now AS hasDraft,
     ${countMessages('messages_unread', "direction = 'in' AND status = 'delivered'")} AS unreadCount,
     ${countMessages('messages_pending', "status = 'pending'")} AS pendingCount,
-    ${countMessages('messages_failed', "status = 'failed'")} AS failedCount
+    ${countMessages('messages_failed', "status = 'failed'")} AS failedCount,
+    (SELECT sent_at FROM (${LATEST_MESSAGES})) AS lastMessageAt,
+    (SELECT status FROM (${LATEST_MESSAGES}) WHERE direction = 'out') AS lastOutgoingStatus
   FROM contacts WHERE ${IS_PAIRING_LIVE}`;
 
 async function selectContacts(

@@ -160,6 +160,15 @@ export async function listUnreadMessages(
   return (await findMessages(reader, contactId, ids)).sort(compareMessages);
 }
 
+export function findLatestIncomingTimer(reader: Reader, contactId: string): Promise<Timer | null> {
+  return reader.selectValue(
+    `SELECT timer FROM messages
+     WHERE contact_id = :contactId AND direction = 'in' AND kind != 'notice' AND expires_at > :now
+     ORDER BY sent_at DESC, sender_seq DESC, id DESC LIMIT 1`,
+    { contactId },
+  );
+}
+
 /** The incoming messages whose "After read" countdown is running. */
 export async function listCountingDownMessages(
   reader: Reader,

@@ -1,3 +1,4 @@
+import type { MessageStatus } from './message';
 import { DAY_MS, type Timer } from './timer';
 
 export interface Contact {
@@ -23,6 +24,10 @@ export interface Contact {
   pendingCount: number;
   failedCount: number;
   hasDraft: boolean;
+  /** Null when no message is left. */
+  lastMessageAt: number | null;
+  /** Null unless one of the latest remaining messages is outgoing. */
+  lastOutgoingStatus: MessageStatus | null;
 }
 
 export interface Draft {

@@ -66,3 +66,9 @@ export const PALETTES: Record<ThemeName, Palette> = {
     onOutgoingSecondary: '#D3C19C',
   },
 };
+
+/** The same in every palette, so that a contact always looks the same. */
+export const AVATAR_COLORS = {
+  background: '#161C1E',
+  hues: ['#F0B04A', '#7CC7B2', '#E88F7A', '#9DB4F0', '#C5A3E6', '#B5CC6E'],
+} as const;

@@ -19,6 +19,27 @@ describe('contact details', () => {
     ]);
   });
 
+  it('reports the status of the last outgoing message, also after a reply', async () => {
+    const { environment, sender, recipient, senderId, recipientId } =
+      await createConversation('1h');
+    await environment.sendText(sender, recipientId, 'hello');
+    await environment.sendText(recipient, senderId, 'hi');
+
+    expect(await sender.getContact(recipientId)).toMatchObject({ lastOutgoingStatus: 'delivered' });
+  });
+
+  it('reports no last message once every message has expired', async () => {
+    const { environment, sender, recipientId } = await createConversation('1h');
+    await environment.sendText(sender, recipientId, 'hello');
+
+    await environment.advance(HOUR_MS + SECOND_MS);
+
+    expect(await sender.getContact(recipientId)).toMatchObject({
+      lastMessageAt: null,
+      lastOutgoingStatus: null,
+    });
+  });
+
   it('stores a local name without contacting the relay', async () => {
     const { environment, sender, recipientId } = await createConversation();
     environment.relay.requests.length = 0;

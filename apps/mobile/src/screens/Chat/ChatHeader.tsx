@@ -1,18 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Avatar } from '../../components/Avatar';
+import { TIMER_LABELS } from '../../components/format';
 import { IconButton } from '../../components/IconButton';
 import type { Contact } from '../../model/contact';
+import type { Timer } from '../../model/timer';
 import type { Navigation } from '../routes';
 import { useChat } from './chatContext';
-import { useTimerSummary } from './useTimerSummary';
+import { describeDeadline } from './messageLabels';
+
+/** The window width at which "Yours go after 5 minutes" fits the app bar. */
+const MIN_FULL_SUMMARY_WIDTH = 375;
+
+/** Speaks of the user's own messages only: the peer chooses the timer of theirs. */
+function useOwnTimerSummary(timer: Timer): string {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_FULL_SUMMARY_WIDTH) return `Yours: ${TIMER_LABELS[timer]}`;
+  return `Yours go ${describeDeadline(timer)}`;
+}
 
 export function ChatHeader({ contact }: { contact: Contact }): ReactNode {
   const navigation = useNavigation<Navigation>();
   const { contactId, contactName, hasEnded, openSheet } = useChat();
-  const timerSummary = useTimerSummary(contact.defaultTimer);
+  const timerSummary = useOwnTimerSummary(contact.defaultTimer);
   return (
     <AppBar
       title={contactName}

@@ -44,11 +44,12 @@ it('re-renders no bubble when a countdown ticks', async () => {
   });
   await openChat();
   await screen.findByLabelText('Delivered');
+  await act(() => environment.advance(4.5 * MINUTE_MS));
   jest.mocked(Bubble).mockClear();
 
   await act(() => environment.advance(2 * SECOND_MS));
 
-  expect(screen.getByText(/^4:5\d$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^2\ds$/)).toBeOnTheScreen();
   expect(Bubble).not.toHaveBeenCalled();
 });
 
@@ -57,7 +58,28 @@ it('reveals a short message when the chat opens', async () => {
 
   await openChat();
 
-  expect(await screen.findByText('0:30')).toBeOnTheScreen();
+  expect(await screen.findByText('30s')).toBeOnTheScreen();
+});
+
+it('says in the header that the timer is that of the user’s own messages', async () => {
+  await openChat();
+
+  expect(await screen.findByText(/^Yours.*after read$/i)).toBeOnTheScreen();
+});
+
+it.each([
+  ['7d', /now on\. The latest message here from .Kite. goes after 7 days\.$/],
+  ['1h', /now on\.$/],
+])('describes a peer’s %s timer in the Timer sheet beside an own 1h', async (timer, expected) => {
+  await device.services.contacts.setTimer(peerId, '1h');
+  await peer.services.contacts.setTimer(ownId, timer);
+  await receiveText('hello');
+  await openChat();
+
+  await pressButtons(/^Disappearing timer/);
+  await act(() => environment.settle());
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('closes the actions sheet when its message expires', async () => {

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OfflineBanner } from '../../components/Banner';
 import { DiskFullBanner } from '../../components/DiskFullBanner';
 import { Screen } from '../../components/Screen';
+import { BottomBar } from '../../components/Toast';
 import { getContactName, type Contact } from '../../model/contact';
 import { ConversationProvider, useMessageListStore } from '../../store/conversation/context';
 import { useContact } from '../../store/hooks';
@@ -70,8 +71,10 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
         {pairingExpiresAt !== null && <PairingExpiryBanner expiresAt={pairingExpiresAt} />}
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
           <MessageHistory contact={contact} unreadCount={unreadCount} />
-          <UnreadBar unreadCount={unreadCount} />
-          {hasEnded ? <PairingEndedFooter /> : <Composer timer={contact.defaultTimer} />}
+          <BottomBar>
+            <UnreadBar unreadCount={unreadCount} />
+            {hasEnded ? <PairingEndedFooter /> : <Composer timer={contact.defaultTimer} />}
+          </BottomBar>
         </KeyboardAvoidingView>
         {sheet && <ActiveSheet sheet={sheet} contact={contact} onClose={chat.closeSheet} />}
       </InteractionArea>

@@ -4,14 +4,16 @@ import { Banner } from '../../components/Banner';
 import { formatCountdown, formatTimeLeftInWords } from '../../components/format';
 import { MINUTE_MS, SECOND_MS } from '../../model/timer';
 import { useCurrentTime } from '../../store/useCurrentTime';
+import { useChat } from './chatContext';
 
 const FINAL_COUNTDOWN_MS = 5 * MINUTE_MS;
 
 export function PairingExpiryBanner({ expiresAt }: { expiresAt: number }): ReactNode {
+  const { hasEnded } = useChat();
   const remainingMs = expiresAt - useCurrentTime(SECOND_MS);
   const isFinal = remainingMs <= FINAL_COUNTDOWN_MS;
   const timeLeft = isFinal ? formatCountdown(remainingMs) : formatTimeLeftInWords(remainingMs);
-  return (
-    <Banner icon={Hourglass} isError={isFinal} message={`This connection ends in ${timeLeft}`} />
-  );
+  // The deadline still deletes what is left of an ended pairing.
+  const subject = hasEnded ? 'This chat will be deleted' : 'This connection ends';
+  return <Banner icon={Hourglass} isError={isFinal} message={`${subject} in ${timeLeft}`} />;
 }

@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { formatClockTime } from '../../components/format';
+import { formatClockTime, TIMER_LABELS } from '../../components/format';
 import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
+import type { Timer } from '../../model/timer';
 
 export const KIND_LABELS: Record<MessageKind, string> = {
   text: 'Message',
@@ -32,6 +33,11 @@ export function getOpenFailureLabel(kind: MessageKind): string {
 
 export function getAuthorName(direction: Direction, contactName: string): string {
   return direction === 'out' ? 'You' : isolateBidi(contactName);
+}
+
+/** "after read", "after 1 hour". */
+export function describeDeadline(timer: Timer): string {
+  return `after ${timer === 'afterRead' ? 'read' : TIMER_LABELS[timer]}`;
 }
 
 function formatDay(time: number, now: number): string {

@@ -14,6 +14,7 @@ import { Heading } from '../../components/Heading';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
+import { BottomBar } from '../../components/Toast';
 import { sortContacts } from '../../store/contactsStore';
 import { useContactsStore } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
@@ -98,17 +99,14 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: buttonOffset + sizes.button + spacing.xxl }}
       />
-      <Button
-        icon={Plus}
-        label="Pair"
-        onPress={openPairing}
-        style={[styles.pairButton, { bottom: buttonOffset }]}
-      />
+      <BottomBar style={[styles.pairButton, { bottom: insets.bottom }]}>
+        <Button icon={Plus} label="Pair" compact onPress={openPairing} />
+      </BottomBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
-  pairButton: { position: 'absolute', right: spacing.xxl },
+  pairButton: { position: 'absolute', right: spacing.lg, paddingBottom: spacing.lg },
 });

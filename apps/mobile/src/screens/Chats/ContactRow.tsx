@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { formatRelativeTime, formatUnreadCount } from '../../components/format';
 import { Icon } from '../../components/Icon';
+import { StatusMark } from '../../components/StatusMark';
 import { Text } from '../../components/Text';
 import { getContactName, type Contact } from '../../model/contact';
 import { SECOND_MS } from '../../model/timer';
@@ -51,6 +52,11 @@ export const ContactRow = memo(function ContactRow({
           </Text>
         </View>
         <View style={styles.line}>
+          {status.mark && (
+            <View aria-hidden>
+              <StatusMark status={status.mark} color={status.color} />
+            </View>
+          )}
           <Text variant="caption" color={status.color} numberOfLines={2} style={styles.status}>
             {status.text}
           </Text>
@@ -71,21 +77,21 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: 14,
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
     borderBottomWidth: sizes.hairline,
     borderBottomColor: colors.border,
   },
   pressed: { backgroundColor: colors.surface },
-  lines: { flex: 1, gap: 2 },
+  lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
-  time: { marginLeft: 'auto', paddingLeft: spacing.sm, flexShrink: 0, fontSize: 12 },
+  name: { flexShrink: 1, overflow: 'hidden' },
+  time: { marginLeft: 'auto', paddingLeft: spacing.sm, flexShrink: 0 },
   status: { flex: 1 },
   badge: {
-    minWidth: 20,
-    minHeight: 20,
+    minWidth: 22,
+    minHeight: 22,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.accent,

@@ -2,7 +2,10 @@ import { HOUR_MS } from '../../model/timer';
 import { getContactStatus } from './contactStatus';
 
 const IDLE_CONTACT = {
-  defaultTimer: '1d',
+  pairedAt: 0,
+  lastActivityAt: 0,
+  lastMessageAt: null,
+  lastOutgoingStatus: null,
   pairingExpiresAt: null,
   hasEnded: false,
   hasDraft: false,
@@ -12,8 +15,11 @@ const IDLE_CONTACT = {
 };
 
 it.each([
-  ['Disappears after 1 day', {}],
-  ['Ends in 1 hour', { pairingExpiresAt: HOUR_MS }],
+  ['No messages yet', {}],
+  ['Nothing left here', { lastActivityAt: 1 }],
+  ['No new messages', { lastActivityAt: 1, lastMessageAt: 1 }],
+  ['Delivered', { lastOutgoingStatus: 'delivered', lastMessageAt: 1 }],
+  ['Ends in 1 hour', { pairingExpiresAt: HOUR_MS, lastOutgoingStatus: 'read' }],
   ['Draft', { hasDraft: true, pairingExpiresAt: HOUR_MS }],
   ['Waiting to send', { pendingCount: 1, hasDraft: true }],
   ['Not sent', { failedCount: 1, pendingCount: 1 }],

@@ -1,4 +1,5 @@
 import {
+  findLatestIncomingTimer,
   findMessages,
   listMessagesAfter,
   listMessagesBefore,
@@ -6,6 +7,7 @@ import {
 } from '../../db/messageQueries';
 import type { Reader } from '../../db/transaction';
 import type { Message, MessageCursor } from '../../model/message';
+import type { Timer } from '../../model/timer';
 import type { ServiceContext } from '../context';
 
 export const PAGE_SIZE = 50;
@@ -27,6 +29,8 @@ export interface InitialPage extends MessageRange {
 
 /** Pages are in ascending order. No result contains a deleted or expired message. */
 export interface MessageHistory {
+  /** The timer of the peer's latest remaining message. */
+  getPeerTimer(contactId: string): Promise<Timer | null>;
   /** The messages around the first unread one, or the latest ones. */
   loadInitialPage(contactId: string): Promise<InitialPage>;
   /** The messages around `cursor`, or the latest ones. */
@@ -73,6 +77,8 @@ export function createMessageHistory({
   database,
 }: Pick<ServiceContext, 'database'>): MessageHistory {
   return {
+    getPeerTimer: (contactId) =>
+      database.read((reader) => findLatestIncomingTimer(reader, contactId)),
     loadInitialPage: (contactId) => database.read((reader) => readInitialPage(reader, contactId)),
     loadRange: (contactId, cursor) =>
       database.read((reader) => readRange(reader, contactId, cursor)),

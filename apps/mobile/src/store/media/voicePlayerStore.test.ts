@@ -73,10 +73,22 @@ describe('voice player store', () => {
     expect(audioPlayer.state).toBe('stopped');
   });
 
-  it('plays an unloaded message from the scrubbed position', async () => {
+  it('leaves a paused message paused after a seek', async () => {
     const { incomingKey, audioPlayer, player } = await receiveVoiceMessage();
+    await player.play(incomingKey.id);
+    await player.pause();
 
-    await player.play(incomingKey.id, 600);
+    await player.seek(incomingKey.id, 600);
+
+    expect(audioPlayer).toMatchObject({ state: 'paused', positionMs: 600 });
+  });
+
+  it('applies a seek in an unloaded message only when it is played', async () => {
+    const { incomingKey, audioPlayer, player } = await receiveVoiceMessage();
+    await player.seek(incomingKey.id, 600);
+    expect(audioPlayer.state).toBe('stopped');
+
+    await player.play(incomingKey.id);
 
     expect(audioPlayer).toMatchObject({ state: 'playing', positionMs: 600 });
   });
@@ -100,5 +112,48 @@ describe('voice player store', () => {
     await expect(player.play(incomingKey.id)).rejects.toMatchObject({ reason: 'unplayable' });
 
     expect(listTemporaryFiles(recipient)).toEqual([]);
+  });
+});
+
+describe('consecutive voice messages', () => {
+  /** Sends a voice message for each timer, or a text for "text", and plays the first to its end. */
+  async function playFirstToEnd(entries) {
+    const conversation = await createConversation();
+    const { environment, sender, recipient, senderId, recipientId } = conversation;
+    for (const entry of entries) {
+      if (entry === 'text') {
+        await sender.services.messages.sendText({
+          contactId: recipientId,
+          body: 'Hi',
+          replyToId: null,
+        });
+      } else {
+        await sender.services.contacts.setTimer(recipientId, entry);
+        const recording = await sender.services.media.startRecording(() => undefined);
+        await sendAttachment(conversation, await recording.stop());
+      }
+    }
+    const ids = (await recipient.listMessages(senderId)).map(({ id }) => id);
+    const { audioPlayer } = recipient.platform;
+    const store = createVoicePlayerStore(recipient.services, audioPlayer, senderId);
+    await store.getState().play(ids[0]);
+    audioPlayer.listener.onEnd();
+    await environment.settle();
+    return { ids, state: store.getState() };
+  }
+
+  it('play in turn with fixed timers', async () => {
+    const { ids, state } = await playFirstToEnd(['1h', '1d']);
+
+    expect(state).toMatchObject({ messageId: ids[1], phase: 'playing' });
+  });
+
+  it.each([
+    ['an "After read" message', ['1h', 'afterRead']],
+    ['a text', ['1h', 'text', '1h']],
+  ])('stop at %s', async (_, entries) => {
+    const { state } = await playFirstToEnd(entries);
+
+    expect(state.phase).toBe('idle');
   });
 });

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { AttachmentError, type OpenedMedia } from '../../model/attachment';
-import type { Message } from '../../model/message';
+import { getCursor, type Message } from '../../model/message';
 import type { AudioPlayer, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
 import { createProgressRecorder, type ProgressRecorder } from './progressRecorder';
@@ -15,18 +15,28 @@ export interface VoicePlayerState {
   phase: 'idle' | 'loading' | 'playing' | 'paused';
   positionMs: number;
   rate: number;
+  /** The position chosen for a message that is not loaded. */
+  pendingSeek: { messageId: string; positionMs: number } | null;
 
   /** The returned function ends playback and deletes the plaintext. */
   start: () => Unsubscribe;
-  /** Plays from `positionMs`, or resumes if it is omitted. Rejects with AttachmentError. */
-  play: (messageId: string, positionMs?: number) => Promise<void>;
+  /** Starts or resumes playback. Rejects with AttachmentError. */
+  play: (messageId: string) => Promise<void>;
+  /** Moves the position, and neither starts nor pauses playback. */
+  seek: (messageId: string, positionMs: number) => Promise<void>;
   pause: () => Promise<void>;
   selectNextRate: () => Promise<void>;
 }
 
-/** Where an unfinished voice message resumes. */
-export function getResumePositionMs({ media, resumeFraction }: Message): number {
-  return Math.round(resumeFraction * (media?.durationMs ?? 0));
+/** Where a message that is not loaded starts to play. */
+export function getStartPositionMs({ pendingSeek }: VoicePlayerState, message: Message): number {
+  if (pendingSeek?.messageId === message.id) return pendingSeek.positionMs;
+  return Math.round(message.resumeFraction * (message.media?.durationMs ?? 0));
+}
+
+/** An "After read" message never plays unasked, because playing it leads to its deletion. */
+function canPlayInTurn({ kind, timer, media }: Message): boolean {
+  return kind === 'voice' && timer !== 'afterRead' && media?.state !== 'downloading';
 }
 
 export function createVoicePlayerStore(
@@ -79,14 +89,33 @@ export function createVoicePlayerStore(
         },
         onEnd() {
           recordFinish();
-          unloadMessage(messageId);
+          // The bubble of a message that fails to play shows the failure.
+          runCommand(() => playNext(message)).catch(() => undefined);
         },
       });
       recordProgress(message.resumeFraction);
 
-      const positionMs = getResumePositionMs(message);
+      const positionMs = getStartPositionMs(get(), message);
       if (positionMs > 0) await audioPlayer.seek(positionMs);
-      set({ positionMs });
+      set({ positionMs, pendingSeek: null });
+    }
+
+    async function play(messageId: string): Promise<void> {
+      if (get().messageId !== messageId) await load(messageId);
+      else if (get().phase === 'paused') await audioPlayer.resume();
+      await audioPlayer.setRate(get().rate);
+      set({ phase: 'playing' });
+    }
+
+    /** Unloads `finished`, and plays the voice message that directly follows it. */
+    async function playNext(finished: Message): Promise<void> {
+      if (get().messageId !== finished.id) return;
+      const shouldContinue = get().phase === 'playing' && canPlayInTurn(finished);
+      await unload();
+      if (!shouldContinue) return;
+      const { messages } = await services.messages.loadPageAfter(contactId, getCursor(finished));
+      const [next] = messages;
+      if (next && canPlayInTurn(next)) await play(next.id);
     }
 
     function runCommand(command: () => Promise<void>): Promise<void> {
@@ -106,16 +135,17 @@ export function createVoicePlayerStore(
       phase: 'idle',
       positionMs: 0,
       rate: 1,
+      pendingSeek: null,
 
       start: () => () => unloadMessage(null),
 
-      play: (messageId, positionMs) =>
+      play: (messageId) => runCommand(() => play(messageId)),
+
+      seek: (messageId, positionMs) =>
         runCommand(async () => {
-          if (get().messageId !== messageId) await load(messageId);
-          else if (get().phase === 'paused') await audioPlayer.resume();
-          await audioPlayer.setRate(get().rate);
-          if (positionMs !== undefined) await audioPlayer.seek(positionMs);
-          set({ phase: 'playing', positionMs: positionMs ?? get().positionMs });
+          if (get().messageId !== messageId) return set({ pendingSeek: { messageId, positionMs } });
+          await audioPlayer.seek(positionMs);
+          set({ positionMs });
         }),
 
       pause: () =>

@@ -67,7 +67,6 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
           <MessageInput ref={inputRef} label="Message" value={draft} onChangeText={setDraft} />
           <TimerButton
             timer={timer}
-            isCompact={hasText}
             disabled={isRecorderOpen}
             onPress={() => openSheet({ type: 'timer' })}
           />

@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: 0,
     // iOS ignores `paddingVertical` on a multiline input.
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,

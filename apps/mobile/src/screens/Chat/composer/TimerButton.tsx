@@ -1,6 +1,6 @@
 import TimerIcon from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 import { TIMER_LABELS } from '../../../components/format';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -12,30 +12,27 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface TimerButtonProps {
   timer: Timer;
-  /** Shows the icon alone, which leaves the width to the text being typed. */
-  isCompact: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function TimerButton({ timer, isCompact, disabled, onPress }: TimerButtonProps): ReactNode {
+export function TimerButton({ timer, disabled, onPress }: TimerButtonProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const hasLabel = !isCompact && fontScale <= MAX_LABEL_FONT_SCALE;
+  const isFixed = timer !== 'afterRead';
+  // Voice control finds a button by its visible text, so the name contains it.
+  const name = isFixed ? `${TIMER_LABELS[timer]} (${timer})` : TIMER_LABELS[timer];
   return (
     <Pressable
       role="button"
-      aria-label={`Disappearing timer: ${TIMER_LABELS[timer]}`}
+      aria-label={`Disappearing timer: ${name}`}
       disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Icon icon={TimerIcon} size={hasLabel ? 16 : 20} color="textAccent" />
-      {hasLabel && (
-        <Text variant="captionMedium" color="textAccent">
-          {TIMER_LABELS[timer]}
-        </Text>
-      )}
+      <Icon icon={TimerIcon} size={16} color="textAccent" />
+      <Text variant="captionMedium" color="textAccent" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        {isFixed ? timer : 'Read'}
+      </Text>
     </Pressable>
   );
 }
@@ -48,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
   pressed: { backgroundColor: colors.surfacePressed },
 }));

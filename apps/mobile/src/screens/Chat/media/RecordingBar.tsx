@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '../../../components/format';
+import { formatDuration, formatMediaDuration } from '../../../components/format';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { InlineMessage } from '../../../components/InlineMessage';
@@ -43,7 +43,7 @@ export function RecordingBar(props: { isHeld: boolean; onDiscard: () => void }):
         variant="mono"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
-        {formatDuration(durationMs)}
+        {isLive ? formatDuration(durationMs) : formatMediaDuration(durationMs)}
       </Text>
       <View style={styles.waveform}>
         <Waveform levels={levels} fit={isLive ? 'latest' : 'all'} color="textAccent" />

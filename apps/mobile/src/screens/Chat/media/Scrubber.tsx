@@ -7,7 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { formatDuration } from '../../../components/format';
+import { formatDuration, formatMediaDuration } from '../../../components/format';
 import { sizes } from '../../../theme';
 
 /** Below the distance that starts swipe to reply, so that scrubbing wins inside a bubble. */
@@ -60,7 +60,7 @@ export function Scrubber({
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}
-        aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
+        aria-valuetext={`${formatDuration(positionMs)} of ${formatMediaDuration(durationMs)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         style={styles.scrubber}

@@ -3,14 +3,14 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { formatDuration } from '../../../components/format';
+import { formatDuration, formatMediaDuration } from '../../../components/format';
 import { Icon } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import type { Media } from '../../../model/media';
 import type { Message } from '../../../model/message';
 import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
-import { getResumePositionMs } from '../../../store/media/voicePlayerStore';
+import { getStartPositionMs } from '../../../store/media/voicePlayerStore';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useReportFailure } from '../useReportFailure';
@@ -21,13 +21,14 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
   const { colors } = useTheme();
   const reportFailure = useReportFailure();
   const { phase, positionMs, rate } = useVoicePlayerStore(
-    useShallow(({ messageId, phase, positionMs, rate }) =>
-      messageId === message.id
-        ? { phase, positionMs, rate }
-        : { phase: 'idle', positionMs: getResumePositionMs(message), rate: 1 },
+    useShallow((state) =>
+      state.messageId === message.id
+        ? { phase: state.phase, positionMs: state.positionMs, rate: state.rate }
+        : { phase: 'idle', positionMs: getStartPositionMs(state, message), rate: 1 },
     ),
   );
   const play = useVoicePlayerStore((state) => state.play);
+  const seek = useVoicePlayerStore((state) => state.seek);
   const pause = useVoicePlayerStore((state) => state.pause);
   const selectNextRate = useVoicePlayerStore((state) => state.selectNextRate);
   const isRecording = useVoiceRecorderStore((state) => state.phase === 'recording');
@@ -37,10 +38,6 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
   const isPlaying = phase === 'playing';
   const isLoaded = isPlaying || phase === 'paused';
 
-  function playFrom(startMs?: number): void {
-    if (!isRecording) play(message.id, startMs).catch(reportFailure);
-  }
-
   return (
     <View style={styles.player}>
       <Pressable
@@ -48,7 +45,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
         aria-label={isPlaying ? 'Pause voice message' : 'Play voice message'}
         disabled={isRecording || phase === 'loading'}
         style={({ pressed }) => [styles.button, (pressed || isRecording) && styles.dimmed]}
-        onPress={() => (isPlaying ? void pause() : playFrom())}
+        onPress={() => void (isPlaying ? pause() : play(message.id)).catch(reportFailure)}
       >
         {phase === 'loading' ? (
           <Spinner color={accent} />
@@ -59,7 +56,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
       <Scrubber
         positionMs={positionMs}
         durationMs={durationMs}
-        onSeek={playFrom}
+        onSeek={(targetMs) => void seek(message.id, targetMs).catch(reportFailure)}
         renderTrack={(fraction) => (
           <Waveform
             levels={media.waveform ?? []}
@@ -75,7 +72,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
         maxFontSizeMultiplier={1.3}
         style={styles.duration}
       >
-        {formatDuration(isLoaded || positionMs > 0 ? positionMs : durationMs)}
+        {isLoaded || positionMs > 0 ? formatDuration(positionMs) : formatMediaDuration(durationMs)}
       </Text>
       {isLoaded && (
         <Pressable

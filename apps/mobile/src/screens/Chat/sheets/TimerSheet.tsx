@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { TIMER_LABELS } from '../../../components/format';
+import { formatNameInSentence, TIMER_LABELS } from '../../../components/format';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useRunAction } from '../../../components/useRunAction';
 import type { Contact } from '../../../model/contact';
-import { TIMERS } from '../../../model/timer';
+import { TIMERS, type Timer } from '../../../model/timer';
 import { useContactsStore } from '../../../store/hooks';
+import { usePeerTimer } from '../../../store/usePeerTimer';
+import { describeDeadline } from '../messageLabels';
 
 const OPTIONS = TIMERS.map((timer) => ({
   value: timer,
@@ -12,14 +14,22 @@ const OPTIONS = TIMERS.map((timer) => ({
   description: timer === 'afterRead' ? '30 seconds after they see it' : undefined,
 }));
 
+function describeScope(contact: Contact, peerTimer: Timer | null): string {
+  const scope = 'Applies to what you send from now on.';
+  if (peerTimer === null || peerTimer === contact.defaultTimer) return scope;
+  const name = formatNameInSentence(contact);
+  return `${scope} The latest message here from ${name} goes ${describeDeadline(peerTimer)}.`;
+}
+
 export function TimerSheet(props: { contact: Contact; onClose: () => void }): ReactNode {
   const { contact, onClose } = props;
   const setTimer = useContactsStore((state) => state.setTimer);
   const runAction = useRunAction();
+  const peerTimer = usePeerTimer(contact);
   return (
     <OptionSheet
       title="Messages disappear"
-      description="Applies to what you send from now on."
+      description={describeScope(contact, peerTimer)}
       footnote="Fixed timers start when you send."
       options={OPTIONS}
       selectedValue={contact.defaultTimer}
