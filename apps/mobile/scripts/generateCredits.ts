@@ -30,7 +30,7 @@ function findPackage(name: string, directory: string): string {
   return findPackage(name, path.dirname(directory));
 }
 
-/** The directories of the app's production dependencies, direct and transitive. */
+/** The directories of the app's production dependencies, the direct ones first. */
 function listPackageDirectories(): string[] {
   const directories = new Set([APP_DIRECTORY]);
   for (const directory of directories) {
@@ -72,7 +72,7 @@ function createCredits() {
       .map(describePackage)
       .map((entry) => [entry.name, entry]),
   );
-  const libraries = [...packages.values()].sort((a, b) => (a.name < b.name ? -1 : 1));
+  const libraries = [...packages.values()];
   const fonts = readdirSync(FONT_LICENSE_DIRECTORY).sort().map(describeFont);
 
   // Most licences share all but their copyright line, so each paragraph is stored once.

@@ -82,6 +82,6 @@ test('About', async ({ createDevice }) => {
   await device.captureScreenshot('about');
   await device.tap('Libraries');
   await device.captureScreenshot('about-libraries');
-  await device.tap('@babel/code-frame');
+  await device.tap('@noble/curves');
   await device.captureScreenshot('about-license');
 });

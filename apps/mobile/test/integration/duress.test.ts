@@ -149,6 +149,23 @@ describe('the duress passcode', () => {
     },
   );
 
+  it.each([...Array(16).keys()])('erases the old identity when write %i fails', async (index) => {
+    const { device, enterDuressPasscode, secrets } = await createCoercedDevice();
+    const { databaseFile, keyStore } = device.platform;
+    const { privateKey } = keyStore;
+    let writeIndex = 0;
+    device.onWrite = () => {
+      if (writeIndex++ === index) throw new Error(`Write failed: index=${index}`);
+    };
+
+    await enterDuressPasscode();
+
+    expect(writeIndex).toBeGreaterThan(index);
+    expect(keyStore.privateKey).not.toEqual(privateKey);
+    expect(secrets.filter((secret) => databaseFile.includes(secret))).toEqual([]);
+    expect(['ready', 'failed']).toContain(device.runtime.getState().phase);
+  });
+
   it('is only a wrong passcode in the settings', async () => {
     const { device } = await createCoercedDevice();
 

@@ -96,6 +96,17 @@ describe('released data, opened offline', () => {
     expect(draft).toEqual({ text: 'draft', replyToId: null });
   });
 
+  it('gives the draft 1 day from the migration', async () => {
+    const environment = await restoreRelay();
+    const owner = await restoreDevice(environment, 'owner', { isOnline: false });
+
+    await environment.advance(DAY_MS);
+
+    expect(
+      await owner.services.contacts.getDraft(await findContactId(owner, 'Peer')),
+    ).toMatchObject({ text: '' });
+  });
+
   it('opens a downloaded file', async () => {
     const owner = await restoreOfflineOwner();
 

@@ -20,7 +20,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
         renderItem={({ item: { name, license } }) => (
           <ListRow
             title={name}
-            value={license}
+            description={license}
             onPress={() => navigation.navigate('License', { name })}
           />
         )}

@@ -18,7 +18,7 @@ export interface PasscodeEntryProps {
   /** Shown while there is no `error`. */
   description?: string;
   error: string | null;
-  /** Shown after `error`, and not announced, because it changes every second. */
+  /** Shown before `error`, and not announced, because it changes every second. */
   countdown?: string;
   disabled?: boolean;
   extraKey?: IconKey;
@@ -90,8 +90,12 @@ export function PasscodeEntry(props: PasscodeEntryProps): ReactNode {
             <View key={index} style={[styles.mark, index < digitCount && styles.filledMark]} />
           ))}
         </View>
-        <Text variant="caption" align="center" color={error ? 'textError' : 'textSecondary'}>
-          {[error ?? description, countdown].filter(Boolean).join(' ')}
+        <Text
+          variant="caption"
+          align="center"
+          color={error || countdown ? 'textError' : 'textSecondary'}
+        >
+          {[countdown, error ?? description].filter(Boolean).join(' ')}
         </Text>
       </ScreenBody>
     </Screen>

@@ -49,14 +49,17 @@ export function PasscodePrompt({ onSubmit, ...entryProps }: PasscodePromptProps)
     return false;
   }
 
-  const isWrong = attempt === 'wrong' || delayMs > 0;
+  const isWrong = attempt === 'wrong' && delayMs === 0;
   const error = [isWrong && 'Wrong passcode.', describeErasure(status)].filter(Boolean).join(' ');
   return (
     <PasscodeEntry
       {...entryProps}
+      description={delayMs > 0 ? undefined : entryProps.description}
       title="Enter your passcode"
       error={error || null}
-      countdown={delayMs > 0 ? `Try again in ${formatCountdown(delayMs)}.` : undefined}
+      countdown={
+        delayMs > 0 ? `Too many tries. Try again in ${formatCountdown(delayMs)}.` : undefined
+      }
       disabled={delayMs > 0}
       onSubmit={submitPasscode}
     />

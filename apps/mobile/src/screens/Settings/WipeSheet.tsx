@@ -10,8 +10,8 @@ function describeDeletionRequests({ keptCount, lostCount }: DeletionRequestCount
   const bullets: Bullet[] = [];
   if (keptCount > 0) {
     bullets.push({
-      title: `${formatCount(keptCount, 'deletion request')} will still be delivered`,
-      description: 'Until then, the relay keeps your old ID, for up to 7 days.',
+      title: `The relay keeps ${formatCount(keptCount, 'deletion request')}`,
+      description: 'With your old ID, until their phone connects, for up to 7 days.',
     });
   }
   if (lostCount > 0) {
