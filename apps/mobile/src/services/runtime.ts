@@ -164,17 +164,23 @@ export class Runtime {
     await this.stopServices().catch(scope.reportError);
 
     const remnants = await eraseIdentity(this.wipeContext, wipe, identity);
-    // A duress wipe never shows what remains: its successor replaces the key and the database.
-    const successor =
-      wipe.successorSettings && (await storeNewIdentity(platform, wipe.successorSettings));
-    if (!successor && remnants.length > 0)
-      return this.setState({ phase: 'wipeIncomplete', remnants });
+    if (wipe.successorSettings) {
+      // A duress wipe never shows what remains: its successor replaces the key and the database.
+      const successor = await storeNewIdentity(platform, wipe.successorSettings);
+      await this.clearPendingWipe();
+      return this.startIdentity(successor, duressPasscode);
+    }
+    if (remnants.length === 0)
+      await this.clearPendingWipe().catch(() => remnants.push('preferences'));
+    this.setState(
+      remnants.length > 0 ? { phase: 'wipeIncomplete', remnants } : { phase: 'firstLaunch' },
+    );
+  }
 
-    await this.loadAppearance();
-    await finishWipe(platform);
+  private async clearPendingWipe(): Promise<void> {
+    await finishWipe(this.platform);
     this.pendingWipe = null;
-    if (successor) await this.startIdentity(successor, duressPasscode);
-    else this.setState({ phase: 'firstLaunch' });
+    await this.loadAppearance();
   }
 
   private fail(error: unknown): void {

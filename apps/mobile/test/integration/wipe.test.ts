@@ -231,6 +231,7 @@ describe('a failing wipe', () => {
 
     expect(describeStorage(sender)).toMatchObject({ privateKey: null, database: null, files: [] });
     expect(environment.relay.state.pairings).toEqual([]);
+    expect(['firstLaunch', 'wipeIncomplete']).toContain(sender.runtime.getState().phase);
   });
 
   it.each(WRITE_INDEXES.slice(1))(

@@ -1,30 +1,13 @@
-import {
-  createIdentity,
-  deriveDatabaseKey,
-  generatePrivateKey,
-  type Identity,
-} from '../../crypto/keys';
-import { Database } from '../../db/database';
+import { createIdentity, generatePrivateKey, type Identity } from '../../crypto/keys';
 import { writeSettings, type Settings } from '../../db/settingsRepository';
 import type { Platform } from '../../platform';
-import { CorrectedClock } from '../time/correctedClock';
+import { withDatabase } from '../withDatabase';
 import { callKeyStore } from './keyStoreAccess';
 
 /** Resolves to null only if the keystore has no key. */
 export async function readIdentity(platform: Platform): Promise<Identity | null> {
   const privateKey = await callKeyStore(platform, (keyStore) => keyStore.readPrivateKey());
   return privateKey && createIdentity(privateKey);
-}
-
-/** Opens the identity's database for `work`. No service may be running. */
-export async function withDatabase<Result>(
-  platform: Platform,
-  { privateKey }: Identity,
-  work: (database: Database) => Promise<Result>,
-): Promise<Result> {
-  const clock = new CorrectedClock(platform.clock);
-  const database = await Database.open(platform.database, deriveDatabaseKey(privateKey), clock);
-  return work(database).finally(() => database.close());
 }
 
 export async function storeNewIdentity(

@@ -11,8 +11,8 @@ import {
   type Preference,
   type PreferenceKey,
 } from '../preferences';
+import { withDatabase } from '../withDatabase';
 import { KEPT_BY_DURESS_WIPE } from './duress';
-import { withDatabase } from './identityStorage';
 import { callKeyStore } from './keyStoreAccess';
 import type { PurgeQueue } from './purgeQueue';
 
