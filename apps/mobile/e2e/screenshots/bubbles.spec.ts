@@ -20,6 +20,7 @@ test('runs, emoji and time labels', async ({ pair: { initiator, joiner }, advanc
   await initiator.tap('Back');
   await joiner.longPress('The trains');
   await joiner.tap('Reply');
+  await expect(joiner.getControl('Cancel reply')).toBeVisible();
   await joiner.send('I’ll find us a table.');
   await captureVariants(joiner, 'chat-runs');
 

@@ -118,6 +118,7 @@ test('long, right-to-left and emoji text', async ({ createDevice }) => {
   await joiner.send('سأصل إلى المحطة بعد عشر دقائق، هل ما زلت هناك؟');
   await initiator.longPress('سأصل');
   await initiator.tap('Reply');
+  await expect(initiator.getControl('Cancel reply')).toBeVisible();
   await initiator.send('👍🏽 👨‍👩‍👧‍👦 ⚓ 我在桥边等你');
   await captureVariants(initiator, 'chat-right-to-left');
 

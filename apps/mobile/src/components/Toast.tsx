@@ -75,11 +75,9 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     backgroundColor: colors.textPrimary,
