@@ -213,7 +213,7 @@ test.describe('a 700-word message', () => {
     await advanceClock(MINUTE_MS);
 
     await joiner.tap('Close');
-    await expect(getCountdowns(joiner)).toHaveText(/0:[1-3]\d/);
+    await expect(getCountdowns(joiner)).toHaveText(/^[1-3]\ds$/);
     await expect(getCountdowns(initiator)).toBeAttached();
     await advanceClock(COUNTDOWN_MS);
 
