@@ -46,5 +46,5 @@ test('the chat, its sheets and Settings have no serious accessibility violation'
   await joiner.tap('Settings');
   await checkScreen(joiner, 'Wipe identity');
   await joiner.tap('What the relay holds');
-  await checkScreen(joiner, 'Push token');
+  await checkScreen(joiner, 'Push tokens');
 });

@@ -12,7 +12,7 @@ test('the relay report lists the pairing, a waiting message and the push token',
 
   await expect(initiator.getRow('Connections')).toContainText('1');
   await expect(initiator.getRow('Messages waiting for others')).toContainText('Gone in 7 days');
-  await expect(initiator.getRow('Push token')).toContainText('Kept until you wipe your identity');
+  await expect(initiator.getRow('Push tokens')).toContainText('Kept until a wipe');
 });
 
 test('the relay report loads when an offline phone reconnects', async ({ createDevice }) => {

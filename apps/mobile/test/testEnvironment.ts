@@ -42,16 +42,41 @@ export class TestEnvironment {
     return { sender, recipient, senderId, recipientId };
   }
 
-  /** Each device shares its nickname, if it has one. */
+  /** Pairs the two device keys. Each device shares its nickname, or a default one. */
   async pairDevices(initiator: TestDevice, joiner: TestDevice): Promise<void> {
     const { code } = await initiator.services.pairing.createCode(
-      initiator.services.profile.getNickname(),
+      initiator.services.profile.getNickname() ?? 'Initiator',
     );
     await joiner.services.pairing.claimCode(
       { code, initiatorId: null },
-      joiner.services.profile.getNickname(),
+      joiner.services.profile.getNickname() ?? 'Joiner',
     );
     await this.settle();
+  }
+
+  /**
+   * `owner` pairs without a name, as the joiner unless `role` says otherwise. `contactId` is the
+   * owner's contact ID for `peer`, and `ownerId` the reverse.
+   */
+  async pairWithAlias(
+    owner: TestDevice,
+    peer: TestDevice,
+    role: 'initiator' | 'joiner' = 'joiner',
+  ) {
+    const [initiator, joiner] = role === 'joiner' ? [peer, owner] : [owner, peer];
+    const getNickname = (device: TestDevice) => (device === owner ? null : 'Peer');
+    const { code } = await initiator.services.pairing.createCode(getNickname(initiator));
+    const invitation = { code, initiatorId: null };
+    const claim = await joiner.services.pairing.claimCode(invitation, getNickname(joiner));
+    await this.settle();
+
+    const joinerContact = (await joiner.getContact(claim.contactId))!;
+    const initiatorContact = (await initiator.services.contacts.listContacts()).find(
+      ({ fingerprint }) => fingerprint === joinerContact.fingerprint,
+    )!;
+    const [contact, peerContact] =
+      role === 'joiner' ? [joinerContact, initiatorContact] : [initiatorContact, joinerContact];
+    return { peer, aliasId: contact.identityId, contactId: contact.id, ownerId: peerContact.id };
   }
 
   /** Sends, lets the devices settle, and returns the message as it was when it was queued. */

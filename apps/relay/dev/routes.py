@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import Counter
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import APIRouter, Path, Query
 from pydantic import Field
@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 
 from dev.clock import AdjustableClock
 from mayfly_relay.clock import DAY_MS
+from mayfly_relay.database import Base
 from mayfly_relay.envelopes.models import EnvelopeRow
 from mayfly_relay.envelopes.repository import build_envelope
 from mayfly_relay.envelopes.schemas import Envelope
@@ -69,6 +70,15 @@ def create_dev_router(relay: Relay, clock: AdjustableClock) -> APIRouter:
         )
         async with relay.database.begin() as session:
             return [build_envelope(row) for row in await session.scalars(statement)]
+
+    @router.get("/rows")
+    async def list_rows() -> dict[str, list[dict[str, Any]]]:
+        """Every row of every table, as a copy of the database would hold it."""
+        async with relay.database.begin() as session:
+            return {
+                name: [dict(row) for row in (await session.execute(select(table))).mappings()]
+                for name, table in Base.metadata.tables.items()
+            }
 
     @router.get("/media/{id}")
     async def count_fragments(media_id: Annotated[LowercaseUuid, Path(alias="id")]) -> MediaStatus:

@@ -4,11 +4,10 @@ import type { DeviceStore } from '../deviceState';
 
 const POLL_INTERVAL_MS = 1000;
 
-/** Delivers the wakes that the development relay has recorded for this phone's token. */
+/** Delivers the wakes that the development relay has recorded for this phone's tokens. */
 export class PollingPushGateway implements PushGateway {
   private readonly handlers = new Set<() => Promise<void>>();
-  private token: string | null = null;
-  private deliveredWakeCount = 0;
+  private readonly deliveredCountsByToken = new Map<string, number>();
 
   constructor(
     private readonly relay: DevelopmentRelayClient,
@@ -21,10 +20,9 @@ export class PollingPushGateway implements PushGateway {
     if (!this.store.getState().hasPushService) {
       return 'unavailable';
     }
-    if (token !== this.token) {
+    if (!this.deliveredCountsByToken.has(token)) {
       // Wakes from before this start are already stale.
-      this.deliveredWakeCount = await this.relay.fetchWakeCount(token).catch(() => 0);
-      this.token = token;
+      this.deliveredCountsByToken.set(token, await this.relay.fetchWakeCount(token).catch(() => 0));
     }
     return 'registered';
   }
@@ -43,13 +41,15 @@ export class PollingPushGateway implements PushGateway {
   }
 
   private async poll(): Promise<void> {
-    if (this.token === null || !this.store.getState().isOnline) {
+    if (!this.store.getState().isOnline) {
       return;
     }
-    const wakeCount = await this.relay.fetchWakeCount(this.token).catch(() => 0);
-    if (wakeCount > 0 && wakeCount !== this.deliveredWakeCount) {
-      this.deliveredWakeCount = wakeCount;
-      await this.fireWake();
+    for (const [token, deliveredCount] of this.deliveredCountsByToken) {
+      const wakeCount = await this.relay.fetchWakeCount(token).catch(() => 0);
+      if (wakeCount > 0 && wakeCount !== deliveredCount) {
+        this.deliveredCountsByToken.set(token, wakeCount);
+        await this.fireWake();
+      }
     }
   }
 }

@@ -9,7 +9,7 @@ const EXPIRY_MARGIN_MS = 30 * SECOND_MS;
 
 export interface NonceSigner {
   deviceId: string;
-  signNonce(nonce: string): DeviceSignature;
+  signNonce(nonce: string): DeviceSignature | Promise<DeviceSignature>;
 }
 
 /** Signs one nonce from the relay and reuses the result until the nonce expires. */
@@ -47,7 +47,7 @@ export class Authenticator {
     const { nonce, expiresAt, serverTime } = parseResponse(nonceResponse, body);
     await this.onServerTime(serverTime);
 
-    const credentials = { ...this.signer.signNonce(nonce), nonce };
+    const credentials = { ...(await this.signer.signNonce(nonce)), nonce };
     const lifetimeMs = expiresAt - serverTime - EXPIRY_MARGIN_MS;
     this.cache = { credentials, validUntil: this.clock.getMonotonicTime() + lifetimeMs };
     return credentials;

@@ -1,21 +1,21 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { io } from 'socket.io-client';
 
-import type {
-  HttpRequest,
-  HttpResponse,
-  RelayTransport,
-  SocketConnection,
-  SocketListener,
-} from './transport';
-import type { SocketAuth } from './types';
+import { SharedWebSocket } from './sharedWebSocket';
+import type { HttpRequest, HttpResponse, RelayTransport } from './transport';
 
 /** HTTP through axios, and events through Socket.IO over a WebSocket. */
 export function createNetworkTransport(relayUrl: string): RelayTransport {
   const client = axios.create({ baseURL: relayUrl, validateStatus: null, withCredentials: false });
+  let webSocket: SharedWebSocket | undefined;
   return {
     sendRequest: (request) => sendRequest(client, request),
-    openSocket: (auth, listener) => openSocket(relayUrl, auth, listener),
+    openSocket(auth, listener) {
+      if (!webSocket?.canOpenNamespace()) {
+        webSocket?.close();
+        webSocket = new SharedWebSocket(relayUrl);
+      }
+      return webSocket.openNamespace(auth, listener);
+    },
   };
 }
 
@@ -44,17 +44,5 @@ function createBodyConfig({ headers, json, fragmentBody }: HttpRequest): AxiosRe
     data: fragmentBody,
     // The default transform would serialize React Native's `{uri}` body as JSON.
     transformRequest: (data) => data,
-  };
-}
-
-function openSocket(url: string, auth: SocketAuth, listener: SocketListener): SocketConnection {
-  const socket = io(url, { auth, transports: ['websocket'], reconnection: false, forceNew: true });
-  socket.on('connect', () => listener.onConnect());
-  socket.on('connect_error', () => listener.onClose());
-  socket.on('disconnect', () => listener.onClose());
-  socket.onAny((name, payload, sendAck) => listener.onEvent(name, payload, sendAck));
-  return {
-    emit: (name, payload, onAck) => socket.emit(name, payload, onAck),
-    close: () => socket.off().offAny().disconnect(),
   };
 }

@@ -3,6 +3,7 @@ import { HttpRequester, type RelayPlatform } from './httpRequester';
 import { createNetworkTransport } from './networkTransport';
 import { RelayHttpClient } from './relayHttpClient';
 import { RelaySocket } from './relaySocket';
+import { SocketGroup } from './socketGroup';
 import type { RelayTransport } from './transport';
 import type { DeviceSignature, WipeRequest } from './types';
 
@@ -13,6 +14,8 @@ export interface RelayClientOptions {
   onServerTime: (serverTime: number) => void | Promise<void>;
   /** Defaults to the network, at `platform.relayUrl`. */
   transport?: RelayTransport;
+  /** Clients that share a transport share its group too. */
+  group?: SocketGroup;
 }
 
 export interface RelayClient {
@@ -25,12 +28,13 @@ export function createRelayClient({
   signer,
   onServerTime,
   transport = createNetworkTransport(platform.relayUrl),
+  group = new SocketGroup(platform.clock),
 }: RelayClientOptions): RelayClient {
   const requester = new HttpRequester(platform, transport);
   const authenticator = new Authenticator(requester, platform.clock, signer, onServerTime);
   return {
     http: new RelayHttpClient(requester, authenticator, platform.fragmentBodyCodec),
-    socket: new RelaySocket(platform, transport, authenticator),
+    socket: new RelaySocket(platform, transport, authenticator, group),
   };
 }
 

@@ -103,6 +103,10 @@ export class RelayHttpClient {
     return parseResponse(schemas.deviceReport, body);
   }
 
+  async deleteDevice(json: api.WipeRequest): Promise<void> {
+    await this.send({ method: 'DELETE', path: '/device', json });
+  }
+
   /** Retries once with a new nonce after a 401. */
   private async send(request: TimedRequest): Promise<unknown> {
     try {

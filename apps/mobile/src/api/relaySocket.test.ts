@@ -3,12 +3,8 @@ import { InMemoryRelay } from '../../test/relay/inMemoryRelay';
 import { NO_LATENCY } from '../../test/relay/latency';
 import { HOUR_MS } from '../model/timer';
 import { timeoutClock } from '../native/timeoutClock';
-import {
-  ACK_TIMEOUT_MS,
-  CONNECT_TIMEOUT_MS,
-  MIN_RECONNECT_DELAY_MS,
-  PULL_TIMEOUT_MS,
-} from './relaySocket';
+import { ACK_TIMEOUT_MS, CONNECT_TIMEOUT_MS, PULL_TIMEOUT_MS } from './relaySocket';
+import { MIN_RECONNECT_DELAY_MS } from './socketGroup';
 
 let relay;
 let client;
@@ -78,7 +74,8 @@ describe('reconnection', () => {
 
   it('gives up on a handshake that is never answered', async () => {
     const close = jest.fn();
-    const transport = { ...relay.createTransport(NO_LATENCY), openSocket: () => ({ close }) };
+    const openSocket = () => ({ close, closeWebSocket: jest.fn() });
+    const transport = { ...relay.createTransport(NO_LATENCY), openSocket };
     createTestClient({ transport }).socket.connect();
 
     await jest.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS);

@@ -6,6 +6,7 @@ import type { Platform, Unsubscribe } from '../platform';
 import type { Authenticator } from './authenticator';
 import { RelayError } from './relayError';
 import * as schemas from './responseSchemas';
+import type { SocketGroup } from './socketGroup';
 import type { RelayTransport, SocketConnection } from './transport';
 import type { DeleteRequest, Envelope, PullAck, PullRequest, SocketAuth } from './types';
 
@@ -13,8 +14,6 @@ export const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 export const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 /** A page holds up to 1 MiB, which takes longer on a slow link. */
 export const PULL_TIMEOUT_MS = 60 * SECOND_MS;
-export const MIN_RECONNECT_DELAY_MS = SECOND_MS;
-const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 
 export type RelaySocketEvents = {
   /** Envelopes and claims may have been missed while the socket was down. */
@@ -32,7 +31,7 @@ export type RelaySocketEvents = {
 export type OfferHandler = (envelope: Envelope) => Promise<boolean>;
 
 /**
- * Between `connect` and `disconnect`, keeps one authenticated socket open: it reconnects with
+ * Between `connect` and `disconnect`, keeps one identity's socket open: it reconnects with
  * backoff, and at once when the network changes. A failed request rejects with RelayError.
  */
 export class RelaySocket {
@@ -43,8 +42,6 @@ export class RelaySocket {
   /** Aborted when the current attempt, or the connection that it opened, ends. */
   private lifetime = new AbortController();
   private offerHandler: OfferHandler | null = null;
-  private failureCount = 0;
-  private pullCount = 0;
   /** Cancels the connection timeout or the reconnection delay. */
   private cancelTimer: (() => void) | null = null;
   private unsubscribeFromNetwork: Unsubscribe | null = null;
@@ -53,6 +50,7 @@ export class RelaySocket {
     private readonly platform: Pick<Platform, 'clock' | 'network'>,
     private readonly transport: RelayTransport,
     private readonly authenticator: Authenticator,
+    private readonly group: SocketGroup,
   ) {}
 
   isConnected(): boolean {
@@ -75,7 +73,7 @@ export class RelaySocket {
   disconnect(): void {
     this.unsubscribeFromNetwork?.();
     this.unsubscribeFromNetwork = null;
-    this.failureCount = 0;
+    this.group.resetBackoff();
     this.closeConnection('stopped');
   }
 
@@ -86,11 +84,11 @@ export class RelaySocket {
 
   async pullEnvelopes(limit: number): Promise<PullAck> {
     const payload: PullRequest = { limit };
-    this.pullCount += 1;
+    this.group.pullCount += 1;
     try {
       return await this.request('envelope:pull', payload, schemas.pullAck);
     } finally {
-      this.pullCount -= 1;
+      this.group.pullCount -= 1;
     }
   }
 
@@ -114,11 +112,8 @@ export class RelaySocket {
     if (!connection || !this.isConnected()) {
       return Promise.reject(new RelayError('network'));
     }
-    // An acknowledgment waits behind the page of any pull that was requested before it.
-    const timeoutMs = this.pullCount > 0 ? PULL_TIMEOUT_MS : ACK_TIMEOUT_MS;
     return new Promise((resolve, reject) => {
-      // A socket can stop responding without closing, so a missing acknowledgment ends it.
-      const cancelTimeout = this.platform.clock.schedule(timeoutMs, () => this.handleFailure());
+      const cancelTimeout = this.scheduleTimeout(ACK_TIMEOUT_MS);
       const rejectRequest = () => {
         cancelTimeout();
         reject(new RelayError('network'));
@@ -132,14 +127,24 @@ export class RelaySocket {
     });
   }
 
+  /** A WebSocket can stop responding without closing, so a missing answer ends it. */
+  private scheduleTimeout(timeoutMs: number): () => void {
+    const delayMs = this.group.pullCount > 0 ? PULL_TIMEOUT_MS : timeoutMs;
+    return this.platform.clock.schedule(delayMs, () => {
+      const { connection } = this;
+      this.handleFailure();
+      connection?.closeWebSocket();
+    });
+  }
+
   private startAttempt(): void {
     this.setTimer(null);
     this.state = 'connecting';
     this.lifetime = new AbortController();
     const { signal } = this.lifetime;
     // Each attempt takes a new nonce, so the clock is corrected before any envelope is processed.
-    this.authenticator
-      .fetchCredentials(signal)
+    this.group
+      .runNonceRequest(() => this.authenticator.fetchCredentials(signal))
       .then((auth) => {
         if (!signal.aborted) {
           this.openConnection({ ...auth, acknowledgesEnvelopes: this.offerHandler !== null });
@@ -153,7 +158,7 @@ export class RelaySocket {
   }
 
   private openConnection(auth: SocketAuth): void {
-    this.setTimer(this.platform.clock.schedule(CONNECT_TIMEOUT_MS, () => this.handleFailure()));
+    this.setTimer(this.scheduleTimeout(CONNECT_TIMEOUT_MS));
     this.connection = this.transport.openSocket(auth, {
       onConnect: () => this.handleConnect(),
       onClose: () => this.handleFailure(),
@@ -163,7 +168,7 @@ export class RelaySocket {
 
   private handleConnect(): void {
     this.setTimer(null);
-    this.failureCount = 0;
+    this.group.resetBackoff();
     this.state = 'connected';
     this.events.emit('connected');
   }
@@ -192,15 +197,13 @@ export class RelaySocket {
     }
     // A listener may have called connect or disconnect. Without a network, its return reconnects.
     if (this.state === 'waiting' && this.platform.network.isConnected()) {
-      const delayMs = computeReconnectDelay(this.failureCount);
-      this.failureCount += 1;
-      this.setTimer(this.platform.clock.schedule(delayMs, () => this.connect()));
+      this.setTimer(this.group.scheduleReconnection(() => this.connect()));
     }
   }
 
   /** A socket that was opened on the previous network interface is dead but does not close. */
   private reconnect(): void {
-    this.failureCount = 0;
+    this.group.resetBackoff();
     this.closeConnection('waiting');
     if (this.state === 'waiting') {
       this.startAttempt();
@@ -223,10 +226,4 @@ export class RelaySocket {
     this.cancelTimer?.();
     this.cancelTimer = cancelTimer;
   }
-}
-
-/** Exponential, with jitter so that clients do not all return together after a relay restart. */
-function computeReconnectDelay(failureCount: number): number {
-  const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  return Math.round(delayMs * (0.5 + Math.random() / 2));
 }

@@ -29,15 +29,19 @@ export interface SocketListener {
   onEvent(name: string, payload: unknown, sendAck?: (ack: object) => void): void;
 }
 
-/** One connection, which never reconnects or buffers. */
+/** One identity's connection, which never reconnects or buffers. */
 export interface SocketConnection {
   emit(name: string, payload: object, onAck: (ack: unknown) => void): void;
+  /** The last connection to close also closes the WebSocket. */
   close(): void;
+  /** Closes the WebSocket, which has stopped responding. Its other connections get `onClose`. */
+  closeWebSocket(): void;
 }
 
 /** Moves requests and events. Authentication, timeouts and validation are the callers' job. */
 export interface RelayTransport {
   /** Resolves for every status. Rejects if no response arrives or `request.signal` fires. */
   sendRequest(request: HttpRequest): Promise<HttpResponse>;
+  /** The open connections of a transport share one WebSocket. */
   openSocket(auth: SocketAuth, listener: SocketListener): SocketConnection;
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getDeviceFingerprint, type Contact } from '../model/contact';
-import { useProfileStore } from '../store/hooks';
 import { createThemedStyles, sizes, spacing } from '../theme';
 import { formatFingerprint } from './format';
 import { Text, type TextProps } from './Text';
@@ -11,7 +10,6 @@ const MIN_WIDTH_FOR_LARGE_TEXT = 372;
 
 export function FingerprintCard({ contact }: { contact: Contact }): ReactNode {
   const styles = useStyles();
-  const deviceId = useProfileStore((state) => state.deviceId);
   const { width } = useWindowDimensions();
   return (
     <View style={styles.card}>
@@ -26,8 +24,8 @@ export function FingerprintCard({ contact }: { contact: Contact }): ReactNode {
       </View>
       <View style={styles.section}>
         <Fingerprint
-          label="Your device"
-          value={getDeviceFingerprint(deviceId)}
+          label={contact.isAlias ? 'Your alias in this chat' : 'Your device'}
+          value={getDeviceFingerprint(contact.identityId)}
           testID="own-device-fingerprint"
         />
         <Fingerprint

@@ -3,14 +3,20 @@ export type ChangeKind =
   | 'contactSaved'
   | 'contactDeleted'
   | 'pairingEnded'
-  /** An initiator's session has decrypted its first frame, and can now encrypt. */
-  | 'sessionActivated'
   /** Inserted or updated, its quote and its media included. */
   | 'messageSaved'
   | 'messageDeleted'
   /** A media row was inserted, or its state or transfer error was set. */
   | 'mediaStateChanged'
   | 'mediaDeletionQueued'
+  /** A row that kept an identity in use was deleted. */
+  | 'identityReleased'
+  | SendableChangeKind;
+
+/** The changes after which an identity can have something new to send. */
+export type SendableChangeKind =
+  /** An initiator's session has decrypted its first frame, and can now encrypt. */
+  | 'sessionActivated'
   /** Any entry except a `delivered` receipt. */
   | 'outboxEntryQueued'
   | 'deliveredReceiptQueued'
@@ -24,6 +30,8 @@ export class ChangeSet {
   /** The contacts whose own row changed. */
   readonly contactIds = new Set<string>();
   readonly messageIdsByContact = new Map<string, Set<string>>();
+  /** The identities that can have something new to send. */
+  readonly senderIds = new Set<string>();
   private readonly kinds = new Set<ChangeKind>();
 
   record(kind: ChangeKind): void {
@@ -33,6 +41,11 @@ export class ChangeSet {
   recordContact(kind: 'contactSaved' | 'contactDeleted', contactId: string): void {
     this.record(kind);
     this.contactIds.add(contactId);
+  }
+
+  recordSenders(kind: SendableChangeKind, identityIds: readonly string[]): void {
+    this.record(kind);
+    identityIds.forEach((identityId) => this.senderIds.add(identityId));
   }
 
   recordMessages(

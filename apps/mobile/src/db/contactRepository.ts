@@ -1,9 +1,15 @@
-import { DRAFT_LIFETIME_MS, EMPTY_DRAFT, type Contact, type Draft } from '../model/contact';
+import {
+  DRAFT_LIFETIME_MS,
+  EMPTY_DRAFT,
+  type Contact,
+  type Draft,
+  type PairingParties,
+} from '../model/contact';
 import { CODE_LIFETIME_MS } from '../model/pairingCode';
 import { inList, type SqlParameters } from './namedParameters';
 import type { Reader, Transaction } from './transaction';
 
-type BooleanField = 'isVerified' | 'hasEnded' | 'hasDraft';
+type BooleanField = 'isAlias' | 'isVerified' | 'hasEnded' | 'hasDraft';
 type ContactRow = Omit<Contact, BooleanField> & Record<BooleanField, number>;
 
 export type ContactSettings = Pick<
@@ -19,6 +25,8 @@ const EDITABLE_COLUMNS = {
 
 export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_at > :now)';
 
+export const HAS_PARTIES = 'identity_id = :identityId AND device_id = :deviceId';
+
 const countMessages = (index: string, condition: string): string =>
   `(SELECT COUNT(*) FROM messages INDEXED BY ${index}
     WHERE contact_id = contacts.id AND ${condition} AND expires_at > :now)`;
@@ -30,7 +38,9 @@ const LATEST_MESSAGES = `
   ORDER BY sent_at DESC, sender_seq DESC, id DESC LIMIT 50`;
 
 const SELECT_CONTACTS = `
-  SELECT id, device_id AS deviceId, nickname, local_name AS localName, fingerprint,
+  SELECT id, device_id AS deviceId, identity_id AS identityId,
+    (SELECT is_alias FROM identities WHERE identities.id = identity_id) AS isAlias,
+    nickname, local_name AS localName, fingerprint,
     is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
     last_activity_at AS lastActivityAt, pairing_expires_at AS pairingExpiresAt,
     has_ended AS hasEnded, draft != '' AND draft_expires_at > :now AS hasDraft,
@@ -49,6 +59,7 @@ async function selectContacts(
   const rows = await reader.selectRows<ContactRow>(`${SELECT_CONTACTS} ${clauses}`, parameters);
   return rows.map((row) => ({
     ...row,
+    isAlias: row.isAlias === 1,
     isVerified: row.isVerified === 1,
     hasEnded: row.hasEnded === 1,
     hasDraft: row.hasDraft === 1,
@@ -66,14 +77,14 @@ export function findContacts(reader: Reader, ids: readonly string[]): Promise<Co
 
 async function selectContactSettings(
   reader: Reader,
-  column: 'id' | 'device_id',
-  value: string,
+  condition: string,
+  parameters: SqlParameters,
 ): Promise<ContactSettings | null> {
   const row = await reader.selectRow<Pick<ContactRow, keyof ContactSettings>>(
     `SELECT id, default_timer AS defaultTimer, pairing_expires_at AS pairingExpiresAt,
        has_ended AS hasEnded
-     FROM contacts WHERE ${column} = :value AND ${IS_PAIRING_LIVE}`,
-    { value },
+     FROM contacts WHERE ${condition} AND ${IS_PAIRING_LIVE}`,
+    parameters,
   );
   return row && { ...row, hasEnded: row.hasEnded === 1 };
 }
@@ -83,24 +94,30 @@ export function findContactSettings(
   reader: Reader,
   contactId: string,
 ): Promise<ContactSettings | null> {
-  return selectContactSettings(reader, 'id', contactId);
+  return selectContactSettings(reader, 'id = :contactId', { contactId });
 }
 
 export function findSettingsByDevice(
   reader: Reader,
-  deviceId: string,
+  parties: PairingParties,
 ): Promise<ContactSettings | null> {
-  return selectContactSettings(reader, 'device_id', deviceId);
+  return selectContactSettings(reader, HAS_PARTIES, parties);
 }
 
 /** Also finds a contact whose pairing has expired. */
-export function findContactIdByDevice(reader: Reader, deviceId: string): Promise<string | null> {
-  return reader.selectValue('SELECT id FROM contacts WHERE device_id = :deviceId', { deviceId });
+export function findContactIdByDevice(
+  reader: Reader,
+  parties: PairingParties,
+): Promise<string | null> {
+  return reader.selectValue(`SELECT id FROM contacts WHERE ${HAS_PARTIES}`, parties);
 }
 
 /** Also finds a contact whose pairing has expired. */
-export function findPeerDeviceId(reader: Reader, contactId: string): Promise<string | null> {
-  return reader.selectValue('SELECT device_id FROM contacts WHERE id = :contactId', { contactId });
+export function findParties(reader: Reader, contactId: string): Promise<PairingParties | null> {
+  return reader.selectRow(
+    'SELECT identity_id AS identityId, device_id AS deviceId FROM contacts WHERE id = :contactId',
+    { contactId },
+  );
 }
 
 export async function readDraft(reader: Reader, contactId: string): Promise<Draft> {
@@ -130,15 +147,17 @@ export function listExpiredDraftIds(reader: Reader): Promise<string[]> {
   return reader.selectValues('SELECT id FROM contacts WHERE draft_expires_at <= :now');
 }
 
-/** Pairing again keeps the conversation, the local name and any pairing deadline. */
+/** Pairing again keeps the conversation and the local name, but not the pairing's deadline. */
 export async function upsertContact(
   transaction: Transaction,
-  contact: Pick<Contact, 'id' | 'deviceId' | 'nickname' | 'fingerprint' | 'pairedAt'>,
+  contact: PairingParties & Pick<Contact, 'id' | 'nickname' | 'fingerprint' | 'pairedAt'>,
 ): Promise<void> {
   await transaction.execute(
-    `INSERT INTO contacts (id, device_id, nickname, fingerprint, paired_at, last_activity_at)
-     VALUES (:id, :deviceId, :nickname, :fingerprint, :pairedAt, :pairedAt)
+    `INSERT INTO contacts
+       (id, identity_id, device_id, nickname, fingerprint, paired_at, last_activity_at)
+     VALUES (:id, :identityId, :deviceId, :nickname, :fingerprint, :pairedAt, :pairedAt)
      ON CONFLICT (id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0,
+       pairing_expires_at = NULL, pairing_expiry_set_at = NULL,
        paired_at = :pairedAt, last_activity_at = MAX(last_activity_at, :pairedAt)`,
     contact,
   );

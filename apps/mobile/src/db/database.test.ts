@@ -20,7 +20,7 @@ import { listSendableEntries } from './outboxRepository';
 import { readSetting, writeSetting } from './settingsRepository';
 import { Transaction } from './transaction';
 
-const KEY = new Uint8Array(32);
+const KEY = { deviceId: 'deviceId', encryptionKey: new Uint8Array(32) };
 const CLOCK = {
   getTime: () => 0,
   getState: () => ({ time: 0, offsetMs: 0 }),
@@ -33,7 +33,7 @@ async function openDatabase() {
 }
 
 async function writeAndFail(transaction) {
-  await writeSetting(transaction, 'pushToken', 'uncommitted');
+  await writeSetting(transaction, 'deliveryMode', 'instant');
   await waitForNextTask();
   throw new Error('Failure');
 }
@@ -45,7 +45,7 @@ describe('Database', () => {
     const write = database.write(writeAndFail).catch(() => undefined);
     await waitForNextTask();
 
-    expect(await database.read((reader) => readSetting(reader, 'pushToken'))).toBeNull();
+    expect(await database.read((reader) => readSetting(reader, 'deliveryMode'))).toBeNull();
     await write;
   });
 
@@ -74,7 +74,7 @@ describe('query plans', () => {
 
   /** Returns the steps of the plans of the statements that `runQuery` executes. */
   async function explainQuery(runQuery): Promise<string> {
-    const handle = await (await openDatabase()).driver.open(KEY);
+    const handle = await (await openDatabase()).driver.open(KEY.encryptionKey);
     const steps = [];
     const execute = async (sql, parameters) => {
       steps.push(...(await handle.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters)));

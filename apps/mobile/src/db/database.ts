@@ -47,13 +47,13 @@ export class Database {
 
   static async open(
     driver: DatabaseDriver,
-    encryptionKey: Uint8Array,
+    { deviceId, encryptionKey }: { deviceId: string; encryptionKey: Uint8Array },
     clock: PersistentClock,
   ): Promise<Database> {
     const handle = await driver.open(encryptionKey);
     try {
       for (const pragma of PRAGMAS) await handle.execute(pragma);
-      await migrateDatabase(handle, clock.getTime());
+      await migrateDatabase(handle, deviceId, clock.getTime());
       const clockState = await readSetting(new Reader(handle, clock.getTime()), 'clock');
       if (clockState) clock.restoreState(clockState);
       return new Database(driver, handle, clock);

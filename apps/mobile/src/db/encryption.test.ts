@@ -5,7 +5,7 @@ import { deriveDatabaseKey, generatePrivateKey } from '../crypto/keys';
 import { Database } from './database';
 
 const MARKER = 'marker-5d1c';
-const KEY = deriveDatabaseKey(generatePrivateKey());
+const KEY = { deviceId: 'deviceId', encryptionKey: deriveDatabaseKey(generatePrivateKey()) };
 const CLOCK = {
   getTime: () => 0,
   getState: () => ({ time: 0, offsetMs: 0 }),
@@ -32,7 +32,7 @@ describe('the database on SQLCipher', () => {
 
   it("does not open with another identity's key", async () => {
     const { file } = await createDatabaseWithMarker();
-    const otherKey = deriveDatabaseKey(generatePrivateKey());
+    const otherKey = { ...KEY, encryptionKey: deriveDatabaseKey(generatePrivateKey()) };
 
     await expect(Database.open(createDatabaseDriver(file), otherKey, CLOCK)).rejects.toThrow(
       'file is not a database',

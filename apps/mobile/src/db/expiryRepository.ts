@@ -92,3 +92,17 @@ export async function shiftFutureTimestamps(
   }
   return pairings;
 }
+
+/** No message that the conversation now holds outlasts `expiresAt`. */
+export async function limitMessageDeadlines(
+  transaction: Transaction,
+  contactId: string,
+  expiresAt: number,
+): Promise<void> {
+  const ids = await transaction.selectValues<string>(
+    `UPDATE messages SET expires_at = :expiresAt
+     WHERE contact_id = :contactId AND expires_at > :expiresAt RETURNING id`,
+    { contactId, expiresAt },
+  );
+  transaction.changes.recordMessages('messageSaved', contactId, ids);
+}

@@ -4,6 +4,8 @@ import type { Reader, Transaction } from './transaction';
 
 export interface RelayDeletion {
   mediaId: string;
+  relayId: string;
+  identityId: string;
   dueAt: number;
   /** The upload was interrupted, so a fragment may still reach the relay after the deletion. */
   mayReceiveFragments: boolean;
@@ -20,7 +22,8 @@ export function listLocalDeletions(reader: Reader): Promise<string[]> {
 /** The earliest. Local deletion comes first, because it stops the upload. */
 export async function findNextRelayDeletion(reader: Reader): Promise<RelayDeletion | null> {
   const row = await reader.selectRow<RelayDeletionRow>(
-    `SELECT media_id AS mediaId, relay_due_at AS dueAt, may_receive_fragments AS mayReceiveFragments
+    `SELECT media_id AS mediaId, relay_id AS relayId, identity_id AS identityId,
+       relay_due_at AS dueAt, may_receive_fragments AS mayReceiveFragments
      FROM media_deletions WHERE has_relay_copy AND NOT has_local_files
      ORDER BY relay_due_at LIMIT 1`,
   );
@@ -60,8 +63,9 @@ export function repeatRelayDeletion(
  */
 export function deferRelayDeletion(transaction: Transaction, key: MessageKey): Promise<void> {
   return transaction.execute(
-    `INSERT OR IGNORE INTO media_deletions (media_id, has_local_files, has_relay_copy, relay_due_at)
-     SELECT media.id, 0, 1, m.expires_at
+    `INSERT OR IGNORE INTO media_deletions
+       (media_id, relay_id, identity_id, has_local_files, has_relay_copy, relay_due_at)
+     SELECT media.id, relay_id, identity_id, 0, 1, m.expires_at
      FROM media JOIN messages m ON m.contact_id = media.contact_id AND m.id = media.message_id
      WHERE m.contact_id = :contactId AND m.id = :id AND media.state = 'uploaded'
        AND media.needs_relay_deletion AND m.status IN ('sent', 'delivered')`,
@@ -70,12 +74,16 @@ export function deferRelayDeletion(transaction: Transaction, key: MessageKey): P
 }
 
 /** The peer has the file, and a request at the deferred time would tell the relay its timer. */
-export async function cancelDeferral(transaction: Transaction, mediaId: string): Promise<void> {
+export async function cancelDeferral(
+  transaction: Transaction,
+  contactId: string,
+  relayId: string,
+): Promise<void> {
   await transaction.execute(
-    'UPDATE media_deletions SET relay_due_at = 0 WHERE media_id = :mediaId',
-    {
-      mediaId,
-    },
+    `UPDATE media_deletions SET relay_due_at = 0
+     WHERE relay_id = :relayId
+       AND identity_id = (SELECT identity_id FROM contacts WHERE id = :contactId)`,
+    { contactId, relayId },
   );
   transaction.changes.record('mediaDeletionQueued');
 }

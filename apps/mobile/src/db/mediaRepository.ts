@@ -16,6 +16,7 @@ export interface MediaColumns {
 }
 
 interface MediaRow extends MediaColumns {
+  relay_id: string;
   file_key: Uint8Array;
   nonce_base: Uint8Array;
   sha256: string;
@@ -40,15 +41,19 @@ function recordMediaChange(transaction: Transaction, key: MessageKey): void {
 export async function insertMedia(
   transaction: Transaction,
   key: MessageKey,
-  { fileKey, nonceBase, sha256, ...description }: MediaDescription & MediaSecrets,
+  { relayId, fileKey, nonceBase, sha256, ...description }: MediaDescription & MediaSecrets,
   state: MediaState,
 ): Promise<void> {
   await transaction.execute(
-    `INSERT INTO media (id, contact_id, message_id, state, file_key, nonce_base, sha256, description)
-     VALUES (:mediaId, :contactId, :id, :state, :fileKey, :nonceBase, :sha256, :description)`,
+    `INSERT INTO media (id, relay_id, identity_id, contact_id, message_id, state, file_key,
+       nonce_base, sha256, description)
+     SELECT :mediaId, :relayId, identity_id, :contactId, :id, :state, :fileKey,
+       :nonceBase, :sha256, :description
+     FROM contacts WHERE id = :contactId`,
     {
       ...key,
       mediaId: description.id,
+      relayId,
       state,
       fileKey,
       nonceBase,
@@ -69,6 +74,7 @@ export async function findMediaWithSecrets(
   return (
     row && {
       ...parseMedia(row),
+      relayId: row.relay_id,
       fileKey: row.file_key,
       nonceBase: row.nonce_base,
       sha256: row.sha256,
@@ -76,12 +82,18 @@ export async function findMediaWithSecrets(
   );
 }
 
-/** True if fragments are stored, or still to be deleted, under `mediaId`. */
-export async function isMediaIdInUse(reader: Reader, mediaId: string): Promise<boolean> {
+/** True if the contact's identity has fragments, or still has to delete some, under `relayId`. */
+export async function isRelayIdInUse(
+  reader: Reader,
+  contactId: string,
+  relayId: string,
+): Promise<boolean> {
   const row = await reader.selectRow(
-    `SELECT 1 FROM media WHERE id = :mediaId
-     UNION ALL SELECT 1 FROM media_deletions WHERE media_id = :mediaId`,
-    { mediaId },
+    `SELECT 1 FROM (SELECT relay_id, identity_id FROM media
+       UNION ALL SELECT relay_id, identity_id FROM media_deletions)
+     WHERE relay_id = :relayId
+       AND identity_id = (SELECT identity_id FROM contacts WHERE id = :contactId)`,
+    { contactId, relayId },
   );
   return row !== null;
 }
@@ -154,24 +166,25 @@ export function listInterruptedDownloads(reader: Reader): Promise<MessageKey[]> 
 }
 
 /**
- * Queues the deletion of the relay's fragments, if `mediaId` is in this conversation. Deleting the
+ * Queues the deletion of the relay's fragments, if `relayId` is in this conversation. Deleting the
  * message later sends no second request, whose time would tell the relay when it was read.
  */
 export async function queueRelayMediaDeletion(
   transaction: Transaction,
   contactId: string,
-  mediaId: string,
+  relayId: string,
 ): Promise<void> {
-  const updatedRow = await transaction.selectRow(
+  const mediaId = await transaction.selectValue<string>(
     `UPDATE media SET needs_relay_deletion = 0
-     WHERE id = :mediaId AND contact_id = :contactId AND state IN ('uploaded', 'ready')
-     RETURNING 1`,
-    { mediaId, contactId },
+     WHERE contact_id = :contactId AND relay_id = :relayId AND state IN ('uploaded', 'ready')
+     RETURNING id`,
+    { contactId, relayId },
   );
-  if (updatedRow === null) return;
+  if (mediaId === null) return;
   await transaction.execute(
-    `INSERT OR IGNORE INTO media_deletions (media_id, has_local_files, has_relay_copy)
-     VALUES (:mediaId, 0, 1)`,
+    `INSERT OR IGNORE INTO media_deletions
+       (media_id, relay_id, identity_id, has_local_files, has_relay_copy)
+     SELECT id, relay_id, identity_id, 0, 1 FROM media WHERE id = :mediaId`,
     { mediaId },
   );
   transaction.changes.record('mediaDeletionQueued');

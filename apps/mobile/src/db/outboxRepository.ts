@@ -39,24 +39,27 @@ export async function insertOutboxEntry(
   content: OutboxContent,
   changeKind: 'outboxEntryQueued' | 'deliveredReceiptQueued' = 'outboxEntryQueued',
 ): Promise<void> {
-  await transaction.execute(
-    `INSERT INTO outbox (contact_id, kind, message_id, control)
-     VALUES (:contactId, :kind, :messageId, :control)`,
+  const identityIds = await transaction.selectValues<string>(
+    `INSERT INTO outbox (contact_id, identity_id, kind, message_id, control)
+     VALUES (:contactId, (SELECT identity_id FROM contacts WHERE id = :contactId), :kind,
+       :messageId, :control)
+     RETURNING identity_id`,
     { contactId, messageId: null, control: null, ...content },
   );
-  transaction.changes.record(changeKind);
+  transaction.changes.recordSenders(changeKind, identityIds);
 }
 
-/** For each contact, when the first of its entries outside `excludedPositions` is due. */
+/** For each of the identity's contacts, when its first entry outside `excludedPositions` is due. */
 export function listOutboxSchedule(
   reader: Reader,
+  identityId: string,
   excludedPositions: readonly number[],
 ): Promise<{ contactId: string; dueAt: number }[]> {
   return reader.selectRows(
     `SELECT outbox.contact_id AS contactId, MIN(due_at) AS dueAt FROM ${SENDABLE_ENTRIES}
-       AND position NOT ${inList(':excludedPositions')}
+       AND outbox.identity_id = :identityId AND position NOT ${inList(':excludedPositions')}
      GROUP BY outbox.contact_id`,
-    { excludedPositions },
+    { identityId, excludedPositions },
   );
 }
 

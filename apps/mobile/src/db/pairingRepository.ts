@@ -7,21 +7,28 @@ export interface StoredCode {
   isCancelled: 0 | 1;
 }
 
-export function listCodes(reader: Reader): Promise<StoredCode[]> {
+export function listCodes(reader: Reader, identityId: string): Promise<StoredCode[]> {
   return reader.selectRows(
     `SELECT code, prekey_secrets AS prekeySecrets, is_cancelled AS isCancelled FROM pairing_codes
-     ORDER BY rowid`,
+     WHERE identity_id = :identityId ORDER BY rowid`,
+    { identityId },
   );
+}
+
+export function findCodeIdentityId(reader: Reader, code: string): Promise<string | null> {
+  return reader.selectValue('SELECT identity_id FROM pairing_codes WHERE code = :code', { code });
 }
 
 export function saveCode(
   transaction: Transaction,
+  identityId: string,
   code: string,
   prekeySecrets: Uint8Array | null,
 ): Promise<void> {
   return transaction.execute(
-    'INSERT OR REPLACE INTO pairing_codes (code, prekey_secrets) VALUES (:code, :prekeySecrets)',
-    { code, prekeySecrets },
+    `INSERT OR REPLACE INTO pairing_codes (code, identity_id, prekey_secrets)
+     VALUES (:code, :identityId, :prekeySecrets)`,
+    { code, identityId, prekeySecrets },
   );
 }
 
@@ -31,6 +38,7 @@ export function markCodeCancelled(transaction: Transaction, code: string): Promi
   });
 }
 
-export function deleteCode(transaction: Transaction, code: string): Promise<void> {
-  return transaction.execute('DELETE FROM pairing_codes WHERE code = :code', { code });
+export async function deleteCode(transaction: Transaction, code: string): Promise<void> {
+  await transaction.execute('DELETE FROM pairing_codes WHERE code = :code', { code });
+  transaction.changes.record('identityReleased');
 }

@@ -1,3 +1,5 @@
+import type { PairingParties } from '../model/contact';
+import { HAS_PARTIES } from './contactRepository';
 import type { Reader, Transaction } from './transaction';
 
 export interface StoredSession {
@@ -12,16 +14,16 @@ export function findSessionState(reader: Reader, contactId: string): Promise<Uin
   });
 }
 
-/** The contact whose session this device, as a joiner, created from that prekey bundle. */
+/** The contact whose session this identity, as a joiner, created from that prekey bundle. */
 export function findContactIdByBundle(
   reader: Reader,
-  deviceId: string,
+  parties: PairingParties,
   bundleHash: string,
 ): Promise<string | null> {
   return reader.selectValue(
     `SELECT id FROM contacts JOIN sessions ON contact_id = id
-     WHERE device_id = :deviceId AND bundle_hash = :bundleHash`,
-    { deviceId, bundleHash },
+     WHERE ${HAS_PARTIES} AND bundle_hash = :bundleHash`,
+    { ...parties, bundleHash },
   );
 }
 
@@ -46,10 +48,12 @@ export function upsertSession(
 }
 
 export async function activateSession(transaction: Transaction, contactId: string): Promise<void> {
-  await transaction.execute('UPDATE sessions SET can_encrypt = 1 WHERE contact_id = :contactId', {
-    contactId,
-  });
-  transaction.changes.record('sessionActivated');
+  const identityIds = await transaction.selectValues<string>(
+    `UPDATE sessions SET can_encrypt = 1 WHERE contact_id = :contactId
+     RETURNING (SELECT identity_id FROM contacts WHERE id = :contactId)`,
+    { contactId },
+  );
+  transaction.changes.recordSenders('sessionActivated', identityIds);
 }
 
 export function setBundleHash(

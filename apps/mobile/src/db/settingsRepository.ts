@@ -16,7 +16,6 @@ export interface Settings {
   lockDelayMs: number | null;
   passcode: PasscodeSettings | null;
   passcodeFailures: PasscodeFailures;
-  pushToken: string;
   deliveryMode: DeliveryMode;
 }
 

@@ -1,5 +1,7 @@
+import type { PairingParties } from '../model/contact';
 import { RETRY_DELAYS_MS } from '../model/retry';
 import { TIMER_DURATIONS_MS } from '../model/timer';
+import { HAS_PARTIES } from './contactRepository';
 import { deleteContactEntries } from './outboxRepository';
 import type { Reader, Transaction } from './transaction';
 
@@ -16,24 +18,29 @@ export interface PendingUnpair {
  * An unpair is ready once the relay has accepted the contact's control messages. After
  * MAX_UNPAIR_DELAY_MS it no longer waits for those that have used their retries.
  */
-export function listReadyUnpairs(reader: Reader): Promise<PendingUnpair[]> {
+export function listReadyUnpairs(reader: Reader, identityId: string): Promise<PendingUnpair[]> {
   return reader.selectRows(
     `SELECT contact_id AS contactId, device_id AS deviceId FROM pending_unpairs
-     WHERE NOT EXISTS (
+     WHERE identity_id = :identityId AND NOT EXISTS (
        SELECT 1 FROM outbox WHERE outbox.contact_id = pending_unpairs.contact_id
          AND (attempt_count <= :retryCount OR :now < removed_at + :maxDelayMs))`,
-    { retryCount: RETRY_DELAYS_MS.length, maxDelayMs: MAX_UNPAIR_DELAY_MS },
+    { identityId, retryCount: RETRY_DELAYS_MS.length, maxDelayMs: MAX_UNPAIR_DELAY_MS },
   );
 }
 
-export async function hasPendingUnpairs(reader: Reader): Promise<boolean> {
-  return (await reader.selectRow('SELECT 1 FROM pending_unpairs LIMIT 1')) !== null;
+export async function hasPendingUnpairs(reader: Reader, identityId: string): Promise<boolean> {
+  const row = await reader.selectRow(
+    'SELECT 1 FROM pending_unpairs WHERE identity_id = :identityId LIMIT 1',
+    { identityId },
+  );
+  return row !== null;
 }
 
-export function findRemovedContactId(reader: Reader, deviceId: string): Promise<string | null> {
-  return reader.selectValue('SELECT contact_id FROM pending_unpairs WHERE device_id = :deviceId', {
-    deviceId,
-  });
+export function findRemovedContactId(
+  reader: Reader,
+  parties: PairingParties,
+): Promise<string | null> {
+  return reader.selectValue(`SELECT contact_id FROM pending_unpairs WHERE ${HAS_PARTIES}`, parties);
 }
 
 /** Call it before the contact is deleted. */
@@ -41,12 +48,13 @@ export async function insertPendingUnpair(
   transaction: Transaction,
   contactId: string,
 ): Promise<void> {
-  await transaction.execute(
-    `INSERT INTO pending_unpairs (contact_id, device_id, removed_at)
-     SELECT id, device_id, :now FROM contacts WHERE id = :contactId`,
+  const identityIds = await transaction.selectValues<string>(
+    `INSERT INTO pending_unpairs (contact_id, identity_id, device_id, removed_at)
+     SELECT id, identity_id, device_id, :now FROM contacts WHERE id = :contactId
+     RETURNING identity_id`,
     { contactId },
   );
-  transaction.changes.record('unpairQueued');
+  transaction.changes.recordSenders('unpairQueued', identityIds);
 }
 
 /** Also deletes whatever is still queued for the removed contact. */
@@ -58,4 +66,5 @@ export async function deletePendingUnpair(
   await transaction.execute('DELETE FROM pending_unpairs WHERE contact_id = :contactId', {
     contactId,
   });
+  transaction.changes.record('identityReleased');
 }

@@ -6,6 +6,10 @@ export interface Contact {
   id: string;
   /** The peer's device ID. */
   deviceId: string;
+  /** The device ID by which this contact knows the user. */
+  identityId: string;
+  /** True if that identity exists for this contact alone. */
+  isAlias: boolean;
   /** The name that the peer chose during pairing. */
   nickname: string | null;
   /** The private name that the user gave this contact. It never leaves the device. */
@@ -29,6 +33,9 @@ export interface Contact {
   /** Null unless one of the latest remaining messages is outgoing. */
   lastOutgoingStatus: MessageStatus | null;
 }
+
+/** The two ends of a pairing. A peer can be paired with several of the user's identities. */
+export type PairingParties = Pick<Contact, 'identityId' | 'deviceId'>;
 
 export interface Draft {
   text: string;

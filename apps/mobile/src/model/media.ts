@@ -20,6 +20,7 @@ export type TransferError = 'network' | 'quota' | 'diskFull' | 'missing' | 'dama
 
 /** What both devices know about a file and can show. */
 export interface MediaDescription {
+  /** Local to this device, which chooses a new one for an incoming file. */
   id: string;
   mime: string;
   sizeBytes: number;
@@ -36,6 +37,8 @@ export interface MediaDescription {
 }
 
 export interface MediaSecrets {
+  /** The sender's ID for the file. The relay, the peer and the cipher know only this one. */
+  relayId: string;
   fileKey: Uint8Array;
   nonceBase: Uint8Array;
   sha256: string;

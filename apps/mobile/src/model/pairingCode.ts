@@ -34,6 +34,7 @@ export type PairingFailure =
   | 'ownCode'
   | 'rateLimited'
   | 'tooManyCodes'
+  | 'tooManyAliases'
   | 'keyMismatch'
   | 'diskFull'
   | 'relayError';

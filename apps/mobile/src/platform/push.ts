@@ -2,7 +2,10 @@ import type { Unsubscribe } from './device';
 
 /** Wakes come from the system's schedule, and from a push service if a publisher connects one. */
 export interface PushGateway {
-  /** Subscribes this device to wakes for `token`, a random value that the relay also stores. */
+  /**
+   * Subscribes this phone to wakes for `token`, a random value that the relay also stores. Each
+   * identity has its own, so a call adds a token and replaces none.
+   */
   register(token: string): Promise<'registered' | 'unavailable'>;
   /** A wake has no content. The process keeps running until the promise of `handler` settles. */
   onWake(handler: () => Promise<void>): Unsubscribe;

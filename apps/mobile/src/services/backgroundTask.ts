@@ -43,6 +43,16 @@ export class TaskScope {
     this.cleanups.add(cleanup);
   }
 
+  /** The child stops with this scope, and can also stop before it. */
+  createChild(): TaskScope {
+    const child = new TaskScope(this.clock, this.reportError);
+    const stopChild = () => child.stop();
+    this.addCleanup(stopChild);
+    child.addCleanup(() => this.cleanups.delete(stopChild));
+    if (this.hasStopped) child.stop();
+    return child;
+  }
+
   /** Like Clock.schedule, but the timer is cancelled when the scope stops. */
   schedule(delayMs: number, callback: () => void): () => void {
     if (this.hasStopped) return () => undefined;

@@ -18,13 +18,11 @@ export type ServiceEvents = {
   messagesChanged: { contactId: string; ids: string[] };
   /** The user's voice message or attachment has been committed for sending. */
   mediaQueued: { contactId: string };
-  /** This device has created a code or claimed one. */
-  pairingStarted: undefined;
   /** A peer has claimed one of this device's codes. */
   paired: { contactId: string; code: string };
   connectionChanged: ConnectionStatus;
   deliveryModeChanged: DeliveryMode;
-  /** A connection has pulled and sent what was waiting. */
+  /** An identity's connection has pulled and sent what was waiting. */
   synchronized: undefined;
   subscriptionChanged: Subscription;
   lockChanged: undefined;
@@ -40,17 +38,22 @@ export type ServiceEvents = {
   taskFailed: unknown;
 };
 
-/**
- * What the services of one identity share. Each service picks the members that it uses. The private
- * key is not among them: only pairing and the relay client's signer receive it.
- */
+/** What all services share. Each service picks the members that it uses. */
 export interface ServiceContext {
   platform: Omit<Platform, 'keyStore' | 'database'>;
-  deviceId: string;
   database: Database;
   clock: CorrectedClock;
   scope: TaskScope;
   events: Emitter<ServiceEvents>;
+}
+
+/**
+ * What the services of one identity share. Its `scope` also stops when the identity is deleted. The
+ * private key is not here: only pairing and the relay client's signer receive it.
+ */
+export interface IdentityContext extends ServiceContext {
+  /** The identity's device ID. */
+  identityId: string;
   http: RelayHttpClient;
   socket: RelaySocket;
 }

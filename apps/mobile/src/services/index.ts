@@ -1,6 +1,5 @@
 import type { Emitter } from 'mitt';
 
-import type { DeviceReport } from '../api/types';
 import type { ConnectionManager } from './connection/connectionManager';
 import type { ContactService } from './contacts/contactService';
 import type { ServiceEvents } from './context';
@@ -12,13 +11,15 @@ import type { MessageService } from './messages';
 import type { PairingService } from './pairing/pairingService';
 import type { SubscriptionService } from './subscription/subscriptionService';
 import type { DeliveryService } from './sync/deliveryService';
+import type { RelayReport } from './sync/relayReport';
 import type { CorrectedClock } from './time/correctedClock';
 
-export type { DeviceReport, ServiceEvents };
+export type { RelayReport, ServiceEvents };
 
-/** What the stores can use. It lives as long as one identity. */
+/** What the stores can use. It lives as long as one device key. */
 export interface Services {
   events: Emitter<ServiceEvents>;
+  /** The ID of the device key. A contact names the identity that it uses. */
   deviceId: string;
   clock: Pick<CorrectedClock, 'getTime' | 'schedule'>;
   profile: ProfileService;
@@ -31,5 +32,5 @@ export interface Services {
   subscription: SubscriptionService;
   appLock: AppLock;
   diskSpace: DiskSpace;
-  relayData: { fetchReport(): Promise<DeviceReport> };
+  relayData: { fetchReport(): Promise<RelayReport> };
 }

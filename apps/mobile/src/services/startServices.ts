@@ -1,36 +1,31 @@
 import mitt, { type Emitter } from 'mitt';
 
 import type { Services } from '.';
-import { createRelayClient } from '../api/relayClient';
 import type { RelayTransport } from '../api/transport';
-import { deriveDatabaseKey, signAuthNonce, type Identity } from '../crypto/keys';
+import type { Identity } from '../crypto/keys';
 import type { ChangeSet } from '../db/changeSet';
-import { Database } from '../db/database';
 import type { Platform } from '../platform';
 import { TaskScope } from './backgroundTask';
 import { startBackgroundSync, handleWake } from './sync/backgroundSync';
 import { ConnectionManager } from './connection/connectionManager';
 import { createDeliveryService } from './sync/deliveryService';
 import { Notifications } from './sync/notifications';
-import { startPushRegistration } from './sync/pushRegistration';
 import { createContactService } from './contacts/contactService';
 import type { ServiceContext, ServiceEvents } from './context';
 import { monitorDiskSpace } from './diskSpace';
 import { createAppLock, type AppLock } from './identity/appLock';
 import { createProfileService } from './identity/profileService';
-import { Inbox } from './inbox/inbox';
 import { createMediaService, type MediaService } from './media';
 import { createMessageService } from './messages';
 import { finishInterruptedViewings } from './messages/reading';
-import { Outbox } from './outbox/outbox';
-import { ClaimCollector } from './pairing/claimCollector';
 import { createPairingService } from './pairing/pairingService';
-import { UnpairQueue } from './pairing/unpairQueue';
 import { createSubscriptionService } from './subscription/subscriptionService';
-import { Synchronizer } from './sync/synchronizer';
-import { correctClock } from './time/correctClock';
+import { Endpoints } from './sync/endpoints';
+import { createRelayClientFactory } from './sync/relayClients';
+import { fetchRelayReport } from './sync/relayReport';
 import { CorrectedClock } from './time/correctedClock';
 import { Sweeper } from './time/sweeper';
+import { openDatabase } from './withDatabase';
 
 export interface RunningServices {
   services: Services;
@@ -39,15 +34,15 @@ export interface RunningServices {
   stop(): Promise<void>;
 }
 
-/** Opens the identity's database and starts its services. */
+/** Opens the database of the device key, `identity`, and starts the services. */
 export async function startServices(
   platform: Platform,
   identity: Identity,
   transport?: RelayTransport,
 ): Promise<RunningServices> {
-  const context = await createContext(platform, identity, transport);
+  const context = await createContext(platform, identity);
   try {
-    return await connectServices(context, identity);
+    return await connectServices(context, identity, transport);
   } catch (error) {
     context.scope.stop();
     await context.database.close();
@@ -55,14 +50,9 @@ export async function startServices(
   }
 }
 
-async function createContext(
-  platform: Platform,
-  identity: Identity,
-  transport?: RelayTransport,
-): Promise<ServiceContext> {
+async function createContext(platform: Platform, identity: Identity): Promise<ServiceContext> {
   const clock = new CorrectedClock(platform.clock);
-  const databaseKey = deriveDatabaseKey(identity.privateKey);
-  const database = await Database.open(platform.database, databaseKey, clock);
+  const database = await openDatabase(platform, identity, clock);
   const events = mitt<ServiceEvents>();
   const scope = new TaskScope(clock, (error) => events.emit('taskFailed', error));
 
@@ -72,17 +62,7 @@ async function createContext(
   updateClock();
 
   database.events.on('committed', (changes) => announceChanges(events, changes));
-
-  const relayClient = createRelayClient({
-    platform,
-    transport,
-    signer: { deviceId: identity.deviceId, signNonce: (nonce) => signAuthNonce(identity, nonce) },
-    onServerTime: async (serverTime) => {
-      if (!scope.isStopped) await correctClock({ clock, database, events, platform }, serverTime);
-    },
-  });
-  const { deviceId } = identity;
-  return { platform, deviceId, database, clock, scope, events, ...relayClient };
+  return { platform, database, clock, scope, events };
 }
 
 function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): void {
@@ -97,8 +77,9 @@ function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): vo
 async function connectServices(
   context: ServiceContext,
   identity: Identity,
+  transport?: RelayTransport,
 ): Promise<RunningServices> {
-  const { clock, database, deviceId, events, http, platform, scope } = context;
+  const { clock, database, events, scope } = context;
   await finishInterruptedViewings(context);
 
   const appLock = await createAppLock(context);
@@ -108,39 +89,28 @@ async function connectServices(
 
   const connection = new ConnectionManager(context);
   const delivery = await createDeliveryService(context, connection, appLock);
-  const claimCollector = new ClaimCollector(context, identity);
-  const outbox = new Outbox(context, connection, messages.isChatVisible);
-  const inbox = new Inbox(context, connection, claimCollector);
-  const notifications = new Notifications(context, inbox, delivery);
+  const endpoints = new Endpoints(context, identity, {
+    connection,
+    createRelayClient: createRelayClientFactory(context, transport),
+    isChatVisible: messages.isChatVisible,
+  });
+  await endpoints.start();
+  const getHttpClient = (identityId: string) => endpoints.get(identityId).http;
+  const notifications = new Notifications(context, endpoints, delivery);
   const sweeper = new Sweeper(context, connection);
-  const unpairQueue = new UnpairQueue(context, claimCollector);
-  const synchronizer = new Synchronizer(context, {
-    connection,
-    inbox,
-    claimCollector,
-    outbox,
-    unpairQueue,
-  });
-  const pairing = createPairingService(context, identity, {
-    connection,
-    inbox,
-    claimCollector,
-    unpairQueue,
-    synchronizer,
-  });
-  const syncServices = { connection, delivery, inbox, synchronizer, sweeper, notifications };
+  const pairing = createPairingService(context, endpoints);
+  const syncServices = { connection, delivery, endpoints, sweeper, notifications };
 
-  const media = createMediaService({ database, events, http, platform, scope, messages, appLock });
+  const media = createMediaService({ ...context, getHttpClient, messages, appLock });
   await media.start();
   sweeper.start();
-  startPushRegistration(context);
   startBackgroundSync(context, syncServices);
   void notifications.update();
 
   return {
     services: {
       events,
-      deviceId,
+      deviceId: identity.deviceId,
       clock,
       profile,
       connection,
@@ -152,7 +122,7 @@ async function connectServices(
       subscription,
       appLock,
       diskSpace: monitorDiskSpace(context),
-      relayData: { fetchReport: () => http.getDevice() },
+      relayData: { fetchReport: () => fetchRelayReport(endpoints) },
     },
     handleWake: () => handleWake(syncServices),
     async stop() {

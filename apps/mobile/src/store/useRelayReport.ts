@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { MINUTE_MS } from '../model/timer';
-import type { DeviceReport } from '../services';
+import type { RelayReport } from '../services';
 import { useServices } from './context';
 import { useIsOffline } from './hooks';
 import { useAppState } from './useAppState';
 import { useCurrentTime } from './useCurrentTime';
 
-export type { DeviceReport };
+export type { RelayReport };
 
 export type RelayReportStatus =
-  { kind: 'loading' } | { kind: 'ready'; report: DeviceReport } | { kind: 'failed' };
+  { kind: 'loading' } | { kind: 'ready'; report: RelayReport } | { kind: 'failed' };
 
 /** Fetches the report on mount, on `refresh`, each minute, and after the background or an outage. */
 export function useRelayReport(): { status: RelayReportStatus; refresh: () => void } {

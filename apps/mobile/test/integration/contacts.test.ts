@@ -206,7 +206,7 @@ describe('removing a contact', () => {
     environment.relay.injectFault({ operation, effect: 'disconnect', count: Infinity });
     await sender.services.contacts.removeContact(recipientId);
 
-    await expect(sender.services.pairing.createCode(null)).rejects.toMatchObject({
+    await expect(sender.services.pairing.createCode('Kite')).rejects.toMatchObject({
       reason: 'offline',
     });
   });

@@ -43,11 +43,11 @@ describe('the times of events that arrive late', () => {
     const environment = createTestEnvironment();
     const initiator = await environment.createDevice();
     const joiner = await environment.createDevice();
-    const { code } = await initiator.services.pairing.createCode(null);
+    const { code } = await initiator.services.pairing.createCode('Kite');
     await environment.setOnline(initiator, false);
     await environment.advance(3 * MINUTE_MS);
     const pairedAt = environment.clock.getTime();
-    await joiner.services.pairing.claimCode({ code, initiatorId: null }, null);
+    await joiner.services.pairing.claimCode({ code, initiatorId: null }, 'Wren');
     await environment.advance(2 * DAY_MS);
 
     await environment.setOnline(initiator, true);

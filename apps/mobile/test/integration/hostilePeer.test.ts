@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
 import { sealEnvelope } from '../../src/crypto/envelope';
@@ -9,9 +10,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { listStatuses } from './helpers';
+import { sendFile } from './mediaActions';
 
 /** Pairs `device`, which has one honest contact, with a client that can send any plaintext. */
-async function createHostilePeer(nickname = null) {
+async function createHostilePeer(nickname = null, deviceNickname: string | null = 'Kite') {
   const conversation = await createConversation();
   const { environment, sender: device } = conversation;
   const identity = createIdentity(generatePrivateKey());
@@ -22,7 +24,7 @@ async function createHostilePeer(nickname = null) {
     signer: { deviceId, signNonce: (nonce) => signAuthNonce(identity, nonce) },
     onServerTime: () => undefined,
   });
-  const { code } = await device.services.pairing.createCode(null);
+  const { code } = await device.services.pairing.createCode(deviceNickname);
   const claim = await http.claimCode(code, {
     publicKey: encodeBase64(identity.publicKey),
     nickname,
@@ -36,7 +38,7 @@ async function createHostilePeer(nickname = null) {
 
   async function sendPayload(payload, sentAt = environment.clock.getTime()) {
     const plaintext = payload instanceof Uint8Array ? payload : encodeUtf8(JSON.stringify(payload));
-    const metadata = { from: deviceId, to: device.deviceId, id: randomUUID(), sentAt };
+    const metadata = { from: deviceId, to: claim.deviceId, id: randomUUID(), sentAt };
     const sealed = sealEnvelope(session, metadata, plaintext);
     session = sealed.session;
     environment.relay.deliverEnvelope(sealed.envelope);
@@ -225,6 +227,45 @@ describe('a hostile peer', () => {
     const { device, peerId } = await createHostilePeer(`\u202E${'a'.repeat(100)}`);
 
     expect((await device.getContact(peerId)).nickname).toBe('a'.repeat(32));
+  });
+});
+
+describe('a hostile peer of an alias, who knows a media ID from another chat', () => {
+  async function createPeerWithMediaId() {
+    const peer = await createHostilePeer(null, null);
+    await peer.environment.setOnline(peer.recipient, false);
+    return { ...peer, ...(await sendFile(peer, { bytes: Buffer.from('content') })) };
+  }
+
+  it('has a file with that ID accepted like any other', async () => {
+    const { device, peerId, mediaId, sendPayload } = await createPeerWithMediaId();
+    const document = createDocument({ id: mediaId });
+
+    await sendPayload(document);
+
+    expect(await device.listMessages(peerId)).toMatchObject([{ id: document.id }]);
+  });
+
+  it('cannot delete the other file by deleting its own', async () => {
+    const { environment, device, mediaId, sendPayload, sendControl } =
+      await createPeerWithMediaId();
+    const document = createDocument({ id: mediaId });
+    await sendPayload(document);
+
+    await sendControl({ kind: 'deleteRequest', targetId: document.id });
+
+    expect(device.platform.files.listFiles()).toEqual([expect.stringContaining(mediaId)]);
+    expect(environment.relay.getFragmentCount(mediaId)).toBe(1);
+  });
+
+  it('cannot bring the deletion of its fragments forward', async () => {
+    const { environment, device, mediaId, outgoingKey, sendControl } =
+      await createPeerWithMediaId();
+    await device.services.messages.deleteForMe(outgoingKey);
+
+    await sendControl({ kind: 'mediaAck', mediaId });
+
+    expect(environment.relay.getFragmentCount(mediaId)).toBe(1);
   });
 });
 

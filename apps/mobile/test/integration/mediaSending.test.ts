@@ -62,7 +62,8 @@ describe('file names', () => {
   ])('shows %s as text and opens it under a safe name', async (fileName, shownName, safeName) => {
     const conversation = await createConversation();
     const { recipient } = conversation;
-    const { incomingKey, mediaId } = await sendFile(conversation, { ...DOCUMENT, fileName });
+    const { incomingKey } = await sendFile(conversation, { ...DOCUMENT, fileName });
+    const mediaId = (await getMessage(recipient, incomingKey)).media.id;
     const { path } = await recipient.services.media.openMedia(incomingKey);
 
     expect((await getMessage(recipient, incomingKey)).media.fileName).toBe(shownName);

@@ -81,7 +81,8 @@ describe('opening media', () => {
     ['diskFull', ({ files }) => (files.capacityBytes = 0)],
     ['damaged', ({ files, mediaId }) => files.writeFile(`/media/${mediaId}/2`, randomBytes(99))],
   ])('leaves no plaintext and the message unread when it ends as %s', async (reason, interrupt) => {
-    const { recipient, media, incomingKey, mediaId } = await deliverFile();
+    const { recipient, media, incomingKey } = await deliverFile();
+    const mediaId = (await getMessage(recipient, incomingKey)).media.id;
     const controller = new AbortController();
     const onProgress = () => interrupt({ controller, files: recipient.platform.files, mediaId });
 

@@ -4,7 +4,7 @@ import { HOUR_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation, createTestEnvironment } from '../createTestEnvironment';
 import { listStatuses } from './helpers';
 
-async function createOpenCode(nickname: string | null = null) {
+async function createOpenCode(nickname: string | null = 'Kite') {
   const environment = createTestEnvironment();
   const initiator = await environment.createDevice();
   const joiner = await environment.createDevice();
@@ -16,7 +16,7 @@ async function createOpenCode(nickname: string | null = null) {
   };
 }
 
-function claimCode(device, code, nickname = null) {
+function claimCode(device, code, nickname: string | null = 'Wren') {
   return device.services.pairing.claimCode({ code, initiatorId: null }, nickname);
 }
 
@@ -24,11 +24,11 @@ describe('pairing', () => {
   it('gives both devices the same fingerprint and the chosen nicknames', async () => {
     const { environment, initiator, joiner, code } = await createOpenCode('Kite');
 
-    await claimCode(joiner, code);
+    await claimCode(joiner, code, null);
     await environment.settle();
 
     const { fingerprint, nickname } = await joiner.getContact(await joiner.getContactId(initiator));
-    const joinerContact = await initiator.getContact(await initiator.getContactId(joiner));
+    const [joinerContact] = await initiator.services.contacts.listContacts();
     expect(nickname).toBe('Kite');
     expect(joinerContact.fingerprint).toBe(fingerprint);
     expect(getContactName(joinerContact)).toBe(`Anonymous · ${fingerprint.slice(0, 4)}`);
@@ -50,7 +50,7 @@ describe('pairing', () => {
     const listener = jest.fn();
     initiator.services.events.on('paired', listener);
 
-    await joiner.services.pairing.claimCode(parseQrPayload(qrPayload), null);
+    await joiner.services.pairing.claimCode(parseQrPayload(qrPayload), 'Wren');
     await environment.settle();
 
     expect(listener.mock.calls).toEqual([
@@ -143,7 +143,7 @@ describe('pairing', () => {
 
   it('returns the existing contact for a contact’s new code', async () => {
     const { sender, recipient, senderId } = await createConversation();
-    const { code } = await sender.services.pairing.createCode(null);
+    const { code } = await sender.services.pairing.createCode('Kite');
 
     expect(await claimCode(recipient, code)).toEqual({
       contactId: senderId,

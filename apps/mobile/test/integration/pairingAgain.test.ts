@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { listStatuses, REFUSE_SENDS, SKIP_OFFERS } from './helpers';
 import { readOpenedFile, sendFile } from './mediaActions';
@@ -11,9 +11,9 @@ async function createCodeAfterRemoval() {
   const { environment, sender, recipient, senderId } = conversation;
   await recipient.services.contacts.removeContact(senderId);
   await environment.settle();
-  const { code } = await sender.services.pairing.createCode(null);
+  const { code } = await sender.services.pairing.createCode('Kite');
   const claimCode = async () =>
-    (await recipient.services.pairing.claimCode({ code, initiatorId: null }, null)).contactId;
+    (await recipient.services.pairing.claimCode({ code, initiatorId: null }, 'Wren')).contactId;
   return { ...conversation, claimCode };
 }
 
@@ -86,11 +86,11 @@ describe('pairing again after a removal', () => {
     environment.relay.makeSocketsUnresponsive(recipient.deviceId);
     await sender.services.messages.deleteForBoth(message);
     await sender.services.contacts.removeContact(recipientId);
-    const { code } = await sender.services.pairing.createCode(null);
+    const { code } = await sender.services.pairing.createCode('Kite');
     environment.relay.closeSockets(recipient.deviceId);
     await environment.settle();
 
-    await recipient.services.pairing.claimCode({ code, initiatorId: null }, null);
+    await recipient.services.pairing.claimCode({ code, initiatorId: null }, 'Wren');
     await environment.advance(2 * SECOND_MS);
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
@@ -100,12 +100,12 @@ describe('pairing again after a removal', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const { relay } = environment;
     const message = await environment.sendText(sender, recipientId, 'hello');
-    const { code } = await recipient.services.pairing.createCode(null);
+    const { code } = await recipient.services.pairing.createCode('Kite');
     await environment.setOnline(recipient, false);
     relay.deliverEnvelope(relay.acceptedEnvelopes.findLast(({ to }) => to === recipient.deviceId));
     await sender.services.messages.deleteForBoth(message);
     await sender.services.contacts.removeContact(recipientId);
-    await sender.services.pairing.claimCode({ code, initiatorId: null }, null);
+    await sender.services.pairing.claimCode({ code, initiatorId: null }, 'Wren');
 
     await environment.setOnline(recipient, true);
 
@@ -133,5 +133,47 @@ describe('pairing again after a removal', () => {
     const { senderId, claimCode } = await createCodeAfterRemoval();
 
     expect(await claimCode()).not.toBe(senderId);
+  });
+});
+
+describe('pairing again after a connection expiry was set', () => {
+  async function pairAgainWithDeadline(setter: 'remover' | 'peer') {
+    const conversation = await createConversation('1d');
+    const { environment, sender, recipient, senderId, recipientId } = conversation;
+    await environment.sendText(sender, recipientId, 'old');
+    if (setter === 'remover') await recipient.services.contacts.setPairingLifetime(senderId, '1h');
+    await environment.settle();
+    await recipient.services.contacts.removeContact(senderId);
+    await environment.settle();
+    const removeFault = environment.relay.injectFault({
+      ...REFUSE_SENDS,
+      deviceId: sender.deviceId,
+    });
+    if (setter === 'peer') await sender.services.contacts.setPairingLifetime(recipientId, '1h');
+    await environment.pairDevices(sender, recipient);
+    removeFault();
+    return conversation;
+  }
+
+  it.each(['remover', 'peer'] as const)('drops the deadline that the %s set', async (setter) => {
+    const { environment, sender, recipient } = await pairAgainWithDeadline(setter);
+
+    await environment.advance(MINUTE_MS);
+    await environment.advance(HOUR_MS);
+
+    for (const device of [sender, recipient]) {
+      expect(await device.services.contacts.listContacts()).toMatchObject([
+        { pairingExpiresAt: null },
+      ]);
+    }
+  });
+
+  it('deletes only the previous pairing’s messages at that deadline', async () => {
+    const { environment, sender, recipientId } = await pairAgainWithDeadline('remover');
+    await environment.sendText(sender, recipientId, 'new');
+
+    await environment.advance(HOUR_MS);
+
+    expect(await sender.listBodies(recipientId)).toEqual(['expiredUnread', 'new']);
   });
 });

@@ -47,7 +47,7 @@ describe('a push token that has expired on the relay', () => {
   it('is registered again when the device creates a code', async () => {
     const { environment, device, getRelayToken } = await createIdleDevice();
 
-    await device.services.pairing.createCode(null);
+    await device.services.pairing.createCode('Kite');
     await environment.settle();
 
     expect(getRelayToken()).toBe(device.platform.push.token);

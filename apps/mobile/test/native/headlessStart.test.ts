@@ -68,8 +68,11 @@ async function preparePhone(operatingSystem, mode) {
   await phone.start();
   await phone.createIdentity('');
   const { pairing, delivery } = phone.getState().services;
-  const { code } = await pairing.createCode(null);
-  const { contactId } = await sender.services.pairing.claimCode({ code, initiatorId: null }, null);
+  const { code } = await pairing.createCode('Kite');
+  const { contactId } = await sender.services.pairing.claimCode(
+    { code, initiatorId: null },
+    'Wren',
+  );
   await waitUntil(async () => (await phone.getState().services.contacts.listContacts()).length);
   await delivery.chooseMode(mode);
   await phone.stop();

@@ -82,8 +82,7 @@ function registerPushToken(context: RouteContext) {
 }
 
 function wipeDevice({ state, now, caller, json, closeSockets }: RouteContext) {
-  const { keepEnvelopeIds = [] }: { keepEnvelopeIds?: string[] } = json ?? {};
-  state.deleteDevice(caller.deviceId, keepEnvelopeIds, now);
+  state.deleteDevice(caller.deviceId, json ?? {}, now);
   closeSockets(caller.deviceId);
 }
 

@@ -10,6 +10,8 @@ export function createInProcessTransport(
 ): RelayTransport {
   const transmit = (callback: () => unknown) =>
     void packets.delay(latency.socketTaskCount).then(callback);
+  // The connections that share the WebSocket, by the function that ends each one.
+  const openConnections = new Set<() => void>();
   return {
     sendRequest: (request) =>
       sendRequest(relay, request, () => packets.delay(latency.httpTaskCount)),
@@ -24,6 +26,7 @@ export function createInProcessTransport(
         },
         close: () => sendToClient(listener.onClose),
       };
+      openConnections.add(socket.close);
       transmit(() =>
         sendToClient(relay.acceptSocket(socket, auth) ? listener.onConnect : listener.onClose),
       );
@@ -37,8 +40,10 @@ export function createInProcessTransport(
           }),
         close() {
           isClosed = true;
+          openConnections.delete(socket.close);
           transmit(() => relay.removeSocket(socket));
         },
+        closeWebSocket: () => openConnections.forEach((endConnection) => endConnection()),
       };
     },
   };

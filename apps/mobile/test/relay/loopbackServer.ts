@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { Server, type Socket } from 'socket.io';
 
+import { NAMESPACE_COUNT } from '../../src/api/sharedWebSocket';
 import type { SocketAuth } from '../../src/api/types';
 import type { RelayEndpoint, ServerSocket } from './relayEndpoint';
 
@@ -17,9 +18,13 @@ export async function startLoopbackServer(relay: RelayEndpoint) {
     );
   });
   const socketServer = new Server(httpServer, { transports: ['websocket'], serveClient: false });
-  socketServer.use((socket, next) =>
-    next(attachSocket(relay, socket) ? undefined : new Error('Handshake refused')),
-  );
+  for (let index = 0; index < NAMESPACE_COUNT; index += 1) {
+    socketServer
+      .of(`/${index || ''}`)
+      .use((socket, next) =>
+        next(attachSocket(relay, socket) ? undefined : new Error('Handshake refused')),
+      );
+  }
 
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   return {
@@ -56,7 +61,7 @@ function serveRequest(
 function attachSocket(relay: RelayEndpoint, socket: Socket): boolean {
   const serverSocket: ServerSocket = {
     emit: (name, ...payloadAndCallback) => socket.emit(name, ...payloadAndCallback),
-    close: () => socket.disconnect(true),
+    close: () => socket.disconnect(),
   };
   socket.on('disconnect', () => relay.removeSocket(serverSocket));
   socket.onAny(async (name, payload, sendAck) => {

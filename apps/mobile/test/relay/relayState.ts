@@ -1,4 +1,4 @@
-import type { ClaimResponse, Envelope, Peer } from '../../src/api/types';
+import type { ClaimResponse, Envelope, Peer, WipeRequest } from '../../src/api/types';
 import { DAY_MS, MINUTE_MS } from '../../src/model/timer';
 
 export const RETENTION_MS = 7 * DAY_MS;
@@ -80,13 +80,15 @@ export class RelayState {
     this.deleteEnvelopes(({ from, to }) => from === peerId && to === deviceId);
   }
 
-  deleteDevice(deviceId: string, keepEnvelopeIds: string[], now: number): void {
+  deleteDevice(deviceId: string, request: WipeRequest, now: number): void {
+    const isKept = (id: string) =>
+      request.keepSentEnvelopes || request.keepEnvelopeIds?.includes(id);
     this.wipeTimes.set(deviceId, now);
     this.pairings = this.pairings.filter((pairing) => !pairing.includes(deviceId));
     this.codes = this.codes.filter((code) => !getCodeDeviceIds(code).includes(deviceId));
     this.media = this.media.filter((media) => !isMediaParty(media, deviceId));
     this.deleteEnvelopes(
-      ({ id, from, to }) => to === deviceId || (from === deviceId && !keepEnvelopeIds.includes(id)),
+      ({ id, from, to }) => to === deviceId || (from === deviceId && !isKept(id)),
     );
     this.pushTokens.delete(deviceId);
   }

@@ -26,7 +26,7 @@ export class SimulatedPairing {
   createCode(deviceIndex: number): Promise<void> {
     const { pairing } = this.environment.devices[deviceIndex].services;
     return this.runRequest(deviceIndex, async () => {
-      this.codes[deviceIndex] = (await pairing.createCode(null)).code;
+      this.codes[deviceIndex] = (await pairing.createCode('Kite')).code;
     });
   }
 
@@ -37,7 +37,7 @@ export class SimulatedPairing {
     this.codes[1 - deviceIndex] = null;
     this.model.unfinishedClaimCount += 1;
     await this.runRequest(deviceIndex, async () => {
-      await pairing.claimCode({ code, initiatorId: null }, null);
+      await pairing.claimCode({ code, initiatorId: null }, 'Wren');
       this.model.unfinishedClaimCount -= 1;
     });
   }

@@ -22,7 +22,7 @@ it.each([
     [notice],
   );
 
-  await migrateDatabase(handle, 0);
+  await migrateDatabase(handle, 'deviceId', 0);
 
   expect(await handle.execute('SELECT notice FROM messages')).toEqual([{ notice: expectedNotice }]);
   await handle.close();

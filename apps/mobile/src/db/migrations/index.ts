@@ -6,6 +6,7 @@ import { DRAFTS_AND_DELETIONS } from './003_drafts_and_deletions';
 import { OUTBOX_STATES } from './004_outbox_states';
 import { READING_PROGRESS } from './005_reading_progress';
 import { DELETION_REQUESTS } from './006_deletion_requests';
+import { IDENTITIES } from './007_identities';
 
 /** Append only. `PRAGMA user_version` counts the migrations that have been applied. */
 const MIGRATIONS = [
@@ -15,9 +16,15 @@ const MIGRATIONS = [
   OUTBOX_STATES,
   READING_PROGRESS,
   DELETION_REQUESTS,
+  IDENTITIES,
 ];
 
-export async function migrateDatabase(handle: DatabaseHandle, now: number): Promise<void> {
+/** A migration can use the parameters `:now` and `:deviceId`, the ID of the device key. */
+export async function migrateDatabase(
+  handle: DatabaseHandle,
+  deviceId: string,
+  now: number,
+): Promise<void> {
   const [row] = await handle.execute('PRAGMA user_version');
   const version = Number(row?.user_version);
   if (version > MIGRATIONS.length) {
@@ -27,7 +34,9 @@ export async function migrateDatabase(handle: DatabaseHandle, now: number): Prom
 
   await runInTransaction(handle, async () => {
     const transaction = new Transaction(handle, now);
-    for (const statement of MIGRATIONS.slice(version).flat()) await transaction.execute(statement);
+    for (const statement of MIGRATIONS.slice(version).flat()) {
+      await transaction.execute(statement, { deviceId });
+    }
     await handle.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

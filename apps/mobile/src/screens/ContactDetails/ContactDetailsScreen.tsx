@@ -1,6 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
 import { PairingExpirySheet } from '../../components/PairingExpirySheet';
 import { FingerprintCard } from '../../components/FingerprintCard';
 import { formatDate } from '../../components/format';
@@ -65,6 +66,17 @@ export function ContactDetailsScreen({
           onPress={() => runAction(setVerified(contactId, false))}
         />
       )}
+
+      <SectionLabel>How they see you</SectionLabel>
+      <ListRow
+        title={contact.isAlias ? 'Under an alias' : 'As your device'}
+        description={
+          contact.isAlias
+            ? 'It shares no name or key with your other chats, and goes when you remove this contact.'
+            : 'The same key as in Settings, and in every chat that you start with your nickname.'
+        }
+        trailing={<Avatar deviceId={contact.identityId} size={36} />}
+      />
 
       <SectionLabel>Connection</SectionLabel>
       <ListRow

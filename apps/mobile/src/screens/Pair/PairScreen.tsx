@@ -71,7 +71,7 @@ export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
           <OptionCard
             icon={VenetianMask}
             title="Without name"
-            description="They see “Anonymous” and four characters"
+            description="A new identity that shares no name or key with your other chats."
             isSelected={nickname === null}
             onPress={() => setPrefersNickname(false)}
           />

@@ -13,7 +13,7 @@ import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { VerifyButton } from '../../components/VerifyButton';
-import { useContact, useDeliveryStore, usePlatform, useProfileStore } from '../../store/hooks';
+import { useContact, useDeliveryStore, usePlatform } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 
@@ -24,7 +24,6 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
   const { contactId } = route.params;
   const styles = useStyles();
   const contact = useContact(contactId);
-  const deviceId = useProfileStore((state) => state.deviceId);
   const { haptics } = usePlatform();
   const isShortScreen = useIsShortScreen();
   const [isMismatchShown, setIsMismatchShown] = useState(false);
@@ -52,7 +51,7 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
       <ScreenBody footer={footer} contentStyle={styles.content}>
         {!isShortScreen && (
           <FadeIn style={styles.avatars}>
-            <Avatar deviceId={deviceId} size={72} />
+            <Avatar deviceId={contact.identityId} size={72} />
             <View style={styles.dot} />
             <View style={styles.dot} />
             <View style={styles.dot} />

@@ -19,14 +19,18 @@ import { describeReport } from './describeReport';
 const VISIBLE_FACTS = [
   {
     title: 'Who is paired with whom',
-    description: 'As device IDs. One ID links all your connections.',
+    description:
+      'As IDs. Your chats with a nickname share one, and each chat without a name has its own.',
   },
   {
     title: 'When you send, and how much',
     description: 'The time and size of each encrypted item.',
   },
   { title: 'A nickname, during pairing', description: 'Only if you choose to share one.' },
-  { title: 'Your network address', description: 'While you’re connected. It isn’t stored.' },
+  {
+    title: 'Your network address',
+    description: 'While you’re connected. It shows which IDs share a phone, and it isn’t stored.',
+  },
 ];
 
 const HIDDEN_FACTS = [

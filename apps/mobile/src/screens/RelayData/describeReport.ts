@@ -1,5 +1,5 @@
 import { formatFileSize, formatUpperBound } from '../../components/format';
-import type { DeviceReport } from '../../store/useRelayReport';
+import type { RelayReport } from '../../store/useRelayReport';
 
 export interface ReportRow {
   title: string;
@@ -8,7 +8,7 @@ export interface ReportRow {
 }
 
 interface Category {
-  key: keyof DeviceReport;
+  key: Exclude<keyof RelayReport, 'aliasCount'>;
   title: string;
   /** What deletes the items, apart from their expiry. */
   deletion: string;
@@ -48,14 +48,14 @@ const CATEGORIES: Category[] = [
   },
   {
     key: 'pushToken',
-    title: 'Push token',
+    title: 'Push tokens',
     deletion:
-      'A random value that wakes this phone. Kept until you wipe your identity, or for 7 days after your last connection ends.',
+      'Random values that wake this phone, one for each identity. Kept until a wipe, or for 7 days after its last connection ends.',
   },
 ];
 
-export function describeReport(report: DeviceReport, now: number): ReportRow[] {
-  return CATEGORIES.map(({ key, title, deletion, hasSize }) => {
+export function describeReport(report: RelayReport, now: number): ReportRow[] {
+  const rows = CATEGORIES.map(({ key, title, deletion, hasSize }) => {
     const { count, sizeBytes, lastExpiresAt } = report[key];
     if (count === 0) return { title, value: 'None' };
     return {
@@ -67,4 +67,14 @@ export function describeReport(report: DeviceReport, now: number): ReportRow[] {
           : `${deletion} Gone in ${formatUpperBound(lastExpiresAt - now)} at the latest.`,
     };
   });
+  return report.aliasCount === 0 ? rows : [describeIdentities(report.aliasCount), ...rows];
+}
+
+function describeIdentities(aliasCount: number): ReportRow {
+  const aliases = aliasCount === 1 ? '1 alias' : `${aliasCount} aliases`;
+  return {
+    title: 'Identities',
+    value: String(aliasCount + 1),
+    description: `Your device and ${aliases}. The relay stores each as a separate phone. The totals below cover them all.`,
+  };
 }

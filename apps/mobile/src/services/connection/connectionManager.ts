@@ -1,3 +1,4 @@
+import type { RelaySocket } from '../../api/relaySocket';
 import type { ConnectionStatus } from '../../model/connection';
 import { MINUTE_MS, SECOND_MS } from '../../model/timer';
 import type { ServiceContext } from '../context';
@@ -8,9 +9,14 @@ const CONNECTING_GRACE_MS = 3 * SECOND_MS;
 /** How long attempts must keep failing before a device with a network counts as offline. */
 const UNREACHABLE_TIMEOUT_MS = MINUTE_MS;
 
-type ConnectionContext = Pick<ServiceContext, 'clock' | 'events' | 'platform' | 'scope' | 'socket'>;
+type ConnectionContext = Pick<ServiceContext, 'clock' | 'events' | 'platform' | 'scope'>;
 
-/** Keeps the socket open in the foreground, and in the background only while it is held. */
+type AttemptListener = (isConnected: boolean) => void;
+
+/**
+ * Keeps every identity's socket open in the foreground, and in the background only while they are
+ * held. The status is `online` while any of them is open.
+ */
 export class ConnectionManager {
   private status: ConnectionStatus = 'connecting';
   private isEnabled = false;
@@ -18,19 +24,33 @@ export class ConnectionManager {
   /** The monotonic time of the first of the current consecutive failed attempts. */
   private failingSince = Infinity;
   private cancelGraceTimer?: () => void;
-  private attemptListeners: ((isConnected: boolean) => void)[] = [];
+  private readonly listenersBySocket = new Map<RelaySocket, AttemptListener[]>();
 
   constructor(private readonly context: ConnectionContext) {
-    const { events } = context.socket;
-    events.on('connected', () => this.finishAttempt(true));
-    events.on('connectFailed', () => this.finishAttempt(false));
-    events.on('disconnected', () => {
-      if (this.isEnabled) this.setStatus('offline');
-    });
     context.scope.addCleanup(() => this.disconnect());
   }
 
   readonly getStatus = (): ConnectionStatus => this.status;
+
+  /** Opens and closes `socket` with the others, until the returned function is called. */
+  addSocket(socket: RelaySocket): () => void {
+    this.listenersBySocket.set(socket, []);
+    socket.events.on('connected', () => this.finishAttempt(socket));
+    socket.events.on('connectFailed', () => this.finishAttempt(socket));
+    socket.events.on('disconnected', () => {
+      if (this.isEnabled && !this.isAnyConnected()) this.setStatus('offline');
+    });
+    if (this.isEnabled) socket.connect();
+    return () => {
+      socket.disconnect();
+      this.notifyAttemptListeners(socket);
+      this.listenersBySocket.delete(socket);
+    };
+  }
+
+  isAnyConnected(): boolean {
+    return this.listSockets().some((socket) => socket.isConnected());
+  }
 
   /** False without a network and while the socket is closed on purpose. */
   canConnect(): boolean {
@@ -82,20 +102,21 @@ export class ConnectionManager {
     }
   }
 
-  /** Makes one attempt at once if the socket is closed, and resolves to whether it is open. */
-  async ensureConnected(): Promise<boolean> {
-    if (!this.canConnect()) return false;
-    if (this.verifyClock() && this.context.socket.isConnected()) return true;
+  /** Makes one attempt at once if `socket` is closed, and resolves to whether it is open. */
+  async ensureConnected(socket: RelaySocket): Promise<boolean> {
+    const listeners = this.listenersBySocket.get(socket);
+    if (!listeners || !this.canConnect()) return false;
+    if (this.verifyClock() && socket.isConnected()) return true;
     return new Promise((resolve) => {
-      this.attemptListeners.push(resolve);
-      this.context.socket.connect();
+      listeners.push(resolve);
+      socket.connect();
     });
   }
 
   /** If the wall clock has changed, returns false and reconnects, which fetches the relay's time. */
   verifyClock(): boolean {
     if (this.context.clock.isVerified()) return true;
-    if (this.context.socket.isConnected()) {
+    if (this.isAnyConnected()) {
       this.disconnect();
       this.connect();
     }
@@ -110,30 +131,36 @@ export class ConnectionManager {
         this.setStatus('offline'),
       );
     }
-    this.context.socket.connect();
+    this.listSockets().forEach((socket) => socket.connect());
   }
 
   private disconnect(): void {
     this.isEnabled = false;
     this.failingSince = Infinity;
-    this.context.socket.disconnect();
+    this.listSockets().forEach((socket) => socket.disconnect());
     // The next foreground starts from this status, so the offline banner does not flash.
     this.setStatus('connecting');
-    this.notifyAttemptListeners(false);
+    this.listSockets().forEach((socket) => this.notifyAttemptListeners(socket));
   }
 
-  private finishAttempt(isConnected: boolean): void {
+  private finishAttempt(socket: RelaySocket): void {
+    const isConnected = this.isAnyConnected();
     const { clock, network } = this.context.platform;
     const isRelayFailing = !isConnected && network.isConnected();
     this.failingSince = isRelayFailing
       ? Math.min(this.failingSince, clock.getMonotonicTime())
       : Infinity;
     this.setStatus(isConnected ? 'online' : 'offline');
-    this.notifyAttemptListeners(isConnected);
+    this.notifyAttemptListeners(socket);
   }
 
-  private notifyAttemptListeners(isConnected: boolean): void {
-    this.attemptListeners.splice(0).forEach((listener) => listener(isConnected));
+  private notifyAttemptListeners(socket: RelaySocket): void {
+    const listeners = this.listenersBySocket.get(socket)?.splice(0);
+    listeners?.forEach((listener) => listener(socket.isConnected()));
+  }
+
+  private listSockets(): RelaySocket[] {
+    return [...this.listenersBySocket.keys()];
   }
 
   private setStatus(status: ConnectionStatus): void {

@@ -27,7 +27,7 @@ export interface ContactService {
   setTimer(id: string, timer: Timer): Promise<void>;
   setLocalName(id: string, input: string): Promise<void>;
   setVerified(id: string, isVerified: boolean): Promise<void>;
-  /** The content of this device's verification QR code. */
+  /** The content of the user's verification QR code for this contact. */
   getVerificationPayload(contact: Contact): string;
   /** A match sets the verified mark, and a mismatch removes it. */
   verifyScan(contact: Contact, payload: string): Promise<VerificationResult>;
@@ -41,8 +41,7 @@ export interface ContactService {
 
 export function createContactService({
   database,
-  deviceId,
-}: Pick<ServiceContext, 'database' | 'deviceId'>): ContactService {
+}: Pick<ServiceContext, 'database'>): ContactService {
   const setVerified = (id: string, isVerified: boolean) =>
     database.write((transaction) => updateContact(transaction, id, 'isVerified', isVerified));
 
@@ -56,10 +55,11 @@ export function createContactService({
         updateContact(transaction, id, 'localName', parseNickname(input)),
       ),
     setVerified,
-    getVerificationPayload: (contact) => createVerificationPayload(deviceId, contact.deviceId),
+    getVerificationPayload: (contact) =>
+      createVerificationPayload(contact.identityId, contact.deviceId),
 
     async verifyScan(contact, payload) {
-      const result = checkVerificationPayload(payload, deviceId, contact.deviceId);
+      const result = checkVerificationPayload(payload, contact.identityId, contact.deviceId);
       if (result !== 'notVerificationCode') await setVerified(contact.id, result === 'verified');
       return result;
     },
@@ -73,7 +73,7 @@ export function createContactService({
       }),
 
     removeContact: (id) =>
-      database.writeUsingReserve((transaction) => removeContact(transaction, deviceId, id)),
+      database.writeUsingReserve((transaction) => removeContact(transaction, id)),
     getDraft: (id) => database.read((reader) => readDraft(reader, id)),
     saveDraft: (id, { text, replyToId }) =>
       database.writeUsingReserve((transaction) =>

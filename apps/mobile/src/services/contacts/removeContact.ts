@@ -6,14 +6,10 @@ import { sealEntry } from '../outbox/sealEntry';
 import { SessionCache } from '../envelopes/sessionStore';
 
 /** Queued control messages are sealed first, so that the keys can be erased even while offline. */
-export async function removeContact(
-  transaction: Transaction,
-  deviceId: string,
-  contactId: string,
-): Promise<void> {
+export async function removeContact(transaction: Transaction, contactId: string): Promise<void> {
   const sessions = new SessionCache(transaction);
   for (const entry of await listControlEntries(transaction, contactId)) {
-    const sealedEntry = await sealEntry(transaction, sessions, deviceId, entry);
+    const sealedEntry = await sealEntry(transaction, sessions, entry);
     if (!sealedEntry) await deleteOutboxEntry(transaction, entry.position);
   }
   await insertPendingUnpair(transaction, contactId);

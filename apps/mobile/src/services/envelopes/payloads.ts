@@ -141,7 +141,7 @@ export function encodeMessage(message: Message, file: (Media & MediaSecrets) | n
 
 function describeFile(file: Media & MediaSecrets): z.input<typeof media> {
   return {
-    id: file.id,
+    id: file.relayId,
     sizeBytes: file.sizeBytes,
     fragmentCount: file.fragmentCount,
     fileKey: encodeBase64(file.fileKey),

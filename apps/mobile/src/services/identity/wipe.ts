@@ -1,7 +1,9 @@
 import { signPurge, type Identity } from '../../crypto/keys';
 import { listKeptEnvelopeIds } from '../../db/deletionRequestRepository';
+import { listAliases } from '../../db/identityRepository';
 import type { WipeRemnant } from '../../model/wipe';
 import type { Platform } from '../../platform';
+import { yieldToUi } from '../backgroundTask';
 import {
   PREFERENCE_KEYS,
   readPreference,
@@ -72,7 +74,7 @@ export async function eraseIdentity(
   return [...new Set(remnants)];
 }
 
-/** The device key's purge is first. It is signed even if the database cannot be read. */
+/** One for each identity. The device key's is first, and is signed even without the database. */
 async function signPurges(
   { platform, reportError }: WipeContext,
   identity: Identity,
@@ -82,8 +84,13 @@ async function signPurges(
     if (await platform.database.exists()) {
       return await withDatabase(platform, identity, (database) =>
         database.read(async (reader) => {
-          const keepEnvelopeIds = await listKeptEnvelopeIds(reader, identity.deviceId);
-          return [{ ...signPurge(identity), keepEnvelopeIds }];
+          const purges: PendingPurge[] = [];
+          for (const signer of [identity, ...(await listAliases(reader))]) {
+            if (purges.length > 0) await yieldToUi(platform.appState);
+            const keepEnvelopeIds = await listKeptEnvelopeIds(reader, signer.deviceId);
+            purges.push({ ...signPurge(signer), keepEnvelopeIds });
+          }
+          return purges;
         }),
       );
     }

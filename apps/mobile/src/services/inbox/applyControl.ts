@@ -43,7 +43,7 @@ export async function applyControl(
     case 'deleteAck':
       return confirmDeletionNotice(transaction, { contactId, id: control.targetId });
     case 'mediaAck':
-      await cancelDeferral(transaction, control.mediaId);
+      await cancelDeferral(transaction, contactId, control.mediaId);
       return queueRelayMediaDeletion(transaction, contactId, control.mediaId);
     case 'reaction':
       return applyReaction(transaction, contactId, control);

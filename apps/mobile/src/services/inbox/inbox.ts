@@ -5,7 +5,7 @@ import type { MessageKey } from '../../model/message';
 import { DiskFullError } from '../../platform/errors';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
-import type { ServiceContext } from '../context';
+import type { IdentityContext } from '../context';
 import type { ClaimCollector } from '../pairing/claimCollector';
 import { EnvelopeOpener } from './envelopeOpener';
 import { InboxBatch, type EnvelopeOutcome } from './inboxBatch';
@@ -18,21 +18,26 @@ const BATCH_BUDGET_MS = 100;
 
 type ProcessedEnvelope = EnvelopeOutcome & { envelope: Envelope };
 
-type InboxContext = Pick<ServiceContext, 'database' | 'platform' | 'scope' | 'socket'>;
+type InboxContext = Pick<
+  IdentityContext,
+  'database' | 'identityId' | 'platform' | 'scope' | 'socket'
+>;
+
+export type InboxEvents = {
+  /** A pull or an offer has ended, and it stored these messages. */
+  received: MessageKey[];
+  /** A pull has left no envelope on the relay. */
+  drained: undefined;
+  /** A pull has left its envelopes on the relay, because the disk is full. */
+  diskFull: undefined;
+};
 
 /**
  * Pulls stored envelopes in the relay's order, commits them, and then deletes them from the relay.
  * While none is stored, it commits the envelopes that the relay offers directly.
  */
 export class Inbox {
-  readonly events = mitt<{
-    /** A pull or an offer has ended, and it stored these messages. */
-    received: MessageKey[];
-    /** A pull has left no envelope on the relay. */
-    drained: undefined;
-    /** A pull has left its envelopes on the relay, because the disk is full. */
-    diskFull: undefined;
-  }>();
+  readonly events = mitt<InboxEvents>();
 
   private readonly task: BackgroundTask;
   private readonly opener: EnvelopeOpener;
@@ -52,6 +57,8 @@ export class Inbox {
       this.backlog = 'possible';
       this.task.request();
     });
+    // A deleted identity has nothing left to wait for.
+    scope.addCleanup(() => this.events.emit('drained'));
     const offers = new OfferQueue(scope, (...parameters) => this.commitOffers(...parameters));
     // An accepted envelope would overtake the backlog.
     socket.setOfferHandler(async (envelope) => this.backlog === 'none' && offers.add(envelope));
@@ -166,7 +173,7 @@ export class Inbox {
     const { clock } = this.context.platform;
     return this.context.database.write(async (transaction) => {
       const deadline = clock.getMonotonicTime() + BATCH_BUDGET_MS;
-      const batch = new InboxBatch(transaction, this.opener);
+      const batch = new InboxBatch(transaction, this.context.identityId, this.opener);
       const outcomes: ProcessedEnvelope[] = [];
       let largeGap: (ProcessedEnvelope & { type: 'largeGap' }) | null = null;
       for (const envelope of envelopes) {

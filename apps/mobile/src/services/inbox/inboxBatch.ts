@@ -27,14 +27,18 @@ export class InboxBatch {
 
   constructor(
     private readonly transaction: Transaction,
+    private readonly identityId: string,
     private readonly opener: EnvelopeOpener,
   ) {
     this.sessions = new SessionCache(transaction);
   }
 
   async applyEnvelope(envelope: Envelope): Promise<EnvelopeOutcome> {
-    const { transaction, sessions } = this;
-    const contact = await findSettingsByDevice(transaction, envelope.from);
+    const { transaction, identityId, sessions } = this;
+    const contact = await findSettingsByDevice(transaction, {
+      identityId,
+      deviceId: envelope.from,
+    });
     const session = contact && (await sessions.get(contact.id));
     if (!session) return { type: 'invalid' };
 

@@ -1,5 +1,7 @@
+import { v4 as generateUuid } from 'uuid';
+
 import { deleteEarlyReaction } from '../../db/earlyReactionRepository';
-import { insertMedia, isMediaIdInUse } from '../../db/mediaRepository';
+import { insertMedia, isRelayIdInUse } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import { insertMessage, setMessageTimes, setPeerReaction } from '../../db/messageRepository';
 import { hasTombstone } from '../../db/tombstoneRepository';
@@ -31,9 +33,10 @@ export async function storeIncomingMessage(
   }
 
   const media = 'media' in payload ? payload.media : null;
-  // Files are stored under their media ID, so a reused one would address another message's file.
+  // A reused media ID would address another message's file. Another identity's IDs do not count,
+  // because the missing receipt would tell the peer that both identities are on this phone.
   const isInserted =
-    !(media && (await isMediaIdInUse(transaction, media.id))) &&
+    !(media && (await isRelayIdInUse(transaction, contactId, media.id))) &&
     (await insertMessage(transaction, {
       ...key,
       direction: 'in',
@@ -52,7 +55,8 @@ export async function storeIncomingMessage(
     await updateResentMessage(transaction, key, sentAt);
   } else if (media) {
     const thumbnail = timer === 'afterRead' ? null : media.thumbnail;
-    await insertMedia(transaction, key, { ...media, thumbnail }, 'downloading');
+    const ids = { id: generateUuid(), relayId: media.id };
+    await insertMedia(transaction, key, { ...media, ...ids, thumbnail }, 'downloading');
   }
   if (earlyReaction) {
     await setPeerReaction(transaction, key, earlyReaction.reaction, earlyReaction.senderSeq);

@@ -75,8 +75,9 @@ export class MediaCleanup {
     }
   }
 
-  private async requestDeletion({ mediaId, mayReceiveFragments }: RelayDeletion): Promise<void> {
-    await this.context.http.deleteMedia(mediaId);
+  private async requestDeletion(deletion: RelayDeletion): Promise<void> {
+    const { mediaId, relayId, identityId, mayReceiveFragments } = deletion;
+    await this.context.getHttpClient(identityId).deleteMedia(relayId);
     await this.context.database.write((transaction) =>
       mayReceiveFragments
         ? repeatRelayDeletion(transaction, mediaId, transaction.now + LATE_FRAGMENT_DELAY_MS)

@@ -1,3 +1,4 @@
+import type { RelayHttpClient } from '../../api/relayHttpClient';
 import type { ServiceContext } from '../context';
 import type { AppLock } from '../identity/appLock';
 import type { MessageService } from '../messages';
@@ -6,8 +7,9 @@ import type { FragmentStore } from './fragmentStore';
 
 export interface MediaDependencies extends Pick<
   ServiceContext,
-  'database' | 'events' | 'http' | 'platform' | 'scope'
+  'database' | 'events' | 'platform' | 'scope'
 > {
+  getHttpClient(identityId: string): RelayHttpClient;
   messages: MessageService;
   appLock: Pick<AppLock, 'isLocked'>;
 }

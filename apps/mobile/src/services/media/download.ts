@@ -1,4 +1,5 @@
 import { hasRelayErrorCode } from '../../api/relayError';
+import { findParties } from '../../db/contactRepository';
 import { setNextFragmentIndex, setTransferError } from '../../db/mediaRepository';
 import { AttachmentError } from '../../model/attachment';
 import type { Media, MediaSecrets, TransferError } from '../../model/media';
@@ -14,11 +15,15 @@ function toTransferError(error: unknown): TransferError {
 }
 
 async function downloadMissingFragments(
-  { database, http, requests, store }: MediaContext,
+  { database, getHttpClient, requests, store }: MediaContext,
   key: MessageKey,
-  { id: mediaId, fragmentCount, nextFragmentIndex }: Media,
+  { id: mediaId, relayId, fragmentCount, nextFragmentIndex }: Media & MediaSecrets,
   signal: AbortSignal,
 ): Promise<void> {
+  const parties = await database.read((reader) => findParties(reader, key.contactId));
+  if (parties === null) return;
+
+  const http = getHttpClient(parties.identityId);
   await store.createDirectory(mediaId);
   await transferFragments({
     startIndex: nextFragmentIndex,
@@ -27,7 +32,11 @@ async function downloadMissingFragments(
     transferFragment: (index, windowSignal) =>
       // Writing inside the request bounds the number of fragments in memory.
       requests.run(windowSignal, async (requestSignal) => {
-        const ciphertext = await http.downloadFragment({ mediaId, index, signal: requestSignal });
+        const ciphertext = await http.downloadFragment({
+          mediaId: relayId,
+          index,
+          signal: requestSignal,
+        });
         await store.writeFragment(mediaId, index, ciphertext);
       }),
     saveProgress: (index) =>

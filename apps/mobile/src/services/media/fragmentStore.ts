@@ -11,6 +11,8 @@ import type { FileSystem, MediaCipher } from '../../platform';
 import { throwIfAborted } from './cancellation';
 
 export interface EncryptedFile extends FragmentContext {
+  /** The ID that the fragments authenticate. `id` names their directory. */
+  relayId: string;
   sizeBytes: number;
   sha256: string;
 }
@@ -76,7 +78,7 @@ export class FragmentStore {
       await this.deleteFragments(context.id);
       throw error;
     }
-    return { ...context, sizeBytes, sha256: hasher.digestHex() };
+    return { ...context, relayId: context.id, sizeBytes, sha256: hasher.digestHex() };
   }
 
   /** Rejects with reason `damaged` unless every fragment, the size and the hash are correct. */
@@ -116,7 +118,7 @@ export class FragmentStore {
   private async readFragment(file: EncryptedFile, fragmentIndex: number): Promise<Uint8Array> {
     try {
       const ciphertext = await this.files.readFile(this.getFragmentPath(file.id, fragmentIndex));
-      return decryptFragment(this.cipher, file, fragmentIndex, ciphertext);
+      return decryptFragment(this.cipher, { ...file, id: file.relayId }, fragmentIndex, ciphertext);
     } catch {
       throw new AttachmentError('damaged');
     }

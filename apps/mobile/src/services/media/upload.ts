@@ -1,5 +1,5 @@
 import { hasRelayErrorCode } from '../../api/relayError';
-import { findPeerDeviceId } from '../../db/contactRepository';
+import { findParties } from '../../db/contactRepository';
 import { setNextFragmentIndex, setTransferError } from '../../db/mediaRepository';
 import { setOutgoingStatus } from '../../db/messageRepository';
 import type { Media } from '../../model/media';
@@ -10,14 +10,15 @@ import type { MediaContext } from './context';
 import { transferFragments } from './fragmentWindow';
 
 async function uploadMissingFragments(
-  { database, http, requests, store }: MediaContext,
+  { database, getHttpClient, requests, store }: MediaContext,
   key: MessageKey,
   { id: mediaId, fragmentCount, nextFragmentIndex }: Media,
   signal: AbortSignal,
 ): Promise<void> {
-  const to = await database.read((reader) => findPeerDeviceId(reader, key.contactId));
-  if (to === null) return;
+  const parties = await database.read((reader) => findParties(reader, key.contactId));
+  if (parties === null) return;
 
+  const http = getHttpClient(parties.identityId);
   const uploadFrom = (startIndex: number): Promise<void> =>
     transferFragments({
       startIndex,
@@ -28,7 +29,7 @@ async function uploadMissingFragments(
           http.uploadFragment({
             mediaId,
             index,
-            to,
+            to: parties.deviceId,
             path: store.getFragmentPath(mediaId, index),
             signal: requestSignal,
           }),

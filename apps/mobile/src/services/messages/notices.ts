@@ -143,3 +143,10 @@ export function replacePairingExpiryNotice(
   const key = { contactId, id: PAIRING_EXPIRY_NOTICE_ID };
   return appendNotice(transaction, 'pairingExpirySet', key, direction);
 }
+
+export async function deletePairingExpiryNotice(
+  transaction: Transaction,
+  contactId: string,
+): Promise<void> {
+  await deleteMessages(transaction, contactId, [PAIRING_EXPIRY_NOTICE_ID]);
+}

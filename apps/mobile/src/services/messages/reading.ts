@@ -1,4 +1,8 @@
-import { queueRelayMediaDeletion, setMediaState } from '../../db/mediaRepository';
+import {
+  findMediaWithSecrets,
+  queueRelayMediaDeletion,
+  setMediaState,
+} from '../../db/mediaRepository';
 import {
   findMessage,
   findMessages,
@@ -164,12 +168,16 @@ export function createMessageReading(
 
     completeDownload: (key) =>
       database.write(async (transaction) => {
-        const media = (await findMessage(transaction, key))?.media;
+        const media =
+          (await findMessage(transaction, key)) && (await findMediaWithSecrets(transaction, key));
         if (media?.state !== 'downloading') return;
         await setMediaState(transaction, key, 'ready');
         await enqueueReceipts(transaction, key.contactId, { kind: 'delivered', ids: [key.id] });
-        await enqueueControl(transaction, key.contactId, { kind: 'mediaAck', mediaId: media.id });
-        await queueRelayMediaDeletion(transaction, key.contactId, media.id);
+        await enqueueControl(transaction, key.contactId, {
+          kind: 'mediaAck',
+          mediaId: media.relayId,
+        });
+        await queueRelayMediaDeletion(transaction, key.contactId, media.relayId);
       }),
   };
 }

@@ -12,7 +12,7 @@ import { NO_LIMIT, type Transaction } from '../../db/transaction';
 import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask, yieldToUi } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
-import type { ServiceContext } from '../context';
+import type { IdentityContext } from '../context';
 import { SessionCache } from '../envelopes/sessionStore';
 import { recordAttemptResults, type AttemptOutcome, type AttemptResult } from './attemptResults';
 import { sealEntry } from './sealEntry';
@@ -28,8 +28,8 @@ const MAX_BATCHES_IN_FLIGHT = 10;
 const STORAGE_RETRY_DELAY_MS = 2 * SECOND_MS;
 
 type OutboxContext = Pick<
-  ServiceContext,
-  'clock' | 'database' | 'deviceId' | 'platform' | 'scope' | 'socket'
+  IdentityContext,
+  'clock' | 'database' | 'identityId' | 'platform' | 'scope' | 'socket'
 >;
 
 interface Attempt {
@@ -39,8 +39,8 @@ interface Attempt {
 }
 
 /**
- * Sends queued entries in order, without waiting for each acknowledgment. When one entry of a
- * contact is due, the contact's other entries go with it, so that none overtakes an earlier one.
+ * Sends one identity's entries in order, without waiting for each acknowledgment. When one entry of
+ * a contact is due, the contact's other entries go with it, so that none overtakes an earlier one.
  * Nothing is sealed or sent on a connection until the Synchronizer calls `resume`.
  */
 export class Outbox {
@@ -58,7 +58,9 @@ export class Outbox {
     private readonly isChatVisible: (contactId: string) => boolean,
   ) {
     this.task = new BackgroundTask(context.scope, () => this.processEntries());
-    context.database.onCommit(OUTBOX_CHANGES, (changes) => this.handleChanges(changes));
+    context.scope.addCleanup(
+      context.database.onCommit(OUTBOX_CHANGES, (changes) => this.handleChanges(changes)),
+    );
     context.socket.events.on('connectFailed', this.task.request);
     context.socket.events.on('disconnected', () => (this.state = 'paused'));
   }
@@ -76,6 +78,7 @@ export class Outbox {
   }
 
   private handleChanges(changes: ChangeSet): void {
+    if (!changes.senderIds.has(this.context.identityId)) return;
     const mayBeReadSoon = [...changes.messageIdsByContact.keys()].some(this.isChatVisible);
     if (mayBeReadSoon && !changes.includesAny(URGENT_CHANGES)) {
       this.context.scope.schedule(DELIVERED_RECEIPT_DELAY_MS, this.task.request);
@@ -85,7 +88,7 @@ export class Outbox {
   }
 
   private async processEntries(): Promise<void> {
-    const { clock, database, platform } = this.context;
+    const { clock, database, identityId, platform } = this.context;
     // A new bubble renders before its encryption starts.
     await yieldToUi(platform.appState);
     if (!this.connection.canConnect()) return;
@@ -94,7 +97,7 @@ export class Outbox {
     if (ignoresBackoff) this.state = 'running';
 
     const schedule = await database.read((reader) =>
-      listOutboxSchedule(reader, [...this.positionsInFlight]),
+      listOutboxSchedule(reader, identityId, [...this.positionsInFlight]),
     );
     const now = clock.getTime();
     const contactIds = schedule
@@ -109,7 +112,8 @@ export class Outbox {
   }
 
   private async attemptEntries(contactIds: string[]): Promise<void> {
-    if (!(await this.connection.ensureConnected())) await this.recordUnreachableRelay(contactIds);
+    const isConnected = await this.connection.ensureConnected(this.context.socket);
+    if (!isConnected) await this.recordUnreachableRelay(contactIds);
     else if (this.state === 'paused') return;
     else await this.sendEntries(contactIds);
     this.task.request();
@@ -150,7 +154,7 @@ export class Outbox {
     const sessions = new SessionCache(transaction);
     const attempts: Attempt[] = [];
     for (const entry of entries.filter((entry) => !this.isInFlight(entry))) {
-      const sealedEntry = await sealEntry(transaction, sessions, this.context.deviceId, entry);
+      const sealedEntry = await sealEntry(transaction, sessions, entry);
       if (!sealedEntry) throw new Error(`Outbox entry position=${entry.position} cannot be sealed`);
       attempts.push({ entry: sealedEntry, isDue: entry.dueAt <= transaction.now });
     }

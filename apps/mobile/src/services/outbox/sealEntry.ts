@@ -1,16 +1,20 @@
+import { randomBytes } from '@noble/hashes/utils.js';
 import { v4 as generateUuid } from 'uuid';
 
 import { sealEnvelope } from '../../crypto/envelope';
 import { canEncrypt } from '../../crypto/session';
-import { findPeerDeviceId } from '../../db/contactRepository';
+import { findParties } from '../../db/contactRepository';
 import { saveDeletionRequest } from '../../db/deletionRequestRepository';
 import { findMediaWithSecrets } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
 import { saveEnvelope, type OutboxEntry, type SealedEntry } from '../../db/outboxRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { encodeUtf8 } from '../../model/encoding';
+import { MINUTE_MS } from '../../model/timer';
 import { deserializeControl, encodeMessage } from '../envelopes/payloads';
 import type { SessionCache } from '../envelopes/sessionStore';
+
+const MAX_CONTROL_BACKDATING_MS = 10 * MINUTE_MS;
 
 /**
  * Encrypts a queued entry and stores its envelope. The caller saves `sessions` in the same
@@ -19,19 +23,18 @@ import type { SessionCache } from '../envelopes/sessionStore';
 export async function sealEntry(
   transaction: Transaction,
   sessions: SessionCache,
-  deviceId: string,
   entry: OutboxEntry,
 ): Promise<SealedEntry | null> {
   if (entry.state === 'sealed') return entry;
 
   const session = await sessions.get(entry.contactId);
   const content = await readContent(transaction, entry);
-  const peerId = await findPeerDeviceId(transaction, entry.contactId);
-  if (!session || !canEncrypt(session) || !content || !peerId) return null;
+  const parties = await findParties(transaction, entry.contactId);
+  if (!session || !canEncrypt(session) || !content || !parties) return null;
 
   const metadata = {
-    from: deviceId,
-    to: peerId,
+    from: parties.identityId,
+    to: parties.deviceId,
     id: generateUuid(),
     sentAt: content.sentAt,
   };
@@ -48,10 +51,23 @@ export async function sealEntry(
 }
 
 async function readContent(reader: Reader, entry: OutboxEntry) {
-  if (entry.kind !== 'message') return { plaintext: encodeUtf8(entry.control), sentAt: reader.now };
+  if (entry.kind !== 'message') {
+    return { plaintext: encodeUtf8(entry.control), sentAt: dateControl(entry.control, reader.now) };
+  }
 
   const message = await findMessage(reader, { contactId: entry.contactId, id: entry.messageId });
   if (!message) return null;
   const media = message.media && (await findMediaWithSecrets(reader, message));
   return { plaintext: encodeMessage(message, media), sentAt: message.sentAt };
+}
+
+/**
+ * A phone that connects seals receipts for all its identities at once, and `sentAt` is not
+ * encrypted, so the true time would link them. Only `sessionInit` needs it, to date the pairing.
+ */
+function dateControl(control: string, now: number): number {
+  if (deserializeControl(control).kind === 'sessionInit') return now;
+  // Math.random is predictable, so its outputs would link the identities too.
+  const randomValue = new DataView(randomBytes(4).buffer).getUint32(0);
+  return Math.max(0, now - (randomValue % MAX_CONTROL_BACKDATING_MS));
 }

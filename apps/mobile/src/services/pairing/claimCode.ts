@@ -8,7 +8,7 @@ import { findSettingsByDevice } from '../../db/contactRepository';
 import { findContactIdByBundle } from '../../db/sessionRepository';
 import { decodeBase64, encodeBase64 } from '../../model/encoding';
 import { PairingError, type Invitation } from '../../model/pairingCode';
-import type { ServiceContext } from '../context';
+import type { IdentityContext } from '../context';
 import { enqueueControl } from '../outbox/enqueue';
 import { storePairing } from './storePairing';
 
@@ -17,7 +17,7 @@ export interface ClaimResult {
   wasAlreadyPaired: boolean;
 }
 
-interface ClaimContext extends Pick<ServiceContext, 'database' | 'http'> {
+interface ClaimContext extends Pick<IdentityContext, 'database' | 'http'> {
   identity: Identity;
   pullEnvelopes(): Promise<void>;
 }
@@ -40,7 +40,8 @@ export async function claimCode(
 
     const { deviceId } = error;
     assertInvitedBy(invitation, deviceId);
-    const contact = await database.read((reader) => findSettingsByDevice(reader, deviceId));
+    const parties = { identityId: identity.deviceId, deviceId };
+    const contact = await database.read((reader) => findSettingsByDevice(reader, parties));
     if (contact && !contact.hasEnded) return { contactId: contact.id, wasAlreadyPaired: true };
 
     // The relay holds a pairing for which this device has no usable session.
@@ -67,15 +68,16 @@ async function storeInitiator(
   // This and createJoinerSession each block the UI, so the database read comes between them.
   const initiatorKeys = verifyInitiatorKeys({ publicKey, signingKey, prekeyBundle });
 
+  const parties = { identityId: identity.deviceId, deviceId };
   const bundleHash = sha256(prekeyBundle);
   const pairedId = await database.read((reader) =>
-    findContactIdByBundle(reader, deviceId, bundleHash),
+    findContactIdByBundle(reader, parties, bundleHash),
   );
   if (pairedId !== null) return { contactId: pairedId, wasAlreadyPaired: true };
 
   // The new session cannot open what the peer sent with the previous one. If the pull fails, the
   // same code can be claimed again.
-  const previous = await database.read((reader) => findSettingsByDevice(reader, deviceId));
+  const previous = await database.read((reader) => findSettingsByDevice(reader, parties));
   if (previous) await pullEnvelopes();
 
   const session = createJoinerSession(identity, initiatorKeys);

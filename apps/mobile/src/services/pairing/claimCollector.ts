@@ -17,7 +17,7 @@ import {
 import { decodeBase64 } from '../../model/encoding';
 import { MINUTE_MS } from '../../model/timer';
 import { BackgroundTask } from '../backgroundTask';
-import type { ServiceContext } from '../context';
+import type { IdentityContext } from '../context';
 import { storePairing } from './storePairing';
 
 /** Catches a lost `code:claimed` event, and the expiry that lets the prekey secrets be erased. */
@@ -30,11 +30,11 @@ interface Claim {
 }
 
 type ClaimCollectorContext = Pick<
-  ServiceContext,
-  'database' | 'events' | 'http' | 'scope' | 'socket'
+  IdentityContext,
+  'database' | 'events' | 'http' | 'identityId' | 'scope' | 'socket'
 >;
 
-/** Follows this device's codes until the relay reports each one claimed or ended. */
+/** Follows one identity's codes until the relay reports each one claimed or ended. */
 export class ClaimCollector {
   /** `pullRequired`: a claim waits, because it would replace a session. */
   readonly events = mitt<{ pullRequired: undefined }>();
@@ -52,7 +52,8 @@ export class ClaimCollector {
   }
 
   async addCode(code: string, prekeySecrets: Uint8Array): Promise<void> {
-    await this.context.database.write((transaction) => saveCode(transaction, code, prekeySecrets));
+    const { database, identityId } = this.context;
+    await database.write((transaction) => saveCode(transaction, identityId, code, prekeySecrets));
     this.task.requestAfter(POLL_INTERVAL_MS);
   }
 
@@ -68,8 +69,8 @@ export class ClaimCollector {
    */
   collectClaims({ hasPulled }: { hasPulled: boolean }): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const { database } = this.context;
-      for (const storedCode of await database.read(listCodes)) {
+      const { database, identityId } = this.context;
+      for (const storedCode of await database.read((reader) => listCodes(reader, identityId))) {
         if (await this.synchronizeCode(storedCode, hasPulled)) {
           await database.write((transaction) => deleteCode(transaction, storedCode.code));
         } else {
@@ -119,11 +120,9 @@ export class ClaimCollector {
   }
 
   private async isContact({ publicKey }: Peer): Promise<boolean> {
-    const deviceId = deriveDeviceId(decodeBase64(publicKey));
-    return (
-      (await this.context.database.read((reader) => findSettingsByDevice(reader, deviceId))) !==
-      null
-    );
+    const { database, identityId } = this.context;
+    const parties = { identityId, deviceId: deriveDeviceId(decodeBase64(publicKey)) };
+    return (await database.read((reader) => findSettingsByDevice(reader, parties))) !== null;
   }
 
   private async storeClaim(
@@ -135,7 +134,7 @@ export class ClaimCollector {
     const peerPublicKey = decodeBase64(joiner.publicKey);
     const session = createInitiatorSession(identity, peerPublicKey, prekeySecrets);
     const contactId = await database.write(async (transaction) => {
-      await saveCode(transaction, code, null);
+      await saveCode(transaction, identity.deviceId, code, null);
       return storePairing(transaction, identity, {
         peerPublicKey,
         peerNickname: joiner.nickname,

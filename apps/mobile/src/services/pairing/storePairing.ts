@@ -8,19 +8,23 @@ import {
   findSettingsByDevice,
   upsertContact,
 } from '../../db/contactRepository';
+import { limitMessageDeadlines } from '../../db/expiryRepository';
 import { setMediaState } from '../../db/mediaRepository';
 import { listMessagesByStatus } from '../../db/messageQueries';
 import {
   deleteMessageEntry,
+  deleteOutboxEntry,
   discardEnvelopes,
   listControlEntries,
 } from '../../db/outboxRepository';
 import { setBundleHash } from '../../db/sessionRepository';
 import type { Transaction } from '../../db/transaction';
 import { deletePendingUnpair, findRemovedContactId } from '../../db/unpairRepository';
+import type { PairingParties } from '../../model/contact';
 import { sanitizePeerNickname } from '../../model/nickname';
-import { deserializeControl } from '../envelopes/payloads';
+import { deserializeControl, type Control } from '../envelopes/payloads';
 import { saveSession } from '../envelopes/sessionStore';
+import { deletePairingExpiryNotice } from '../messages/notices';
 import { enqueueControl, repeatMessage } from '../outbox/enqueue';
 
 export interface Pairing {
@@ -38,51 +42,67 @@ export async function storePairing(
   identity: Identity,
   pairing: Pairing,
 ): Promise<string> {
-  const deviceId = deriveDeviceId(pairing.peerPublicKey);
-  const previous = await findSettingsByDevice(transaction, deviceId);
+  const parties = {
+    identityId: identity.deviceId,
+    deviceId: deriveDeviceId(pairing.peerPublicKey),
+  };
+  const previous = await findSettingsByDevice(transaction, parties);
   const contactId = previous?.id ?? generateUuid();
-  if (!previous) await replaceRemovedContact(transaction, deviceId, contactId);
+  const deletionRequests = previous ? [] : await deleteRemovedContact(transaction, parties);
 
   await upsertContact(transaction, {
+    ...parties,
     id: contactId,
-    deviceId,
     nickname: sanitizePeerNickname(pairing.peerNickname),
     fingerprint: computeSafetyFingerprint(identity.publicKey, pairing.peerPublicKey),
     pairedAt: pairing.pairedAt,
   });
   await saveSession(transaction, contactId, pairing.session);
   await setBundleHash(transaction, contactId, pairing.bundleHash);
-  if (previous) await requeueForNewSession(transaction, contactId, previous.pairingExpiresAt);
+  for (const request of deletionRequests) await enqueueControl(transaction, contactId, request);
+  if (previous?.pairingExpiresAt) {
+    await dropPairingDeadline(transaction, contactId, previous.pairingExpiresAt);
+  }
+  if (previous) await requeueForNewSession(transaction, contactId);
   return contactId;
 }
 
-/** A contact that was removed, or has expired, passes on only its unsent deletion requests. */
-async function replaceRemovedContact(
+/** Deletes what a removed or expired contact has left, and returns its unsent deletion requests. */
+async function deleteRemovedContact(
   transaction: Transaction,
-  deviceId: string,
-  contactId: string,
-): Promise<void> {
-  const expiredId = await findContactIdByDevice(transaction, deviceId);
-  const removedId = expiredId ?? (await findRemovedContactId(transaction, deviceId));
-  if (removedId === null) return;
+  parties: PairingParties,
+): Promise<Control[]> {
+  const expiredId = await findContactIdByDevice(transaction, parties);
+  const removedId = expiredId ?? (await findRemovedContactId(transaction, parties));
+  if (removedId === null) return [];
 
-  for (const entry of await listControlEntries(transaction, removedId)) {
-    const control = deserializeControl(entry.control);
-    if (control.kind === 'deleteRequest') await enqueueControl(transaction, contactId, control);
-  }
+  const entries = await listControlEntries(transaction, removedId);
   await deletePendingUnpair(transaction, removedId);
   await deleteContact(transaction, removedId);
+  return entries
+    .map(({ control }) => deserializeControl(control))
+    .filter(({ kind }) => kind === 'deleteRequest');
+}
+
+/** The previous pairing's deadline still deletes its own messages, and nothing else. */
+async function dropPairingDeadline(
+  transaction: Transaction,
+  contactId: string,
+  expiresAt: number,
+): Promise<void> {
+  await limitMessageDeadlines(transaction, contactId, expiresAt);
+  await deletePairingExpiryNotice(transaction, contactId);
+  for (const { control, position } of await listControlEntries(transaction, contactId)) {
+    const { kind } = deserializeControl(control);
+    if (kind === 'connectionExpiry') await deleteOutboxEntry(transaction, position);
+  }
 }
 
 /**
  * The peer cannot open what the previous session sealed, even if the relay accepted it, and the
  * relay deleted the fragments with the previous pairing.
  */
-async function requeueForNewSession(
-  transaction: Transaction,
-  contactId: string,
-  expiresAt: number | null,
-): Promise<void> {
+async function requeueForNewSession(transaction: Transaction, contactId: string): Promise<void> {
   await discardEnvelopes(transaction, contactId);
   for (const message of await listMessagesByStatus(transaction, contactId, ['pending', 'sent'])) {
     if (message.media) {
@@ -91,8 +111,5 @@ async function requeueForNewSession(
     } else {
       await repeatMessage(transaction, message);
     }
-  }
-  if (expiresAt !== null) {
-    await enqueueControl(transaction, contactId, { kind: 'connectionExpiry', expiresAt });
   }
 }

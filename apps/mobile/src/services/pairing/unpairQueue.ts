@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { deletePendingUnpair, listReadyUnpairs } from '../../db/unpairRepository';
 import { BackgroundTask } from '../backgroundTask';
-import type { ServiceContext } from '../context';
+import type { IdentityContext } from '../context';
 import type { ClaimCollector } from './claimCollector';
 
 /** Ends the pairings of removed contacts on the relay, after their last control messages. */
@@ -11,7 +11,7 @@ export class UnpairQueue {
   private readonly mutex = new Mutex();
 
   constructor(
-    private readonly context: Pick<ServiceContext, 'database' | 'http' | 'scope'>,
+    private readonly context: Pick<IdentityContext, 'database' | 'http' | 'identityId' | 'scope'>,
     private readonly claimCollector: ClaimCollector,
   ) {
     this.task = new BackgroundTask(context.scope, () =>
@@ -30,11 +30,12 @@ export class UnpairQueue {
   }
 
   private async sendUnpairs(): Promise<void> {
-    const { database, http } = this.context;
-    if ((await database.read(listReadyUnpairs)).length === 0) return;
+    const { database, http, identityId } = this.context;
+    const listUnpairs = () => database.read((reader) => listReadyUnpairs(reader, identityId));
+    if ((await listUnpairs()).length === 0) return;
     // A claim by a removed contact cancels its unpair.
     await this.claimCollector.collectClaims({ hasPulled: false });
-    for (const { contactId, deviceId } of await database.read(listReadyUnpairs)) {
+    for (const { contactId, deviceId } of await listUnpairs()) {
       await http.deletePairing(deviceId);
       await database.write((transaction) => deletePendingUnpair(transaction, contactId));
     }

@@ -3,8 +3,8 @@ import type { Reader } from '../../db/transaction';
 import type { MessageKey } from '../../model/message';
 import { BackgroundTask } from '../backgroundTask';
 import type { ServiceContext } from '../context';
-import type { Inbox } from '../inbox/inbox';
 import type { DeliveryService } from './deliveryService';
+import type { Endpoints } from './endpoints';
 
 type NotificationsContext = Pick<ServiceContext, 'database' | 'events' | 'platform' | 'scope'>;
 
@@ -21,20 +21,20 @@ export class Notifications {
 
   constructor(
     private readonly context: NotificationsContext,
-    inbox: Inbox,
+    endpoints: Pick<Endpoints, 'inboxEvents'>,
     private readonly delivery: Pick<DeliveryService, 'getMode'>,
   ) {
     const { events, platform, scope } = context;
     this.task = new BackgroundTask(scope, () => this.synchronize());
-    inbox.events.on('received', (messages) => {
+    endpoints.inboxEvents.on('received', (messages) => {
       this.receivedMessages = this.receivedMessages.concat(messages);
       this.task.request();
     });
-    inbox.events.on('diskFull', () => {
+    endpoints.inboxEvents.on('diskFull', () => {
       if (this.diskFullNotice === 'none') this.diskFullNotice = 'due';
       this.task.request();
     });
-    inbox.events.on('drained', () => {
+    endpoints.inboxEvents.on('drained', () => {
       if (this.diskFullNotice === 'none') return;
       this.diskFullNotice = 'none';
       this.task.request();

@@ -1,41 +1,52 @@
 import { randomBytes } from '@noble/hashes/utils.js';
 
-import { readSetting, writeSetting } from '../../db/settingsRepository';
+import { findPushToken, savePushToken } from '../../db/identityRepository';
 import { encodeHex } from '../../model/encoding';
 import { BackgroundTask } from '../backgroundTask';
-import type { ServiceContext } from '../context';
+import type { IdentityContext } from '../context';
 
 const TOKEN_BYTES = 32;
 
-/**
- * If a push service is connected, gives it and the relay one random token: once per process, and
- * again for each new pairing, because the relay deletes a token that has been unused for 7 days.
- */
-export function startPushRegistration(
-  context: Pick<ServiceContext, 'database' | 'events' | 'http' | 'platform' | 'scope' | 'socket'>,
-): void {
-  const { database, events, http, platform, scope, socket } = context;
-  let isRegistered = false;
+type PushContext = Pick<
+  IdentityContext,
+  'database' | 'http' | 'identityId' | 'platform' | 'scope' | 'socket'
+>;
 
-  async function loadToken(): Promise<string> {
-    const storedToken = await database.read((reader) => readSetting(reader, 'pushToken'));
-    if (storedToken) return storedToken;
-    const token = encodeHex(randomBytes(TOKEN_BYTES));
-    await database.write((transaction) => writeSetting(transaction, 'pushToken', token));
-    return token;
+/** If a push service is connected, gives it and the relay one identity's random token. */
+export class PushRegistration {
+  private readonly task: BackgroundTask;
+  private isRegistered = false;
+
+  constructor(private readonly context: PushContext) {
+    this.task = new BackgroundTask(context.scope, () => this.registerToken());
   }
 
-  const registrationTask = new BackgroundTask(scope, async () => {
-    if (isRegistered || !socket.isConnected()) return;
-    const token = await loadToken();
+  /** Registers once per process. */
+  request(): void {
+    this.task.request();
+  }
+
+  /** For each new pairing, because the relay deletes a token that has been unused for 7 days. */
+  renew(): void {
+    this.isRegistered = false;
+    this.task.request();
+  }
+
+  private async registerToken(): Promise<void> {
+    const { http, platform, scope, socket } = this.context;
+    if (this.isRegistered || !socket.isConnected()) return;
+    const token = await this.loadToken();
     if ((await platform.push.register(token)) === 'unavailable' || scope.isStopped) return;
     await http.registerPushToken(token);
-    isRegistered = true;
-  });
+    this.isRegistered = true;
+  }
 
-  events.on('synchronized', registrationTask.request);
-  events.on('pairingStarted', () => {
-    isRegistered = false;
-    registrationTask.request();
-  });
+  private async loadToken(): Promise<string> {
+    const { database, identityId } = this.context;
+    const storedToken = await database.read((reader) => findPushToken(reader, identityId));
+    if (storedToken) return storedToken;
+    const token = encodeHex(randomBytes(TOKEN_BYTES));
+    await database.write((transaction) => savePushToken(transaction, identityId, token));
+    return token;
+  }
 }

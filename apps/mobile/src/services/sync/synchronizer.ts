@@ -1,11 +1,12 @@
 import { RelayError } from '../../api/relayError';
 import { BackgroundTask } from '../backgroundTask';
 import type { ConnectionManager } from '../connection/connectionManager';
-import type { ServiceContext } from '../context';
+import type { IdentityContext } from '../context';
 import type { Inbox } from '../inbox/inbox';
 import type { Outbox } from '../outbox/outbox';
 import type { ClaimCollector } from '../pairing/claimCollector';
 import type { UnpairQueue } from '../pairing/unpairQueue';
+import type { PushRegistration } from './pushRegistration';
 
 interface SynchronizedServices {
   connection: ConnectionManager;
@@ -13,16 +14,17 @@ interface SynchronizedServices {
   claimCollector: ClaimCollector;
   outbox: Outbox;
   unpairQueue: UnpairQueue;
+  pushRegistration: PushRegistration;
 }
 
-/** Owns the order of what follows a connection. No other service reacts to the socket opening. */
+/** Owns the order of what follows an identity's connection. No other service reacts to it. */
 export class Synchronizer {
   private readonly task: BackgroundTask;
   private connectionCount = 0;
   private synchronization: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly context: Pick<ServiceContext, 'events' | 'scope' | 'socket'>,
+    private readonly context: Pick<IdentityContext, 'events' | 'scope' | 'socket'>,
     private readonly services: SynchronizedServices,
   ) {
     const { scope, socket } = context;
@@ -39,14 +41,15 @@ export class Synchronizer {
   /** Connects, sends what is due, and resolves to whether it connected and no unpair failed. */
   async flush(): Promise<boolean> {
     const { connection, outbox, unpairQueue } = this.services;
-    if (!(await connection.ensureConnected())) return false;
+    if (!(await connection.ensureConnected(this.context.socket))) return false;
     await this.synchronization;
     await outbox.flush();
     return unpairQueue.sendReadyUnpairs();
   }
 
   private async synchronize(): Promise<void> {
-    const { connection, inbox, claimCollector, outbox, unpairQueue } = this.services;
+    const { connection, inbox, claimCollector, outbox, unpairQueue, pushRegistration } =
+      this.services;
     const { events, socket } = this.context;
     const { connectionCount } = this;
 
@@ -68,6 +71,7 @@ export class Synchronizer {
 
         // 5. Unpair, once the removed contacts' last control messages have been accepted.
         await unpairQueue.sendReadyUnpairs();
+        pushRegistration.request();
         events.emit('synchronized');
       }
     }

@@ -3,6 +3,7 @@ import { deleteExpiredDeletionRequests } from '../../db/deletionRequestRepositor
 import { deleteExpiredEarlyReactions } from '../../db/earlyReactionRepository';
 import { listExpiredContactIds, listExpiredMessages } from '../../db/expiryRepository';
 import { deleteMessages } from '../../db/messageRepository';
+import { deleteExpiredClaims } from '../../db/pendingClaimRepository';
 import { listContactIdsWithExpiredKeys } from '../../db/sessionRepository';
 import { deleteExpiredTombstones } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
@@ -14,14 +15,12 @@ import { loadSession, saveSession } from '../envelopes/sessionStore';
 const BATCH_SIZE = 200;
 
 /** Deletes expired contacts, and the expired keys and records of the others. */
-export async function deleteExpiredPairingData(
-  transaction: Transaction,
-  deviceId: string,
-): Promise<void> {
+export async function deleteExpiredPairingData(transaction: Transaction): Promise<void> {
   for (const contactId of await listExpiredContactIds(transaction)) {
-    await removeContact(transaction, deviceId, contactId);
+    await removeContact(transaction, contactId);
   }
   await deleteExpiredKeys(transaction);
+  await deleteExpiredClaims(transaction);
   await deleteExpiredTombstones(transaction);
   await deleteExpiredEarlyReactions(transaction);
   await deleteExpiredDeletionRequests(transaction);

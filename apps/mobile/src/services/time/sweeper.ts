@@ -17,10 +17,7 @@ import { deleteExpiredMessages, deleteExpiredPairingData } from './deleteExpired
 const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
 const FAILED_SWEEP_INTERVAL_MS = SECOND_MS;
 
-type SweeperContext = Pick<
-  ServiceContext,
-  'clock' | 'database' | 'deviceId' | 'events' | 'platform' | 'scope'
->;
+type SweeperContext = Pick<ServiceContext, 'clock' | 'database' | 'events' | 'platform' | 'scope'>;
 
 async function hasExpiredContent(reader: Reader): Promise<boolean> {
   const expiredLists = [
@@ -87,10 +84,10 @@ export class Sweeper {
 
   /** Returns whether more may remain. */
   private async deleteBatch(transaction: Transaction): Promise<boolean> {
-    const { clock, deviceId } = this.context;
+    const { clock } = this.context;
     const isTimeFinal = clock.isVerified() || this.connection.isOffline();
     this.deferredAt = isTimeFinal ? undefined : transaction.now;
-    if (isTimeFinal) await deleteExpiredPairingData(transaction, deviceId);
+    if (isTimeFinal) await deleteExpiredPairingData(transaction);
     if (isTimeFinal) await this.deleteExpiredDrafts(transaction);
     return deleteExpiredMessages(transaction);
   }

@@ -1,5 +1,7 @@
 import axios from 'axios';
 
+import { createNetworkTransport } from '../../../src/api/networkTransport';
+import type { RelayTransport } from '../../../src/api/transport';
 import { timeoutClock } from '../../../src/native/timeoutClock';
 import { InMemoryRelay } from '../inMemoryRelay';
 import { startLoopbackServer } from '../loopbackServer';
@@ -37,14 +39,15 @@ export function setUpRelay(startRelay: () => Promise<RunningRelay>) {
   afterEach(() => clients.splice(0).forEach(({ socket }) => socket.disconnect()));
   afterAll(() => relay?.stop());
 
-  function createClient(): TestClient {
-    const client = createTestClient({ relayUrl: relay.url });
+  function createClient(transport?: RelayTransport): TestClient {
+    const client = createTestClient({ relayUrl: relay.url, transport });
     clients.push(client);
     return client;
   }
 
   return {
     createClient,
+    createTransport: () => createNetworkTransport(relay.url),
     advanceClock: (advanceMs: number) => relay.advanceClock(advanceMs),
 
     /** Two paired clients with open sockets. */

@@ -66,6 +66,17 @@ export function describeDeviceContract(relay: ContractRelay) {
       });
     });
 
+    it('is gone, except what it sent, after a purge with keepSentEnvelopes', async () => {
+      const client = await createClientWithData();
+
+      await client.http.deleteDevice({ keepSentEnvelopes: true });
+
+      expect(await client.http.getDevice()).toEqual({
+        ...(await relay.createClient().http.getDevice()),
+        outgoingEnvelopes: expect.objectContaining({ count: 1 }),
+      });
+    });
+
     it('is gone after a purge', async () => {
       const client = await createClientWithData();
 

@@ -4,6 +4,7 @@ import { describeDirectDeliveryContract } from './directDeliveryContract';
 import { describeEnvelopeContract } from './envelopeContract';
 import { describeMediaContract } from './mediaContract';
 import { describePairingContract } from './pairingContract';
+import { describeSharedSocketContract } from './sharedSocketContract';
 
 // The app's own client runs the same tests against both relays, over real sockets.
 describe.each([
@@ -16,5 +17,6 @@ describe.each([
   describeEnvelopeContract(relay);
   describeDirectDeliveryContract(relay);
   describeMediaContract(relay);
+  describeSharedSocketContract(relay);
   describeDeviceContract(relay);
 });

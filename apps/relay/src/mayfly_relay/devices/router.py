@@ -31,4 +31,4 @@ async def wipe_device(
 
     After a 503, part of the data may remain, and the caller repeats the request.
     """
-    await relay.devices.wipe_device(caller.device_id, body.keep_envelope_ids if body else [])
+    await relay.devices.wipe_device(caller.device_id, body or WipeRequest())

@@ -12,6 +12,9 @@ class WipeRequest(Schema):
         description="Envelopes from the caller that stay until they are delivered or expire. "
         "Other IDs are ignored.",
     )
+    keep_sent_envelopes: bool = Field(
+        default=False, description="Keeps every envelope from the caller in the same way."
+    )
 
 
 class StoredItems(Schema):

@@ -2,12 +2,16 @@ from mayfly_relay.clock import Clock
 from mayfly_relay.database import Database, lock_devices
 from mayfly_relay.devices import repository
 from mayfly_relay.devices.recent_wipes import RecentWipes
-from mayfly_relay.devices.schemas import DeviceReport
+from mayfly_relay.devices.schemas import DeviceReport, WipeRequest
 from mayfly_relay.notifications import Channel, notify
 from mayfly_relay.pairing import repository as pairing_repository
 from mayfly_relay.push import repository as push_repository
 from mayfly_relay.retention.deletion import ChunkedDeleter
-from mayfly_relay.retention.repository import select_device_envelopes, select_device_media
+from mayfly_relay.retention.repository import (
+    select_device_envelopes,
+    select_device_media,
+    select_incoming_envelopes,
+)
 from mayfly_relay.retention.service import RetentionService
 
 
@@ -31,7 +35,7 @@ class DeviceService:
         async with self._database.begin() as session:
             return await repository.get_report(session, device_id)
 
-    async def wipe_device(self, device_id: str, kept_envelope_ids: list[str]) -> None:
+    async def wipe_device(self, device_id: str, request: WipeRequest) -> None:
         await self._announce_wipe(device_id)
         # Pairings go first: without them, nothing can add an envelope or media behind the wipe.
         async with self._database.begin() as session:
@@ -40,7 +44,11 @@ class DeviceService:
             await push_repository.extend_tokens(session, peer_ids, self._clock.get_time_ms())
             await push_repository.delete_for_device(session, device_id)
             await notify(session, Channel.DEVICE_WIPED, device_id)
-        await self._deleter.delete_envelopes(select_device_envelopes(device_id, kept_envelope_ids))
+        await self._deleter.delete_envelopes(
+            select_incoming_envelopes(device_id)
+            if request.keep_sent_envelopes
+            else select_device_envelopes(device_id, request.keep_envelope_ids)
+        )
         await self._deleter.delete_media(select_device_media(device_id))
 
     async def _announce_wipe(self, device_id: str) -> None:

@@ -21,9 +21,10 @@ class DirectChannel:
     that the recipient has caught up.
     """
 
-    def __init__(self, server: AsyncServer, sid: str) -> None:
+    def __init__(self, server: AsyncServer, sid: str, namespace: str) -> None:
         self._server = server
         self._sid = sid
+        self._namespace = namespace
         self._unanswered_call_count = 0
         self._is_storing = False
         self._begun_store_count = 0
@@ -66,7 +67,11 @@ class DirectChannel:
         self._unanswered_call_count += 1
         try:
             answer = await self._server.call(
-                "envelope:new", envelope.model_dump(), to=self._sid, timeout=ANSWER_TIMEOUT_SECONDS
+                "envelope:new",
+                envelope.model_dump(),
+                to=self._sid,
+                namespace=self._namespace,
+                timeout=ANSWER_TIMEOUT_SECONDS,
             )
         except CallTimeoutError:
             return False

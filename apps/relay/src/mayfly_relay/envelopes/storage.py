@@ -14,7 +14,7 @@ from mayfly_relay.envelopes.announcer import EnvelopeAnnouncer
 from mayfly_relay.envelopes.limits import StorageLimits
 from mayfly_relay.envelopes.repository import Direction, EnvelopeKey, PageQuery
 from mayfly_relay.envelopes.schemas import Envelope, PullAck, RefusalCode
-from mayfly_relay.retention import RETENTION_MS
+from mayfly_relay.retention import compute_expiry
 
 MAX_BATCH_SIZE = 100
 # A page can hold a mebibyte, so this bounds the memory and the duration of a batch of pulls.
@@ -104,7 +104,7 @@ class EnvelopeStorage:
                     pairing_ids.append(queue.pairing_id)
 
         if envelopes:
-            expires_at = self._clock.get_time_ms() + RETENTION_MS
+            expires_at = compute_expiry(self._clock.get_time_ms())
             await repository.insert_envelopes(connection, envelopes, pairing_ids, expires_at)
             await self._announcer.notify_processes(connection, envelopes)
         return results

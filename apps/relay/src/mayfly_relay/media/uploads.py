@@ -17,7 +17,7 @@ from mayfly_relay.media.service import MediaNotFoundError
 from mayfly_relay.media.storage import FragmentStorage
 from mayfly_relay.pairing import repository as pairing_repository
 from mayfly_relay.rate_limits import ConcurrencyLimiter, RateLimiter
-from mayfly_relay.retention import RETENTION_MS
+from mayfly_relay.retention import compute_expiry
 from mayfly_relay.settings import Settings
 
 UPLOAD_TIMEOUT_SECONDS = 120
@@ -145,7 +145,7 @@ class UploadService:
                 media_id=upload.media_id,
                 owner_id=upload.owner_id,
                 recipient_id=upload.recipient_id,
-                expires_at=self._clock.get_time_ms() + RETENTION_MS,
+                expires_at=compute_expiry(self._clock.get_time_ms()),
             )
             self._check_quota(await self._authorize_upload(session, upload, media) + size_bytes)
             fragment = FragmentRow(

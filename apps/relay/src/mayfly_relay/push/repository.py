@@ -7,14 +7,21 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mayfly_relay.envelopes.models import EnvelopeRow
 from mayfly_relay.pairing.repository import match_any_pairing
 from mayfly_relay.push.models import PushTokenRow
-from mayfly_relay.retention import RETENTION_MS
+from mayfly_relay.retention import compute_expiry
 
 
 async def save_token(session: AsyncSession, device_id: str, token: str, needed_until: int) -> None:
-    """A replacement keeps `expires_at`, which would otherwise record when the app last ran."""
+    """A replacement keeps `expires_at`, which would otherwise record when the app last ran.
+
+    An unchanged token is not written again. A phone registers all its identities at each start,
+    and their new row versions would lie side by side.
+    """
+    stored_token = select(PushTokenRow.token).where(PushTokenRow.device_id == device_id)
+    if await session.scalar(stored_token) == token:
+        return
     await session.execute(
         insert(PushTokenRow)
-        .values(device_id=device_id, token=token, expires_at=needed_until + RETENTION_MS)
+        .values(device_id=device_id, token=token, expires_at=compute_expiry(needed_until))
         .on_conflict_do_update(index_elements=[PushTokenRow.device_id], set_={"token": token})
     )
 
@@ -32,7 +39,7 @@ async def extend_tokens(
     await session.execute(
         update(PushTokenRow)
         .where(PushTokenRow.device_id.in_(locked_ids))
-        .values(expires_at=func.greatest(PushTokenRow.expires_at, needed_until + RETENTION_MS))
+        .values(expires_at=func.greatest(PushTokenRow.expires_at, compute_expiry(needed_until)))
     )
 
 

@@ -50,13 +50,15 @@ class PushService:
             await lock_devices(session, device_id)
             self._recent_wipes.refuse_if_wiped(device_id)
             # The pairing rate already bounds the number of paired devices.
-            if not await pairing_repository.has_pairing(session, device_id):
+            is_paired = await pairing_repository.has_pairing(session, device_id)
+            if not is_paired:
                 self._address_rate.consume(address)
             now = self._clock.get_time_ms()
             code_expiry_times = await pairing_repository.get_open_code_expiry_times(
                 session, device_id, now
             )
-            needed_until = max(code_expiry_times, default=now)
+            # The end of the last pairing sets a paired device's expiry, so it stores no time yet.
+            needed_until = max(code_expiry_times, default=0 if is_paired else now)
             await repository.save_token(session, device_id, token, needed_until)
 
     def schedule_wake(self, device_id: str) -> None:

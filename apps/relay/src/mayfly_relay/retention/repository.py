@@ -23,6 +23,10 @@ def select_device_envelopes(device_id: str, kept_outgoing_ids: list[str]) -> Env
     return ENVELOPE_KEYS.where(_match_device_envelopes(device_id), ~is_kept)
 
 
+def select_incoming_envelopes(device_id: str) -> EnvelopeKeyQuery:
+    return ENVELOPE_KEYS.where(EnvelopeRow.recipient_id == device_id)
+
+
 def select_unpaired_envelopes(sender_id: str, recipient_id: str) -> EnvelopeKeyQuery:
     """Selects nothing once the devices have paired again."""
     return ENVELOPE_KEYS.where(

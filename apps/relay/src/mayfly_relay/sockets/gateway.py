@@ -32,9 +32,9 @@ class SocketGateway:
     def __init__(self, app: ASGIApp, relay: Relay) -> None:
         self._app = app
         self._relay = relay
-        relay.socket_server.on("connect", self._handle_connect)
-        relay.socket_server.on("disconnect", self._handle_disconnect)
-        relay.socket_server.on("*", self._handle_event)
+        relay.socket_server.on("connect", self._handle_connect, namespace="*")
+        relay.socket_server.on("disconnect", self._handle_disconnect, namespace="*")
+        relay.socket_server.on("*", self._handle_event, namespace="*")
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "websocket":
@@ -54,7 +54,7 @@ class SocketGateway:
         else:
             await send({"type": "websocket.close"})
 
-    async def _handle_connect(self, sid: str, *arguments: Any) -> Ack | None:
+    async def _handle_connect(self, namespace: str, sid: str, *arguments: Any) -> Ack | None:
         if self._relay.sockets.get_socket(sid):
             # Socket.IO also routes a client's event named "connect" here.
             return build_refusal(RefusalCode.INVALID_REQUEST)
@@ -64,9 +64,9 @@ class SocketGateway:
         transport: Transport = environ["asgi.scope"][TRANSPORT_SCOPE_KEY]
         self._relay.admission.handshakes.remove_entry(address, transport.close)
         is_direct = SocketAuth.model_validate(auth).acknowledges_envelopes
-        channel = DirectChannel(self._relay.socket_server, sid) if is_direct else None
+        channel = DirectChannel(self._relay.socket_server, sid, namespace) if is_direct else None
         self._relay.sockets.add_socket(
-            DeviceSocket(sid, device.device_id, address, transport, channel)
+            DeviceSocket(sid, namespace, device.device_id, address, transport, channel)
         )
         self._relay.push.cancel_wakes(device.device_id)
         return None
@@ -83,7 +83,9 @@ class SocketGateway:
             return device
         raise HandshakeRefusedError(message, ConnectErrorData(code=code).model_dump())
 
-    async def _handle_disconnect(self, sid: str, reason: object = None, *_: object) -> None:
+    async def _handle_disconnect(
+        self, _namespace: str, sid: str, reason: object = None, *_: object
+    ) -> None:
         socket = self._relay.sockets.get_socket(sid)
         if socket is None:
             return
@@ -95,7 +97,7 @@ class SocketGateway:
         if needs_wake and not self._relay.sockets.has_device(socket.device_id):
             self._relay.push.schedule_wake(socket.device_id)
 
-    async def _handle_event(self, event: str, sid: str, *payloads: object) -> Ack:
+    async def _handle_event(self, event: str, _namespace: str, sid: str, *payloads: object) -> Ack:
         socket = self._relay.sockets.get_socket(sid)
         if socket is None:
             return build_refusal(RefusalCode.UNAVAILABLE)

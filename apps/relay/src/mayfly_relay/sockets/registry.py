@@ -15,9 +15,10 @@ MAX_SOCKETS_PER_DEVICE = 8
 
 @dataclass(eq=False, slots=True)
 class DeviceSocket:
-    """One device's Socket.IO session. `transport` is the WebSocket that carries it."""
+    """One device's Socket.IO session. `transport` is its WebSocket, which others may share."""
 
     sid: str
+    namespace: str
     device_id: str
     address: str
     transport: Transport
@@ -71,12 +72,9 @@ class SocketRegistry:
         return None
 
     async def emit(self, device_id: str, event: str, payload: object) -> None:
-        sockets = self.get_device_sockets(device_id)
-        for socket in sockets:
+        for socket in self.get_device_sockets(device_id):
             socket.transport.count_push()
-        # Socket.IO would take an empty list of recipients for a broadcast.
-        if sockets:
-            await self._server.emit(event, payload, to=[socket.sid for socket in sockets])
+            await self._server.emit(event, payload, to=socket.sid, namespace=socket.namespace)
 
     def close_device_transports(self, device_id: str) -> None:
         """Make the device reconnect and pull."""
@@ -95,7 +93,8 @@ class SocketRegistry:
     def handle_wipe_notification(self, device_id: str) -> None:
         """Unlike a closed transport, a Socket.IO disconnect tells the client not to reconnect."""
         for socket in self.get_device_sockets(device_id):
-            self._keep_task(asyncio.create_task(self._server.disconnect(socket.sid)))
+            disconnection = self._server.disconnect(socket.sid, namespace=socket.namespace)
+            self._keep_task(asyncio.create_task(disconnection))
 
     def _keep_task(self, task: asyncio.Task[None]) -> None:
         self._background_tasks.add(task)

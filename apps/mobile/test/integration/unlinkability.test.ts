@@ -1,0 +1,85 @@
+// Each test covers one way in which a peer could tell that two identities share a phone.
+// hostilePeer.test.ts covers the ways that need a modified app.
+
+import { createAliasChats, createConversation } from '../createTestEnvironment';
+
+describe('two peers of one phone', () => {
+  it('see different IDs and fingerprints, and no name', async () => {
+    const { owner, first, second } = await createAliasChats();
+
+    const firstView = await first.peer.getContact(first.ownerId);
+    const secondView = await second.peer.getContact(second.ownerId);
+
+    expect(new Set([owner.deviceId, firstView.deviceId, secondView.deviceId]).size).toBe(3);
+    expect(firstView.fingerprint).not.toBe(secondView.fingerprint);
+    expect([firstView.nickname, secondView.nickname]).toEqual([null, null]);
+  });
+
+  it('see no counter or timer that the other chat has changed', async () => {
+    const { environment, owner, first, second } = await createAliasChats();
+    await owner.services.contacts.setTimer(first.contactId, '7d');
+    await environment.sendText(owner, first.contactId, 'one');
+
+    await environment.sendText(owner, second.contactId, 'two');
+
+    expect(await second.peer.listMessages(second.ownerId)).toMatchObject([
+      { senderSeq: 1, timer: 'afterRead' },
+    ]);
+  });
+
+  it('get receipts with different dates when the phone comes online', async () => {
+    const { environment, owner, first, second } = await createAliasChats();
+    await environment.setOnline(owner, false);
+    for (const { peer, ownerId } of [first, second])
+      await environment.sendText(peer, ownerId, 'hi');
+    environment.relay.acceptedEnvelopes.length = 0;
+
+    await environment.setOnline(owner, true);
+
+    const dates = environment.relay.acceptedEnvelopes.map(({ sentAt }) => sentAt);
+    expect(new Set(dates).size).toBe(2);
+  });
+
+  it('are served by different push tokens', async () => {
+    const { environment, owner, first, second } = await createAliasChats();
+
+    const tokens = [owner.deviceId, first.aliasId, second.aliasId].map((deviceId) =>
+      environment.relay.state.pushTokens.get(deviceId),
+    );
+
+    expect(tokens).not.toContain(undefined);
+    expect(new Set(tokens).size).toBe(3);
+  });
+});
+
+describe.each(['initiator', 'joiner'] as const)('a contact who meets an alias as %s', (role) => {
+  it('gets a second chat, and no "already connected"', async () => {
+    const { environment, sender, recipient, senderId } = await createConversation();
+
+    const { contactId, ownerId } = await environment.pairWithAlias(sender, recipient, role);
+    await environment.sendText(sender, contactId, 'anonymous');
+
+    expect(await recipient.listBodies(ownerId)).toEqual(['anonymous']);
+    expect(await recipient.listBodies(senderId)).toEqual([]);
+  });
+
+  it('learns neither the old name nor the old chat’s deletions after a removal', async () => {
+    const { environment, sender, recipient, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'old');
+    await environment.setOnline(sender, false);
+    await sender.services.messages.deleteForBoth(message);
+    await sender.services.contacts.removeContact(recipientId);
+    const fault = { operation: 'envelope:send', effect: 'stall', count: Infinity } as const;
+    environment.relay.injectFault({ ...fault, deviceId: sender.deviceId });
+    await environment.setOnline(sender, true);
+
+    const { aliasId, ownerId } = await environment.pairWithAlias(sender, recipient, role);
+
+    const sentEnvelopes = environment.relay.acceptedEnvelopes.filter(
+      ({ from }) => from === aliasId,
+    );
+    // A joiner sends `sessionInit`.
+    expect(sentEnvelopes).toHaveLength(role === 'joiner' ? 1 : 0);
+    expect(await recipient.getContact(ownerId)).toMatchObject({ nickname: null, localName: null });
+  });
+});
