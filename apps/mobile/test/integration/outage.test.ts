@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 
+import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { MINUTE_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { exhaustRetries, listStatuses } from './helpers';
@@ -47,5 +48,40 @@ describe('a relay outage that outlasts the retries', () => {
 
     const { acceptedEnvelopes } = environment.relay;
     expect(acceptedEnvelopes.filter(({ to }) => to === recipient.deviceId)).toHaveLength(4);
+  });
+});
+
+describe('a message that fails while later ones have retries left', () => {
+  /** The relay returns as soon as the original has failed. */
+  async function failOriginal() {
+    const conversation = await createConversation();
+    const { environment, sender, recipientId } = conversation;
+    environment.relay.setReachable(false);
+    const original = await environment.sendText(sender, recipientId, 'original');
+    for (const delayMs of RETRY_DELAYS_MS.slice(0, -1)) await environment.advance(delayMs);
+    const reply = await environment.sendText(sender, recipientId, 'reply', original.id);
+    await environment.sendText(sender, recipientId, 'second reply', reply.id);
+    await environment.sendText(sender, recipientId, 'unrelated');
+    await environment.advance(RETRY_DELAYS_MS.at(-1));
+    environment.relay.setReachable(true);
+    await environment.advance(MINUTE_MS);
+    return conversation;
+  }
+
+  it('fails its replies, and no other message', async () => {
+    const { sender, recipientId } = await failOriginal();
+
+    const expectedStatuses = ['failed', 'failed', 'failed', 'delivered'];
+    expect(await listStatuses(sender, recipientId)).toEqual(expectedStatuses);
+  });
+
+  it('arrives before its replies when all are resent', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await failOriginal();
+
+    await sender.services.messages.resendAll(recipientId);
+    await environment.settle();
+
+    const expectedBodies = ['unrelated', 'original', 'reply', 'second reply'];
+    expect(await recipient.listBodies(senderId)).toEqual(expectedBodies);
   });
 });

@@ -1,8 +1,9 @@
 import { markPairingEnded } from '../../db/contactRepository';
-import { listMessagesByStatus } from '../../db/messageQueries';
+import { listMessagesByStatus, listReplyIds } from '../../db/messageQueries';
 import { setDeletionsUnconfirmed, setOutgoingStatus } from '../../db/messageRepository';
 import {
   deleteContactEntries,
+  deleteMessageEntry,
   deleteOutboxEntry,
   findOutboxEntry,
   saveFailedAttempt,
@@ -26,7 +27,10 @@ export async function recordAttemptResults(
   transaction: Transaction,
   results: AttemptResult[],
 ): Promise<void> {
-  for (const { entry, outcome } of results) {
+  // Acceptances come first, so that an accepted reply does not fail with its original.
+  const acceptedResults = results.filter(({ outcome }) => outcome === 'accepted');
+  const otherResults = results.filter(({ outcome }) => outcome !== 'accepted');
+  for (const { entry, outcome } of [...acceptedResults, ...otherResults]) {
     // The message may have been deleted, or its session replaced, during the attempt.
     const current = await findOutboxEntry(transaction, entry.position);
     if (!current || getEnvelope(current) !== getEnvelope(entry)) continue;
@@ -53,10 +57,22 @@ async function recordFailure(transaction: Transaction, entry: OutboxEntry): Prom
   const { contactId, position } = entry;
   const delayMs = RETRY_DELAYS_MS[entry.attemptCount];
   if (delayMs === undefined && entry.kind === 'message') {
-    const failedIds = await setOutgoingStatus(transaction, contactId, [entry.messageId], 'failed');
-    if (failedIds.length > 0) return deleteOutboxEntry(transaction, position);
+    if (await failMessages(transaction, contactId, [entry.messageId])) return;
   }
   await saveFailedAttempt(transaction, position, transaction.now + (delayMs ?? MAX_RETRY_DELAY_MS));
+}
+
+/** Also fails the pending replies, which would overtake them. Returns whether any was pending. */
+async function failMessages(
+  transaction: Transaction,
+  contactId: string,
+  ids: string[],
+): Promise<boolean> {
+  const failedIds = await setOutgoingStatus(transaction, contactId, ids, 'failed');
+  if (failedIds.length === 0) return false;
+  for (const id of failedIds) await deleteMessageEntry(transaction, { contactId, id });
+  await failMessages(transaction, contactId, await listReplyIds(transaction, contactId, failedIds));
+  return true;
 }
 
 /** Records that the relay no longer has the pairing. */
