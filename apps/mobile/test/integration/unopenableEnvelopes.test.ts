@@ -9,7 +9,7 @@ import { generateKeyPair } from '../../src/crypto/ratchetPrimitives';
 import { HOUR_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { waitForNextTask, waitUntil } from '../waitUntil';
-import { listStatuses, SKIP_OFFERS } from './helpers';
+import { listStatuses, setAppState, SKIP_OFFERS } from './helpers';
 
 const LARGE_GAP = chainGap.MAX_SKIP_PER_STEP + 1;
 
@@ -184,6 +184,20 @@ describe('a programming error while an envelope is opened', () => {
     await environment.sendText(recipient, senderId, 'answer');
 
     expect(await listStatuses(recipient, senderId)).toEqual(['sent']);
+  });
+
+  it('does not keep a wake running until its timeout', async () => {
+    const { environment, recipient } = await sendIntoError();
+    jest.spyOn(ratchet, 'deriveReceivingKey').mockImplementation(() => {
+      throw error;
+    });
+    await setAppState(environment, recipient, 'background');
+    const onWakeEnd = jest.fn();
+
+    void recipient.platform.push.fireWake().then(onWakeEnd);
+    await environment.settle();
+
+    expect(onWakeEnd).toHaveBeenCalled();
   });
 
   it('does not stop the envelopes behind it', async () => {

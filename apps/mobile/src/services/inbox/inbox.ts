@@ -26,7 +26,7 @@ type InboxContext = Pick<
 export type InboxEvents = {
   /** A pull or an offer has ended, and it stored these messages. */
   received: MessageKey[];
-  /** A pull has left no envelope on the relay. */
+  /** A pull has left no envelope on the relay that this app can open. */
   drained: undefined;
   /** A pull has left its envelopes on the relay, because the disk is full. */
   diskFull: undefined;
@@ -95,12 +95,12 @@ export class Inbox {
         } finally {
           if (committedIds.length > 0) await socket.deleteEnvelopes(committedIds);
         }
-        const isDrained = !page.hasMore && committedIds.length === page.envelopes.length;
-        if (isDrained) this.events.emit('drained');
         // The relay offers envelopes again only after a pull that returns none.
-        if (isDrained && page.envelopes.length > 0) this.task.request();
+        const isQueueEmpty = !page.hasMore && committedIds.length === page.envelopes.length;
+        if (isQueueEmpty && page.envelopes.length > 0) this.task.request();
         hasMore = page.hasMore && committedIds.length > 0;
       }
+      if (!hasMore && socket.isConnected()) this.events.emit('drained');
     } catch (error) {
       if (error instanceof DiskFullError) this.events.emit('diskFull');
       throw error;
