@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation, createTestEnvironment } from '../createTestEnvironment';
 import { listStatuses, setAppState } from './helpers';
 
@@ -212,5 +212,43 @@ describe('delivery only when open', () => {
 
     expect(recipient.platform.databaseFile.includes('hello')).toBe(false);
     expect(environment.relay.requests).toHaveLength(expectedCount);
+  });
+});
+
+describe('a 1-day pairing on a phone whose date is 2 days later', () => {
+  async function createOverduePairing(mode) {
+    const conversation = await createAbsentRecipient(mode);
+    const { environment, recipient, senderId } = conversation;
+    await recipient.services.contacts.setLocalName(senderId, 'Local name');
+    await recipient.services.contacts.setPairingLifetime(senderId, '1d');
+    await environment.advance(MINUTE_MS);
+    recipient.platform.clock.shiftWallClock(2 * DAY_MS);
+    const isStored = () => recipient.platform.databaseFile.includes('Local name');
+    return { ...conversation, isStored };
+  }
+
+  it('is deleted by a wake that does not contact the relay', async () => {
+    const { runWake, isStored } = await createOverduePairing('whenOpen');
+
+    await runWake();
+
+    expect(isStored()).toBe(false);
+  });
+
+  it('is deleted by a wake that cannot reach the relay', async () => {
+    const { environment, runWake, isStored } = await createOverduePairing('periodic');
+    environment.relay.setReachable(false);
+
+    await runWake();
+
+    expect(isStored()).toBe(false);
+  });
+
+  it.each(['periodic', 'instant'])('survives a %s wake that corrects the date', async (mode) => {
+    const { runWake, isStored } = await createOverduePairing(mode);
+
+    await runWake();
+
+    expect(isStored()).toBe(true);
   });
 });

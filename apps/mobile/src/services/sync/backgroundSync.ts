@@ -85,6 +85,6 @@ export async function handleWake(services: SyncServices): Promise<void> {
       await endpoints.deleteUnusedAliases();
     });
   }
-  await sweeper.sweep();
+  await sweeper.sweepAtEndOfWake();
   await notifications.update();
 }

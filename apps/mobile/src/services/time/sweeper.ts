@@ -38,6 +38,7 @@ export class Sweeper {
   private cancelDeadlineTimer?: () => void;
   /** The time of the last sweep, if it left pairings hidden. */
   private deferredAt?: number;
+  private isWakeEnding = false;
 
   constructor(
     private readonly context: SweeperContext,
@@ -56,8 +57,11 @@ export class Sweeper {
     this.sweepTask.request();
   }
 
-  async sweep(): Promise<void> {
+  /** The process can be suspended after a wake, so this sweep does not wait for the relay's time. */
+  async sweepAtEndOfWake(): Promise<void> {
+    this.isWakeEnding = true;
     await this.sweepTask.run();
+    this.isWakeEnding = false;
   }
 
   private async deleteInBatches(): Promise<void> {
@@ -84,8 +88,9 @@ export class Sweeper {
 
   /** Returns whether more may remain. */
   private async deleteBatch(transaction: Transaction): Promise<boolean> {
-    const { clock } = this.context;
-    const isTimeFinal = clock.isVerified() || this.connection.isOffline();
+    const { clock, platform } = this.context;
+    const isLastSweep = this.isWakeEnding && platform.appState.getState() === 'background';
+    const isTimeFinal = clock.isVerified() || this.connection.isOffline() || isLastSweep;
     this.deferredAt = isTimeFinal ? undefined : transaction.now;
     if (isTimeFinal) await deleteExpiredPairingData(transaction);
     if (isTimeFinal) await this.deleteExpiredDrafts(transaction);
