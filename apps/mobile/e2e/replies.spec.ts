@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '../src/model/timer';
+import { PAGE_SIZE } from '../src/services/messages/history';
 import { expect, test } from './harness/fixtures';
 import { createDocument, pickFile } from './harness/media';
+import { getMaskedBubbles, scrollView } from './harness/reading';
 import { isTextStored } from './harness/storage';
 
 test('a reply written offline quotes its original after a restart', async ({
@@ -60,4 +62,41 @@ test('closing an attachment preview keeps the reply', async ({ pair: { initiator
   await joiner.tap('Close');
 
   await expect(joiner.getControl('Cancel reply')).toBeVisible();
+});
+
+test('a tap on a quote scrolls to an original outside the loaded window', async ({
+  pair: { initiator, joiner },
+}) => {
+  test.slow();
+  await joiner.kill();
+  await initiator.send('Where do we meet?');
+  await initiator.sendNumberedTexts(PAGE_SIZE + 10);
+  await scrollView(initiator, 'message-list', -10_000);
+  await initiator.longPress('Where do we meet?');
+  await initiator.tap('Reply');
+  await expect(initiator.getControl('Cancel reply')).toBeVisible();
+  await initiator.send('Never mind');
+  await initiator.tap('Back');
+  await initiator.openChat('Wren');
+
+  await initiator.getBubble('Never mind').getByRole('button').click();
+
+  await expect(initiator.getTestId('message-highlight')).toBeInViewport();
+  await expect(initiator.getBubble('Message 1.')).toBeInViewport();
+});
+
+test('a tap on a quote does not reveal its original', async ({ pair: { initiator, joiner } }) => {
+  await joiner.configure({ isScreenReaderEnabled: true });
+  await initiator.send('The address');
+  await initiator.setTimer('1 hour');
+  await initiator.longPress('The address');
+  await initiator.tap('Reply');
+  await expect(initiator.getControl('Cancel reply')).toBeVisible();
+  await initiator.send('Did you get it?');
+
+  await joiner.getBubble('Did you get it?').getByRole('button').click();
+
+  await expect(joiner.getTestId('message-highlight')).toBeVisible();
+  await joiner.waitPastReadDelay();
+  await expect(getMaskedBubbles(joiner)).toHaveCount(1);
 });

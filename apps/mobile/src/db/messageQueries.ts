@@ -22,6 +22,8 @@ interface MessageRow extends Omit<MediaColumns, 'description'> {
   kind: MessageKind;
   body: string | null;
   body_byte_count: number | null;
+  revision: number;
+  is_edit_pending: number;
   notice: NoticeKind | null;
   reply_to_id: string | null;
   own_reaction: Reaction | null;
@@ -66,6 +68,8 @@ function parseMessage(row: MessageRow): Message {
     kind: row.kind,
     body: row.body,
     bodyByteCount: row.body_byte_count ?? 0,
+    revision: row.revision,
+    isEditPending: row.is_edit_pending === 1,
     media: description === null ? null : parseMedia({ ...row, description }),
     notice: row.notice,
     replyToId: row.reply_to_id,

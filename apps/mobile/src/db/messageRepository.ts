@@ -14,6 +14,8 @@ export type NewMessage = Omit<
   | 'peerReaction'
   | 'readAt'
   | 'bodyByteCount'
+  | 'revision'
+  | 'isEditPending'
   | 'resumeFraction'
   | 'hasOpenFailed'
 >;

@@ -13,6 +13,7 @@ export interface ClockState {
 export interface Settings {
   clock: ClockState;
   profile: { nickname: string | null };
+  hasKeyboardSuggestions: boolean;
   lockDelayMs: number | null;
   passcode: PasscodeSettings | null;
   passcodeFailures: PasscodeFailures;

@@ -53,6 +53,10 @@ export interface Message extends MessageKey {
   body: string | null;
   /** The UTF-8 length of the stored body, also while the body is withheld. */
   bodyByteCount: number;
+  /** How many times the body has been edited. */
+  revision: number;
+  /** The peer has not confirmed the user's latest edit. */
+  isEditPending: boolean;
   media: Media | null;
   notice: NoticeKind | null;
   replyToId: string | null;

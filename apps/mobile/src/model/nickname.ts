@@ -1,7 +1,7 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { encodeUtf8 } from './encoding';
-import { normalizeSingleLine } from './text';
+import { isBlankText, normalizeSingleLine } from './text';
 
 export { countGraphemes };
 
@@ -11,12 +11,10 @@ export const MAX_NICKNAME_LENGTH = 32;
 /** The relay's limit. Only a name made of long emoji sequences or stacked marks reaches it. */
 const MAX_NICKNAME_BYTES = 1024;
 
-const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
-
 /** Returns null for a name with no visible character. */
 export function normalizeNickname(input: string): string | null {
   const nickname = normalizeSingleLine(input).normalize('NFC');
-  return INVISIBLE_TEXT.test(nickname) ? null : nickname;
+  return isBlankText(nickname) ? null : nickname;
 }
 
 export function isNicknameTooLong(input: string): boolean {

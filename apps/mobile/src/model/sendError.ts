@@ -1,4 +1,5 @@
-export type SendFailure = 'subscriptionRequired' | 'pairingEnded' | 'tooLong' | 'empty';
+export type SendFailure =
+  'subscriptionRequired' | 'pairingEnded' | 'tooLong' | 'empty' | 'notEditable';
 
 export class SendError extends Error {
   constructor(readonly reason: SendFailure) {

@@ -1,4 +1,4 @@
-import { isolateBidi, removeUnprintableCharacters } from './text';
+import { isBlankText, isolateBidi, removeUnprintableCharacters } from './text';
 
 describe('isolateBidi', () => {
   it('wraps right-to-left text in an isolate', () => {
@@ -18,4 +18,15 @@ describe('removeUnprintableCharacters', () => {
   it('removes NUL and lone surrogates', () => {
     expect(removeUnprintableCharacters('\udc00a\u0000b\udc00\udc00c\ud83d')).toBe('abc');
   });
+});
+
+describe('isBlankText', () => {
+  it.each(['', ' \n', '\u200B', '\u3164', '\u2800', '\u200D\uFE0F \u{E0041}', '\u0000'])(
+    'is true for %j',
+    (text) => expect(isBlankText(text)).toBe(true),
+  );
+
+  it.each(['.', '\u200Ba', '👨‍👩‍👧', '\u0301'])('is false for %j', (text) =>
+    expect(isBlankText(text)).toBe(false),
+  );
 });

@@ -5,6 +5,8 @@ export interface ProfileState {
   deviceId: string;
   nickname: string | null;
   setNickname: (input: string) => Promise<void>;
+  hasKeyboardSuggestions: boolean;
+  setKeyboardSuggestions: (isEnabled: boolean) => Promise<void>;
 }
 
 export function createProfileStore({
@@ -12,10 +14,15 @@ export function createProfileStore({
   profile,
   events,
 }: Services): StoreApi<ProfileState> {
-  const store = createStore<ProfileState>(() => ({
+  const store = createStore<ProfileState>((set) => ({
     deviceId,
     nickname: profile.getNickname(),
     setNickname: (input) => profile.setNickname(input),
+    hasKeyboardSuggestions: profile.hasKeyboardSuggestions(),
+    async setKeyboardSuggestions(isEnabled) {
+      await profile.setKeyboardSuggestions(isEnabled);
+      set({ hasKeyboardSuggestions: isEnabled });
+    },
   }));
   events.on('nicknameChanged', (nickname) => store.setState({ nickname }));
   return store;

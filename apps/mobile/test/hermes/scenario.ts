@@ -13,6 +13,8 @@ import type { SealedEnvelope } from '../../src/crypto/outerLayer';
 import { canEncrypt, type Session } from '../../src/crypto/session';
 import { deserializeSession, serializeSession } from '../../src/crypto/sessionSerialization';
 import { decodeHex, encodeHex, encodeUtf8 } from '../../src/model/encoding';
+import { parseLinkDestination } from '../../src/model/linkDestination';
+import { splitLinks } from '../../src/model/links';
 import { decodeQrPixels, MAX_SCAN_DIMENSION } from '../../src/native/decodeQrPixels';
 import { parsePayload } from '../../src/services/envelopes/payloads';
 import vectors from '../fixtures/vectors.json';
@@ -125,6 +127,20 @@ function checkUntrustedText(sender: Device, recipient: Device): void {
   const transferText = (body: string) => recipient.openText(sender.sealText(recipient, body));
   assertEqual('body with control characters', transferText('a\u0000b\u0007c'), 'abc');
   assertEqual('blank body', transferText(' '), null);
+  assertEqual('invisible body', transferText('\u200B\u3164'), null);
+}
+
+function checkLinks(): void {
+  const getHost = (url: string) => parseLinkDestination(url)?.displayHost ?? null;
+  const [, link] = splitLinks('请看https://example.org/a，谢谢');
+  assertEqual('link before a comma', link?.url ?? null, 'https://example.org/a');
+  assertEqual(
+    'lookalike host',
+    getHost('https://\u0435\u0445\u0430mple.com'),
+    'xn--mple-43d3a6i.com',
+  );
+  assertEqual('ordinary host', getHost('https://gru\u0308ne.example'), 'grüne.example');
+  assertEqual('Han host', getHost('https://例え.jp'), '例え.jp');
 }
 
 /** jsQR ignores contrast of up to 24 levels. Above that, it examines every speck. */
@@ -145,6 +161,7 @@ exchangeText('openMessage', initiator, joiner);
 checkReordering(joiner, initiator);
 checkReplay(joiner, initiator);
 checkUntrustedText(initiator, joiner);
+checkLinks();
 searchEmptyFrame('searchPlainFrame', 16);
 searchEmptyFrame('searchNoisyFrame', 64);
 print(JSON.stringify(durationsMs));

@@ -36,6 +36,8 @@ describe('composing', () => {
 
   it.each([
     ['empty', ' \n '],
+    ['empty', '\u200B'],
+    ['empty', '\u3164 \u2800'],
     ['tooLong', 'a'.repeat(MAX_TEXT_LENGTH + 1)],
   ])('refuses text that is %s', async (reason, body) => {
     const { environment, sender, recipientId } = await createConversation();

@@ -76,6 +76,7 @@ describe('a hostile peer', () => {
     ['invalid UTF-8', Uint8Array.of(0xff, 0xfe)],
     ['JSON null', null],
     ['a non-string body', createText({ body: { length: 1 } })],
+    ['an invisible body', createText({ body: '\u200B\u3164' })],
     ['an oversized body', createText({ body: 'a'.repeat(10_001) })],
     ['the ID of a notice', createText({ id: 'connectionExpiry' })],
     ['a fractional sequence number', createText({ senderSeq: 0.5 })],
@@ -120,6 +121,52 @@ describe('a hostile peer', () => {
     await sendControl({ kind: 'deleteRequest', targetId: id });
 
     expect(await device.listBodies(peerId)).toEqual(['mine']);
+  });
+
+  it.each([
+    ['a control message', (id) => ({ type: 'control', kind: 'edit', targetId: id })],
+    ['a message', (id) => createText({ id })],
+  ])('cannot edit the user’s own message with %s', async (_name, createPayload) => {
+    const { environment, device, peerId, sendPayload } = await createHostilePeer();
+    const { id } = await environment.sendText(device, peerId, 'mine');
+
+    await sendPayload({ ...createPayload(id), revision: 1, body: 'forged' });
+
+    expect(await device.listBodies(peerId)).toEqual(['mine']);
+  });
+
+  it('cannot edit another contact’s message', async () => {
+    const { environment, device, recipient, senderId, recipientId, sendControl } =
+      await createHostilePeer();
+    const { id } = await environment.sendText(recipient, senderId, 'honest');
+
+    await sendControl({ kind: 'edit', targetId: id, revision: 1, body: 'forged' });
+
+    expect(await device.listBodies(recipientId)).toEqual(['honest']);
+  });
+
+  it.each([
+    ['text', createText(), null],
+    ['caption', createDocument(), 'a'.repeat(2_001)],
+  ])('cannot edit its %s into an invalid one', async (_name, message, body) => {
+    const { device, peerId, sendPayload, sendControl } = await createHostilePeer();
+    await sendPayload(message);
+
+    await sendControl({ kind: 'edit', targetId: message.id, revision: 1, body });
+
+    expect(await device.listBodies(peerId)).toEqual([message.body]);
+  });
+
+  it('cannot extend a deadline with an edit', async () => {
+    const { environment, device, peerId, sendPayload } = await createHostilePeer();
+    const message = createText();
+    const expiresAt = environment.clock.getTime() + HOUR_MS;
+    await sendPayload(message);
+    await environment.advance(MINUTE_MS);
+
+    await sendPayload({ ...message, timer: '7d', revision: 1, body: 'edited' });
+
+    expect(await device.listMessages(peerId)).toMatchObject([{ body: 'edited', expiresAt }]);
   });
 
   it('cannot replace the user’s own message', async () => {

@@ -5,7 +5,7 @@ import type { FaultEffect, RecordedRequest } from '../relay/faults';
 export type Action =
   | { type: 'send'; timer: Timer }
   | { type: 'readAll' | 'resendFailed' }
-  | { type: 'deleteForMe' | 'deleteForBoth' | 'duplicateEnvelope'; index: number }
+  | { type: 'deleteForMe' | 'deleteForBoth' | 'edit' | 'duplicateEnvelope'; index: number }
   | { type: 'react'; index: number; reaction: Reaction | null }
   | { type: 'removeContact' | 'createCode' | 'claimCode' }
   | { type: 'setPairingLifetime'; lifetime: PairingLifetime }
@@ -18,6 +18,7 @@ export type Action =
   | { type: 'advanceTime'; durationMs: number };
 
 const SEND: Action = { type: 'send', timer: '7d' };
+const EDIT: Action = { type: 'edit', index: 0 };
 
 /** Series of actions that independent random steps would almost never produce. */
 export const SEQUENCES: ['actor' | 'peer', Action][][] = [
@@ -52,6 +53,23 @@ export const SEQUENCES: ['actor' | 'peer', Action][][] = [
     ['actor', { type: 'removeContact' }],
     ['actor', { type: 'waitForRetries' }],
     ['actor', { type: 'allowSends' }],
+  ],
+  // Two edits overtake their message on the relay.
+  [
+    ['peer', { type: 'toggleNetwork' }],
+    ['actor', SEND],
+    ['actor', EDIT],
+    ['actor', EDIT],
+    ['peer', { type: 'reorderQueue' }],
+    ['peer', { type: 'toggleNetwork' }],
+  ],
+  // An edit crosses the reveal of its message.
+  [
+    ['actor', { type: 'send', timer: 'afterRead' }],
+    ['actor', { type: 'toggleNetwork' }],
+    ['actor', EDIT],
+    ['peer', { type: 'readAll' }],
+    ['actor', { type: 'toggleNetwork' }],
   ],
   // A reaction overtakes its refused message.
   [

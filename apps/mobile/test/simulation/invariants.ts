@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import type { Contact } from '../../src/model/contact';
 import type { Message, MessageStatus } from '../../src/model/message';
-import type { MessageModel } from './messageModel';
+import { getOriginalBody, type MessageModel } from './messageModel';
 import type { PairingModel } from './pairingModel';
 
 const STATUS_RANKS: Record<MessageStatus, number> = {
@@ -29,8 +29,8 @@ export interface Observation {
 
 /** Checks each observation against the model and against all earlier observations. */
 export class InvariantChecker {
-  /** For each device, the last status of every body that it has shown. */
-  private readonly statuses = [0, 1].map(() => new Map<string, MessageStatus>());
+  /** For each device, the last copy of every message that it has shown, by its original body. */
+  private readonly copies = [0, 1].map(() => new Map<string, Message>());
   private readonly removedBodies = [0, 1].map(() => new Set<string>());
 
   /** The invariants that hold at every moment. */
@@ -60,6 +60,7 @@ export class InvariantChecker {
       checkPresence(observation, model, model.recipientIndex);
       checkReceipt(observation, model);
       checkReactions(observation, model);
+      checkLatestEdit(observation, model);
     }
     checkOrder(observation);
     checkContacts(observation);
@@ -67,7 +68,8 @@ export class InvariantChecker {
 
   private checkCopy(observation: Observation, model: MessageModel, deviceIndex: number): void {
     const label = describeCopy(model, deviceIndex);
-    const previousStatus = this.statuses[deviceIndex].get(model.body);
+    const previous = this.copies[deviceIndex].get(model.body);
+    const previousStatus = previous?.status;
     const copy = findCopy(observation, model, deviceIndex);
 
     if (copy) {
@@ -76,7 +78,8 @@ export class InvariantChecker {
         STATUS_RANKS[copy.status] >= STATUS_RANKS[previousStatus ?? 'pending'],
         `${label} moved backwards from ${previousStatus} to ${copy.status}`,
       );
-      this.statuses[deviceIndex].set(model.body, copy.status);
+      checkRevision(model, label, copy, previous);
+      this.copies[deviceIndex].set(model.body, copy);
     } else if (previousStatus) {
       assert(!mustExist(observation, model, deviceIndex), `${label} was removed early`);
       this.removedBodies[deviceIndex].add(model.body);
@@ -94,6 +97,29 @@ function checkPresence(observation: Observation, model: MessageModel, deviceInde
   } else if (model.mustArrive || isDelivered(findCopy(observation, model, model.senderIndex))) {
     assert(!mustExist(observation, model, deviceIndex), `${label} was lost`);
   }
+}
+
+function checkRevision(model: MessageModel, label: string, copy: Message, previous = copy): void {
+  assert.equal(copy.body, model.getBodyAfterEdits(copy.revision), `${label} has a wrong body`);
+  assert(copy.revision >= previous.revision, `${label} returned to an earlier text`);
+  if (model.timer === 'afterRead' && previous.status === 'read') {
+    assert.equal(copy.revision, previous.revision, `${label} changed after it was read`);
+  }
+}
+
+function checkLatestEdit(observation: Observation, model: MessageModel): void {
+  const sent = findCopy(observation, model, model.senderIndex);
+  const received = findCopy(observation, model, model.recipientIndex);
+  if (!sent || !received || model.detachedOn.size > 0) return;
+
+  const label = describeCopy(model, model.senderIndex);
+  const hasLatestEdit = received.revision === model.editCount;
+  assert.equal(sent.revision, model.editCount, `${label} lost an edit`);
+  assert(hasLatestEdit || sent.isEditPending, `${label} claims an edit that was not applied`);
+  if (!canExchangeMessages(observation)) return;
+  assert(!hasLatestEdit || !sent.isEditPending, `${label} has an edit that is still pending`);
+  const isLocked = model.timer === 'afterRead' && model.readAt !== null;
+  assert(hasLatestEdit || isLocked, `${label} has an edit that never arrived`);
 }
 
 function checkReceipt(observation: Observation, model: MessageModel): void {
@@ -158,11 +184,13 @@ function mustExist(observation: Observation, model: MessageModel, deviceIndex: n
 }
 
 function findCopy(observation: Observation, model: MessageModel, deviceIndex: number) {
-  return observation.conversations[deviceIndex].find(({ body }) => body === model.body);
+  return observation.conversations[deviceIndex].find(
+    (copy) => getOriginalBody(copy) === model.body,
+  );
 }
 
 function listBodies(conversation: Message[]) {
-  return conversation.map(({ body }) => body);
+  return conversation.map(getOriginalBody);
 }
 
 function describeCopy(model: MessageModel, deviceIndex: number): string {

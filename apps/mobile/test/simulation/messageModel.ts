@@ -3,6 +3,13 @@ import { SECOND_MS, type Timer, TIMER_DURATIONS_MS } from '../../src/model/timer
 /** The app ignores a smaller difference from the relay's time. */
 export const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 
+const EDIT_SUFFIX = /, edit \d+$/;
+
+/** The body before any edit, which identifies the message. */
+export function getOriginalBody({ body }: { body: string | null }): string {
+  return body!.replace(EDIT_SUFFIX, '');
+}
+
 /** What the users did with one message, in true time. It is independent of the app's code. */
 export class MessageModel {
   /** The indexes of the devices whose copy a user has deleted. */
@@ -12,6 +19,7 @@ export class MessageModel {
   /** False if it was deleted before the relay accepted it, or its pairing was interrupted. */
   mustArrive = true;
   isDeletedForBoth = false;
+  editCount = 0;
   readAt: number | null = null;
   resentAt: number | null = null;
   /** Until a device has asked the relay, it cannot tell a clock change from elapsed time. */
@@ -26,6 +34,10 @@ export class MessageModel {
 
   get recipientIndex(): number {
     return 1 - this.senderIndex;
+  }
+
+  getBodyAfterEdits(editCount: number): string {
+    return editCount === 0 ? this.body : `${this.body}, edit ${editCount}`;
   }
 
   /** No copy may expire before this time. */

@@ -33,6 +33,7 @@ const action = fc.oneof(
   createAction(2, 'deleteForMe', { index }),
   createAction(3, 'deleteForBoth', { index }),
   createAction(5, 'react', { index, reaction }),
+  createAction(6, 'edit', { index }),
   createAction(1, 'removeContact'),
   createAction(1, 'createCode'),
   createAction(1, 'claimCode'),

@@ -3,7 +3,7 @@ import type { Message, Reaction } from '../../src/model/message';
 import type { Timer } from '../../src/model/timer';
 import type { CorrectedClock } from '../../src/services/time/correctedClock';
 import type { TestEnvironment } from '../testEnvironment';
-import { MessageModel } from './messageModel';
+import { getOriginalBody, MessageModel } from './messageModel';
 import type { PairingModel } from './pairingModel';
 import { pickRecent } from './schedule';
 
@@ -69,6 +69,18 @@ export class SimulatedUsers {
     if (candidates.length === 0) return;
     const { messages } = this.environment.devices[deviceIndex].services;
     await messages.setReaction(pickRecent(candidates, index), reaction);
+  }
+
+  async editMessage(deviceIndex: number, index: number): Promise<void> {
+    const candidates = (await this.listMessages(deviceIndex)).filter(
+      ({ direction }) => direction === 'out',
+    );
+    if (candidates.length === 0) return;
+    const message = pickRecent(candidates, index);
+    const model = this.getModel(message);
+    const { messages } = this.environment.devices[deviceIndex].services;
+    await messages.editMessage(message, model.getBodyAfterEdits(model.editCount + 1));
+    model.editCount += 1;
   }
 
   async removeContact(deviceIndex: number): Promise<void> {
@@ -148,6 +160,6 @@ export class SimulatedUsers {
   }
 
   private getModel(message: Message): MessageModel {
-    return this.models.find(({ body }) => body === message.body)!;
+    return this.models.find(({ body }) => body === getOriginalBody(message))!;
   }
 }

@@ -101,6 +101,8 @@ export class Simulation {
         return this.users.deleteMessage(deviceIndex, action.type, action.index);
       case 'react':
         return this.users.react(deviceIndex, action.index, action.reaction);
+      case 'edit':
+        return this.users.editMessage(deviceIndex, action.index);
       case 'removeContact':
         return this.users.removeContact(deviceIndex);
       case 'createCode':

@@ -7,6 +7,7 @@ import { OUTBOX_STATES } from './004_outbox_states';
 import { READING_PROGRESS } from './005_reading_progress';
 import { DELETION_REQUESTS } from './006_deletion_requests';
 import { IDENTITIES } from './007_identities';
+import { EDITS } from './008_edits';
 
 /** Append only. `PRAGMA user_version` counts the migrations that have been applied. */
 const MIGRATIONS = [
@@ -17,6 +18,7 @@ const MIGRATIONS = [
   READING_PROGRESS,
   DELETION_REQUESTS,
   IDENTITIES,
+  EDITS,
 ];
 
 /** A migration can use the parameters `:now` and `:deviceId`, the ID of the device key. */

@@ -12,6 +12,7 @@ import type { ScreenProps } from '../routes';
 import { ChatContext, type Chat, type ChatSheet } from './chatContext';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './composer/Composer';
+import { EditComposer } from './composer/EditComposer';
 import { PairingEndedFooter } from './PairingEndedFooter';
 import { PairingExpiryBanner } from './PairingExpiryBanner';
 import { MessageHistory } from './list/MessageHistory';
@@ -73,7 +74,13 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
           <MessageHistory contact={contact} unreadCount={unreadCount} />
           <BottomBar>
             <UnreadBar unreadCount={unreadCount} />
-            {hasEnded ? <PairingEndedFooter /> : <Composer timer={contact.defaultTimer} />}
+            {hasEnded ? (
+              <PairingEndedFooter />
+            ) : (
+              <EditComposer>
+                <Composer timer={contact.defaultTimer} />
+              </EditComposer>
+            )}
           </BottomBar>
         </KeyboardAvoidingView>
         {sheet && <ActiveSheet sheet={sheet} contact={contact} onClose={chat.closeSheet} />}

@@ -51,6 +51,7 @@ const SEND_FAILURES: Record<SendFailure, FailureMessage> = {
   pairingEnded: { title: 'Not sent', description: 'They can no longer be reached.' },
   tooLong: { title: 'This message is too long', description: 'Shorten it and try again.' },
   empty: { title: 'Nothing to send', description: 'Write a message first.' },
+  notEditable: { title: 'Not edited', description: 'It has been read, or it’s gone.' },
 };
 
 export const REVEAL_FAILURE = 'Couldn’t show it, so it stays unread. Try again.';

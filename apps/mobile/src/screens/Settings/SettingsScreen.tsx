@@ -6,6 +6,7 @@ import { METHOD_LABELS } from '../AppLock/lockLabels';
 import type { ScreenProps } from '../routes';
 import { AppearanceRow } from './AppearanceRow';
 import { DeliveryRow } from './DeliveryRow';
+import { KeyboardSuggestionsRow } from './KeyboardSuggestionsRow';
 import { ProfileRow } from './ProfileRow';
 import { SubscriptionRows } from './SubscriptionRows';
 import { WipeSheet } from './WipeSheet';
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         value={METHOD_LABELS[lockMethod]}
         onPress={() => navigation.navigate('AppLock')}
       />
+      <KeyboardSuggestionsRow />
       <ListRow title="What the relay holds" onPress={() => navigation.navigate('RelayData')} />
 
       <SubscriptionRows />

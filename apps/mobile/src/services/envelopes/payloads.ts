@@ -13,7 +13,7 @@ import {
   type MediaSecrets,
 } from '../../model/media';
 import { MAX_TEXT_LENGTH, REACTIONS, type Message } from '../../model/message';
-import { countCodePoints, removeUnprintableCharacters } from '../../model/text';
+import { countCodePoints, isBlankText, removeUnprintableCharacters } from '../../model/text';
 import { TIMERS } from '../../model/timer';
 import { z } from '../../model/zod';
 
@@ -31,7 +31,7 @@ const createTextSchema = (maxLength: number) =>
   z
     .string()
     .transform(removeUnprintableCharacters)
-    .refine((text) => text.trim() !== '' && countCodePoints(text) <= maxLength);
+    .refine((text) => !isBlankText(text) && countCodePoints(text) <= maxLength);
 
 const createBytesSchema = (length: number) =>
   z
@@ -73,6 +73,7 @@ const messageHeader = z.object({
   /** The sender's deadline. It can only shorten the timer. */
   expiresAt: naturalNumber.nullable().catch(null),
   replyToId: uuid.nullable().catch(null),
+  revision: naturalNumber.catch(0),
 });
 
 const messagePayload = z.union([
@@ -106,6 +107,13 @@ const control = z.discriminatedUnion('kind', [
     senderSeq: naturalNumber,
     isOwnTarget: z.boolean().catch(true),
   }),
+  z.object({
+    kind: z.literal('edit'),
+    targetId: uuid,
+    revision: naturalNumber,
+    body: createTextSchema(MAX_TEXT_LENGTH).nullable(),
+  }),
+  z.object({ kind: z.literal('editAck'), targetId: uuid, revision: naturalNumber }),
   z.object({ kind: z.literal('connectionExpiry'), expiresAt: naturalNumber }),
 ]);
 
@@ -134,9 +142,23 @@ export function deserializeControl(json: string): Control {
 }
 
 export function encodeMessage(message: Message, file: (Media & MediaSecrets) | null): Uint8Array {
-  const { id, kind, senderSeq, timer, expiresAt, replyToId, body } = message;
-  const header = { type: 'message', id, kind, senderSeq, timer, expiresAt, replyToId, body };
+  const { id, kind, senderSeq, timer, expiresAt, replyToId, revision, body } = message;
+  const header = {
+    type: 'message',
+    id,
+    kind,
+    senderSeq,
+    timer,
+    expiresAt,
+    replyToId,
+    revision,
+    body,
+  };
   return encodeUtf8(JSON.stringify(file ? { ...header, media: describeFile(file) } : header));
+}
+
+export function encodeEdit({ id, revision, body }: Message): Uint8Array {
+  return encodeUtf8(serializeControl({ kind: 'edit', targetId: id, revision, body }));
 }
 
 function describeFile(file: Media & MediaSecrets): z.input<typeof media> {

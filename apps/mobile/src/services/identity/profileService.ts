@@ -8,6 +8,9 @@ export interface ProfileService {
   getNickname(): string | null;
   /** Blank input clears the nickname. */
   setNickname(input: string): Promise<void>;
+  /** Whether the keyboard may suggest and correct words in messages. False by default. */
+  hasKeyboardSuggestions(): boolean;
+  setKeyboardSuggestions(isEnabled: boolean): Promise<void>;
 }
 
 export async function createProfileService(
@@ -18,6 +21,8 @@ export async function createProfileService(
   let profile = (await database.read((reader) => readSetting(reader, 'profile'))) ?? {
     nickname: plaintextNickname,
   };
+  let hasSuggestions =
+    (await database.read((reader) => readSetting(reader, 'hasKeyboardSuggestions'))) ?? false;
 
   // A task, so that a full disk delays the migration without failing the start.
   const migrationTask = new BackgroundTask(scope, async () => {
@@ -36,6 +41,13 @@ export async function createProfileService(
       await database.write((transaction) => writeSetting(transaction, 'profile', newProfile));
       profile = newProfile;
       events.emit('nicknameChanged', profile.nickname);
+    },
+    hasKeyboardSuggestions: () => hasSuggestions,
+    async setKeyboardSuggestions(isEnabled) {
+      await database.write((transaction) =>
+        writeSetting(transaction, 'hasKeyboardSuggestions', isEnabled),
+      );
+      hasSuggestions = isEnabled;
     },
   };
 }

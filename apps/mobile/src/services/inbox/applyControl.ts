@@ -1,5 +1,6 @@
 import { shortenPairing } from '../../db/contactRepository';
 import { deleteEarlyReaction } from '../../db/earlyReactionRepository';
+import { confirmEdit } from '../../db/editRepository';
 import { cancelDeferral } from '../../db/mediaDeletionRepository';
 import { queueRelayMediaDeletion } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
@@ -20,7 +21,8 @@ import {
   replacePairingExpiryNotice,
 } from '../messages/notices';
 import type { Control } from '../envelopes/payloads';
-import { enqueueControl } from '../outbox/enqueue';
+import { enqueueControl, repeatPendingEdits } from '../outbox/enqueue';
+import { applyEdit } from './applyEdit';
 import { applyReaction } from './applyReaction';
 
 const MAX_PAIRING_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
@@ -47,6 +49,10 @@ export async function applyControl(
       return queueRelayMediaDeletion(transaction, contactId, control.mediaId);
     case 'reaction':
       return applyReaction(transaction, contactId, control);
+    case 'edit':
+      return applyEdit(transaction, { contactId, id: control.targetId }, control);
+    case 'editAck':
+      return confirmEdit(transaction, { contactId, id: control.targetId }, control.revision);
     case 'connectionExpiry':
       return applyPairingExpiry(transaction, contactId, control.expiresAt);
   }
@@ -58,7 +64,9 @@ async function applyReceipt(
   receipt: Extract<Control, { ids: string[] }>,
 ): Promise<void> {
   const { ids } = receipt;
-  await setOutgoingStatus(transaction, contactId, ids, receipt.kind);
+  const updatedIds = await setOutgoingStatus(transaction, contactId, ids, receipt.kind);
+  // A message that had failed has arrived after all, and no resend will carry its edit.
+  await repeatPendingEdits(transaction, contactId, updatedIds);
   if (receipt.kind === 'delivered') return confirmExpiredDeliveries(transaction, contactId, ids);
 
   await deleteExpiryNotices(transaction, contactId, ids);

@@ -10,6 +10,7 @@ import { clampSentAt, computeExpiresAt } from '../../model/expiry';
 import type { MessageKey } from '../../model/message';
 import type { MessagePayload } from '../envelopes/payloads';
 import { insertExpiryNotice } from '../messages/notices';
+import { applyEdit } from './applyEdit';
 
 /** Returns whether the message is new and visible. */
 export async function storeIncomingMessage(
@@ -58,6 +59,7 @@ export async function storeIncomingMessage(
     const ids = { id: generateUuid(), relayId: media.id };
     await insertMedia(transaction, key, { ...media, ...ids, thumbnail }, 'downloading');
   }
+  if (payload.revision > 0) await applyEdit(transaction, key, payload);
   if (earlyReaction) {
     await setPeerReaction(transaction, key, earlyReaction.reaction, earlyReaction.senderSeq);
   }

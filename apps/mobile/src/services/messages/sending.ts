@@ -6,11 +6,13 @@ import {
   recordActivity,
   writeDraft,
 } from '../../db/contactRepository';
+import { saveEdit } from '../../db/editRepository';
 import { insertMedia, setMediaState } from '../../db/mediaRepository';
 import { findMessage, listMessagesByStatus } from '../../db/messageQueries';
 import { insertMessage, setOutgoingStatus, type NewMessage } from '../../db/messageRepository';
 import type { Reader, Transaction } from '../../db/transaction';
 import { EMPTY_DRAFT } from '../../model/contact';
+import { canEdit, getMaxBodyLength } from '../../model/edit';
 import { computeExpiresAt, MAX_LIFETIME_MS } from '../../model/expiry';
 import {
   MAX_CAPTION_LENGTH,
@@ -20,9 +22,15 @@ import {
 } from '../../model/media';
 import { MAX_TEXT_LENGTH, type Message, type MessageKey } from '../../model/message';
 import { SendError } from '../../model/sendError';
-import { countCodePoints, removeUnprintableCharacters } from '../../model/text';
+import { countCodePoints, isBlankText, removeUnprintableCharacters } from '../../model/text';
 import type { ServiceContext } from '../context';
-import { allocateSentAt, enqueueMessage, repeatMessage, requeueMessage } from '../outbox/enqueue';
+import {
+  allocateSentAt,
+  enqueueMessage,
+  repeatMessage,
+  replaceMessageEntry,
+  requeueMessage,
+} from '../outbox/enqueue';
 import type { SubscriptionService } from '../subscription/subscriptionService';
 
 export interface OutgoingText {
@@ -47,6 +55,8 @@ export interface MessageSending {
   /** Commits the message with its media `uploading`. `completeUpload` then sends it. */
   sendMedia(media: OutgoingMedia): Promise<void>;
   completeUpload(key: MessageKey): Promise<void>;
+  /** Replaces the text or caption, and changes no time. Blank `input` removes a caption. */
+  editMessage(key: MessageKey, input: string): Promise<void>;
   /** Has no effect unless the message has failed. */
   resend(key: MessageKey): Promise<void>;
   /** Resends the conversation's failed messages, in their order. */
@@ -59,7 +69,13 @@ type MessageContent = Pick<NewMessage, 'contactId' | 'kind' | 'body' | 'replyToI
 function parseBody(input: string, maxLength: number): string | null {
   const body = removeUnprintableCharacters(input.replace(/\r\n?/g, '\n')).trim();
   if (countCodePoints(body) > maxLength) throw new SendError('tooLong');
-  return body || null;
+  return isBlankText(body) ? null : body;
+}
+
+/** The user's resend, or the end of the upload, sends the body that the message has then. */
+function isWaitingToEnterOutbox({ status, media }: Message): boolean {
+  const isUndelivered = status === 'pending' || status === 'sent';
+  return status === 'failed' || (isUndelivered && media?.state === 'uploading');
 }
 
 export function createMessageSending(
@@ -145,6 +161,19 @@ export function createMessageSending(
         if (message.status === 'pending') await requeueMessage(transaction, message);
         // A new pairing has uploaded the file again.
         if (message.status === 'sent') await repeatMessage(transaction, message);
+      }),
+
+    editMessage: (key, input) =>
+      database.write(async (transaction) => {
+        const message = await findMessage(transaction, key);
+        if (!message || !canEdit(message)) throw new SendError('notEditable');
+        const body = parseBody(input, getMaxBodyLength(message.kind));
+        if (body === null && message.kind === 'text') throw new SendError('empty');
+        if (body === message.body) return;
+
+        await findSendableContact(transaction, key.contactId);
+        await saveEdit(transaction, key, { revision: message.revision + 1, body });
+        if (!isWaitingToEnterOutbox(message)) await replaceMessageEntry(transaction, message);
       }),
 
     resend: (key) =>

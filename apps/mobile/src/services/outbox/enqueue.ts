@@ -1,4 +1,5 @@
 import { allocateSenderSeq } from '../../db/contactRepository';
+import { listDeliveredPendingEditIds } from '../../db/editRepository';
 import { findLatestSentAt } from '../../db/messageQueries';
 import { setMessageTimes } from '../../db/messageRepository';
 import {
@@ -30,6 +31,26 @@ export function enqueueMessage(transaction: Transaction, key: MessageKey): Promi
   return insertOutboxEntry(transaction, key.contactId, { kind: 'message', messageId: key.id });
 }
 
+/** Discards the unsent envelope, if any. The new entry is sealed with the current body. */
+export async function replaceMessageEntry(
+  transaction: Transaction,
+  key: MessageKey,
+): Promise<void> {
+  await deleteMessageEntry(transaction, key);
+  await enqueueMessage(transaction, key);
+}
+
+/** Sends the pending edits of delivered messages again: all of them, or those among `ids`. */
+export async function repeatPendingEdits(
+  transaction: Transaction,
+  contactId: string,
+  ids?: readonly string[],
+): Promise<void> {
+  for (const id of await listDeliveredPendingEditIds(transaction, contactId)) {
+    if (!ids || ids.includes(id)) await replaceMessageEntry(transaction, { contactId, id });
+  }
+}
+
 /** Gives the message a new `sentAt`, deadline and envelope. */
 export async function requeueMessage(transaction: Transaction, message: Message): Promise<void> {
   const sentAt = await allocateSentAt(transaction, message.contactId);
@@ -40,8 +61,7 @@ export async function requeueMessage(transaction: Transaction, message: Message)
 
 /** Gives the message a new envelope. Its ID stays, so the peer can deduplicate. */
 export async function repeatMessage(transaction: Transaction, message: Message): Promise<void> {
-  await deleteMessageEntry(transaction, message);
-  await enqueueMessage(transaction, message);
+  await replaceMessageEntry(transaction, message);
   // The peer can have lost the reaction with the message.
   if (message.ownReaction) await enqueueReaction(transaction, message, message.ownReaction);
 }

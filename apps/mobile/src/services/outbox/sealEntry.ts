@@ -11,7 +11,7 @@ import { saveEnvelope, type OutboxEntry, type SealedEntry } from '../../db/outbo
 import type { Reader, Transaction } from '../../db/transaction';
 import { encodeUtf8 } from '../../model/encoding';
 import { MINUTE_MS } from '../../model/timer';
-import { deserializeControl, encodeMessage } from '../envelopes/payloads';
+import { deserializeControl, encodeEdit, encodeMessage, type Control } from '../envelopes/payloads';
 import type { SessionCache } from '../envelopes/sessionStore';
 
 const MAX_CONTROL_BACKDATING_MS = 10 * MINUTE_MS;
@@ -52,11 +52,17 @@ export async function sealEntry(
 
 async function readContent(reader: Reader, entry: OutboxEntry) {
   if (entry.kind !== 'message') {
-    return { plaintext: encodeUtf8(entry.control), sentAt: dateControl(entry.control, reader.now) };
+    const { kind } = deserializeControl(entry.control);
+    return { plaintext: encodeUtf8(entry.control), sentAt: dateControl(kind, reader.now) };
   }
 
   const message = await findMessage(reader, { contactId: entry.contactId, id: entry.messageId });
   if (!message) return null;
+  // Until the peer has the message, an edit travels as the message itself, so it needs no target.
+  const isDelivered = message.status === 'delivered' || message.status === 'read';
+  if (isDelivered && message.revision > 0) {
+    return { plaintext: encodeEdit(message), sentAt: dateControl('edit', reader.now) };
+  }
   const media = message.media && (await findMediaWithSecrets(reader, message));
   return { plaintext: encodeMessage(message, media), sentAt: message.sentAt };
 }
@@ -65,8 +71,8 @@ async function readContent(reader: Reader, entry: OutboxEntry) {
  * A phone that connects seals receipts for all its identities at once, and `sentAt` is not
  * encrypted, so the true time would link them. Only `sessionInit` needs it, to date the pairing.
  */
-function dateControl(control: string, now: number): number {
-  if (deserializeControl(control).kind === 'sessionInit') return now;
+function dateControl(kind: Control['kind'], now: number): number {
+  if (kind === 'sessionInit') return now;
   // Math.random is predictable, so its outputs would link the identities too.
   const randomValue = new DataView(randomBytes(4).buffer).getUint32(0);
   return Math.max(0, now - (randomValue % MAX_CONTROL_BACKDATING_MS));

@@ -25,7 +25,7 @@ import { sanitizePeerNickname } from '../../model/nickname';
 import { deserializeControl, type Control } from '../envelopes/payloads';
 import { saveSession } from '../envelopes/sessionStore';
 import { deletePairingExpiryNotice } from '../messages/notices';
-import { enqueueControl, repeatMessage } from '../outbox/enqueue';
+import { enqueueControl, repeatMessage, repeatPendingEdits } from '../outbox/enqueue';
 
 export interface Pairing {
   peerPublicKey: Uint8Array;
@@ -112,4 +112,5 @@ async function requeueForNewSession(transaction: Transaction, contactId: string)
       await repeatMessage(transaction, message);
     }
   }
+  await repeatPendingEdits(transaction, contactId);
 }

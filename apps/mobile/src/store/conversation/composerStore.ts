@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_DRAFT } from '../../model/contact';
 import type { Message, Quote } from '../../model/message';
 import { withholdMaskedBody } from '../../model/reading';
+import { isBlankText } from '../../model/text';
 import type { AppStateMonitor, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
 
@@ -122,7 +123,7 @@ export function createComposerStore(
 
       async sendDraft() {
         const { draft, reply } = get();
-        if (draft.trim() === '') return false;
+        if (isBlankText(draft)) return false;
 
         // Clearing before the write makes a second tap a no-op and keeps later keystrokes apart.
         cancelSave();

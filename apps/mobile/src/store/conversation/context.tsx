@@ -8,6 +8,7 @@ import { createVoicePlayerStore, type VoicePlayerState } from '../media/voicePla
 import { createVoiceRecorderStore, type VoiceRecorderState } from '../media/voiceRecorderStore';
 import { createComposerStore, type ComposerState } from './composerStore';
 import { createConversationActions, type ConversationActions } from './conversationActions';
+import { createEditStore, type EditState } from './editStore';
 import { createMessageListStore, type MessageListState } from './messageListStore';
 import { createRevealStore, type RevealState } from './revealStore';
 
@@ -19,6 +20,7 @@ function createConversation(services: Services, platform: Platform, contactId: s
       messageList,
       reveal: createRevealStore(services, platform.screenReader, messageList, contactId),
       composer: createComposerStore(services, platform.appState, contactId),
+      edit: createEditStore(services),
       voicePlayer: createVoicePlayerStore(services, platform.audioPlayer, contactId),
       voiceRecorder: createVoiceRecorderStore(services, contactId),
     },
@@ -72,6 +74,10 @@ export function useRevealStore<Value>(selector: (state: RevealState) => Value): 
 
 export function useComposerStore<Value>(selector: (state: ComposerState) => Value): Value {
   return useStore(useConversation().stores.composer, selector);
+}
+
+export function useEditStore<Value>(selector: (state: EditState) => Value): Value {
+  return useStore(useConversation().stores.edit, selector);
 }
 
 export function useVoicePlayerStore<Value>(selector: (state: VoicePlayerState) => Value): Value {

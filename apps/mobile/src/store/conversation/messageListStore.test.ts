@@ -34,6 +34,22 @@ describe('message list store', () => {
     expect(store.getState().messages).toMatchObject([{ body: 'hello', status: 'delivered' }]);
   });
 
+  it('scrolls to an original outside the window, and leaves it unread', async () => {
+    const conversation = await createConversation();
+    const { environment, sender, recipient, senderId, recipientId } = conversation;
+    const { id } = await environment.sendText(sender, recipientId, 'original');
+    await sendNumberedTexts(conversation, PAGE_SIZE + 2);
+    const store = await openList(environment, recipient, senderId);
+    await store.getState().scrollToLatest();
+    expect(store.getState().messages.map((message) => message.id)).not.toContain(id);
+
+    await store.getState().scrollToOriginal(id);
+    await environment.settle();
+
+    expect(store.getState()).toMatchObject({ scrollRequest: { messageId: id }, highlightedId: id });
+    expect(store.getState().messages[0]).toMatchObject({ id, body: null, status: 'delivered' });
+  });
+
   it('holds no masked text, loaded or arriving', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await environment.sendText(sender, recipientId, 'secret');

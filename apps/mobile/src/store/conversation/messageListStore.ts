@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Message, MessageCursor } from '../../model/message';
+import { getCursor, type Message, type MessageCursor } from '../../model/message';
 import { isUnread } from '../../model/reading';
 import type { AppStateMonitor, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
@@ -9,6 +9,7 @@ import type { MessageRange } from '../../services/messages/history';
 import { createCursor, createWindow, mergeMessages, type MessageWindow } from './messageWindow';
 
 export const REMOVAL_ANIMATION_MS = 600;
+const HIGHLIGHT_MS = 1500;
 
 /** Below this count the list may be too short to scroll, so no scroll event would load a page. */
 const MIN_LOADED_COUNT = 20;
@@ -32,6 +33,8 @@ export interface MessageListState extends MessageWindow {
   windowVersion: number;
   position: ListPosition;
   scrollRequest: ScrollRequest;
+  /** The original to which a quote has just led. */
+  highlightedId: string | null;
   /** Increases when an incoming message is added. */
   arrivalCount: number;
 
@@ -41,8 +44,9 @@ export interface MessageListState extends MessageWindow {
   loadOlderPage: () => Promise<void>;
   loadNewerPage: () => Promise<void>;
   setPosition: (position: ListPosition) => void;
-  /** These two replace the window if their target is outside it. */
+  /** These three replace the window if their target is outside it. */
   scrollToMessage: (cursor: MessageCursor) => Promise<void>;
+  scrollToOriginal: (id: string) => Promise<void>;
   scrollToLatest: () => Promise<void>;
 }
 
@@ -60,6 +64,7 @@ export function createMessageListStore(
   // Reads are serialized so that an older result never overwrites a newer one.
   const mutex = new Mutex();
   const changedIds = new Set<string>();
+  let cancelHighlightEnd: (() => void) | null = null;
 
   return createStore<MessageListState>((set, get) => {
     const runRead = (read: () => Promise<void>): Promise<void> =>
@@ -73,6 +78,20 @@ export function createMessageListStore(
         windowVersion: get().windowVersion + 1,
         scrollRequest: { messageId },
       });
+    }
+
+    async function requestScroll(cursor: MessageCursor): Promise<void> {
+      const isLoaded = get().messages.some(({ id }) => id === cursor.id);
+      if (isLoaded) set({ scrollRequest: { messageId: cursor.id } });
+      else replaceWindow(await services.messages.loadRange(contactId, cursor), cursor.id);
+    }
+
+    function highlightRow(id: string): void {
+      set({ highlightedId: id });
+      cancelHighlightEnd?.();
+      cancelHighlightEnd = services.clock.schedule(HIGHLIGHT_MS, () =>
+        set({ highlightedId: null }),
+      );
     }
 
     function dropRows(ids: string[]): void {
@@ -141,6 +160,7 @@ export function createMessageListStore(
       windowVersion: 0,
       position: 'unknown',
       scrollRequest: { messageId: null },
+      highlightedId: null,
       arrivalCount: 0,
 
       start() {
@@ -180,11 +200,14 @@ export function createMessageListStore(
 
       setPosition: (position) => set({ position }),
 
-      scrollToMessage: (cursor) =>
+      scrollToMessage: (cursor) => runRead(() => requestScroll(cursor)),
+
+      scrollToOriginal: (id) =>
         runRead(async () => {
-          const isLoaded = get().messages.some(({ id }) => id === cursor.id);
-          if (isLoaded) set({ scrollRequest: { messageId: cursor.id } });
-          else replaceWindow(await services.messages.loadRange(contactId, cursor), cursor.id);
+          const [original] = await services.messages.getMessages(contactId, [id]);
+          if (!original) return;
+          await requestScroll(getCursor(original));
+          highlightRow(id);
         }),
 
       scrollToLatest: () =>

@@ -12,7 +12,7 @@ import { BubbleFrame } from './BubbleFrame';
 import { BubbleText, EmojiText } from './BubbleText';
 import { LongMessageCard } from './LongMessageCard';
 import { MaskedText } from './MaskedText';
-import { QuoteBlock } from './QuoteBlock';
+import { QuoteButton } from './QuoteBlock';
 import { RevealableContent } from './RevealableContent';
 import { isLargeEmoji } from './textLayout';
 import type { MessageAccessibilityProps } from './useMessageCommands';
@@ -59,7 +59,8 @@ function BubbleContent(props: ContentProps): ReactNode {
     <>
       {replyToId !== null && (
         <View style={[styles.quote, media && styles.quoteAboveMedia]}>
-          <QuoteBlock
+          <QuoteButton
+            originalId={replyToId}
             quote={message.quote}
             lineColor={bubbleColors.accent}
             textColor={bubbleColors.secondary}

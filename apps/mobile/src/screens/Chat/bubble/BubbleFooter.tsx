@@ -6,6 +6,7 @@ import type { Message } from '../../../model/message';
 import { PALETTES, spacing, ThemeProvider } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
 import { Countdown, getNotStartedLabel, isCountdownRunning } from './Countdown';
+import { EDIT_PREFIXES, useEditStatus } from './EditStatus';
 import type { MessageAccessibilityProps } from './useMessageCommands';
 
 const RING_SIZE = 12;
@@ -25,7 +26,10 @@ interface BubbleFooterProps {
 /** The countdown and, for an outgoing message, the status. */
 export function BubbleFooter(props: BubbleFooterProps): ReactNode {
   const { message, placement, accessibilityProps } = props;
-  const { direction, status } = message;
+  const editStatus = useEditStatus(message);
+  const { direction } = message;
+  // The message's own status would suggest that the peer has the new text.
+  const status = editStatus === 'pending' ? 'pending' : message.status;
   const isOverlay = placement === 'overlay';
   const color = isOverlay ? 'textPrimary' : BUBBLE_COLORS[direction].secondary;
   const footer = (
@@ -36,6 +40,7 @@ export function BubbleFooter(props: BubbleFooterProps): ReactNode {
         color={color}
         ringColor={color}
         ringSize={RING_SIZE}
+        prefix={EDIT_PREFIXES[editStatus]}
       />
       {direction === 'out' && status !== 'failed' && <StatusMark status={status} color={color} />}
     </View>
@@ -48,12 +53,16 @@ export function BubbleFooter(props: BubbleFooterProps): ReactNode {
  * when the last line is full, in the same layout pass, and a tick of the countdown moves nothing.
  */
 export function FooterSpacer({ message }: { message: Message }): ReactNode {
+  const prefix = EDIT_PREFIXES[useEditStatus(message)];
   const isRunning = isCountdownRunning(message);
   const ringWidth = isRunning ? RING_SIZE + GAP : 0;
   const statusWidth = message.direction === 'out' ? STATUS_MARK_SIZE + GAP : 0;
   return (
     <View aria-hidden style={[styles.spacer, { paddingRight: ringWidth + statusWidth }]}>
-      <Text variant="footnote">{isRunning ? WIDEST_TIME_LEFT : getNotStartedLabel(message)}</Text>
+      <Text variant="footnote">
+        {prefix}
+        {isRunning ? WIDEST_TIME_LEFT : getNotStartedLabel(message)}
+      </Text>
     </View>
   );
 }

@@ -25,6 +25,8 @@ interface CountdownProps {
   ringSize: number;
   /** Replaces the label that says what will start an "After read" countdown. */
   notStartedLabel?: string;
+  /** Precedes the time or the label. */
+  prefix?: string;
 }
 
 export function isCountdownRunning({ timer, readAt }: Message): boolean {
@@ -42,7 +44,7 @@ export function getNotStartedLabel({ kind }: Message): string {
 
 /** The time that a message has left, or what will start its countdown. */
 export function Countdown(props: CountdownProps): ReactNode {
-  const { message, variant, color, notStartedLabel } = props;
+  const { message, variant, color, notStartedLabel, prefix } = props;
   if (isCountdownRunning(message)) return <RunningCountdown {...props} />;
   const defaultLabel = isUnfinished(message) ? (
     <UnfinishedLabel message={message} />
@@ -51,6 +53,7 @@ export function Countdown(props: CountdownProps): ReactNode {
   );
   return (
     <Text variant={variant} color={color} align="right" style={styles.label}>
+      {prefix}
       {notStartedLabel ?? defaultLabel}
     </Text>
   );
@@ -70,6 +73,7 @@ function RunningCountdown({
   color,
   ringColor,
   ringSize,
+  prefix = '',
 }: CountdownProps): ReactNode {
   const durationMs = TIMER_DURATIONS_MS[message.timer];
   const remainingMs = Math.min(message.expiresAt - useCurrentTime(SECOND_MS), durationMs);
@@ -77,11 +81,12 @@ function RunningCountdown({
   return (
     <View
       role="timer"
-      aria-label={`Disappears in ${formatTimeLeftInWords(remainingMs)}`}
+      aria-label={`${prefix}Disappears in ${formatTimeLeftInWords(remainingMs)}`}
       style={[styles.countdown, { gap: ringSize / 3 }]}
     >
       <MemoizedRing fraction={fraction} size={ringSize} color={ringColor} />
-      <Text variant={variant} color={color} style={styles.digits}>
+      <Text variant={variant} color={color} style={[styles.label, styles.digits]}>
+        {prefix}
         {formatTimeLeft(remainingMs)}
       </Text>
     </View>
@@ -89,7 +94,7 @@ function RunningCountdown({
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexDirection: 'row', alignItems: 'center' },
+  countdown: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   label: { flexShrink: 1 },
   digits: { fontVariant: ['tabular-nums'] },
 });

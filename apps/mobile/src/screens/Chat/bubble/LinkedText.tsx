@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '../../../components/Text';
+import { splitLinks } from '../../../model/links';
 import type { ColorName } from '../../../theme';
-import { splitLinks } from './links';
 
 interface LinkedTextProps extends Pick<TextProps, 'variant' | 'color'> {
   text: string;

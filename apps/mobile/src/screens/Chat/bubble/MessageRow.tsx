@@ -9,8 +9,10 @@ import { sizes, spacing } from '../../../theme';
 import { useChat } from '../chatContext';
 import { useReportFailure } from '../useReportFailure';
 import { Bubble } from './Bubble';
+import { UnconfirmedEditLine } from './EditStatus';
 import { MessageGestures } from './MessageGestures';
 import { ReactionBadges } from './ReactionBadges';
+import { RowHighlight } from './RowHighlight';
 import { useMessageCommands } from './useMessageCommands';
 
 interface MessageRowProps {
@@ -27,6 +29,7 @@ export const MessageRow = memo(function MessageRow({
   return (
     <View style={[styles.row, isRunEnd && styles.runEnd]}>
       <MessageGestures onLongPress={commands.openActions} onSwipe={commands.reply}>
+        <RowHighlight messages={[message]} />
         <View style={alignment}>
           <Bubble
             message={message}
@@ -34,6 +37,7 @@ export const MessageRow = memo(function MessageRow({
             accessibilityProps={commands.accessibilityProps}
           />
           <ReactionBadges message={message} />
+          <UnconfirmedEditLine message={message} />
         </View>
       </MessageGestures>
       {message.status === 'failed' && <FailureLine messageId={message.id} />}

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, type GestureResponderEvent } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useRunAction } from '../../../components/useRunAction';
 import type { Message } from '../../../model/message';
@@ -11,8 +11,8 @@ import { REVEAL_FAILURE } from '../failureMessages';
 import { getAuthorName } from '../messageLabels';
 import { BUBBLE_PADDING } from './bubbleColors';
 import { MaskedText } from './MaskedText';
-import { LONG_PRESS_MS, SWIPE_START_DISTANCE } from './MessageGestures';
 import type { MessageAccessibilityProps } from './useMessageCommands';
+import { useTapHandlers } from './useTapHandlers';
 
 interface RevealableContentProps {
   message: Message;
@@ -37,20 +37,7 @@ export function RevealableContent(props: RevealableContentProps): ReactNode {
   const contentStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const squaresStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
 
-  // A swipe to reply or a long press also ends with a release on the bubble, and must not reveal.
-  const pressStartRef = useRef<{ x: number; time: number } | null>(null);
-  function handlePressIn({ nativeEvent, timeStamp }: GestureResponderEvent): void {
-    pressStartRef.current = { x: nativeEvent.pageX, time: timeStamp };
-  }
-  function handlePress({ nativeEvent, timeStamp }: GestureResponderEvent): void {
-    const start = pressStartRef.current;
-    pressStartRef.current = null;
-    const isGesture =
-      start &&
-      (nativeEvent.pageX - start.x > SWIPE_START_DISTANCE ||
-        timeStamp - start.time >= LONG_PRESS_MS);
-    if (!isGesture) runAction(reveal(message.id), REVEAL_FAILURE);
-  }
+  const tapHandlers = useTapHandlers(() => runAction(reveal(message.id), REVEAL_FAILURE));
 
   const squares = <MaskedText byteCount={message.bodyByteCount} />;
   if (!wasMasked) return children;
@@ -70,8 +57,7 @@ export function RevealableContent(props: RevealableContentProps): ReactNode {
       aria-label={`Unread message from ${getAuthorName('in', contactName)}`}
       accessibilityHint="Shows it for 30 seconds"
       style={({ pressed }) => [styles.squares, pressed && styles.pressed]}
-      onPressIn={handlePressIn}
-      onPress={handlePress}
+      {...tapHandlers}
       {...accessibilityProps}
     >
       {squares}

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import type { ViewProps } from 'react-native';
+import { splitLinks } from '../../../model/links';
 import type { Message } from '../../../model/message';
-import { useComposerStore } from '../../../store/conversation/context';
+import { useComposerStore, useEditStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
 import { useChat } from '../chatContext';
-import { splitLinks } from './links';
 
 export type MessageAccessibilityProps = Pick<
   ViewProps,
@@ -13,7 +13,7 @@ export type MessageAccessibilityProps = Pick<
 
 interface MessageCommands {
   openActions: () => void;
-  /** Null once the pairing has ended. */
+  /** Null once the pairing has ended, and during an edit. */
   reply: (() => void) | null;
   /** The gestures and the message's links, as screen reader actions. */
   accessibilityProps: MessageAccessibilityProps;
@@ -23,6 +23,7 @@ export function useMessageCommands(message: Message): MessageCommands {
   const { hasEnded, openSheet } = useChat();
   const { haptics } = usePlatform();
   const startReply = useComposerStore((state) => state.startReply);
+  const isEditing = useEditStore(({ editing }) => editing.phase === 'open');
 
   return useMemo(() => {
     const messageId = message.id;
@@ -30,7 +31,7 @@ export function useMessageCommands(message: Message): MessageCommands {
       haptics.play('impact');
       openSheet({ type: 'messageActions', messageId });
     };
-    const reply = hasEnded ? null : () => startReply(message);
+    const reply = hasEnded || isEditing ? null : () => startReply(message);
     const urls = new Set(splitLinks(message.body ?? '').flatMap(({ url }) => url ?? []));
     const actions = [
       { name: 'longpress', label: 'Message actions', run: openActions },
@@ -50,5 +51,5 @@ export function useMessageCommands(message: Message): MessageCommands {
           actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
       },
     };
-  }, [message, hasEnded, haptics, openSheet, startReply]);
+  }, [message, hasEnded, isEditing, haptics, openSheet, startReply]);
 }

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { MAX_TEXT_LENGTH } from '../../../model/message';
+import { isBlankText } from '../../../model/text';
 import type { Timer } from '../../../model/timer';
 import { useComposerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
@@ -36,7 +37,7 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
   // The composer unmounts when the pairing ends, and the microphone must not stay on without it.
   useEffect(() => () => void discardRecording(), [discardRecording]);
 
-  const hasText = draft.trim() !== '';
+  const hasText = !isBlankText(draft);
   const isTooLong = countExcessCharacters(draft, MAX_TEXT_LENGTH) > 0;
 
   function handleSent(): void {

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { PRIVATE_INPUT_PROPS } from '../../../components/privateInputProps';
 import { MAX_FONT_SCALE } from '../../../components/Text';
+import { useProfileStore } from '../../../store/hooks';
 import { sizes, spacing, typography, useTheme } from '../../../theme';
 
 const MAX_LINE_COUNT = 5;
@@ -20,6 +21,7 @@ interface MessageInputProps {
 /** Has no `maxLength`, which would silently cut pasted text. */
 export function MessageInput({ label, ...props }: MessageInputProps): ReactNode {
   const { name, colors } = useTheme();
+  const hasSuggestions = useProfileStore((state) => state.hasKeyboardSuggestions);
   const { fontScale, height: windowHeight } = useWindowDimensions();
   const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   const maxHeight = Math.min(
@@ -31,6 +33,8 @@ export function MessageInput({ label, ...props }: MessageInputProps): ReactNode 
       {...PRIVATE_INPUT_PROPS}
       {...props}
       multiline
+      autoCorrect={hasSuggestions}
+      spellCheck={hasSuggestions}
       aria-label={label}
       placeholder={label}
       placeholderTextColor={colors.textSecondary}

@@ -1,17 +1,21 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconComponent } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
 import { createThemedStyles, sizes } from '../../../theme';
 
 interface SendButtonProps {
+  icon?: IconComponent;
+  label?: string;
   onPress: () => void;
   disabled?: boolean;
   busy?: boolean;
 }
 
 export function SendButton({
+  icon = ArrowUp,
+  label = 'Send',
   onPress,
   disabled = false,
   busy = false,
@@ -20,7 +24,7 @@ export function SendButton({
   return (
     <Pressable
       role="button"
-      aria-label="Send"
+      aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
@@ -33,7 +37,7 @@ export function SendButton({
       {busy ? (
         <Spinner color="onAccent" />
       ) : (
-        <Icon icon={ArrowUp} color={disabled ? 'textSecondary' : 'onAccent'} strokeWidth={2} />
+        <Icon icon={icon} color={disabled ? 'textSecondary' : 'onAccent'} strokeWidth={2} />
       )}
     </Pressable>
   );

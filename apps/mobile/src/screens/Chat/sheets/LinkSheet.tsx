@@ -1,29 +1,67 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
+import { InlineMessage } from '../../../components/InlineMessage';
+import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useRunAction } from '../../../components/useRunAction';
+import { parseLinkDestination, type LinkWarning } from '../../../model/linkDestination';
 import { usePlatform } from '../../../store/hooks';
 import { createThemedStyles, spacing } from '../../../theme';
+
+const WARNINGS: Record<LinkWarning, string> = {
+  lookalikeHost: 'This name has letters that can imitate another site. Its real spelling is above.',
+  userInfo: 'The link had text before an @, which can pose as another site. Mayfly leaves it out.',
+};
 
 export function LinkSheet({ url, onClose }: { url: string; onClose: () => void }): ReactNode {
   const styles = useStyles();
   const { sharing } = usePlatform();
   const runAction = useRunAction();
+  const destination = parseLinkDestination(url);
+  if (!destination) {
+    return (
+      <Sheet
+        title="This link can’t be opened"
+        description="It doesn’t name a valid site. Ask them to send it again."
+        onClose={onClose}
+      >
+        {null}
+      </Sheet>
+    );
+  }
+
+  const { displayHost, warnings } = destination;
   return (
     <ConfirmationSheet
       title="Open this link?"
-      description="It opens outside Mayfly. The site sees your IP address, and your browser may remember the visit."
-      confirmLabel="Open link"
-      onConfirm={() => runAction(sharing.openUrl(url), 'No app could open this link.')}
+      confirmLabel={warnings.length > 0 ? 'Open anyway' : 'Open link'}
+      isDestructive={warnings.length > 0}
+      onConfirm={() => runAction(sharing.openUrl(destination.url), 'No app could open this link.')}
       onClose={onClose}
     >
-      <Text variant="monoSmall" align="left" style={styles.address}>
-        {url}
-      </Text>
+      <View style={styles.content}>
+        <View style={styles.destination}>
+          <Text variant="monoLarge" align="left" maxFontSizeMultiplier={1.4}>
+            {displayHost}
+          </Text>
+          <Text variant="monoSmall" color="textSecondary" align="left">
+            {destination.url}
+          </Text>
+        </View>
+        {warnings.map((warning) => (
+          <InlineMessage key={warning} message={WARNINGS[warning]} />
+        ))}
+        <Text variant="caption" color="textSecondary">
+          It opens outside Mayfly. The site sees your IP address, and your browser may remember the
+          visit.
+        </Text>
+      </View>
     </ConfirmationSheet>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  address: { padding: spacing.lg, backgroundColor: colors.surface },
+  content: { gap: spacing.md },
+  destination: { gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.surface },
 }));

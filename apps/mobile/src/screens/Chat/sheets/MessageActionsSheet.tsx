@@ -1,5 +1,4 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -11,13 +10,14 @@ import { useCopyText } from '../../../components/useCopyText';
 import { useRunAction } from '../../../components/useRunAction';
 import { REACTIONS, type Message, type Reaction } from '../../../model/message';
 import { MINUTE_MS } from '../../../model/timer';
-import { useComposerStore, useConversationActions } from '../../../store/conversation/context';
+import { useConversationActions } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
 import { useCurrentTime } from '../../../store/useCurrentTime';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useChat } from '../chatContext';
 import { formatDayAndTime, KIND_LABELS } from '../messageLabels';
+import { ComposeActions } from './ComposeActions';
 
 const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
 /** A pending message may have reached the relay without an acknowledgment. */
@@ -28,7 +28,6 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
   const { id, direction, body } = message;
   const { hasEnded } = useChat();
   const { deleteForMe, deleteForBoth } = useConversationActions();
-  const startReply = useComposerStore((state) => state.startReply);
   const copyText = useCopyText();
   const runAction = useRunAction();
   const showToast = useShowToast();
@@ -42,7 +41,7 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
     <Sheet label="Message actions" onClose={onClose}>
       <MessageExcerpt message={message} />
       {!hasEnded && <ReactionPicker message={message} />}
-      {!hasEnded && <ActionCard icon={Reply} title="Reply" onPress={() => startReply(message)} />}
+      {!hasEnded && <ComposeActions message={message} />}
       {body !== null && <ActionCard icon={Copy} title="Copy" onPress={() => copyText(body)} />}
       <ActionCard
         icon={Trash}

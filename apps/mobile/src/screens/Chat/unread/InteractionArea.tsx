@@ -1,6 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useComposerStore, useRevealStore } from '../../../store/conversation/context';
+import {
+  useComposerStore,
+  useEditStore,
+  useRevealStore,
+} from '../../../store/conversation/context';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 
 interface InteractionAreaProps {
@@ -22,6 +26,10 @@ export function InteractionArea({ isCovered, children }: InteractionAreaProps): 
 
   // The keyboard is outside this view, so typing causes no touch event.
   const draft = useComposerStore((state) => state.draft);
+  const editText = useEditStore(({ editing }) => editing.phase === 'open' && editing.text);
+  useEffect(() => {
+    if (editText !== false) recordInteraction();
+  }, [editText, recordInteraction]);
   useEffect(() => recordInteraction(), [draft, recordInteraction]);
 
   function observeTouch(): boolean {
