@@ -25,7 +25,12 @@ const LONG_MESSAGE: Card = {
 
 const PHOTO: Card = {
   send: async (sender) =>
-    sendFile(sender, 'Choose photo', await readMediaFixture('gps.png', 'image/png'), 'The bridge'),
+    sendFile(
+      sender,
+      'Photos and videos',
+      await readMediaFixture('gps.png', 'image/png'),
+      'The bridge',
+    ),
   controlName: 'Photo',
   async read(recipient) {
     await expect(recipient.page.getByRole('img', { name: 'Photo' })).toBeAttached();
@@ -37,7 +42,7 @@ const PHOTO: Card = {
 
 const VIDEO: Card = {
   send: async (sender) =>
-    sendFile(sender, 'Choose video', await readMediaFixture('location.mp4', 'video/mp4')),
+    sendFile(sender, 'Photos and videos', await readMediaFixture('location.mp4', 'video/mp4')),
   controlName: 'Video',
   async read(recipient) {
     await expect(recipient.getControl('Play again')).toBeVisible();

@@ -30,7 +30,7 @@ test('a voice message that is left unfinished resumes', async ({ pair, advanceCl
 test('a video resumes after the app is killed', async ({ pair, advanceClock }) => {
   const { initiator, joiner } = pair;
   const video = await generateVideo(['-f', 'lavfi', '-i', 'testsrc2=size=160x90:duration=120']);
-  await sendFile(initiator, 'Choose video', video);
+  await sendFile(initiator, 'Photos and videos', video);
   await joiner.tap('Video');
   await expect.poll(() => getVideoTime(joiner)).toBeGreaterThan(5);
 
@@ -48,7 +48,11 @@ test('a video resumes after the app is killed', async ({ pair, advanceClock }) =
 });
 
 test('a video that cannot be played stays unread', async ({ pair: { initiator, joiner } }) => {
-  await sendFile(initiator, 'Choose video', await readMediaFixture('location.mp4', 'video/mp4'));
+  await sendFile(
+    initiator,
+    'Photos and videos',
+    await readMediaFixture('location.mp4', 'video/mp4'),
+  );
   await breakPlayback(joiner);
 
   await joiner.tap('Video', 'Back to chat');
@@ -62,7 +66,7 @@ test('a photo with a fixed timer is read without a tap', async ({ pair }) => {
   const { initiator, joiner } = pair;
   await initiator.setTimer('7 days');
 
-  await sendFile(initiator, 'Choose photo', await readPhoto(), 'The bridge');
+  await sendFile(initiator, 'Photos and videos', await readPhoto(), 'The bridge');
 
   await expect(initiator.getStatusIcon('The bridge', 'Read')).toBeVisible();
   await joiner.tap('Back');
@@ -73,7 +77,7 @@ test('closing the viewer leaves the list where it was', async ({ pair: { initiat
   await joiner.kill();
   await initiator.setTimer('1 hour');
   await initiator.sendNumberedTexts(12);
-  await sendFile(initiator, 'Choose photo', await readPhoto(), 'The bridge');
+  await sendFile(initiator, 'Photos and videos', await readPhoto(), 'The bridge');
   for (let number = 1; number <= 12; number++) await initiator.send(`Later ${number}.`);
   await scrollView(initiator, 'message-list', -600);
   await expect(initiator.getControl('Photo')).toBeInViewport({ ratio: 1 });

@@ -7,6 +7,8 @@ interface Options {
   sampleCount: number;
   sampleSize: number;
   codec?: string;
+  /** A box inside the video's sample entry. */
+  extension?: Uint8Array;
   /** Follows each video sample with a sample of an Apple timed-metadata track. */
   hasMetadataTrack?: boolean;
   /** Writes many small `mdat` boxes, like react-native-compressor on Android. */
@@ -19,15 +21,22 @@ function encodeUint32(values: number[]): Buffer {
   return bytes;
 }
 
+const SAMPLE_ENTRY_FIELDS = Buffer.alloc(78);
+
 export function createBox(type: string, ...parts: Uint8Array[]): Buffer {
   const payload = Buffer.concat(parts);
   return Buffer.concat([encodeUint32([8 + payload.length]), Buffer.from(type), payload]);
 }
 
-function createTrack(handler: string, codec: string, offsets: number[], size: number): Buffer {
+function createTrack(
+  handler: string,
+  sampleEntry: Buffer,
+  offsets: number[],
+  size: number,
+): Buffer {
   const table = createBox(
     'stbl',
-    createBox('stsd', encodeUint32([0, 1]), createBox(codec, Buffer.alloc(78))),
+    createBox('stsd', encodeUint32([0, 1]), sampleEntry),
     createBox('stsc', encodeUint32([0, 1, 1, 1, 1])),
     createBox('stsz', encodeUint32([0, 0, offsets.length, ...offsets.map(() => size)])),
     createBox('co64', encodeUint32([0, offsets.length, ...offsets.flatMap((low) => [0, low])])),
@@ -48,10 +57,13 @@ export function createSyntheticMp4(options: Options): Buffer {
     Array.from({ length: sampleCount }, (_, index) => firstOffset + index * period.length);
 
   const firstOffset = fileType.length + 8;
-  const tracks = [createTrack('vide', codec, getOffsets(firstOffset), sampleSize)];
+  const videoEntry = createBox(codec, SAMPLE_ENTRY_FIELDS, options.extension ?? Buffer.alloc(0));
+  const tracks = [createTrack('vide', videoEntry, getOffsets(firstOffset), sampleSize)];
   if (hasMetadataTrack) {
     const offsets = getOffsets(firstOffset + sampleSize);
-    tracks.push(createTrack('meta', 'mebx', offsets, METADATA_SAMPLE.length));
+    tracks.push(
+      createTrack('meta', createBox('mebx', SAMPLE_ENTRY_FIELDS), offsets, METADATA_SAMPLE.length),
+    );
   }
   return Buffer.concat([
     fileType,

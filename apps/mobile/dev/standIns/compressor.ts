@@ -1,20 +1,24 @@
-import type { EncodedFile, JpegOptions, MediaCompressor } from '../../src/platform';
+import { getCoverSize, IMAGE_MIMES } from '../../src/model/image';
+import type { EncodedFile, ImageOptions, MediaCompressor } from '../../src/platform';
 import type { IndexedDbFileSystem } from './indexedDbFileSystem';
 
 export function createCompressor(files: IndexedDbFileSystem): MediaCompressor {
-  async function writeJpeg(
+  async function writeImage(
     source: ImageBitmapSource,
-    { maxDimension, quality }: JpegOptions,
+    { format, quality, getOutputSize }: ImageOptions,
   ): Promise<EncodedFile> {
     const bitmap = await createImageBitmap(source);
-    const scale = Math.min(1, maxDimension / Math.max(bitmap.width, bitmap.height));
-    const width = Math.max(1, Math.round(bitmap.width * scale));
-    const height = Math.max(1, Math.round(bitmap.height * scale));
+    const { width, height } = getOutputSize(bitmap);
+    const cover = getCoverSize(bitmap, { width, height });
     const canvas = new OffscreenCanvas(width, height);
-    canvas.getContext('2d')!.drawImage(bitmap, 0, 0, width, height);
+    const context = canvas.getContext('2d')!;
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(bitmap, 0, 0, cover.width, cover.height);
     bitmap.close();
-    const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-    return { path: await files.writeTemporaryBlob(jpeg), width, height };
+    const image = await canvas.convertToBlob({ type: IMAGE_MIMES[format], quality });
+    return { path: await files.writeTemporaryBlob(image), width, height };
   }
 
   /** Resolves when the first frame is decoded. */
@@ -34,9 +38,9 @@ export function createCompressor(files: IndexedDbFileSystem): MediaCompressor {
   }
 
   return {
-    compressImage: async (path, options) => writeJpeg(await files.readBlob(path), options),
+    compressImage: async (path, options) => writeImage(await files.readBlob(path), options),
 
-    extractVideoFrame: async (path, options) => writeJpeg(await loadVideo(path), options),
+    extractVideoFrame: async (path, options) => writeImage(await loadVideo(path), options),
 
     /** Copies the video unchanged: a browser can re-encode it only in real time. */
     async compressVideo(path, { signal, onProgress }) {

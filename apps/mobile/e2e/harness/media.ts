@@ -10,7 +10,7 @@ export interface TestFile {
   buffer: Buffer;
 }
 
-type AttachOption = 'Choose photo' | 'Choose video' | 'Document';
+type AttachOption = 'Photos and videos' | 'Document';
 
 export async function readMediaFixture(name: string, mimeType: string): Promise<TestFile> {
   const buffer = await readFile(path.resolve(__dirname, '../../test/fixtures/media', name));
@@ -30,13 +30,22 @@ export async function generateVideo(options: string[]): Promise<TestFile> {
 }
 
 /** From the chat to the attachment preview. */
-export async function pickFile(device: Device, option: AttachOption, file: TestFile | string) {
+export async function pickFile(
+  device: Device,
+  option: AttachOption,
+  file: TestFile | TestFile[] | string,
+) {
   const fileChooser = device.page.waitForEvent('filechooser');
   await device.tap('Attach', option);
   await (await fileChooser).setFiles(file);
 }
 
-export async function sendFile(device: Device, option: AttachOption, file: TestFile, caption = '') {
+export async function sendFile(
+  device: Device,
+  option: AttachOption,
+  file: TestFile | TestFile[],
+  caption = '',
+) {
   await pickFile(device, option, file);
   await device.getField('Add a caption').fill(caption);
   await device.tap('Send');

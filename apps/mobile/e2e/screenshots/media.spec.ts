@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
-import type { Browser } from '@playwright/test';
 import { FRAGMENT_BYTES, MAX_FILE_BYTES } from '../../src/model/media';
 import { expect, test } from '../harness/fixtures';
+import { drawPhoto } from '../harness/images';
 import {
   createDocument,
   generateVideo,
@@ -14,26 +14,6 @@ import {
 } from '../harness/media';
 import { captureVariants } from './variants';
 
-const LANDSCAPE_SVG = `
-  <svg width="1200" height="900" viewBox="0 0 240 180">
-    <linearGradient id="sky" x2="0" y2="1">
-      <stop stop-color="#35586E" /><stop offset="1" stop-color="#F2B077" />
-    </linearGradient>
-    <path d="M0 0h240v110H0z" fill="url(#sky)" />
-    <circle cx="150" cy="98" r="16" fill="#FFE9BC" />
-    <path d="M0 105l50-36 45 34 30-14 45 21 70-36v50H0z" fill="#2B3F48" />
-    <path d="M0 122h240v58H0z" fill="#1D3038" />
-    <path d="M132 130h36m-30 8h24m-18 8h12" stroke="#F2B077" stroke-width="2" />
-  </svg>`;
-
-async function drawPhoto(browser: Browser): Promise<TestFile> {
-  const page = await browser.newPage({ deviceScaleFactor: 1 });
-  await page.setContent(LANDSCAPE_SVG);
-  const buffer = await page.locator('svg').screenshot({ type: 'jpeg' });
-  await page.close();
-  return { name: 'view.jpg', mimeType: 'image/jpeg', buffer };
-}
-
 async function createStillVideo(photo: TestFile): Promise<TestFile> {
   const photoPath = test.info().outputPath(photo.name);
   await writeFile(photoPath, photo.buffer);
@@ -45,14 +25,14 @@ test('photo and video', async ({ pair: { initiator, joiner }, browser }) => {
   const photo = await drawPhoto(browser);
   await initiator.setTimer('1 hour');
   await joiner.setTimer('1 hour');
-  await pickFile(initiator, 'Choose photo', photo);
+  await pickFile(initiator, 'Photos and videos', photo);
   await initiator.getField('Add a caption').fill('The view from here');
   await captureVariants(initiator, 'attachment-photo');
   await initiator.tap('Close');
   await initiator.captureScreenshot('attachment-discard');
   await initiator.tap('Keep it', 'Send');
 
-  await pickFile(joiner, 'Choose video', await createStillVideo(photo));
+  await pickFile(joiner, 'Photos and videos', await createStillVideo(photo));
   await expect(joiner.getControl('Play')).toBeVisible();
   await joiner.captureScreenshot('attachment-video');
   await joiner.tap('Send');
@@ -73,7 +53,7 @@ test('photo and video', async ({ pair: { initiator, joiner }, browser }) => {
 
 test('documents, tiles and voice', async ({ pair: { initiator, joiner }, browser }) => {
   test.slow();
-  await sendFile(initiator, 'Choose photo', await drawPhoto(browser));
+  await sendFile(initiator, 'Photos and videos', await drawPhoto(browser));
   await pickFile(initiator, 'Document', createDocument('minutes-march.pdf', Buffer.alloc(300_000)));
   await expect(initiator.getField('Add a caption')).toBeVisible();
   await captureVariants(initiator, 'attachment-document');
@@ -123,7 +103,7 @@ test('transfers', async ({ pair: { initiator, joiner }, browser, relayUrl }) => 
     (route) => route.fulfill({ body: 'altered', headers: { 'Access-Control-Allow-Origin': '*' } }),
     { times: 1 },
   );
-  await sendFile(initiator, 'Choose photo', photo);
+  await sendFile(initiator, 'Photos and videos', photo);
   await expect(joiner.getText('Media damaged — ask to resend')).toBeVisible();
   // The disk fills up after the message has arrived, and before its file has.
   await joiner.page.route(
@@ -145,7 +125,7 @@ test('transfers', async ({ pair: { initiator, joiner }, browser, relayUrl }) => 
   );
   await expect(joiner.getText(/^Sending · 5 of/)).toBeVisible();
   await joiner.page.route(`${relayUrl}/media/*/0`, () => undefined);
-  await sendFile(initiator, 'Choose photo', photo);
+  await sendFile(initiator, 'Photos and videos', photo);
   await expect(joiner.getText(/^Receiving/)).toBeVisible();
   await captureVariants(joiner, 'chat-transfers');
 });
@@ -157,7 +137,7 @@ test('attachment errors', async ({ pair: { initiator } }) => {
   await initiator.captureScreenshot('attachment-empty');
   await initiator.tap('Back to chat');
 
-  await pickFile(initiator, 'Choose video', {
+  await pickFile(initiator, 'Photos and videos', {
     ...createDocument('clip.mp4', 'text'),
     mimeType: 'video/mp4',
   });
@@ -176,7 +156,11 @@ test('attachment errors', async ({ pair: { initiator } }) => {
   await initiator.page.evaluate(
     () => (window.createImageBitmap = () => new Promise(() => undefined)),
   );
-  await pickFile(initiator, 'Choose video', await readMediaFixture('location.mp4', 'video/mp4'));
+  await pickFile(
+    initiator,
+    'Photos and videos',
+    await readMediaFixture('location.mp4', 'video/mp4'),
+  );
   await expect(initiator.getText('Compressing video')).toBeVisible();
   await initiator.captureScreenshot('attachment-compressing');
 });

@@ -55,11 +55,15 @@ test('unfinished, failed and expired messages', async ({ pair, advanceClock }) =
   await joiner.tap('Play voice message');
   await expect(joiner.getText('0:02')).toBeVisible();
   await joiner.tap('Pause voice message');
-  await sendFile(initiator, 'Choose video', await readMediaFixture('location.mp4', 'video/mp4'));
+  await sendFile(
+    initiator,
+    'Photos and videos',
+    await readMediaFixture('location.mp4', 'video/mp4'),
+  );
   await breakPlayback(joiner);
   await joiner.tap('Video', 'Back to chat');
   const photo = await readMediaFixture('gps.png', 'image/png');
-  await sendFile(initiator, 'Choose photo', photo, 'Taken from the bridge at noon');
+  await sendFile(initiator, 'Photos and videos', photo, 'Taken from the bridge at noon');
   await expectUnreadCount(joiner, 2);
 
   await captureVariants(joiner, 'reading-unfinished');

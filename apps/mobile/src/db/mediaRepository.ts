@@ -4,6 +4,7 @@ import type {
   MediaSecrets,
   MediaState,
   TransferError,
+  TransferPause,
 } from '../model/media';
 import type { MessageKey } from '../model/message';
 import type { Reader, Transaction } from './transaction';
@@ -13,6 +14,8 @@ export interface MediaColumns {
   next_fragment_index: number;
   transfer_error: TransferError | null;
   description: string;
+  album_id: string | null;
+  pause: string | null;
 }
 
 interface MediaRow extends MediaColumns {
@@ -27,9 +30,11 @@ const HAS_MESSAGE_KEY = 'contact_id = :contactId AND message_id = :id';
 export function parseMedia(row: MediaColumns): Media {
   return {
     ...(JSON.parse(row.description) as MediaDescription),
+    albumId: row.album_id,
     state: row.state,
     nextFragmentIndex: row.next_fragment_index,
     transferError: row.transfer_error,
+    pause: row.pause === null ? null : (JSON.parse(row.pause) as TransferPause),
   };
 }
 
@@ -41,14 +46,14 @@ function recordMediaChange(transaction: Transaction, key: MessageKey): void {
 export async function insertMedia(
   transaction: Transaction,
   key: MessageKey,
-  { relayId, fileKey, nonceBase, sha256, ...description }: MediaDescription & MediaSecrets,
+  { relayId, fileKey, nonceBase, sha256, albumId, ...description }: MediaDescription & MediaSecrets,
   state: MediaState,
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO media (id, relay_id, identity_id, contact_id, message_id, state, file_key,
-       nonce_base, sha256, description)
+       nonce_base, sha256, album_id, description)
      SELECT :mediaId, :relayId, identity_id, :contactId, :id, :state, :fileKey,
-       :nonceBase, :sha256, :description
+       :nonceBase, :sha256, :albumId, :description
      FROM contacts WHERE id = :contactId`,
     {
       ...key,
@@ -58,6 +63,7 @@ export async function insertMedia(
       fileKey,
       nonceBase,
       sha256,
+      albumId,
       description: JSON.stringify(description),
     },
   );
@@ -140,6 +146,18 @@ export async function setNextFragmentIndex(
     `UPDATE media SET next_fragment_index = :fragmentIndex WHERE ${HAS_MESSAGE_KEY}`,
     { ...key, fragmentIndex },
   );
+  transaction.changes.recordMessages('messageSaved', key.contactId, [key.id]);
+}
+
+export async function setTransferPause(
+  transaction: Transaction,
+  key: MessageKey,
+  pause: TransferPause | null,
+): Promise<void> {
+  await transaction.execute(`UPDATE media SET pause = :pause WHERE ${HAS_MESSAGE_KEY}`, {
+    ...key,
+    pause: pause && JSON.stringify(pause),
+  });
   transaction.changes.recordMessages('messageSaved', key.contactId, [key.id]);
 }
 

@@ -1,3 +1,4 @@
+import { compareAlbumItems } from '../model/album';
 import {
   compareMessages,
   groupIdsByContact,
@@ -46,6 +47,7 @@ interface MessageRow extends Omit<MediaColumns, 'description'> {
 const SELECT_MESSAGES = `
   SELECT m.*, length(CAST(m.body AS BLOB)) AS body_byte_count,
     media.description, media.state, media.next_fragment_index, media.transfer_error,
+    media.album_id, media.pause,
     original.direction AS quote_direction, original.kind AS quote_kind,
     CASE WHEN original.kind = 'text' AND (original.direction = 'out' OR original.read_at NOT NULL)
       THEN original.body END AS quote_body
@@ -115,6 +117,19 @@ export function findMessages(
 
 export async function findMessage(reader: Reader, key: MessageKey): Promise<Message | null> {
   return (await findMessages(reader, key.contactId, [key.id]))[0] ?? null;
+}
+
+/** The message and the other items of its album, in the order in which they were picked. */
+export async function listAlbumMessages(reader: Reader, key: MessageKey): Promise<Message[]> {
+  const message = await findMessage(reader, key);
+  if (!message?.media?.albumId) return message ? [message] : [];
+  const ids = await reader.selectValues<string>(
+    'SELECT message_id FROM media WHERE contact_id = :contactId AND album_id = :albumId',
+    { contactId: key.contactId, albumId: message.media.albumId },
+  );
+  return (await findMessages(reader, key.contactId, ids))
+    .filter(({ direction }) => direction === message.direction)
+    .sort(compareAlbumItems);
 }
 
 /** Returns the nearest `limit` messages before `cursor`, or the latest ones, in ascending order. */

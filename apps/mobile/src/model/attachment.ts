@@ -1,11 +1,15 @@
 import type { MediaDescription, MediaKind } from './media';
 
+export const MAX_PICKED_COUNT = 20;
+
 /** A plaintext file that is ready to be encrypted: within the limits and without metadata. */
-export interface Attachment extends Omit<MediaDescription, 'id' | 'fragmentCount'> {
+export interface Attachment extends Omit<MediaDescription, 'id' | 'fragmentCount' | 'albumId'> {
   kind: MediaKind;
   path: string;
   /** For image and video views. */
   uri: string;
+  /** The picked picture was animated, and this is its first frame. */
+  isAnimationLost?: boolean;
 }
 
 export type PickableKind = Exclude<MediaKind, 'voice'>;
@@ -20,6 +24,8 @@ export type AttachmentFailure =
   | 'empty'
   /** The file exceeds MAX_FILE_BYTES; an image or a video is measured after compression. */
   | 'tooLarge'
+  /** The selection exceeds MAX_PICKED_COUNT. */
+  | 'tooMany'
   /** The file cannot be read or decoded. */
   | 'unreadable'
   /** The file's metadata cannot be removed. */

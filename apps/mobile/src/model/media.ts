@@ -18,6 +18,12 @@ export type MediaState = 'uploading' | 'uploaded' | 'downloading' | 'ready';
 /** Why a transfer stopped. `missing`: the relay no longer has the fragments. */
 export type TransferError = 'network' | 'quota' | 'diskFull' | 'missing' | 'damaged' | 'cancelled';
 
+/** The relay has told a transfer to wait. */
+export interface TransferPause {
+  reason: 'rateLimited' | 'unavailable';
+  endsAt: number;
+}
+
 /** What both devices know about a file and can show. */
 export interface MediaDescription {
   /** Local to this device, which chooses a new one for an incoming file. */
@@ -34,6 +40,8 @@ export interface MediaDescription {
   waveform: number[] | null;
   /** A base64 JPEG. Null with the `afterRead` timer. */
   thumbnail: string | null;
+  /** Shared by the photos and videos that were sent together. */
+  albumId: string | null;
 }
 
 export interface MediaSecrets {
@@ -49,4 +57,5 @@ export interface Media extends MediaDescription {
   /** Every fragment below this index has been transferred. */
   nextFragmentIndex: number;
   transferError: TransferError | null;
+  pause: TransferPause | null;
 }

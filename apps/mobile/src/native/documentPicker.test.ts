@@ -10,8 +10,9 @@ import {
   TemporaryDirectoryPath,
   unlink,
 } from '../../test/native/mocks/reactNativeFs';
+import { MAX_PICKED_COUNT } from '../model/attachment';
 import { MAX_FILE_BYTES } from '../model/media';
-import { pickDocument } from './documentPicker';
+import { pickDocuments } from './documentPicker';
 
 /** Behaves like iOS: `pick` imports a copy, and `keepLocalCopy` moves it. */
 function mockPickedDocument(details) {
@@ -30,13 +31,14 @@ beforeEach(() => {
   Platform.OS = 'ios';
 });
 
-describe('pickDocument', () => {
+describe('pickDocuments', () => {
   it("returns the document's name without using it in a path", async () => {
     mockPickedDocument({ name: '../../a.db', type: 'application/pdf' });
 
-    const { file } = await pickDocument();
+    const [file] = (await pickDocuments()).items;
 
     expect(file).toEqual({
+      kind: 'document',
       path: expect.stringMatching(/\/plaintext\/[0-9a-f-]{36}$/),
       mime: 'application/pdf',
       fileName: '../../a.db',
@@ -46,7 +48,7 @@ describe('pickDocument', () => {
   it("deletes the copy's directory", async () => {
     mockPickedDocument({});
 
-    await pickDocument();
+    await pickDocuments();
 
     expect(await readdir(CachesDirectoryPath)).toEqual([]);
   });
@@ -54,21 +56,21 @@ describe('pickDocument', () => {
   it('refuses an oversized document and keeps no copy', async () => {
     mockPickedDocument({ size: MAX_FILE_BYTES + 1 });
 
-    expect(await pickDocument()).toEqual({ outcome: 'tooLarge' });
+    expect((await pickDocuments()).items).toMatchObject([{ failure: 'tooLarge' }]);
     expect(listAllFiles()).toEqual([]);
   });
 
   it('accepts a document of exactly the maximum size', async () => {
     mockPickedDocument({ size: MAX_FILE_BYTES });
 
-    expect(await pickDocument()).toMatchObject({ outcome: 'picked' });
+    expect((await pickDocuments()).items[0]).toHaveProperty('path');
   });
 
   it("never deletes the user's own file on Android", async () => {
     Platform.OS = 'android';
     mockPickedDocument({ uri: 'content://documents/1' });
 
-    await pickDocument();
+    await pickDocuments();
 
     expect(unlink).not.toHaveBeenCalledWith('content://documents/1');
   });
@@ -76,16 +78,24 @@ describe('pickDocument', () => {
   it.each([
     [0, 'empty'],
     [10, 'unreadable'],
-  ])('maps a failed copy of %i bytes to %s', async (size, outcome) => {
+  ])('maps a failed copy of %i bytes to %s', async (size, failure) => {
     mockPickedDocument({ size });
     keepLocalCopy.mockResolvedValueOnce([{ status: 'error' }]);
 
-    expect(await pickDocument()).toEqual({ outcome });
+    expect((await pickDocuments()).items).toMatchObject([{ failure }]);
+  });
+
+  it('refuses a selection above the limit and keeps no copy', async () => {
+    const uri = `file://${createFile(`${TemporaryDirectoryPath}Inbox/imported`)}`;
+    pick.mockResolvedValueOnce(Array(MAX_PICKED_COUNT + 1).fill({ uri }));
+
+    expect(await pickDocuments()).toEqual({ outcome: 'tooMany' });
+    expect(listAllFiles()).toEqual([]);
   });
 
   it('reports a cancellation', async () => {
     pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
 
-    expect(await pickDocument()).toEqual({ outcome: 'cancelled' });
+    expect(await pickDocuments()).toEqual({ outcome: 'cancelled' });
   });
 });

@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import { getImageMetaData } from 'react-native-compressor';
 import { type Image, Images } from 'react-native-nitro-image';
-import type { EncodedFile, JpegOptions } from '../platform';
+import { getCoverSize, type Size } from '../model/image';
+import type { EncodedFile, ImageOptions } from '../platform';
 import { convertPathToUri } from './fileUri';
 import { createTemporaryPath } from './temporaryFiles';
 
@@ -32,13 +33,17 @@ async function readCorrection(path: string): Promise<Correction> {
   return CORRECTIONS_BY_EXIF_ORIENTATION[Orientation] ?? NO_CORRECTION;
 }
 
+function rotateSize({ width, height }: Size, degrees: number): Size {
+  return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
 /**
  * Encodes the decoded pixels, so no metadata is carried over. react-native-compressor's image
  * function copies EXIF, can return the original file, and crashes iOS on undecodable input.
  */
 export async function compressImage(
   sourcePath: string,
-  { maxDimension, quality }: JpegOptions,
+  { format, quality, getOutputSize }: ImageOptions,
 ): Promise<EncodedFile> {
   // The garbage collector would keep these bitmaps, tens of megabytes each, for too long.
   const allocatedImages: Image[] = [];
@@ -50,25 +55,26 @@ export async function compressImage(
 
   try {
     let image = await trackImage(Images.loadFromFileAsync(sourcePath));
-    const scale = Math.min(1, maxDimension / Math.max(image.width, image.height));
-    const scaleLength = (length: number): number => Math.max(1, Math.round(length * scale));
-    image = await trackImage(
-      image.resizeAsync(scaleLength(image.width), scaleLength(image.height)),
-    );
-
     const { degrees, isMirrored } = await readCorrection(sourcePath);
+    const uprightSize = rotateSize(image, degrees);
+    const { width, height } = getOutputSize(uprightSize);
+    const cover = getCoverSize(uprightSize, { width, height });
+
+    // Scaling comes first, so that the other steps copy a smaller bitmap.
+    const storedSize = rotateSize(cover, degrees);
+    image = await trackImage(image.resizeAsync(storedSize.width, storedSize.height));
     if (degrees !== 0) image = await trackImage(image.rotateAsync(degrees));
     if (isMirrored) image = await trackImage(image.mirrorHorizontallyAsync());
 
-    // JPEG has no alpha channel, and Android would encode transparent pixels as black. The
+    // Dark text on transparent pixels would be invisible in a JPEG and in the dark viewer. The
     // background keeps its alpha channel because Android's opaque bitmaps have 16-bit colour.
     // This also converts to sRGB, so the file needs no colour profile. On iOS, see patches/.
-    const { width, height } = image;
     const background = await trackImage(Images.createBlankImageAsync(width, height, true, WHITE));
-    image = await trackImage(background.renderIntoAsync(image, 0, 0, width, height));
+    image = await trackImage(background.renderIntoAsync(image, 0, 0, cover.width, cover.height));
 
-    const path = await createTemporaryPath('.jpg');
-    await image.saveToFileAsync(path, 'jpg', Math.round(quality * 100));
+    const extension = format === 'png' ? 'png' : 'jpg';
+    const path = await createTemporaryPath(`.${extension}`);
+    await image.saveToFileAsync(path, extension, Math.round(quality * 100));
     return { path, width, height };
   } finally {
     allocatedImages.forEach((image) => image.dispose());

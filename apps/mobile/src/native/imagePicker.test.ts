@@ -6,15 +6,15 @@ import {
   listAllFiles,
   TemporaryDirectoryPath,
 } from '../../test/native/mocks/reactNativeFs';
-import { pickImageOrVideo } from './imagePicker';
+import { pickPhotosAndVideos } from './imagePicker';
 
-describe('pickImageOrVideo', () => {
+describe('pickPhotosAndVideos', () => {
   it("leaves only the returned file of Android's copies", async () => {
     const copyPath = createFile(`${TemporaryDirectoryPath}rn_image_picker_lib_temp_1.mp4`);
     createFile(`${TemporaryDirectoryPath}rn_image_picker_lib_temp_2.mp4`);
     launchImageLibrary.mockResolvedValueOnce({ assets: [{ uri: `file://${copyPath}` }] });
 
-    const { file } = await pickImageOrVideo('video', 'library');
+    const [file] = (await pickPhotosAndVideos('library')).items;
 
     expect(listAllFiles()).toEqual([file.path]);
   });
@@ -24,7 +24,7 @@ describe('pickImageOrVideo', () => {
     const uri = `file://${TemporaryDirectoryPath}Our%20trip.MOV`;
     launchImageLibrary.mockResolvedValueOnce({ assets: [{ uri, fileName: 'Our trip.MOV' }] });
 
-    const { file } = await pickImageOrVideo('video', 'library');
+    const [file] = (await pickPhotosAndVideos('library')).items;
 
     expect(file).toMatchObject({
       path: expect.stringMatching(/\/[0-9a-f-]{36}\.MOV$/),
@@ -32,10 +32,32 @@ describe('pickImageOrVideo', () => {
     });
   });
 
+  it('returns each item with its kind, and a failure only for the one that is missing', async () => {
+    const createUri = (name) => `file://${createFile(`${TemporaryDirectoryPath}${name}`)}`;
+    launchImageLibrary.mockResolvedValueOnce({
+      assets: [{ uri: createUri('a.jpg') }, {}, { uri: createUri('b.mov'), duration: 0 }],
+    });
+
+    expect((await pickPhotosAndVideos('library')).items).toMatchObject([
+      { kind: 'image', path: expect.any(String) },
+      { failure: 'unreadable' },
+      { kind: 'video', path: expect.any(String) },
+    ]);
+  });
+
+  it('deletes the copies of a selection that failed', async () => {
+    createFile(`${TemporaryDirectoryPath}0B7F.jpg`);
+    launchImageLibrary.mockResolvedValueOnce({ errorCode: 'others' });
+
+    await pickPhotosAndVideos('library');
+
+    expect(listAllFiles()).toEqual([]);
+  });
+
   it('does not open the camera without permission', async () => {
     VisionCamera.requestCameraPermission.mockResolvedValueOnce(false);
 
-    expect(await pickImageOrVideo('photo', 'camera')).toEqual({ outcome: 'permissionDenied' });
+    expect(await pickPhotosAndVideos('photoCamera')).toEqual({ outcome: 'permissionDenied' });
     expect(launchCamera).not.toHaveBeenCalled();
   });
 
@@ -48,6 +70,6 @@ describe('pickImageOrVideo', () => {
   ])('maps the response %j to %s', async (response, outcome) => {
     launchCamera.mockResolvedValueOnce(response);
 
-    expect(await pickImageOrVideo('photo', 'camera')).toEqual({ outcome });
+    expect(await pickPhotosAndVideos('photoCamera')).toEqual({ outcome });
   });
 });

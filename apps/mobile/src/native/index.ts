@@ -11,13 +11,13 @@ import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { database } from './database';
-import { pickDocument } from './documentPicker';
+import { pickDocuments } from './documentPicker';
 import { files } from './files';
 import { createForegroundService } from './foregroundService';
 import { fragmentBodyCodec } from './fragmentBodyCodec';
 import { haptics } from './haptics';
 import { compressImage } from './imageCompressor';
-import { pickImageOrVideo } from './imagePicker';
+import { pickPhotosAndVideos } from './imagePicker';
 import { IosQrScanner } from './IosQrScanner';
 import { keyStore } from './keyStore';
 import { createNetworkMonitor } from './network';
@@ -69,9 +69,7 @@ export function createNativePlatform(): Platform {
     mediaCipher: createNativeMediaCipher(QuickCrypto),
     fragmentBodyCodec,
     picker: {
-      pickImage: (source) => pickImageOrVideo('photo', source),
-      pickVideo: (source) => pickImageOrVideo('video', source),
-      pickDocument,
+      pick: (source) => (source === 'documents' ? pickDocuments() : pickPhotosAndVideos(source)),
     },
     compressor: { compressImage, compressVideo, extractVideoFrame },
     recorder: createRecorder(),

@@ -1,5 +1,5 @@
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
-import type { EncodedFile, JpegOptions, MediaCompressor } from '../platform';
+import type { EncodedFile, ImageOptions, MediaCompressor } from '../platform';
 import { deletePath, SYSTEM_TEMPORARY_DIRECTORY } from './directories';
 import { convertPathToUri, convertUriToPath } from './fileUri';
 import { compressImage } from './imageCompressor';
@@ -70,7 +70,7 @@ export async function compressVideo(
 
 export async function extractVideoFrame(
   videoPath: string,
-  options: JpegOptions,
+  options: ImageOptions,
 ): Promise<EncodedFile> {
   const frame = await writeFirstFrame(videoPath);
   try {

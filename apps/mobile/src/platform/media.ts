@@ -1,3 +1,6 @@
+import type { PickableKind } from '../model/attachment';
+import type { Size } from '../model/image';
+
 export interface AeadParameters {
   key: Uint8Array;
   /** 24 bytes. */
@@ -28,23 +31,28 @@ export interface FragmentBodyCodec {
 
 /** A private plaintext copy, which the caller deletes. */
 export interface PickedFile {
+  kind: PickableKind;
   path: string;
   mime: string | null;
   fileName: string | null;
 }
 
-export type PickResult =
-  | { outcome: 'picked'; file: PickedFile }
-  | { outcome: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'unreadable' }
-  /** A picker that knows the size beforehand can refuse a file without copying it. */
-  | { outcome: 'empty' | 'tooLarge' };
+/** A picker that knows the size beforehand can refuse a file without copying it. */
+export interface RefusedFile extends Pick<PickedFile, 'kind' | 'fileName'> {
+  failure: 'empty' | 'tooLarge' | 'unreadable';
+}
 
-export type CaptureSource = 'camera' | 'library';
+export type PickedItem = PickedFile | RefusedFile;
+
+export type PickResult =
+  | { outcome: 'picked'; items: PickedItem[] }
+  | { outcome: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'unreadable' | 'tooMany' };
+
+/** `library` offers photos and videos. It and `documents` allow several items. */
+export type PickSource = 'library' | 'documents' | 'photoCamera' | 'videoCamera';
 
 export interface MediaPicker {
-  pickImage(source: CaptureSource): Promise<PickResult>;
-  pickVideo(source: CaptureSource): Promise<PickResult>;
-  pickDocument(): Promise<PickResult>;
+  pick(source: PickSource): Promise<PickResult>;
 }
 
 /** A new plaintext file, which the caller deletes. Dimensions are as displayed. */
@@ -54,23 +62,25 @@ export interface EncodedFile {
   height: number;
 }
 
-export interface JpegOptions {
-  maxDimension: number;
+export interface ImageOptions {
+  format: 'jpeg' | 'png';
   /** From 0 to 1. */
   quality: number;
+  /** The upright source is scaled to cover this size, and cropped at its right or bottom edge. */
+  getOutputSize(source: Size): Size;
 }
 
 /** Output can still contain metadata. Each method rejects if it cannot decode its input. */
 export interface MediaCompressor {
-  /** Writes a JPEG with the EXIF orientation applied to its pixels. Never enlarges. */
-  compressImage(path: string, options: JpegOptions): Promise<EncodedFile>;
+  /** Writes the first frame on white, with the EXIF orientation applied to its pixels. */
+  compressImage(path: string, options: ImageOptions): Promise<EncodedFile>;
   /** Writes an MP4 or QuickTime file. */
   compressVideo(
     path: string,
     options: { signal: AbortSignal; onProgress: (fraction: number) => void },
   ): Promise<EncodedFile & { durationMs: number }>;
-  /** Writes a JPEG of the first frame. */
-  extractVideoFrame(path: string, options: JpegOptions): Promise<EncodedFile>;
+  /** Writes the first frame. */
+  extractVideoFrame(path: string, options: ImageOptions): Promise<EncodedFile>;
 }
 
 export interface AudioRecorder {

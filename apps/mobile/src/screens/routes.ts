@@ -2,7 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { PickedFile } from '../platform';
+import type { PickedItem } from '../platform';
 
 /** A route with a `contactId` parameter is removed from the stack when its contact is deleted. */
 export type RouteParams = {
@@ -17,8 +17,7 @@ export type RouteParams = {
   Verify: { contactId: string };
   AttachmentPreview: {
     contactId: string;
-    kind: 'image' | 'video' | 'document';
-    file: PickedFile;
+    pickedItems: PickedItem[];
     replyToId: string | null;
   };
   MediaViewer: { contactId: string; id: string };

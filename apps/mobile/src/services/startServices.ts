@@ -136,7 +136,7 @@ async function connectServices(
 function withSystemPrompts(media: MediaService, { runSystemPrompt }: AppLock): MediaService {
   return {
     ...media,
-    pickFile: (kind, source) => runSystemPrompt(() => media.pickFile(kind, source)),
+    pickItems: (source) => runSystemPrompt(() => media.pickItems(source)),
     startRecording: (onLevel) => runSystemPrompt(() => media.startRecording(onLevel)),
   };
 }

@@ -9,8 +9,10 @@ import type {
   EncodedFile,
   FileSystem,
   FragmentBodyCodec,
+  ImageOptions,
   MediaCompressor,
   MediaPicker,
+  PickedFile,
   PickResult,
   PlaybackListener,
 } from '../../src/platform';
@@ -27,30 +29,47 @@ export async function writeTemporaryFile(files: FileSystem, bytes: Uint8Array): 
   return path;
 }
 
+export interface SelectedFile extends Partial<Omit<PickedFile, 'path'>> {
+  bytes: Uint8Array;
+}
+
 class FakeMediaPicker implements MediaPicker {
   result: PickResult = { outcome: 'cancelled' };
 
   constructor(private readonly files: FileSystem) {}
 
-  /** Makes the next pick return a file with `bytes`. */
-  async selectFile(bytes: Uint8Array, fileName: string | null = null, mime: string | null = null) {
-    const path = await writeTemporaryFile(this.files, bytes);
-    this.result = { outcome: 'picked', file: { path, fileName, mime } };
+  /** Makes the next pick return these files. */
+  async selectFiles(selections: SelectedFile[]) {
+    const items: PickedFile[] = [];
+    for (const { bytes, kind = 'document', fileName = null, mime = null } of selections) {
+      items.push({ kind, path: await writeTemporaryFile(this.files, bytes), fileName, mime });
+    }
+    this.result = { outcome: 'picked', items };
   }
 
-  pickImage = async () => this.result;
-  pickVideo = async () => this.result;
-  pickDocument = async () => this.result;
+  pick = async () => this.result;
 }
 
-/** By default the worst case for privacy: the output is the input, with all its metadata. */
+const PNG_FIRST_BYTE = 0x89;
+const JPEG_FIRST_BYTE = 0xff;
+
+/** By default the worst case for privacy: the output has the input's metadata. */
 class FakeMediaCompressor implements MediaCompressor {
-  transform = (bytes: Uint8Array): Uint8Array => bytes;
+  sourceSize = { width: 48, height: 64 };
+
+  transform = (bytes: Uint8Array, format?: ImageOptions['format']): Uint8Array => {
+    if (format === 'png' && bytes[0] !== PNG_FIRST_BYTE) return readMediaFixture('gps.png');
+    if (format === 'jpeg' && bytes[0] !== JPEG_FIRST_BYTE) {
+      return readMediaFixture('gps-png-reencoded.jpg');
+    }
+    return bytes;
+  };
 
   constructor(private readonly files: FileSystem) {}
 
-  async compressImage(path: string): Promise<EncodedFile> {
-    return this.writeOutput(this.transform(await this.files.readFile(path)));
+  async compressImage(path: string, options: ImageOptions): Promise<EncodedFile> {
+    const bytes = this.transform(await this.files.readFile(path), options.format);
+    return { ...(await this.writeOutput(bytes)), ...options.getOutputSize(this.sourceSize) };
   }
 
   async compressVideo(path: string) {
@@ -63,7 +82,7 @@ class FakeMediaCompressor implements MediaCompressor {
   }
 
   private async writeOutput(bytes: Uint8Array): Promise<EncodedFile> {
-    return { path: await writeTemporaryFile(this.files, bytes), width: 48, height: 64 };
+    return { path: await writeTemporaryFile(this.files, bytes), ...this.sourceSize };
   }
 }
 

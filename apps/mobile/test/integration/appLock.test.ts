@@ -99,12 +99,12 @@ describe('app lock', () => {
     [100 * SECOND_MS, true],
   ])('after %i ms in a system picker has isLocked=%s', async (durationMs, isLocked) => {
     const { device, appLock, platform } = await createDeviceWithLock(0);
-    platform.picker.pickDocument = async () => {
+    platform.picker.pick = async () => {
       simulateBackgroundPeriod(platform, durationMs);
       return { outcome: 'cancelled' };
     };
 
-    await device.services.media.pickFile('document', 'library');
+    await device.services.media.pickItems('documents');
 
     expect(appLock.isLocked()).toBe(isLocked);
   });

@@ -1,12 +1,15 @@
 import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
-import type { Attachment, PickableKind } from '../../src/model/attachment';
+import type { Attachment } from '../../src/model/attachment';
 import type { MessageKey } from '../../src/model/message';
 import type { TestDevice } from '../createTestDevice';
+import type { SelectedFile } from '../fakes/mediaFakes';
 import type { TestEnvironment } from '../testEnvironment';
 
 export const UPLOAD = 'PUT /media/:id/:index';
 export const DOWNLOAD = 'GET /media/:id/:index';
+
+const NO_TEXT = { caption: null, replyToId: null };
 
 interface Conversation {
   environment: TestEnvironment;
@@ -15,30 +18,25 @@ interface Conversation {
   recipientId: string;
 }
 
-export interface SelectedFile {
-  bytes: Uint8Array;
-  kind?: PickableKind;
-  fileName?: string | null;
-  mime?: string | null;
-}
-
 export function hashBytes(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
-export async function prepareFile(device: TestDevice, selection: SelectedFile) {
-  const { bytes, kind = 'document', fileName, mime } = selection;
-  await device.platform.picker.selectFile(bytes, fileName, mime);
-  const file = await device.services.media.pickFile(kind, 'library');
-  const options = { signal: new AbortController().signal, onProgress: () => undefined };
-  return device.services.media.prepareAttachment(kind, file, options);
+export async function pickFiles(device: TestDevice, selections: SelectedFile[]) {
+  await device.platform.picker.selectFiles(selections);
+  return device.services.media.pickItems('library');
 }
 
-/** Sends, lets the devices settle, and returns the message's key on each device. */
-export async function sendAttachment(conversation: Conversation, attachment: Attachment) {
+export async function prepareFile(device: TestDevice, selection: SelectedFile) {
+  const [item] = await pickFiles(device, [selection]);
+  const signal = new AbortController().signal;
+  const options = { quality: 'standard', signal, onProgress: () => undefined } as const;
+  return device.services.media.stageItem(item, options);
+}
+
+/** Lets the devices settle, and returns the key of the last sent message on each device. */
+async function deliverLastMessage(conversation: Conversation) {
   const { environment, sender, senderId, recipientId: contactId } = conversation;
-  const message = { contactId, attachment, caption: null, replyToId: null };
-  await sender.services.media.sendAttachment(message);
   const { id, media } = (await sender.listMessages(contactId)).at(-1);
   await environment.settle();
   return {
@@ -48,8 +46,23 @@ export async function sendAttachment(conversation: Conversation, attachment: Att
   };
 }
 
-export async function sendFile(conversation: Conversation, selection: SelectedFile) {
-  return sendAttachment(conversation, await prepareFile(conversation.sender, selection));
+/** For a recording, which is not staged. */
+export async function sendAttachment(conversation: Conversation, attachment: Attachment) {
+  const { sender, recipientId: contactId } = conversation;
+  await sender.services.media.sendAttachment({ ...NO_TEXT, contactId, attachment });
+  return deliverLastMessage(conversation);
+}
+
+export async function sendFiles(conversation: Conversation, selections: SelectedFile[]) {
+  const { sender, recipientId: contactId } = conversation;
+  const attachments = [];
+  for (const selection of selections) attachments.push(await prepareFile(sender, selection));
+  await sender.services.media.sendStagedAttachments({ ...NO_TEXT, contactId, attachments });
+  return deliverLastMessage(conversation);
+}
+
+export function sendFile(conversation: Conversation, selection: SelectedFile) {
+  return sendFiles(conversation, [selection]);
 }
 
 export async function getMessage(device: TestDevice, { contactId, id }: MessageKey) {

@@ -22,6 +22,15 @@ function listDefinedResources(resourcePath) {
 }
 
 describe('Android project', () => {
+  it("has the GIF module of React Native's Fresco", () => {
+    const directory = path.dirname(require.resolve('react-native/package.json'));
+    const versions = readFileSync(path.join(directory, 'gradle/libs.versions.toml'), 'utf8');
+    const [, version] = versions.match(/^fresco = "(.+)"$/m);
+
+    const buildScript = readFileSync(resolveAppPath('android/app/build.gradle'), 'utf8');
+    expect(buildScript).toContain(`com.facebook.fresco:animated-gif:${version}`);
+  });
+
   it('defines every resource that it references', () => {
     const definedResources = RESOURCE_PATHS.flatMap(listDefinedResources);
     const references = [MANIFEST_PATH, ...RESOURCE_PATHS]

@@ -8,6 +8,7 @@ import { READING_PROGRESS } from './005_reading_progress';
 import { DELETION_REQUESTS } from './006_deletion_requests';
 import { IDENTITIES } from './007_identities';
 import { EDITS } from './008_edits';
+import { ALBUMS_AND_PAUSES } from './009_albums_and_pauses';
 
 /** Append only. `PRAGMA user_version` counts the migrations that have been applied. */
 const MIGRATIONS = [
@@ -19,6 +20,7 @@ const MIGRATIONS = [
   DELETION_REQUESTS,
   IDENTITIES,
   EDITS,
+  ALBUMS_AND_PAUSES,
 ];
 
 /** A migration can use the parameters `:now` and `:deviceId`, the ID of the device key. */

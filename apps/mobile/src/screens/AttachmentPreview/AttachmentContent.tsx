@@ -1,16 +1,55 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import type { Attachment } from '../../model/attachment';
-import { DocumentSummary } from '../MediaViewer/MediaStates';
+import { Image, StyleSheet } from 'react-native';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import type { PickableKind } from '../../model/attachment';
+import type { AttachmentPreviewState, PreviewItem } from '../../store/media/attachmentPreviewStore';
+import { getFailureMessage } from '../Chat/failureMessages';
+import { DocumentSummary, ProgressState } from '../MediaViewer/MediaStates';
 import { VideoPlayback } from '../MediaViewer/VideoPlayback';
 import { ZoomableImage } from '../MediaViewer/ZoomableImage';
 
-export function AttachmentContent({ attachment }: { attachment: Attachment }): ReactNode {
+const CLEANING_NOTE = 'Removing its location and device details too.';
+
+export const PREPARATION_LABELS: Record<PickableKind, { title: string; description?: string }> = {
+  image: { title: 'Compressing photo', description: CLEANING_NOTE },
+  video: { title: 'Compressing video', description: CLEANING_NOTE },
+  document: { title: 'Encrypting' },
+};
+
+interface AttachmentContentProps {
+  item: PreviewItem;
+  shown: AttachmentPreviewState['shown'];
+  onRemove: () => void;
+}
+
+export function AttachmentContent({ item, shown, onRemove }: AttachmentContentProps): ReactNode {
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = (): void => setHasFailed(true);
 
-  if (hasFailed) {
+  if (item.phase === 'preparing') {
+    return <ProgressState {...PREPARATION_LABELS[item.picked.kind]} fraction={item.progress} />;
+  }
+  if (item.phase === 'failed') {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        {...getFailureMessage(item.error)}
+        action={{ label: 'Remove it', variant: 'outlined', onPress: onRemove }}
+      />
+    );
+  }
+
+  const { kind, thumbnail } = item.staged;
+  if (kind === 'document') return <DocumentSummary file={item.staged} />;
+  // The file stays encrypted while another item is being prepared.
+  if (shown?.id !== item.id) {
+    if (thumbnail === null) return <LoadingState />;
+    const uri = `data:image/jpeg;base64,${thumbnail}`;
+    return <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.thumbnail} />;
+  }
+  if (hasFailed || shown.uri === null) {
     return (
       <EmptyState
         icon={EyeOff}
@@ -19,12 +58,11 @@ export function AttachmentContent({ attachment }: { attachment: Attachment }): R
       />
     );
   }
-  switch (attachment.kind) {
-    case 'image':
-      return <ZoomableImage uri={attachment.uri} size={attachment} onError={handleError} />;
-    case 'video':
-      return <VideoPlayback uri={attachment.uri} onError={handleError} />;
-    default:
-      return <DocumentSummary file={attachment} />;
-  }
+  return kind === 'image' ? (
+    <ZoomableImage uri={shown.uri} onError={handleError} />
+  ) : (
+    <VideoPlayback uri={shown.uri} onError={handleError} />
+  );
 }
+
+const styles = StyleSheet.create({ thumbnail: { flex: 1 } });

@@ -1,12 +1,15 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { formatNameInSentence } from '../../components/format';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import type { PickableKind } from '../../model/attachment';
+import { useShowToast } from '../../components/Toast';
 import { useContact, usePlatform } from '../../store/hooks';
+import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { LeaveGuard } from '../Chat/LeaveGuard';
@@ -14,16 +17,10 @@ import { useReportFailure } from '../Chat/useReportFailure';
 import { useTimerSummary } from '../Chat/useTimerSummary';
 import { FailureState, ProgressState } from '../MediaViewer/MediaStates';
 import type { ScreenProps } from '../routes';
-import { AttachmentContent } from './AttachmentContent';
+import { AttachmentContent, PREPARATION_LABELS } from './AttachmentContent';
 import { CaptionBar } from './CaptionBar';
-
-const CLEANING_NOTE = 'Removing its location and device details too.';
-
-const PREPARATION_LABELS: Record<PickableKind, { title: string; description?: string }> = {
-  image: { title: 'Compressing photo', description: CLEANING_NOTE },
-  video: { title: 'Compressing video', description: CLEANING_NOTE },
-  document: { title: 'Reading document' },
-};
+import { ItemDetails } from './ItemDetails';
+import { ItemStrip } from './ItemStrip';
 
 export function AttachmentPreviewScreen({
   route,
@@ -31,58 +28,110 @@ export function AttachmentPreviewScreen({
 }: ScreenProps<'AttachmentPreview'>): ReactNode {
   const contact = useContact(route.params.contactId);
   const { haptics } = usePlatform();
-  const { preview, progress, send } = useAttachmentPreview(route.params);
+  const preview = useAttachmentPreview(route.params);
+  const { phase, items, selectedId } = preview;
   const reportFailure = useReportFailure();
+  const showToast = useShowToast();
   const timerSummary = useTimerSummary(contact?.defaultTimer ?? 'afterRead');
   const [caption, setCaption] = useState('');
 
-  const isSent = preview.phase === 'sent';
+  const itemCount = items.length;
+  const failedCount = items.filter((item) => item.phase === 'failed').length;
   useEffect(() => {
-    if (!isSent || !navigation.isFocused()) return;
+    if (phase !== 'sent' || !navigation.isFocused()) return;
     haptics.play('selection');
+    if (failedCount > 0) showToast(`${failedCount} of ${itemCount} couldn’t be sent.`);
     navigation.goBack();
-  }, [isSent, haptics, navigation]);
+  }, [phase, failedCount, itemCount, haptics, navigation, showToast]);
 
-  if (!contact) return <Screen />;
+  const item = items.find(({ id }) => id === selectedId);
+  if (!contact || !item) return <Screen />;
+
+  const isEditing = phase === 'editing';
+  const hasSeveralItems = itemCount > 1;
+  const hasPhoto = items.some(({ picked }) => picked.kind === 'image');
   const closeScreen = (): void => navigation.goBack();
+  const removeSelectedItem = (): void => preview.removeItem(selectedId);
+
   return (
     <Screen>
       <AppBar
         title={`To ${formatNameInSentence(contact)}`}
         subtitle={timerSummary}
+        trailing={
+          isEditing &&
+          hasSeveralItems && (
+            <IconButton icon={Trash} label="Remove this item" onPress={removeSelectedItem} />
+          )
+        }
         onClose={closeScreen}
       />
-      {preview.phase === 'preparing' && (
-        <>
-          <ProgressState {...PREPARATION_LABELS[route.params.kind]} fraction={progress} />
-          <View style={styles.footer}>
-            <Button variant="outlined" label="Cancel" onPress={closeScreen} />
-          </View>
-        </>
-      )}
-      {preview.phase === 'failed' && <FailureState error={preview.error} onClose={closeScreen} />}
-      {'attachment' in preview && (
+      {!hasSeveralItems && item.phase === 'failed' && item.staged === null ? (
+        <FailureState error={item.error} onClose={closeScreen} />
+      ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
-          {preview.phase === 'ready' ? (
-            <AttachmentContent attachment={preview.attachment} />
+          {isEditing ? (
+            <>
+              <AttachmentContent
+                key={selectedId}
+                item={item}
+                shown={preview.shown}
+                onRemove={hasSeveralItems ? removeSelectedItem : closeScreen}
+              />
+              {hasSeveralItems && (
+                <ItemStrip items={items} selectedId={selectedId} onSelect={preview.selectItem} />
+              )}
+              <ItemDetails
+                item={item}
+                quality={hasPhoto ? preview.quality : null}
+                onChangeQuality={preview.setQuality}
+              />
+              <CaptionBar
+                contact={contact}
+                caption={caption}
+                hasSendableItem={failedCount < itemCount}
+                onChangeCaption={setCaption}
+                onSend={() => void preview.send(caption).catch(reportFailure)}
+              />
+            </>
           ) : (
-            <ProgressState title="Encrypting" fraction={progress} />
+            <SendingProgress items={items} onCancel={closeScreen} />
           )}
-          <CaptionBar
-            attachment={preview.attachment}
-            caption={caption}
-            isSending={preview.phase !== 'ready'}
-            onChangeCaption={setCaption}
-            onSend={() => void send(caption).catch(reportFailure)}
-          />
         </KeyboardAvoidingView>
       )}
       <LeaveGuard
-        hasUnsentWork={preview.phase === 'ready' && caption.trim() !== ''}
-        title="Discard this attachment?"
-        description="It hasn’t been sent, and your caption goes with it."
+        hasUnsentWork={isEditing && (caption.trim() !== '' || itemCount - failedCount > 1)}
+        title={hasSeveralItems ? 'Discard these attachments?' : 'Discard this attachment?'}
+        description={
+          caption.trim() === ''
+            ? 'Nothing has been sent.'
+            : 'Nothing has been sent, and your caption goes too.'
+        }
       />
     </Screen>
+  );
+}
+
+/** Send was pressed. Nothing is queued until every item is ready, so leaving cancels them all. */
+function SendingProgress(props: { items: PreviewItem[]; onCancel: () => void }): ReactNode {
+  const { items, onCancel } = props;
+  const index = items.findIndex(({ phase }) => phase === 'preparing');
+  const current = items[index];
+  const progressSum = items.reduce(
+    (sum, item) => sum + (item.phase === 'preparing' ? item.progress : 1),
+    0,
+  );
+  return (
+    <>
+      <ProgressState
+        title={PREPARATION_LABELS[current?.picked.kind ?? 'document'].title}
+        description={current && items.length > 1 ? `${index + 1} of ${items.length}` : undefined}
+        fraction={progressSum / items.length}
+      />
+      <View style={styles.footer}>
+        <Button variant="outlined" label="Cancel" disabled={!current} onPress={onCancel} />
+      </View>
+    </>
   );
 }
 

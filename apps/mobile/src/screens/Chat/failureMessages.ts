@@ -1,6 +1,6 @@
 import { DISK_FULL_FAILURE } from '../../components/describeFailure';
 import { formatFileSize } from '../../components/format';
-import { AttachmentError, type AttachmentFailure } from '../../model/attachment';
+import { AttachmentError, MAX_PICKED_COUNT, type AttachmentFailure } from '../../model/attachment';
 import { MAX_FILE_BYTES } from '../../model/media';
 import { SendError, type SendFailure } from '../../model/sendError';
 import { DiskFullError } from '../../platform/errors';
@@ -25,6 +25,10 @@ export const ATTACHMENT_FAILURES: Record<AttachmentFailure, FailureMessage> = {
   tooLarge: {
     title: 'This file is too large',
     description: `You can send files of up to ${formatFileSize(MAX_FILE_BYTES)}.`,
+  },
+  tooMany: {
+    title: 'That’s too many at once',
+    description: `Choose up to ${MAX_PICKED_COUNT}.`,
   },
   unreadable: {
     title: 'This file can’t be read',

@@ -1,71 +1,43 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import type { MediaDescription } from '../../model/media';
-import { durationsMs } from '../../theme';
-import { constrainZoom, NO_ZOOM, zoomAround, type Zoom } from './zoom';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { isWithinPixelLimit, type Size } from '../../model/image';
+import { useZoom } from './useZoom';
+import { getFittedSize } from './zoom';
 
-const DOUBLE_TAP_SCALE = 2.5;
-const TAP_MAX_DISTANCE = 12;
+const NO_SIZE: Size = { width: 0, height: 0 };
 
 interface ZoomableImageProps {
   uri: string;
-  size: Pick<MediaDescription, 'width' | 'height'>;
+  /** The zoom is reset while this is false. */
+  isActive?: boolean;
+  onZoomChange?: (isZoomed: boolean) => void;
   onLoad?: () => void;
   onError: () => void;
 }
 
+/** Measures the file itself, since the peer can state any size in its message. */
+function usePixelSize(uri: string, onError: () => void): Size | null {
+  const [size, setSize] = useState<Size | null>(null);
+  const reportError = useEffectEvent(onError);
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setSize({ width, height }),
+      () => reportError(),
+    );
+  }, [uri]);
+  return size;
+}
+
 /** Pinch or double-tap to zoom, and drag to move. */
-export function ZoomableImage({ uri, size, onLoad, onError }: ZoomableImageProps): ReactNode {
-  const aspectRatio = size.width && size.height ? size.width / size.height : 1;
-  const frame = useSharedValue({ width: 0, height: 0 });
-  const zoom = useSharedValue(NO_ZOOM);
-
-  function constrainToFrame(nextZoom: Zoom): Zoom {
-    'worklet';
-    return constrainZoom(nextZoom, frame.get(), aspectRatio);
-  }
-
-  const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) =>
-      zoom.set(
-        constrainToFrame(
-          zoomAround(zoom.get(), frame.get(), { x: focalX, y: focalY }, scaleChange),
-        ),
-      ),
-  });
-  const drag = usePanGesture({
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      const { scale, x, y } = zoom.get();
-      zoom.set(constrainToFrame({ scale, x: x + changeX, y: y + changeY }));
-    },
-  });
-  const doubleTap = useTapGesture({
-    numberOfTaps: 2,
-    maxDistance: TAP_MAX_DISTANCE,
-    onActivate: ({ x, y }) => {
-      const zoomedIn = constrainToFrame(
-        zoomAround(NO_ZOOM, frame.get(), { x, y }, DOUBLE_TAP_SCALE),
-      );
-      zoom.set(
-        withTiming(zoom.get().scale > 1 ? NO_ZOOM : zoomedIn, { duration: durationsMs.entrance }),
-      );
-    },
-  });
-  const gesture = useSimultaneousGestures(pinch, drag, doubleTap);
-
-  const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+export function ZoomableImage(props: ZoomableImageProps): ReactNode {
+  const { uri, isActive = true, onZoomChange, onLoad, onError } = props;
+  const pixelSize = usePixelSize(uri, onError);
+  const [frame, setFrame] = useState(NO_SIZE);
+  const fittedSize = pixelSize ? getFittedSize(pixelSize, frame) : NO_SIZE;
+  const { gesture, zoomStyle } = useZoom({ frame, fittedSize, isActive, onZoomChange });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -73,25 +45,31 @@ export function ZoomableImage({ uri, size, onLoad, onError }: ZoomableImageProps
         collapsable={false}
         style={styles.frame}
         onLayout={({ nativeEvent: { layout } }) =>
-          frame.set({ width: layout.width, height: layout.height })
+          setFrame({ width: layout.width, height: layout.height })
         }
       >
-        <Animated.View style={[styles.image, zoomStyle]}>
-          {/* Android would otherwise decode a local file at the view's size, which blurs the zoom. */}
-          <Image
-            accessible
-            aria-label="Photo"
-            source={{ uri }}
-            resizeMode="contain"
-            resizeMethod="scale"
-            style={styles.image}
-            onLoad={onLoad}
-            onError={onError}
-          />
-        </Animated.View>
+        {pixelSize && (
+          <Animated.View style={zoomStyle}>
+            {/* Android decodes at most 2,048 pixels a side unless resizing is off, and crashes on a
+                bitmap that is too large. */}
+            <Image
+              accessible
+              aria-label="Photo"
+              source={{ uri }}
+              resizeMethod={isWithinPixelLimit(pixelSize) ? 'none' : 'resize'}
+              style={[styles.image, fittedSize]}
+              onLoad={onLoad}
+              onError={onError}
+            />
+          </Animated.View>
+        )}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' }, image: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // A GIF keeps its transparency. The other formats were drawn on white before they were sent.
+  image: { backgroundColor: 'white' },
+});

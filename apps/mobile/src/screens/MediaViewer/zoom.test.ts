@@ -1,4 +1,11 @@
-import { constrainZoom, MAX_SCALE, NO_ZOOM, zoomAround } from './zoom';
+import {
+  constrainZoom,
+  getFittedSize,
+  getInitialZoom,
+  MAX_SCALE,
+  NO_ZOOM,
+  zoomAround,
+} from './zoom';
 
 const FRAME = { width: 400, height: 800 };
 
@@ -7,16 +14,33 @@ describe('zoom', () => {
     expect(zoomAround(NO_ZOOM, FRAME, { x: 300, y: 400 }, 2)).toEqual({ scale: 2, x: -100, y: 0 });
   });
 
+  it.each([
+    [1080, 9000, { width: 400, height: 10_000 / 3 }],
+    [1000, 2500, { width: 320, height: 800 }],
+    [4000, 3000, { width: 400, height: 300 }],
+  ])('fits %i × %i as %j', (width, height, expectedSize) => {
+    const size = getFittedSize({ width, height }, FRAME);
+
+    expect(size.width).toBeCloseTo(expectedSize.width);
+    expect(size.height).toBeCloseTo(expectedSize.height);
+  });
+
+  it('opens a picture that overflows the frame at its top', () => {
+    expect(getInitialZoom(800, 3000)).toEqual({ scale: 1, x: 0, y: 1100 });
+  });
+
   it('limits the scale', () => {
     expect(zoomAround(NO_ZOOM, FRAME, { x: 0, y: 0 }, 100).scale).toBe(MAX_SCALE);
     expect(zoomAround(NO_ZOOM, FRAME, { x: 0, y: 0 }, 0.1).scale).toBe(1);
   });
 
   it('moves the image only as far as it overflows the frame', () => {
-    expect(constrainZoom({ scale: 2, x: 999, y: 999 }, FRAME, 4 / 3)).toEqual({
-      scale: 2,
-      x: 200,
-      y: 0,
-    });
+    expect(constrainZoom({ scale: 2, x: 999, y: 999 }, FRAME, { width: 400, height: 300 })).toEqual(
+      {
+        scale: 2,
+        x: 200,
+        y: 0,
+      },
+    );
   });
 });

@@ -62,6 +62,7 @@ const media = z
       .max(4 * Math.ceil(MAX_THUMBNAIL_BYTES / 3))
       .nullable()
       .catch(null),
+    albumId: uuid.nullable().catch(null),
   })
   .refine(({ sizeBytes, fragmentCount }) => fragmentCount === countFragments(sizeBytes));
 
@@ -176,5 +177,6 @@ function describeFile(file: Media & MediaSecrets): z.input<typeof media> {
     height: file.height,
     waveform: file.waveform,
     thumbnail: file.thumbnail,
+    albumId: file.albumId,
   };
 }

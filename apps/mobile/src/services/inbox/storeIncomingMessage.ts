@@ -56,7 +56,8 @@ export async function storeIncomingMessage(
     await updateResentMessage(transaction, key, sentAt);
   } else if (media) {
     const thumbnail = timer === 'afterRead' ? null : media.thumbnail;
-    const ids = { id: generateUuid(), relayId: media.id };
+    const albumId = kind === 'image' || kind === 'video' ? media.albumId : null;
+    const ids = { id: generateUuid(), relayId: media.id, albumId };
     await insertMedia(transaction, key, { ...media, ...ids, thumbnail }, 'downloading');
   }
   if (payload.revision > 0) await applyEdit(transaction, key, payload);

@@ -7,6 +7,7 @@ import type { MessageKey } from '../../model/message';
 import { DiskFullError } from '../../platform/errors';
 import type { MediaContext } from './context';
 import { transferFragments } from './fragmentWindow';
+import { createPauseRecorder } from './transferPause';
 
 function toTransferError(error: unknown): TransferError {
   if (error instanceof DiskFullError) return 'diskFull';
@@ -24,6 +25,7 @@ async function downloadMissingFragments(
   if (parties === null) return;
 
   const http = getHttpClient(parties.identityId);
+  const onPause = createPauseRecorder({ database }, key);
   await store.createDirectory(mediaId);
   await transferFragments({
     startIndex: nextFragmentIndex,
@@ -31,7 +33,7 @@ async function downloadMissingFragments(
     signal,
     transferFragment: (index, windowSignal) =>
       // Writing inside the request bounds the number of fragments in memory.
-      requests.run(windowSignal, async (requestSignal) => {
+      requests.run(windowSignal, onPause, async (requestSignal) => {
         const ciphertext = await http.downloadFragment({
           mediaId: relayId,
           index,

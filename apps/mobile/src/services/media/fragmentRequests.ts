@@ -1,12 +1,22 @@
 import pLimit from 'p-limit';
 import { hasRelayErrorCode, RelayError } from '../../api/relayError';
 import { linkAbortController } from '../../model/abortSignal';
+import type { TransferPause } from '../../model/media';
 import { RETRY_DELAYS_MS } from '../../model/retry';
+import { SECOND_MS } from '../../model/timer';
 import type { Clock, NetworkMonitor, ScreenWakeLock } from '../../platform';
 import { throwIfAborted, waitForEvent } from './cancellation';
 
 /** Across all transfers. It exceeds one transfer's window, so a stalled file does not stop the rest. */
 const MAX_CONCURRENT_REQUESTS = 4;
+
+/** A shorter Retry-After ends before the user could read about it. */
+const MIN_REPORTED_PAUSE_MS = 10 * SECOND_MS;
+
+/** Called when the relay pauses a request, and with null when the pause ends. */
+export type PauseListener = (
+  pause: { reason: TransferPause['reason']; durationMs: number } | null,
+) => Promise<void>;
 
 type Request<Result> = (signal: AbortSignal) => Promise<Result>;
 
@@ -28,7 +38,11 @@ export class FragmentRequests {
   ) {}
 
   /** Rejects with the last error once the retries are used. Time offline uses none. */
-  async run<Result>(signal: AbortSignal, request: Request<Result>): Promise<Result> {
+  async run<Result>(
+    signal: AbortSignal,
+    onPause: PauseListener,
+    request: Request<Result>,
+  ): Promise<Result> {
     const remainingDelaysMs = [...RETRY_DELAYS_MS];
     for (;;) {
       while (!this.network.isConnected()) {
@@ -47,7 +61,11 @@ export class FragmentRequests {
         const backoffMs = remainingDelaysMs.shift();
         if (backoffMs === undefined) throw error;
         const delayMs = Math.max(backoffMs, error.retryAfterMs ?? 0);
+        const isPaused = (error.retryAfterMs ?? 0) >= MIN_REPORTED_PAUSE_MS;
+        const reason = error.code === 'rate_limited' ? 'rateLimited' : 'unavailable';
+        if (isPaused) await onPause({ reason, durationMs: delayMs });
         await waitForEvent(signal, (listener) => this.clock.schedule(delayMs, listener));
+        if (isPaused) await onPause(null);
       }
     }
   }

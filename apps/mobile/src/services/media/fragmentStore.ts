@@ -17,7 +17,7 @@ export interface EncryptedFile extends FragmentContext {
   sha256: string;
 }
 
-interface StreamOptions {
+export interface StreamOptions {
   signal?: AbortSignal;
   onProgress?: ProgressListener;
 }

@@ -1,17 +1,32 @@
-import type { Attachment, OpenedMedia, PickableKind, Recording } from '../../model/attachment';
+import type { Attachment, OpenedMedia, Recording } from '../../model/attachment';
 import type { MessageKey } from '../../model/message';
-import type { CaptureSource, PickedFile } from '../../platform';
+import type { PickedItem, PickSource } from '../../platform';
 import { BackgroundTask } from '../backgroundTask';
 import { MediaCleanup } from './cleanup';
 import type { MediaContext, MediaDependencies } from './context';
 import { FragmentRequests } from './fragmentRequests';
 import { FragmentStore } from './fragmentStore';
-import { pickFile, prepareAttachment, type PreparationOptions } from './preparation';
+import { discardPickedItem, pickItems } from './picking';
+import type { PreparationOptions } from './preparation';
 import { startRecording } from './recording';
-import { sendAttachment, type AttachmentMessage } from './sending';
+import {
+  sendAttachment,
+  sendStagedAttachments,
+  type AttachmentMessage,
+  type StagedMessages,
+} from './sending';
+import {
+  discardStagedAttachment,
+  openStagedAttachment,
+  restagePhoto,
+  stageItem,
+  type StagedAttachment,
+} from './staging';
 import { deleteTemporaryFile } from './temporaryFiles';
 import { TransferManager } from './transferManager';
 import { ViewingManager, type OpenOptions } from './viewing';
+
+export type { StagedAttachment };
 
 /** Methods that handle a file reject with AttachmentError. */
 export interface MediaService {
@@ -19,14 +34,18 @@ export interface MediaService {
   /** Call it after stopping the scope. Resolves once no transfer or viewer uses a file. */
   stop(): Promise<void>;
 
-  /** Resolves to null if the user cancels. */
-  pickFile(kind: PickableKind, source: CaptureSource): Promise<PickedFile | null>;
-  /** Applies the limits, compresses and removes metadata. Always consumes `file`. */
-  prepareAttachment(
-    kind: PickableKind,
-    file: PickedFile,
-    options: PreparationOptions,
-  ): Promise<Attachment>;
+  /** Resolves to no items if the user cancels. The caller stages or discards each one. */
+  pickItems(source: PickSource): Promise<PickedItem[]>;
+  discardPickedItem(item: PickedItem): Promise<void>;
+  /** Applies the limits, compresses, removes metadata and encrypts. Always consumes `item`. */
+  stageItem(item: PickedItem, options: PreparationOptions): Promise<StagedAttachment>;
+  /** Replaces `staged` with the same photo in another quality. */
+  restagePhoto(staged: StagedAttachment, options: PreparationOptions): Promise<StagedAttachment>;
+  openStagedAttachment(staged: StagedAttachment, signal: AbortSignal): Promise<OpenedMedia>;
+  discardStagedAttachment(staged: StagedAttachment): Promise<void>;
+  /** Queues all of them, or rejects with SendError and leaves them staged. */
+  sendStagedAttachments(messages: StagedMessages): Promise<void>;
+
   startRecording(onLevel: (level: number) => void): Promise<Recording>;
   discardAttachment(attachment: Attachment): Promise<void>;
   /** Also rejects with SendError. After any rejection the attachment can be sent again. */
@@ -76,9 +95,15 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       await Promise.all([transfers.abortAllTransfers(), viewings.revokeAllMedia()]);
     },
 
-    pickFile: (kind, source) => pickFile(platform, kind, source),
-    prepareAttachment: (kind, file, options) =>
-      platform.screenWakeLock.holdDuring(() => prepareAttachment(platform, kind, file, options)),
+    pickItems: (source) => pickItems(platform, source),
+    discardPickedItem: (item) => discardPickedItem(platform, item),
+    stageItem: (item, options) =>
+      platform.screenWakeLock.holdDuring(() => stageItem(context, item, options)),
+    restagePhoto: (staged, options) =>
+      platform.screenWakeLock.holdDuring(() => restagePhoto(context, staged, options)),
+    openStagedAttachment: (staged, signal) => openStagedAttachment(context, staged, signal),
+    discardStagedAttachment: (staged) => discardStagedAttachment(context, staged),
+    sendStagedAttachments: (messages) => sendStagedAttachments(context, messages),
     startRecording: (onLevel) => startRecording(platform, onLevel),
     discardAttachment: (attachment) => deleteTemporaryFile(platform.files, attachment.path),
     sendAttachment: (message) => sendAttachment(context, message),

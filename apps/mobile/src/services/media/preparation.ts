@@ -1,19 +1,14 @@
 import mime from 'mime';
-import {
-  AttachmentError,
-  type Attachment,
-  type PickableKind,
-  type ProgressListener,
-} from '../../model/attachment';
+import { AttachmentError, type Attachment, type ProgressListener } from '../../model/attachment';
 import { normalizeFileName } from '../../model/fileName';
-import type { CaptureSource, JpegOptions, PickedFile, PickResult, Platform } from '../../platform';
+import type { PhotoQuality } from '../../model/image';
+import type { PickedFile } from '../../platform';
 import { toAttachmentError } from './attachmentErrors';
 import { throwIfAborted } from './cancellation';
 import { createCleanFile, getSendableSize } from './cleanFile';
+import { createCleanImage, type Codecs } from './imagePreparation';
 import { deleteTemporaryFile } from './temporaryFiles';
 import { createThumbnail } from './thumbnail';
-
-const IMAGE_OPTIONS: JpegOptions = { maxDimension: 2048, quality: 0.8 };
 
 /** The share of a video's progress that compression takes; metadata removal takes the rest. */
 const COMPRESSION_PROGRESS = 0.9;
@@ -30,56 +25,23 @@ const NO_DETAILS = {
 };
 
 export interface PreparationOptions {
+  quality: PhotoQuality;
   signal: AbortSignal;
   onProgress: ProgressListener;
 }
 
-type Codecs = Pick<Platform, 'files' | 'compressor'>;
 type PreparedFile = Pick<Attachment, 'path' | 'mime' | 'sizeBytes'> & Partial<Attachment>;
 
-function openPicker(
-  { picker }: Pick<Platform, 'picker'>,
-  kind: PickableKind,
-  source: CaptureSource,
-): Promise<PickResult> {
-  switch (kind) {
-    case 'image':
-      return picker.pickImage(source);
-    case 'video':
-      return picker.pickVideo(source);
-    case 'document':
-      return picker.pickDocument();
-  }
-}
-
-/** Resolves to null if the user cancels. */
-export async function pickFile(
-  platform: Pick<Platform, 'picker'>,
-  kind: PickableKind,
-  source: CaptureSource,
-): Promise<PickedFile | null> {
-  const result = await openPicker(platform, kind, source).catch((error: unknown) => {
-    throw toAttachmentError(error, 'unreadable');
-  });
-  switch (result.outcome) {
-    case 'picked':
-      return result.file;
-    case 'cancelled':
-      return null;
-    default:
-      throw new AttachmentError(result.outcome);
-  }
-}
-
-async function prepareImage({ files, compressor }: Codecs, path: string): Promise<PreparedFile> {
-  const { path: encodedPath, ...dimensions } = await compressor.compressImage(path, IMAGE_OPTIONS);
-  const image = await createCleanFile(files, 'image', encodedPath).finally(() =>
-    deleteTemporaryFile(files, encodedPath),
+async function prepareImage(
+  codecs: Codecs,
+  path: string,
+  { quality }: PreparationOptions,
+): Promise<PreparedFile> {
+  const image = await createCleanImage(codecs, path, quality);
+  const thumbnail = await createThumbnail(codecs.files, (options) =>
+    codecs.compressor.compressImage(image.path, options),
   );
-  const thumbnail = await createThumbnail(files, (options) =>
-    compressor.compressImage(image.path, options),
-  );
-  return { ...image, ...dimensions, thumbnail };
+  return { ...image, thumbnail };
 }
 
 async function prepareVideo(
@@ -115,16 +77,15 @@ async function prepareDocument({ files }: Codecs, file: PickedFile): Promise<Pre
 
 async function prepareFile(
   codecs: Codecs,
-  kind: PickableKind,
   file: PickedFile,
   options: PreparationOptions,
 ): Promise<PreparedFile> {
   if ((await codecs.files.getFileSize(file.path)) === 0) {
     throw new AttachmentError('empty');
   }
-  switch (kind) {
+  switch (file.kind) {
     case 'image':
-      return prepareImage(codecs, file.path);
+      return prepareImage(codecs, file.path, options);
     case 'video':
       return prepareVideo(codecs, file.path, options);
     case 'document':
@@ -135,20 +96,19 @@ async function prepareFile(
 /** Consumes `file` whatever the outcome: afterwards only the attachment's own file exists. */
 export async function prepareAttachment(
   codecs: Codecs,
-  kind: PickableKind,
   file: PickedFile,
   options: PreparationOptions,
 ): Promise<Attachment> {
   const { files } = codecs;
   let prepared: PreparedFile | undefined;
   try {
-    prepared = await prepareFile(codecs, kind, file, options);
+    prepared = await prepareFile(codecs, file, options);
     if (prepared.path !== file.path) {
       await deleteTemporaryFile(files, file.path);
     }
     const uri = await files.getFileUri(prepared.path);
     throwIfAborted(options.signal);
-    return { ...NO_DETAILS, ...prepared, kind, uri };
+    return { ...NO_DETAILS, ...prepared, kind: file.kind, uri };
   } catch (error) {
     await deleteTemporaryFile(files, file.path);
     if (prepared) {

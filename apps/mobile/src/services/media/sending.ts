@@ -1,41 +1,54 @@
-import type { Attachment, ProgressListener } from '../../model/attachment';
-import { toAttachmentError } from './attachmentErrors';
+import { v4 as generateUuid } from 'uuid';
+import type { Attachment } from '../../model/attachment';
+import type { OutgoingMedia } from '../messages/sending';
 import type { MediaContext } from './context';
+import {
+  deleteEncryptedFile,
+  discardStagedAttachment,
+  encryptAttachment,
+  type StagedAttachment,
+} from './staging';
 import { deleteTemporaryFile } from './temporaryFiles';
 
-export interface AttachmentMessage {
-  contactId: string;
+type MessageFields = Omit<OutgoingMedia, 'items'>;
+
+export interface AttachmentMessage extends MessageFields {
   attachment: Attachment;
-  caption: string | null;
-  replyToId: string | null;
-  /** The progress of encryption. */
-  onProgress?: ProgressListener;
+}
+
+export interface StagedMessages extends MessageFields {
+  attachments: StagedAttachment[];
+}
+
+/** Queues one message for each attachment. Several photos and videos share an album ID. */
+export async function sendStagedAttachments(
+  context: MediaContext,
+  { attachments, ...fields }: StagedMessages,
+): Promise<void> {
+  const isAlbum = attachments.length > 1 && attachments.every(({ kind }) => kind !== 'document');
+  const albumId = isAlbum ? generateUuid() : null;
+  const items = attachments.map((attachment) => {
+    // The fields are listed so that an original's key can never reach the peer.
+    const { kind, mime, fileName, durationMs, width, height, waveform, thumbnail } = attachment;
+    const details = { mime, fileName, durationMs, width, height, waveform, thumbnail, albumId };
+    return { kind, media: { ...details, ...attachment.file } };
+  });
+  await context.messages.sendMedia({ ...fields, items });
+  for (const { original } of attachments) await deleteEncryptedFile(context, original);
 }
 
 /** Encrypts the attachment, queues its message and deletes the plaintext. */
 export async function sendAttachment(
-  { messages, platform, store }: MediaContext,
-  { contactId, attachment, caption, replyToId, onProgress }: AttachmentMessage,
+  context: MediaContext,
+  { attachment, ...fields }: AttachmentMessage,
 ): Promise<void> {
-  // The fields are listed so that a local path can never reach the peer.
-  const { kind, mime, fileName, durationMs, width, height, waveform, thumbnail } = attachment;
-  const details = { mime, fileName, durationMs, width, height, waveform, thumbnail };
-
-  await messages.assertCanSend(contactId);
-  const file = await store.encryptFile(attachment, { onProgress }).catch((error: unknown) => {
-    throw toAttachmentError(error, 'unreadable');
-  });
+  await context.messages.assertCanSend(fields.contactId);
+  const staged = await encryptAttachment(context, attachment, {});
   try {
-    await messages.sendMedia({
-      contactId,
-      kind,
-      caption,
-      replyToId,
-      media: { ...details, ...file },
-    });
+    await sendStagedAttachments(context, { ...fields, attachments: [staged] });
   } catch (error) {
-    await store.deleteFragments(file.id);
+    await discardStagedAttachment(context, staged);
     throw error;
   }
-  await deleteTemporaryFile(platform.files, attachment.path);
+  await deleteTemporaryFile(context.platform.files, attachment.path);
 }

@@ -1,10 +1,16 @@
 import mime from 'mime';
 import { v4 as generateUuid } from 'uuid';
 import { sanitizeBaseName } from '../../model/fileName';
+import { IMAGE_MIMES } from '../../model/image';
 import type { MediaDescription, MediaKind } from '../../model/media';
 import type { FileSystem } from '../../platform';
 
 export const QUICKTIME_MIME = 'video/quicktime';
+
+const IMAGE_EXTENSIONS = new Map([
+  [IMAGE_MIMES.png, 'png'],
+  [IMAGE_MIMES.gif, 'gif'],
+]);
 
 const FILE_NAME_EXTENSION = /\.([a-z0-9]{1,12})$/i;
 
@@ -20,7 +26,7 @@ export function getFileExtension(
     case 'voice':
       return 'm4a';
     case 'image':
-      return 'jpg';
+      return IMAGE_EXTENSIONS.get(media.mime) ?? 'jpg';
     case 'video':
       return media.mime === QUICKTIME_MIME ? 'mov' : 'mp4';
     case 'document':

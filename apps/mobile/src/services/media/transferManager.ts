@@ -12,6 +12,7 @@ import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask } from '../backgroundTask';
 import type { MediaContext } from './context';
 import { downloadMedia } from './download';
+import { createPauseRecorder } from './transferPause';
 import { uploadMedia } from './upload';
 
 /** The wait before a transfer whose outcome could not be committed runs again. */
@@ -100,6 +101,8 @@ export class TransferManager {
   private async runTransfer(key: MessageKey, signal: AbortSignal): Promise<void> {
     const earlierUploads = this.waitForRunningUploads(key.contactId);
     const media = await this.context.database.read((reader) => findMediaWithSecrets(reader, key));
+    // A restart or a retry asks the relay again.
+    if (media?.pause) await createPauseRecorder(this.context, key)(null);
     if (media?.state === 'uploading')
       await uploadMedia(this.context, key, media, earlierUploads, signal);
     if (media?.state === 'downloading') await downloadMedia(this.context, key, media, signal);

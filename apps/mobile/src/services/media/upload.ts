@@ -8,6 +8,7 @@ import { endPairing } from '../outbox/attemptResults';
 import { waitForPromise } from './cancellation';
 import type { MediaContext } from './context';
 import { transferFragments } from './fragmentWindow';
+import { createPauseRecorder } from './transferPause';
 
 async function uploadMissingFragments(
   { database, getHttpClient, requests, store }: MediaContext,
@@ -19,13 +20,14 @@ async function uploadMissingFragments(
   if (parties === null) return;
 
   const http = getHttpClient(parties.identityId);
+  const onPause = createPauseRecorder({ database }, key);
   const uploadFrom = (startIndex: number): Promise<void> =>
     transferFragments({
       startIndex,
       fragmentCount,
       signal,
       transferFragment: (index, windowSignal) =>
-        requests.run(windowSignal, (requestSignal) =>
+        requests.run(windowSignal, onPause, (requestSignal) =>
           http.uploadFragment({
             mediaId,
             index,
@@ -42,7 +44,7 @@ async function uploadMissingFragments(
   if (nextFragmentIndex === 0) return;
 
   // The relay may have purged the fragments of an earlier attempt.
-  const stored = await requests.run(signal, (requestSignal) =>
+  const stored = await requests.run(signal, onPause, (requestSignal) =>
     http.getMedia(mediaId, requestSignal),
   );
   if (stored.fragmentCount < fragmentCount) await uploadFrom(0);

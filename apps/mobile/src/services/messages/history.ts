@@ -1,12 +1,13 @@
 import {
   findLatestIncomingTimer,
   findMessages,
+  listAlbumMessages,
   listMessagesAfter,
   listMessagesBefore,
   listUnreadMessages,
 } from '../../db/messageQueries';
 import type { Reader } from '../../db/transaction';
-import type { Message, MessageCursor } from '../../model/message';
+import type { Message, MessageCursor, MessageKey } from '../../model/message';
 import type { Timer } from '../../model/timer';
 import type { ServiceContext } from '../context';
 
@@ -39,6 +40,8 @@ export interface MessageHistory {
   loadPageBefore(contactId: string, cursor: MessageCursor | null): Promise<MessagePage>;
   loadPageAfter(contactId: string, cursor: MessageCursor): Promise<MessagePage>;
   getMessages(contactId: string, ids: string[]): Promise<Message[]>;
+  /** The items of the message's album, or the message alone. */
+  getAlbum(key: MessageKey): Promise<Message[]>;
 }
 
 async function readPageBefore(reader: Reader, contactId: string, cursor: MessageCursor | null) {
@@ -88,5 +91,6 @@ export function createMessageHistory({
       database.read((reader) => readPageAfter(reader, contactId, cursor)),
     getMessages: (contactId, ids) =>
       database.read((reader) => findMessages(reader, contactId, ids)),
+    getAlbum: (key) => database.read((reader) => listAlbumMessages(reader, key)),
   };
 }

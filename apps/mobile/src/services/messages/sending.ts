@@ -41,10 +41,10 @@ export interface OutgoingText {
 
 export interface OutgoingMedia {
   contactId: string;
-  kind: MediaKind;
+  /** The first item's message carries the caption and the reply. */
   caption: string | null;
   replyToId: string | null;
-  media: MediaDescription & MediaSecrets;
+  items: { kind: MediaKind; media: MediaDescription & MediaSecrets }[];
 }
 
 /** A refusal rejects with SendError and changes nothing. */
@@ -52,7 +52,7 @@ export interface MessageSending {
   assertCanSend(contactId: string): Promise<void>;
   /** Commits the message and clears the draft. Encryption starts in a later task. */
   sendText(text: OutgoingText): Promise<void>;
-  /** Commits the message with its media `uploading`. `completeUpload` then sends it. */
+  /** Commits a message for each item, with its media `uploading`. `completeUpload` sends it. */
   sendMedia(media: OutgoingMedia): Promise<void>;
   completeUpload(key: MessageKey): Promise<void>;
   /** Replaces the text or caption, and changes no time. Blank `input` removes a caption. */
@@ -140,14 +140,16 @@ export function createMessageSending(
         await writeDraft(transaction, contactId, EMPTY_DRAFT);
       }),
 
-    async sendMedia({ contactId, kind, caption, replyToId, media }) {
+    async sendMedia({ contactId, caption, replyToId, items }) {
       await database.write(async (transaction) => {
         const body = parseBody(caption ?? '', MAX_CAPTION_LENGTH);
-        const content = { contactId, kind, body, replyToId };
-        const message = await insertOutgoingMessage(transaction, content);
-        // A thumbnail would show the picture without starting the timer.
-        const thumbnail = message.timer === 'afterRead' ? null : media.thumbnail;
-        await insertMedia(transaction, message, { ...media, thumbnail }, 'uploading');
+        for (const [index, { kind, media }] of items.entries()) {
+          const text = index === 0 ? { body, replyToId } : { body: null, replyToId: null };
+          const message = await insertOutgoingMessage(transaction, { contactId, kind, ...text });
+          // A thumbnail would show the picture without starting the timer.
+          const thumbnail = message.timer === 'afterRead' ? null : media.thumbnail;
+          await insertMedia(transaction, message, { ...media, thumbnail }, 'uploading');
+        }
       });
       events.emit('mediaQueued', { contactId });
     },

@@ -1,7 +1,6 @@
-import type { PickableKind } from '../../model/attachment';
 import type { ClearScope, Message, Reaction } from '../../model/message';
 import { isReadWhenVisible } from '../../model/reading';
-import type { CaptureSource, PickedFile } from '../../platform';
+import type { PickedItem, PickSource } from '../../platform';
 import type { Services } from '../../services';
 
 /** Commands on one conversation. Their results reach the list through `messagesChanged`. */
@@ -17,8 +16,8 @@ export interface ConversationActions {
   setReaction: (id: string, reaction: Reaction | null) => Promise<void>;
   cancelTransfer: (id: string) => Promise<void>;
   retryDownload: (id: string) => Promise<void>;
-  /** Resolves to null if the user cancels the picker. */
-  pickFile: (kind: PickableKind, source: CaptureSource) => Promise<PickedFile | null>;
+  /** Resolves to no items if the user cancels the picker. */
+  pickItems: (source: PickSource) => Promise<PickedItem[]>;
 }
 
 export function createConversationActions(
@@ -39,6 +38,6 @@ export function createConversationActions(
     setReaction: (id, reaction) => messages.setReaction({ contactId, id }, reaction),
     cancelTransfer: (id) => media.cancelTransfer({ contactId, id }),
     retryDownload: (id) => media.retryDownload({ contactId, id }),
-    pickFile: (kind, source) => media.pickFile(kind, source),
+    pickItems: (source) => media.pickItems(source),
   };
 }

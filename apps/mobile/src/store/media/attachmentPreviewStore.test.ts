@@ -1,59 +1,210 @@
+import { Buffer } from 'node:buffer';
 import { createConversation } from '../../../test/createTestEnvironment';
-import { listTemporaryFiles } from '../../../test/integration/mediaActions';
+import { readMediaFixture } from '../../../test/fakes/mediaFakes';
+import {
+  listFragmentFiles,
+  listTemporaryFiles,
+  pickFiles,
+} from '../../../test/integration/mediaActions';
+import { FRAGMENT_BYTES } from '../../model/media';
+import { DAY_MS } from '../../model/timer';
 import { createAttachmentPreviewStore } from './attachmentPreviewStore';
 
-async function openPreview() {
+const DOCUMENT = { bytes: Buffer.from('notes'), fileName: 'notes.pdf' };
+const PHOTO = { kind: 'image', bytes: readMediaFixture('progressive.jpg') };
+const VIDEO = { kind: 'video', bytes: readMediaFixture('location.mp4') };
+const EMPTY_PHOTO = { kind: 'image', bytes: new Uint8Array(0) };
+
+async function openPreview(selections) {
   const conversation = await createConversation();
-  const { sender, recipientId: contactId } = conversation;
-  await sender.platform.picker.selectFile(new Uint8Array([1, 2, 3]), 'notes.pdf');
-  const file = await sender.services.media.pickFile('document', 'library');
-  const store = createAttachmentPreviewStore(sender.services, {
-    contactId,
-    kind: 'document',
-    file,
-    replyToId: null,
-  });
-  return { ...conversation, send: store.getState().send, close: store.getState().start() };
+  const { environment, sender, recipient, senderId, recipientId: contactId } = conversation;
+  sender.platform.compressor.sourceSize = { width: 4096, height: 3072 };
+  const pickedItems = await pickFiles(sender, selections);
+  const source = { contactId, pickedItems, replyToId: null };
+  const store = createAttachmentPreviewStore(sender.services, source);
+  return {
+    ...conversation,
+    ...store.getState(),
+    store,
+    pickedItems,
+    close: store.getState().start(),
+    async listReceivedMessages() {
+      await environment.settle();
+      return recipient.listMessages(senderId);
+    },
+  };
 }
 
-describe('attachment preview store', () => {
-  it('leaves no plaintext when it closes during preparation', async () => {
-    const { environment, sender, close } = await openPreview();
+describe('closing the preview', () => {
+  it('leaves no file during preparation', async () => {
+    const { environment, sender, close } = await openPreview([PHOTO, VIDEO, PHOTO]);
 
     close();
     await environment.settle();
 
-    expect(listTemporaryFiles(sender)).toEqual([]);
+    expect(sender.platform.files.listFiles()).toEqual([]);
   });
 
-  it('leaves no plaintext when it closes unsent', async () => {
-    const { environment, sender, close } = await openPreview();
+  it('leaves no file after preparation', async () => {
+    const { environment, sender, close } = await openPreview([PHOTO, VIDEO, PHOTO]);
     await environment.settle();
 
     close();
     await environment.settle();
 
-    expect(listTemporaryFiles(sender)).toEqual([]);
+    expect(sender.platform.files.listFiles()).toEqual([]);
   });
 
-  it('finishes a send when it closes during encryption', async () => {
-    const { environment, recipient, senderId, send, close } = await openPreview();
-    await environment.settle();
+  it('cancels a send during encryption', async () => {
+    const preview = await openPreview([{ bytes: new Uint8Array(57 * FRAGMENT_BYTES) }]);
+    preview.store.subscribe(({ items }) => items[0].progress > 0.1 && preview.close());
 
-    const sending = send('caption');
+    await preview.send('caption');
+
+    expect(await preview.listReceivedMessages()).toEqual([]);
+    expect(preview.sender.platform.files.listFiles()).toEqual([]);
+  });
+
+  it('keeps only the sent files after a send', async () => {
+    const { environment, sender, send, close } = await openPreview([PHOTO, PHOTO]);
+    await send('');
+
     close();
-    await sending;
     await environment.settle();
 
-    expect(await recipient.listBodies(senderId)).toEqual(['caption']);
+    expect(sender.platform.files.listFiles()).toHaveLength(2);
+  });
+});
+
+describe('plaintext', () => {
+  it('exists only for the selected item once all are prepared', async () => {
+    const { environment, sender, selectItem } = await openPreview([PHOTO, PHOTO, VIDEO]);
+    await environment.settle();
+
+    selectItem(2);
+    await environment.settle();
+
+    expect(listTemporaryFiles(sender)).toEqual([expect.stringMatching(/\.mp4$/)]);
+  });
+
+  it('of one item is deleted before the next is prepared', async () => {
+    const { environment, sender, store, pickedItems } = await openPreview([PHOTO, PHOTO, PHOTO]);
+    let paths;
+    store.subscribe(({ items }) => {
+      if (items[1].phase === 'ready') paths ??= listTemporaryFiles(sender);
+    });
+
+    await environment.settle();
+
+    expect(paths).toEqual([pickedItems[2].path]);
+  });
+});
+
+describe('sending', () => {
+  it('makes one album of photos and videos, in their order', async () => {
+    const { send, listReceivedMessages } = await openPreview([PHOTO, VIDEO, PHOTO]);
+
+    await send('');
+
+    const messages = await listReceivedMessages();
+    const media = { albumId: messages[0].media.albumId ?? 'missing' };
+    expect(messages).toMatchObject(['image', 'video', 'image'].map((kind) => ({ kind, media })));
+  });
+
+  it.each([
+    ['documents', [DOCUMENT, DOCUMENT]],
+    ['one photo', [PHOTO]],
+  ])('makes no album of %s', async (_name, selections) => {
+    const { send, listReceivedMessages } = await openPreview(selections);
+
+    await send('');
+
+    const albumIds = (await listReceivedMessages()).map(({ media }) => media.albumId);
+    expect(albumIds).toEqual(selections.map(() => null));
+  });
+
+  it('skips a failed item, and gives its caption to the next', async () => {
+    const { send, listReceivedMessages } = await openPreview([EMPTY_PHOTO, PHOTO, PHOTO]);
+
+    await send('caption');
+
+    expect((await listReceivedMessages()).map(({ body }) => body)).toEqual(['caption', null]);
+  });
+
+  it('returns to editing when every item fails', async () => {
+    const { send, store } = await openPreview([EMPTY_PHOTO, EMPTY_PHOTO]);
+
+    await send('');
+
+    expect(store.getState().phase).toBe('editing');
   });
 
   it('sends once on a double tap', async () => {
-    const { environment, sender, recipientId, send } = await openPreview();
-    await environment.settle();
+    const { send, listReceivedMessages } = await openPreview([DOCUMENT]);
 
     await Promise.all([send(''), send('')]);
 
-    expect(await sender.listMessages(recipientId)).toHaveLength(1);
+    expect(await listReceivedMessages()).toHaveLength(1);
+  });
+
+  it('keeps the items when the trial has ended', async () => {
+    const { environment, sender, send } = await openPreview([DOCUMENT, DOCUMENT]);
+    await environment.advance(8 * DAY_MS);
+
+    await expect(send('')).rejects.toMatchObject({ reason: 'subscriptionRequired' });
+
+    expect(listFragmentFiles(sender)).toHaveLength(2);
+  });
+});
+
+describe('removing an item', () => {
+  it.each([0, 1])('deletes item %i before it is ready', async (id) => {
+    const { sender, removeItem, send, listReceivedMessages } = await openPreview([PHOTO, PHOTO]);
+    await Promise.resolve();
+
+    removeItem(id);
+    await send('');
+
+    expect(await listReceivedMessages()).toHaveLength(1);
+    expect(sender.platform.files.listFiles()).toHaveLength(1);
+  });
+
+  it('selects and shows the next item', async () => {
+    const { environment, store, removeItem } = await openPreview([PHOTO, PHOTO]);
+    await environment.settle();
+
+    removeItem(0);
+    await environment.settle();
+
+    expect(store.getState()).toMatchObject({ selectedId: 1, shown: { id: 1 } });
+  });
+});
+
+describe('quality', () => {
+  it.each([
+    [[], 2048],
+    [['full'], 4096],
+    [['full', 'standard'], 2048],
+  ])('after the choices %j sends a width of %i', async (qualities, width) => {
+    const { environment, setQuality, send, listReceivedMessages } = await openPreview([PHOTO]);
+    for (const quality of qualities) {
+      await environment.settle();
+      setQuality(quality);
+    }
+
+    await send('');
+
+    expect(await listReceivedMessages()).toMatchObject([{ media: { width } }]);
+  });
+
+  it('applies to a photo that is being prepared', async () => {
+    const { store, setQuality, send, listReceivedMessages } = await openPreview([PHOTO]);
+    store.subscribe(({ items, quality }) => {
+      if (items[0].progress > 0 && quality === 'standard') setQuality('full');
+    });
+
+    await send('');
+
+    expect(await listReceivedMessages()).toMatchObject([{ media: { width: 4096 } }]);
   });
 });

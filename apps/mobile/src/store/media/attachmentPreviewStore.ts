@@ -1,85 +1,204 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Attachment, PickableKind } from '../../model/attachment';
-import type { PickedFile, Unsubscribe } from '../../platform';
+import { linkAbortController } from '../../model/abortSignal';
+import type { OpenedMedia } from '../../model/attachment';
+import type { PhotoQuality } from '../../model/image';
+import type { PickedItem, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
+import type { StagedAttachment } from '../../services/media';
 
 export interface AttachmentSource {
   contactId: string;
-  kind: PickableKind;
-  file: PickedFile;
+  pickedItems: PickedItem[];
   replyToId: string | null;
 }
 
-export type AttachmentPreview =
-  | { phase: 'preparing' }
-  | { phase: 'failed'; error: unknown }
-  | { phase: 'ready' | 'sending' | 'sent'; attachment: Attachment };
+export type PreviewItem = { id: number; picked: PickedItem } & (
+  | { phase: 'preparing'; staged: StagedAttachment | null; progress: number }
+  | { phase: 'ready'; staged: StagedAttachment }
+  /** `staged` remains from before a change of quality. */
+  | { phase: 'failed'; staged: StagedAttachment | null; error: unknown }
+);
 
 export interface AttachmentPreviewState {
-  preview: AttachmentPreview;
-  /** Of the preparation, then of the encryption. From 0 to 1. */
-  progress: number;
+  phase: 'editing' | 'sending' | 'sent';
+  items: PreviewItem[];
+  selectedId: number;
+  /** The one decrypted item, once all are prepared. `uri` is null if it cannot be decrypted. */
+  shown: { id: number; uri: string | null } | null;
+  quality: PhotoQuality;
 
-  /** Prepares the file. The returned function cancels that, or deletes an unsent attachment. */
+  /** Prepares the items in turn. The returned function cancels and deletes what is unsent. */
   start: () => Unsubscribe;
-  /** Keeps the attachment if it rejects. */
+  selectItem: (id: number) => void;
+  removeItem: (id: number) => void;
+  setQuality: (quality: PhotoQuality) => void;
+  /** Waits for the preparation and sends the items that did not fail. A rejection keeps them. */
   send: (caption: string) => Promise<void>;
 }
 
 export function createAttachmentPreviewStore(
   { media }: Pick<Services, 'media'>,
-  { contactId, kind, file, replyToId }: AttachmentSource,
+  { contactId, pickedItems, replyToId }: AttachmentSource,
 ): StoreApi<AttachmentPreviewState> {
   const controller = new AbortController();
   const { signal } = controller;
+  /** Held for all work on files, so that only one item is plaintext at a time. */
+  const mutex = new Mutex();
+  let preparation: { id: number; abort: () => void } | null = null;
+  let shownFile: OpenedMedia | null = null;
 
   return createStore<AttachmentPreviewState>((set, get) => {
-    const onProgress = (progress: number): void => set({ progress });
+    const findItem = (id: number) => get().items.find((item) => item.id === id);
 
-    function discardIfClosed(): void {
-      const { preview } = get();
-      if (signal.aborted && preview.phase === 'ready')
-        void media.discardAttachment(preview.attachment);
+    function replaceItem(newItem: PreviewItem): void {
+      set({ items: get().items.map((item) => (item.id === newItem.id ? newItem : item)) });
     }
 
-    function setReady(attachment: Attachment): void {
-      set({ preview: { phase: 'ready', attachment } });
-      discardIfClosed();
+    async function discardItem({ picked, staged }: PreviewItem): Promise<void> {
+      await (staged ? media.discardStagedAttachment(staged) : media.discardPickedItem(picked));
+    }
+
+    async function prepareItem(
+      { id, picked, staged }: PreviewItem,
+      quality: PhotoQuality,
+    ): Promise<PreviewItem> {
+      const itemController = linkAbortController(signal);
+      preparation = { id, abort: itemController.abort };
+      const options = {
+        quality,
+        signal: itemController.signal,
+        onProgress: (progress: number) =>
+          replaceItem({ id, picked, staged, phase: 'preparing', progress }),
+      };
+      try {
+        await closeShownFile();
+        const result = await (staged
+          ? media.restagePhoto(staged, options)
+          : media.stageItem(picked, options));
+        return { id, picked, staged: result, phase: 'ready' };
+      } catch (error) {
+        return { id, picked, staged, phase: 'failed', error };
+      } finally {
+        preparation = null;
+        itemController.unlink();
+      }
+    }
+
+    async function prepareItems(): Promise<void> {
+      while (!signal.aborted) {
+        const nextItem = get().items.find(({ phase }) => phase === 'preparing');
+        if (nextItem === undefined) return;
+        const { quality } = get();
+        const item = await prepareItem(nextItem, quality);
+        if (!findItem(item.id)) await discardItem(item);
+        else replaceItem(quality === get().quality ? item : invalidatePhoto(item));
+      }
+    }
+
+    async function closeShownFile(): Promise<void> {
+      set({ shown: null });
+      await shownFile?.close();
+      shownFile = null;
+    }
+
+    async function showSelectedItem(): Promise<void> {
+      const { selectedId: id, shown, phase } = get();
+      if (shown?.id === id) return;
+      await closeShownFile();
+      const item = findItem(id);
+      if (phase !== 'editing' || item?.phase !== 'ready' || item.picked.kind === 'document') return;
+      shownFile = await media.openStagedAttachment(item.staged, signal).catch(() => null);
+      set({ shown: { id, uri: shownFile?.uri ?? null } });
+    }
+
+    function updateFiles(): void {
+      void mutex.runExclusive(async () => {
+        await prepareItems();
+        if (!signal.aborted) await showSelectedItem();
+      });
+    }
+
+    async function sendItems(caption: string | null): Promise<void> {
+      await prepareItems();
+      const attachments = get().items.flatMap((item) =>
+        item.phase === 'ready' ? [item.staged] : [],
+      );
+      if (signal.aborted || attachments.length === 0) return;
+      await media.sendStagedAttachments({ contactId, attachments, caption, replyToId });
+      set({ phase: 'sent' });
+    }
+
+    async function discardUnsentItems(): Promise<void> {
+      await closeShownFile();
+      const { items, phase } = get();
+      for (const item of items) {
+        if (phase !== 'sent' || item.phase !== 'ready') await discardItem(item);
+      }
     }
 
     return {
-      preview: { phase: 'preparing' },
-      progress: 0,
+      phase: 'editing',
+      items: pickedItems.map((picked, id) => ({
+        id,
+        picked,
+        staged: null,
+        phase: 'preparing',
+        progress: 0,
+      })),
+      selectedId: 0,
+      shown: null,
+      quality: 'standard',
 
       start() {
-        media
-          .prepareAttachment(kind, file, { signal, onProgress })
-          .then(setReady, (error: unknown) => set({ preview: { phase: 'failed', error } }));
+        updateFiles();
         return () => {
           controller.abort();
-          discardIfClosed();
+          void mutex.runExclusive(discardUnsentItems);
         };
       },
 
+      selectItem(selectedId) {
+        set({ selectedId });
+        updateFiles();
+      },
+
+      removeItem(id) {
+        const { items, selectedId } = get();
+        const index = items.findIndex((item) => item.id === id);
+        const item = items[index];
+        if (item === undefined) return;
+        const neighbourId = (items[index + 1] ?? items[index - 1] ?? item).id;
+        set({
+          items: items.filter((other) => other !== item),
+          selectedId: selectedId === id ? neighbourId : selectedId,
+        });
+        if (preparation?.id === id) preparation.abort();
+        else void mutex.runExclusive(() => discardItem(item));
+        updateFiles();
+      },
+
+      setQuality(quality) {
+        set({ quality, items: get().items.map(invalidatePhoto) });
+        updateFiles();
+      },
+
       async send(caption) {
-        const { preview } = get();
-        if (preview.phase !== 'ready') return;
-        const { attachment } = preview;
-        set({ preview: { phase: 'sending', attachment }, progress: 0 });
+        if (get().phase !== 'editing') return;
+        set({ phase: 'sending' });
         try {
-          await media.sendAttachment({
-            contactId,
-            attachment,
-            caption: caption.trim() || null,
-            replyToId,
-            onProgress,
-          });
-        } catch (error) {
-          setReady(attachment);
-          throw error;
+          await mutex.runExclusive(() => sendItems(caption.trim() || null));
+        } finally {
+          if (get().phase === 'sending') set({ phase: 'editing' });
+          updateFiles();
         }
-        set({ preview: { phase: 'sent', attachment } });
       },
     };
   });
+}
+
+/** Marks a prepared photo to be prepared again. */
+function invalidatePhoto(item: PreviewItem): PreviewItem {
+  const { id, picked, staged } = item;
+  return staged?.original ? { id, picked, staged, phase: 'preparing', progress: 0 } : item;
 }

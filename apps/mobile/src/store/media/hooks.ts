@@ -4,12 +4,13 @@ import type { MessageKey } from '../../model/message';
 import type { Unsubscribe } from '../../platform';
 import { useServices } from '../context';
 import { usePlatform } from '../hooks';
+import { createAlbumViewerStore, type AlbumViewerState } from './albumViewerStore';
 import {
   createAttachmentPreviewStore,
   type AttachmentPreviewState,
   type AttachmentSource,
 } from './attachmentPreviewStore';
-import { createMediaViewerStore, type MediaViewerState } from './mediaViewerStore';
+import { createMediaFileStore, type MediaFileState } from './mediaFileStore';
 import { createReaderStore, type ReaderState } from './readerStore';
 
 /** Creates a store once, runs it while the caller is mounted, and returns its state. */
@@ -26,10 +27,15 @@ export function useAttachmentPreview(source: AttachmentSource): AttachmentPrevie
   return useScreenStore(() => createAttachmentPreviewStore(services, source));
 }
 
-export function useMediaViewer(key: MessageKey): MediaViewerState {
+export function useAlbumViewer(key: MessageKey): AlbumViewerState {
+  const services = useServices();
+  return useScreenStore(() => createAlbumViewerStore(services, key));
+}
+
+export function useMediaFile(key: MessageKey): MediaFileState {
   const services = useServices();
   const { sharing } = usePlatform();
-  return useScreenStore(() => createMediaViewerStore(services, sharing, key));
+  return useScreenStore(() => createMediaFileStore(services, sharing, key));
 }
 
 export function useReader(key: MessageKey): ReaderState {

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
-import Film from 'lucide-react-native/icons/film';
-import ImageIcon from 'lucide-react-native/icons/image';
+import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
@@ -11,75 +9,41 @@ import { formatFileSize } from '../../../components/format';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { Sheet, useCloseSheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { isPermissionDenied, type PickableKind } from '../../../model/attachment';
+import { MAX_PICKED_COUNT } from '../../../model/attachment';
 import { MAX_FILE_BYTES } from '../../../model/media';
-import type { CaptureSource } from '../../../platform';
-import { useComposerStore, useConversationActions } from '../../../store/conversation/context';
 import { createThemedStyles, spacing } from '../../../theme';
-import type { Navigation } from '../../routes';
-import { useChat } from '../chatContext';
-import { useReportFailure } from '../useReportFailure';
+import { usePickAttachments } from './usePickAttachments';
 import { useRecorderControls } from './useRecorderControls';
 
-const DESCRIPTION = `Up to ${formatFileSize(MAX_FILE_BYTES)}, encrypted before it leaves this phone.`;
-
-function usePickAttachment(): (kind: PickableKind, source: CaptureSource) => Promise<void> {
-  const navigation = useNavigation<Navigation>();
-  const { contactId, openSheet, closeSheet, jumpToLatest } = useChat();
-  const { pickFile } = useConversationActions();
-  const replyToId = useComposerStore((state) => state.reply?.id ?? null);
-  const reportFailure = useReportFailure();
-
-  return async (kind, source) => {
-    openSheet({ type: 'systemPicker' });
-    try {
-      const file = await pickFile(kind, source).finally(closeSheet);
-      if (file === null) return;
-      navigation.navigate('AttachmentPreview', { contactId, kind, file, replyToId });
-      jumpToLatest();
-    } catch (error) {
-      if (isPermissionDenied(error)) openSheet({ type: 'permission', access: source });
-      else reportFailure(error);
-    }
-  };
-}
+const DESCRIPTION = `Up to ${MAX_PICKED_COUNT} files of ${formatFileSize(MAX_FILE_BYTES)} each, encrypted before they leave this phone.`;
 
 export function AttachMenuSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
-  const pickAttachment = usePickAttachment();
+  const pickAttachments = usePickAttachments();
   const { startRecording } = useRecorderControls();
   return (
     <Sheet title="Attach" description={DESCRIPTION} onClose={onClose}>
       <View style={styles.row}>
         <Tile
-          icon={ImageIcon}
-          label="Choose photo"
-          onPress={() => void pickAttachment('image', 'library')}
-        />
-        <Tile
-          icon={Camera}
-          label="Take photo"
-          onPress={() => void pickAttachment('image', 'camera')}
+          icon={Images}
+          label="Photos and videos"
+          onPress={() => void pickAttachments('library')}
         />
       </View>
       <View style={styles.row}>
         <Tile
-          icon={Film}
-          label="Choose video"
-          onPress={() => void pickAttachment('video', 'library')}
+          icon={Camera}
+          label="Take photo"
+          onPress={() => void pickAttachments('photoCamera')}
         />
         <Tile
           icon={Video}
           label="Record video"
-          onPress={() => void pickAttachment('video', 'camera')}
+          onPress={() => void pickAttachments('videoCamera')}
         />
       </View>
       <View style={styles.row}>
-        <Tile
-          icon={FileText}
-          label="Document"
-          onPress={() => void pickAttachment('document', 'library')}
-        />
+        <Tile icon={FileText} label="Document" onPress={() => void pickAttachments('documents')} />
         <Tile icon={Mic} label="Voice message" onPress={() => startRecording({ isLocked: true })} />
       </View>
     </Sheet>

@@ -19,6 +19,15 @@ describe('getTransferStatus', () => {
     });
   });
 
+  it('says why a transfer is paused, and until when', () => {
+    const endsAt = new Date(2030, 0, 1, 9, 45).getTime();
+    const media = createMedia({ state: 'uploading', pause: { reason: 'rateLimited', endsAt } });
+
+    expect(getTransferStatus(media, 'pending').label).toMatch(
+      /^Relay limit reached · resumes at 0?9:45/,
+    );
+  });
+
   it('lets the sender open a file whose upload failed', () => {
     const media = createMedia({ state: 'uploading', transferError: 'network' });
 

@@ -1,5 +1,10 @@
-import { formatFileSize } from '../../../components/format';
-import { FRAGMENT_BYTES, type Media, type TransferError } from '../../../model/media';
+import { formatClockTime, formatFileSize } from '../../../components/format';
+import {
+  FRAGMENT_BYTES,
+  type Media,
+  type TransferError,
+  type TransferPause,
+} from '../../../model/media';
 import type { MessageStatus } from '../../../model/message';
 import { ATTACHMENT_FAILURES } from '../failureMessages';
 
@@ -18,6 +23,11 @@ const DOWNLOAD_FAILURES: Record<TransferError, string> = {
   damaged: ATTACHMENT_FAILURES.damaged.title,
 };
 
+const PAUSE_REASONS: Record<TransferPause['reason'], string> = {
+  rateLimited: 'Relay limit reached',
+  unavailable: 'Relay unavailable',
+};
+
 function createActiveStatus(verb: string, media: Media): TransferStatus {
   const transferredBytes = Math.min(media.nextFragmentIndex * FRAGMENT_BYTES, media.sizeBytes);
   const totalSize = formatFileSize(media.sizeBytes);
@@ -26,7 +36,9 @@ function createActiveStatus(verb: string, media: Media): TransferStatus {
   const amount = isPartial ? `${media.nextFragmentIndex} of ${totalSize}` : totalSize;
   return {
     type: 'active',
-    label: `${verb} · ${amount}`,
+    label: media.pause
+      ? `${PAUSE_REASONS[media.pause.reason]} · resumes at ${formatClockTime(media.pause.endsAt)}`
+      : `${verb} · ${amount}`,
     fraction: transferredBytes / media.sizeBytes,
   };
 }

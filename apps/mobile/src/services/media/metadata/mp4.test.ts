@@ -99,6 +99,12 @@ describe('removeMp4Metadata', () => {
     expect(output.includes('Secret')).toBe(false);
   });
 
+  it.each(['d263', 'damr'])('zeroes the vendor of %s and keeps its configuration', async (type) => {
+    const extension = createBox(type, Buffer.from('NOKI123'));
+    const input = createSyntheticMp4({ sampleCount: 1, sampleSize: 1, codec: 's263', extension });
+    expect((await cleanMp4(input)).includes(`${type}\0\0\0\x00123`)).toBe(true);
+  });
+
   it('refuses a video with an unknown codec', async () => {
     const input = createSyntheticMp4({ sampleCount: 1, sampleSize: 1, codec: 'jpeg' });
     await expect(cleanMp4(input)).rejects.toThrow(UnsupportedFileError);

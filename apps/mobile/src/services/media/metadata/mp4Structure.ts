@@ -59,6 +59,8 @@ function cleanExtension(extension: Box): void {
   const isIccProfile = extension.type === 'colr' && !/^ncl/.test(readFourCc(extension.payload, 0));
   if (!RETAINED_EXTENSIONS.includes(extension.type) || isIccProfile) {
     eraseBox(extension);
+  } else if (extension.type === 'd263' || extension.type === 'damr') {
+    extension.payload.fill(0, 0, 4); // vendor
   } else if (extension.type === 'wave') {
     parseBoxes(extension.payload)
       .filter((child) => !RETAINED_WAVE_CHILDREN.includes(child.type))

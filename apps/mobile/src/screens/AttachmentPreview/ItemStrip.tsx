@@ -1,0 +1,92 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Play from 'lucide-react-native/icons/play';
+import { memo, type ReactNode } from 'react';
+import { Image, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
+import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
+import { createThemedStyles, spacing } from '../../theme';
+import { KIND_LABELS } from '../Chat/messageLabels';
+
+const TILE_SIZE = 56;
+const KIND_ICONS = { image: ImageIcon, video: Play, document: FileText };
+const PHASE_LABELS = { preparing: ', preparing', ready: '', failed: ', can’t be sent' };
+
+interface ItemStripProps {
+  items: PreviewItem[];
+  selectedId: number;
+  onSelect: (id: number) => void;
+}
+
+export function ItemStrip({ items, selectedId, onSelect }: ItemStripProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.tiles}
+    >
+      {items.map((item, index) => (
+        <Pressable
+          key={item.id}
+          role="button"
+          aria-label={`${KIND_LABELS[item.picked.kind]} ${index + 1}${PHASE_LABELS[item.phase]}`}
+          onPress={() => onSelect(item.id)}
+          style={({ pressed }) => [
+            styles.tile,
+            item.id === selectedId && styles.selected,
+            pressed && styles.pressed,
+          ]}
+        >
+          <TileContent item={item} />
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const TileContent = memo(function TileContent({ item }: { item: PreviewItem }): ReactNode {
+  const styles = useStyles();
+  const { kind } = item.picked;
+  if (item.phase === 'failed') return <Icon icon={CircleAlert} color="textError" />;
+  if (item.phase === 'preparing') {
+    return <ProgressRing fraction={item.progress} size={22} strokeWidth={2} />;
+  }
+  const { thumbnail } = item.staged;
+  if (thumbnail === null) return <Icon icon={KIND_ICONS[kind]} color="textAccent" />;
+  return (
+    <>
+      <Image
+        aria-hidden
+        source={{ uri: `data:image/jpeg;base64,${thumbnail}` }}
+        style={StyleSheet.absoluteFill}
+      />
+      {kind === 'video' && (
+        <View style={styles.plate}>
+          <Icon icon={Play} size={14} color="textAccent" />
+        </View>
+      )}
+    </>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  tiles: { gap: 2, paddingHorizontal: spacing.lg - 2, paddingTop: spacing.md },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    borderWidth: 2,
+    borderColor: colors.background,
+  },
+  selected: { borderColor: colors.accent },
+  pressed: { opacity: 0.7 },
+  plate: { padding: spacing.xs, backgroundColor: colors.background },
+}));

@@ -1,0 +1,145 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useRunAction } from '../../components/useRunAction';
+import type { Media } from '../../model/media';
+import type { Message } from '../../model/message';
+import { useMediaFile } from '../../store/media/hooks';
+import type { ProgressRecorder } from '../../store/media/progressRecorder';
+import { useAppState } from '../../store/useAppState';
+import { spacing } from '../../theme';
+import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
+import { DocumentSummary, FailureState, ProgressState } from './MediaStates';
+import { VideoPlayback } from './VideoPlayback';
+import { ZoomableImage } from './ZoomableImage';
+
+interface MediaPageProps {
+  message: Message;
+  media: Media;
+  /** False for a neighbour that is loaded in advance. It records nothing. */
+  isCurrent: boolean;
+  recorder: ProgressRecorder;
+  onZoomChange: (isZoomed: boolean) => void;
+  onClose: () => void;
+}
+
+/** Holds one downloaded file as plaintext while it is mounted. */
+export function MediaPage(props: MediaPageProps): ReactNode {
+  const { message, media, isCurrent, recorder, onZoomChange, onClose } = props;
+  const { recordProgress, recordFinish, recordFailure } = recorder;
+  const { viewing, reportUnplayable, openWithAnotherApp } = useMediaFile({
+    contactId: message.contactId,
+    id: message.id,
+  });
+  const runAction = useRunAction();
+  const [isImageLoaded, setIsImageLoaded] = useState(false);
+  const [hasPlaybackEnded, setHasPlaybackEnded] = useState(false);
+
+  // An open viewer keeps its plaintext file and delays an "After read" countdown. An unfinished
+  // video stays open, and so does a document, which another app may be reading.
+  const shouldClose =
+    useAppState() === 'background' && isCurrent && (isImageLoaded || hasPlaybackEnded);
+  const closeViewer = useEffectEvent(onClose);
+  useEffect(() => {
+    if (shouldClose) closeViewer();
+  }, [shouldClose]);
+
+  function handlePlaybackEnd(): void {
+    recordFinish();
+    setHasPlaybackEnded(true);
+  }
+
+  // A photo can finish loading after the user has left the app.
+  const isImageShown = useIsScreenVisible() && isCurrent && isImageLoaded;
+  useEffect(() => {
+    if (isImageShown) recordFinish();
+  }, [isImageShown, recordFinish]);
+
+  // Other media is opened when it shows or plays, so that a failure leaves it unread.
+  const isDocumentOpen = viewing.phase === 'open' && message.kind === 'document';
+  useEffect(() => {
+    if (isDocumentOpen) recordProgress(0);
+  }, [isDocumentOpen, recordProgress]);
+
+  const isFailureShown = isCurrent && viewing.phase === 'failed';
+  useEffect(() => {
+    if (isFailureShown) recordFailure();
+  }, [isFailureShown, recordFailure]);
+
+  if (viewing.phase === 'opening')
+    return <ProgressState title="Decrypting" fraction={viewing.progress} />;
+  if (viewing.phase === 'failed')
+    return isCurrent && <FailureState error={viewing.error} onClose={onClose} />;
+
+  const { uri } = viewing.file;
+  const caption = isCurrent && message.body !== null && (
+    <ScrollView tabIndex={0} style={styles.caption}>
+      <Text>{message.body}</Text>
+    </ScrollView>
+  );
+  switch (message.kind) {
+    case 'image':
+      return (
+        <>
+          <ZoomableImage
+            uri={uri}
+            isActive={isCurrent}
+            onZoomChange={onZoomChange}
+            onLoad={() => setIsImageLoaded(true)}
+            onError={reportUnplayable}
+          />
+          {caption}
+        </>
+      );
+    case 'video':
+      return (
+        <VideoPlayback
+          uri={uri}
+          autoPlay
+          caption={caption}
+          initialFraction={message.resumeFraction}
+          onProgress={recordProgress}
+          onEnd={handlePlaybackEnd}
+          onError={reportUnplayable}
+        />
+      );
+    default:
+      return (
+        <>
+          <DocumentSummary file={media} />
+          {caption}
+          <View style={styles.footer}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
+              The app you choose can keep its own copy. Mayfly can’t make that one disappear.
+            </Text>
+            {/* This finishes a document: Mayfly itself shows only its name. */}
+            <Button
+              label="Open with…"
+              onPress={() =>
+                runAction(
+                  openWithAnotherApp(media.mime).then(recordFinish),
+                  'No app could open this file.',
+                )
+              }
+            />
+          </View>
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexGrow: 0,
+    maxHeight: 110,
+    marginVertical: spacing.md,
+    paddingHorizontal: spacing.xxl,
+  },
+  footer: { gap: spacing.lg, paddingHorizontal: spacing.xxl, paddingBottom: spacing.lg },
+});

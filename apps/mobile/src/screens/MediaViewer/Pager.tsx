@@ -1,0 +1,136 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { durationsMs, spacing } from '../../theme';
+
+/** Above the distance that starts scrubbing, so that a video's scrubber wins. */
+const SWIPE_START_DISTANCE = 16;
+const SWIPE_TRIGGER_DISTANCE = 60;
+const SLIDE = { duration: durationsMs.entrance };
+
+interface PagerProps<Page> {
+  pages: Page[];
+  currentIndex: number;
+  isSwipeEnabled: boolean;
+  onChangeIndex: (index: number) => void;
+  renderPage: (page: Page) => ReactNode;
+}
+
+/** Mounts only the current page and its two neighbours. */
+export function Pager<Page extends { id: string }>(props: PagerProps<Page>): ReactNode {
+  const { pages, currentIndex, isSwipeEnabled, onChangeIndex, renderPage } = props;
+  const { width } = useWindowDimensions();
+  const lastIndex = pages.length - 1;
+  const position = useSharedValue(currentIndex);
+  useEffect(() => position.set(withTiming(currentIndex, SLIDE)), [position, currentIndex]);
+
+  const swipe = usePanGesture({
+    enabled: isSwipeEnabled,
+    maxPointers: 1,
+    activeOffsetX: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
+    onUpdate: ({ translationX }) =>
+      position.set(clamp(currentIndex - translationX / width, 0, lastIndex)),
+    onDeactivate: ({ translationX, canceled }) => {
+      const isTriggered = !canceled && Math.abs(translationX) >= SWIPE_TRIGGER_DISTANCE;
+      const step = isTriggered ? -Math.sign(translationX) : 0;
+      const index = clamp(currentIndex + step, 0, lastIndex);
+      position.set(withTiming(index, SLIDE));
+      if (index !== currentIndex) scheduleOnRN(onChangeIndex, index);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} style={styles.pager}>
+        {pages.map(
+          (page, index) =>
+            Math.abs(index - currentIndex) <= 1 && (
+              <Slide
+                key={page.id}
+                index={index}
+                position={position}
+                isCurrent={index === currentIndex}
+              >
+                {renderPage(page)}
+              </Slide>
+            ),
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface SlideProps {
+  index: number;
+  position: SharedValue<number>;
+  isCurrent: boolean;
+  children: ReactNode;
+}
+
+function Slide({ index, position, isCurrent, children }: SlideProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateX: (index - position.get()) * width }],
+  }));
+  return (
+    <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, style]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+interface PageControlsProps {
+  index: number;
+  count: number;
+  onChangeIndex: (index: number) => void;
+}
+
+export function PageControls({ index, count, onChangeIndex }: PageControlsProps): ReactNode {
+  const label = `${index + 1} of ${count}`;
+  useAnnouncement(label);
+  return (
+    <View style={styles.controls}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous"
+        color="textAccent"
+        disabled={index === 0}
+        onPress={() => onChangeIndex(index - 1)}
+      />
+      <Text variant="captionMedium" style={styles.position}>
+        {label}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        label="Next"
+        color="textAccent"
+        disabled={index === count - 1}
+        onPress={() => onChangeIndex(index + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1, overflow: 'hidden' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.sm,
+  },
+  position: { fontVariant: ['tabular-nums'] },
+});
