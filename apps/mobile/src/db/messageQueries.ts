@@ -1,4 +1,4 @@
-import { compareAlbumItems } from '../model/album';
+import { compareAlbumItems, getAlbumKey } from '../model/album';
 import {
   compareMessages,
   groupIdsByContact,
@@ -128,7 +128,7 @@ export async function listAlbumMessages(reader: Reader, key: MessageKey): Promis
     { contactId: key.contactId, albumId: message.media.albumId },
   );
   return (await findMessages(reader, key.contactId, ids))
-    .filter(({ direction }) => direction === message.direction)
+    .filter((item) => getAlbumKey(item) === getAlbumKey(message))
     .sort(compareAlbumItems);
 }
 

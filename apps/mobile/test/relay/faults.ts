@@ -19,7 +19,7 @@ export type FaultEffect =
   | { effect: 'disconnect' }
   /** The request is applied. Its acknowledgment never arrives, or its HTTP connection closes. */
   | { effect: 'loseResponse' }
-  | { effect: 'refuse'; code: ErrorCode | RefusalCode }
+  | { effect: 'refuse'; code: ErrorCode | RefusalCode; retryAfter?: string }
   /** The request is applied, and `alter` replaces its response body or acknowledgment. */
   | { effect: 'alterResponse'; alter(body: never): unknown };
 

@@ -146,7 +146,8 @@ export class InMemoryRelay implements RelayEndpoint {
       return 'disconnect';
     }
     if (result instanceof Refusal) {
-      return result.toHttpResponse();
+      const retryAfter = fault?.effect === 'refuse' ? fault.retryAfter : undefined;
+      return { ...result.toHttpResponse(), retryAfter };
     }
     const statusWithBody = route === 'POST /codes' ? 201 : 200;
     return { status: result === undefined ? 204 : statusWithBody, data: result };

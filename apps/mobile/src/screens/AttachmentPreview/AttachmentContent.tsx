@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import type { PickableKind } from '../../model/attachment';
 import type { AttachmentPreviewState, PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { getFailureMessage } from '../Chat/failureMessages';
+import { ThumbnailImage } from '../Chat/media/ThumbnailImage';
 import { DocumentSummary, ProgressState } from '../MediaViewer/MediaStates';
 import { VideoPlayback } from '../MediaViewer/VideoPlayback';
 import { ZoomableImage } from '../MediaViewer/ZoomableImage';
@@ -46,8 +47,11 @@ export function AttachmentContent({ item, shown, onRemove }: AttachmentContentPr
   // The file stays encrypted while another item is being prepared.
   if (shown?.id !== item.id) {
     if (thumbnail === null) return <LoadingState />;
-    const uri = `data:image/jpeg;base64,${thumbnail}`;
-    return <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.thumbnail} />;
+    return (
+      <View style={styles.thumbnail}>
+        <ThumbnailImage thumbnail={thumbnail} resizeMode="contain" />
+      </View>
+    );
   }
   if (hasFailed || shown.uri === null) {
     return (

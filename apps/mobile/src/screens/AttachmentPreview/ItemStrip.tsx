@@ -3,11 +3,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactNode } from 'react';
-import { Image, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { createThemedStyles, spacing } from '../../theme';
+import { ThumbnailImage } from '../Chat/media/ThumbnailImage';
 import { KIND_LABELS } from '../Chat/messageLabels';
 
 const TILE_SIZE = 56;
@@ -60,11 +61,7 @@ const TileContent = memo(function TileContent({ item }: { item: PreviewItem }): 
   if (thumbnail === null) return <Icon icon={KIND_ICONS[kind]} color="textAccent" />;
   return (
     <>
-      <Image
-        aria-hidden
-        source={{ uri: `data:image/jpeg;base64,${thumbnail}` }}
-        style={StyleSheet.absoluteFill}
-      />
+      <ThumbnailImage thumbnail={thumbnail} />
       {kind === 'video' && (
         <View style={styles.plate}>
           <Icon icon={Play} size={14} color="textAccent" />

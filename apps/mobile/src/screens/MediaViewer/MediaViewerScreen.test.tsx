@@ -2,7 +2,12 @@ import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react
 import { View } from 'react-native';
 import { createConversation } from '../../../test/createTestEnvironment';
 import { readMediaFixture } from '../../../test/fakes/mediaFakes';
-import { getMessage, listTemporaryFiles, sendFile } from '../../../test/integration/mediaActions';
+import {
+  getMessage,
+  listTemporaryFiles,
+  sendFile,
+  sendFiles,
+} from '../../../test/integration/mediaActions';
 import { pressButtons, renderApp } from '../../../test/renderApp';
 
 const FIXTURE_NAMES = { image: 'progressive.jpg', video: 'location.mp4' };
@@ -28,6 +33,42 @@ async function openViewer(kind) {
     },
   };
 }
+
+describe('an album', () => {
+  async function openAlbum() {
+    const conversation = await createConversation('afterRead');
+    const { environment, recipient, senderId } = conversation;
+    const photo = { kind: 'image', bytes: readMediaFixture(FIXTURE_NAMES.image) };
+    await sendFiles(conversation, Array(5).fill(photo));
+    await renderApp(recipient);
+    await pressButtons(/5 new messages/, /5 photos/);
+    async function loadPhotos() {
+      await act(() => environment.settle());
+      const photos = await screen.findAllByLabelText('Photo', { includeHiddenElements: true });
+      photos.forEach((content) => fireEvent(content, 'load'));
+      await act(() => environment.settle());
+    }
+    await loadPhotos();
+    const listStatuses = async () =>
+      (await recipient.listMessages(senderId)).map(({ status }) => status);
+    return { recipient, loadPhotos, listStatuses };
+  }
+
+  it('does not read the neighbour that it has loaded', async () => {
+    const { listStatuses } = await openAlbum();
+
+    expect(await listStatuses()).toEqual(['read', ...Array(4).fill('delivered')]);
+  });
+
+  it('holds only the current photo and its neighbours as plaintext', async () => {
+    const { recipient, loadPhotos } = await openAlbum();
+
+    await pressButtons('Next', 'Next');
+    await loadPhotos();
+
+    expect(listTemporaryFiles(recipient)).toHaveLength(3);
+  });
+});
 
 describe('leaving the app', () => {
   it('starts the countdown of an open photo', async () => {

@@ -10,6 +10,7 @@ export interface ConversationActions {
   reveal: (id: string) => Promise<void>;
   resend: (id: string) => Promise<void>;
   resendAll: () => Promise<void>;
+  /** These two delete the message's whole album, including items outside the loaded pages. */
   deleteForMe: (id: string) => Promise<{ wasPending: boolean }>;
   deleteForBoth: (id: string) => Promise<void>;
   clearChat: (scope: ClearScope) => Promise<void>;
@@ -32,8 +33,17 @@ export function createConversationActions(
     reveal: (id) => messages.markRead(contactId, [id]),
     resend: (id) => messages.resend({ contactId, id }),
     resendAll: () => messages.resendAll(contactId),
-    deleteForMe: (id) => messages.deleteForMe({ contactId, id }),
-    deleteForBoth: (id) => messages.deleteForBoth({ contactId, id }),
+    async deleteForMe(id) {
+      const album = await messages.getAlbum({ contactId, id });
+      const results = await Promise.all(
+        album.map((item) => messages.deleteForMe({ contactId, id: item.id })),
+      );
+      return { wasPending: results.some(({ wasPending }) => wasPending) };
+    },
+    async deleteForBoth(id) {
+      const album = await messages.getAlbum({ contactId, id });
+      await Promise.all(album.map((item) => messages.deleteForBoth({ contactId, id: item.id })));
+    },
     clearChat: (scope) => messages.clearChat(contactId, scope),
     setReaction: (id, reaction) => messages.setReaction({ contactId, id }, reaction),
     cancelTransfer: (id) => media.cancelTransfer({ contactId, id }),

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../model/timer';
-import { createListItems, findRunStart } from './listItems';
+import { createListItems, findMessageIndex, findRunStart } from './listItems';
 
 const MONDAY = new Date(2026, 5, 1, 23, 59).getTime();
 const TUESDAY = new Date(2026, 5, 2, 0, 1).getTime();
@@ -90,6 +90,26 @@ describe('createListItems', () => {
     const notices = ['a', 'b', 'c'].map((id) => createMessage(id, MONDAY, 'expiredUnread'));
 
     expect(createItems(notices, { hasOlder: true })).toMatchObject([{ count: 3 }]);
+  });
+
+  describe('with an album', () => {
+    const album = ['a', 'b', 'c'].map((id) => ({ ...createMasked(id), media: { albumId: 'x' } }));
+
+    it('finds the one row of any item', () => {
+      const items = createItems(album, { hasOlder: true });
+
+      expect([items.length, findMessageIndex(items, 'c')]).toEqual([1, 0]);
+    });
+
+    it.each([
+      [['a'], { album: album.slice(1), isRemoved: false }],
+      [['a', 'b'], { album: null, message: album[2], isRemoved: false }],
+      [['a', 'b', 'c'], { album, isRemoved: true }],
+    ])('keeps the row while the items %j are removed', (ids, expected) => {
+      const items = createItems(album, { hasOlder: true, removedIds: new Set(ids) });
+
+      expect(items).toMatchObject([{ ...expected, key: 'album:in:afterRead:x' }]);
+    });
   });
 
   it('gives a notice an item without the message', () => {

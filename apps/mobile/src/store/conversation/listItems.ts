@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { getAlbumKey, groupAlbums, summarizeAlbum, type Album } from '../../model/album';
 import type { Message, NoticeKind } from '../../model/message';
 import { isCountingDown, isMasked, isUnread } from '../../model/reading';
 import { MINUTE_MS } from '../../model/timer';
@@ -14,7 +15,10 @@ export type Divider = 'unread' | 'new';
 interface MessageItem {
   type: 'message';
   key: string;
+  /** For an album, its summary. */
   message: Message;
+  /** Null unless the row has several items. */
+  album: Album | null;
   /** Part of its message's row. As a row that moves, it would take the list with it. */
   divider: Divider | null;
   /** A run is one sender's consecutive messages, with no label or notice between them. */
@@ -43,18 +47,23 @@ export function createListItems(source: ListSource): ListItem[] {
   // not be a time label, which could move above the new page.
   let previousTime = hasOlder ? messages[0]?.sentAt : undefined;
 
-  function getDivider(message: Message): Divider | null {
-    if (firstMasked) return message === firstMasked ? 'unread' : null;
-    return message.id === firstUnreadId && message.timer !== 'afterRead' ? 'new' : null;
+  function getDivider(album: Album): Divider | null {
+    if (firstMasked) return album.includes(firstMasked) ? 'unread' : null;
+    const isNew = album.some(({ id, timer }) => id === firstUnreadId && timer !== 'afterRead');
+    return isNew ? 'new' : null;
   }
 
-  for (const message of messages) {
-    const label = createTimeLabel(message, previousTime);
+  for (const group of groupAlbums(messages)) {
+    const album = omitRemovedItems(group, removedIds);
+    const message = summarizeAlbum(album);
+    // A resend dates an item later, but does not move its album.
+    const sentAt = Math.min(...group.map((item) => item.sentAt));
+    const label = createTimeLabel({ ...message, sentAt }, previousTime);
     if (label) items.push(label);
-    if (label || message.notice === null) previousTime = message.sentAt;
+    if (label || message.notice === null) previousTime = sentAt;
 
     // The prefix keeps an ID that the peer chose from colliding with the key of a label.
-    const row = { key: `message:${message.id}`, isRemoved: removedIds.has(message.id) };
+    const row = { key: getAlbumKey(message), isRemoved: removedIds.has(message.id) };
     const { notice } = message;
     const previous = items.at(-1);
     if (notice === null) {
@@ -65,16 +74,23 @@ export function createListItems(source: ListSource): ListItem[] {
         ...row,
         type: 'message',
         message,
-        divider: getDivider(message),
+        album: album.length > 1 ? album : null,
+        divider: getDivider(album),
         isRunEnd: true,
       });
-    } else if (notice === 'expiredUnread' && isNotice(previous, notice)) {
+    } else if (isNotice(previous, notice)) {
       previous.count += 1;
     } else {
       items.push({ ...row, type: 'notice', notice, count: 1 });
     }
   }
   return items;
+}
+
+/** A row that has lost all its items keeps them for its removal animation. */
+function omitRemovedItems(album: Album, removedIds: ReadonlySet<string>): Album {
+  const [first, ...rest] = album.filter(({ id }) => !removedIds.has(id));
+  return first ? [first, ...rest] : album;
 }
 
 function createTimeLabel(message: Message, previousTime: number | undefined): ListItem | null {
@@ -94,7 +110,10 @@ function isNotice(
 }
 
 export function findMessageIndex(items: ListItem[], messageId: string | null): number {
-  return items.findIndex((item) => item.type === 'message' && item.message.id === messageId);
+  return items.findIndex(
+    (item) =>
+      item.type === 'message' && (item.album ?? [item.message]).some(({ id }) => id === messageId),
+  );
 }
 
 /**

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Album } from '../../../model/album';
 import type { Message } from '../../../model/message';
 import { isLongMessage, isMasked, isUnread } from '../../../model/reading';
 import { spacing } from '../../../theme';
+import { AlbumContent } from '../media/AlbumContent';
 import { MediaContent } from '../media/MediaContent';
 import { getThumbnailSize, isThumbnailShown } from '../media/thumbnailSize';
 import { KIND_LABELS } from '../messageLabels';
@@ -21,6 +23,7 @@ const VOICE_BUBBLE_WIDTH = 260;
 
 interface ContentProps {
   message: Message;
+  album: Album | null;
   accessibilityProps: MessageAccessibilityProps;
 }
 
@@ -52,7 +55,7 @@ export function Bubble({ isRunEnd, ...props }: ContentProps & { isRunEnd: boolea
 }
 
 function BubbleContent(props: ContentProps): ReactNode {
-  const { message } = props;
+  const { message, album } = props;
   const { direction, media, replyToId } = message;
   const bubbleColors = BUBBLE_COLORS[direction];
   return (
@@ -67,7 +70,11 @@ function BubbleContent(props: ContentProps): ReactNode {
           />
         </View>
       )}
-      {media && <MediaContent message={message} media={media} />}
+      {album ? (
+        <AlbumContent album={album} />
+      ) : (
+        media && <MediaContent message={message} media={media} />
+      )}
       <Body {...props} />
     </>
   );
@@ -75,7 +82,7 @@ function BubbleContent(props: ContentProps): ReactNode {
 
 /** The text or the caption, or what stands for it, and the footer. */
 function Body(props: ContentProps): ReactNode {
-  const { message } = props;
+  const { message, album } = props;
   const { kind, body, bodyByteCount } = message;
 
   if (isLongMessage(message)) {
@@ -102,7 +109,9 @@ function Body(props: ContentProps): ReactNode {
   }
   const text = kind === 'unsupported' ? KIND_LABELS.unsupported : body;
   if (text !== null) return <BubbleText {...props} text={text} />;
-  return <BubbleFooter {...props} placement={isThumbnailShown(message) ? 'overlay' : 'below'} />;
+  if (album?.every(isUnread) && isMasked(message)) return <View style={styles.cardEnd} />;
+  const hasPicture = album ? message.timer !== 'afterRead' : isThumbnailShown(message);
+  return <BubbleFooter {...props} placement={hasPicture ? 'overlay' : 'below'} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import type { Album } from '../../../model/album';
 import type { Message } from '../../../model/message';
 import { useConversationActions } from '../../../store/conversation/context';
 import { sizes, spacing } from '../../../theme';
@@ -17,11 +18,13 @@ import { useMessageCommands } from './useMessageCommands';
 
 interface MessageRowProps {
   message: Message;
+  album: Album | null;
   isRunEnd: boolean;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
+  album,
   isRunEnd,
 }: MessageRowProps): ReactNode {
   const commands = useMessageCommands(message);
@@ -33,6 +36,7 @@ export const MessageRow = memo(function MessageRow({
         <View style={alignment}>
           <Bubble
             message={message}
+            album={album}
             isRunEnd={isRunEnd}
             accessibilityProps={commands.accessibilityProps}
           />
@@ -40,26 +44,28 @@ export const MessageRow = memo(function MessageRow({
           <UnconfirmedEditLine message={message} />
         </View>
       </MessageGestures>
-      {message.status === 'failed' && <FailureLine messageId={message.id} />}
+      {message.status === 'failed' && <FailureLine messages={album ?? [message]} />}
     </View>
   );
 });
 
-function FailureLine({ messageId }: { messageId: string }): ReactNode {
+function FailureLine({ messages }: { messages: Album }): ReactNode {
   const { hasEnded } = useChat();
   const { resend } = useConversationActions();
   const reportFailure = useReportFailure();
+  const failedIds = messages.filter(({ status }) => status === 'failed').map(({ id }) => id);
+  const label = messages.length > 1 ? `${failedIds.length} not sent` : 'Not sent';
   return (
     <Pressable
       role="button"
       disabled={hasEnded}
       hitSlop={FAILURE_HIT_SLOP}
       style={({ pressed }) => [styles.failure, pressed && styles.pressed]}
-      onPress={() => void resend(messageId).catch(reportFailure)}
+      onPress={() => void Promise.all(failedIds.map(resend)).catch(reportFailure)}
     >
       <Icon icon={CircleAlert} size={14} color="textError" />
       <Text variant="captionMedium" color="textError" style={styles.failureText}>
-        {hasEnded ? 'Not sent' : 'Not sent · Tap to resend'}
+        {hasEnded ? label : `${label} · Tap to resend`}
       </Text>
     </Pressable>
   );

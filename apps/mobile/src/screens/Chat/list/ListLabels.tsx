@@ -73,7 +73,7 @@ export function NoticeLabel({ notice, count }: { notice: NoticeKind; count: numb
     <View style={styles.row}>
       <Icon icon={NOTICE_ICONS[notice]} size={14} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {NOTICE_LABELS[notice]}
+        {count > 1 ? `${NOTICE_LABELS[notice]} (${count})` : NOTICE_LABELS[notice]}
       </Text>
     </View>
   );

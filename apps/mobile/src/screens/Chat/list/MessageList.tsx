@@ -33,7 +33,7 @@ function renderItem({ item, index, extraData: unreadCount }: ListRenderItemInfo<
           {item.divider === 'unread' && unreadCount > 0 && (
             <DividerLabel text={`${unreadCount} unread`} />
           )}
-          <MessageRow message={item.message} isRunEnd={item.isRunEnd} />
+          <MessageRow message={item.message} album={item.album} isRunEnd={item.isRunEnd} />
         </RemovableRow>
       );
   }
@@ -41,7 +41,7 @@ function renderItem({ item, index, extraData: unreadCount }: ListRenderItemInfo<
 
 const getItemKey = (item: ListItem): string => item.key;
 const getItemType = (item: ListItem): string =>
-  item.type === 'message' ? item.message.kind : item.type;
+  item.type === 'message' ? (item.album ? 'album' : item.message.kind) : item.type;
 
 export function MessageList({ unreadCount }: { unreadCount: number }): ReactNode {
   const source = useMessageListStore(

@@ -1,5 +1,6 @@
 import { useEffect, type RefObject } from 'react';
 import { useRunAction } from '../../../components/useRunAction';
+import { listUncoveredItems } from '../../../model/album';
 import type { Message } from '../../../model/message';
 import { isReadWhenVisible } from '../../../model/reading';
 import { useConversationActions, useRevealStore } from '../../../store/conversation/context';
@@ -9,15 +10,20 @@ import { getEndOffset, type List } from './useScrollPosition';
 /** A message is read if it is on screen at two checks in a row. */
 const CHECK_INTERVAL_MS = 300;
 
+function listShownMessages(item: ListItem): Message[] {
+  if (item.type !== 'message') return [];
+  return item.album ? listUncoveredItems(item.album) : [item.message];
+}
+
 /** The messages that are mostly on screen, or that fill half of it. */
 function listVisibleMessages(list: List, items: ListItem[]): Message[] {
   const { height } = list.getWindowSize();
   const top = Math.min(list.getAbsoluteLastScrollOffset(), getEndOffset(list));
   return items.flatMap((item, index) => {
     const row = list.getLayout(index);
-    if (item.type !== 'message' || !row) return [];
+    if (!row) return [];
     const visibleHeight = Math.min(row.y + row.height, top + height) - Math.max(row.y, top);
-    return visibleHeight >= Math.min(0.8 * row.height, height / 2) ? [item.message] : [];
+    return visibleHeight >= Math.min(0.8 * row.height, height / 2) ? listShownMessages(item) : [];
   });
 }
 
@@ -28,7 +34,7 @@ export function useReadTracking(listRef: RefObject<List | null>, items: ListItem
   const runAction = useRunAction();
 
   useEffect(() => {
-    const hasUnread = items.some((item) => 'message' in item && isReadWhenVisible(item.message));
+    const hasUnread = items.flatMap(listShownMessages).some(isReadWhenVisible);
     if (!isChatVisible || !hasUnread) return;
     let previous: Message[] = [];
     const timer = setInterval(() => {

@@ -1,22 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { useRunAction } from '../../../components/useRunAction';
 import type { Media } from '../../../model/media';
 import type { Message } from '../../../model/message';
 import { useConversationActions, useVoicePlayerStore } from '../../../store/conversation/context';
 import { useReportFailure } from '../useReportFailure';
-import type { Navigation } from '../../routes';
 import { MediaCard } from './MediaCard';
 import { Thumbnail } from './Thumbnail';
 import { getThumbnailSize, isThumbnailShown } from './thumbnailSize';
 import { getTransferStatus } from './transferStatus';
+import { useOpenViewer } from './useOpenViewer';
 import { VoicePlayer } from './VoicePlayer';
 
 /** The media part of a bubble. */
 export function MediaContent({ message, media }: { message: Message; media: Media }): ReactNode {
-  const { contactId, id } = message;
-  const navigation = useNavigation<Navigation>();
+  const { id } = message;
+  const openViewer = useOpenViewer();
   const { cancelTransfer, retryDownload } = useConversationActions();
   const playVoice = useVoicePlayerStore((state) => state.play);
   const runAction = useRunAction();
@@ -29,14 +27,9 @@ export function MediaContent({ message, media }: { message: Message; media: Medi
     return <VoicePlayer message={message} media={media} />;
   }
 
-  function openViewer(): void {
-    Keyboard.dismiss();
-    navigation.navigate('MediaViewer', { contactId, id });
-  }
-
   function getPressHandler(): (() => void) | null {
     if (transfer.type === 'available') {
-      return isVoice ? () => void playVoice(id).catch(reportFailure) : openViewer;
+      return isVoice ? () => void playVoice(id).catch(reportFailure) : () => openViewer(message);
     }
     if (transfer.type === 'stopped' && transfer.canRetry) return () => runAction(retryDownload(id));
     return null;

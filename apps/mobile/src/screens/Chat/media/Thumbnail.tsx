@@ -1,32 +1,32 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../../components/format';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { IMAGE_MIMES } from '../../../model/image';
+import type { Media } from '../../../model/media';
 import { BrandTheme, PALETTES, spacing } from '../../../theme';
 import { KIND_LABELS } from '../messageLabels';
 import { CancelTransferButton, type MediaPartProps } from './MediaCard';
+import { ThumbnailImage } from './ThumbnailImage';
+
+function getPlaybackLabel({ mime, durationMs }: Media): string | null {
+  if (mime === IMAGE_MIMES.gif) return 'GIF';
+  return durationMs === null ? null : formatDuration(durationMs);
+}
 
 export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): ReactNode {
   const { message, media, transfer, aspectRatio, onPress, onCancel } = props;
   const isVideo = message.kind === 'video';
-  const badge =
-    transfer.label ?? (media.durationMs === null ? null : formatDuration(media.durationMs));
+  const badge = transfer.label ?? getPlaybackLabel(media);
   const frameStyle = [styles.frame, { aspectRatio }];
 
   // Overlays sit on a picture, so they keep the brand palette in both appearances.
   const content = (
     <BrandTheme>
-      {media.thumbnail !== null && (
-        <Image
-          aria-hidden
-          source={{ uri: `data:image/jpeg;base64,${media.thumbnail}` }}
-          resizeMode="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <ThumbnailImage thumbnail={media.thumbnail} />
       {transfer.type === 'active' ? (
         <View style={styles.plate}>
           <CancelTransferButton
@@ -42,13 +42,7 @@ export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): Reac
           </View>
         )
       )}
-      {badge !== null && (
-        <View style={styles.badgeRow}>
-          <Text variant="footnote" style={styles.badge}>
-            {badge}
-          </Text>
-        </View>
-      )}
+      {badge !== null && <ThumbnailBadge text={badge} />}
     </BrandTheme>
   );
 
@@ -62,6 +56,18 @@ export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): Reac
     >
       {content}
     </Pressable>
+  );
+}
+
+export function ThumbnailBadge({ text }: { text: string }): ReactNode {
+  return (
+    <BrandTheme>
+      <View style={styles.badgeRow}>
+        <Text variant="footnote" style={styles.badge}>
+          {text}
+        </Text>
+      </View>
+    </BrandTheme>
   );
 }
 
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
     right: spacing.sm,
     top: spacing.sm,
     alignItems: 'flex-start',
+    pointerEvents: 'none',
   },
   badge: { paddingHorizontal: 6, paddingVertical: 3, backgroundColor: PALETTES.brand.background },
   pressed: { opacity: 0.8 },

@@ -1,9 +1,8 @@
+import { MAX_THUMBNAIL_ASPECT_RATIO, MIN_THUMBNAIL_ASPECT_RATIO } from '../../../model/image';
 import type { Message } from '../../../model/message';
 import { getTransferStatus } from './transferStatus';
 
 const WIDTH = 240;
-const MIN_ASPECT_RATIO = 3 / 4;
-const MAX_ASPECT_RATIO = 2;
 
 /** Null if the message shows no thumbnail. A very tall or wide picture is cropped. */
 export function getThumbnailSize({
@@ -15,7 +14,10 @@ export function getThumbnailSize({
   const aspectRatio = media.width && media.height ? media.width / media.height : 1;
   return {
     width: WIDTH,
-    aspectRatio: Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO),
+    aspectRatio: Math.min(
+      Math.max(aspectRatio, MIN_THUMBNAIL_ASPECT_RATIO),
+      MAX_THUMBNAIL_ASPECT_RATIO,
+    ),
   };
 }
 

@@ -2,20 +2,23 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { ActionCard } from '../../../components/Card';
 import { Sheet, useCloseSheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useShowToast } from '../../../components/Toast';
 import { useCopyText } from '../../../components/useCopyText';
 import { useRunAction } from '../../../components/useRunAction';
+import { getAlbumKey } from '../../../model/album';
 import { REACTIONS, type Message, type Reaction } from '../../../model/message';
 import { MINUTE_MS } from '../../../model/timer';
-import { useConversationActions } from '../../../store/conversation/context';
+import { useConversationActions, useMessageListStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
 import { useCurrentTime } from '../../../store/useCurrentTime';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useChat } from '../chatContext';
+import { getAlbumTitle } from '../media/albumLabels';
 import { formatDayAndTime, KIND_LABELS } from '../messageLabels';
 import { ComposeActions } from './ComposeActions';
 
@@ -23,9 +26,21 @@ const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
 /** A pending message may have reached the relay without an acknowledgment. */
 const PENDING_DELETION_NOTE = 'Stops sending it, unless it has already left your phone';
 
+/** The messages in the bubble of `message`. */
+function useAlbumItems(message: Message): Message[] {
+  return useMessageListStore(
+    useShallow(({ messages, removedIds }) =>
+      messages.filter(
+        (item) => getAlbumKey(item) === getAlbumKey(message) && !removedIds.has(item.id),
+      ),
+    ),
+  );
+}
+
 export function MessageActionsSheet(props: { message: Message; onClose: () => void }): ReactNode {
   const { message, onClose } = props;
   const { id, direction, body } = message;
+  const items = useAlbumItems(message);
   const { hasEnded } = useChat();
   const { deleteForMe, deleteForBoth } = useConversationActions();
   const copyText = useCopyText();
@@ -39,14 +54,16 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
 
   return (
     <Sheet label="Message actions" onClose={onClose}>
-      <MessageExcerpt message={message} />
+      <MessageExcerpt message={message} title={items.length > 1 ? getAlbumTitle(items) : null} />
       {!hasEnded && <ReactionPicker message={message} />}
       {!hasEnded && <ComposeActions message={message} />}
       {body !== null && <ActionCard icon={Copy} title="Copy" onPress={() => copyText(body)} />}
       <ActionCard
         icon={Trash}
         title="Delete for me"
-        description={message.status === 'pending' ? PENDING_DELETION_NOTE : undefined}
+        description={
+          items.some(({ status }) => status === 'pending') ? PENDING_DELETION_NOTE : undefined
+        }
         isDestructive
         onPress={() => runAction(deleteOwnCopy(), DELETION_FAILURE)}
       />
@@ -63,7 +80,7 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
   );
 }
 
-function MessageExcerpt({ message }: { message: Message }): ReactNode {
+function MessageExcerpt({ message, title }: { message: Message; title: string | null }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, text } = BUBBLE_COLORS[message.direction];
@@ -75,7 +92,7 @@ function MessageExcerpt({ message }: { message: Message }): ReactNode {
       </Text>
       <View style={[styles.excerpt, { backgroundColor: colors[fill] }]}>
         <Text color={text} numberOfLines={2}>
-          {message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
+          {title ?? message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
         </Text>
       </View>
     </View>

@@ -1,0 +1,72 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { Text } from '../../../components/Text';
+import type { Message } from '../../../model/message';
+import { BrandTheme, PALETTES, spacing } from '../../../theme';
+import { KIND_LABELS } from '../messageLabels';
+import { ThumbnailImage } from './ThumbnailImage';
+import { getTransferStatus } from './transferStatus';
+
+const MARK_SIZE = 20;
+
+interface AlbumTileProps {
+  message: Message;
+  positionLabel: string;
+  /** Above 0, the tile stands for this many items. */
+  coveredCount: number;
+  onPress: () => void;
+}
+
+function renderMark({ kind, media, status, hasOpenFailed }: Message): ReactNode {
+  const transfer = media && getTransferStatus(media, status);
+  if (hasOpenFailed || status === 'failed' || transfer?.type === 'stopped') {
+    return <Icon icon={CircleAlert} size={MARK_SIZE} color="textError" />;
+  }
+  if (transfer?.type === 'active') {
+    return <ProgressRing fraction={transfer.fraction} size={MARK_SIZE} strokeWidth={2} />;
+  }
+  if (kind === 'image' && media?.thumbnail) return null;
+  return <Icon icon={kind === 'video' ? Play : ImageIcon} size={MARK_SIZE} color="textAccent" />;
+}
+
+export function AlbumTile(props: AlbumTileProps): ReactNode {
+  const { message, positionLabel, coveredCount, onPress } = props;
+  const mark = renderMark(message);
+  const label = `${KIND_LABELS[message.kind]} ${positionLabel}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={coveredCount > 0 ? `+${coveredCount} more` : label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+    >
+      <BrandTheme>
+        <ThumbnailImage thumbnail={message.media?.thumbnail ?? null} />
+        {coveredCount > 0 ? (
+          <View style={[StyleSheet.absoluteFill, styles.cover]}>
+            <Text variant="title">{`+${coveredCount}`}</Text>
+          </View>
+        ) : (
+          mark && <View style={styles.plate}>{mark}</View>
+        )}
+      </BrandTheme>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: PALETTES.brand.surface,
+  },
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: PALETTES.brand.scrim },
+  plate: { padding: spacing.sm, backgroundColor: PALETTES.brand.background },
+  pressed: { opacity: 0.8 },
+});
