@@ -74,7 +74,7 @@ function sendRequest(
       if (response === 'disconnect') throw new Error('Connection closed');
       const data = responseType ? encodeBody(response.data) : copyJson(response.data);
       await delay();
-      resolve({ status: response.status, data });
+      resolve({ ...response, data });
     }
     exchange().catch(reject);
   });
