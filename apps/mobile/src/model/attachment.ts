@@ -6,8 +6,6 @@ export const MAX_PICKED_COUNT = 20;
 export interface Attachment extends Omit<MediaDescription, 'id' | 'fragmentCount' | 'albumId'> {
   kind: MediaKind;
   path: string;
-  /** For image and video views. */
-  uri: string;
   /** The picked picture was animated, and this is its first frame. */
   isAnimationLost?: boolean;
 }

@@ -32,12 +32,7 @@ export function CaptionBar(props: CaptionBarProps): ReactNode {
       <LengthLimitMessage text={caption} maxLength={MAX_CAPTION_LENGTH} />
       <View style={styles.row}>
         <MessageInput label="Add a caption" value={caption} onChangeText={onChangeCaption} />
-        <TimerButton
-          timer={contact.defaultTimer}
-          isCompact={false}
-          disabled={false}
-          onPress={openTimerSheet}
-        />
+        <TimerButton timer={contact.defaultTimer} disabled={false} onPress={openTimerSheet} />
         <SendButton
           disabled={!hasSendableItem || countExcessCharacters(caption, MAX_CAPTION_LENGTH) > 0}
           onPress={onSend}

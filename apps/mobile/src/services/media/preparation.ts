@@ -106,9 +106,8 @@ export async function prepareAttachment(
     if (prepared.path !== file.path) {
       await deleteTemporaryFile(files, file.path);
     }
-    const uri = await files.getFileUri(prepared.path);
     throwIfAborted(options.signal);
-    return { ...NO_DETAILS, ...prepared, kind: file.kind, uri };
+    return { ...NO_DETAILS, ...prepared, kind: file.kind };
   } catch (error) {
     await deleteTemporaryFile(files, file.path);
     if (prepared) {

@@ -31,7 +31,6 @@ async function finishRecording(
     return {
       ...file,
       kind: 'voice',
-      uri: await files.getFileUri(file.path),
       // The recorder runs on for a moment after the limit has stopped it.
       durationMs: Math.min(Math.round(durationMs), MAX_VOICE_DURATION_MS),
       waveform: createWaveform(levels),

@@ -12,7 +12,7 @@ import { createTemporaryPath, deleteTemporaryFile, getFileExtension } from './te
 /** The share of the progress that compression takes; encryption takes the rest. */
 const PREPARATION_PROGRESS = { image: 0.5, video: 0.9, document: 0 };
 
-export interface StagedAttachment extends Omit<Attachment, 'path' | 'uri'> {
+export interface StagedAttachment extends Omit<Attachment, 'path'> {
   file: EncryptedFile;
   /** A photo as it was picked, for a change of quality. It is never sent. */
   original: EncryptedFile | null;
@@ -23,7 +23,7 @@ type StagingContext = Pick<MediaContext, 'platform' | 'store'>;
 /** Leaves the attachment's plaintext to the caller. */
 export async function encryptAttachment(
   { store }: StagingContext,
-  { path, uri: _uri, ...description }: Attachment,
+  { path, ...description }: Attachment,
   options: StreamOptions,
 ): Promise<StagedAttachment> {
   try {
