@@ -16,11 +16,6 @@ export const TIMER_LABELS: Record<Timer, string> = {
   '7d': '7 days',
 };
 
-/** "Disappears after read", "Disappears after 1 hour". */
-export function formatTimerSummary(timer: Timer): string {
-  return `Disappears after ${timer === 'afterRead' ? 'read' : TIMER_LABELS[timer]}`;
-}
-
 /** The contact's name, isolated so that right-to-left text cannot reorder a sentence. */
 export function formatNameInSentence(contact: Contact): string {
   return isolateBidi(getContactName(contact));

@@ -13,8 +13,8 @@ import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { LeaveGuard } from '../Chat/LeaveGuard';
+import { KIND_LABELS } from '../Chat/messageLabels';
 import { useReportFailure } from '../Chat/useReportFailure';
-import { useTimerSummary } from '../Chat/useTimerSummary';
 import { FailureState, ProgressState } from '../MediaViewer/MediaStates';
 import type { ScreenProps } from '../routes';
 import { AttachmentContent, PREPARATION_LABELS } from './AttachmentContent';
@@ -32,7 +32,6 @@ export function AttachmentPreviewScreen({
   const { phase, items, selectedId } = preview;
   const reportFailure = useReportFailure();
   const showToast = useShowToast();
-  const timerSummary = useTimerSummary(contact?.defaultTimer ?? 'afterRead');
   const [caption, setCaption] = useState('');
 
   const itemCount = items.length;
@@ -57,7 +56,11 @@ export function AttachmentPreviewScreen({
     <Screen>
       <AppBar
         title={`To ${formatNameInSentence(contact)}`}
-        subtitle={timerSummary}
+        subtitle={
+          hasSeveralItems
+            ? `${items.indexOf(item) + 1} of ${itemCount}`
+            : KIND_LABELS[item.picked.kind]
+        }
         trailing={
           isEditing &&
           hasSeveralItems && (

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { BottomBar } from '../../components/Toast';
 import type { Contact } from '../../model/contact';
 import { MAX_CAPTION_LENGTH } from '../../model/media';
 import { createThemedStyles, sizes, spacing } from '../../theme';
@@ -28,7 +29,7 @@ export function CaptionBar(props: CaptionBarProps): ReactNode {
   }
 
   return (
-    <View style={styles.bar}>
+    <BottomBar style={styles.bar}>
       <LengthLimitMessage text={caption} maxLength={MAX_CAPTION_LENGTH} />
       <View style={styles.row}>
         <MessageInput label="Add a caption" value={caption} onChangeText={onChangeCaption} />
@@ -41,7 +42,7 @@ export function CaptionBar(props: CaptionBarProps): ReactNode {
       {isTimerSheetOpen && (
         <TimerSheet contact={contact} onClose={() => setIsTimerSheetOpen(false)} />
       )}
-    </View>
+    </BottomBar>
   );
 }
 

@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatDuration } from '../../components/format';
+import { formatDuration, formatMediaDuration } from '../../components/format';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import type { VideoPlayerHandle } from '../../platform';
@@ -94,7 +94,7 @@ export function VideoPlayback({
       <View style={styles.controls}>
         <IconButton {...TOGGLE_BUTTONS[phase]} color="textAccent" onPress={togglePlayback} />
         <Text variant="monoSmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {formatDuration(phase === 'ended' ? durationMs : positionMs)}
+          {phase === 'ended' ? formatMediaDuration(durationMs) : formatDuration(positionMs)}
         </Text>
         <Scrubber
           positionMs={phase === 'ended' ? durationMs : positionMs}
@@ -108,7 +108,7 @@ export function VideoPlayback({
           )}
         />
         <Text variant="monoSmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {formatDuration(durationMs)}
+          {formatMediaDuration(durationMs)}
         </Text>
       </View>
     </>

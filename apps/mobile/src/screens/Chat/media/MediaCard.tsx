@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { formatDuration, formatFileSize } from '../../../components/format';
+import { formatMediaDuration, formatFileSize } from '../../../components/format';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { ProgressRing } from '../../../components/ProgressRing';
 import type { Media } from '../../../model/media';
@@ -42,7 +42,7 @@ function getTitle(kind: MessageKind, { fileName, durationMs }: Media): string {
   if (fileName !== null) return fileName;
   return durationMs === null
     ? KIND_LABELS[kind]
-    : `${KIND_LABELS[kind]} · ${formatDuration(durationMs)}`;
+    : `${KIND_LABELS[kind]} · ${formatMediaDuration(durationMs)}`;
 }
 
 function getIcon(kind: MessageKind, transfer: TransferStatus): IconComponent {

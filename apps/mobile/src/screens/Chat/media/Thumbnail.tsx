@@ -2,7 +2,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { formatDuration } from '../../../components/format';
+import { formatMediaDuration } from '../../../components/format';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { IMAGE_MIMES } from '../../../model/image';
@@ -14,7 +14,7 @@ import { ThumbnailImage } from './ThumbnailImage';
 
 function getPlaybackLabel({ mime, durationMs }: Media): string | null {
   if (mime === IMAGE_MIMES.gif) return 'GIF';
-  return durationMs === null ? null : formatDuration(durationMs);
+  return durationMs === null ? null : formatMediaDuration(durationMs);
 }
 
 export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): ReactNode {
