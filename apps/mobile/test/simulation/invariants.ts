@@ -180,7 +180,9 @@ function checkOrder({ conversations }: Observation): void {
 
 function mustExist(observation: Observation, model: MessageModel, deviceIndex: number): boolean {
   const isGone = model.deletedOn.has(deviceIndex) || model.detachedOn.has(deviceIndex);
-  return !isGone && observation.now < model.getEarliestDeadline();
+  // A pairing's deadline still deletes its messages after a new pairing has kept the contact.
+  const mayHaveExpired = observation.pairing.mayHaveExpired(deviceIndex, observation.now);
+  return !isGone && !mayHaveExpired && observation.now < model.getEarliestDeadline();
 }
 
 function findCopy(observation: Observation, model: MessageModel, deviceIndex: number) {

@@ -15,6 +15,8 @@ export interface Step {
 export interface Schedule {
   /** For each device. Unequal delays let HTTP and the socket overtake each other. */
   latencies: Latency[];
+  /** For each device, whether it pairs without a name. */
+  usesAlias: boolean[];
   steps: Step[];
 }
 
@@ -98,6 +100,7 @@ const latency = fc.record({ httpTaskCount: fc.nat(4), socketTaskCount: fc.nat(4)
 export const schedules = fc.noBias(
   fc.record({
     latencies: fc.tuple(latency, latency),
+    usesAlias: fc.constantFrom([false, false], [false, false], [true, false], [true, true]),
     steps: fc
       .array(fc.oneof({ weight: 12, arbitrary: singleStep }, { weight: 1, arbitrary: sequence }), {
         maxLength: 30,

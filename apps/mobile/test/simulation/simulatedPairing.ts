@@ -11,6 +11,8 @@ export class SimulatedPairing {
   constructor(
     private readonly environment: TestEnvironment,
     private readonly model: PairingModel,
+    /** An alias cannot pair again, so a new code then only adds an alias, which stays unused. */
+    private readonly hasAlias: boolean,
   ) {}
 
   async setLifetime(deviceIndex: number, lifetime: PairingLifetime) {
@@ -26,14 +28,14 @@ export class SimulatedPairing {
   createCode(deviceIndex: number): Promise<void> {
     const { pairing } = this.environment.devices[deviceIndex].services;
     return this.runRequest(deviceIndex, async () => {
-      this.codes[deviceIndex] = (await pairing.createCode('Kite')).code;
+      this.codes[deviceIndex] = (await pairing.createCode(this.hasAlias ? null : 'Kite')).code;
     });
   }
 
   async claimCode(deviceIndex: number): Promise<void> {
     const { pairing } = this.environment.devices[deviceIndex].services;
     const code = this.codes[1 - deviceIndex];
-    if (code === null) return;
+    if (code === null || this.hasAlias) return;
     this.codes[1 - deviceIndex] = null;
     this.model.unfinishedClaimCount += 1;
     await this.runRequest(deviceIndex, async () => {

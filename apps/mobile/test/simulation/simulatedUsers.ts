@@ -10,7 +10,6 @@ import { pickRecent } from './schedule';
 /** Performs the two users' actions, and records in `models` each one that succeeds. */
 export class SimulatedUsers {
   readonly models: MessageModel[] = [];
-  readonly deviceIds: string[];
 
   private sendCount = 0;
   /** For each device, the clock changes since it last stored the relay's time. */
@@ -19,9 +18,9 @@ export class SimulatedUsers {
   constructor(
     private readonly environment: TestEnvironment,
     private readonly pairing: PairingModel,
-  ) {
-    this.deviceIds = environment.devices.map(({ deviceId }) => deviceId);
-  }
+    /** For each device, the identity that it has paired. */
+    readonly deviceIds: string[],
+  ) {}
 
   async sendText(deviceIndex: number, timer: Timer): Promise<void> {
     const { contacts, messages } = this.environment.devices[deviceIndex].services;

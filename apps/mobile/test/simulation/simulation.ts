@@ -38,34 +38,40 @@ export class Simulation {
   private hasHandshakeFault = false;
 
   /** Rejects with the first invariant that is violated. */
-  async run({ latencies, steps }: Schedule): Promise<void> {
+  async run({ latencies, usesAlias, steps }: Schedule): Promise<void> {
     try {
-      await this.pairDevices(latencies);
+      await this.pairDevices(latencies, usesAlias);
       for (const step of steps) {
         await this.runStep(step);
       }
       await this.resendOnBothDevices();
       await this.recover();
-      this.checker.checkConvergence(await this.observe());
-      this.checkIdleState();
+      const observation = await this.observe();
+      this.checker.checkConvergence(observation);
+      this.checkIdleState(observation);
     } finally {
       this.environment.stop();
     }
   }
 
-  private async pairDevices(latencies: Latency[]): Promise<void> {
+  private async pairDevices(latencies: Latency[], usesAlias: boolean[]): Promise<void> {
     const { environment } = this;
     for (const latency of latencies) {
       await environment.createDevice({ transport: environment.relay.createTransport(latency) });
     }
-    const [initiator, joiner] = environment.devices;
-    await environment.pairDevices(initiator, joiner);
-    this.pairingModel = new PairingModel([
-      await initiator.getContactId(joiner),
-      await joiner.getContactId(initiator),
-    ]);
-    this.pairing = new SimulatedPairing(environment, this.pairingModel);
-    this.users = new SimulatedUsers(environment, this.pairingModel);
+    const [initiator, joiner] = environment.devices.map(({ services }) => services);
+    const nicknames = usesAlias.map((isAlias) => (isAlias ? null : 'Kite'));
+    const { code } = await initiator.pairing.createCode(nicknames[0]);
+    await joiner.pairing.claimCode({ code, initiatorId: null }, nicknames[1]);
+    await environment.settle();
+    const contacts = [
+      ...(await initiator.contacts.listContacts()),
+      ...(await joiner.contacts.listContacts()),
+    ];
+    this.pairingModel = new PairingModel(contacts.map(({ id }) => id));
+    this.pairing = new SimulatedPairing(environment, this.pairingModel, usesAlias.includes(true));
+    const identityIds = contacts.map(({ identityId }) => identityId);
+    this.users = new SimulatedUsers(environment, this.pairingModel, identityIds);
   }
 
   private async runStep({ deviceIndex, action, taskCount }: Step): Promise<void> {
@@ -215,10 +221,15 @@ export class Simulation {
     }
   }
 
-  private checkIdleState(): void {
+  private checkIdleState({ contacts }: Observation): void {
     const { clock, devices, relay } = this.environment;
-    for (const device of devices) {
-      assert.deepEqual(relay.getEnvelopes(device.deviceId), [], 'The relay still holds envelopes');
+    for (const [deviceIndex, device] of devices.entries()) {
+      const identityId = this.users.deviceIds[deviceIndex];
+      if (identityId === device.deviceId || contacts[deviceIndex]) {
+        assert.deepEqual(relay.getEnvelopes(identityId), [], 'The relay still holds envelopes');
+      } else {
+        assert(!relay.state.pushTokens.has(identityId), 'An alias outlived its contact');
+      }
       const clockErrorMs = Math.abs(device.services.clock.getTime() - clock.getTime());
       assert(clockErrorMs <= CLOCK_TOLERANCE_MS, `clockErrorMs=${clockErrorMs} was not corrected`);
       const unexpectedErrors = device.taskErrors.filter((error) => !(error instanceof RelayError));
