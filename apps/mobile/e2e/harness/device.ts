@@ -10,7 +10,7 @@ export type Visibility = 'With nickname' | 'Without name';
 export class Device {
   readonly pageErrors: string[] = [];
   readonly requestedUrls: string[] = [];
-  /** Known once the app has contacted the relay. */
+  /** The identity that last signed in, which is the device key unless the phone has aliases. */
   deviceId = '';
   private sentEnvelopeCount = 0;
 
@@ -170,8 +170,8 @@ export class Device {
   }
 
   /** From Chats to Join, where it submits `code`. */
-  async enterCode(code: string): Promise<void> {
-    await this.tap('Pair', 'Enter code');
+  async enterCode(code: string, visibility?: Visibility): Promise<void> {
+    await this.tap('Pair', ...(visibility ? [visibility] : []), 'Enter code');
     await this.getField(/code/i).fill(code);
     await this.tap('Join');
   }

@@ -42,3 +42,24 @@ test('verify', async ({ pair: { initiator, joiner } }) => {
   await expect(joiner.getText('Not a pairing code')).toBeVisible();
   await joiner.captureScreenshot('join-unrelated-qr-code');
 });
+
+test('alias', async ({ createDevice }) => {
+  const [owner, peer] = await Promise.all([createDevice('Kite'), createDevice('Wren')]);
+  await owner.tap('Pair', 'Without name');
+  await captureVariants(owner, 'alias-pair');
+  await owner.tap('Back');
+  await peer.enterCode(await owner.createCode('Without name'));
+  await owner.openPairedChat();
+
+  await owner.tap('Chat menu', 'Safety fingerprint');
+  await owner.getText('Under an alias').scrollIntoViewIfNeeded();
+  await captureVariants(owner, 'alias-contact');
+  await owner.tap('Verify');
+  await owner.captureScreenshot('alias-verify');
+
+  await owner.tap('Back', 'Back', 'Back', 'Settings');
+  await owner.captureScreenshot('alias-settings');
+  await owner.tap('What the relay holds');
+  await expect(owner.getText('Identities')).toBeVisible();
+  await owner.captureScreenshot('alias-relay-data');
+});
