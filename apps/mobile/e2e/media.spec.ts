@@ -192,6 +192,15 @@ test('closing the preview asks before it discards a caption', async ({ pair: { i
   await expect(initiator.getText('No messages')).toBeVisible();
 });
 
+test('the composer’s camera button leads to the preview', async ({ pair: { initiator } }) => {
+  const fileChooser = initiator.page.waitForEvent('filechooser');
+
+  await initiator.tap('Camera');
+  await (await fileChooser).setFiles(await readMediaFixture('progressive.jpg', 'image/jpeg'));
+
+  await expect(initiator.getField('Add a caption')).toBeVisible();
+});
+
 test('a denied camera offers the system settings', async ({ pair: { initiator } }) => {
   await initiator.configure({ deniedPermissions: ['camera'] });
 

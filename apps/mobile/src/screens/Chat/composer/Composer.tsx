@@ -12,6 +12,7 @@ import { useChat } from '../chatContext';
 import { RecordingStopMessage } from '../media/RecordingBar';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import { useReportFailure } from '../useReportFailure';
+import { CameraButton } from './CameraButton';
 import { FailedMessagesBar } from './FailedMessagesBar';
 import { countExcessCharacters, LengthLimitMessage } from './LengthLimitMessage';
 import { MessageInput } from './MessageInput';
@@ -71,6 +72,7 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
             disabled={isRecorderOpen}
             onPress={() => openSheet({ type: 'timer' })}
           />
+          {!hasText && <CameraButton disabled={isRecorderOpen} />}
         </View>
         {hasText && !isRecorderOpen ? (
           <SendButton disabled={isTooLong} onPress={() => void sendText().catch(reportFailure)} />

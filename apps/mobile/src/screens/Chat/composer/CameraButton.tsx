@@ -1,0 +1,22 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { usePickAttachments } from '../media/usePickAttachments';
+
+/** Below this width at normal text size, the input needs the space. Attach also has the camera. */
+const MIN_WINDOW_WIDTH = 300;
+
+export function CameraButton({ disabled }: { disabled: boolean }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const pickAttachments = usePickAttachments();
+  if (width / fontScale < MIN_WINDOW_WIDTH) return null;
+  return (
+    <IconButton
+      icon={Camera}
+      label="Camera"
+      disabled={disabled}
+      onPress={() => void pickAttachments('photoCamera')}
+    />
+  );
+}
