@@ -257,8 +257,9 @@ test('a message that expires unread leaves a notice on both phones', async ({
   await advanceClock(5 * MINUTE_MS);
   await joiner.openChat('Kite');
 
+  await expect(initiator.getText('Expired · no read receipt')).toBeVisible();
+  await expect(joiner.getText('A message expired unread')).toBeVisible();
   for (const device of [initiator, joiner]) {
-    await expect(device.getText('A message expired unread')).toBeVisible();
     await expect(device.getBubble('Never opened')).toBeHidden();
   }
 });

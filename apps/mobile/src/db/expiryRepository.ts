@@ -5,11 +5,13 @@ import { TIMER_DURATIONS_MS } from '../model/timer';
 import { makeEntriesDue } from './outboxRepository';
 import type { Reader, Transaction } from './transaction';
 
-export type ExpiredMessage = MessageKey & Pick<Message, 'status' | 'sentAt' | 'senderSeq'>;
+export type ExpiredMessage = MessageKey &
+  Pick<Message, 'direction' | 'status' | 'sentAt' | 'senderSeq'>;
 
 export function listExpiredMessages(reader: Reader, limit: number): Promise<ExpiredMessage[]> {
   return reader.selectRows(
-    `SELECT contact_id AS contactId, id, status, sent_at AS sentAt, sender_seq AS senderSeq
+    `SELECT contact_id AS contactId, id, direction, status, sent_at AS sentAt,
+       sender_seq AS senderSeq
      FROM messages WHERE expires_at <= :now ORDER BY expires_at LIMIT :limit`,
     { limit },
   );

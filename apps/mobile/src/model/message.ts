@@ -20,6 +20,7 @@ export type NoticeKind =
   | 'deletionUnconfirmed'
   | 'updateRequired'
   | 'expiredUnread'
+  | 'readUnconfirmed'
   | 'pairingExpirySet';
 
 /** The peer chooses its message IDs, so an ID is unique only within one conversation. */

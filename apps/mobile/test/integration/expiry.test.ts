@@ -163,7 +163,7 @@ describe('expiry before delivery', () => {
 
     await environment.setOnline(sender, true);
 
-    expect(await sender.listBodies(recipientId)).toEqual(['expiredUnread']);
+    expect(await sender.listBodies(recipientId)).toEqual(['readUnconfirmed']);
   });
 
   it('removes the notice after a day', async () => {

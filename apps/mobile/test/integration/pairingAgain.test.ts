@@ -174,6 +174,6 @@ describe('pairing again after a connection expiry was set', () => {
 
     await environment.advance(HOUR_MS);
 
-    expect(await sender.listBodies(recipientId)).toEqual(['expiredUnread', 'new']);
+    expect(await sender.listBodies(recipientId)).toEqual(['readUnconfirmed', 'new']);
   });
 });

@@ -136,7 +136,7 @@ describe('an unread message', () => {
     await environment.advance(lifetimeMs - SECOND_MS);
     expect(await listCopies()).toEqual(['hello', 'hello']);
     await environment.advance(SECOND_MS);
-    expect(await listCopies()).toEqual(['expiredUnread', 'expiredUnread']);
+    expect(await listCopies()).toEqual(['readUnconfirmed', 'expiredUnread']);
   });
 
   it('has expired for a peer who missed its deletion request for 8 days', async () => {
@@ -152,6 +152,20 @@ describe('an unread message', () => {
 
     expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
   });
+
+  it.each(['sender', 'recipient'])(
+    'is not called unread after it was read while the %s was offline',
+    async (offlineRole) => {
+      const conversation = await receiveTexts(['hello'], '5m');
+      const { environment, senderId, messages, key, listCopies } = conversation;
+      await environment.setOnline(conversation[offlineRole], false);
+      await messages.markRead(senderId, [key.id]);
+
+      await environment.advance(5 * MINUTE_MS);
+
+      expect(await listCopies()).toEqual(['readUnconfirmed']);
+    },
+  );
 
   it('loses its notice when a late read receipt arrives', async () => {
     const { environment, sender, senderId, messages, key, listCopies } = await receiveTexts(

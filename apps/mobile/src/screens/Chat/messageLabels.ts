@@ -17,6 +17,7 @@ export const KIND_LABELS: Record<MessageKind, string> = {
 
 export const NOTICE_LABELS: Record<NoticeKind, string> = {
   deliveryUnconfirmed: 'Expired · delivery not confirmed',
+  readUnconfirmed: 'Expired · no read receipt',
   expiredUnread: 'A message expired unread',
   deletionPending: 'Waiting for their phone',
   deletionConfirmed: 'Their phone confirmed the deletion',

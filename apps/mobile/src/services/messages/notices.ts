@@ -13,6 +13,7 @@ type MessagePosition = MessageKey & Pick<Message, 'sentAt' | 'senderSeq'>;
 
 const NOTICE_TIMERS: Record<NoticeKind, Timer> = {
   deliveryUnconfirmed: '1d',
+  readUnconfirmed: '1d',
   expiredUnread: '1d',
   deletionPending: '7d',
   deletionConfirmed: '1d',
@@ -51,10 +52,10 @@ async function replaceNotice(
   });
 }
 
-/** Marks the position of a message that expired without being read. */
+/** Marks the position of a message that expired before its status became `read`. */
 export function insertExpiryNotice(
   transaction: Transaction,
-  notice: 'deliveryUnconfirmed' | 'expiredUnread',
+  notice: 'deliveryUnconfirmed' | 'readUnconfirmed' | 'expiredUnread',
   message: MessagePosition,
 ): Promise<void> {
   return replaceNotice(transaction, notice, { ...message, id: getExpiryNoticeId(message.id) });
@@ -67,7 +68,7 @@ export async function confirmExpiredDeliveries(
   messageIds: string[],
 ): Promise<void> {
   const notices = await findMessages(transaction, contactId, messageIds.map(getExpiryNoticeId));
-  for (const notice of notices) await replaceNotice(transaction, 'expiredUnread', notice);
+  for (const notice of notices) await replaceNotice(transaction, 'readUnconfirmed', notice);
 }
 
 export async function deleteExpiryNotices(

@@ -1,7 +1,11 @@
 import { pruneSkippedKeys } from '../../crypto/session';
 import { deleteExpiredDeletionRequests } from '../../db/deletionRequestRepository';
 import { deleteExpiredEarlyReactions } from '../../db/earlyReactionRepository';
-import { listExpiredContactIds, listExpiredMessages } from '../../db/expiryRepository';
+import {
+  listExpiredContactIds,
+  listExpiredMessages,
+  type ExpiredMessage,
+} from '../../db/expiryRepository';
 import { deleteMessages } from '../../db/messageRepository';
 import { deleteExpiredClaims } from '../../db/pendingClaimRepository';
 import { listContactIdsWithExpiredKeys } from '../../db/sessionRepository';
@@ -34,6 +38,12 @@ async function deleteExpiredKeys(transaction: Transaction): Promise<void> {
   }
 }
 
+/** Only the recipient knows that a message was not read: a receipt can be late. */
+function selectExpiryNotice({ direction, status }: ExpiredMessage) {
+  if (direction === 'in') return 'expiredUnread';
+  return status === 'delivered' ? 'readUnconfirmed' : 'deliveryUnconfirmed';
+}
+
 /** Deletes one batch, and returns whether more may remain. */
 export async function deleteExpiredMessages(transaction: Transaction): Promise<boolean> {
   const messages = await listExpiredMessages(transaction, BATCH_SIZE);
@@ -42,8 +52,7 @@ export async function deleteExpiredMessages(transaction: Transaction): Promise<b
   }
   for (const message of messages) {
     if (message.status === 'read') continue;
-    const notice = message.status === 'delivered' ? 'expiredUnread' : 'deliveryUnconfirmed';
-    await insertExpiryNotice(transaction, notice, message);
+    await insertExpiryNotice(transaction, selectExpiryNotice(message), message);
   }
   return messages.length === BATCH_SIZE;
 }

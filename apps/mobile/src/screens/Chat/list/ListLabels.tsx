@@ -16,6 +16,7 @@ import { formatDayAndTime, NOTICE_LABELS } from '../messageLabels';
 
 const NOTICE_ICONS: Record<Exclude<NoticeKind, 'expiredUnread'>, IconComponent> = {
   deliveryUnconfirmed: TimerOff,
+  readUnconfirmed: TimerOff,
   deletionPending: Clock,
   deletionConfirmed: CheckCheck,
   deletionUnconfirmed: CircleAlert,
