@@ -175,11 +175,16 @@ export async function setTransferError(
   recordMediaChange(transaction, key);
 }
 
-/** The downloads that used all their retries. */
-export function listInterruptedDownloads(reader: Reader): Promise<MessageKey[]> {
+/**
+ * Downloads that the network stopped, and uploads for a new session. The message of such an upload
+ * is already `sent`, so it cannot fail and the user cannot resend it.
+ */
+export function listInterruptedTransfers(reader: Reader): Promise<MessageKey[]> {
   return reader.selectRows(
-    `SELECT contact_id AS contactId, message_id AS id FROM media
-     WHERE state = 'downloading' AND transfer_error = 'network'`,
+    `SELECT m.contact_id AS contactId, m.id
+     FROM media CROSS JOIN messages m ON m.contact_id = media.contact_id AND m.id = media.message_id
+     WHERE (media.state = 'downloading' AND media.transfer_error = 'network')
+       OR (media.state = 'uploading' AND media.transfer_error IS NOT NULL AND m.status = 'sent')`,
   );
 }
 

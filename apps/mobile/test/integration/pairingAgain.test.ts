@@ -1,9 +1,10 @@
 import { Buffer } from 'node:buffer';
 
+import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
-import { listStatuses, REFUSE_SENDS, SKIP_OFFERS } from './helpers';
-import { readOpenedFile, sendFile } from './mediaActions';
+import { exhaustRetries, listStatuses, REFUSE_SENDS, SKIP_OFFERS } from './helpers';
+import { readOpenedFile, sendFile, UPLOAD } from './mediaActions';
 
 /** The recipient has removed the sender, and the sender has an open code. */
 async function createCodeAfterRemoval() {
@@ -77,6 +78,27 @@ describe('pairing again after a removal', () => {
 
     const key = { contactId: await recipient.getContactId(sender), id: outgoingKey.id };
     expect((await readOpenedFile(recipient, key)).toString()).toBe('content');
+  });
+
+  it('resumes that upload at the next connection if it uses its retries', async () => {
+    const conversation = await createConversation();
+    const { environment, sender, recipient, senderId, recipientId } = conversation;
+    await environment.setOnline(recipient, false);
+    await sendFile(conversation, { bytes: Buffer.from('content') });
+    await recipient.services.contacts.removeContact(senderId);
+    await environment.setOnline(recipient, true);
+    environment.relay.injectFault({
+      operation: UPLOAD,
+      effect: 'disconnect',
+      count: RETRY_DELAYS_MS.length + 1,
+    });
+    await environment.pairDevices(sender, recipient);
+    await exhaustRetries(environment);
+
+    await environment.setOnline(sender, false);
+    await environment.setOnline(sender, true);
+
+    expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });
 
   it('lets a joiner open the previous session’s last deletion request', async () => {

@@ -69,7 +69,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
   const cleanup = new MediaCleanup(context, transfers);
   const viewings = new ViewingManager(context);
   const revocationTask = new BackgroundTask(scope, () => viewings.revokeDeletedMedia());
-  const resumptionTask = new BackgroundTask(scope, () => transfers.retryInterruptedDownloads());
+  const resumptionTask = new BackgroundTask(scope, () => transfers.retryInterruptedTransfers());
 
   function resumeRelayRequests(): void {
     resumptionTask.request();

@@ -1,6 +1,6 @@
 import {
   findMediaWithSecrets,
-  listInterruptedDownloads,
+  listInterruptedTransfers,
   listTransfers,
   setTransferError,
   type Transfer,
@@ -46,9 +46,10 @@ export class TransferManager {
     return this.context.database.write((transaction) => setTransferError(transaction, key, null));
   }
 
-  async retryInterruptedDownloads(): Promise<void> {
-    for (const key of await this.context.database.read(listInterruptedDownloads)) {
-      await this.retryDownload(key);
+  async retryInterruptedTransfers(): Promise<void> {
+    const { database } = this.context;
+    for (const key of await database.read(listInterruptedTransfers)) {
+      await database.write((transaction) => setTransferError(transaction, key, null));
     }
   }
 
