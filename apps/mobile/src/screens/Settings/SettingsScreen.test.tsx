@@ -1,8 +1,24 @@
+import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createTestEnvironment } from '../../../test/createTestEnvironment';
+import { createConversation, createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp } from '../../../test/renderApp';
 
+/** The sheet library's closing timer throws in the next test file if it outlives this one. */
+const SHEET_CLOSING_MS = 500;
+
 describe('Settings', () => {
+  it('warns that a wipe loses a deletion request that was not sent', async () => {
+    const { environment, sender, recipientId } = await createConversation('1d');
+    const message = await environment.sendText(sender, recipientId, 'regret');
+    await environment.setOnline(sender, false);
+    await sender.services.messages.deleteForBoth(message);
+    await renderApp(sender);
+
+    await pressButtons('Settings', 'Wipe identity');
+
+    expect(await screen.findByText('1 deletion request can’t be sent')).toBeOnTheScreen();
+  });
+
   it('starts a confirmed wipe when the user leaves the app at once', async () => {
     const device = await createTestEnvironment().createDevice();
     const wipeIdentity = jest.spyOn(device.runtime, 'wipeIdentity').mockResolvedValue();
@@ -14,5 +30,6 @@ describe('Settings', () => {
     act(() => device.platform.appState.setState('background'));
 
     expect(wipeIdentity).toHaveBeenCalledTimes(1);
+    await act(() => setTimeout(SHEET_CLOSING_MS));
   });
 });
