@@ -15,7 +15,7 @@ test('runs, emoji and time labels', async ({ pair: { initiator, joiner }, advanc
   await initiator.send('👍');
   await advanceClock(18 * MINUTE_MS);
   await initiator.send('It has the dates you asked about, and two names I had not seen yet.');
-  await initiator.send(`Stacked m${'\u0363\u0359'.repeat(30)}arks`);
+  await initiator.send(`Stacked m${'\u0302\u0303\u0330'.repeat(30)}arks`);
   await joiner.sendUntilRead('🎉🎉🎉', initiator);
   await initiator.tap('Back');
   await joiner.longPress('The trains');
