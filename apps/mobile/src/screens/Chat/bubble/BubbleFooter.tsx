@@ -70,7 +70,7 @@ export function FooterSpacer({ message }: { message: Message }): ReactNode {
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP },
   inline: { position: 'absolute', right: INSET, bottom: spacing.sm },
-  below: { paddingLeft: BUBBLE_PADDING, paddingRight: INSET, paddingTop: 2, paddingBottom: 8 },
+  below: { paddingLeft: BUBBLE_PADDING, paddingRight: INSET, paddingTop: 4, paddingBottom: 8 },
   overlay: {
     position: 'absolute',
     right: 6,
