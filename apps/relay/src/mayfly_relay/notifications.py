@@ -25,7 +25,7 @@ class Channel(StrEnum):
 
     # The storing process's ID, then the recipient ID, ID and ciphertext size of each envelope.
     ENVELOPES_STORED = "envelopes_stored"
-    # The IDs of recipients whose sockets received forwarded envelopes.
+    # The forwarding process's ID, then the IDs of the recipients whose sockets it reached.
     ENVELOPES_FORWARDED = "envelopes_forwarded"
     # The initiator's ID and the code.
     CODE_CLAIMED = "code_claimed"

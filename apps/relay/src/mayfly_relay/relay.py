@@ -71,7 +71,7 @@ class Relay:
             database_url,
             handlers={
                 Channel.ENVELOPES_STORED: announcer.handle_stored_notification,
-                Channel.ENVELOPES_FORWARDED: self.push.cancel_wakes,
+                Channel.ENVELOPES_FORWARDED: announcer.handle_forwarded_notification,
                 Channel.CODE_CLAIMED: self.sockets.handle_claim_notification,
                 Channel.PAIRING_ENDED: pairing_cache.handle_ended_notification,
                 Channel.WIPE_STARTED: recent_wipes.add_device,

@@ -3,6 +3,8 @@ import asyncio
 import pytest
 from fastapi import FastAPI, Request, Response
 
+from mayfly_relay.envelopes import announcer
+from mayfly_relay.notifications import notify
 from tests.support.devices import ACCEPTED
 from tests.support.servers import serve_app
 from tests.support.waiting import wait_until
@@ -110,6 +112,23 @@ async def test_wakes_for_an_envelope_between_the_last_pull_and_a_clean_disconnec
     await socket.pull()
     await sender.send_to(recipient)
     await socket.websocket.send("41")
+    assert await wait_until(lambda: gateway.bodies) == [{"token": "recipient"}]
+
+
+@with_long_delay
+async def test_wakes_a_recipient_that_disconnects_while_its_process_reports_the_forwarding(
+    sender, recipient, start_relay, relay_settings, gateway, monkeypatch
+):
+    other_relay = await start_relay(**relay_settings)
+    socket = await recipient.route_to(other_relay).connect()
+
+    async def disconnect_and_notify(*arguments):
+        await socket.websocket.send("41")
+        await wait_until(lambda: not other_relay.services.sockets.has_device(recipient.id))
+        await notify(*arguments)
+
+    monkeypatch.setattr(announcer, "notify", disconnect_and_notify)
+    await sender.send_to(recipient)
     assert await wait_until(lambda: gateway.bodies) == [{"token": "recipient"}]
 
 

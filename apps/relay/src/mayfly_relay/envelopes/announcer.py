@@ -69,6 +69,11 @@ class EnvelopeAnnouncer:
             else:
                 self._forward_queue.put_nowait(EnvelopeKey(recipient_id, envelope_id))
 
+    def handle_forwarded_notification(self, process_id: str, *recipient_ids: str) -> None:
+        # The forwarding process keeps its own wakes: the socket may have closed since.
+        if process_id != self._process_id:
+            self._push.cancel_wakes(*recipient_ids)
+
     async def run(self) -> None:
         while True:
             keys = set(await take_batch(self._forward_queue, MAX_ENVELOPES_PER_NOTIFICATION))
@@ -84,8 +89,9 @@ class EnvelopeAnnouncer:
         await asyncio.gather(*map(self._emit_envelope, envelopes))
         if self._push.is_enabled:
             reached_ids = set(filter(self._sockets.has_device, (key.recipient_id for key in keys)))
+            fields = [self._process_id, *reached_ids]
             await self._database.run_batch(
-                lambda connection: notify(connection, Channel.ENVELOPES_FORWARDED, *reached_ids)
+                lambda connection: notify(connection, Channel.ENVELOPES_FORWARDED, *fields)
             )
 
     async def _emit_envelope(self, envelope: Envelope) -> None:
