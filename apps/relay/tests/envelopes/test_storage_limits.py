@@ -1,5 +1,7 @@
 """The byte rate of an address, and the total of the relay."""
 
+import asyncio
+
 import pytest
 
 from mayfly_relay.clock import HOUR_MS
@@ -75,3 +77,15 @@ async def test_the_total_includes_other_processes(start_relay):
     assert await remote_socket.send(recipient.build_envelope(sender)) == build_refusal(
         "unavailable"
     )
+
+
+async def test_a_measurement_may_outlast_the_statement_timeout(start_relay, database, monkeypatch):
+    """A table at the default limit takes longer than that to read."""
+    monkeypatch.setattr("mayfly_relay.database.STATEMENT_TIMEOUT_SECONDS", 1)
+    relay = await start_relay()
+    async with database.hold_lock("LOCK TABLE envelopes"):
+        measurement = asyncio.create_task(relay.services.total_size.measure_table())
+        await database.wait_for_blocked_statements()
+        await asyncio.wait([measurement], timeout=1.5)
+        assert not measurement.done()
+    await measurement

@@ -62,8 +62,8 @@ class TotalSize:
     async def measure_table(self) -> None:
         self._is_outdated = False
         bytes_at_start = self._used_bytes
-        async with self._database.begin() as session:
-            measured_bytes = get_disk_bytes(*await repository.get_total_size(session))
+        async with self._database.begin_scan() as connection:
+            measured_bytes = get_disk_bytes(*await repository.get_total_size(connection))
         self._used_bytes += measured_bytes - bytes_at_start
         if measured_bytes and self._is_near_limit():
             logger.warning("stored envelopes use %d bytes", measured_bytes)

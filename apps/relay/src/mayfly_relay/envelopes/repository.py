@@ -1,10 +1,9 @@
-from collections import Counter
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
 from sqlalchemy import Row, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mayfly_relay.envelopes import statements
 from mayfly_relay.envelopes.schemas import Envelope, PullAck
@@ -78,14 +77,13 @@ async def insert_envelopes(
     pairing_ids: Sequence[int],
     expires_at: int,
 ) -> None:
-    """Insert in order. The caller has locked the pairings."""
+    """Insert in order, and charge the quota. The caller has locked the pairings."""
     parameters = {
         **_build_arrays(envelopes, statements.WIRE_COLUMNS),
         "pairing_id_array": pairing_ids,
         "expires_at_array": [expires_at] * len(envelopes),
     }
-    inserted_rows = await connection.execute(statements.INSERT_ENVELOPES, parameters)
-    await _update_queue_sizes(connection, inserted_rows, sign=1)
+    await connection.execute(statements.INSERT_ENVELOPES, parameters)
 
 
 async def delete_envelopes(connection: AsyncConnection, keys: Collection[EnvelopeKey]) -> None:
@@ -128,10 +126,10 @@ async def get_oldest_pages(
     return pages
 
 
-async def get_total_size(session: AsyncSession) -> tuple[int, int]:
+async def get_total_size(connection: AsyncConnection) -> tuple[int, int]:
     """Return the number of stored envelopes and their ciphertext bytes. It reads every row."""
     statement = select(func.count(), func.coalesce(func.sum(statements.ciphertext_size), 0))
-    row_count, byte_count = (await session.execute(statement)).one()
+    row_count, byte_count = (await connection.execute(statement)).one()
     return row_count, byte_count
 
 
@@ -155,24 +153,6 @@ async def _try_lock_pairings(connection: AsyncConnection, pairing_ids: set[int])
 
 
 async def _delete_locations(connection: AsyncConnection, locations: Collection[object]) -> None:
-    deleted_rows = await connection.execute(
+    await connection.execute(
         statements.DELETE_ENVELOPES, _build_arrays(locations, ["id", "sequence"])
     )
-    await _update_queue_sizes(connection, deleted_rows, sign=-1)
-
-
-async def _update_queue_sizes(
-    connection: AsyncConnection, rows: Iterable[Row[int, Any]], sign: int
-) -> None:
-    """Add (`sign=1`) or subtract (`sign=-1`) each `(pairing_id, size)` in its counters."""
-    row_counts: Counter[int] = Counter()
-    byte_counts: Counter[int] = Counter()
-    for pairing_id, size in rows:
-        row_counts[pairing_id] += sign
-        byte_counts[pairing_id] += sign * size
-    parameters = {
-        "pairing_id_array": list(row_counts),
-        "row_count_array": list(row_counts.values()),
-        "byte_count_array": list(byte_counts.values()),
-    }
-    await connection.execute(statements.UPDATE_QUEUE_SIZES, parameters)

@@ -6,9 +6,11 @@ A batch passes its rows as one array per column. tests/envelopes/test_plans.py c
 from typing import Any
 
 from sqlalchemy import (
+    CTE,
     BigInteger,
     BindParameter,
     TableValuedAlias,
+    Update,
     any_,
     bindparam,
     column,
@@ -47,6 +49,27 @@ def unnest_arrays(**types: TypeEngine[Any]) -> TableValuedAlias:
     )
 
 
+def update_queue_sizes(changed: CTE, sign: int) -> Update:
+    """Add (`sign=1`) or subtract (`sign=-1`) each `(pairing_id, size)` in `pairings`."""
+    totals = (
+        select(
+            changed.c.pairing_id,
+            func.count().label("row_count"),
+            func.sum(changed.c.size).label("byte_count"),
+        )
+        .group_by(changed.c.pairing_id)
+        .subquery()
+    )
+    return (
+        update(PairingRow)
+        .where(PairingRow.id == totals.c.pairing_id)
+        .values(
+            queued_count=PairingRow.queued_count + sign * totals.c.row_count,
+            queued_bytes=PairingRow.queued_bytes + sign * totals.c.byte_count,
+        )
+    )
+
+
 directions = unnest_arrays(sender_id=DeviceIdText, recipient_id=DeviceIdText)
 SELECT_PAIRINGS_BY_DIRECTION = select(PairingRow.__table__).where(
     tuple_(PairingRow.sender_id, PairingRow.recipient_id).in_(
@@ -61,25 +84,17 @@ SELECT_PAIRING_IDS = select(PairingRow.id).where(
 LOCK_PAIRING_IDS = SELECT_PAIRING_IDS.order_by(PairingRow.id).with_for_update()
 TRY_LOCK_PAIRING_IDS = SELECT_PAIRING_IDS.with_for_update(skip_locked=True)
 
-changes = unnest_arrays(pairing_id=BigInteger(), row_count=BigInteger(), byte_count=BigInteger())
-UPDATE_QUEUE_SIZES = (
-    update(PairingRow)
-    .where(PairingRow.id == changes.c.pairing_id)
-    .values(
-        queued_count=PairingRow.queued_count + changes.c.row_count,
-        queued_bytes=PairingRow.queued_bytes + changes.c.byte_count,
-    )
-)
-
 new_rows = unnest_arrays(**{name: envelopes.c[name].type for name in INSERTED_COLUMNS})
-INSERT_ENVELOPES = (
+inserted = (
     insert(envelopes)  # type: ignore[arg-type]
     .from_select(
         INSERTED_COLUMNS, select(*new_rows.c[INSERTED_COLUMNS]).order_by(new_rows.c.position)
     )
     .on_conflict_do_nothing()
     .returning(EnvelopeRow.pairing_id, ciphertext_size)
+    .cte("inserted")
 )
+INSERT_ENVELOPES = update_queue_sizes(inserted, sign=1)
 
 # An ID is random, so it finds one row, unless a sender chose to repeat it for another recipient.
 has_listed_id = EnvelopeRow.id == any_(bind_array("id", envelopes.c.id.type))
@@ -89,11 +104,13 @@ SELECT_ENVELOPES = (
 SELECT_LOCATIONS = select(
     EnvelopeRow.id, EnvelopeRow.recipient_id, EnvelopeRow.sequence, EnvelopeRow.pairing_id
 ).where(has_listed_id)
-DELETE_ENVELOPES = (
+deleted = (
     delete(envelopes)  # type: ignore[arg-type]
     .where(has_listed_id, EnvelopeRow.sequence == any_(bind_array("sequence", BigInteger())))
     .returning(EnvelopeRow.pairing_id, ciphertext_size)
+    .cte("deleted")
 )
+DELETE_ENVELOPES = update_queue_sizes(deleted, sign=-1)
 
 # Each recipient's oldest `limit` envelopes, up to the one that crosses MAX_PAGE_BYTES.
 queries = unnest_arrays(recipient_id=DeviceIdText, limit=BigInteger())

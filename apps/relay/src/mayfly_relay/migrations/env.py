@@ -11,7 +11,7 @@ import mayfly_relay.envelopes.models
 import mayfly_relay.media.models
 import mayfly_relay.pairing.models
 import mayfly_relay.push.models  # noqa: F401
-from mayfly_relay.database import Base, LockSpace, create_engine
+from mayfly_relay.database import STATEMENT_TIMEOUT_SECONDS, Base, LockSpace, create_engine
 
 
 def run_migrations(connection: Connection) -> None:
@@ -23,7 +23,7 @@ def run_migrations(connection: Connection) -> None:
 
 async def migrate_database() -> None:
     url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
-    engine = create_engine(url)
+    engine = create_engine(url, STATEMENT_TIMEOUT_SECONDS)
     try:
         async with engine.begin() as connection:
             await connection.run_sync(run_migrations)
