@@ -27,6 +27,8 @@ export interface DeviceSettings {
   camera: 'simulated' | 'webcam' | 'broken' | 'crashing';
   /** An image that is held in front of the camera. */
   cameraImageUrl: string | null;
+  /** A link that another app opens. Each new object counts as one opening. */
+  openedLink: { url: string } | null;
   isKeyStoreFailing: boolean;
   /** Holds each keystore call until this setting changes. */
   isKeyStoreSlow: boolean;
@@ -73,6 +75,7 @@ declare global {
 const TRANSIENT_STATE = {
   appState: 'active',
   cameraImageUrl: null,
+  openedLink: null,
   isForegroundServiceRunning: false,
   systemEvent: null,
 } as const;

@@ -40,8 +40,6 @@ test('removing a contact ends the pairing for the peer', async ({
   await initiator.removeContact();
   await expect(initiator.getText('No connections yet')).toBeVisible();
 
-  await joiner.send('Still there?');
-
   await expect(joiner.getText('This connection has ended')).toBeVisible();
   await expect(joiner.getControl('Remove contact')).toBeVisible();
 });

@@ -26,12 +26,14 @@ test('acceptance 12: a wipe returns to First launch and the relay drops messages
     (response) => response.request().method() === 'DELETE' && response.url().endsWith('/device'),
   );
 
+  await joiner.configure({ isOnline: false });
   await initiator.tap('Back', 'Settings', 'Wipe identity');
   await initiator.confirm('Wipe this identity?', 'Wipe identity');
   await expect(initiator.getControl('Get started')).toBeVisible();
   await purgeResponse;
 
   await joiner.send('Are you there?');
+  await joiner.configure({ isOnline: true });
   await expect(joiner.getText('This connection has ended')).toBeVisible();
   expect(await fetchEnvelopes(relayUrl, wipedId)).toEqual([]);
 });

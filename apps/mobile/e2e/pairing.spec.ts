@@ -79,7 +79,24 @@ test('an initiator whose app was closed receives the contact and the first messa
   await expect(joiner.getStatusIcon('First', 'Sent')).toBeVisible();
 
   await advanceClock(60 * MINUTE_MS);
-  await initiator.relaunchIntoChat('Wren');
+  await initiator.launch();
+  await initiator.openPairedChat();
 
   await expect(initiator.getBubble('First')).toBeVisible();
+});
+
+test('a double tap on Create code does not also share it', async ({ createDevice }) => {
+  const device = await createDevice('Kite');
+  await device.tap('Pair');
+  const box = (await device.getControl('Create code').boundingBox())!;
+  const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  // In the page, so that the second tap follows the button's appearance however slow the test is.
+  const isShareHit = device.page.waitForFunction(({ x, y }) => {
+    const button = document.querySelector('[aria-label="Share code"]');
+    return button && { value: button.contains(document.elementFromPoint(x, y)) };
+  }, center);
+
+  await device.page.mouse.click(center.x, center.y);
+
+  expect(await (await isShareHit).jsonValue()).toEqual({ value: false });
 });

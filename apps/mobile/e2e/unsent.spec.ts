@@ -81,10 +81,12 @@ test('"Delete for both" after the peer has left says that it was not confirmed',
 }) => {
   await joiner.setTimer('1 hour');
   await joiner.sendUntilRead('Sent by mistake', initiator);
+  await joiner.configure({ isOnline: false });
   await initiator.removeContact();
 
   await joiner.longPress('Sent by mistake');
   await joiner.tap('Delete for both');
+  await joiner.configure({ isOnline: true });
 
   await expect(joiner.getText('Connection ended · deletion not confirmed')).toBeVisible();
 });

@@ -7,7 +7,8 @@ import { Root } from './navigation/Root';
 import type { Platform } from './platform';
 import { Runtime } from './services/runtime';
 import { createAppStore } from './store/appStore';
-import { AppStoreContext, PlatformContext } from './store/context';
+import { AppStoreContext, LinkStoreContext, PlatformContext } from './store/context';
+import { createLinkStore, useLaunchUrl } from './store/linkStore';
 import { PALETTES } from './theme';
 
 /**
@@ -23,14 +24,18 @@ export function createApp(platform: Platform): ComponentType {
 
 export function createRootComponent(platform: Platform, runtime: Runtime): ComponentType {
   const appStore = createAppStore(runtime);
+  const linkStore = createLinkStore(platform.links, runtime);
   return function App() {
+    useLaunchUrl(platform.links, linkStore);
     return (
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <PlatformContext value={platform}>
               <AppStoreContext value={appStore}>
-                <Root />
+                <LinkStoreContext value={linkStore}>
+                  <Root />
+                </LinkStoreContext>
               </AppStoreContext>
             </PlatformContext>
           </KeyboardProvider>

@@ -66,11 +66,17 @@ export class SessionHolder {
 export function createSessions(
   initiator = createIdentity(generatePrivateKey()),
   joiner = createIdentity(generatePrivateKey()),
+  invitationKeys: { initiator?: Uint8Array; joiner?: Uint8Array } = {},
 ) {
   const { prekeyBundle, prekeySecrets } = createPrekeys(initiator);
-  const initiatorSession = createInitiatorSession(initiator, joiner.publicKey, prekeySecrets);
+  const initiatorSession = createInitiatorSession(
+    initiator,
+    joiner.publicKey,
+    prekeySecrets,
+    invitationKeys.initiator,
+  );
   const initiatorKeys = verifyInitiatorKeys({ ...initiator, prekeyBundle });
-  const joinerSession = createJoinerSession(joiner, initiatorKeys);
+  const joinerSession = createJoinerSession(joiner, initiatorKeys, invitationKeys.joiner);
   return {
     initiator: new SessionHolder(initiator, joiner.deviceId, initiatorSession),
     joiner: new SessionHolder(joiner, initiator.deviceId, joinerSession),

@@ -1,6 +1,7 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createRootComponent } from '../src/App';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/DoubleTapGuard';
 import type { TestDevice } from './createTestDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -29,4 +30,9 @@ export async function pressButtons(...names: (string | RegExp)[]) {
 export async function scanQrCode(payload: string) {
   const scanner = await screen.findByTestId(SCANNER_TEST_ID);
   await act(async () => scanner.props.onScan(payload));
+}
+
+/** Until then, the buttons inside a `DoubleTapGuard` take no press. */
+export function waitPastDoubleTap() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
 }

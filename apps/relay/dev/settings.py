@@ -6,6 +6,7 @@ DEVELOPMENT_SECRET = "mayfly-development-secret-never-use-in-production"
 RAISED_ADDRESS_LIMITS: dict[str, Any] = {
     "failed_claims_per_address_per_minute": 10**6,
     "codes_per_address_per_hour": 10**7,
+    "invitations_per_address_per_hour": 10**7,
     "pairings_per_address_per_hour": 10**7,
     "push_tokens_per_address_per_hour": 10**7,
     "envelope_bytes_per_address_per_hour": 10**13,

@@ -38,6 +38,12 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
     window.setTimeout(() => store.setState({ cameraImageUrl: null }), SCAN_DURATION_MS);
   }
 
+  function openOtherPhonesLink(): void {
+    const sharedText = otherPhone?.controls.store.getState().systemEvent?.text ?? '';
+    const [url] = /mayfly:\S+/.exec(sharedText) ?? [];
+    if (url) store.setState({ openedLink: { url } });
+  }
+
   function restartWith(settings: Partial<DeviceSettings>): void {
     store.setState(settings);
     phone.window.location.reload();
@@ -65,6 +71,7 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
         />
         <div className="actions">
           <button onClick={scanOtherPhone}>Scan the other phone</button>
+          <button onClick={openOtherPhonesLink}>Open its shared link</button>
           <button onClick={() => void phone.controls.fireWake()}>Wake now</button>
           <button onClick={() => phone.window.location.reload()}>Restart app</button>
         </div>

@@ -14,6 +14,7 @@ type DeviceServices = Pick<
   | 'screenWakeLock'
   | 'clipboard'
   | 'sharing'
+  | 'links'
   | 'haptics'
   | 'screenReader'
 >;
@@ -90,6 +91,12 @@ export function createDeviceServices(
         window.open(url, '_blank', 'noreferrer');
         store.setState({ systemEvent: { kind: 'openUrl', text: url } });
       },
+    },
+
+    links: {
+      getLaunchUrl: async () => store.getState().openedLink?.url ?? null,
+      onOpen: (listener) =>
+        subscribeToKey(store, 'openedLink', (link) => link && listener(link.url)),
     },
 
     // A desktop has no haptic engine.

@@ -135,7 +135,6 @@ test('ended pairing', async ({ pair: { initiator, joiner } }) => {
   await expect(initiator.getControl('Keep contact')).toBeVisible();
   await initiator.tap('Remove contact');
   await expect(initiator.getText('No connections yet')).toBeVisible();
-  await joiner.send('Are you there?');
   await expect(joiner.getText('This connection has ended')).toBeVisible();
   await expect(joiner.getText(/^This chat will be deleted in/)).toBeVisible();
   await captureVariants(joiner, 'chat-ended');

@@ -27,7 +27,7 @@ test('chats', async ({ createDevice, advanceClock }) => {
 
   const sender = await createDevice('Kite');
   await sender.enterCode(await device.createCode());
-  await device.tap('Mark as verified');
+  await device.tap('Verify now', 'Mark as verified', 'Back');
   await Promise.all([device.openPairedChat(), sender.openPairedChat()]);
   await device.tap('Back');
   await sender.send('Are you still at the station?');

@@ -43,6 +43,9 @@ test('join', async ({ createDevice }) => {
   await device.getField('Pairing code').fill('k7q0');
   await device.captureScreenshot('join-hint');
 
+  await device.getField('Pairing code').fill('not K7QM-4XWD but HAVR-CZX2');
+  await device.captureScreenshot('join-several-codes');
+
   await device.getField('Pairing code').fill('k7qm-4xwd');
   await device.tap('Join');
   await expect(device.getText('Code not found or expired')).toBeVisible();
@@ -62,7 +65,7 @@ test('paired', async ({ createDevice }) => {
   await expect(joiner.getControl('Open chat')).toBeVisible();
   await captureVariants(joiner, 'paired');
 
-  await initiator.tap('Mark as verified');
+  await initiator.tap('Verify now', 'Mark as verified', 'Back');
   await expect(initiator.getText('Verified')).toBeVisible();
   await initiator.captureScreenshot('paired-anonymous-verified');
 });

@@ -27,9 +27,11 @@ test('a pairing that ends during a draft', async ({
   await joiner.setTimer('1 hour');
   await joiner.sendUntilRead('Wrong chat, sorry', initiator);
   await joiner.getField('Message').fill('Are you still');
-  await initiator.removeContact();
   await joiner.longPress('Wrong chat, sorry');
+  await joiner.configure({ isOnline: false });
   await joiner.tap('Delete for both');
+  await initiator.removeContact();
+  await joiner.configure({ isOnline: true });
   await expect(joiner.getText('Your draft wasn’t sent')).toBeVisible();
   await captureVariants(joiner, 'unsent-draft');
 

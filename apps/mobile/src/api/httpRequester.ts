@@ -48,7 +48,8 @@ export class HttpRequester {
     try {
       return await this.transport.sendRequest({ ...httpRequest, signal: controller.signal });
     } catch {
-      throw new RelayError(signal?.aborted ? 'aborted' : 'network');
+      if (signal?.aborted) throw new RelayError('aborted');
+      throw new RelayError('network', { hasTimedOut: controller.signal.aborted });
     } finally {
       cancelTimeout();
       controller.unlink();

@@ -11,6 +11,7 @@ export type RelayErrorCode = ErrorCode | RefusalCode | 'network' | 'aborted' | '
 interface RelayErrorDetails {
   deviceId?: string;
   retryAfterMs?: number;
+  hasTimedOut?: boolean;
 }
 
 /** Carries no text from the relay and no request data, so it is safe to log. */
@@ -18,6 +19,8 @@ export class RelayError extends Error {
   /** The peer, with `already_paired`. */
   readonly deviceId: string | null;
   readonly retryAfterMs: number | null;
+  /** With `network`: the request got no answer in time. */
+  readonly hasTimedOut: boolean;
 
   constructor(
     readonly code: RelayErrorCode,
@@ -27,6 +30,7 @@ export class RelayError extends Error {
     this.name = 'RelayError';
     this.deviceId = details.deviceId ?? null;
     this.retryAfterMs = details.retryAfterMs ?? null;
+    this.hasTimedOut = details.hasTimedOut ?? false;
   }
 }
 

@@ -43,6 +43,24 @@ export class RelayHttpClient {
     return parseResponse(schemas.claimResponse, body);
   }
 
+  async createInvitation(json: api.CreateInvitationRequest): Promise<api.CreateInvitationResponse> {
+    const body = await this.send({ method: 'POST', path: '/invitations', json });
+    return parseResponse(schemas.createInvitationResponse, body);
+  }
+
+  async claimInvitation(
+    lookupId: string,
+    json: api.InvitationClaimRequest,
+  ): Promise<api.ClaimResponse> {
+    const path = joinPath('invitations', lookupId, 'claim');
+    return parseResponse(schemas.claimResponse, await this.send({ method: 'POST', path, json }));
+  }
+
+  async getClaim(code: string): Promise<api.ClaimResponse> {
+    const body = await this.send({ method: 'GET', path: joinPath('codes', code, 'claim') });
+    return parseResponse(schemas.claimResponse, body);
+  }
+
   async confirmClaim(code: string): Promise<void> {
     await this.send({ method: 'POST', path: joinPath('codes', code, 'confirm') });
   }
@@ -58,6 +76,11 @@ export class RelayHttpClient {
 
   async collectClaim(code: string): Promise<void> {
     await this.send({ method: 'POST', path: joinPath('codes', code, 'collect') });
+  }
+
+  async listPairings(): Promise<api.PairingList> {
+    const body = await this.send({ method: 'GET', path: '/pairings' });
+    return parseResponse(schemas.pairingList, body);
   }
 
   async deletePairing(peerId: string): Promise<void> {

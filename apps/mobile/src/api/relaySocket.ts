@@ -25,6 +25,8 @@ export type RelaySocketEvents = {
   /** The relay has stored this envelope. */
   envelopeNew: Envelope;
   codeClaimed: { code: string };
+  /** One of the identity's pairings has been deleted, by either side. */
+  pairingEnded: undefined;
 };
 
 /** Resolves to true once `envelope` is committed, or to false to make the relay store it. */
@@ -181,6 +183,8 @@ export class RelaySocket {
       } else if (envelope.success) {
         this.events.emit('envelopeNew', envelope.data);
       }
+    } else if (name === 'pairing:ended') {
+      this.events.emit('pairingEnded');
     } else if (name === 'code:claimed') {
       const claim = schemas.codeClaimedEvent.safeParse(payload);
       if (claim.success) {

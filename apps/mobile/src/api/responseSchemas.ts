@@ -15,6 +15,7 @@ const timestamp = z.int().min(0).max(MAX_TIMESTAMP);
 const count = z.int().min(0);
 const deviceId = z.string().regex(/^[0-9a-f]{64}$/);
 const pairingCode = z.string().regex(/^[2-9A-HJ-NP-Z]{8}$/);
+const lookupId = z.string().regex(/^[0-9a-f]{32}$/);
 const base64Bytes = z.string().refine(isBase64);
 
 export const nonceResponse: z.ZodType<api.NonceResponse> = z.object({
@@ -26,6 +27,10 @@ export const nonceResponse: z.ZodType<api.NonceResponse> = z.object({
 
 export const createCodeResponse: z.ZodType<api.CreateCodeResponse> = z.object({
   code: pairingCode,
+  expiresAt: timestamp,
+});
+
+export const createInvitationResponse: z.ZodType<api.CreateInvitationResponse> = z.object({
   expiresAt: timestamp,
 });
 
@@ -44,7 +49,10 @@ export const codeStatus: z.ZodType<api.CodeStatus> = z.object({
   state: z.enum(['open', 'claimed', 'expired']),
   expiresAt: timestamp,
   joiner: peer.nullable(),
+  proof: base64Bytes.nullable(),
 });
+
+export const pairingList: z.ZodType<api.PairingList> = z.object({ peerIds: z.array(deviceId) });
 
 export const mediaStatus: z.ZodType<api.MediaStatus> = z.object({
   fragmentCount: count.max(MAX_FRAGMENT_COUNT),
@@ -107,7 +115,9 @@ export const envelope: z.ZodType<api.Envelope> = z.object({
   sentAt: z.number(),
 });
 
-export const codeClaimedEvent: z.ZodType<api.CodeClaimedEvent> = z.object({ code: pairingCode });
+export const codeClaimedEvent: z.ZodType<api.CodeClaimedEvent> = z.object({
+  code: pairingCode.or(lookupId),
+});
 
 export const acceptedAck = z.object({ accepted: z.literal(true) });
 

@@ -50,6 +50,10 @@ function Card({
   );
 }
 
+export function ButtonCard(content: CardContent): ReactNode {
+  return <Card {...content} role="button" />;
+}
+
 /** An action in a `Sheet`. A press closes the sheet, and then `onPress` runs. */
 export function ActionCard({
   isDestructive = false,

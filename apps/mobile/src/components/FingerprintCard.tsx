@@ -8,7 +8,13 @@ import { Text, type TextProps } from './Text';
 /** Below this width, the large safety fingerprint does not fit on one line. */
 const MIN_WIDTH_FOR_LARGE_TEXT = 372;
 
-export function FingerprintCard({ contact }: { contact: Contact }): ReactNode {
+interface FingerprintCardProps {
+  contact: Contact;
+  /** For comparing two screens: the devices are sorted and unnamed, so both phones show the same. */
+  isSymmetric?: boolean;
+}
+
+export function FingerprintCard({ contact, isSymmetric = false }: FingerprintCardProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   return (
@@ -23,17 +29,45 @@ export function FingerprintCard({ contact }: { contact: Contact }): ReactNode {
         />
       </View>
       <View style={styles.section}>
-        <Fingerprint
-          label={contact.isAlias ? 'Your alias in this chat' : 'Your device'}
-          value={getDeviceFingerprint(contact.identityId)}
-          testID="own-device-fingerprint"
-        />
-        <Fingerprint
-          label="Their device"
-          value={getDeviceFingerprint(contact.deviceId)}
-          testID="peer-device-fingerprint"
-        />
+        {isSymmetric ? <SortedDevices contact={contact} /> : <NamedDevices contact={contact} />}
       </View>
+    </View>
+  );
+}
+
+function NamedDevices({ contact }: { contact: Contact }): ReactNode {
+  return (
+    <>
+      <Fingerprint
+        label={contact.isAlias ? 'Your alias in this chat' : 'Your device'}
+        value={getDeviceFingerprint(contact.identityId)}
+        testID="own-device-fingerprint"
+      />
+      <Fingerprint
+        label="Their device"
+        value={getDeviceFingerprint(contact.deviceId)}
+        testID="peer-device-fingerprint"
+      />
+    </>
+  );
+}
+
+function SortedDevices({ contact }: { contact: Contact }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible testID="device-fingerprints" style={styles.fingerprint}>
+      <Text variant="label" color="textSecondary">
+        Both devices
+      </Text>
+      {[contact.identityId, contact.deviceId].sort().map((deviceId) => (
+        <Text
+          key={deviceId}
+          variant="mono"
+          testID={`${deviceId === contact.identityId ? 'own' : 'peer'}-device-fingerprint`}
+        >
+          {formatFingerprint(getDeviceFingerprint(deviceId))}
+        </Text>
+      ))}
     </View>
   );
 }

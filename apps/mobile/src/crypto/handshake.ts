@@ -32,7 +32,7 @@ export interface VerifiedInitiatorKeys {
   kemPublicKey: Uint8Array;
 }
 
-/** Creates the one-time keys of one pairing code. */
+/** Creates the one-time keys of one pairing code or invitation. */
 export function createPrekeys(identity: Identity): Prekeys {
   const prekey = generateKeyPair();
   const kemKeyPair = ml_kem768.keygen();
@@ -57,11 +57,13 @@ export function verifyInitiatorKeys(initiator: InitiatorKeys): VerifiedInitiator
 export function createJoinerSession(
   identity: Identity,
   { publicKey, prekey, kemPublicKey }: VerifiedInitiatorKeys,
+  invitationKey?: Uint8Array,
 ): ActiveSession {
   try {
     const sharedKey = deriveSharedKey(identity, publicKey);
     const { cipherText, sharedSecret } = ml_kem768.encapsulate(kemPublicKey);
-    const ratchet = initializeSender(deriveInitialRootKey(sharedSecret, sharedKey), prekey);
+    const rootKey = deriveInitialRootKey(sharedSecret, sharedKey, invitationKey);
+    const ratchet = initializeSender(rootKey, prekey);
     return { phase: 'active', sharedKey, ratchet, kemCiphertext: cipherText };
   } catch (error) {
     throw new HandshakeError(error);
@@ -73,10 +75,11 @@ export function createInitiatorSession(
   identity: Identity,
   joinerPublicKey: Uint8Array,
   prekeySecrets: Uint8Array,
+  invitationKey?: Uint8Array,
 ): PendingSession {
   try {
     const sharedKey = deriveSharedKey(identity, joinerPublicKey);
-    return { phase: 'pending', sharedKey, prekeySecrets };
+    return { phase: 'pending', sharedKey, prekeySecrets, invitationKey };
   } catch (error) {
     throw new HandshakeError(error);
   }
@@ -84,7 +87,7 @@ export function createInitiatorSession(
 
 /** A wrong `kemCiphertext` yields an unrelated root key, so its frame then fails authentication. */
 export function createInitiatorRatchet(
-  { sharedKey, prekeySecrets }: PendingSession,
+  { sharedKey, prekeySecrets, invitationKey }: PendingSession,
   kemCiphertext: Uint8Array | null,
 ): RatchetState {
   if (!kemCiphertext) {
@@ -93,7 +96,16 @@ export function createInitiatorRatchet(
   const secretKey = prekeySecrets.slice(0, KEY_BYTES);
   const kemSecret = ml_kem768.decapsulate(kemCiphertext, prekeySecrets.slice(KEY_BYTES));
   const prekey = { secretKey, publicKey: x25519.getPublicKey(secretKey) };
-  return initializeReceiver(deriveInitialRootKey(kemSecret, sharedKey), prekey);
+  return initializeReceiver(deriveInitialRootKey(kemSecret, sharedKey, invitationKey), prekey);
+}
+
+/** A code has no `invitationKey`. */
+export function deriveInitialRootKey(
+  kemSecret: Uint8Array,
+  sharedKey: Uint8Array,
+  invitationKey: Uint8Array = new Uint8Array(),
+): Uint8Array {
+  return deriveKey(concatBytes(kemSecret, invitationKey), sharedKey, 'mayfly/v1/root-key');
 }
 
 function verifyPrekeyBundle({ publicKey, signingKey, prekeyBundle }: InitiatorKeys) {
@@ -110,8 +122,4 @@ function verifyPrekeyBundle({ publicKey, signingKey, prekeyBundle }: InitiatorKe
 
 function createSignedMessage(publicKeys: Uint8Array): Uint8Array {
   return concatBytes(encodeUtf8('mayfly/v1/prekey|'), publicKeys);
-}
-
-function deriveInitialRootKey(kemSecret: Uint8Array, sharedKey: Uint8Array): Uint8Array {
-  return deriveKey(kemSecret, sharedKey, 'mayfly/v1/root-key');
 }

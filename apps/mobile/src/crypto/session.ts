@@ -6,6 +6,8 @@ export interface PendingSession {
   phase: 'pending';
   sharedKey: Uint8Array;
   prekeySecrets: Uint8Array;
+  /** Present if the joiner claimed an invitation. */
+  invitationKey?: Uint8Array;
 }
 
 export interface ActiveSession {

@@ -2,7 +2,11 @@ export type ChangeKind =
   /** Inserted or updated. */
   | 'contactSaved'
   | 'contactDeleted'
+  /** A contact was created, or got a new session. */
+  | 'pairingStored'
   | 'pairingEnded'
+  /** One of the user's codes or invitations was inserted, updated or deleted. */
+  | 'codeChanged'
   /** Inserted or updated, its quote and its media included. */
   | 'messageSaved'
   | 'messageDeleted'

@@ -156,15 +156,16 @@ export async function upsertContact(
     `INSERT INTO contacts
        (id, identity_id, device_id, nickname, fingerprint, paired_at, last_activity_at)
      VALUES (:id, :identityId, :deviceId, :nickname, :fingerprint, :pairedAt, :pairedAt)
-     ON CONFLICT (id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0,
+     ON CONFLICT (id) DO UPDATE SET nickname = excluded.nickname, has_ended = 0, awaits_nickname = 0,
        pairing_expires_at = NULL, pairing_expiry_set_at = NULL,
        paired_at = :pairedAt, last_activity_at = MAX(last_activity_at, :pairedAt)`,
     contact,
   );
   transaction.changes.recordContact('contactSaved', contact.id);
+  transaction.changes.record('pairingStored');
 }
 
-/** Moves `pairedAt` back to `time`, by at most the lifetime of a code. */
+/** Moves `pairedAt` back to `time`, by at most the lifetime of its code or invitation. */
 export async function backdatePairing(
   transaction: Transaction,
   contactId: string,
@@ -173,7 +174,9 @@ export async function backdatePairing(
   await transaction.execute(
     `UPDATE contacts SET paired_at = :time,
        last_activity_at = CASE last_activity_at WHEN paired_at THEN :time ELSE last_activity_at END
-     WHERE id = :contactId AND :time BETWEEN paired_at - :codeLifetimeMs AND paired_at`,
+     WHERE id = :contactId AND :time <= paired_at AND :time >= paired_at - COALESCE(
+       (SELECT lifetime_ms FROM pairing_codes WHERE contact_id = :contactId AND kind = 'invitation'),
+       :codeLifetimeMs)`,
     { contactId, time, codeLifetimeMs: CODE_LIFETIME_MS },
   );
   transaction.changes.recordContact('contactSaved', contactId);

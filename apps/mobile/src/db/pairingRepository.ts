@@ -1,44 +1,137 @@
+// The user's own codes and invitations. An invitation's `code` is its lookup ID.
+
 import type { Reader, Transaction } from './transaction';
 
-export interface StoredCode {
+interface CodeFields {
   code: string;
-  /** Null once the claim has been stored as a contact. */
-  prekeySecrets: Uint8Array | null;
-  isCancelled: 0 | 1;
+  identityId: string;
+  kind: 'code' | 'invitation';
+  /** The user's own. */
+  nickname: string | null;
+  note: string | null;
+  lifetimeMs: number;
+  expiresAt: number;
 }
 
-export function listCodes(reader: Reader, identityId: string): Promise<StoredCode[]> {
-  return reader.selectRows(
-    `SELECT code, prekey_secrets AS prekeySecrets, is_cancelled AS isCancelled FROM pairing_codes
-     WHERE identity_id = :identityId ORDER BY rowid`,
-    { identityId },
-  );
+export interface OpenCodeRow extends CodeFields {
+  state: 'open';
+  prekeySecrets: Uint8Array;
+  /** Null for a code. */
+  secret: string | null;
 }
 
-export function findCodeIdentityId(reader: Reader, code: string): Promise<string | null> {
-  return reader.selectValue('SELECT identity_id FROM pairing_codes WHERE code = :code', { code });
+/** The secrets are erased when a row leaves `open`. */
+export interface ClosedCodeRow extends CodeFields {
+  /**
+   * `cancelled`: the relay has yet to delete it. `claimed`: its contact is stored, and the relay has
+   * yet to be told. `failed`: an invitation that can no longer be used, listed until it expires.
+   */
+  state: 'cancelled' | 'claimed' | 'failed';
 }
 
-export function saveCode(
-  transaction: Transaction,
-  identityId: string,
-  code: string,
-  prekeySecrets: Uint8Array | null,
-): Promise<void> {
-  return transaction.execute(
-    `INSERT OR REPLACE INTO pairing_codes (code, identity_id, prekey_secrets)
-     VALUES (:code, :identityId, :prekeySecrets)`,
-    { code, identityId, prekeySecrets },
-  );
-}
+export type CodeRow = OpenCodeRow | ClosedCodeRow;
 
-export function markCodeCancelled(transaction: Transaction, code: string): Promise<void> {
-  return transaction.execute('UPDATE pairing_codes SET is_cancelled = 1 WHERE code = :code', {
-    code,
+const SELECT_CODES = `
+  SELECT code, identity_id AS identityId, kind, state, prekey_secrets AS prekeySecrets, secret,
+    nickname, note, lifetime_ms AS lifetimeMs, expires_at AS expiresAt
+  FROM pairing_codes`;
+
+const ERASE_SECRETS = 'prekey_secrets = NULL, secret = NULL';
+
+export function listCodes(reader: Reader, identityId: string): Promise<CodeRow[]> {
+  return reader.selectRows(`${SELECT_CODES} WHERE identity_id = :identityId ORDER BY rowid`, {
+    identityId,
   });
 }
 
+/** Those of every identity that the user still waits for, newest first. */
+export function listWaitingCodes(reader: Reader, kind: CodeRow['kind']): Promise<CodeRow[]> {
+  return reader.selectRows(
+    `${SELECT_CODES} WHERE kind = :kind AND state IN ('open', 'failed') AND expires_at > :now
+     ORDER BY rowid DESC`,
+    { kind },
+  );
+}
+
+export function findCode(reader: Reader, code: string): Promise<CodeRow | null> {
+  return reader.selectRow(`${SELECT_CODES} WHERE code = :code`, { code });
+}
+
+/** True while the contact that claimed `code` has sent no frame. */
+export async function isAwaitingFirstFrame(reader: Reader, code: string): Promise<boolean> {
+  const row = await reader.selectRow(
+    `SELECT 1 FROM pairing_codes JOIN sessions USING (contact_id)
+     WHERE code = :code AND NOT can_encrypt`,
+    { code },
+  );
+  return row !== null;
+}
+
+async function changeCode(
+  transaction: Transaction,
+  ...statement: Parameters<Transaction['execute']>
+): Promise<void> {
+  await transaction.execute(...statement);
+  transaction.changes.record('codeChanged');
+}
+
+export function insertCode(
+  transaction: Transaction,
+  row: Omit<OpenCodeRow, 'state' | 'note'>,
+): Promise<void> {
+  return changeCode(
+    transaction,
+    `INSERT OR REPLACE INTO pairing_codes
+       (code, identity_id, kind, prekey_secrets, secret, nickname, lifetime_ms, expires_at)
+     VALUES
+       (:code, :identityId, :kind, :prekeySecrets, :secret, :nickname, :lifetimeMs, :expiresAt)`,
+    row,
+  );
+}
+
+export function setCodeNote(
+  transaction: Transaction,
+  code: string,
+  note: string | null,
+): Promise<void> {
+  const sql = 'UPDATE pairing_codes SET note = :note WHERE code = :code';
+  return changeCode(transaction, sql, { code, note });
+}
+
+/** An expired code is left as it is, because a claim that it got while it was valid still pairs. */
+export function markCodeCancelled(transaction: Transaction, code: string): Promise<void> {
+  return changeCode(
+    transaction,
+    `UPDATE pairing_codes SET state = 'cancelled', ${ERASE_SECRETS}, note = NULL
+     WHERE code = :code AND state != 'claimed' AND expires_at > :now`,
+    { code },
+  );
+}
+
+export function markCodeClaimed(
+  transaction: Transaction,
+  code: string,
+  contactId: string,
+): Promise<void> {
+  return changeCode(
+    transaction,
+    `UPDATE pairing_codes SET state = 'claimed', ${ERASE_SECRETS}, note = NULL,
+       contact_id = :contactId
+     WHERE code = :code`,
+    { code, contactId },
+  );
+}
+
+export function markCodeFailed(transaction: Transaction, code: string): Promise<void> {
+  return changeCode(
+    transaction,
+    `UPDATE pairing_codes SET state = 'failed', ${ERASE_SECRETS}
+     WHERE code = :code AND state = 'open'`,
+    { code },
+  );
+}
+
 export async function deleteCode(transaction: Transaction, code: string): Promise<void> {
-  await transaction.execute('DELETE FROM pairing_codes WHERE code = :code', { code });
+  await changeCode(transaction, 'DELETE FROM pairing_codes WHERE code = :code', { code });
   transaction.changes.record('identityReleased');
 }

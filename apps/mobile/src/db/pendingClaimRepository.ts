@@ -1,38 +1,71 @@
 // A claim is pending while the relay may have recorded it and this phone has stored no contact.
-// Only the identity that made it can repeat it.
+// Only the identity that made it can finish it.
 
-import { CODE_LIFETIME_MS } from '../model/pairingCode';
+import type { PairingOffer } from '../model/invitation';
+import { DAY_MS } from '../model/timer';
 import type { Reader, Transaction } from './transaction';
 
+/** How long the relay keeps a claim that the initiator has not collected. */
+const CLAIM_RETENTION_MS = 7 * DAY_MS;
+
+/** `code` is the code, or the invitation's lookup ID. */
 export type ClaimKey = { code: string; identityId: string };
 
-export function findClaimingAliasId(reader: Reader, code: string): Promise<string | null> {
-  return reader.selectValue(
-    `SELECT identity_id FROM pending_claims JOIN identities ON id = identity_id
-     WHERE code = :code AND is_alias AND expires_at > :now`,
+export interface PendingClaim extends ClaimKey {
+  offer: PairingOffer;
+  /** The user's own. */
+  nickname: string | null;
+}
+
+/** Returns the alias that last tried `code`, and counts this as its latest attempt. */
+export function renewAliasClaim(transaction: Transaction, code: string): Promise<string | null> {
+  return transaction.selectValue(
+    `UPDATE pending_claims SET attempted_at = :now
+     WHERE code = :code AND identity_id IN (SELECT id FROM identities WHERE is_alias)
+     RETURNING identity_id`,
     { code },
   );
 }
 
-export function savePendingClaim(transaction: Transaction, key: ClaimKey): Promise<void> {
+export async function listPendingClaims(
+  reader: Reader,
+  identityId: string,
+): Promise<PendingClaim[]> {
+  const rows = await reader.selectRows<Omit<PendingClaim, 'offer'> & { offer: string }>(
+    `SELECT code, identity_id AS identityId, offer, nickname FROM pending_claims
+     WHERE identity_id = :identityId`,
+    { identityId },
+  );
+  return rows.map((row) => ({ ...row, offer: JSON.parse(row.offer) }));
+}
+
+export function savePendingClaim(transaction: Transaction, claim: PendingClaim): Promise<void> {
   return transaction.execute(
-    `INSERT OR REPLACE INTO pending_claims (code, identity_id, expires_at)
-     VALUES (:code, :identityId, :now + ${CODE_LIFETIME_MS})`,
-    key,
+    `INSERT OR REPLACE INTO pending_claims (code, identity_id, offer, nickname, attempted_at)
+     VALUES (:code, :identityId, :offer, :nickname, :now)`,
+    { ...claim, offer: JSON.stringify(claim.offer) },
   );
 }
 
-export async function deletePendingClaim(transaction: Transaction, key: ClaimKey): Promise<void> {
-  await transaction.execute(
-    'DELETE FROM pending_claims WHERE code = :code AND identity_id = :identityId',
-    key,
+/** With `minAgeMs`, a claim that was attempted more recently stays. Returns whether it was deleted. */
+export async function deletePendingClaim(
+  transaction: Transaction,
+  { code, identityId }: ClaimKey,
+  minAgeMs: number | null = null,
+): Promise<boolean> {
+  const row = await transaction.selectRow(
+    `DELETE FROM pending_claims WHERE code = :code AND identity_id = :identityId
+       AND (:minAgeMs IS NULL OR attempted_at <= :now - :minAgeMs)
+     RETURNING 1`,
+    { code, identityId, minAgeMs },
   );
-  transaction.changes.record('identityReleased');
+  if (row) transaction.changes.record('identityReleased');
+  return row !== null;
 }
 
 export async function deleteExpiredClaims(transaction: Transaction): Promise<void> {
   const row = await transaction.selectRow(
-    'DELETE FROM pending_claims WHERE expires_at <= :now RETURNING 1',
+    `DELETE FROM pending_claims WHERE attempted_at <= :now - ${CLAIM_RETENTION_MS} RETURNING 1`,
   );
   if (row) transaction.changes.record('identityReleased');
 }

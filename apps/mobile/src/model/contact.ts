@@ -1,4 +1,5 @@
 import type { MessageStatus } from './message';
+import { isolateBidi } from './text';
 import { DAY_MS, type Timer } from './timer';
 
 export interface Contact {
@@ -14,6 +15,8 @@ export interface Contact {
   nickname: string | null;
   /** The private name that the user gave this contact. It never leaves the device. */
   localName: string | null;
+  /** The start of `fingerprint`, if the name alone could be mistaken. Set by `distinguishNames`. */
+  nameSuffix?: string;
   /** The safety fingerprint: 20 hexadecimal characters, equal on both devices. */
   fingerprint: string;
   isVerified: boolean;
@@ -51,5 +54,7 @@ export function getDeviceFingerprint(deviceId: string): string {
 }
 
 export function getContactName(contact: Contact): string {
-  return contact.localName ?? contact.nickname ?? `Anonymous · ${contact.fingerprint.slice(0, 4)}`;
+  const name = contact.localName ?? contact.nickname;
+  if (name === null) return `Anonymous · ${contact.nameSuffix ?? contact.fingerprint.slice(0, 4)}`;
+  return contact.nameSuffix === undefined ? name : `${isolateBidi(name)} · ${contact.nameSuffix}`;
 }

@@ -21,9 +21,12 @@ describe('nicknames', () => {
     expect(isNicknameTooLong(`x${'\u0301'.repeat(600)}`)).toBe(true);
   });
 
-  it.each(['', '   ', '\u200B\u3164'])('treats %j as no nickname', (input) => {
-    expect(normalizeNickname(input)).toBeNull();
-  });
+  it.each(['', '   ', '\u200B\u3164', '\u2800', '\u2800 \u{1D159}'])(
+    'treats %j as no nickname',
+    (input) => {
+      expect(normalizeNickname(input)).toBeNull();
+    },
+  );
 
   it('removes a bidirectional override', () => {
     expect(normalizeNickname('Ki\u202Ete')).toBe('Kite');

@@ -20,6 +20,7 @@ import { compressImage } from './imageCompressor';
 import { pickPhotosAndVideos } from './imagePicker';
 import { IosQrScanner } from './IosQrScanner';
 import { keyStore } from './keyStore';
+import { links } from './links';
 import { createNetworkMonitor } from './network';
 import { notifier } from './notifier';
 import { passwordHasher } from './passwordHasher';
@@ -55,6 +56,7 @@ export function createNativePlatform(): Platform {
     screenWakeLock,
     clipboard,
     sharing,
+    links,
     haptics,
     screenReader,
 

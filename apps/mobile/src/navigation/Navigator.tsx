@@ -18,6 +18,8 @@ import { AttachmentPreviewScreen } from '../screens/AttachmentPreview/Attachment
 import { ChatScreen } from '../screens/Chat/ChatScreen';
 import { ChatsScreen } from '../screens/Chats/ChatsScreen';
 import { ContactDetailsScreen } from '../screens/ContactDetails/ContactDetailsScreen';
+import { InvitationScreen } from '../screens/Invitation/InvitationScreen';
+import { JoinLinkScreen } from '../screens/Join/JoinLinkScreen';
 import { JoinScreen } from '../screens/Join/JoinScreen';
 import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
 import { PairScreen } from '../screens/Pair/PairScreen';
@@ -31,6 +33,7 @@ import { ShowCodeScreen } from '../screens/ShowCode/ShowCodeScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
 import { BrandTheme, useTheme } from '../theme';
 import { useCloseDeletedContactRoutes } from './useCloseDeletedContactRoutes';
+import { usePairingRoutes } from './usePairingRoutes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -44,6 +47,7 @@ export function Navigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<RouteParams>();
   useCloseDeletedContactRoutes(navigationRef);
+  usePairingRoutes(navigationRef);
 
   const baseTheme = name === 'light' ? DefaultTheme : DarkTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -68,6 +72,8 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="NewPasscode" component={NewPasscodeScreen} />
           <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
           <Stack.Screen name="Join" component={JoinScreen} />
+          <Stack.Screen name="JoinLink" component={JoinLinkScreen} />
+          <Stack.Screen name="Invitation" component={InvitationScreen} />
           <Stack.Screen name="Verify" component={VerifyScreen} />
           <Stack.Screen
             name="Paired"

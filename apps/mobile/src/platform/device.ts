@@ -66,6 +66,14 @@ export interface Sharing {
   openUrl(url: string): Promise<void>;
 }
 
+/** The `mayfly://` links that other apps open. */
+export interface IncomingLinks {
+  /** The link that started the current Android activity. iOS reports every link to `onOpen`. */
+  getLaunchUrl(): Promise<string | null>;
+  /** Subscribe before the first render, when iOS delivers the link that started the app. */
+  onOpen(listener: (url: string) => void): Unsubscribe;
+}
+
 /** A screen timeout puts the app in the background, which suspends its work. */
 export interface ScreenWakeLock {
   /** Keeps the screen on until `work` settles. It never turns the screen on. */

@@ -4,6 +4,7 @@ import type {
   Clipboard,
   DeviceAuthenticator,
   Haptics,
+  IncomingLinks,
   NetworkMonitor,
   PasswordHasher,
   Permissions,
@@ -54,6 +55,7 @@ export interface Platform {
   screenWakeLock: ScreenWakeLock;
   clipboard: Clipboard;
   sharing: Sharing;
+  links: IncomingLinks;
   haptics: Haptics;
   screenReader: ScreenReader;
 

@@ -1,9 +1,12 @@
-import { CommonActions } from '@react-navigation/native';
-import type { Navigation } from './routes';
+import {
+  CommonActions,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
 
 /** Replaces the pairing screens with one of the contact's, so that Back leads to Chats. */
 export function resetToContact(
-  navigation: Pick<Navigation, 'dispatch'>,
+  navigation: { dispatch(action: (state: NavigationState) => NavigationAction): void },
   name: 'Paired' | 'Chat',
   contactId: string,
 ): void {

@@ -2,6 +2,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PairingOffer } from '../model/invitation';
+import type { CreatedCode } from '../model/pairingCode';
 import type { PickedItem } from '../platform';
 
 /** A route with a `contactId` parameter is removed from the stack when its contact is deleted. */
@@ -9,8 +11,12 @@ export type RouteParams = {
   /** `expiredContactId`: the contact whose expiry has just closed the user's screen. */
   Chats: { expiredContactId?: string } | undefined;
   Pair: undefined;
-  ShowCode: { nickname: string | null };
+  /** `restoredCode`: a code that was still open when the app was closed. */
+  ShowCode: { nickname: string | null; restoredCode?: CreatedCode };
   Join: { nickname: string | null };
+  /** `prefersNickname`: the choice that the user has already made on Pair. */
+  JoinLink: { offer: PairingOffer; prefersNickname?: boolean };
+  Invitation: { lookupId: string };
   Paired: { contactId: string };
   Chat: { contactId: string };
   ContactDetails: { contactId: string };

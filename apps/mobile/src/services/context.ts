@@ -18,8 +18,11 @@ export type ServiceEvents = {
   messagesChanged: { contactId: string; ids: string[] };
   /** The user's voice message or attachment has been committed for sending. */
   mediaQueued: { contactId: string };
-  /** A peer has claimed one of this device's codes. */
+  /** A peer has claimed one of this device's codes, or the invitation with this lookup ID. */
   paired: { contactId: string; code: string };
+  /** A claim by this device, whose response had been lost, has created this contact. */
+  claimFinished: { contactId: string };
+  invitationsChanged: undefined;
   connectionChanged: ConnectionStatus;
   deliveryModeChanged: DeliveryMode;
   /** An identity's connection has pulled and sent what was waiting. */

@@ -69,6 +69,7 @@ function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): vo
   for (const [contactId, ids] of changes.messageIdsByContact) {
     events.emit('messagesChanged', { contactId, ids: [...ids] });
   }
+  if (changes.includesAny(['codeChanged'])) events.emit('invitationsChanged');
   // A Contact includes its message counts.
   const contactIds = new Set([...changes.contactIds, ...changes.messageIdsByContact.keys()]);
   if (contactIds.size > 0) events.emit('contactsChanged', { contactIds: [...contactIds] });

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 import type { Contact } from '../model/contact';
+import { distinguishNames } from '../model/contactNames';
 import type { PairingLifetime, Timer } from '../model/timer';
 import type { VerificationResult } from '../model/verification';
 import type { Services } from '../services';
@@ -21,6 +22,10 @@ export interface ContactsState {
   verifyScan: (contact: Contact, payload: string) => Promise<VerificationResult>;
 }
 
+function indexContacts(contacts: Iterable<Contact>): Map<string, Contact> {
+  return new Map(distinguishNames(contacts).map((contact) => [contact.id, contact]));
+}
+
 export function createContactsStore({ contacts, events }: Services): StoreApi<ContactsState> {
   // Reads run one at a time, so that an older result never overwrites a newer one.
   const readMutex = new Mutex();
@@ -32,9 +37,7 @@ export function createContactsStore({ contacts, events }: Services): StoreApi<Co
     contactsById: new Map(),
     loadContacts: () =>
       runRead(async () => {
-        const allContacts = await contacts.listContacts();
-        const contactsById = new Map(allContacts.map((contact) => [contact.id, contact]));
-        set({ status: 'ready', contactsById });
+        set({ status: 'ready', contactsById: indexContacts(await contacts.listContacts()) });
       }),
     refreshContacts: (contactIds) =>
       runRead(async () => {
@@ -42,7 +45,7 @@ export function createContactsStore({ contacts, events }: Services): StoreApi<Co
         const contactsById = new Map(get().contactsById);
         contactIds.forEach((contactId) => contactsById.delete(contactId));
         changedContacts.forEach((contact) => contactsById.set(contact.id, contact));
-        set({ contactsById });
+        set({ contactsById: indexContacts(contactsById.values()) });
       }),
     setTimer: (contactId, timer) => contacts.setTimer(contactId, timer),
     setLocalName: (contactId, input) => contacts.setLocalName(contactId, input),

@@ -6,6 +6,7 @@ import type { AppStoreState } from './appStore';
 import type { ContactsState } from './contactsStore';
 import { AppStoreContext, PlatformContext, useIdentityStores, useRequiredContext } from './context';
 import type { DeliveryState } from './deliveryStore';
+import type { PairingState } from './pairingStore';
 import type { ProfileState } from './profileStore';
 import type { SubscriptionState } from './subscriptionStore';
 
@@ -23,6 +24,10 @@ export function useContactsStore<Value>(selector: (state: ContactsState) => Valu
 
 export function useDeliveryStore<Value>(selector: (state: DeliveryState) => Value): Value {
   return useStore(useIdentityStores().delivery, selector);
+}
+
+export function usePairingStore<Value>(selector: (state: PairingState) => Value): Value {
+  return useStore(useIdentityStores().pairing, selector);
 }
 
 export function useProfileStore<Value>(selector: (state: ProfileState) => Value): Value {

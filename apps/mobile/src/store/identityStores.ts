@@ -4,6 +4,7 @@ import { createAppLockStore, type AppLockState } from './appLockStore';
 import { createConnectionStore, type ConnectionState } from './connectionStore';
 import { createContactsStore, type ContactsState } from './contactsStore';
 import { createDeliveryStore, type DeliveryState } from './deliveryStore';
+import { createPairingStore, type PairingState } from './pairingStore';
 import { createProfileStore, type ProfileState } from './profileStore';
 import { createSubscriptionStore, type SubscriptionState } from './subscriptionStore';
 
@@ -14,6 +15,7 @@ export interface IdentityStores {
   connection: StoreApi<ConnectionState>;
   contacts: StoreApi<ContactsState>;
   delivery: StoreApi<DeliveryState>;
+  pairing: StoreApi<PairingState>;
   profile: StoreApi<ProfileState>;
   subscription: StoreApi<SubscriptionState>;
 }
@@ -25,6 +27,7 @@ export function createIdentityStores(services: Services): IdentityStores {
     connection: createConnectionStore(services),
     contacts: createContactsStore(services),
     delivery: createDeliveryStore(services),
+    pairing: createPairingStore(services),
     profile: createProfileStore(services),
     subscription: createSubscriptionStore(services),
   };

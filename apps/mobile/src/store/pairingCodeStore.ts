@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { PairingError, type PairingFailure } from '../model/pairingCode';
-import type { CreatedCode } from '../services/pairing/pairingService';
+import { PairingError, type CreatedCode, type PairingFailure } from '../model/pairingCode';
 import type { IdentityStores } from './identityStores';
 
 export type OpenCode = CreatedCode;
@@ -17,7 +16,7 @@ export interface PairingCodeState {
   createCode: () => Promise<void>;
   /** Cancels the open code, or the one that is still being created. */
   cancelCode: () => void;
-  /** Watches for a claim of the open code, and returns a function that stops watching. */
+  /** Watches for a claim of any code that it has shown, and returns a function that stops watching. */
   watchClaims: () => () => void;
 }
 
@@ -28,18 +27,22 @@ export function getPairingFailure(error: unknown): PairingFailure {
 export function createPairingCodeStore(
   { services, contacts }: IdentityStores,
   nickname: string | null,
+  restoredCode?: OpenCode,
 ): StoreApi<PairingCodeState> {
+  // A code that expired while the phone was offline can still turn out to have been claimed.
+  const shownCodes = new Set(restoredCode && [restoredCode.code]);
   const requestCancellation = (code: string): void => {
     // A code that cannot be cancelled still expires by itself.
     services.pairing.cancelCode(code).catch(() => undefined);
   };
 
   return createStore<PairingCodeState>((set, get) => ({
-    status: { kind: 'creating' },
+    status: restoredCode ? { kind: 'open', ...restoredCode } : { kind: 'creating' },
     createCode: async () => {
       set({ status: { kind: 'creating' } });
       try {
         const openCode = await services.pairing.createCode(nickname);
+        shownCodes.add(openCode.code);
         if (get().status.kind === 'cancelled') requestCancellation(openCode.code);
         else set({ status: { kind: 'open', ...openCode } });
       } catch (error) {
@@ -53,8 +56,9 @@ export function createPairingCodeStore(
     },
     watchClaims: () => {
       const handlePaired = ({ contactId, code }: { contactId: string; code: string }): void => {
+        if (!shownCodes.has(code)) return;
         const { status } = get();
-        if (status.kind !== 'open' || status.code !== code) return;
+        if (status.kind === 'open' && status.code !== code) requestCancellation(status.code);
         void contacts
           .getState()
           .refreshContacts([contactId])

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import type { Invitation, PairingFailure } from '../model/pairingCode';
+import type { PairingOffer } from '../model/invitation';
+import type { PairingFailure } from '../model/pairingCode';
 import { useIdentityStores } from './context';
 import { getPairingFailure } from './pairingCodeStore';
 
@@ -10,7 +11,7 @@ export type ClaimResult =
 interface CodeClaim {
   isClaiming: boolean;
   /** Never rejects. Resolves to null, without a request, while another claim is running. */
-  claimCode: (invitation: Invitation) => Promise<ClaimResult | null>;
+  claimCode: (offer: PairingOffer) => Promise<ClaimResult | null>;
 }
 
 export function useClaimCode(nickname: string | null): CodeClaim {
@@ -19,15 +20,12 @@ export function useClaimCode(nickname: string | null): CodeClaim {
   // The scanner can report a second frame before the state above has rendered.
   const isClaimingRef = useRef(false);
 
-  const claimCode = async (invitation: Invitation): Promise<ClaimResult | null> => {
+  const claimCode = async (offer: PairingOffer): Promise<ClaimResult | null> => {
     if (isClaimingRef.current) return null;
     isClaimingRef.current = true;
     setIsClaiming(true);
     try {
-      const { contactId, wasAlreadyPaired } = await services.pairing.claimCode(
-        invitation,
-        nickname,
-      );
+      const { contactId, wasAlreadyPaired } = await services.pairing.claimCode(offer, nickname);
       await contacts.getState().refreshContacts([contactId]);
       return { kind: wasAlreadyPaired ? 'alreadyPaired' : 'paired', contactId };
     } catch (error) {

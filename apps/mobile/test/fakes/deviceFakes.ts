@@ -16,6 +16,7 @@ import type {
   Sharing,
 } from '../../src/platform';
 import { FakeBackground } from './fakeBackground';
+import { FakeLinks } from './fakeLinks';
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
   listeners.add(listener);
@@ -182,6 +183,7 @@ export function createDeviceFakes() {
     sharing: new FakeSharing(),
     haptics: { play: () => undefined },
     screenReader: { isEnabled: async () => false },
+    links: new FakeLinks(),
     background: new FakeBackground(appState),
     push: new FakePushGateway(),
     notifier: new FakeNotifier(permissions),

@@ -46,9 +46,9 @@ describe('deletion', () => {
 
   it('does not wait for a confirmation if the pairing is known to have ended', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'hello');
     await recipient.services.contacts.removeContact(senderId);
     await environment.settle();
-    const message = await environment.sendText(sender, recipientId, 'refused');
 
     await sender.services.messages.deleteForBoth(message);
 

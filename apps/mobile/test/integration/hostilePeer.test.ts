@@ -51,6 +51,14 @@ async function createHostilePeer(nickname = null, deviceNickname: string | null 
   return { ...conversation, device, peerId, sendPayload, sendControl };
 }
 
+it('ignores a nickname that a contact sends after pairing', async () => {
+  const { device, peerId, sendControl } = await createHostilePeer();
+
+  await sendControl({ kind: 'sessionInit', nickname: 'Editor' });
+
+  expect((await device.getContact(peerId)).nickname).not.toBe('Editor');
+});
+
 function createText(fields = {}) {
   const header = { type: 'message', id: randomUUID(), senderSeq: 1, timer: '1h', replyToId: null };
   return { ...header, kind: 'text', body: 'hello', ...fields };

@@ -4,6 +4,7 @@ import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS, MINUTE_MS } from '../../src/model/timer';
 import { WINDOW_SIZE } from '../../src/services/media/fragmentWindow';
 import { createConversation } from '../createTestEnvironment';
+import { STALL_PAIRING_CHECKS } from './helpers';
 import {
   getMessage,
   hashBytes,
@@ -169,6 +170,7 @@ describe('upload retries', () => {
   it('ends the pairing when the peer has unpaired', async () => {
     const conversation = await createConversation();
     const { environment, sender, recipient, senderId, recipientId } = conversation;
+    environment.relay.injectFault(STALL_PAIRING_CHECKS);
     await recipient.services.contacts.removeContact(senderId);
     await environment.settle();
     await sendFile(conversation, SMALL_FILE);

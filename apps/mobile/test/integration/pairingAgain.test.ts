@@ -3,13 +3,20 @@ import { Buffer } from 'node:buffer';
 import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
-import { exhaustRetries, listStatuses, REFUSE_SENDS, SKIP_OFFERS } from './helpers';
+import {
+  exhaustRetries,
+  listStatuses,
+  REFUSE_SENDS,
+  SKIP_OFFERS,
+  STALL_PAIRING_CHECKS,
+} from './helpers';
 import { readOpenedFile, sendFile, UPLOAD } from './mediaActions';
 
-/** The recipient has removed the sender, and the sender has an open code. */
+/** The recipient has removed the sender, who does not know it yet and has an open code. */
 async function createCodeAfterRemoval() {
   const conversation = await createConversation();
   const { environment, sender, recipient, senderId } = conversation;
+  environment.relay.injectFault(STALL_PAIRING_CHECKS);
   await recipient.services.contacts.removeContact(senderId);
   await environment.settle();
   const { code } = await sender.services.pairing.createCode('Kite');

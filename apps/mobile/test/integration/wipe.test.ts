@@ -1,5 +1,6 @@
 import { DAY_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
+import { STALL_PAIRING_CHECKS } from './helpers';
 import { writeTemporaryFile } from '../fakes/mediaFakes';
 import { sendFile } from './mediaActions';
 import { describeStorage, findPlaintext } from './storageInspection';
@@ -63,6 +64,7 @@ describe('wipe', () => {
   it('makes the relay refuse messages to the old identity', async () => {
     const { environment, sender, recipient, senderId } = await createUsedDevice();
     const { deviceId } = sender;
+    environment.relay.injectFault(STALL_PAIRING_CHECKS);
     await sender.runtime.wipeIdentity();
     await environment.settle();
 

@@ -80,6 +80,16 @@ describe('Android project', () => {
     );
   });
 
+  it('opens mayfly:// links', () => {
+    expect(application.activity[0]['intent-filter']).toContainEqual({
+      action: [{ 'android:name': 'android.intent.action.VIEW' }],
+      category: ['BROWSABLE', 'DEFAULT'].map((name) => ({
+        'android:name': `android.intent.category.${name}`,
+      })),
+      data: [{ 'android:scheme': 'mayfly' }],
+    });
+  });
+
   it('turns backups off', () => {
     expect(application).toMatchObject({
       'android:allowBackup': 'false',

@@ -72,6 +72,10 @@ describe('iOS project', () => {
     });
   });
 
+  it('opens mayfly:// links', () => {
+    expect(info.CFBundleURLTypes).toMatchObject([{ CFBundleURLSchemes: ['mayfly'] }]);
+  });
+
   it('declares no tracking', () => {
     const privacyManifest = plist.readFileSync(resolveAppPath('ios/Mayfly/PrivacyInfo.xcprivacy'));
 

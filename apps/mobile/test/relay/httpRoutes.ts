@@ -1,48 +1,34 @@
-import { randomInt } from 'node:crypto';
-
 import type { DeviceReport, StoredItems } from '../../src/api/types';
 import { decodeBase64 } from '../../src/model/encoding';
 import { FRAGMENT_BYTES, MAX_FRAGMENT_COUNT } from '../../src/model/media';
-import { MINUTE_MS } from '../../src/model/timer';
-import { type Caller, createNonce } from './authentication';
+import { createNonce } from './authentication';
+import * as codeRoutes from './codeRoutes';
 import { Refusal } from './refusal';
 import {
   getCodeDeviceIds,
   isMediaParty,
-  type RelayState,
   RETENTION_MS,
-  type StoredCode,
   type StoredEnvelope,
   type StoredMedia,
 } from './relayState';
+import { refuseIfWiped, type RouteContext } from './routeContext';
 
-const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const MAX_OPEN_CODES = 10;
 const MAX_FRAGMENT_WIRE_BYTES = FRAGMENT_BYTES + 16;
-
-export interface RouteContext {
-  state: RelayState;
-  now: number;
-  caller: Caller;
-  /** Path and query parameters. */
-  parameters: Record<string, string>;
-  json: Record<string, string>;
-  fragment: Uint8Array;
-  emit(deviceId: string, name: string, payload: object): void;
-  closeSockets(deviceId: string): void;
-}
 
 /** A handler returns the response body, or nothing for 204. */
 export const HTTP_ROUTES = {
   'GET /health': () => ({ status: 'ok' }),
   'POST /auth/nonce': ({ json, now }) => createNonce(json.deviceId, now),
-  'POST /codes': createCode,
-  'POST /codes/:code/claim': claimCode,
-  'POST /codes/:code/confirm': confirmClaim,
-  'GET /codes/:code': getCode,
-  'DELETE /codes/:code': cancelCode,
-  'POST /codes/:code/collect': collectClaim,
+  'POST /codes': codeRoutes.createCode,
+  'POST /codes/:code/claim': codeRoutes.claimCode,
+  'POST /codes/:code/confirm': codeRoutes.confirmClaim,
+  'GET /codes/:code': codeRoutes.getCode,
+  'DELETE /codes/:code': codeRoutes.cancelCode,
+  'POST /codes/:code/collect': codeRoutes.collectClaim,
+  'GET /codes/:code/claim': codeRoutes.getClaim,
+  'POST /invitations': codeRoutes.createInvitation,
+  'POST /invitations/:code/claim': codeRoutes.claimInvitation,
+  'GET /pairings': ({ state, caller }) => ({ peerIds: state.listPeerIds(caller.deviceId) }),
   'DELETE /pairings/:deviceId': ({ state, caller, parameters }) =>
     state.deletePairing(caller.deviceId, parameters.deviceId),
   'PUT /media/:id/:index': uploadFragment,
@@ -69,12 +55,6 @@ export function matchRoute(method: string, target: string) {
   throw new Error(`No route matches method=${method} path=${path}`);
 }
 
-function refuseIfWiped({ state, now, caller }: RouteContext) {
-  if (state.wasRecentlyWiped(caller.deviceId, now)) {
-    throw new Refusal('unauthenticated');
-  }
-}
-
 function registerPushToken(context: RouteContext) {
   const { state, now, caller, json } = context;
   refuseIfWiped(context);
@@ -84,99 +64,6 @@ function registerPushToken(context: RouteContext) {
 function wipeDevice({ state, now, caller, json, closeSockets }: RouteContext) {
   state.deleteDevice(caller.deviceId, json ?? {}, now);
   closeSockets(caller.deviceId);
-}
-
-function createCode(context: RouteContext) {
-  const { state, now, caller, json } = context;
-  refuseIfWiped(context);
-  const openCodes = state.codes.filter(
-    ({ initiator, joiner }) => initiator.deviceId === caller.deviceId && !joiner,
-  );
-  if (openCodes.length >= MAX_OPEN_CODES) {
-    throw new Refusal('too_many_codes');
-  }
-  const pickCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
-  const code = Array.from({ length: 8 }, pickCharacter).join('');
-  const expiresAt = now + CODE_LIFETIME_MS;
-  state.codes.push({
-    code,
-    initiator: { ...caller, nickname: json.nickname, prekeyBundle: json.prekeyBundle },
-    joiner: null,
-    isCollected: false,
-    expiresAt,
-    purgeAt: expiresAt,
-  });
-  state.extendPushToken(caller.deviceId, expiresAt);
-  return { code, expiresAt };
-}
-
-function claimCode(context: RouteContext) {
-  const { state, now, caller, parameters, json, emit } = context;
-  refuseIfWiped(context);
-  if (json.publicKey !== caller.publicKey) {
-    throw new Refusal('invalid_request');
-  }
-  const stored = state.codes.find(({ code }) => code === parameters.code);
-  if (stored?.joiner?.deviceId === caller.deviceId) {
-    return stored.initiator;
-  }
-  if (!stored || stored.expiresAt <= now) {
-    throw new Refusal('code_not_found');
-  }
-  const initiatorId = stored.initiator.deviceId;
-  if (initiatorId === caller.deviceId) {
-    throw new Refusal('own_code');
-  }
-  if (stored.joiner) {
-    throw new Refusal('code_already_used');
-  }
-  if (state.isPaired(caller.deviceId, initiatorId)) {
-    throw new Refusal('already_paired', initiatorId);
-  }
-  stored.joiner = { ...caller, nickname: json.nickname };
-  stored.purgeAt = now + RETENTION_MS;
-  state.pairings.push([initiatorId, caller.deviceId]);
-  emit(initiatorId, 'code:claimed', { code: stored.code });
-  return stored.initiator;
-}
-
-function confirmClaim({ state, caller, parameters }: RouteContext) {
-  const stored = state.codes.find(({ code }) => code === parameters.code);
-  if (stored?.joiner?.deviceId !== caller.deviceId) {
-    throw new Refusal('code_not_found');
-  }
-  stored.initiator = { ...stored.initiator, nickname: null };
-}
-
-function getOwnCode({ state, caller, parameters }: RouteContext): StoredCode {
-  const stored = state.codes.find(({ code }) => code === parameters.code);
-  if (stored?.initiator.deviceId !== caller.deviceId) {
-    throw new Refusal('code_not_found');
-  }
-  return stored;
-}
-
-function getCode(context: RouteContext) {
-  const { expiresAt, joiner } = getOwnCode(context);
-  return { state: joiner ? 'claimed' : 'open', expiresAt, joiner };
-}
-
-function cancelCode(context: RouteContext) {
-  const stored = getOwnCode(context);
-  if (stored.joiner) {
-    throw new Refusal('code_already_used');
-  }
-  context.state.codes = context.state.codes.filter((code) => code !== stored);
-}
-
-function collectClaim(context: RouteContext) {
-  const stored = getOwnCode(context);
-  if (!stored.joiner) {
-    throw new Refusal('code_not_claimed');
-  }
-  stored.isCollected = true;
-  stored.joiner = { ...stored.joiner, nickname: null };
-  stored.purgeAt = stored.expiresAt;
 }
 
 function findMedia({ state, caller, parameters }: RouteContext): StoredMedia | undefined {

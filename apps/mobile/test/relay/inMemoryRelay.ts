@@ -14,11 +14,12 @@ import {
   runOperation,
   type SocketEvent,
 } from './faults';
-import { HTTP_ROUTES, type HttpRoute, matchRoute, type RouteContext } from './httpRoutes';
+import { HTTP_ROUTES, type HttpRoute, matchRoute } from './httpRoutes';
 import { createInProcessTransport } from './inProcessTransport';
 import { DEFAULT_LATENCY, DelayQueue } from './latency';
 import { Refusal } from './refusal';
 import { RelayState, RETENTION_MS } from './relayState';
+import type { RouteContext } from './routeContext';
 import type { IncomingRequest, RelayEndpoint, ServerSocket } from './relayEndpoint';
 
 const envelopeSchema = z.object({
@@ -43,7 +44,7 @@ interface Client {
  * `createTransport`, or over real sockets through `startLoopbackServer`.
  */
 export class InMemoryRelay implements RelayEndpoint {
-  readonly state = new RelayState();
+  readonly state = new RelayState((deviceId) => this.emitEvent(deviceId, 'pairing:ended', {}));
   readonly requests: RecordedRequest[] = [];
   /** Every envelope that was ever stored or offered, in order. */
   readonly acceptedEnvelopes: Envelope[] = [];
@@ -149,7 +150,7 @@ export class InMemoryRelay implements RelayEndpoint {
       const retryAfter = fault?.effect === 'refuse' ? fault.retryAfter : undefined;
       return { ...result.toHttpResponse(), retryAfter };
     }
-    const statusWithBody = route === 'POST /codes' ? 201 : 200;
+    const statusWithBody = ['POST /codes', 'POST /invitations'].includes(route) ? 201 : 200;
     return { status: result === undefined ? 204 : statusWithBody, data: result };
   }
 

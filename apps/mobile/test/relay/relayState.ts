@@ -8,6 +8,8 @@ export interface StoredCode {
   code: string;
   initiator: ClaimResponse;
   joiner: Peer | null;
+  /** From the claim of an invitation. */
+  proof?: string | null;
   isCollected: boolean;
   expiresAt: number;
   purgeAt: number;
@@ -38,6 +40,8 @@ export class RelayState {
   private readonly tokenNeededUntil = new Map<string, number>();
   private readonly wipeTimes = new Map<string, number>();
 
+  constructor(private readonly onPairingEnded: (deviceId: string) => void) {}
+
   savePushToken(deviceId: string, token: string, now: number): void {
     if (!this.pushTokens.has(deviceId)) this.extendPushToken(deviceId, now);
     this.pushTokens.set(deviceId, token);
@@ -63,6 +67,11 @@ export class RelayState {
     return this.pairings.some((pairing) => isPairOf(pairing, deviceId, peerId));
   }
 
+  listPeerIds(deviceId: string): string[] {
+    const pairings = this.pairings.filter((pairing) => pairing.includes(deviceId));
+    return pairings.flat().filter((id) => id !== deviceId);
+  }
+
   getEnvelopes(recipientId: string): Envelope[] {
     return this.envelopes.map(({ envelope }) => envelope).filter(({ to }) => to === recipientId);
   }
@@ -74,7 +83,7 @@ export class RelayState {
   /** The envelopes from `deviceId` stay, so that its last deletion request arrives. */
   deletePairing(deviceId: string, peerId: string): void {
     const isThisPair = (ids: unknown[]) => isPairOf(ids, deviceId, peerId);
-    this.pairings = this.pairings.filter((pairing) => !isThisPair(pairing));
+    this.endPairings(isThisPair);
     this.codes = this.codes.filter((code) => !isThisPair(getCodeDeviceIds(code)));
     this.media = this.media.filter((media) => !isThisPair([media.ownerId, media.recipientId]));
     this.deleteEnvelopes(({ from, to }) => from === peerId && to === deviceId);
@@ -84,7 +93,7 @@ export class RelayState {
     const isKept = (id: string) =>
       request.keepSentEnvelopes || request.keepEnvelopeIds?.includes(id);
     this.wipeTimes.set(deviceId, now);
-    this.pairings = this.pairings.filter((pairing) => !pairing.includes(deviceId));
+    this.endPairings((pairing) => pairing.includes(deviceId));
     this.codes = this.codes.filter((code) => !getCodeDeviceIds(code).includes(deviceId));
     this.media = this.media.filter((media) => !isMediaParty(media, deviceId));
     this.deleteEnvelopes(
@@ -107,6 +116,12 @@ export class RelayState {
     this.codes = this.codes.filter(({ purgeAt }) => purgeAt > now);
     this.envelopes = this.envelopes.filter(({ purgeAt }) => purgeAt > now);
     this.media = this.media.filter(({ purgeAt }) => purgeAt > now);
+  }
+
+  private endPairings(predicate: (pairing: string[]) => boolean): void {
+    const deviceIds = new Set(this.pairings.filter(predicate).flat());
+    this.pairings = this.pairings.filter((pairing) => !predicate(pairing));
+    deviceIds.forEach((deviceId) => this.onPairingEnded(deviceId));
   }
 }
 

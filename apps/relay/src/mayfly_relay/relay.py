@@ -67,13 +67,17 @@ class Relay:
             settings, clock, self.sockets, pairing_cache, envelope_storage
         )
 
+        def handle_ended_pairing(device_id: str) -> None:
+            pairing_cache.handle_ended_notification(device_id)
+            self.sockets.announce_ended_pairing(device_id)
+
         self.listener = NotificationListener(
             database_url,
             handlers={
                 Channel.ENVELOPES_STORED: announcer.handle_stored_notification,
                 Channel.ENVELOPES_FORWARDED: announcer.handle_forwarded_notification,
                 Channel.CODE_CLAIMED: self.sockets.handle_claim_notification,
-                Channel.PAIRING_ENDED: pairing_cache.handle_ended_notification,
+                Channel.PAIRING_ENDED: handle_ended_pairing,
                 Channel.WIPE_STARTED: recent_wipes.add_device,
                 Channel.DEVICE_WIPED: self.sockets.handle_wipe_notification,
             },

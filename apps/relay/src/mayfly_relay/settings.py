@@ -64,6 +64,7 @@ class Settings(BaseSettings):
     max_total_envelope_bytes: PositiveInt = 20 * 1024 * MIB
     max_media_bytes: PositiveInt = 1024 * MIB
     max_open_codes: PositiveInt = 10
+    max_open_invitations: PositiveInt = 20
     max_concurrent_uploads: PositiveInt = 256
     max_concurrent_uploads_per_address: PositiveInt = 32
     max_concurrent_uploads_per_device: PositiveInt = 8
@@ -75,6 +76,7 @@ class Settings(BaseSettings):
     failed_claims_per_device_per_minute: PositiveInt = 10
     failed_claims_per_address_per_minute: PositiveInt = 60
     codes_per_address_per_hour: PositiveInt = 300
+    invitations_per_address_per_hour: PositiveInt = 60
     pairings_per_address_per_hour: PositiveInt = 120
     push_tokens_per_address_per_hour: PositiveInt = 600
     media_bytes_per_address_per_hour: int = Field(default=4096 * MIB, ge=MAX_FRAGMENT_BYTES)

@@ -6,7 +6,7 @@ from dev.identity import build_auth_headers
 from mayfly_relay.auth.service import NONCE_LIFETIME_MS
 from mayfly_relay.envelopes.events import EVENT_HANDLERS
 from mayfly_relay.openapi import build_document
-from tests.support.devices import ACCEPTED, build_refusal, create_uuid, get_error
+from tests.support.devices import ACCEPTED, CLAIM_PROOF, build_refusal, create_uuid, get_error
 from tests.support.socket_client import (
     HandshakeRefusedError,
     SocketClient,
@@ -22,14 +22,17 @@ ALL_ROUTES = {
 }
 PROTECTED_ROUTES = sorted(ALL_ROUTES - PUBLIC_ROUTES)
 # These create a resource for the caller, so there is no other device's resource to address.
-CREATING_ROUTES = {("POST", "/codes"), ("PUT", "/device/push-token")}
+CREATING_ROUTES = {("POST", "/codes"), ("POST", "/invitations"), ("PUT", "/device/push-token")}
 # For a third device, each answers as it does when the resource is missing.
 THIRD_DEVICE_STATUSES = {
     ("GET", "/codes/{code}"): 404,
     ("DELETE", "/codes/{code}"): 404,
     ("POST", "/codes/{code}/collect"): 404,
     ("POST", "/codes/{code}/claim"): 409,
+    ("GET", "/codes/{code}/claim"): 404,
     ("POST", "/codes/{code}/confirm"): 404,
+    ("POST", "/invitations/{lookupId}/claim"): 409,
+    ("GET", "/pairings"): 200,
     ("DELETE", "/pairings/{deviceId}"): 204,
     ("PUT", "/media/{id}/{index}"): 403,
     ("GET", "/media/{id}/{index}"): 404,
@@ -43,12 +46,15 @@ for_each_route = pytest.mark.parametrize(("method", "path"), PROTECTED_ROUTES)
 
 
 @pytest.fixture
-async def conversation(initiator, joiner):
-    """A claimed code, an envelope and a fragment, all between `initiator` and `joiner`."""
+async def conversation(relay, initiator, joiner):
+    """A claimed code, an envelope and a fragment between two devices, and a claimed invitation."""
+    lookup_id = await initiator.create_invitation()
+    await relay.create_device().claim_invitation(lookup_id)
     code = await initiator.create_code()
     await joiner.claim(code)
     return {
         "code": code,
+        "lookupId": lookup_id,
         "deviceId": joiner.id,
         "id": await initiator.create_media(joiner),
         "index": 0,
@@ -59,6 +65,7 @@ async def conversation(initiator, joiner):
 async def call_route(relay, method, path, headers, path_values=None, body=None):
     values = path_values or {
         "code": "ZZZZZZZZ",
+        "lookupId": "0" * 32,
         "deviceId": "0" * 64,
         "id": create_uuid(),
         "index": 0,
@@ -100,7 +107,7 @@ async def test_a_third_devices_request_changes_nothing(
 ):
     expected_rows = await database.dump_rows()
     headers = build_auth_headers(await third_device.fetch_auth())
-    body = {"publicKey": third_device.public_key, "nickname": None}
+    body = {"publicKey": third_device.public_key, "nickname": None, "proof": CLAIM_PROOF}
     response = await call_route(relay, method, path, headers, conversation, body)
     assert response.status_code == THIRD_DEVICE_STATUSES[method, path]
     assert await database.dump_rows() == expected_rows

@@ -120,3 +120,14 @@ async def test_a_successful_claim_does_not_count_as_a_failure(joiner, code):
 async def test_limits_new_pairings_per_address(relay, joiner, code):
     await relay.create_pair()
     assert get_error(await joiner.claim(code)) == (429, "rate_limited")
+
+
+async def test_the_joiner_reads_its_claim_again(initiator, joiner):
+    code = await initiator.create_code("Kite")
+    expected_body = (await joiner.claim(code)).json()
+    assert (await joiner.request("GET", f"/codes/{code}/claim")).json() == expected_body
+
+
+async def test_reading_a_claim_does_not_make_one(initiator, joiner):
+    response = await joiner.request("GET", f"/codes/{await initiator.create_code()}/claim")
+    assert (response.status_code, await joiner.list_peers()) == (404, [])

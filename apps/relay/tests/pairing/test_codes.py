@@ -14,7 +14,12 @@ async def test_a_code_has_eight_unambiguous_characters(initiator):
 async def test_a_new_code_is_open_for_ten_minutes(initiator, clock):
     response = await initiator.request("GET", f"/codes/{await initiator.create_code()}")
     expires_at = clock.time_ms + 10 * MINUTE_MS
-    assert response.json() == {"state": "open", "expiresAt": expires_at, "joiner": None}
+    assert response.json() == {
+        "state": "open",
+        "expiresAt": expires_at,
+        "joiner": None,
+        "proof": None,
+    }
 
 
 async def test_reports_an_expired_code(initiator, clock):

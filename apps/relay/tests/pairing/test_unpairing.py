@@ -69,3 +69,15 @@ async def test_refuses_an_upload_that_was_in_flight(sender, recipient, list_file
     async with start_upload(sender, recipient) as upload:
         await recipient.unpair(sender)
         assert (await upload.finish(), list_files()) == (403, [])
+
+
+async def test_lists_only_the_remaining_peers(sender, recipient, third_device):
+    await sender.pair_with(third_device)
+    await recipient.unpair(sender)
+    assert await sender.list_peers() == [third_device.id]
+
+
+async def test_tells_the_peers_socket(sender, recipient):
+    socket = await sender.connect()
+    await recipient.unpair(sender)
+    assert await socket.wait_for_payloads("pairing:ended") == [{}]

@@ -6,7 +6,7 @@ The caller supplies every random value. Messages arrive in order, so no key is s
 import hashlib
 import hmac
 import struct
-from base64 import b64decode, b64encode
+from base64 import b32encode, b64decode, b64encode
 
 from cryptography.hazmat.primitives.asymmetric.mlkem import MLKEM768PrivateKey
 from cryptography.hazmat.primitives.hashes import SHA256
@@ -51,8 +51,26 @@ def decapsulate_secret(kem_seed, kem_ciphertext):
     return MLKEM768PrivateKey.from_seed_bytes(kem_seed).decapsulate(kem_ciphertext)
 
 
-def derive_first_root_key(kem_secret, shared_key):
-    return derive_key(kem_secret, shared_key, "mayfly/v1/root-key", 32)
+def derive_first_root_key(kem_secret, shared_key, invitation_key=b""):
+    return derive_key(kem_secret + invitation_key, shared_key, "mayfly/v1/root-key", 32)
+
+
+def derive_lookup_id(secret):
+    return derive_key(secret, None, "mayfly/v1/invitation-lookup", 16).hex()
+
+
+def derive_invitation_key(secret):
+    return derive_key(secret, None, "mayfly/v1/invitation-key", 32)
+
+
+def derive_claim_proof(secret, joiner_public_key):
+    return derive_key(secret, joiner_public_key, "mayfly/v1/invitation-proof", 32)
+
+
+def build_invitation_link(secret, creator_id, nickname):
+    content = secret + bytes.fromhex(creator_id) + nickname.encode()
+    text = b32encode(content + hashlib.sha256(content).digest()[:4]).decode()
+    return f"mayfly://invite/{text.rstrip('=').lower()}"
 
 
 def advance_chain(chain_key):

@@ -11,6 +11,7 @@ from tests.support.socket_client import SocketClient, open_authenticated_websock
 
 ACCEPTED = {"accepted": True}
 PREKEY_BUNDLE = encode_base64(b"prekey bundle")
+CLAIM_PROOF = encode_base64(bytes(range(32)))
 
 
 def create_uuid():
@@ -98,6 +99,26 @@ class Device(Identity):
     async def claim(self, code, nickname=None, **options):
         body = {"publicKey": self.public_key, "nickname": nickname}
         return await self.request("POST", f"/codes/{code}/claim", json=body, **options)
+
+    async def post_invitation(self, lookup_id=None, lifetime_days=7):
+        body = {
+            "lookupId": lookup_id or os.urandom(16).hex(),
+            "lifetimeDays": lifetime_days,
+            "prekeyBundle": PREKEY_BUNDLE,
+        }
+        return await self.request("POST", "/invitations", json=body)
+
+    async def create_invitation(self, lifetime_days=7):
+        lookup_id = os.urandom(16).hex()
+        (await self.post_invitation(lookup_id, lifetime_days)).raise_for_status()
+        return lookup_id
+
+    async def claim_invitation(self, lookup_id):
+        path = f"/invitations/{lookup_id}/claim"
+        return await self.request("POST", path, json={"proof": CLAIM_PROOF})
+
+    async def list_peers(self):
+        return (await self.request("GET", "/pairings")).raise_for_status().json()["peerIds"]
 
     async def pair_with(self, joiner):
         code = await self.create_code()

@@ -9,6 +9,7 @@ import { DELETION_REQUESTS } from './006_deletion_requests';
 import { IDENTITIES } from './007_identities';
 import { EDITS } from './008_edits';
 import { ALBUMS_AND_PAUSES } from './009_albums_and_pauses';
+import { INVITATIONS } from './010_invitations';
 
 /** Append only. `PRAGMA user_version` counts the migrations that have been applied. */
 const MIGRATIONS = [
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   IDENTITIES,
   EDITS,
   ALBUMS_AND_PAUSES,
+  INVITATIONS,
 ];
 
 /** A migration can use the parameters `:now` and `:deviceId`, the ID of the device key. */

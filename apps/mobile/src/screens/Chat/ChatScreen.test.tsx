@@ -127,17 +127,7 @@ it('turns the microphone off when the pairing ends', async () => {
   await runAccessibilityAction('Record voice message', 'activate');
   await waitFor(() => expect(device.platform.recorder.isRecording).toBe(true));
 
-  await act(async () => {
-    await peer.services.contacts.removeContact(ownId);
-    await waitUntil(
-      async () => (await device.services.relayData.fetchReport()).connections.count === 0,
-    );
-    await device.services.messages.sendText({
-      contactId: peerId,
-      body: 'hello',
-      replyToId: null,
-    });
-  });
+  await act(() => peer.services.contacts.removeContact(ownId));
 
   await screen.findByText('This connection has ended');
   await waitFor(() => expect(device.platform.recorder.isRecording).toBe(false));

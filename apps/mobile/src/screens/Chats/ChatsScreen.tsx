@@ -17,12 +17,14 @@ import { Screen } from '../../components/Screen';
 import { BottomBar } from '../../components/Toast';
 import { sortContacts } from '../../store/contactsStore';
 import { useContactsStore } from '../../store/hooks';
+import { useOpenInvitations } from '../../store/useOpenInvitations';
 import { sizes, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { ContactRow } from './ContactRow';
 import { DeliveryBanner } from './DeliveryBanner';
 import { PairingExpiredBanner } from './PairingExpiredBanner';
 import { TrialBanner } from './TrialBanner';
+import { WaitingSection } from './WaitingSection';
 
 type ChatsProps = Pick<ScreenProps<'Chats'>, 'navigation'>;
 
@@ -61,6 +63,7 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
   const contactsById = useContactsStore((state) => state.contactsById);
   const loadContacts = useContactsStore((state) => state.loadContacts);
   const contacts = useMemo(() => sortContacts(contactsById.values()), [contactsById]);
+  const invitations = useOpenInvitations();
   const openChat = useCallback(
     (contactId: string) => navigation.navigate('Chat', { contactId }),
     [navigation],
@@ -78,7 +81,7 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
       />
     );
   }
-  if (contacts.length === 0) {
+  if (contacts.length === 0 && invitations.length === 0) {
     return (
       <EmptyState
         title="No connections yet"
@@ -95,6 +98,12 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
         data={contacts}
         keyExtractor={(contact) => contact.id}
         renderItem={({ item }) => <ContactRow contact={item} onPress={openChat} />}
+        ListFooterComponent={
+          <WaitingSection
+            invitations={invitations}
+            onPress={(lookupId) => navigation.navigate('Invitation', { lookupId })}
+          />
+        }
         // A chat that moves to the top must come into view instead of hiding above the first row.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: buttonOffset + sizes.button + spacing.xxl }}

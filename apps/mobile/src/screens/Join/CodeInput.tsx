@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { PRIVATE_INPUT_PROPS } from '../../components/privateInputProps';
 import { Text } from '../../components/Text';
-import { CODE_LENGTH, parseCodeInput } from '../../model/pairingCode';
+import { CODE_LENGTH } from '../../model/pairingCode';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 
 const CELL_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
@@ -15,15 +15,9 @@ interface CodeInputProps {
   isInvalid: boolean;
   isFocused: boolean;
   onFocusChange: (isFocused: boolean) => void;
-  onChange: (code: string) => void;
+  /** Receives the field's whole text, which can be anything that was pasted. */
+  onChange: (text: string) => void;
   onSubmit: () => void;
-}
-
-/** A complete code that is pasted after existing characters replaces them. */
-function readCode(text: string, previousCode: string): string {
-  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
-  const appendedCode = parseCodeInput(appendedText).code;
-  return appendedCode.length === CODE_LENGTH ? appendedCode : parseCodeInput(text).code;
 }
 
 /** Draws one cell per character, under a transparent input that takes typing and pasting. */
@@ -77,7 +71,7 @@ export function CodeInput({
         returnKeyType="join"
         // Not caretHidden, which also removes the Paste menu on Android.
         selectionColor="transparent"
-        onChangeText={(text) => onChange(readCode(text, code))}
+        onChangeText={onChange}
         onSubmitEditing={onSubmit}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}

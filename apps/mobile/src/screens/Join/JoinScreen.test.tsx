@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp, SCANNER_TEST_ID, scanQrCode } from '../../../test/renderApp';
 import { createQrPayload, createShareSentence } from '../../model/pairingCode';
+import { SECOND_MS } from '../../model/timer';
 
 const CLAIM_OPERATION = /claim/;
 
@@ -44,6 +45,50 @@ it('replaces typed characters with a pasted code', async () => {
   typeCode('ABCk7qm-4xwd');
 
   expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('K7QM4XWD');
+});
+
+it('lets the user choose among the codes in a pasted text', async () => {
+  await openJoinScreen();
+
+  typeCode('not K7QM-4XWD but HAVR-CZX2');
+  await pressButtons('HAVR-CZX2');
+
+  expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('HAVRCZX2');
+});
+
+it.each([
+  ['see you when they land', /no code or invitation in that text/],
+  ['K7Ж', /never contain “.Ж.”/],
+])('says why %j is not a code', async (text, expectedMessage) => {
+  await openJoinScreen();
+
+  typeCode(text);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('pairs when a code that was scanned offline is scanned again', async () => {
+  const { qrPayload } = await initiator.services.pairing.createCode('Kite');
+  await environment.setOnline(joiner, false);
+  await openJoinScreen();
+  await scanQrCode(qrPayload);
+  await screen.findByText('Offline');
+  await act(() => environment.setOnline(joiner, true));
+
+  await scanQrCode(qrPayload);
+
+  expect(await screen.findByText(/Paired with/)).toBeOnTheScreen();
+});
+
+it('shows Paired once a claim whose response was lost has been finished', async () => {
+  const { qrPayload } = await initiator.services.pairing.createCode('Kite');
+  environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
+  await openJoinScreen();
+  await scanQrCode(qrPayload);
+
+  await act(() => environment.advance(SECOND_MS));
+
+  expect(await screen.findByText(/Paired with/)).toBeOnTheScreen();
 });
 
 it('stops the scanner while the field has focus', async () => {
@@ -119,8 +164,8 @@ it('checks the scanned device ID again when Join is pressed after a key mismatch
 });
 
 it('explains that a code is the user’s own', async () => {
-  const { code } = await joiner.services.pairing.createCode(null);
   await openJoinScreen();
+  const { code } = await act(() => joiner.services.pairing.createCode(null));
 
   typeCode(code);
   await pressButtons('Join');
@@ -129,6 +174,7 @@ it('explains that a code is the user’s own', async () => {
 });
 
 it('opens the existing chat for the code of a contact', async () => {
+  joiner = await environment.createDevice({ nickname: 'Wren' });
   await environment.pairDevices(initiator, joiner);
   const { code } = await initiator.services.pairing.createCode('Kite');
   await openJoinScreen();

@@ -1,21 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
+import { ButtonCard } from '../../components/Card';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Scanner } from '../../components/Scanner';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
+import { formatCode } from '../../model/pairingCode';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { CodeInput } from './CodeInput';
 import { useJoinForm } from './useJoinForm';
 
+/** A pasted table of numbers could otherwise yield thousands. */
+const MAX_CHOICE_COUNT = 20;
+
 export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
   const form = useJoinForm(props);
   // Android decodes frames on the JavaScript thread, which would delay each keystroke.
   const [isTyping, setIsTyping] = useState(false);
+  const isFocused = useIsFocused();
   return (
     <Screen>
       <AppBar title="Enter code" onBack={props.navigation.goBack} />
@@ -26,7 +33,7 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
         <Scanner
           error={form.scanError}
           cameraOffMessage="Camera off — type the code"
-          isHidden={isTyping}
+          isHidden={isTyping || !isFocused}
           onScan={form.handleScan}
           style={styles.scanner}
         />
@@ -39,10 +46,21 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
             isInvalid={form.notice !== null && form.notice.tone !== 'hint'}
             isFocused={isTyping}
             onFocusChange={setIsTyping}
-            onChange={form.changeCode}
+            onChange={form.changeText}
             onSubmit={form.submitCode}
           />
           {form.notice && <InlineMessage {...form.notice} />}
+          {!form.notice && form.codeChoices.length === 0 && (
+            <Text variant="caption" color="textSecondary">
+              You can also paste an invitation, or their whole message.
+            </Text>
+          )}
+          {form.codeChoices.length > 0 && (
+            <InlineMessage tone="hint" message="That text has several codes. Which one is it?" />
+          )}
+          {form.codeChoices.slice(0, MAX_CHOICE_COUNT).map((code) => (
+            <ButtonCard key={code} title={formatCode(code)} onPress={() => form.chooseCode(code)} />
+          ))}
         </View>
       </ScreenBody>
     </Screen>

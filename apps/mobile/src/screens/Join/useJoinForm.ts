@@ -1,84 +1,141 @@
 import { useRef, useState } from 'react';
 import type { InlineMessageProps } from '../../components/InlineMessage';
-import { PAIRING_FAILURE_MESSAGES } from '../../components/pairingMessages';
-import { useShowToast } from '../../components/Toast';
+import { DAMAGED_LINK_MESSAGE, PAIRING_FAILURE_MESSAGES } from '../../components/pairingMessages';
 import { useTransientMessage } from '../../components/useTransientMessage';
-import {
-  CODE_LENGTH,
-  parseCodeInput,
-  parseQrPayload,
-  type Invitation,
-} from '../../model/pairingCode';
+import { hasAmbiguousCharacter, parseCodeInput } from '../../model/codeInput';
+import { findPairingOffer, isInvitation, type PairingOffer } from '../../model/invitation';
+import { CODE_LENGTH, type PairingCode, type PairingFailure } from '../../model/pairingCode';
+import { isolateBidi } from '../../model/text';
+import { SECOND_MS } from '../../model/timer';
 import { usePlatform } from '../../store/hooks';
-import { useClaimCode } from '../../store/useClaimCode';
-import { resetToContact } from '../resetToContact';
 import type { ScreenProps } from '../routes';
+import { useJoin } from './useJoin';
 
 const AMBIGUOUS_CHARACTER_HINT: InlineMessageProps = {
   tone: 'hint',
   message: 'Codes never contain 0, O, 1 or I. Check that character again.',
 };
 
+/** After these, the same QR code can still pair. */
+const TRANSIENT_FAILURES: PairingFailure[] = ['offline', 'relayUnreachable', 'relayError'];
+const RESCAN_DELAY_MS = 3 * SECOND_MS;
+
 interface JoinForm {
   code: string;
+  /** The codes in a pasted text, if there are several. */
+  codeChoices: string[];
   notice: InlineMessageProps | null;
   scanError: string | null;
   isClaiming: boolean;
-  changeCode: (code: string) => void;
+  changeText: (text: string) => void;
+  chooseCode: (code: string) => void;
   submitCode: () => void;
   handleScan: (payload: string) => void;
 }
 
+/** Text that is pasted after existing characters replaces them, unless it only completes them. */
+function getNewText(text: string, previousCode: string): string {
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  return appendedText.replace(/[\s-]/g, '').length >= CODE_LENGTH ? appendedText : text;
+}
+
 export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinForm {
-  const { haptics } = usePlatform();
-  const showToast = useShowToast();
-  const { isClaiming, claimCode } = useClaimCode(route.params.nickname);
+  const { nickname } = route.params;
+  const { clock, haptics, network } = usePlatform();
+  const { isClaiming, claimOffer } = useJoin(navigation, nickname);
   const [code, setCode] = useState('');
+  const [codeChoices, setCodeChoices] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
   const [scanError, showScanError] = useTransientMessage();
-  const scannedInvitationRef = useRef<Invitation | null>(null);
-  const { hasAmbiguousCharacter } = parseCodeInput(code);
+  /** From a QR code or a link. Its device ID is checked against the relay's key at every attempt. */
+  const linkedCodeRef = useRef<PairingCode | null>(null);
+  /** The scanner reports every frame, so the last payload is ignored until `retryAt`. */
+  const lastScanRef = useRef<{ payload: string; retryAt: number } | null>(null);
 
-  const changeCode = (nextCode: string): void => {
+  const chooseCode = (nextCode: string): void => {
     setCode(nextCode);
+    setCodeChoices([]);
     setError(null);
   };
 
-  const claimInvitation = async (invitation: Invitation): Promise<void> => {
-    setError(null);
-    const result = await claimCode(invitation);
-    if (result === null || !navigation.isFocused()) return;
-    if (result.kind === 'failed') {
-      haptics.play('warning');
-      setError(PAIRING_FAILURE_MESSAGES[result.reason]);
-    } else if (result.kind === 'alreadyPaired') {
-      showToast('You’re already connected');
-      resetToContact(navigation, 'Chat', result.contactId);
+  const acceptOffer = (offer: PairingOffer): void => {
+    if (isInvitation(offer)) {
+      navigation.navigate('JoinLink', { offer, prefersNickname: nickname !== null });
     } else {
-      resetToContact(navigation, 'Paired', result.contactId);
+      linkedCodeRef.current = offer;
+      chooseCode(offer.code);
     }
   };
 
+  const changeText = (text: string): void => {
+    chooseCode(code);
+    const offer = findPairingOffer(text);
+    if (offer === 'damaged') return setError(DAMAGED_LINK_MESSAGE);
+    if (offer !== null) return acceptOffer(offer);
+
+    const input = parseCodeInput(getNewText(text, code));
+    switch (input.kind) {
+      case 'code':
+        return setCode(input.code);
+      case 'severalCodes':
+        setCode('');
+        return setCodeChoices(input.codes);
+      case 'noCode':
+        return setError('There’s no code or invitation in that text');
+      case 'unknownCharacter':
+        return setError(
+          `Codes never contain “${isolateBidi(input.character)}”. They use A–Z and 2–9.`,
+        );
+    }
+  };
+
+  const claimCode = async (offer: PairingCode): Promise<PairingFailure | null> => {
+    setError(null);
+    const failure = await claimOffer(offer);
+    if (failure !== null) setError(PAIRING_FAILURE_MESSAGES[failure]);
+    return failure;
+  };
+
   const submitCode = (): void => {
-    if (hasAmbiguousCharacter) return haptics.play('warning');
+    if (hasAmbiguousCharacter(code)) return haptics.play('warning');
     if (code.length < CODE_LENGTH) return setError(`Enter all ${CODE_LENGTH} characters`);
-    // A retry of a scanned code keeps its device ID, against which the relay's key is checked.
-    const scanned = scannedInvitationRef.current;
-    void claimInvitation(scanned?.code === code ? scanned : { code, initiatorId: null });
+    const linkedCode = linkedCodeRef.current;
+    void claimCode(linkedCode?.code === code ? linkedCode : { code, initiatorId: null });
   };
 
-  const handleScan = (payload: string): void => {
-    const invitation = parseQrPayload(payload);
-    if (invitation === null) return showScanError('Not a pairing code');
-    // The scanner reports every frame, and each scanned code is claimed once.
-    if (isClaiming || invitation.code === scannedInvitationRef.current?.code) return;
-    scannedInvitationRef.current = invitation;
+  const isRepeatedScan = (payload: string): boolean => {
+    const lastScan = lastScanRef.current;
+    if (lastScan?.payload !== payload) return false;
+    return clock.getMonotonicTime() < lastScan.retryAt || !network.isConnected();
+  };
+
+  const handleScan = async (payload: string): Promise<void> => {
+    const offer = findPairingOffer(payload);
+    if (offer === null || offer === 'damaged') return showScanError('Not a pairing code');
+    if (isClaiming || !navigation.isFocused()) return;
+    if (isInvitation(offer)) return acceptOffer(offer);
+    if (isRepeatedScan(payload)) return;
+
+    const scan = { payload, retryAt: Infinity };
+    lastScanRef.current = scan;
     haptics.play('impact');
-    setCode(invitation.code);
-    void claimInvitation(invitation);
+    acceptOffer(offer);
+    const failure = await claimCode(offer);
+    if (failure !== null && TRANSIENT_FAILURES.includes(failure)) {
+      scan.retryAt = clock.getMonotonicTime() + (network.isConnected() ? RESCAN_DELAY_MS : 0);
+    }
   };
 
-  const errorNotice = error === null ? null : { message: error };
-  const notice = hasAmbiguousCharacter ? AMBIGUOUS_CHARACTER_HINT : errorNotice;
-  return { code, notice, scanError, isClaiming, changeCode, submitCode, handleScan };
+  const hint = hasAmbiguousCharacter(code) ? AMBIGUOUS_CHARACTER_HINT : null;
+  return {
+    code,
+    codeChoices,
+    notice: error === null ? hint : { message: error },
+    scanError,
+    isClaiming,
+    changeText,
+    chooseCode,
+    submitCode,
+    handleScan: (payload) => void handleScan(payload),
+  };
 }

@@ -1,88 +1,82 @@
-import QrCode from 'lucide-react-native/icons/qr-code';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import UserRound from 'lucide-react-native/icons/user-round';
-import VenetianMask from 'lucide-react-native/icons/venetian-mask';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppBar } from '../../components/AppBar';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { OptionCard, OptionGroup } from '../../components/Card';
 import { Heading } from '../../components/Heading';
-import { NicknameSheet } from '../../components/NicknameSheet';
+import { InlineMessage } from '../../components/InlineMessage';
+import { NameChoice, useNameChoice } from '../../components/NameChoice';
+import { OptionSheet, type Option } from '../../components/OptionSheet';
+import { INVITATION_FAILURE_MESSAGES } from '../../components/pairingMessages';
+import { PairingOfflineBanner } from '../../components/PairingOfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
-import { Text } from '../../components/Text';
-import { isolateBidi } from '../../model/text';
-import { useIsOffline, useProfileStore } from '../../store/hooks';
+import type { InvitationLifetimeDays } from '../../model/invitation';
+import { usePairingStore } from '../../store/hooks';
+import { getPairingFailure } from '../../store/pairingCodeStore';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 
-export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
-  const savedNickname = useProfileStore((state) => state.nickname);
-  const isOffline = useIsOffline();
-  const [prefersNickname, setPrefersNickname] = useState(true);
-  const [isEditingNickname, setIsEditingNickname] = useState(false);
-  const nickname = prefersNickname ? savedNickname : null;
+const LIFETIME_OPTIONS: Option<InvitationLifetimeDays>[] = [
+  { value: 1, title: '1 day' },
+  { value: 7, title: '7 days' },
+];
 
-  const chooseNickname = (): void => {
-    setPrefersNickname(true);
-    setIsEditingNickname(savedNickname === null);
+export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
+  const [nickname, setPrefersNickname] = useNameChoice();
+  const createInvitation = usePairingStore((state) => state.createInvitation);
+  const [step, setStep] = useState<'idle' | 'choosingLifetime' | 'creating'>('idle');
+  const [error, setError] = useState<string | null>(null);
+
+  const sendInvitation = async (lifetimeDays: InvitationLifetimeDays): Promise<void> => {
+    setError(null);
+    setStep('creating');
+    try {
+      const lookupId = await createInvitation(nickname, lifetimeDays);
+      if (navigation.isFocused()) navigation.replace('Invitation', { lookupId });
+    } catch (failure) {
+      setError(INVITATION_FAILURE_MESSAGES[getPairingFailure(failure)]);
+    } finally {
+      setStep('idle');
+    }
   };
 
   const footer = (
     <>
+      {error !== null && <InlineMessage message={error} />}
+      <Button
+        variant="text"
+        label="Send an invitation for later"
+        busy={step === 'creating'}
+        onPress={() => setStep('choosingLifetime')}
+      />
       <Button
         variant="outlined"
-        icon={ScanLine}
         label="Enter code"
         onPress={() => navigation.navigate('Join', { nickname })}
       />
-      <Button
-        icon={QrCode}
-        label="Create code"
-        onPress={() => navigation.navigate('ShowCode', { nickname })}
-      />
+      <Button label="Create code" onPress={() => navigation.navigate('ShowCode', { nickname })} />
     </>
   );
 
   return (
     <Screen>
       <AppBar title="Pair" onBack={navigation.goBack} />
-      {isOffline && <Banner icon={WifiOff} message="Offline — pairing needs a connection" />}
+      <PairingOfflineBanner />
       <ScreenBody footer={footer} contentStyle={styles.content}>
         <Heading punctuation="?">How should they see you</Heading>
-        <Text variant="caption" color="textSecondary" style={styles.description}>
-          You choose again for every new connection.
-        </Text>
-        <OptionGroup label="How they see you">
-          <OptionCard
-            icon={UserRound}
-            title="With nickname"
-            description={
-              savedNickname === null
-                ? 'Choose a nickname first'
-                : `They see “${isolateBidi(savedNickname)}”`
-            }
-            isSelected={nickname !== null}
-            onPress={chooseNickname}
-          />
-          <OptionCard
-            icon={VenetianMask}
-            title="Without name"
-            description="A new identity that shares no name or key with your other chats."
-            isSelected={nickname === null}
-            onPress={() => setPrefersNickname(false)}
-          />
-        </OptionGroup>
+        <NameChoice nickname={nickname} onChange={setPrefersNickname} />
       </ScreenBody>
-      {isEditingNickname && <NicknameSheet onClose={() => setIsEditingNickname(false)} />}
+      {step === 'choosingLifetime' && (
+        <OptionSheet
+          title="How long should it last?"
+          description="An invitation is a link that works once, even while your phone is off."
+          options={LIFETIME_OPTIONS}
+          onSelect={(lifetimeDays) => void sendInvitation(lifetimeDays)}
+          onClose={() => setStep('idle')}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xxl },
-  description: { marginTop: spacing.md, marginBottom: spacing.xxl },
-});
+const styles = StyleSheet.create({ content: { paddingTop: spacing.xxl, gap: spacing.lg } });

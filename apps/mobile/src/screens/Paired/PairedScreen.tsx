@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { DeliverySheet } from '../../components/DeliverySheet';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { FadeIn } from '../../components/FadeIn';
 import { FingerprintCard } from '../../components/FingerprintCard';
 import { formatNameInSentence } from '../../components/format';
 import { Heading } from '../../components/Heading';
-import { MismatchSheet } from '../../components/MismatchSheet';
+import { InlineMessage } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
@@ -26,7 +27,6 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
   const contact = useContact(contactId);
   const { haptics } = usePlatform();
   const isShortScreen = useIsShortScreen();
-  const [isMismatchShown, setIsMismatchShown] = useState(false);
   const hasChosenDelivery = useDeliveryStore((state) => state.hasChosenMode);
   const [isDeliveryShown, setIsDeliveryShown] = useState(false);
 
@@ -37,13 +37,21 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
   const name = formatNameInSentence(contact);
   const openChat = (): void => navigation.replace('Chat', { contactId });
   const footer = (
-    <>
-      <VerifyButton contact={contact} />
+    <DoubleTapGuard>
+      {contact.isVerified ? (
+        <VerifyButton contact={contact} />
+      ) : (
+        <Button
+          variant="text"
+          label="Verify now"
+          onPress={() => navigation.navigate('Verify', { contactId })}
+        />
+      )}
       <Button
         label="Open chat"
         onPress={hasChosenDelivery ? openChat : () => setIsDeliveryShown(true)}
       />
-    </>
+    </DoubleTapGuard>
   );
 
   return (
@@ -63,20 +71,13 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
           {name}
         </Heading>
         <Text variant="caption" color="textSecondary" align="center" style={styles.description}>
-          Compare these with their screen. If all three match, no one is in between.
+          Both phones show exactly this.{'\n'}If they do, no one is in between.
         </Text>
-        <FingerprintCard contact={contact} />
-        {!contact.isVerified && (
-          <Button
-            variant="text"
-            label="They don’t match"
-            onPress={() => setIsMismatchShown(true)}
-          />
+        <FingerprintCard isSymmetric contact={contact} />
+        {contact.hasEnded && (
+          <InlineMessage message="This connection has ended: their phone didn’t accept it, or they removed you." />
         )}
       </ScreenBody>
-      {isMismatchShown && (
-        <MismatchSheet contact={contact} onClose={() => setIsMismatchShown(false)} />
-      )}
       {isDeliveryShown && <DeliverySheet onClose={openChat} />}
     </Screen>
   );

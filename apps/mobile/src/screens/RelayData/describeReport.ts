@@ -21,7 +21,11 @@ const CATEGORIES: Category[] = [
     title: 'Connections',
     deletion: 'Kept until either of you ends the connection.',
   },
-  { key: 'codes', title: 'Pairing codes', deletion: 'Held with any nickname shared through them.' },
+  {
+    key: 'codes',
+    title: 'Codes and invitations',
+    deletion: 'A code holds any nickname shared through it. An invitation holds none.',
+  },
   {
     key: 'incomingEnvelopes',
     title: 'Messages waiting for you',

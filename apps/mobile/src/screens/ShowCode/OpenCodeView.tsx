@@ -1,16 +1,14 @@
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QrCode } from '../../components/QrCode';
 import { ScreenBody } from '../../components/ScreenBody';
+import { ShareButtons } from '../../components/ShareButtons';
 import { Text } from '../../components/Text';
-import { useCopyText } from '../../components/useCopyText';
-import { useRunAction } from '../../components/useRunAction';
 import { createShareSentence, formatCode } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
-import { useAppLockStore, usePlatform } from '../../store/hooks';
+import { useIsOffline } from '../../store/hooks';
 import type { OpenCode } from '../../store/pairingCodeStore';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { spacing } from '../../theme';
@@ -24,10 +22,7 @@ export function OpenCodeView({
   onNewCode: () => void;
 }): ReactNode {
   const { code, expiresAt, qrPayload } = openCode;
-  const { sharing } = usePlatform();
-  const runSystemPrompt = useAppLockStore((state) => state.runSystemPrompt);
-  const copyText = useCopyText();
-  const runAction = useRunAction();
+  const isOffline = useIsOffline();
   const remainingMs = expiresAt - useCurrentTime(SECOND_MS);
 
   if (remainingMs <= 0) {
@@ -35,26 +30,22 @@ export function OpenCodeView({
       <EmptyState
         icon={TimerOff}
         title="Code expired"
-        description="A code lasts 10 minutes. Make a new one when they’re ready."
+        description={
+          isOffline
+            ? 'If they joined in time, you’ll be paired as soon as you’re back online.'
+            : 'A code lasts 10 minutes. Make a new one when they’re ready.'
+        }
         action={{ label: 'New code', onPress: onNewCode }}
       />
     );
   }
 
   const footer = (
-    <>
-      <Button
-        variant="outlined"
-        label="Copy code"
-        onPress={() => copyText(formatCode(code), 'Code copied')}
-      />
-      <Button
-        label="Share code"
-        onPress={() =>
-          runAction(runSystemPrompt(() => sharing.shareText(createShareSentence(code))))
-        }
-      />
-    </>
+    <ShareButtons
+      kind="code"
+      copiedText={formatCode(code)}
+      sharedText={createShareSentence(code)}
+    />
   );
 
   return (

@@ -23,7 +23,8 @@ function describeFailure(reason: PairingFailure) {
 }
 
 export function ShowCodeScreen({ navigation, route }: ScreenProps<'ShowCode'>): ReactNode {
-  const { status, createCode, cancelCode } = usePairingCode(route.params.nickname);
+  const { nickname, restoredCode } = route.params;
+  const { status, createCode, cancelCode } = usePairingCode(nickname, restoredCode);
   const createNewCode = (): void => void createCode();
 
   // Not on unmount: a shared code must stay valid when the user closes the app.

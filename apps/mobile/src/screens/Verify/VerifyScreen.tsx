@@ -61,11 +61,15 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
           <InlineMessage tone="hint" message="The codes match. Now let them scan yours." />
         ) : (
           <Text variant="caption" color="textSecondary" align="center">
-            Open this screen on both phones. Scan each other’s code, or compare all three
-            fingerprints.
+            Open this screen on both phones. Scan each other’s code, or check that both show exactly
+            the same fingerprints.
           </Text>
         )}
-        <FingerprintCard contact={contact} />
+        <FingerprintCard isSymmetric contact={contact} />
+        <Text variant="caption" color="textSecondary" align="center">
+          {contact.isAlias ? 'Your alias in this chat' : 'Your device'} is the{' '}
+          {contact.identityId < contact.deviceId ? 'first' : 'second'} of the two.
+        </Text>
         {!contact.isVerified && (
           <Button
             compact

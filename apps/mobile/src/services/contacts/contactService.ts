@@ -29,7 +29,7 @@ export interface ContactService {
   setVerified(id: string, isVerified: boolean): Promise<void>;
   /** The content of the user's verification QR code for this contact. */
   getVerificationPayload(contact: Contact): string;
-  /** A match sets the verified mark, and a mismatch removes it. */
+  /** A match sets the verified mark, and a mismatch changes nothing: it may be another chat's code. */
   verifyScan(contact: Contact, payload: string): Promise<VerificationResult>;
   /** Has no effect if the pairing already ends sooner. */
   setPairingLifetime(id: string, lifetime: PairingLifetime): Promise<void>;
@@ -60,7 +60,7 @@ export function createContactService({
 
     async verifyScan(contact, payload) {
       const result = checkVerificationPayload(payload, contact.identityId, contact.deviceId);
-      if (result !== 'notVerificationCode') await setVerified(contact.id, result === 'verified');
+      if (result === 'verified') await setVerified(contact.id, true);
       return result;
     },
 

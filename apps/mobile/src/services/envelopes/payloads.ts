@@ -90,7 +90,7 @@ const messagePayload = z.union([
 ]);
 
 const control = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('sessionInit') }),
+  z.object({ kind: z.literal('sessionInit'), nickname: z.string().optional().catch(undefined) }),
   z.object({ kind: z.literal('delivered'), ids: receiptIds }),
   z.object({
     kind: z.literal('read'),

@@ -10,9 +10,11 @@ import {
   setOutgoingStatus,
   setReadAt,
 } from '../../db/messageRepository';
+import { setAwaitedNickname } from '../../db/pairingStateRepository';
 import { insertTombstones } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
 import type { MessageKey } from '../../model/message';
+import { sanitizePeerNickname } from '../../model/nickname';
 import { TIMER_DURATIONS_MS } from '../../model/timer';
 import {
   confirmDeletionNotice,
@@ -36,7 +38,11 @@ export async function applyControl(
   switch (control.kind) {
     case 'sessionInit':
       // Decrypting it has already activated the session.
-      return;
+      return setAwaitedNickname(
+        transaction,
+        contactId,
+        sanitizePeerNickname(control.nickname ?? null),
+      );
     case 'delivered':
     case 'read':
       return applyReceipt(transaction, contactId, control);

@@ -4,37 +4,36 @@ import mitt from 'mitt';
 import { hasRelayErrorCode } from '../../api/relayError';
 import type { Peer } from '../../api/types';
 import { HandshakeError } from '../../crypto/errors';
-import { createInitiatorSession } from '../../crypto/handshake';
 import { deriveDeviceId, type Identity } from '../../crypto/keys';
 import { findSettingsByDevice } from '../../db/contactRepository';
 import {
   deleteCode,
+  insertCode,
+  isAwaitingFirstFrame,
   listCodes,
   markCodeCancelled,
-  saveCode,
-  type StoredCode,
+  markCodeFailed,
+  type CodeRow,
+  type OpenCodeRow,
 } from '../../db/pairingRepository';
 import { decodeBase64 } from '../../model/encoding';
-import { MINUTE_MS } from '../../model/timer';
+import { HOUR_MS, MINUTE_MS } from '../../model/timer';
 import { BackgroundTask } from '../backgroundTask';
 import type { IdentityContext } from '../context';
-import { storePairing } from './storePairing';
+import { storeJoiner } from './storeJoiner';
 
-/** Catches a lost `code:claimed` event, and the expiry that lets the prekey secrets be erased. */
-const POLL_INTERVAL_MS = MINUTE_MS;
+/** Catches a lost `code:claimed` event, and the expiry that lets the secrets be erased. */
+const POLL_INTERVALS_MS = { code: MINUTE_MS, invitation: HOUR_MS };
 
-interface Claim {
-  code: string;
-  joiner: Peer;
-  expiresAt: number;
-}
+/** `waiting`: the row stays. `ended`: it can be deleted. */
+type Progress = 'waiting' | 'ended';
 
 type ClaimCollectorContext = Pick<
   IdentityContext,
-  'database' | 'events' | 'http' | 'identityId' | 'scope' | 'socket'
+  'clock' | 'database' | 'events' | 'http' | 'identityId' | 'scope' | 'socket'
 >;
 
-/** Follows one identity's codes until the relay reports each one claimed or ended. */
+/** Follows one identity's codes and invitations until each has been collected or has ended. */
 export class ClaimCollector {
   /** `pullRequired`: a claim waits, because it would replace a session. */
   readonly events = mitt<{ pullRequired: undefined }>();
@@ -46,20 +45,27 @@ export class ClaimCollector {
     private readonly context: ClaimCollectorContext,
     private readonly identity: Identity,
   ) {
-    this.task = new BackgroundTask(context.scope, async () => {
-      if (context.socket.isConnected()) await this.collectClaims({ hasPulled: false });
+    const { database, identityId, scope, socket } = context;
+    this.task = new BackgroundTask(scope, async () => {
+      if (socket.isConnected()) await this.collectClaims({ hasPulled: false });
     });
+    scope.addCleanup(
+      database.onCommit(['sessionActivated'], ({ senderIds }) => {
+        if (senderIds.has(identityId)) this.task.request();
+      }),
+    );
   }
 
-  async addCode(code: string, prekeySecrets: Uint8Array): Promise<void> {
-    const { database, identityId } = this.context;
-    await database.write((transaction) => saveCode(transaction, identityId, code, prekeySecrets));
-    this.task.requestAfter(POLL_INTERVAL_MS);
+  async addCode(row: Parameters<typeof insertCode>[1]): Promise<void> {
+    await this.context.database.write((transaction) => insertCode(transaction, row));
+    this.task.requestAfter(POLL_INTERVALS_MS.code);
   }
 
-  /** Offline, the code is cancelled at the next connection. A claim that came first still pairs. */
+  /** From the commit on, the code yields no contact. The relay is told now or at the next connection. */
   async cancelCode(code: string): Promise<void> {
-    await this.context.database.write((transaction) => markCodeCancelled(transaction, code));
+    await this.context.database.writeUsingReserve((transaction) =>
+      markCodeCancelled(transaction, code),
+    );
     await this.task.run();
   }
 
@@ -70,80 +76,92 @@ export class ClaimCollector {
   collectClaims({ hasPulled }: { hasPulled: boolean }): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const { database, identityId } = this.context;
-      for (const storedCode of await database.read((reader) => listCodes(reader, identityId))) {
-        if (await this.synchronizeCode(storedCode, hasPulled)) {
-          await database.write((transaction) => deleteCode(transaction, storedCode.code));
+      const intervalsMs: number[] = [];
+      for (const row of await database.read((reader) => listCodes(reader, identityId))) {
+        if ((await this.synchronizeCode(row, hasPulled)) === 'ended') {
+          await database.write((transaction) => deleteCode(transaction, row.code));
         } else {
-          this.task.requestAfter(POLL_INTERVAL_MS);
+          intervalsMs.push(POLL_INTERVALS_MS[row.kind]);
         }
       }
+      if (intervalsMs.length > 0) this.task.requestAfter(Math.min(...intervalsMs));
     });
   }
 
-  /** Returns whether the code has ended. */
-  private async synchronizeCode(
-    { code, prekeySecrets, isCancelled }: StoredCode,
-    hasPulled: boolean,
-  ) {
-    const { http } = this.context;
+  private async synchronizeCode(row: CodeRow, hasPulled: boolean): Promise<Progress> {
     try {
-      if (prekeySecrets) {
-        if (isCancelled && (await this.cancelOnRelay(code))) return true;
-        const { state, joiner, expiresAt } = await http.getCode(code);
-        if (!joiner) return state === 'expired';
-        if (!hasPulled && (await this.isContact(joiner))) {
-          this.events.emit('pullRequired');
-          return false;
-        }
-        await this.storeClaim({ code, joiner, expiresAt }, prekeySecrets);
+      switch (row.state) {
+        case 'open':
+          return await this.readClaim(row, hasPulled);
+        case 'claimed':
+          return await this.collectClaim(row.code);
+        case 'cancelled':
+          return await this.cancelOnRelay(row.code);
+        case 'failed':
+          return this.hasExpired(row) ? 'ended' : 'waiting';
       }
-      await http.collectClaim(code);
-      return true;
     } catch (error) {
-      // A joiner whose key is unusable is never collected, so the relay purges its pairing.
-      if (hasRelayErrorCode(error, 'code_not_found') || error instanceof HandshakeError) {
-        return true;
-      }
-      throw error;
+      if (!hasRelayErrorCode(error, 'code_not_found')) throw error;
+      return row.state === 'open' ? this.failCode(row) : 'ended';
     }
   }
 
-  /** Returns false if the code has already been claimed. */
-  private async cancelOnRelay(code: string): Promise<boolean> {
-    try {
-      await this.context.http.cancelCode(code);
-      return true;
-    } catch (error) {
-      if (hasRelayErrorCode(error, 'code_already_used')) return false;
-      throw error;
+  private async readClaim(row: OpenCodeRow, hasPulled: boolean): Promise<Progress> {
+    const { http } = this.context;
+    const { state, joiner, proof, expiresAt } = await http.getCode(row.code);
+    if (!joiner) return state === 'expired' ? 'ended' : 'waiting';
+    if (!hasPulled && (await this.isContact(joiner))) {
+      this.events.emit('pullRequired');
+      return 'waiting';
     }
+    try {
+      await storeJoiner(this.context, this.identity, row, { joiner, proof, expiresAt });
+      return 'waiting';
+    } catch (error) {
+      if (!(error instanceof HandshakeError)) throw error;
+      await this.cancelOnRelay(row.code);
+      return this.failCode(row);
+    }
+  }
+
+  /**
+   * Until it is collected, the relay keeps the claim for a joiner whose response was lost, and ends
+   * the pairing after 7 days if that joiner never returns.
+   */
+  private async collectClaim(code: string): Promise<Progress> {
+    const { database, http } = this.context;
+    if (await database.read((reader) => isAwaitingFirstFrame(reader, code))) return 'waiting';
+    await http.collectClaim(code);
+    return 'ended';
+  }
+
+  /** If the code has been claimed, ends the pairing that the claim created. */
+  private async cancelOnRelay(code: string): Promise<Progress> {
+    const { http } = this.context;
+    try {
+      await http.cancelCode(code);
+    } catch (error) {
+      if (!hasRelayErrorCode(error, 'code_already_used')) throw error;
+      const { joiner } = await http.getCode(code);
+      if (joiner) await http.deletePairing(joiner.deviceId);
+    }
+    return 'ended';
+  }
+
+  /** An invitation stays listed, so that its creator does not wait for it. */
+  private async failCode(row: CodeRow): Promise<Progress> {
+    if (row.kind === 'code' || this.hasExpired(row)) return 'ended';
+    await this.context.database.write((transaction) => markCodeFailed(transaction, row.code));
+    return 'waiting';
+  }
+
+  private hasExpired({ expiresAt }: CodeRow): boolean {
+    return expiresAt <= this.context.clock.getTime();
   }
 
   private async isContact({ publicKey }: Peer): Promise<boolean> {
     const { database, identityId } = this.context;
     const parties = { identityId, deviceId: deriveDeviceId(decodeBase64(publicKey)) };
     return (await database.read((reader) => findSettingsByDevice(reader, parties))) !== null;
-  }
-
-  private async storeClaim(
-    { code, joiner, expiresAt }: Claim,
-    prekeySecrets: Uint8Array,
-  ): Promise<void> {
-    const { identity } = this;
-    const { database, events } = this.context;
-    const peerPublicKey = decodeBase64(joiner.publicKey);
-    const session = createInitiatorSession(identity, peerPublicKey, prekeySecrets);
-    const contactId = await database.write(async (transaction) => {
-      await saveCode(transaction, identity.deviceId, code, null);
-      return storePairing(transaction, identity, {
-        peerPublicKey,
-        peerNickname: joiner.nickname,
-        session,
-        bundleHash: null,
-        // The relay does not say when the claim came. The joiner's first envelope will.
-        pairedAt: Math.min(transaction.now, expiresAt),
-      });
-    });
-    events.emit('paired', { contactId, code });
   }
 }

@@ -1,6 +1,7 @@
 import type { RelayHttpClient } from '../../api/relayHttpClient';
 import type { Identity } from '../../crypto/keys';
 import type { ClaimCollector } from './claimCollector';
+import type { ClaimSender } from './claimSender';
 import type { UnpairQueue } from './unpairQueue';
 
 /** The part of an identity's `Endpoint` that pairing uses. */
@@ -8,8 +9,8 @@ export interface PairingEndpoint {
   identity: Identity;
   http: RelayHttpClient;
   claimCollector: ClaimCollector;
+  claimSender: ClaimSender;
   unpairQueue: UnpairQueue;
-  inbox: { pull(): Promise<boolean> };
   synchronizer: { flush(): Promise<boolean> };
   pushRegistration: { renew(): void };
   ensureConnected(): Promise<boolean>;

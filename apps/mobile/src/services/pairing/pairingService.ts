@@ -1,46 +1,47 @@
-import { hasRelayErrorCode, RelayError, type RelayErrorCode } from '../../api/relayError';
+import { RelayError, type RelayErrorCode } from '../../api/relayError';
 import { HandshakeError } from '../../crypto/errors';
-import { createPrekeys } from '../../crypto/handshake';
+import { deriveLookupId } from '../../crypto/invitationKeys';
 import { isOwnIdentity } from '../../db/identityRepository';
-import { findCodeIdentityId } from '../../db/pairingRepository';
-import {
-  deletePendingClaim,
-  findClaimingAliasId,
-  savePendingClaim,
-} from '../../db/pendingClaimRepository';
+import { findCode, setCodeNote } from '../../db/pairingRepository';
+import { renewAliasClaim } from '../../db/pendingClaimRepository';
 import type { Reader } from '../../db/transaction';
 import { hasPendingUnpairs } from '../../db/unpairRepository';
-import { encodeBase64 } from '../../model/encoding';
-import { parseNickname } from '../../model/nickname';
 import {
-  createQrPayload,
-  PairingError,
-  type Invitation,
-  type PairingFailure,
-} from '../../model/pairingCode';
+  isInvitation,
+  type InvitationLifetimeDays,
+  type OpenInvitation,
+  type PairingOffer,
+} from '../../model/invitation';
+import { parseNickname } from '../../model/nickname';
+import { PairingError, type CreatedCode, type PairingFailure } from '../../model/pairingCode';
 import { DiskFullError } from '../../platform/errors';
 import type { ServiceContext } from '../context';
-import { claimCode, type ClaimResult } from './claimCode';
+import { createCode, createInvitation, findOpenCode, listInvitations } from './ownCodes';
 import type { PairingEndpoint, PairingEndpoints } from './pairingEndpoint';
-
-export interface CreatedCode {
-  code: string;
-  expiresAt: number;
-  qrPayload: string;
-}
+import type { ClaimResult } from './storeInitiator';
 
 /**
- * With a nickname, pairing uses the device key, and without one a new alias. `createCode` and
- * `claimCode` reject with PairingError when the relay or the peer is at fault.
+ * With a nickname, pairing uses the device key, and without one a new alias. Creating and claiming
+ * reject with PairingError when the relay or the peer is at fault.
  */
 export interface PairingService {
   createCode(nickname: string | null): Promise<CreatedCode>;
+  /** The code that was on screen when the app was closed, if it is still valid. */
+  findOpenCode(): Promise<CreatedCode | null>;
+  /** Resolves to the lookup ID. */
+  createInvitation(nickname: string | null, lifetimeDays: InvitationLifetimeDays): Promise<string>;
+  /** Newest first. */
+  listInvitations(): Promise<OpenInvitation[]>;
+  setInvitationNote(lookupId: string, input: string): Promise<void>;
+  /** Cancels a code, or revokes an invitation by its lookup ID. Works offline. */
   cancelCode(code: string): Promise<void>;
-  claimCode(invitation: Invitation, nickname: string | null): Promise<ClaimResult>;
+  /** Claims a code or an invitation. */
+  claimCode(offer: PairingOffer, nickname: string | null): Promise<ClaimResult>;
 }
 
 const FAILURES: Partial<Record<RelayErrorCode, PairingFailure>> = {
   network: 'offline',
+  unavailable: 'relayUnreachable',
   code_not_found: 'notFound',
   code_already_used: 'alreadyUsed',
   own_code: 'ownCode',
@@ -49,28 +50,21 @@ const FAILURES: Partial<Record<RelayErrorCode, PairingFailure>> = {
 };
 
 function toPairingError(error: unknown): unknown {
-  if (error instanceof RelayError) return new PairingError(FAILURES[error.code] ?? 'relayError');
   if (error instanceof DiskFullError) return new PairingError('diskFull');
-  return error instanceof HandshakeError ? new PairingError('keyMismatch') : error;
-}
-
-/** After any other failure, the relay may hold a claim that a repetition can finish. */
-function isFinalRefusal(error: unknown): boolean {
-  return (
-    hasRelayErrorCode(error, 'code_not_found', 'code_already_used', 'own_code') ||
-    error instanceof HandshakeError ||
-    error instanceof PairingError
-  );
+  if (error instanceof HandshakeError) return new PairingError('keyMismatch');
+  if (!(error instanceof RelayError)) return error;
+  if (error.hasTimedOut) return new PairingError('relayUnreachable');
+  return new PairingError(FAILURES[error.code] ?? 'relayError');
 }
 
 /** The relay cannot refuse it, because it does not know which identities share a phone. */
-async function isOwnCode(reader: Reader, { code, initiatorId }: Invitation): Promise<boolean> {
-  if ((await findCodeIdentityId(reader, code)) !== null) return true;
-  return initiatorId !== null && isOwnIdentity(reader, initiatorId);
+async function isOwnCode(reader: Reader, code: string, offer: PairingOffer): Promise<boolean> {
+  if ((await findCode(reader, code)) !== null) return true;
+  return offer.initiatorId !== null && isOwnIdentity(reader, offer.initiatorId);
 }
 
 export function createPairingService(
-  { database }: Pick<ServiceContext, 'database'>,
+  { database, platform }: Pick<ServiceContext, 'database' | 'platform'>,
   endpoints: PairingEndpoints,
 ): PairingService {
   /** Runs `step` as `identityId`, or as a new alias if that is null. */
@@ -84,7 +78,7 @@ export function createPairingService(
       const hasUnpairs = await database.read((reader) =>
         hasPendingUnpairs(reader, identity.deviceId),
       );
-      if (hasUnpairs && !(await synchronizer.flush())) throw new RelayError('network');
+      if (hasUnpairs && !(await synchronizer.flush())) throw new RelayError('unavailable');
       const result = await unpairQueue.pauseDuring(() => step(endpoint));
       pushRegistration.renew();
       // A claim is announced on the socket, which may be new or waiting to reconnect.
@@ -92,6 +86,7 @@ export function createPairingService(
       return result;
     }
 
+    if (!platform.network.isConnected()) throw new PairingError('offline');
     try {
       // A full disk fails this write, before the relay has used up a code.
       await database.write(async () => undefined);
@@ -102,64 +97,54 @@ export function createPairingService(
     }
   }
 
-  async function createCode(
-    { claimCollector, http, identity }: PairingEndpoint,
-    nickname: string | null,
-  ): Promise<CreatedCode> {
-    const { prekeyBundle, prekeySecrets } = createPrekeys(identity);
-    const { code, expiresAt } = await http.createCode({
-      nickname,
-      prekeyBundle: encodeBase64(prekeyBundle),
-    });
-    await claimCollector.addCode(code, prekeySecrets);
-    return { code, expiresAt, qrPayload: createQrPayload(code, identity.deviceId) };
+  function runCreation<Result>(
+    input: string | null,
+    create: (endpoint: PairingEndpoint, nickname: string | null) => Promise<Result>,
+  ): Promise<Result> {
+    const nickname = parseNickname(input ?? '');
+    const identityId = nickname === null ? null : endpoints.deviceKeyId;
+    return runPairingStep(identityId, (endpoint) => create(endpoint, nickname));
   }
 
-  async function runClaim(
-    endpoint: PairingEndpoint,
-    invitation: Invitation,
+  /** Null stands for a new alias. A repeated claim without a name reuses the first one's. */
+  async function chooseClaimingIdentity(
+    code: string,
+    offer: PairingOffer,
     nickname: string | null,
-  ): Promise<ClaimResult> {
-    const { http, identity, inbox } = endpoint;
-    async function pullEnvelopes(): Promise<void> {
-      const hasPulled = (await endpoint.ensureConnected()) && (await inbox.pull());
-      if (!hasPulled) throw new RelayError('network');
-    }
-
-    const key = { code: invitation.code, identityId: identity.deviceId };
-    const endClaim = () => database.write((transaction) => deletePendingClaim(transaction, key));
-    await database.write((transaction) => savePendingClaim(transaction, key));
+  ): Promise<string | null> {
     try {
-      const context = { database, http, identity, pullEnvelopes };
-      const result = await claimCode(context, invitation, nickname);
-      await endClaim();
-      return result;
+      return await database.write(async (transaction) => {
+        if (await isOwnCode(transaction, code, offer)) throw new PairingError('ownCode');
+        return nickname === null ? renewAliasClaim(transaction, code) : endpoints.deviceKeyId;
+      });
     } catch (error) {
-      if (isFinalRefusal(error)) await endClaim();
-      throw error;
+      throw toPairingError(error);
     }
   }
 
   return {
-    createCode(input) {
-      const nickname = parseNickname(input ?? '');
-      const identityId = nickname === null ? null : endpoints.deviceKeyId;
-      return runPairingStep(identityId, (endpoint) => createCode(endpoint, nickname));
-    },
+    createCode: (input) => runCreation(input, createCode),
+    findOpenCode: () => database.read(findOpenCode),
+    createInvitation: (input, lifetimeDays) =>
+      runCreation(input, (endpoint, nickname) =>
+        createInvitation(endpoint, nickname, lifetimeDays),
+      ),
+    listInvitations: () => database.read(listInvitations),
+    setInvitationNote: (lookupId, input) =>
+      database.write((transaction) => setCodeNote(transaction, lookupId, parseNickname(input))),
 
     async cancelCode(code) {
-      const identityId = await database.read((reader) => findCodeIdentityId(reader, code));
-      if (identityId !== null) await endpoints.get(identityId).claimCollector.cancelCode(code);
+      const row = await database.read((reader) => findCode(reader, code));
+      if (row) await endpoints.get(row.identityId).claimCollector.cancelCode(code);
     },
 
-    async claimCode(invitation, input) {
+    async claimCode(offer, input) {
       const nickname = parseNickname(input ?? '');
-      const identityId = await database.read(async (reader) => {
-        if (await isOwnCode(reader, invitation)) throw new PairingError('ownCode');
-        if (nickname !== null) return endpoints.deviceKeyId;
-        return findClaimingAliasId(reader, invitation.code);
-      });
-      return runPairingStep(identityId, (endpoint) => runClaim(endpoint, invitation, nickname));
+      const code = isInvitation(offer) ? deriveLookupId(offer.secret) : offer.code;
+      const identityId = await chooseClaimingIdentity(code, offer, nickname);
+      return runPairingStep(identityId, ({ claimSender, identity }) =>
+        claimSender.sendClaim({ code, identityId: identity.deviceId, offer, nickname }),
+      );
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { RelayClient } from '../../api/relayClient';
+import { RelayError } from '../../api/relayError';
 import type { RelayHttpClient } from '../../api/relayHttpClient';
 import type { Identity } from '../../crypto/keys';
 import type { ConnectionManager } from '../connection/connectionManager';
@@ -6,6 +7,8 @@ import type { IdentityContext, ServiceContext } from '../context';
 import { Inbox } from '../inbox/inbox';
 import { Outbox } from '../outbox/outbox';
 import { ClaimCollector } from '../pairing/claimCollector';
+import { ClaimSender } from '../pairing/claimSender';
+import { PairingMonitor } from '../pairing/pairingMonitor';
 import { UnpairQueue } from '../pairing/unpairQueue';
 import { PushRegistration } from './pushRegistration';
 import { Synchronizer } from './synchronizer';
@@ -21,6 +24,7 @@ export class Endpoint {
   readonly http: RelayHttpClient;
   readonly inbox: Inbox;
   readonly claimCollector: ClaimCollector;
+  readonly claimSender: ClaimSender;
   readonly unpairQueue: UnpairQueue;
   readonly pushRegistration: PushRegistration;
   readonly synchronizer: Synchronizer;
@@ -46,11 +50,18 @@ export class Endpoint {
     this.claimCollector = new ClaimCollector(context, identity);
     this.inbox = new Inbox(context, connection, this.claimCollector);
     this.unpairQueue = new UnpairQueue(context, this.claimCollector);
+    this.claimSender = new ClaimSender(context, {
+      identity,
+      unpairQueue: this.unpairQueue,
+      pullEnvelopes: () => this.pullEnvelopes(),
+    });
     this.pushRegistration = new PushRegistration(context);
     this.synchronizer = new Synchronizer(context, {
       connection,
       inbox: this.inbox,
       claimCollector: this.claimCollector,
+      claimSender: this.claimSender,
+      pairingMonitor: new PairingMonitor(context),
       outbox: new Outbox(context, connection, isChatVisible),
       unpairQueue: this.unpairQueue,
       pushRegistration: this.pushRegistration,
@@ -78,5 +89,10 @@ export class Endpoint {
   ensureConnected(): Promise<boolean> {
     this.start();
     return this.connection.ensureConnected(this.context.socket);
+  }
+
+  private async pullEnvelopes(): Promise<void> {
+    const hasPulled = (await this.ensureConnected()) && (await this.inbox.pull());
+    if (!hasPulled) throw new RelayError('network');
   }
 }

@@ -5,6 +5,8 @@ import type { IdentityContext } from '../context';
 import type { Inbox } from '../inbox/inbox';
 import type { Outbox } from '../outbox/outbox';
 import type { ClaimCollector } from '../pairing/claimCollector';
+import type { ClaimSender } from '../pairing/claimSender';
+import type { PairingMonitor } from '../pairing/pairingMonitor';
 import type { UnpairQueue } from '../pairing/unpairQueue';
 import type { PushRegistration } from './pushRegistration';
 
@@ -12,6 +14,8 @@ interface SynchronizedServices {
   connection: ConnectionManager;
   inbox: Inbox;
   claimCollector: ClaimCollector;
+  claimSender: ClaimSender;
+  pairingMonitor: PairingMonitor;
   outbox: Outbox;
   unpairQueue: UnpairQueue;
   pushRegistration: PushRegistration;
@@ -34,6 +38,7 @@ export class Synchronizer {
       this.synchronization = this.task.run();
     });
     socket.events.on('codeClaimed', this.task.request);
+    socket.events.on('pairingEnded', services.pairingMonitor.request);
     services.claimCollector.events.on('pullRequired', this.task.request);
     services.outbox.events.on('idle', () => void services.unpairQueue.sendReadyUnpairs());
   }
@@ -71,6 +76,10 @@ export class Synchronizer {
 
         // 5. Unpair, once the removed contacts' last control messages have been accepted.
         await unpairQueue.sendReadyUnpairs();
+
+        // 6. Finish this identity's own claims, and learn which pairings have ended.
+        this.services.claimSender.request();
+        this.services.pairingMonitor.request();
         pushRegistration.request();
         events.emit('synchronized');
       }

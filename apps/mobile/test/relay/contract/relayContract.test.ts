@@ -2,6 +2,7 @@ import { setUpRelay, startInMemoryRelay, startRealRelay } from './contractRelay'
 import { describeDeviceContract } from './deviceContract';
 import { describeDirectDeliveryContract } from './directDeliveryContract';
 import { describeEnvelopeContract } from './envelopeContract';
+import { describeInvitationContract } from './invitationContract';
 import { describeMediaContract } from './mediaContract';
 import { describePairingContract } from './pairingContract';
 import { describeSharedSocketContract } from './sharedSocketContract';
@@ -14,6 +15,7 @@ describe.each([
   const relay = setUpRelay(startRelay);
 
   describePairingContract(relay);
+  describeInvitationContract(relay);
   describeEnvelopeContract(relay);
   describeDirectDeliveryContract(relay);
   describeMediaContract(relay);

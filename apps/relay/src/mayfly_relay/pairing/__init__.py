@@ -1,1 +1,1 @@
-"""Pairing codes and the pairings that claiming them creates."""
+"""Pairing codes, invitations and the pairings that claiming them creates."""

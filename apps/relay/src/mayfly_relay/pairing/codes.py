@@ -2,11 +2,12 @@
 
 import math
 import secrets
+from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mayfly_relay.auth.service import Device
-from mayfly_relay.clock import HOUR_MS, MINUTE_MS, SECOND_MS, Clock
+from mayfly_relay.clock import DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, Clock
 from mayfly_relay.database import Database, lock_devices
 from mayfly_relay.devices.recent_wipes import RecentWipes
 from mayfly_relay.errors import ErrorCode, RelayError
@@ -18,10 +19,13 @@ from mayfly_relay.pairing.schemas import (
     CodeStatus,
     CreateCodeRequest,
     CreateCodeResponse,
+    CreateInvitationRequest,
+    CreateInvitationResponse,
     Peer,
 )
 from mayfly_relay.push import repository as push_repository
 from mayfly_relay.rate_limits import RateLimiter
+from mayfly_relay.retention import compute_expiry
 from mayfly_relay.settings import Settings
 
 CODE_LIFETIME_MS = 10 * MINUTE_MS
@@ -44,6 +48,39 @@ async def generate_unused_code(session: AsyncSession) -> str:
             return code
 
 
+def check_open_limit(expiry_times: Sequence[int], setting_name: str, limit: int, now: int) -> None:
+    if len(expiry_times) >= limit:
+        raise RelayError(
+            ErrorCode.TOO_MANY_CODES,
+            f"one more would exceed {setting_name}={limit}",
+            retry_after_seconds=math.ceil((min(expiry_times) - now) / SECOND_MS),
+        )
+
+
+async def add_code(
+    session: AsyncSession,
+    initiator: Device,
+    *,
+    code: str,
+    nickname: str | None,
+    prekey_bundle: str,
+    expires_at: int,
+) -> None:
+    session.add(
+        CodeRow(
+            code=code,
+            initiator_id=initiator.device_id,
+            initiator_public_key=initiator.public_key,
+            initiator_signing_key=initiator.signing_key,
+            initiator_nickname=nickname,
+            prekey_bundle=prekey_bundle,
+            expires_at=expires_at,
+            purge_at=expires_at,
+        )
+    )
+    await push_repository.extend_tokens(session, [initiator.device_id], expires_at)
+
+
 class CodeService:
     def __init__(
         self, settings: Settings, clock: Clock, database: Database, recent_wipes: RecentWipes
@@ -52,32 +89,66 @@ class CodeService:
         self._database = database
         self._recent_wipes = recent_wipes
         self._max_open_codes = settings.max_open_codes
-        self._address_rate = RateLimiter(
+        self._max_open_invitations = settings.max_open_invitations
+        self._code_rate = RateLimiter(
             "CODES_PER_ADDRESS_PER_HOUR", settings.codes_per_address_per_hour, HOUR_MS, clock
+        )
+        self._invitation_rate = RateLimiter(
+            "INVITATIONS_PER_ADDRESS_PER_HOUR",
+            settings.invitations_per_address_per_hour,
+            HOUR_MS,
+            clock,
         )
 
     async def create_code(
         self, initiator: Device, address: str, request: CreateCodeRequest
     ) -> CreateCodeResponse:
-        self._address_rate.consume(address)
+        self._code_rate.consume(address)
         async with self._database.begin() as session:
             await lock_devices(session, initiator.device_id)
             self._recent_wipes.refuse_if_wiped(initiator.device_id)
             now = self._clock.get_time_ms()
-            await self._check_open_code_limit(session, initiator.device_id, now)
-            row = CodeRow(
-                code=await generate_unused_code(session),
-                initiator_id=initiator.device_id,
-                initiator_public_key=initiator.public_key,
-                initiator_signing_key=initiator.signing_key,
-                initiator_nickname=request.nickname,
-                prekey_bundle=request.prekey_bundle,
-                expires_at=now + CODE_LIFETIME_MS,
-                purge_at=now + CODE_LIFETIME_MS,
+            expiry_times = await repository.get_open_code_expiry_times(
+                session, initiator.device_id, now, ~repository.IS_INVITATION
             )
-            session.add(row)
-            await push_repository.extend_tokens(session, [row.initiator_id], row.expires_at)
-        return CreateCodeResponse(code=row.code, expires_at=row.expires_at)
+            check_open_limit(expiry_times, "MAX_OPEN_CODES", self._max_open_codes, now)
+            code = await generate_unused_code(session)
+            expires_at = now + CODE_LIFETIME_MS
+            await add_code(
+                session,
+                initiator,
+                code=code,
+                nickname=request.nickname,
+                prekey_bundle=request.prekey_bundle,
+                expires_at=expires_at,
+            )
+        return CreateCodeResponse(code=code, expires_at=expires_at)
+
+    async def create_invitation(
+        self, initiator: Device, address: str, request: CreateInvitationRequest
+    ) -> CreateInvitationResponse:
+        self._invitation_rate.consume(address)
+        async with self._database.begin() as session:
+            # The second lock orders two devices that post the same lookup ID.
+            await lock_devices(session, initiator.device_id, request.lookup_id)
+            self._recent_wipes.refuse_if_wiped(initiator.device_id)
+            if await repository.get_code(session, request.lookup_id) is not None:
+                raise RelayError(ErrorCode.CODE_ALREADY_USED, "lookupId is in use")
+            now = self._clock.get_time_ms()
+            expiry_times = await repository.get_open_code_expiry_times(
+                session, initiator.device_id, now, repository.IS_INVITATION
+            )
+            check_open_limit(expiry_times, "MAX_OPEN_INVITATIONS", self._max_open_invitations, now)
+            expires_at = compute_expiry(now, request.lifetime_days * DAY_MS)
+            await add_code(
+                session,
+                initiator,
+                code=request.lookup_id,
+                nickname=None,
+                prekey_bundle=request.prekey_bundle,
+                expires_at=expires_at,
+            )
+        return CreateInvitationResponse(expires_at=expires_at)
 
     async def get_status(self, initiator_id: str, code: str) -> CodeStatus:
         async with self._database.begin() as session:
@@ -89,13 +160,18 @@ class CodeService:
                     signing_key=row.joiner_signing_key,
                     nickname=row.joiner_nickname,
                 )
-                return CodeStatus(state="claimed", expires_at=row.expires_at, joiner=joiner)
+                return CodeStatus(
+                    state="claimed",
+                    expires_at=row.expires_at,
+                    joiner=joiner,
+                    proof=row.joiner_proof,
+                )
             if row.expires_at > self._clock.get_time_ms():
-                return CodeStatus(state="open", expires_at=row.expires_at, joiner=None)
+                return CodeStatus(state="open", expires_at=row.expires_at, joiner=None, proof=None)
             # The initiator now erases its prekeys, so a host with a slower clock must not be
             # able to accept a claim.
             await session.delete(row)
-            return CodeStatus(state="expired", expires_at=row.expires_at, joiner=None)
+            return CodeStatus(state="expired", expires_at=row.expires_at, joiner=None, proof=None)
 
     async def cancel_code(self, initiator_id: str, code: str) -> None:
         async with self._database.begin() as session:
@@ -112,17 +188,6 @@ class CodeService:
             row.is_collected = True
             row.joiner_nickname = None
             row.purge_at = row.expires_at
-
-    async def _check_open_code_limit(
-        self, session: AsyncSession, initiator_id: str, now: int
-    ) -> None:
-        expiry_times = await repository.get_open_code_expiry_times(session, initiator_id, now)
-        if len(expiry_times) >= self._max_open_codes:
-            raise RelayError(
-                ErrorCode.TOO_MANY_CODES,
-                f"open codes would exceed MAX_OPEN_CODES={self._max_open_codes}",
-                retry_after_seconds=math.ceil((min(expiry_times) - now) / SECOND_MS),
-            )
 
     async def _lock_own_code(self, session: AsyncSession, initiator_id: str, code: str) -> CodeRow:
         await lock_devices(session, initiator_id)

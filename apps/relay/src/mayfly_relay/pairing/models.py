@@ -5,7 +5,11 @@ from mayfly_relay.database import Base, Base64Binary, DeviceIdText
 
 
 class CodeRow(Base):
-    """A code is claimed once it has a joiner."""
+    """A code is claimed once it has a joiner.
+
+    An invitation is a row whose `code` is its lookup ID. It has no nicknames, and its claim has a
+    `joiner_proof`.
+    """
 
     __tablename__ = "codes"
 
@@ -19,6 +23,7 @@ class CodeRow(Base):
     joiner_public_key: Mapped[str | None] = mapped_column(Base64Binary)
     joiner_signing_key: Mapped[str | None] = mapped_column(Base64Binary)
     joiner_nickname: Mapped[str | None]
+    joiner_proof: Mapped[str | None] = mapped_column(Base64Binary)
     is_collected: Mapped[bool] = mapped_column(default=False)
     expires_at: Mapped[int]
     # Equals `expires_at`, except while a claim waits to be collected.

@@ -5,6 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mayfly_relay.notifications import Channel, notify_each
 from mayfly_relay.pairing.models import CodeRow, PairingRow
+from mayfly_relay.pairing.schemas import CODE_LENGTH
+
+IS_INVITATION = func.length(CodeRow.code) > CODE_LENGTH
 
 
 async def get_code(session: AsyncSession, code: str) -> CodeRow | None:
@@ -17,11 +20,17 @@ async def lock_code(session: AsyncSession, code: str) -> CodeRow | None:
 
 
 async def get_open_code_expiry_times(
-    session: AsyncSession, initiator_id: str, now: int
+    session: AsyncSession, initiator_id: str, now: int, *conditions: ColumnElement[bool]
 ) -> Sequence[int]:
+    """Includes invitations, unless `conditions` exclude them."""
     statement = select(CodeRow.expires_at).where(
         CodeRow.initiator_id == initiator_id, CodeRow.joiner_id.is_(None), CodeRow.expires_at > now
     )
+    return (await session.scalars(statement.where(*conditions))).all()
+
+
+async def get_peer_ids(session: AsyncSession, device_id: str) -> Sequence[str]:
+    statement = select(PairingRow.recipient_id).where(PairingRow.sender_id == device_id)
     return (await session.scalars(statement)).all()
 
 

@@ -1,4 +1,4 @@
-"""Creating a pairing by claiming a code, and ending it."""
+"""Creating a pairing by claiming a code or an invitation, and ending it."""
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +11,12 @@ from mayfly_relay.notifications import Channel, notify
 from mayfly_relay.pairing import repository
 from mayfly_relay.pairing.codes import CodeAlreadyUsedError, CodeNotFoundError
 from mayfly_relay.pairing.models import CodeRow
-from mayfly_relay.pairing.schemas import ClaimRequest, ClaimResponse
+from mayfly_relay.pairing.schemas import (
+    ClaimRequest,
+    ClaimResponse,
+    InvitationClaimRequest,
+    PairingList,
+)
 from mayfly_relay.push import repository as push_repository
 from mayfly_relay.rate_limits import RateLimiter
 from mayfly_relay.retention import RETENTION_MS
@@ -23,6 +28,16 @@ async def end_pairing(session: AsyncSession, device_id: str, peer_id: str, now: 
     """After the commit, the caller deletes the pairing's envelopes and media."""
     unpaired_ids = await repository.delete_pairing(session, device_id, peer_id)
     await push_repository.extend_tokens(session, unpaired_ids, now)
+
+
+def describe_initiator(row: CodeRow) -> ClaimResponse:
+    return ClaimResponse(
+        device_id=row.initiator_id,
+        public_key=row.initiator_public_key,
+        signing_key=row.initiator_signing_key,
+        nickname=row.initiator_nickname,
+        prekey_bundle=row.prekey_bundle,
+    )
 
 
 class PairingService:
@@ -61,6 +76,46 @@ class PairingService:
             raise RelayError(
                 ErrorCode.INVALID_REQUEST, "publicKey does not hash to the caller's deviceId"
             )
+        return await self._claim(joiner, address, code, nickname=request.nickname)
+
+    async def claim_invitation(
+        self, joiner: Device, address: str, lookup_id: str, request: InvitationClaimRequest
+    ) -> ClaimResponse:
+        return await self._claim(joiner, address, lookup_id, proof=request.proof)
+
+    async def get_claim(self, joiner_id: str, code: str) -> ClaimResponse:
+        async with self._database.begin() as session:
+            row = await repository.lock_code(session, code)
+        if row is None or row.joiner_id != joiner_id or row.purge_at <= self._clock.get_time_ms():
+            raise CodeNotFoundError
+        return describe_initiator(row)
+
+    async def confirm_claim(self, joiner_id: str, code: str) -> None:
+        async with self._database.begin() as session:
+            row = await repository.lock_code(session, code)
+            if row is None or row.joiner_id != joiner_id:
+                raise CodeNotFoundError
+            row.initiator_nickname = None
+
+    async def list_pairings(self, device_id: str) -> PairingList:
+        async with self._database.begin() as session:
+            return PairingList(peer_ids=list(await repository.get_peer_ids(session, device_id)))
+
+    async def delete_pairing(self, device_id: str, peer_id: str) -> None:
+        async with self._database.begin() as session:
+            await lock_devices(session, device_id, peer_id)
+            await end_pairing(session, device_id, peer_id, self._clock.get_time_ms())
+        await self._deleter.delete_unpaired_data(device_id, peer_id)
+
+    async def _claim(
+        self,
+        joiner: Device,
+        address: str,
+        code: str,
+        *,
+        nickname: str | None = None,
+        proof: str | None = None,
+    ) -> ClaimResponse:
         with (
             self._device_failure_rate.count_failure(joiner.device_id),
             self._address_failure_rate.count_failure(address),
@@ -70,27 +125,10 @@ class PairingService:
                 if row.joiner_id != joiner.device_id:
                     await self._check_claim(session, row, joiner.device_id)
                     self._address_pairing_rate.consume(address)
-                    await self._record_claim(session, row, joiner, request.nickname)
-        return ClaimResponse(
-            device_id=row.initiator_id,
-            public_key=row.initiator_public_key,
-            signing_key=row.initiator_signing_key,
-            nickname=row.initiator_nickname,
-            prekey_bundle=row.prekey_bundle,
-        )
-
-    async def confirm_claim(self, joiner_id: str, code: str) -> None:
-        async with self._database.begin() as session:
-            row = await repository.lock_code(session, code)
-            if row is None or row.joiner_id != joiner_id:
-                raise CodeNotFoundError
-            row.initiator_nickname = None
-
-    async def delete_pairing(self, device_id: str, peer_id: str) -> None:
-        async with self._database.begin() as session:
-            await lock_devices(session, device_id, peer_id)
-            await end_pairing(session, device_id, peer_id, self._clock.get_time_ms())
-        await self._deleter.delete_unpaired_data(device_id, peer_id)
+                    row.joiner_nickname = nickname
+                    row.joiner_proof = proof
+                    await self._record_claim(session, row, joiner)
+        return describe_initiator(row)
 
     async def _lock_code_for_claim(
         self, session: AsyncSession, joiner_id: str, code: str
@@ -120,13 +158,10 @@ class PairingService:
                 device_id=row.initiator_id,
             )
 
-    async def _record_claim(
-        self, session: AsyncSession, row: CodeRow, joiner: Device, nickname: str | None
-    ) -> None:
+    async def _record_claim(self, session: AsyncSession, row: CodeRow, joiner: Device) -> None:
         row.joiner_id = joiner.device_id
         row.joiner_public_key = joiner.public_key
         row.joiner_signing_key = joiner.signing_key
-        row.joiner_nickname = nickname
         row.purge_at = self._clock.get_time_ms() + RETENTION_MS
         repository.add_pairing(session, joiner.device_id, row.initiator_id)
         await notify(session, Channel.CODE_CLAIMED, row.initiator_id, row.code)

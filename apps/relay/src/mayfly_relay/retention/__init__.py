@@ -7,9 +7,9 @@ RETENTION_MS = 7 * DAY_MS
 EXPIRY_RESOLUTION_MS = 10 * MINUTE_MS
 
 
-def compute_expiry(start_time: int) -> int:
+def compute_expiry(start_time: int, duration_ms: int = RETENTION_MS) -> int:
     """Return the end of the retention that begins at `start_time`, rounded down.
 
     The identities of one phone connect together, so exact times in their rows would link them.
     """
-    return (start_time + RETENTION_MS) // EXPIRY_RESOLUTION_MS * EXPIRY_RESOLUTION_MS
+    return (start_time + duration_ms) // EXPIRY_RESOLUTION_MS * EXPIRY_RESOLUTION_MS

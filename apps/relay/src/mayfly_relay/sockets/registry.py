@@ -86,6 +86,10 @@ class SocketRegistry:
         for socket in self._sockets_by_sid.values():
             socket.transport.close()
 
+    def announce_ended_pairing(self, device_id: str) -> None:
+        if self.has_device(device_id):
+            self._keep_task(asyncio.create_task(self.emit(device_id, "pairing:ended", {})))
+
     def handle_claim_notification(self, initiator_id: str, code: str) -> None:
         payload = CodeClaimedEvent(code=code).model_dump()
         self._keep_task(asyncio.create_task(self.emit(initiator_id, "code:claimed", payload)))

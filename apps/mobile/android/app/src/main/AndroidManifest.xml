@@ -61,6 +61,12 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:scheme="mayfly" />
+            </intent-filter>
         </activity>
 
         <!-- Notifee declares shortService, which Android ends after 3 minutes. dataSync would be

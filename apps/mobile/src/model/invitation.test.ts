@@ -1,0 +1,45 @@
+import vectors from '../../test/fixtures/invitationVectors.json';
+import { createInvitationLink, createInvitationMessage, findInvitation } from './invitation';
+
+const { link, nickname } = vectors;
+const invitation = { secret: vectors.secretHex, initiatorId: vectors.creatorId, nickname };
+
+it('builds the link of the test vector', () => {
+  expect(createInvitationLink(invitation)).toBe(link);
+});
+
+it.each([null, 'ليلى', 'Harbour desk ⚓👨‍👩‍👧‍👦', 'a&b=c#d/e'])('carries the nickname %j', (name) => {
+  const found = findInvitation(createInvitationLink({ ...invitation, nickname: name }));
+
+  expect(found).toEqual({ ...invitation, nickname: name });
+});
+
+it('sanitizes the nickname', () => {
+  const found = findInvitation(createInvitationLink({ ...invitation, nickname: 'Ki\u202Ete\n' }));
+
+  expect(found.nickname).toBe('Kite');
+});
+
+it.each([
+  ['the shared message', createInvitationMessage(link)],
+  ['a sentence', `Jean-Marc: use ${link} when ready.`],
+  ['brackets', `(<${link}>)`],
+  ['upper case', link.toUpperCase()],
+  ['wrapped lines', `${link.slice(0, 60)}\r\n${link.slice(60)}\r\nregards`],
+  ['text with invisible break points', `${link.slice(0, 40)}\u200B${link.slice(40)}`],
+  ['text that has a damaged link first', `${link.slice(0, 50)}… sorry: ${link}`],
+])('finds the link in %s', (_name, text) => {
+  expect(findInvitation(text)).toEqual(invitation);
+});
+
+it.each([
+  ['cut short', link.slice(0, -8)],
+  ['altered', `${link.slice(0, 30)}zz${link.slice(32)}`],
+  ['empty', 'mayfly://invite/'],
+])('reports a link that is %s as damaged', (_name, text) => {
+  expect(findInvitation(text)).toBe('damaged');
+});
+
+it('finds nothing in other text', () => {
+  expect(findInvitation('https://example.com/invite/abc')).toBeNull();
+});

@@ -1,0 +1,104 @@
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { AppBar } from '../../components/AppBar';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useRunAction } from '../../components/useRunAction';
+import { useContact, usePairingStore } from '../../store/hooks';
+import { useOpenInvitations } from '../../store/useOpenInvitations';
+import { sizes, spacing } from '../../theme';
+import { resetToContact } from '../resetToContact';
+import type { ScreenProps } from '../routes';
+import { OpenInvitationView } from './OpenInvitationView';
+
+export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'>): ReactNode {
+  const { lookupId } = route.params;
+  const invitation = useOpenInvitations().find((item) => item.lookupId === lookupId);
+  const contactId = usePairingStore((state) => state.invitedContactIds[lookupId]);
+  const isContactLoaded = useContact(contactId ?? '') !== undefined;
+  const revokeInvitation = usePairingStore((state) => state.revokeInvitation);
+  const runAction = useRunAction();
+  const [step, setStep] = useState<'showing' | 'confirming' | 'revoked'>('showing');
+
+  useEffect(() => {
+    if (contactId && isContactLoaded && navigation.isFocused()) {
+      resetToContact(navigation, 'Paired', contactId);
+    }
+  }, [contactId, isContactLoaded, navigation]);
+
+  const revoke = (): void => {
+    setStep('revoked');
+    runAction(revokeInvitation(lookupId), 'Couldn’t revoke the invitation. Try again.');
+    navigation.goBack();
+  };
+
+  if (step === 'revoked' || contactId) {
+    return (
+      <Screen>
+        <AppBar onBack={navigation.goBack} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <AppBar
+        onBack={navigation.goBack}
+        trailing={invitation?.link && <RevokeButton onPress={() => setStep('confirming')} />}
+      />
+      {!invitation && (
+        <EmptyState
+          icon={TimerOff}
+          title="Invitation expired"
+          description="It can’t be used any more. If someone joined in time, they’ll appear in Chats."
+          action={{ label: 'New invitation', onPress: () => navigation.replace('Pair') }}
+        />
+      )}
+      {invitation?.link === null && (
+        <EmptyState
+          icon={Link2Off}
+          title="This invitation no longer works"
+          description="No one was added. They may have joined and left again, or the relay lost it. Send them a new one."
+          action={{ label: 'Remove it', onPress: revoke }}
+        />
+      )}
+      {invitation?.link && <OpenInvitationView invitation={invitation} link={invitation.link} />}
+      {step === 'confirming' && (
+        <ConfirmationSheet
+          title="Revoke this invitation?"
+          description="No one will become your contact through it, even if they’ve already opened it."
+          confirmLabel="Revoke"
+          isDestructive
+          onConfirm={revoke}
+          onClose={() => setStep('showing')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RevokeButton({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.revokeButton, pressed && styles.pressed]}
+    >
+      <Text variant="button" color="textError">
+        Revoke
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  revokeButton: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  pressed: { opacity: 0.6 },
+});

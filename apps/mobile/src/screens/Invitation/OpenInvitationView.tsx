@@ -1,0 +1,79 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ButtonCard } from '../../components/Card';
+import { formatInvitationTimeLeft } from '../../components/pairingMessages';
+import { Heading } from '../../components/Heading';
+import { NameSheet } from '../../components/NameSheet';
+import { ProgressRing } from '../../components/ProgressRing';
+import { QrCode } from '../../components/QrCode';
+import { ScreenBody } from '../../components/ScreenBody';
+import { ShareButtons } from '../../components/ShareButtons';
+import { Text } from '../../components/Text';
+import { createInvitationMessage } from '../../model/invitation';
+import { isolateBidi } from '../../model/text';
+import { usePairingStore } from '../../store/hooks';
+import type { TimedInvitation } from '../../store/useOpenInvitations';
+import { spacing } from '../../theme';
+
+interface OpenInvitationViewProps {
+  invitation: TimedInvitation;
+  link: string;
+}
+
+export function OpenInvitationView({ invitation, link }: OpenInvitationViewProps): ReactNode {
+  const { lookupId, nickname, note, lifetimeMs, remainingMs } = invitation;
+  const setNote = usePairingStore((state) => state.setNote);
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const visibility = nickname === null ? 'Without name' : `As ${isolateBidi(nickname)}`;
+  const footer = (
+    <ShareButtons kind="link" copiedText={link} sharedText={createInvitationMessage(link)} />
+  );
+
+  return (
+    <>
+      <ScreenBody footer={footer} contentStyle={styles.content}>
+        <View style={styles.introduction}>
+          <Heading align="center">They can join later</Heading>
+          <Text variant="caption" color="textSecondary" align="center">
+            Works once, even while your phone is off.{'\n'}Whoever opens it first becomes your
+            contact.
+          </Text>
+        </View>
+        <View style={styles.code}>
+          <QrCode payload={link} label="Invitation QR code" />
+          <View style={styles.status}>
+            <ProgressRing fraction={remainingMs / lifetimeMs} size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary" style={styles.statusText}>
+              {formatInvitationTimeLeft(remainingMs)} · {visibility}
+            </Text>
+          </View>
+        </View>
+        <ButtonCard
+          icon={Pencil}
+          title={note ?? 'Add a note'}
+          description="Only you see this note"
+          onPress={() => setIsEditingNote(true)}
+        />
+      </ScreenBody>
+      {isEditingNote && (
+        <NameSheet
+          title="Who is it for?"
+          description="Only you see this note. When they join, it becomes your private name for them."
+          fieldLabel="Note"
+          name={note}
+          onSave={(input) => setNote(lookupId, input)}
+          onClose={() => setIsEditingNote(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, gap: spacing.xl },
+  introduction: { gap: spacing.md },
+  code: { alignItems: 'center', gap: spacing.lg },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  statusText: { flexShrink: 1 },
+});

@@ -1,0 +1,139 @@
+import { randomInt } from 'node:crypto';
+
+import { DAY_MS, MINUTE_MS } from '../../src/model/timer';
+import { Refusal } from './refusal';
+import { RETENTION_MS, type StoredCode } from './relayState';
+import { refuseIfWiped, type RouteContext } from './routeContext';
+
+const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const MAX_OPEN_CODES = 10;
+const MAX_OPEN_INVITATIONS = 20;
+
+/** Codes and invitations differ in length, and each kind has its own limit. */
+function addCode(context: RouteContext, code: string, lifetimeMs: number, maxOpenCount: number) {
+  const { state, now, caller, json } = context;
+  refuseIfWiped(context);
+  const openCodes = state.codes.filter(
+    (stored) =>
+      stored.initiator.deviceId === caller.deviceId &&
+      !stored.joiner &&
+      stored.code.length === code.length,
+  );
+  if (openCodes.length >= maxOpenCount) {
+    throw new Refusal('too_many_codes');
+  }
+  const expiresAt = now + lifetimeMs;
+  state.codes.push({
+    code,
+    initiator: { ...caller, nickname: json.nickname ?? null, prekeyBundle: json.prekeyBundle },
+    joiner: null,
+    isCollected: false,
+    expiresAt,
+    purgeAt: expiresAt,
+  });
+  state.extendPushToken(caller.deviceId, expiresAt);
+  return expiresAt;
+}
+
+export function createCode(context: RouteContext) {
+  const pickCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
+  const code = Array.from({ length: 8 }, pickCharacter).join('');
+  return { code, expiresAt: addCode(context, code, CODE_LIFETIME_MS, MAX_OPEN_CODES) };
+}
+
+export function createInvitation(context: RouteContext) {
+  const { lookupId, lifetimeDays } = context.json;
+  if (context.state.codes.some(({ code }) => code === lookupId)) {
+    throw new Refusal('code_already_used');
+  }
+  const lifetimeMs = Number(lifetimeDays) * DAY_MS;
+  return { expiresAt: addCode(context, lookupId, lifetimeMs, MAX_OPEN_INVITATIONS) };
+}
+
+export function claimCode(context: RouteContext) {
+  if (context.json.publicKey !== context.caller.publicKey) {
+    throw new Refusal('invalid_request');
+  }
+  return recordClaim(context, context.json.nickname, null);
+}
+
+export function claimInvitation(context: RouteContext) {
+  return recordClaim(context, null, context.json.proof);
+}
+
+function recordClaim(context: RouteContext, nickname: string | null, proof: string | null) {
+  const { state, now, caller, parameters, emit } = context;
+  refuseIfWiped(context);
+  const stored = state.codes.find(({ code }) => code === parameters.code);
+  if (stored?.joiner?.deviceId === caller.deviceId) {
+    return stored.initiator;
+  }
+  if (!stored || stored.expiresAt <= now) {
+    throw new Refusal('code_not_found');
+  }
+  const initiatorId = stored.initiator.deviceId;
+  if (initiatorId === caller.deviceId) {
+    throw new Refusal('own_code');
+  }
+  if (stored.joiner) {
+    throw new Refusal('code_already_used');
+  }
+  if (state.isPaired(caller.deviceId, initiatorId)) {
+    throw new Refusal('already_paired', initiatorId);
+  }
+  stored.joiner = { ...caller, nickname };
+  stored.proof = proof;
+  stored.purgeAt = now + RETENTION_MS;
+  state.pairings.push([initiatorId, caller.deviceId]);
+  emit(initiatorId, 'code:claimed', { code: stored.code });
+  return stored.initiator;
+}
+
+function getClaimedCode({ state, caller, parameters }: RouteContext): StoredCode {
+  const stored = state.codes.find(({ code }) => code === parameters.code);
+  if (stored?.joiner?.deviceId !== caller.deviceId) {
+    throw new Refusal('code_not_found');
+  }
+  return stored;
+}
+
+export function getClaim(context: RouteContext) {
+  return getClaimedCode(context).initiator;
+}
+
+export function confirmClaim(context: RouteContext) {
+  const stored = getClaimedCode(context);
+  stored.initiator = { ...stored.initiator, nickname: null };
+}
+
+function getOwnCode({ state, caller, parameters }: RouteContext): StoredCode {
+  const stored = state.codes.find(({ code }) => code === parameters.code);
+  if (stored?.initiator.deviceId !== caller.deviceId) {
+    throw new Refusal('code_not_found');
+  }
+  return stored;
+}
+
+export function getCode(context: RouteContext) {
+  const { expiresAt, joiner, proof = null } = getOwnCode(context);
+  return { state: joiner ? 'claimed' : 'open', expiresAt, joiner, proof };
+}
+
+export function cancelCode(context: RouteContext) {
+  const stored = getOwnCode(context);
+  if (stored.joiner) {
+    throw new Refusal('code_already_used');
+  }
+  context.state.codes = context.state.codes.filter((code) => code !== stored);
+}
+
+export function collectClaim(context: RouteContext) {
+  const stored = getOwnCode(context);
+  if (!stored.joiner) {
+    throw new Refusal('code_not_claimed');
+  }
+  stored.isCollected = true;
+  stored.joiner = { ...stored.joiner, nickname: null };
+  stored.purgeAt = stored.expiresAt;
+}
