@@ -32,7 +32,7 @@ export const MessageRow = memo(function MessageRow({
   return (
     <View style={[styles.row, isRunEnd && styles.runEnd]}>
       <MessageGestures onLongPress={commands.openActions} onSwipe={commands.reply}>
-        <RowHighlight messages={[message]} />
+        <RowHighlight messages={album ?? [message]} />
         <View style={alignment}>
           <Bubble
             message={message}
