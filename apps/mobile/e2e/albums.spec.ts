@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../src/model/timer';
 import { expect, test, type Device } from './harness/fixtures';
-import { drawPhotos, getOpenPhoto } from './harness/images';
+import { drawPhoto, drawPhotos, getOpenPhoto, readOpenPhoto, readTags } from './harness/images';
 import { createDocument, pickFile, readMediaFixture, sendFile } from './harness/media';
 import { expectUnreadCount } from './harness/reading';
 
@@ -86,6 +86,18 @@ test('the preview removes an item, adds a caption and changes the timer', async 
   await expect(bubble.getByRole('button', { name: 'Photo 1 of 2' })).toBeVisible();
   await expect(bubble.getByRole('button', { name: 'Video 2 of 2' })).toBeVisible();
   await expect(bubble.getByRole('timer')).toHaveText('23h');
+});
+
+test('"Full quality" sends a photo at its own size', async ({
+  pair: { initiator, joiner },
+  browser,
+}) => {
+  await pickFile(initiator, LIBRARY, await drawPhoto(browser, 0, 4000));
+
+  await initiator.tap('Full quality', 'Send');
+
+  await joiner.tap('Photo');
+  expect(readTags(await readOpenPhoto(joiner))['Composite:ImageSize']).toBe('4000x3000');
 });
 
 test('an item that cannot be read does not fail the rest', async ({

@@ -10,10 +10,10 @@ const SKY_COLORS = [
   ['#0F2027', '#3C6B5C'],
 ];
 
-function createLandscapeSvg(index: number): string {
+function createLandscapeSvg(index: number, width: number): string {
   const [top, bottom] = SKY_COLORS[index % SKY_COLORS.length];
   return `
-    <svg width="1200" height="900" viewBox="0 0 240 180">
+    <svg width="${width}" height="${0.75 * width}" viewBox="0 0 240 180">
       <linearGradient id="sky" x2="0" y2="1">
         <stop stop-color="${top}" /><stop offset="1" stop-color="${bottom}" />
       </linearGradient>
@@ -35,8 +35,8 @@ async function renderImage(browser: Browser, html: string, type: 'jpeg' | 'png')
   return { name: `picture.${type}`, mimeType: `image/${type}`, buffer };
 }
 
-export function drawPhoto(browser: Browser, index = 0): Promise<TestFile> {
-  return renderImage(browser, createLandscapeSvg(index), 'jpeg');
+export function drawPhoto(browser: Browser, index = 0, width = 1200): Promise<TestFile> {
+  return renderImage(browser, createLandscapeSvg(index, width), 'jpeg');
 }
 
 export async function drawPhotos(browser: Browser, count: number): Promise<TestFile[]> {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
-import { formatNameInSentence } from '../../components/format';
+import { formatFileSize, formatNameInSentence } from '../../components/format';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useShowToast } from '../../components/Toast';
@@ -21,6 +21,14 @@ import { AttachmentContent, PREPARATION_LABELS } from './AttachmentContent';
 import { CaptionBar } from './CaptionBar';
 import { ItemDetails } from './ItemDetails';
 import { ItemStrip } from './ItemStrip';
+
+function getSubtitle(item: PreviewItem, items: PreviewItem[]): string {
+  const name =
+    items.length > 1
+      ? `${items.indexOf(item) + 1} of ${items.length}`
+      : KIND_LABELS[item.picked.kind];
+  return item.phase === 'ready' ? `${name} · ${formatFileSize(item.staged.sizeBytes)}` : name;
+}
 
 export function AttachmentPreviewScreen({
   route,
@@ -56,11 +64,7 @@ export function AttachmentPreviewScreen({
     <Screen>
       <AppBar
         title={`To ${formatNameInSentence(contact)}`}
-        subtitle={
-          hasSeveralItems
-            ? `${items.indexOf(item) + 1} of ${itemCount}`
-            : KIND_LABELS[item.picked.kind]
-        }
+        subtitle={getSubtitle(item, items)}
         trailing={
           isEditing &&
           hasSeveralItems && (

@@ -4,7 +4,6 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { formatFileSize } from '../../components/format';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { PhotoQuality } from '../../model/image';
@@ -22,14 +21,14 @@ interface ItemDetailsProps {
 
 function getNote(item: PreviewItem): { icon: IconComponent; text: string } | null {
   if (item.phase !== 'ready') return null;
-  const { kind, sizeBytes, isAnimationLost } = item.staged;
+  const { kind, isAnimationLost } = item.staged;
   if (kind === 'document') {
     const text = 'Documents are sent unchanged, with their name and any details inside them.';
     return { icon: Info, text };
   }
-  const details = `Location and device details removed · ${formatFileSize(sizeBytes)}`;
+  const details = 'Location and device details removed';
   return isAnimationLost
-    ? { icon: Info, text: `This animation is sent as a still picture. ${details}` }
+    ? { icon: Info, text: `This animation is sent as a still picture. ${details}.` }
     : { icon: ShieldCheck, text: details };
 }
 
@@ -39,15 +38,17 @@ export function ItemDetails({ item, quality, onChangeQuality }: ItemDetailsProps
   const isFull = quality === 'full';
   return (
     <View style={styles.row}>
-      {note && <Icon icon={note.icon} size={16} color="textAccent" />}
-      <Text
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.note}
-      >
-        {note?.text}
-      </Text>
+      <View style={styles.note}>
+        {note && <Icon icon={note.icon} size={16} color="textAccent" />}
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.noteText}
+        >
+          {note?.text}
+        </Text>
+      </View>
       {quality !== null && (
         <Pressable
           role="checkbox"
@@ -66,20 +67,28 @@ export function ItemDetails({ item, quality, onChangeQuality }: ItemDetailsProps
 }
 
 const styles = StyleSheet.create({
+  // With large text, the option wraps below the note.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  note: { flex: 1 },
+  note: {
+    flexGrow: 1,
+    flexBasis: 165,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  noteText: { flex: 1 },
   option: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.sm,
   },
   pressed: { opacity: 0.6 },
 });

@@ -68,7 +68,12 @@ function DownloadState(props: {
       title={transfer.isError ? transfer.label : 'Not downloaded'}
       description="It stays unread. The rest of the album isn’t affected."
       action={
-        transfer.canRetry ? { label: 'Download', onPress: () => runAction(onRetry()) } : undefined
+        transfer.canRetry
+          ? {
+              label: transfer.isError ? 'Try again' : 'Download',
+              onPress: () => runAction(onRetry()),
+            }
+          : undefined
       }
     />
   );

@@ -8,7 +8,7 @@ import {
   type Album,
 } from '../../../model/album';
 import { BubbleCard } from '../bubble/BubbleCard';
-import { getAlbumCardLabel, getAlbumTitle, getAlbumTransferLabel } from './albumLabels';
+import { getAlbumTitle, getAlbumTransferLabel, listAlbumCardDetails } from './albumLabels';
 import { AlbumTile } from './AlbumTile';
 import { ThumbnailBadge } from './Thumbnail';
 import { useOpenViewer } from './useOpenViewer';
@@ -27,7 +27,7 @@ export function AlbumContent({ album }: { album: Album }): ReactNode {
         direction={direction}
         icon={Images}
         title={getAlbumTitle(album)}
-        details={[getAlbumCardLabel(album), ...(transferLabel === null ? [] : [transferLabel])]}
+        details={listAlbumCardDetails(album).concat(transferLabel ?? [])}
         onPress={() => openViewer(findNextAlbumItem(album))}
       />
     );

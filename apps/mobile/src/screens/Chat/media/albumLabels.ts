@@ -35,7 +35,10 @@ export function getAlbumTransferLabel(album: Album): string | null {
   return transfers.find(({ label }) => label !== null)?.label ?? null;
 }
 
-export function getAlbumCardLabel(album: Album): string {
+/** The card's countdown is that of the seen items, so it says that the others stay. */
+export function listAlbumCardDetails(album: Album): string[] {
   const seenCount = countItems(album, ({ readAt }) => readAt !== null);
-  return seenCount > 0 ? `Tap to view · ${seenCount} seen` : 'Tap to view';
+  if (seenCount === 0) return ['Tap to view'];
+  const label = `Tap to view · ${seenCount} seen`;
+  return seenCount < album.length ? [label, 'Unseen ones stay'] : [label];
 }
