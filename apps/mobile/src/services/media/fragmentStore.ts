@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { v4 as generateUuid } from 'uuid';
 import {
   createFragmentContext,
@@ -27,6 +28,9 @@ export interface StreamOptions {
  * fragment at a time, which bounds both memory and the length of a JavaScript task.
  */
 export class FragmentStore {
+  /** The downloads of an album end together, and would each hold a plaintext fragment. */
+  private readonly verificationMutex = new Mutex();
+
   constructor(
     private readonly files: FileSystem,
     private readonly cipher: MediaCipher,
@@ -83,7 +87,9 @@ export class FragmentStore {
 
   /** Rejects with reason `damaged` unless every fragment, the size and the hash are correct. */
   verifyFile(file: EncryptedFile, options: StreamOptions = {}): Promise<void> {
-    return this.readPlaintext(file, options, () => Promise.resolve());
+    return this.verificationMutex.runExclusive(() =>
+      this.readPlaintext(file, options, () => Promise.resolve()),
+    );
   }
 
   /** Verifies like `verifyFile`. After a failure the caller deletes `outputPath`. */
