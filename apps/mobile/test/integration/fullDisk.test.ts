@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../src/model/timer';
 import { DiskFullError } from '../../src/platform/errors';
-import { createConversation } from '../createTestEnvironment';
+import { createAliasChats, createConversation } from '../createTestEnvironment';
 import { setAppState } from './helpers';
 import { describeStorage } from './storageInspection';
 
@@ -45,6 +45,18 @@ describe('a message for a full disk', () => {
     await environment.settle();
 
     expect(recipient.platform.notifier.isShowingDiskFull).toBe(true);
+  });
+
+  it('stays announced although another identity has nothing waiting', async () => {
+    const { environment, owner, first } = await createAliasChats();
+    owner.platform.disk.setFull(true);
+    await setAppState(environment, owner, 'background');
+    await environment.sendText(first.peer, first.ownerId, 'waiting');
+
+    void owner.platform.push.fireWake();
+    await environment.settle();
+
+    expect(owner.platform.notifier.isShowingDiskFull).toBe(true);
   });
 
   it('is not announced when none is waiting', async () => {

@@ -4,6 +4,7 @@ import releasedConversations from '../fixtures/released/ownerConversations.json'
 import scenario from '../fixtures/released/scenario.json';
 import { restoreDevice, restoreRelay, type ReleasedDevice } from '../restoreReleasedData';
 import type { TestEnvironment } from '../testEnvironment';
+import { waitUntil } from '../waitUntil';
 import { readOpenedFile } from './mediaActions';
 import { findPlaintext } from './storageInspection';
 
@@ -56,6 +57,7 @@ async function exchangeMessages(
 }
 
 const RELEASED_NO_DEADLINE = 8_640_000_000_000_000;
+const RELEASED_PUSH_TOKEN = 'd418e7a6161628d20d7f8e5c8c1222ec9a90882fd5863a386f14875f74dbe093';
 const BOTH_RECEIVED = [{ direction: 'in' }, { direction: 'in' }];
 
 describe('released data, opened offline', () => {
@@ -65,6 +67,23 @@ describe('released data, opened offline', () => {
     expect(await owner.services.contacts.listContacts()).toMatchObject(
       conversations.map(({ contact }) => contact),
     );
+  });
+
+  it('leaves every contact with the device key', async () => {
+    const owner = await restoreOfflineOwner();
+
+    expect(await owner.services.contacts.listContacts()).toMatchObject(
+      conversations.map(() => ({ identityId: owner.deviceId, isAlias: false })),
+    );
+  });
+
+  it('keeps the push token', async () => {
+    const owner = await restoreOfflineOwner();
+
+    owner.platform.network.setConnected(true);
+    await waitUntil(() => owner.platform.push.token !== null);
+
+    expect(owner.platform.push.token).toBe(RELEASED_PUSH_TOKEN);
   });
 
   it.each(conversations)('keeps every message with $contact.nickname', async (conversation) => {
