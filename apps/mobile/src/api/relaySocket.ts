@@ -43,6 +43,8 @@ export class RelaySocket {
   private connection: SocketConnection | null = null;
   /** Aborted when the current attempt, or the connection that it opened, ends. */
   private lifetime = new AbortController();
+  /** One for each request that waits for its acknowledgment. */
+  private readonly requestRejecters = new Set<() => void>();
   private offerHandler: OfferHandler | null = null;
   /** Cancels the connection timeout or the reconnection delay. */
   private cancelTimer: (() => void) | null = null;
@@ -110,7 +112,6 @@ export class RelaySocket {
 
   private emitWithAck(name: string, payload: object): Promise<unknown> {
     const { connection } = this;
-    const { signal } = this.lifetime;
     if (!connection || !this.isConnected()) {
       return Promise.reject(new RelayError('network'));
     }
@@ -120,10 +121,10 @@ export class RelaySocket {
         cancelTimeout();
         reject(new RelayError('network'));
       };
-      signal.addEventListener('abort', rejectRequest);
+      this.requestRejecters.add(rejectRequest);
       connection.emit(name, payload, (ack) => {
         cancelTimeout();
-        signal.removeEventListener('abort', rejectRequest);
+        this.requestRejecters.delete(rejectRequest);
         resolve(ack);
       });
     });
@@ -221,6 +222,8 @@ export class RelaySocket {
     this.connection?.close();
     this.connection = null;
     this.lifetime.abort();
+    this.requestRejecters.forEach((rejectRequest) => rejectRequest());
+    this.requestRejecters.clear();
     if (wasConnected) {
       this.events.emit('disconnected');
     }
