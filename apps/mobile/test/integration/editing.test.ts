@@ -34,6 +34,16 @@ async function createEditing(timer = '1h') {
   };
 }
 
+/** The relay stores the message, but the sender never learns so. */
+async function failAfterAcceptance(environment, sender, send) {
+  environment.relay.injectFault({ operation: 'envelope:send', effect: 'loseResponse' });
+  await send();
+  environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: sender.deviceId });
+  await environment.advance(15 * SECOND_MS);
+  await exhaustRetries(environment);
+  environment.relay.clearFaults();
+}
+
 describe('an edit', () => {
   it('replaces the text and marks it on both devices', async () => {
     const { send, edit, getSent, getReceived } = await createEditing();
@@ -308,18 +318,28 @@ describe('an edit that crosses', () => {
     const { environment, sender, recipient, send, edit, getSent, getReceived } =
       await createEditing();
     await environment.setOnline(recipient, false);
-    environment.relay.injectFault({ operation: 'envelope:send', effect: 'loseResponse' });
-    await send();
-    environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: sender.deviceId });
-    await environment.advance(15 * SECOND_MS);
-    await exhaustRetries(environment);
-    environment.relay.clearFaults();
+    await failAfterAcceptance(environment, sender, send);
     await edit();
     expect((await getSent()).status).toBe('failed');
 
     await environment.setOnline(recipient, true);
 
     expect((await getReceived()).body).toBe(EDITED);
+  });
+
+  it('a resend moves both copies', async () => {
+    const { environment, sender, recipient, send, edit, getSent, getReceived } =
+      await createEditing();
+    await environment.setOnline(recipient, false);
+    await failAfterAcceptance(environment, sender, send);
+    await edit();
+    await environment.setOnline(sender, false);
+    await environment.setOnline(recipient, true);
+    await sender.services.messages.resend(await getSent());
+
+    await environment.setOnline(sender, true);
+
+    expect(await getReceived()).toMatchObject({ body: EDITED, sentAt: (await getSent()).sentAt });
   });
 
   it("the recipient's deletion is not stored", async () => {

@@ -132,7 +132,7 @@ describe('a hostile peer', () => {
   });
 
   it.each([
-    ['a control message', (id) => ({ type: 'control', kind: 'edit', targetId: id })],
+    ['a control message', (id) => ({ type: 'control', kind: 'edit', sentAt: 0, targetId: id })],
     ['a message', (id) => createText({ id })],
   ])('cannot edit the user’s own message with %s', async (_name, createPayload) => {
     const { environment, device, peerId, sendPayload } = await createHostilePeer();
@@ -148,7 +148,7 @@ describe('a hostile peer', () => {
       await createHostilePeer();
     const { id } = await environment.sendText(recipient, senderId, 'honest');
 
-    await sendControl({ kind: 'edit', targetId: id, revision: 1, body: 'forged' });
+    await sendControl({ kind: 'edit', sentAt: 0, targetId: id, revision: 1, body: 'forged' });
 
     expect(await device.listBodies(recipientId)).toEqual(['honest']);
   });
@@ -160,7 +160,7 @@ describe('a hostile peer', () => {
     const { device, peerId, sendPayload, sendControl } = await createHostilePeer();
     await sendPayload(message);
 
-    await sendControl({ kind: 'edit', targetId: message.id, revision: 1, body });
+    await sendControl({ kind: 'edit', sentAt: 0, targetId: message.id, revision: 1, body });
 
     expect(await device.listBodies(peerId)).toEqual([message.body]);
   });

@@ -111,6 +111,8 @@ const control = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('edit'),
     targetId: uuid,
+    /** The target's, since an edit can take the place of a resend. */
+    sentAt: naturalNumber,
     revision: naturalNumber,
     body: createTextSchema(MAX_TEXT_LENGTH).nullable(),
   }),
@@ -158,8 +160,10 @@ export function encodeMessage(message: Message, file: (Media & MediaSecrets) | n
   return encodeUtf8(JSON.stringify(file ? { ...header, media: describeFile(file) } : header));
 }
 
-export function encodeEdit({ id, revision, body }: Message): Uint8Array {
-  return encodeUtf8(serializeControl({ kind: 'edit', targetId: id, revision, body }));
+export function encodeEdit({ id, sentAt, revision, body }: Message): Uint8Array {
+  return encodeUtf8(
+    serializeControl({ kind: 'edit', targetId: id, sentAt: Math.floor(sentAt), revision, body }),
+  );
 }
 
 function describeFile(file: Media & MediaSecrets): z.input<typeof media> {

@@ -13,6 +13,7 @@ import {
 import { setAwaitedNickname } from '../../db/pairingStateRepository';
 import { insertTombstones } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
+import { clampSentAt } from '../../model/expiry';
 import type { MessageKey } from '../../model/message';
 import { sanitizePeerNickname } from '../../model/nickname';
 import { TIMER_DURATIONS_MS } from '../../model/timer';
@@ -26,6 +27,7 @@ import type { Control } from '../envelopes/payloads';
 import { enqueueControl, repeatPendingEdits } from '../outbox/enqueue';
 import { applyEdit } from './applyEdit';
 import { applyReaction } from './applyReaction';
+import { updateResentMessage } from './storeIncomingMessage';
 
 const MAX_PAIRING_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
 
@@ -56,7 +58,7 @@ export async function applyControl(
     case 'reaction':
       return applyReaction(transaction, contactId, control);
     case 'edit':
-      return applyEdit(transaction, { contactId, id: control.targetId }, control);
+      return applyEditControl(transaction, { contactId, id: control.targetId }, control);
     case 'editAck':
       return confirmEdit(transaction, { contactId, id: control.targetId }, control.revision);
     case 'connectionExpiry':
@@ -83,6 +85,15 @@ async function applyReceipt(
     const readAt = Math.min(receipt.readAt, now);
     await setReadAt(transaction, contactId, ids, { direction: 'out', readAt });
   }
+}
+
+async function applyEditControl(
+  transaction: Transaction,
+  key: MessageKey,
+  control: Extract<Control, { kind: 'edit' }>,
+): Promise<void> {
+  await updateResentMessage(transaction, key, clampSentAt(control.sentAt, transaction.now));
+  await applyEdit(transaction, key, control);
 }
 
 async function applyDeleteRequest(transaction: Transaction, key: MessageKey): Promise<void> {

@@ -68,7 +68,11 @@ export async function storeIncomingMessage(
 }
 
 /** A resend moves the sender's copy, so this one moves too. Its deadline does not. */
-async function updateResentMessage(transaction: Transaction, key: MessageKey, sentAt: number) {
+export async function updateResentMessage(
+  transaction: Transaction,
+  key: MessageKey,
+  sentAt: number,
+): Promise<void> {
   const stored = await findMessage(transaction, key);
   if (stored?.direction === 'in' && sentAt > stored.sentAt) {
     await setMessageTimes(transaction, key, { sentAt, expiresAt: stored.expiresAt });
