@@ -42,7 +42,7 @@ test('the chat, its sheets and Settings have no serious accessibility violation'
   await checkScreen(initiator, 'Contact details');
 
   await joiner.tap('Back');
-  await checkScreen(joiner, 'Yours go after 1 hour');
+  await checkScreen(joiner, 'Read');
   await joiner.tap('Settings');
   await checkScreen(joiner, 'Wipe identity');
   await joiner.tap('What the relay holds');
