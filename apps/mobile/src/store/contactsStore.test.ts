@@ -1,8 +1,16 @@
 import mitt from 'mitt';
 import { createContactsStore, sortContacts } from './contactsStore';
 
-const CHANGED_CONTACT = { id: 'changed', unreadCount: 0 };
-const OTHER_CONTACT = { id: 'other', unreadCount: 0 };
+const createContact = (id, unreadCount) => ({
+  id,
+  nickname: id,
+  localName: null,
+  fingerprint: id,
+  unreadCount,
+});
+
+const CHANGED_CONTACT = createContact('changed', 0);
+const OTHER_CONTACT = createContact('other', 0);
 
 async function createLoadedStore() {
   const contacts = {
@@ -30,6 +38,17 @@ it('keeps the object of an unchanged contact, so that its row does not render ag
   await store.getState().refreshContacts(['changed']);
 
   expect(store.getState().contactsById.get('other')).toBe(OTHER_CONTACT);
+});
+
+it('marks both contacts when one takes the other’s name', async () => {
+  const { contacts, store } = await createLoadedStore();
+  contacts.getContacts.mockResolvedValue([{ ...CHANGED_CONTACT, nickname: 'other' }]);
+
+  await store.getState().refreshContacts(['changed']);
+
+  expect(
+    [...store.getState().contactsById.values()].map(({ nameSuffix }) => nameSuffix).sort(),
+  ).toEqual(['chan', 'othe']);
 });
 
 it('does not let a slow read overwrite a later one', async () => {
