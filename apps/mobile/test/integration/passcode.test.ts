@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
+import { DiskFullError } from '../../src/platform/errors';
 import type { AppLock } from '../../src/services/identity/appLock';
 import { createTestEnvironment } from '../createTestEnvironment';
 import { DURESS_PASSCODE, PASSCODE, WRONG_PASSCODE } from '../passcodes';
@@ -168,6 +169,34 @@ describe('failed attempts', () => {
     await failAttempts(count);
 
     expect(device.runtime.getState().phase).toBe(expectedPhase);
+  });
+});
+
+describe('an attempt that cannot be stored', () => {
+  async function createDeviceWithoutReserve() {
+    const lockedDevice = await createLockedDevice((lock) => lock.setErasesAfterFailures(true));
+    const { environment, device } = lockedDevice;
+    await environment.settle();
+    await device.platform.disk.releaseReserve();
+    device.platform.disk.setFull(true);
+    return lockedDevice;
+  }
+
+  it.each([PASSCODE, WRONG_PASSCODE])('does not reveal whether %s is correct', async (input) => {
+    const { appLock } = await createDeviceWithoutReserve();
+
+    await expect(appLock.unlockWithPasscode(input)).rejects.toThrow(DiskFullError);
+    expect(appLock.isLocked()).toBe(true);
+  });
+
+  it('causes no delay and no erasure', async () => {
+    const { device, appLock } = await createDeviceWithoutReserve();
+    for (let index = 0; index < 10; index += 1) {
+      await appLock.unlockWithPasscode(WRONG_PASSCODE).catch(() => undefined);
+    }
+    device.platform.disk.setFull(false);
+
+    expect(await appLock.unlockWithPasscode(PASSCODE)).toBe('accepted');
   });
 });
 

@@ -51,7 +51,10 @@ export class Passcode {
     );
   }
 
-  /** Without `acceptsDuress`, the duress passcode is a wrong one. */
+  /**
+   * Without `acceptsDuress`, the duress passcode is a wrong one. Rejects if the attempt cannot be
+   * stored, unless the result is `duress`.
+   */
   check(
     passcode: string,
     { acceptsDuress }: { acceptsDuress: boolean },
@@ -60,7 +63,7 @@ export class Passcode {
     return this.mutex.runExclusive(async () => {
       const settings = this.requireSettings();
       if (this.throttle.getRemainingDelayMs() > 0) return 'delayed';
-      await this.throttle.recordAttempt();
+      const [recording] = await Promise.allSettled([this.throttle.recordAttempt()]);
       const { salt } = settings;
       const hash = await this.computeHash(passcode, salt);
 
@@ -71,6 +74,8 @@ export class Passcode {
         events.emit('duressPasscodeEntered', { passcode, successorSettings });
         return 'duress';
       }
+      // A restart would forget the attempt, so a result would allow unlimited guesses.
+      if (recording.status === 'rejected') throw recording.reason;
       const isCorrect = hash === settings.hash;
       if (isCorrect) await this.throttle.reset();
       events.emit('lockChanged');

@@ -5,7 +5,10 @@ import type { ServiceContext } from '../context';
 export interface PasscodeThrottle {
   getFailureCount(): number;
   getRemainingDelayMs(): number;
-  /** Counts an attempt as a failure. Call it before the check, which killing the app could hide. */
+  /**
+   * Counts an attempt as a failure. Call it before the check, which killing the app could hide.
+   * Rejects without counting it if it cannot be stored.
+   */
   recordAttempt(): Promise<void>;
   reset(): Promise<void>;
 }
@@ -26,12 +29,11 @@ export async function createPasscodeThrottle({
 
   const getRemainingDelayMs = () => Math.max(0, delayEndsAt - clock.getMonotonicTime());
 
-  /** A failed write must not lock the owner out, or disable the duress passcode. */
   function saveFailures(): Promise<void> {
     const failures = { count, delayMs: getRemainingDelayMs() };
-    return database
-      .writeUsingReserve((transaction) => writeSetting(transaction, 'passcodeFailures', failures))
-      .catch(scope.reportError);
+    return database.writeUsingReserve((transaction) =>
+      writeSetting(transaction, 'passcodeFailures', failures),
+    );
   }
 
   function setFailureCount(newCount: number): Promise<void> {
@@ -42,14 +44,20 @@ export async function createPasscodeThrottle({
 
   scope.addCleanup(
     appState.onChange(() => {
-      if (getFailureDelayMs(count) > 0) void saveFailures();
+      if (getFailureDelayMs(count) > 0) saveFailures().catch(scope.reportError);
     }),
   );
 
   return {
     getFailureCount: () => count,
     getRemainingDelayMs,
-    recordAttempt: () => setFailureCount(count + 1),
-    reset: () => setFailureCount(0),
+    async recordAttempt() {
+      const previous = { count, delayEndsAt };
+      await setFailureCount(count + 1).catch((error) => {
+        ({ count, delayEndsAt } = previous);
+        throw error;
+      });
+    },
+    reset: () => setFailureCount(0).catch(scope.reportError),
   };
 }
