@@ -20,7 +20,8 @@ const FAILURE_TEXTS = {
 const ERASE_DESCRIPTIONS = {
   keyStore:
     'Without your keys, Mayfly can’t tell the relay. It keeps your connections, and deletes waiting messages within 7 days.',
-  storage: 'Do this only if trying again doesn’t help. The relay deletes your data too.',
+  storage:
+    'Do this only if trying again doesn’t help. The relay deletes your data too, but can keep the connections that you made without a name.',
 };
 
 export function StartupFailureScreen({
