@@ -68,6 +68,7 @@ export class Runtime {
       reportError: this.scope.reportError,
     };
     this.purgeQueue.events.on('changed', () => this.events.emit('pendingPurgesChanged'));
+    this.scope.addCleanup(() => this.stopForegroundService());
     this.scope.addCleanup(platform.push.onWake(() => this.handleWake()));
     this.scope.addCleanup(
       platform.appState.onChange((appState) => {
@@ -215,6 +216,11 @@ export class Runtime {
     await running?.stop();
   }
 
+  /** It outlives `stopServices`, so that its notification stays visible during a duress wipe. */
+  private stopForegroundService(): void {
+    this.platform.background.foregroundService?.stop().catch(this.scope.reportError);
+  }
+
   private async handleWake(): Promise<void> {
     await this.start();
     await this.running?.handleWake().catch(this.scope.reportError);
@@ -222,6 +228,7 @@ export class Runtime {
 
   private setState(state: RuntimeState): void {
     this.state = state;
+    if (state.phase !== 'ready') this.stopForegroundService();
     this.events.emit('stateChanged', state);
   }
 }

@@ -60,6 +60,26 @@ describe('the duress passcode', () => {
     expect(appLock.isLocked()).toBe(true);
   });
 
+  it('never stops the foreground service, whose notification is visible', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+    await device.services.delivery.chooseMode('instant');
+    const stop = jest.spyOn(device.platform.background.foregroundService, 'stop');
+
+    await enterDuressPasscode();
+
+    expect(stop).not.toHaveBeenCalled();
+  });
+
+  it('stops the foreground service if the empty identity cannot be stored', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+    await device.services.delivery.chooseMode('instant');
+    device.platform.keyStore.writePrivateKey = () => Promise.reject(new Error('Write failed'));
+
+    await enterDuressPasscode();
+
+    expect(device.platform.background.foregroundService.isRunning).toBe(false);
+  });
+
   it('becomes the only passcode', async () => {
     const { device, enterDuressPasscode } = await createCoercedDevice();
     await enterDuressPasscode();
@@ -113,6 +133,16 @@ describe('the duress passcode', () => {
 
   it('works on a full disk', async () => {
     const { device, enterDuressPasscode } = await createCoercedDevice();
+    device.platform.disk.setFull(true);
+
+    await enterDuressPasscode();
+
+    expect(await device.services.contacts.listContacts()).toEqual([]);
+  });
+
+  it('works on a full disk without the reserve', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+    await device.platform.disk.releaseReserve();
     device.platform.disk.setFull(true);
 
     await enterDuressPasscode();

@@ -21,7 +21,10 @@ export interface DeliveryService {
   listRestrictions(): Promise<DeliveryRestriction[]>;
   /** Shows the system's prompt or settings page for `restriction`. The user decides there. */
   liftRestriction(restriction: DeliveryRestriction): Promise<void>;
-  /** Starts or stops the foreground service to match the mode. Never rejects. */
+  /**
+   * Starts or stops the foreground service to match the mode. Never rejects. Runtime stops it when
+   * the phase is no longer `ready`.
+   */
   updateForegroundService(): Promise<void>;
 }
 
@@ -58,7 +61,6 @@ export async function createDeliveryService(
     return appLock.runSystemPrompt(() => permissions.request('notifications'));
   }
 
-  scope.addCleanup(() => void foregroundService?.stop().catch(scope.reportError));
   scope.addCleanup(
     platform.appState.onChange((state) => {
       if (state === 'active') serviceTask.request();
