@@ -65,7 +65,6 @@ async def test_the_sender_cannot_delete_its_envelope(sender, recipient):
         ("envelope:delete", [{"ids": ["not a uuid"]}]),
         ("envelope:delete", [{"ids": [create_uuid()] * 1001}]),
         ("envelope:unknown", [{}]),
-        ("connect", [{}, {}]),
     ],
 )
 async def test_refuses_a_malformed_request(third_device, event, payloads):

@@ -24,6 +24,8 @@ with_each_malformed_message = pytest.mark.parametrize(
         "42{}",
         "42[]",
         "421[[]]",
+        '42["connect",{},{}]',
+        '42["disconnect"]',
         "431{}",
         "430[]",
         "44",

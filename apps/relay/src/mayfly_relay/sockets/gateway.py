@@ -54,11 +54,9 @@ class SocketGateway:
         else:
             await send({"type": "websocket.close"})
 
-    async def _handle_connect(self, namespace: str, sid: str, *arguments: Any) -> Ack | None:
-        if self._relay.sockets.get_socket(sid):
-            # Socket.IO also routes a client's event named "connect" here.
-            return build_refusal(RefusalCode.INVALID_REQUEST)
-        environ, auth = arguments
+    async def _handle_connect(
+        self, namespace: str, sid: str, environ: dict[str, Any], auth: object = None
+    ) -> None:
         address = get_address_key(environ["asgi.scope"])
         device = await self._authenticate_handshake(address, auth)
         transport: Transport = environ["asgi.scope"][TRANSPORT_SCOPE_KEY]
@@ -69,7 +67,6 @@ class SocketGateway:
             DeviceSocket(sid, namespace, device.device_id, address, transport, channel)
         )
         self._relay.push.cancel_wakes(device.device_id)
-        return None
 
     async def _authenticate_handshake(self, address: str, auth: object) -> Device:
         try:
@@ -83,9 +80,7 @@ class SocketGateway:
             return device
         raise HandshakeRefusedError(message, ConnectErrorData(code=code).model_dump())
 
-    async def _handle_disconnect(
-        self, _namespace: str, sid: str, reason: object = None, *_: object
-    ) -> None:
+    async def _handle_disconnect(self, _namespace: str, sid: str, reason: str) -> None:
         socket = self._relay.sockets.get_socket(sid)
         if socket is None:
             return

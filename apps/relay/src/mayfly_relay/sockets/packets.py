@@ -11,6 +11,8 @@ from socketio.packet import ACK, CONNECT, DISCONNECT, EVENT, Packet
 MAX_PARSED_LENGTH = 128 * 1024
 # Engine.IO's packet types.
 ENGINE_CLOSE, ENGINE_PONG, ENGINE_MESSAGE = "1", "3", "4"
+# Socket.IO would pass a client's event of such a name to the relay's own life cycle handlers.
+RESERVED_EVENT_NAMES = ("connect", "disconnect")
 # An event up to the end of its name: the type, the namespace, the acknowledgment ID and `["name"`.
 EVENT_HEADER_PATTERN = re.compile(r'42(/[^,]{0,100},)?\d{0,20}\["[\w:]{1,100}"')
 
@@ -54,6 +56,7 @@ def is_valid_packet(encoded_packet: str) -> bool:
     if not isinstance(packet.data, list):
         return False
     if packet.packet_type == EVENT:
-        return bool(packet.data) and isinstance(packet.data[0], str)
+        name = packet.data[0] if packet.data else None
+        return isinstance(name, str) and name not in RESERVED_EVENT_NAMES
     # The relay numbers its calls from 1.
     return packet.packet_type == ACK and bool(packet.id)
