@@ -30,11 +30,6 @@ export function listUnusedAliasIds(reader: Reader): Promise<string[]> {
   );
 }
 
-export async function isOwnIdentity(reader: Reader, deviceId: string): Promise<boolean> {
-  const row = await reader.selectRow('SELECT 1 FROM identities WHERE id = :deviceId', { deviceId });
-  return row !== null;
-}
-
 export function insertAlias(transaction: Transaction, alias: StoredAlias): Promise<void> {
   return transaction.execute(
     `INSERT INTO identities (id, is_alias, private_key, signing_key, public_key)

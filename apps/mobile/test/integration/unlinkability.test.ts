@@ -52,6 +52,16 @@ describe('two peers of one phone', () => {
   });
 });
 
+it('claims a code whose link names one of its aliases as it claims any other', async () => {
+  const { owner, first, second } = await createAliasChats();
+  const { code } = await second.peer.services.pairing.createCode('Lark');
+
+  const claim = owner.services.pairing.claimCode({ code, initiatorId: first.aliasId }, null);
+
+  // A refusal without a claim would tell the code's creator that the alias is on this phone.
+  await expect(claim).rejects.toMatchObject({ reason: 'keyMismatch' });
+});
+
 describe.each(['initiator', 'joiner'] as const)('a contact who meets an alias as %s', (role) => {
   it('gets a second chat, and no "already connected"', async () => {
     const { environment, sender, recipient, senderId } = await createConversation();

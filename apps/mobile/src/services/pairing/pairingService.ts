@@ -1,10 +1,8 @@
 import { RelayError, type RelayErrorCode } from '../../api/relayError';
 import { HandshakeError } from '../../crypto/errors';
 import { deriveLookupId } from '../../crypto/invitationKeys';
-import { isOwnIdentity } from '../../db/identityRepository';
 import { findCode, setCodeNote } from '../../db/pairingRepository';
 import { renewAliasClaim } from '../../db/pendingClaimRepository';
-import type { Reader } from '../../db/transaction';
 import { hasPendingUnpairs } from '../../db/unpairRepository';
 import {
   isInvitation,
@@ -57,12 +55,6 @@ function toPairingError(error: unknown): unknown {
   return new PairingError(FAILURES[error.code] ?? 'relayError');
 }
 
-/** The relay cannot refuse it, because it does not know which identities share a phone. */
-async function isOwnCode(reader: Reader, code: string, offer: PairingOffer): Promise<boolean> {
-  if ((await findCode(reader, code)) !== null) return true;
-  return offer.initiatorId !== null && isOwnIdentity(reader, offer.initiatorId);
-}
-
 export function createPairingService(
   { database, platform }: Pick<ServiceContext, 'database' | 'platform'>,
   endpoints: PairingEndpoints,
@@ -109,12 +101,13 @@ export function createPairingService(
   /** Null stands for a new alias. A repeated claim without a name reuses the first one's. */
   async function chooseClaimingIdentity(
     code: string,
-    offer: PairingOffer,
     nickname: string | null,
   ): Promise<string | null> {
     try {
       return await database.write(async (transaction) => {
-        if (await isOwnCode(transaction, code, offer)) throw new PairingError('ownCode');
+        // The relay cannot refuse it, because it does not know which identities share a phone. The
+        // link's `initiatorId` is not checked: a peer could forge it to test for a known alias.
+        if (await findCode(transaction, code)) throw new PairingError('ownCode');
         return nickname === null ? renewAliasClaim(transaction, code) : endpoints.deviceKeyId;
       });
     } catch (error) {
@@ -141,7 +134,7 @@ export function createPairingService(
     async claimCode(offer, input) {
       const nickname = parseNickname(input ?? '');
       const code = isInvitation(offer) ? deriveLookupId(offer.secret) : offer.code;
-      const identityId = await chooseClaimingIdentity(code, offer, nickname);
+      const identityId = await chooseClaimingIdentity(code, nickname);
       return runPairingStep(identityId, ({ claimSender, identity }) =>
         claimSender.sendClaim({ code, identityId: identity.deviceId, offer, nickname }),
       );
