@@ -49,6 +49,25 @@ describe('joining', () => {
     expect(contact.pairedAt).toBe(joinedAt);
   });
 
+  it.each(['Wren', null])(
+    'delivers what %j wrote before removing the contact, while the creator was off',
+    async (joinerName) => {
+      const { environment, creator, joiner, join } = await createOpenInvitation();
+      creator.kill();
+      const { contactId } = await join(joinerName);
+      await environment.sendText(joiner, contactId, 'goodbye');
+      await joiner.services.contacts.removeContact(contactId);
+      await environment.settle();
+
+      await creator.start();
+      await environment.settle();
+
+      const contacts = await listContacts(creator);
+      expect(contacts).toMatchObject([{ nickname: joinerName, hasEnded: true }]);
+      expect(await creator.listBodies(contacts[0].id)).toEqual(['goodbye']);
+    },
+  );
+
   it('gives the relay neither the secret nor a nickname', async () => {
     const { environment, creator, invitation, join } = await createOpenInvitation();
     creator.kill();

@@ -62,11 +62,16 @@ export function claimInvitation(context: RouteContext) {
   return recordClaim(context, null, context.json.proof);
 }
 
+function isLiveClaim({ state, caller }: RouteContext, { initiator, joiner }: StoredCode): boolean {
+  const { deviceId } = caller;
+  return joiner?.deviceId === deviceId && state.isPaired(deviceId, initiator.deviceId);
+}
+
 function recordClaim(context: RouteContext, nickname: string | null, proof: string | null) {
   const { state, now, caller, parameters, emit } = context;
   refuseIfWiped(context);
   const stored = state.codes.find(({ code }) => code === parameters.code);
-  if (stored?.joiner?.deviceId === caller.deviceId) {
+  if (stored && isLiveClaim(context, stored)) {
     return stored.initiator;
   }
   if (!stored || stored.expiresAt <= now) {
@@ -82,6 +87,7 @@ function recordClaim(context: RouteContext, nickname: string | null, proof: stri
   if (state.isPaired(caller.deviceId, initiatorId)) {
     throw new Refusal('already_paired', initiatorId);
   }
+  state.deletePairCodes(caller.deviceId, initiatorId);
   stored.joiner = { ...caller, nickname };
   stored.proof = proof;
   stored.purgeAt = now + RETENTION_MS;
@@ -90,9 +96,9 @@ function recordClaim(context: RouteContext, nickname: string | null, proof: stri
   return stored.initiator;
 }
 
-function getClaimedCode({ state, caller, parameters }: RouteContext): StoredCode {
-  const stored = state.codes.find(({ code }) => code === parameters.code);
-  if (stored?.joiner?.deviceId !== caller.deviceId) {
+function getClaimedCode(context: RouteContext): StoredCode {
+  const stored = context.state.codes.find(({ code }) => code === context.parameters.code);
+  if (!stored || !isLiveClaim(context, stored)) {
     throw new Refusal('code_not_found');
   }
   return stored;

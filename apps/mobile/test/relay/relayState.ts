@@ -84,9 +84,15 @@ export class RelayState {
   deletePairing(deviceId: string, peerId: string): void {
     const isThisPair = (ids: unknown[]) => isPairOf(ids, deviceId, peerId);
     this.endPairings(isThisPair);
-    this.codes = this.codes.filter((code) => !isThisPair(getCodeDeviceIds(code)));
+    this.codes = this.codes.filter(
+      (code) => !isThisPair(getCodeDeviceIds(code)) || this.isNeededClaim(code, deviceId),
+    );
     this.media = this.media.filter((media) => !isThisPair([media.ownerId, media.recipientId]));
     this.deleteEnvelopes(({ from, to }) => from === peerId && to === deviceId);
+  }
+
+  deletePairCodes(deviceId: string, peerId: string): void {
+    this.codes = this.codes.filter((code) => !isPairOf(getCodeDeviceIds(code), deviceId, peerId));
   }
 
   deleteDevice(deviceId: string, request: WipeRequest, now: number): void {
@@ -94,7 +100,11 @@ export class RelayState {
       request.keepSentEnvelopes || request.keepEnvelopeIds?.includes(id);
     this.wipeTimes.set(deviceId, now);
     this.endPairings((pairing) => pairing.includes(deviceId));
-    this.codes = this.codes.filter((code) => !getCodeDeviceIds(code).includes(deviceId));
+    this.codes = this.codes.filter(
+      (code) =>
+        !getCodeDeviceIds(code).includes(deviceId) ||
+        (request.keepSentEnvelopes && this.isNeededClaim(code, deviceId)),
+    );
     this.media = this.media.filter((media) => !isMediaParty(media, deviceId));
     this.deleteEnvelopes(
       ({ id, from, to }) => to === deviceId || (from === deviceId && !isKept(id)),
@@ -116,6 +126,12 @@ export class RelayState {
     this.codes = this.codes.filter(({ purgeAt }) => purgeAt > now);
     this.envelopes = this.envelopes.filter(({ purgeAt }) => purgeAt > now);
     this.media = this.media.filter(({ purgeAt }) => purgeAt > now);
+  }
+
+  /** An invitation's claim, without which the joiner's stored envelopes cannot be opened. */
+  private isNeededClaim(code: StoredCode, joinerId: string): boolean {
+    if (!code.proof || code.joiner?.deviceId !== joinerId || code.isCollected) return false;
+    return this.getEnvelopes(code.initiator.deviceId).some(({ from }) => from === joinerId);
   }
 
   private endPairings(predicate: (pairing: string[]) => boolean): void {

@@ -116,3 +116,50 @@ async def test_does_not_count_as_an_open_code(initiator, lookup_id):
 @pytest.mark.relay_settings(invitations_per_address_per_hour=1)
 async def test_limits_invitations_per_address(third_device, lookup_id):
     assert get_error(await third_device.post_invitation()) == (429, "rate_limited")
+
+
+class TestJoinerUnpairsBeforeCollection:
+    @pytest.fixture(autouse=True)
+    async def send_and_unpair(self, initiator, joiner, lookup_id):
+        await joiner.claim_invitation(lookup_id)
+        await joiner.send_to(initiator)
+        await joiner.unpair(initiator)
+
+    async def test_the_initiator_still_reads_the_claim(self, initiator, joiner, lookup_id):
+        status = (await initiator.request("GET", f"/codes/{lookup_id}")).json()
+        assert status["joiner"]["deviceId"] == joiner.id
+
+    async def test_a_repeated_unpair_keeps_the_claim(self, initiator, joiner, database):
+        await joiner.unpair(initiator)
+        assert await database.count_rows("codes") == 1
+
+    @pytest.mark.parametrize(("keeps_envelopes", "expected_count"), [(True, 1), (False, 0)])
+    async def test_a_wipe_keeps_the_claim_only_with_the_envelopes(
+        self, joiner, database, keeps_envelopes, expected_count
+    ):
+        await joiner.wipe(json={"keepSentEnvelopes": keeps_envelopes})
+        assert await database.count_rows("codes") == expected_count
+
+    async def test_the_joiner_cannot_claim_again(self, joiner, lookup_id):
+        assert get_error(await joiner.claim_invitation(lookup_id)) == (409, "code_already_used")
+
+    async def test_the_joiner_cannot_read_the_claim(self, joiner, lookup_id):
+        response = await joiner.request("GET", f"/codes/{lookup_id}/claim")
+        assert get_error(response) == (404, "code_not_found")
+
+    async def test_the_claim_is_purged(self, purge_after, database):
+        await purge_after(RETENTION_MS)
+        assert await database.count_rows("codes") == 0
+
+    async def test_the_purge_leaves_a_later_pairing(self, initiator, joiner, purge_after):
+        await initiator.pair_with(joiner)
+        await purge_after(RETENTION_MS)
+        assert await initiator.list_peers() == [joiner.id]
+
+
+async def test_a_claim_without_envelopes_is_deleted_with_its_pairing(
+    initiator, joiner, lookup_id, database
+):
+    await joiner.claim_invitation(lookup_id)
+    await joiner.unpair(initiator)
+    assert await database.count_rows("codes") == 0

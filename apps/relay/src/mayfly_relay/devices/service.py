@@ -40,7 +40,9 @@ class DeviceService:
         # Pairings go first: without them, nothing can add an envelope or media behind the wipe.
         async with self._database.begin() as session:
             await lock_devices(session, device_id)
-            peer_ids = await pairing_repository.delete_for_device(session, device_id)
+            peer_ids = await pairing_repository.delete_for_device(
+                session, device_id, keep_needed_claims=request.keep_sent_envelopes
+            )
             await push_repository.extend_tokens(session, peer_ids, self._clock.get_time_ms())
             await push_repository.delete_for_device(session, device_id)
             await notify(session, Channel.DEVICE_WIPED, device_id)

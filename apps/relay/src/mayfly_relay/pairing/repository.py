@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, delete, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mayfly_relay.envelopes.models import EnvelopeRow
 from mayfly_relay.notifications import Channel, notify_each
 from mayfly_relay.pairing.models import CodeRow, PairingRow
 from mayfly_relay.pairing.schemas import CODE_LENGTH
@@ -48,6 +49,21 @@ def match_device_codes(device_id: str) -> ColumnElement[bool]:
     return or_(CodeRow.initiator_id == device_id, CodeRow.joiner_id == device_id)
 
 
+def _match_pair_codes(device_id: str, peer_id: str) -> ColumnElement[bool]:
+    pair = (device_id, peer_id)
+    return and_(CodeRow.initiator_id.in_(pair), CodeRow.joiner_id.in_(pair))
+
+
+def _match_needed_claims(joiner_id: str) -> ColumnElement[bool]:
+    """Match the invitation claims without which the joiner's stored envelopes cannot be opened."""
+    has_envelopes = exists().where(
+        EnvelopeRow.sender_id == joiner_id,
+        EnvelopeRow.recipient_id == CodeRow.initiator_id,
+    )
+    is_joiner = CodeRow.joiner_id.is_not_distinct_from(joiner_id)
+    return and_(IS_INVITATION, is_joiner, ~CodeRow.is_collected, has_envelopes)
+
+
 async def is_paired(session: AsyncSession, sender_id: str, recipient_id: str) -> bool:
     return bool(await session.scalar(select(match_pairing(sender_id, recipient_id))))
 
@@ -64,6 +80,7 @@ def add_pairing(session: AsyncSession, device_id: str, peer_id: str) -> None:
 async def delete_pairing(session: AsyncSession, device_id: str, peer_id: str) -> set[str]:
     """Delete both directions of the pairing and the claimed code that created it.
 
+    The envelopes from `device_id` outlive the pairing, and so does a claim that they need.
     Returns the two device IDs, or none if the devices were not paired.
     """
     pair = (device_id, peer_id)
@@ -71,17 +88,28 @@ async def delete_pairing(session: AsyncSession, device_id: str, peer_id: str) ->
         session, and_(PairingRow.sender_id.in_(pair), PairingRow.recipient_id.in_(pair))
     )
     await session.execute(
-        delete(CodeRow).where(CodeRow.initiator_id.in_(pair), CodeRow.joiner_id.in_(pair))
+        delete(CodeRow).where(
+            _match_pair_codes(device_id, peer_id), ~_match_needed_claims(device_id)
+        )
     )
     return unpaired_ids
 
 
-async def delete_for_device(session: AsyncSession, device_id: str) -> set[str]:
+async def delete_pair_codes(session: AsyncSession, device_id: str, peer_id: str) -> None:
+    await session.execute(delete(CodeRow).where(_match_pair_codes(device_id, peer_id)))
+
+
+async def delete_for_device(
+    session: AsyncSession, device_id: str, *, keep_needed_claims: bool
+) -> set[str]:
     """Delete the device's pairings and codes, and return the IDs of its former peers."""
     unpaired_ids = await _delete_pairings(
         session, or_(PairingRow.sender_id == device_id, PairingRow.recipient_id == device_id)
     )
-    await session.execute(delete(CodeRow).where(match_device_codes(device_id)))
+    statement = delete(CodeRow).where(match_device_codes(device_id))
+    if keep_needed_claims:
+        statement = statement.where(~_match_needed_claims(device_id))
+    await session.execute(statement)
     return unpaired_ids - {device_id}
 
 

@@ -30,6 +30,13 @@ async def end_pairing(session: AsyncSession, device_id: str, peer_id: str, now: 
     await push_repository.extend_tokens(session, unpaired_ids, now)
 
 
+async def is_live_claim(session: AsyncSession, row: CodeRow, joiner_id: str) -> bool:
+    """Return whether `joiner_id` claimed `row`, and the pairing has not ended since."""
+    return row.joiner_id == joiner_id and await repository.is_paired(
+        session, joiner_id, row.initiator_id
+    )
+
+
 def describe_initiator(row: CodeRow) -> ClaimResponse:
     return ClaimResponse(
         device_id=row.initiator_id,
@@ -86,7 +93,9 @@ class PairingService:
     async def get_claim(self, joiner_id: str, code: str) -> ClaimResponse:
         async with self._database.begin() as session:
             row = await repository.lock_code(session, code)
-        if row is None or row.joiner_id != joiner_id or row.purge_at <= self._clock.get_time_ms():
+            if row is None or not await is_live_claim(session, row, joiner_id):
+                raise CodeNotFoundError
+        if row.purge_at <= self._clock.get_time_ms():
             raise CodeNotFoundError
         return describe_initiator(row)
 
@@ -122,7 +131,7 @@ class PairingService:
         ):
             async with self._database.begin() as session:
                 row = await self._lock_code_for_claim(session, joiner.device_id, code)
-                if row.joiner_id != joiner.device_id:
+                if not await is_live_claim(session, row, joiner.device_id):
                     await self._check_claim(session, row, joiner.device_id)
                     self._address_pairing_rate.consume(address)
                     row.joiner_nickname = nickname
@@ -159,6 +168,8 @@ class PairingService:
             )
 
     async def _record_claim(self, session: AsyncSession, row: CodeRow, joiner: Device) -> None:
+        # The purge of a claim that outlived an earlier pairing would end this one.
+        await repository.delete_pair_codes(session, joiner.device_id, row.initiator_id)
         row.joiner_id = joiner.device_id
         row.joiner_public_key = joiner.public_key
         row.joiner_signing_key = joiner.signing_key
