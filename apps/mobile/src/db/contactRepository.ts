@@ -8,6 +8,7 @@ import {
 import { CODE_LIFETIME_MS } from '../model/pairingCode';
 import { inList, type SqlParameters } from './namedParameters';
 import type { Reader, Transaction } from './transaction';
+import { IS_UNREAD } from './unreadCondition';
 
 type BooleanField = 'isAlias' | 'isVerified' | 'hasEnded' | 'hasDraft';
 type ContactRow = Omit<Contact, BooleanField> & Record<BooleanField, number>;
@@ -44,7 +45,7 @@ const SELECT_CONTACTS = `
     is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
     last_activity_at AS lastActivityAt, pairing_expires_at AS pairingExpiresAt,
     has_ended AS hasEnded, draft != '' AND draft_expires_at > :now AS hasDraft,
-    ${countMessages('messages_unread', "direction = 'in' AND status = 'delivered'")} AS unreadCount,
+    ${countMessages('messages_unread', IS_UNREAD)} AS unreadCount,
     ${countMessages('messages_pending', "status = 'pending'")} AS pendingCount,
     ${countMessages('messages_failed', "status = 'failed'")} AS failedCount,
     (SELECT sent_at FROM (${LATEST_MESSAGES})) AS lastMessageAt,

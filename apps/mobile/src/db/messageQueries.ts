@@ -15,6 +15,7 @@ import { TIMER_DURATIONS_MS, type Timer } from '../model/timer';
 import { parseMedia, type MediaColumns } from './mediaRepository';
 import { inList, type SqlParameters } from './namedParameters';
 import type { Reader } from './transaction';
+import { IS_UNREAD } from './unreadCondition';
 
 interface MessageRow extends Omit<MediaColumns, 'description'> {
   contact_id: string;
@@ -171,8 +172,7 @@ export async function listUnreadMessages(
 ): Promise<Message[]> {
   const ids = await reader.selectValues<string>(
     `SELECT id FROM messages INDEXED BY messages_unread
-     WHERE contact_id = :contactId AND direction = 'in' AND status = 'delivered'
-       AND expires_at > :now
+     WHERE contact_id = :contactId AND ${IS_UNREAD} AND expires_at > :now
      ORDER BY sent_at, sender_seq, id LIMIT :limit`,
     { contactId, limit },
   );
@@ -232,7 +232,7 @@ export function listReplyIds(
 export async function hasUnreadMessages(reader: Reader): Promise<boolean> {
   const row = await reader.selectRow(
     `SELECT 1 FROM messages INDEXED BY messages_unread
-     WHERE direction = 'in' AND status = 'delivered' AND expires_at > :now LIMIT 1`,
+     WHERE ${IS_UNREAD} AND expires_at > :now LIMIT 1`,
   );
   return row !== null;
 }

@@ -31,8 +31,9 @@ function isIncomingAfterRead({ direction, timer }: Message): boolean {
   return direction === 'in' && timer === 'afterRead';
 }
 
-export function isUnread({ direction, status }: Message): boolean {
-  return direction === 'in' && status !== 'read';
+/** A file that the relay no longer has can never be read, so it does not count. */
+export function isUnread({ direction, status, media }: Message): boolean {
+  return direction === 'in' && status !== 'read' && media?.transferError !== 'missing';
 }
 
 /** The text or caption must not be shown in the chat, because its countdown has not started. */

@@ -215,11 +215,23 @@ describe('missing media on screen', () => {
     return download;
   }
 
-  it('stays unread', async () => {
+  it('is not read', async () => {
+    const { recipient, incomingKey } = await showMissingMedia();
+
+    expect((await getMessage(recipient, incomingKey)).status).toBe('delivered');
+  });
+
+  it('does not count as unread, since it can never be opened', async () => {
     const { recipient } = await showMissingMedia();
 
     const [contact] = await recipient.services.contacts.listContacts();
-    expect(contact.unreadCount).toBe(1);
+    expect(contact.unreadCount).toBe(0);
+  });
+
+  it('is skipped by "Show next"', async () => {
+    const { recipient, senderId } = await showMissingMedia();
+
+    expect(await recipient.services.messages.revealNext(senderId)).toBeNull();
   });
 
   it('sends no read receipt', async () => {

@@ -66,7 +66,7 @@ function DownloadState(props: {
     <EmptyState
       icon={transfer.isError ? CircleAlert : Download}
       title={transfer.isError ? transfer.label : 'Not downloaded'}
-      description="It stays unread. The rest of the album isn’t affected."
+      description="The rest of the album isn’t affected."
       action={
         transfer.canRetry
           ? {
