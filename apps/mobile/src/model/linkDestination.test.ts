@@ -53,6 +53,11 @@ describe('parseLinkDestination', () => {
     (url) => expect(parseLinkDestination(url)).toBeNull(),
   );
 
+  it.each(['010.0.0.1', '10.1', '0xa.0.0.1', '167772161', '10.0.0.0x1'])(
+    'refuses %s, which browsers read as another IPv4 address',
+    (host) => expect(parseLinkDestination(`https://${host}/`)).toBeNull(),
+  );
+
   it('opens the host that a WHATWG parser reads in the typed address', () => {
     const parts = [
       'a.example',

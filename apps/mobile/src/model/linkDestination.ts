@@ -17,6 +17,10 @@ export interface LinkDestination {
 const URL_PARTS = /^(https?):\/\/([^/\\?#]*@)?([^/\\?#:@]+)(:\d{1,5})?([/\\?#].*)?$/i;
 const ASCII_HOST = /^[\w-]+(\.[\w-]+)*\.?$/;
 
+/** Browsers read a host that ends in a number as IPv4, also in octal, hexadecimal or short form. */
+const NUMERIC_HOST = /(^|\.)(\d+|0x[\da-f]*)\.?$/;
+const DOTTED_DECIMAL_HOST = /^((0|[1-9]\d{0,2})\.){3}(0|[1-9]\d{0,2})$/;
+
 /** The options of the WHATWG URL Standard. */
 const IDNA_OPTIONS = { checkBidi: true, checkJoiners: true };
 
@@ -49,6 +53,7 @@ export function parseLinkDestination(typedUrl: string): LinkDestination | null {
     URL_PARTS.exec(typedUrl) ?? [];
   const asciiHost = toASCII(typedHost, IDNA_OPTIONS);
   if (!asciiHost || !ASCII_HOST.test(asciiHost)) return null;
+  if (NUMERIC_HOST.test(asciiHost) && !DOTTED_DECIMAL_HOST.test(asciiHost)) return null;
 
   const unicodeHost = toUnicode(asciiHost, IDNA_OPTIONS).domain;
   const isOrdinary = unicodeHost.split('.').every(isOrdinaryLabel);
