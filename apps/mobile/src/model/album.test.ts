@@ -40,6 +40,12 @@ describe('summarizeAlbum', () => {
     expect(summarizeAlbum(album).status).toBe('sent');
   });
 
+  it("has the peer's reaction to any item, which an older app shows singly", () => {
+    const album = [createItem(1, { peerReaction: null }), createItem(2, { peerReaction: '👍' })];
+
+    expect(summarizeAlbum(album).peerReaction).toBe('👍');
+  });
+
   it('has the earliest deadline', () => {
     const album = [createItem(1), createItem(2, { readAt: 10, expiresAt: 40 })];
 

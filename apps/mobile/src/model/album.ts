@@ -30,7 +30,7 @@ export function groupAlbums(messages: Message[]): Album[] {
   return [...albumsByKey.values()].map((album) => album.sort(compareAlbumItems));
 }
 
-/** The first item, with the least advanced status and the earliest deadline of all. */
+/** The first item, with the least advanced status, the earliest deadline and any peer reaction. */
 export function summarizeAlbum(album: Album): Message {
   const [first] = album;
   if (album.length === 1) return first;
@@ -38,7 +38,9 @@ export function summarizeAlbum(album: Album): Message {
   const { readAt, expiresAt } = album.reduce((earliest, item) =>
     item.expiresAt < earliest.expiresAt ? item : earliest,
   );
-  return { ...first, status: status ?? first.status, readAt, expiresAt };
+  // An older app shows the items singly, so its user can react to any of them.
+  const peerReaction = album.find((item) => item.peerReaction)?.peerReaction ?? null;
+  return { ...first, status: status ?? first.status, readAt, expiresAt, peerReaction };
 }
 
 /** The items that the grid shows uncovered. With more than fit, the last tile counts the rest. */
