@@ -167,14 +167,14 @@ describe('a refused send', () => {
     expect(sender.platform.files.listFiles()).toEqual([attachment.path]);
   });
 
-  it('leaves no file when the disk fills', async () => {
+  it('keeps the picked file and no fragment when the disk fills', async () => {
     const conversation = await createConversation();
     const { files } = conversation.sender.platform;
     files.capacityBytes = 5 * FRAGMENT_BYTES;
 
     const sending = sendFile(conversation, { bytes: randomBytes(3 * FRAGMENT_BYTES) });
     await expect(sending).rejects.toMatchObject({ reason: 'diskFull' });
-    expect(files.listFiles()).toEqual([]);
+    expect(files.listFiles()).toEqual([expect.stringContaining(files.temporaryDirectory)]);
   });
 
   it('leaves no fragment after a kill between encryption and the commit', async () => {

@@ -4,7 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import type { PickableKind } from '../../model/attachment';
-import type { AttachmentPreviewState, PreviewItem } from '../../store/media/attachmentPreviewStore';
+import {
+  canRetryItem,
+  type AttachmentPreviewState,
+  type PreviewItem,
+} from '../../store/media/attachmentPreviewStore';
 import { getFailureMessage } from '../Chat/failureMessages';
 import { ThumbnailImage } from '../Chat/media/ThumbnailImage';
 import { DocumentSummary, ProgressState } from '../MediaViewer/MediaStates';
@@ -23,9 +27,11 @@ interface AttachmentContentProps {
   item: PreviewItem;
   shown: AttachmentPreviewState['shown'];
   onRemove: () => void;
+  onRetry: () => void;
 }
 
-export function AttachmentContent({ item, shown, onRemove }: AttachmentContentProps): ReactNode {
+export function AttachmentContent(props: AttachmentContentProps): ReactNode {
+  const { item, shown, onRemove, onRetry } = props;
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = (): void => setHasFailed(true);
 
@@ -37,7 +43,11 @@ export function AttachmentContent({ item, shown, onRemove }: AttachmentContentPr
       <EmptyState
         icon={CircleAlert}
         {...getFailureMessage(item.error)}
-        action={{ label: 'Remove it', variant: 'outlined', onPress: onRemove }}
+        action={
+          canRetryItem(item)
+            ? { label: 'Try again', onPress: onRetry }
+            : { label: 'Remove it', variant: 'outlined', onPress: onRemove }
+        }
       />
     );
   }

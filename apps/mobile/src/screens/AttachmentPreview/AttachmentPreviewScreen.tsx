@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useShowToast } from '../../components/Toast';
 import { useContact, usePlatform } from '../../store/hooks';
-import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
+import { canRetryItem, type PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { LeaveGuard } from '../Chat/LeaveGuard';
@@ -73,7 +73,10 @@ export function AttachmentPreviewScreen({
         }
         onClose={closeScreen}
       />
-      {!hasSeveralItems && item.phase === 'failed' && item.staged === null ? (
+      {!hasSeveralItems &&
+      item.phase === 'failed' &&
+      item.staged === null &&
+      !canRetryItem(item) ? (
         <FailureState error={item.error} onClose={closeScreen} />
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
@@ -84,6 +87,7 @@ export function AttachmentPreviewScreen({
                 item={item}
                 shown={preview.shown}
                 onRemove={hasSeveralItems ? removeSelectedItem : closeScreen}
+                onRetry={() => preview.retryItem(selectedId)}
               />
               {hasSeveralItems && (
                 <ItemStrip items={items} selectedId={selectedId} onSelect={preview.selectItem} />

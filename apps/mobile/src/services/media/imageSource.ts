@@ -6,6 +6,8 @@ import { readFourCc } from './metadata/mp4Box';
 import { PNG_SIGNATURE, readChunkHeader } from './metadata/png';
 
 const HEADER_BYTES = 32;
+/** Each header is one file read, and a zero-filled file has an empty chunk every 12 bytes. */
+const MAX_INSPECTED_CHUNK_COUNT = 256;
 const WEBP_FLAGS_OFFSET = 20;
 const WEBP_ANIMATION_FLAG = 0x02;
 /** The brands of AVIF and HEIF image sequences. */
@@ -16,11 +18,13 @@ export type ImageSource =
 
 /** An animation control chunk precedes the first pixel data. */
 async function isAnimatedPng(files: FileSystem, path: string): Promise<boolean> {
-  for (let offset = PNG_SIGNATURE.length; ;) {
+  let offset = PNG_SIGNATURE.length;
+  for (let index = 0; index < MAX_INSPECTED_CHUNK_COUNT; index++) {
     const { type, size } = await readChunkHeader(files, path, offset);
     if (type === 'acTL' || type === 'IDAT') return type === 'acTL';
     offset += size;
   }
+  return false;
 }
 
 /** Reads the file's own header, since a picker's MIME type follows the file name. */

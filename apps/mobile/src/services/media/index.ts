@@ -37,7 +37,7 @@ export interface MediaService {
   /** Resolves to no items if the user cancels. The caller stages or discards each one. */
   pickItems(source: PickSource): Promise<PickedItem[]>;
   discardPickedItem(item: PickedItem): Promise<void>;
-  /** Applies the limits, compresses, removes metadata and encrypts. Always consumes `item`. */
+  /** Applies the limits, compresses, cleans and encrypts. Only `diskFull` leaves `item` behind. */
   stageItem(item: PickedItem, options: PreparationOptions): Promise<StagedAttachment>;
   /** Replaces `staged` with the same photo in another quality. */
   restagePhoto(staged: StagedAttachment, options: PreparationOptions): Promise<StagedAttachment>;

@@ -7,7 +7,7 @@ import { toAttachmentError } from './attachmentErrors';
 import { throwIfAborted } from './cancellation';
 import { createCleanFile, getSendableSize } from './cleanFile';
 import { createCleanImage, type Codecs } from './imagePreparation';
-import { deleteTemporaryFile } from './temporaryFiles';
+import { deleteDerivedFile } from './temporaryFiles';
 import { createThumbnail } from './thumbnail';
 
 /** The share of a video's progress that compression takes; metadata removal takes the rest. */
@@ -56,7 +56,7 @@ async function prepareVideo(
   const video = await createCleanFile(files, 'video', encoded.path, (fraction) => {
     throwIfAborted(signal);
     onProgress(COMPRESSION_PROGRESS + fraction * (1 - COMPRESSION_PROGRESS));
-  }).finally(() => deleteTemporaryFile(files, encoded.path));
+  }).finally(() => deleteDerivedFile(files, encoded.path, path));
   const thumbnail = await createThumbnail(files, (options) =>
     compressor.extractVideoFrame(video.path, options),
   );
@@ -93,26 +93,19 @@ async function prepareFile(
   }
 }
 
-/** Consumes `file` whatever the outcome: afterwards only the attachment's own file exists. */
+/** Leaves `file` to the caller. A document's attachment has the same path. */
 export async function prepareAttachment(
   codecs: Codecs,
   file: PickedFile,
   options: PreparationOptions,
 ): Promise<Attachment> {
-  const { files } = codecs;
   let prepared: PreparedFile | undefined;
   try {
     prepared = await prepareFile(codecs, file, options);
-    if (prepared.path !== file.path) {
-      await deleteTemporaryFile(files, file.path);
-    }
     throwIfAborted(options.signal);
     return { ...NO_DETAILS, ...prepared, kind: file.kind };
   } catch (error) {
-    await deleteTemporaryFile(files, file.path);
-    if (prepared) {
-      await deleteTemporaryFile(files, prepared.path);
-    }
+    if (prepared) await deleteDerivedFile(codecs.files, prepared.path, file.path);
     throwIfAborted(options.signal);
     throw toAttachmentError(error, 'unreadable');
   }

@@ -7,7 +7,12 @@ import { toAttachmentError } from './attachmentErrors';
 import type { MediaContext } from './context';
 import type { EncryptedFile, StreamOptions } from './fragmentStore';
 import { prepareAttachment, type PreparationOptions } from './preparation';
-import { createTemporaryPath, deleteTemporaryFile, getFileExtension } from './temporaryFiles';
+import {
+  createTemporaryPath,
+  deleteDerivedFile,
+  deleteTemporaryFile,
+  getFileExtension,
+} from './temporaryFiles';
 
 /** The share of the progress that compression takes; encryption takes the rest. */
 const PREPARATION_PROGRESS = { image: 0.5, video: 0.9, document: 0 };
@@ -56,24 +61,28 @@ async function prepareAndEncrypt(
   return encryptAttachment(context, attachment, {
     signal,
     onProgress: (fraction) => onProgress(share + fraction * (1 - share)),
-  }).finally(() => deleteTemporaryFile(context.platform.files, attachment.path));
+  }).finally(() => deleteDerivedFile(context.platform.files, attachment.path, file.path));
 }
 
-/** Consumes `item`: whatever the outcome, no plaintext of it remains. */
+/** Deletes `item`, except after `diskFull`: a camera shot has no other copy for a retry. */
 export async function stageItem(
   context: StagingContext,
   item: PickedItem,
   options: PreparationOptions,
 ): Promise<StagedAttachment> {
   if ('failure' in item) throw new AttachmentError(item.failure);
+  const { files } = context.platform;
   let original: EncryptedFile | null = null;
   try {
     if (item.kind === 'image') original = await encryptOriginal(context, item, options.signal);
-    return { ...(await prepareAndEncrypt(context, item, options)), original };
+    const staged = await prepareAndEncrypt(context, item, options);
+    await deleteTemporaryFile(files, item.path);
+    return { ...staged, original };
   } catch (error) {
-    await deleteTemporaryFile(context.platform.files, item.path);
+    const failure = toAttachmentError(error, 'unreadable');
+    if (failure.reason !== 'diskFull') await deleteTemporaryFile(files, item.path);
     await deleteEncryptedFile(context, original);
-    throw toAttachmentError(error, 'unreadable');
+    throw failure;
   }
 }
 
@@ -103,7 +112,9 @@ export async function restagePhoto(
   if (original === null) return staged;
   const path = await decryptToTemporaryFile(context, original, 'original', options.signal);
   const file: PickedFile = { kind: 'image', path, mime: null, fileName: null };
-  const restaged = await prepareAndEncrypt(context, file, options);
+  const restaged = await prepareAndEncrypt(context, file, options).finally(() =>
+    deleteTemporaryFile(context.platform.files, path),
+  );
   await deleteEncryptedFile(context, staged.file);
   return { ...restaged, original };
 }

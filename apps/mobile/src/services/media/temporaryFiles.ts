@@ -49,6 +49,15 @@ export async function deleteTemporaryFile(files: FileSystem, path: string): Prom
   await files.deletePath(path).catch(() => undefined);
 }
 
+/** Deletes the output of a step, unless the step returned its input unchanged. */
+export async function deleteDerivedFile(
+  files: FileSystem,
+  path: string,
+  sourcePath: string,
+): Promise<void> {
+  if (path !== sourcePath) await deleteTemporaryFile(files, path);
+}
+
 /** Another app sees a document's name, so each viewed file has a directory to itself. */
 export async function createViewingPath(
   files: FileSystem,

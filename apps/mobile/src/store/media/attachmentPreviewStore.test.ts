@@ -87,6 +87,14 @@ describe('plaintext', () => {
     expect(listTemporaryFiles(sender)).toEqual([expect.stringMatching(/\.mp4$/)]);
   });
 
+  it('of an item that cannot be sent is deleted at once', async () => {
+    const { environment, sender } = await openPreview([{ ...VIDEO, bytes: Buffer.from('text') }]);
+
+    await environment.settle();
+
+    expect(sender.platform.files.listFiles()).toEqual([]);
+  });
+
   it('of one item is deleted before the next is prepared', async () => {
     const { environment, sender, store, pickedItems } = await openPreview([PHOTO, PHOTO, PHOTO]);
     let paths;
@@ -154,6 +162,45 @@ describe('sending', () => {
     await expect(send('')).rejects.toMatchObject({ reason: 'subscriptionRequired' });
 
     expect(listFragmentFiles(sender)).toHaveLength(2);
+  });
+});
+
+describe('a disk that fills during encryption', () => {
+  async function openPreviewOnFullDisk(selection) {
+    const preview = await openPreview([selection]);
+    const { files } = preview.sender.platform;
+    const createDirectory = files.createDirectory.bind(files);
+    jest.spyOn(files, 'createDirectory').mockImplementation((path) => {
+      if (path.startsWith(files.mediaDirectory)) files.capacityBytes = 0;
+      return createDirectory(path);
+    });
+    await preview.environment.settle();
+    files.createDirectory.mockRestore();
+    files.capacityBytes = Infinity;
+    expect(preview.store.getState().items).toMatchObject([{ error: { reason: 'diskFull' } }]);
+    return preview;
+  }
+
+  it.each([
+    ['photo', PHOTO],
+    ['video', VIDEO],
+    ['document', DOCUMENT],
+  ])('keeps the %s for a retry', async (_name, selection) => {
+    const { retryItem, send, listReceivedMessages } = await openPreviewOnFullDisk(selection);
+
+    retryItem(0);
+    await send('');
+
+    expect(await listReceivedMessages()).toHaveLength(1);
+  });
+
+  it('leaves no file once the preview is closed', async () => {
+    const { environment, sender, close } = await openPreviewOnFullDisk(VIDEO);
+
+    close();
+    await environment.settle();
+
+    expect(sender.platform.files.listFiles()).toEqual([]);
   });
 });
 

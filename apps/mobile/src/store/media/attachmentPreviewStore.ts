@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { linkAbortController } from '../../model/abortSignal';
-import type { OpenedMedia } from '../../model/attachment';
+import { AttachmentError, type OpenedMedia } from '../../model/attachment';
 import type { PhotoQuality } from '../../model/image';
 import type { PickedItem, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
@@ -32,9 +32,19 @@ export interface AttachmentPreviewState {
   start: () => Unsubscribe;
   selectItem: (id: number) => void;
   removeItem: (id: number) => void;
+  retryItem: (id: number) => void;
   setQuality: (quality: PhotoQuality) => void;
   /** Waits for the preparation and sends the items that did not fail. A rejection keeps them. */
   send: (caption: string) => Promise<void>;
+}
+
+/** Only a full disk leaves the picked file for another attempt. */
+export function canRetryItem(item: PreviewItem): boolean {
+  return (
+    item.phase === 'failed' &&
+    item.error instanceof AttachmentError &&
+    item.error.reason === 'diskFull'
+  );
 }
 
 export function createAttachmentPreviewStore(
@@ -175,6 +185,19 @@ export function createAttachmentPreviewStore(
         });
         if (preparation?.id === id) preparation.abort();
         else void mutex.runExclusive(() => discardItem(item));
+        updateFiles();
+      },
+
+      retryItem(id) {
+        const item = findItem(id);
+        if (!item || !canRetryItem(item)) return;
+        replaceItem({
+          id,
+          picked: item.picked,
+          staged: item.staged,
+          phase: 'preparing',
+          progress: 0,
+        });
         updateFiles();
       },
 
