@@ -1,5 +1,5 @@
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { createConversation } from '../../../test/createTestEnvironment';
 import { readMediaFixture } from '../../../test/fakes/mediaFakes';
 import {
@@ -68,6 +68,19 @@ describe('an album', () => {
 
     expect(listTemporaryFiles(recipient)).toHaveLength(3);
   });
+});
+
+it('does not decode a photo above the pixel limit', async () => {
+  const conversation = await createConversation('afterRead');
+  await sendFile(conversation, { kind: 'image', bytes: readMediaFixture('animated.gif') });
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementationOnce((_uri, onSuccess) => onSuccess(65_535, 65_535));
+  await renderApp(conversation.recipient);
+
+  await pressButtons(/1 new message/, /Tap to view/);
+
+  expect(await screen.findByText('This can’t be played')).toBeOnTheScreen();
 });
 
 describe('leaving the app', () => {

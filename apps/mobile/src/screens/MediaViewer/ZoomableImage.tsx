@@ -17,14 +17,18 @@ interface ZoomableImageProps {
   onError: () => void;
 }
 
-/** Measures the file itself, since the peer can state any size in its message. */
+/**
+ * Measures the file itself, since the peer can state any size in its message. Mayfly sends nothing
+ * above the pixel limit, and decoding such a file can exhaust memory, so it is an error.
+ */
 function usePixelSize(uri: string, onError: () => void): Size | null {
   const [size, setSize] = useState<Size | null>(null);
   const reportError = useEffectEvent(onError);
   useEffect(() => {
     Image.getSize(
       uri,
-      (width, height) => setSize({ width, height }),
+      (width, height) =>
+        isWithinPixelLimit({ width, height }) ? setSize({ width, height }) : reportError(),
       () => reportError(),
     );
   }, [uri]);
@@ -50,13 +54,12 @@ export function ZoomableImage(props: ZoomableImageProps): ReactNode {
       >
         {pixelSize && (
           <Animated.View style={zoomStyle}>
-            {/* Android decodes at most 2,048 pixels a side unless resizing is off, and crashes on a
-                bitmap that is too large. */}
+            {/* Android decodes at most 2,048 pixels a side unless resizing is off. */}
             <Image
               accessible
               aria-label="Photo"
               source={{ uri }}
-              resizeMethod={isWithinPixelLimit(pixelSize) ? 'none' : 'resize'}
+              resizeMethod="none"
               style={[styles.image, fittedSize]}
               onLoad={onLoad}
               onError={onError}
