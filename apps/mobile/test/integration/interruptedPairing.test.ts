@@ -145,6 +145,19 @@ describe('a removal by the peer', () => {
     expect((await sender.getContact(recipientId)).hasEnded).toBe(true);
   });
 
+  it('stops waiting for the confirmation of a deletion', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+    const message = await environment.sendText(sender, recipientId, 'hello');
+    await environment.setOnline(recipient, false);
+    await recipient.services.contacts.removeContact(senderId);
+    await sender.services.messages.deleteForBoth(message);
+    await environment.settle();
+
+    await environment.setOnline(recipient, true);
+
+    expect(await sender.listBodies(recipientId)).toEqual(['deletionUnconfirmed']);
+  });
+
   it('ends the chat at once on a phone that is online', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
 

@@ -1,4 +1,5 @@
 import { markPairingEnded } from '../../db/contactRepository';
+import { setDeletionsUnconfirmed } from '../../db/messageRepository';
 import { listPairedContacts } from '../../db/pairingStateRepository';
 import { BackgroundTask } from '../backgroundTask';
 import type { IdentityContext } from '../context';
@@ -35,7 +36,12 @@ export class PairingMonitor {
     await database.write(async (transaction) => {
       // One of them may have paired again since the relay answered.
       if (this.storedPairingCount !== storedPairingCount) return this.task.request();
-      for (const { id } of endedContacts) await markPairingEnded(transaction, id);
+      // Pending messages stay queued, because the peer may be about to pair again. Otherwise the
+      // relay's refusal fails them.
+      for (const { id } of endedContacts) {
+        await markPairingEnded(transaction, id);
+        await setDeletionsUnconfirmed(transaction, id);
+      }
     });
   }
 }
