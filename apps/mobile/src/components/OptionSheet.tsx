@@ -17,8 +17,10 @@ interface OptionListProps<Value> {
   title: string;
   options: readonly Option<Value>[];
   selectedValue?: Value;
-  /** Runs after the sheet has closed. */
-  onSelect: (value: Value) => void;
+  /** Runs at once, so that the choice applies to whatever the user does next. */
+  onSelect?: (value: Value) => void;
+  /** Runs after the sheet has closed: navigate or prompt here. */
+  onContinue?: (value: Value) => void;
 }
 
 interface OptionSheetProps<Value> extends OptionListProps<Value> {
@@ -51,8 +53,13 @@ function OptionList<Value>({
   options,
   selectedValue,
   onSelect,
+  onContinue,
 }: OptionListProps<Value>): ReactNode {
   const closeSheet = useCloseSheet();
+  const selectOption = (value: Value): void => {
+    onSelect?.(value);
+    closeSheet(onContinue && (() => onContinue(value)));
+  };
   return (
     <OptionGroup label={title}>
       {options.map(({ value, ...content }) => (
@@ -60,7 +67,7 @@ function OptionList<Value>({
           key={content.title}
           {...content}
           isSelected={value === selectedValue}
-          onPress={() => closeSheet(() => onSelect(value))}
+          onPress={() => selectOption(value)}
         />
       ))}
     </OptionGroup>

@@ -110,7 +110,7 @@ function AppLockSettings({ navigation }: ScreenProps<'AppLock'>): ReactNode {
           footnote="While locked, nothing is shown or marked read."
           options={DELAY_OPTIONS}
           selectedValue={delayMs}
-          onSelect={(value) => value !== delayMs && runChange(setDelayMs(value))}
+          onContinue={(value) => value !== delayMs && runChange(setDelayMs(value))}
           onClose={() => setIsDelaySheetOpen(false)}
         />
       )}

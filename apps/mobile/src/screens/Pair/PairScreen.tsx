@@ -71,7 +71,7 @@ export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
           title="How long should it last?"
           description="An invitation is a link that works once, even while your phone is off."
           options={LIFETIME_OPTIONS}
-          onSelect={(lifetimeDays) => void sendInvitation(lifetimeDays)}
+          onContinue={(lifetimeDays) => void sendInvitation(lifetimeDays)}
           onClose={() => setStep('idle')}
         />
       )}
