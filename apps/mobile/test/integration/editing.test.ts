@@ -19,8 +19,8 @@ async function createEditing(timer = '1h') {
     send: () => environment.sendText(sender, recipientId, ORIGINAL),
     async sendCaption() {
       const attachment = await prepareFile(sender, { bytes: Uint8Array.of(1) });
-      const message = { contactId: recipientId, attachment, caption: ORIGINAL, replyToId: null };
-      await sender.services.media.sendAttachment(message);
+      const message = { contactId: recipientId, caption: ORIGINAL, replyToId: null };
+      await sender.services.media.sendStagedAttachments({ ...message, attachments: [attachment] });
       await environment.settle();
     },
     async edit(input = EDITED) {
