@@ -35,9 +35,9 @@ test('a full disk refuses to send, and keeps the draft across a restart', async 
   await expect(initiator.getField('Message')).toHaveValue('Half a thought');
 });
 
-test('a full disk still deletes a message and wipes', async ({ pair: { initiator } }) => {
+test('a full disk still deletes a message and wipes', async ({ pair: { initiator, joiner } }) => {
   await initiator.setTimer('1 day');
-  await initiator.send('Regret');
+  await initiator.sendUntilRead('Regret', joiner);
   await initiator.configure({ isDiskFull: true });
 
   await initiator.longPress('Regret');
