@@ -71,12 +71,14 @@ function FailureLine({ messages }: { messages: Album }): ReactNode {
   );
 }
 
+/** Above each bubble, so that a row at the top of the list shows its whole bubble. */
+const RUN_GAP = 2;
 const FAILURE_HEIGHT = 28;
 const FAILURE_HIT_SLOP = (sizes.touchTarget - FAILURE_HEIGHT) / 2;
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingBottom: 2 },
-  runEnd: { paddingBottom: spacing.md },
+  row: { paddingHorizontal: spacing.lg, paddingTop: RUN_GAP },
+  runEnd: { paddingBottom: spacing.md - RUN_GAP },
   incoming: { alignItems: 'flex-start' },
   outgoing: { alignItems: 'flex-end' },
   failure: {

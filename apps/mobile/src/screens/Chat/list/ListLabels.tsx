@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.md,
   },
   firstRow: { paddingTop: spacing.xl },
-  divider: { paddingTop: 10 },
+  divider: { paddingTop: spacing.md },
   text: { flexShrink: 1 },
   square: { width: 6, height: 6, backgroundColor: colors.accent },
   line: { flex: 1, height: sizes.hairline, backgroundColor: colors.textAccent, opacity: 0.5 },
