@@ -1,4 +1,4 @@
-"""Each batch reads about as many rows as it names, whatever the planner knows of the tables."""
+"""Each batch reads about as many rows as it names, before and after the tables are analyzed."""
 
 import pytest
 
@@ -19,6 +19,11 @@ FILL_TABLES = f"""
         (id, recipient_id, sender_id, pairing_id, nonce, ciphertext, sent_at, expires_at)
     SELECT gen_random_uuid(), recipient_id, sender_id, id, repeat('n', 24)::bytea, 'c', 0, id
     FROM pairings
+"""
+# An automatic ANALYZE during FILL_TABLES would record hundreds of pages without a row.
+DISABLE_AUTOVACUUM = """
+    ALTER TABLE envelopes SET (autovacuum_enabled = false);
+    ALTER TABLE pairings SET (autovacuum_enabled = false)
 """
 COUNT_READ_ROWS = """
     SELECT sum(seq_tup_read + idx_tup_fetch) FROM pg_stat_xact_user_tables
@@ -57,6 +62,7 @@ async def run_every_batch(connection, envelopes):
 @pytest.mark.parametrize("is_analyzed", [False, True], ids=["believed empty", "analyzed"])
 async def test_batches_use_indexes_after_the_tables_grow(database, is_analyzed):
     envelopes = [build_envelope(f"{n:064}", create_uuid()) for n in range(1, BATCH_SIZE + 1)]
+    await database.connection.execute(DISABLE_AUTOVACUUM)
     await database.connection.execute("VACUUM FULL ANALYZE envelopes, pairings")
     service = Database(database.url, pool_size=2)
     try:
