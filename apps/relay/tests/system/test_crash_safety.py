@@ -79,6 +79,7 @@ class DirectConversation(Conversation):
         self.committed_envelopes = {}
         self.accepted_count = 0
         self._call_counter = itertools.count(1)
+        self._empty_pull_count = 0
 
     async def run(self):
         await asyncio.gather(super().run(), self._repeat(self._receive_continuously))
@@ -96,8 +97,9 @@ class DirectConversation(Conversation):
 
     async def _send_burst(self, socket):
         await super()._send_burst(socket)
-        # Direct delivery resumes only after an empty pull.
-        await asyncio.sleep(0.1)
+        # Direct delivery resumes only after an empty pull that began after the burst.
+        expected_count = self._empty_pull_count + 2
+        await wait_until(lambda: self._empty_pull_count >= expected_count or not self.is_running)
 
     async def _receive_continuously(self):
         socket = await self.recipient.connect_directly(self._answer_call)
@@ -106,6 +108,8 @@ class DirectConversation(Conversation):
             if page := ack.get("envelopes"):
                 self.committed_envelopes |= {item["id"]: item for item in page}
                 await socket.delete(*page)
+            elif ack.get("accepted"):
+                self._empty_pull_count += 1
             await asyncio.sleep(0.01)
 
 
