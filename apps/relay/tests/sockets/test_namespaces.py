@@ -69,11 +69,11 @@ async def test_delivers_directly_on_a_namespace(websocket, sender, recipient, da
     assert await database.count_rows("envelopes") == 0
 
 
-async def test_a_wipe_ends_only_its_devices_namespace(websocket, sender, third_device):
-    await sign_in(websocket, 1, sender)
+async def test_a_wipe_ends_only_its_devices_namespace(websocket, initiator, third_device):
+    await sign_in(websocket, 1, initiator)
     await sign_in(websocket, 2, third_device)
 
-    await sender.wipe()
+    await initiator.wipe()
 
     assert (await websocket.recv()).startswith("41/1")
     assert (await call(websocket, 2, "envelope:pull", {"limit": 9}))["accepted"]
