@@ -22,6 +22,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-haptic-feedback',
   'react-native-image-picker',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-nitro-*',
   'react-native-quick-*',
   'react-native-share',
@@ -31,20 +32,22 @@ const NATIVE_ONLY_LIBRARIES = [
 
 /** Each layer under src/ and the layers that it may import. */
 const LAYER_IMPORTS = {
-  navigation: ['screens', 'components', 'theme', 'store', 'model', 'platform'],
-  screens: ['components', 'theme', 'store', 'model', 'platform'],
-  components: ['theme', 'store', 'model', 'platform'],
+  navigation: ['screens', 'features', 'components', 'theme', 'store', 'i18n', 'model', 'platform'],
+  screens: ['features', 'components', 'theme', 'store', 'i18n', 'model', 'platform'],
+  features: ['components', 'theme', 'store', 'i18n', 'model', 'platform'],
+  components: ['theme', 'store', 'i18n', 'model', 'platform'],
   theme: ['model'],
-  store: ['services', 'model', 'platform'],
+  store: ['services', 'i18n', 'model', 'platform'],
   services: ['db', 'api', 'crypto', 'model', 'platform'],
   db: ['model', 'platform'],
   api: ['model', 'platform'],
   crypto: ['model', 'platform'],
-  native: ['crypto', 'model', 'platform'],
+  native: ['crypto', 'i18n', 'model', 'platform'],
+  i18n: ['model'],
   platform: ['model'],
   model: [],
 };
-const LAYERS_WITHOUT_REACT = ['services', 'db', 'api', 'crypto', 'model'];
+const LAYERS_WITHOUT_REACT = ['services', 'db', 'api', 'crypto', 'i18n', 'model'];
 
 const restrictDirectories = (directories, message) => ({
   regex: `^\\.\\.?/(\\.\\./)*(${directories.join('|')})(/|$)`,

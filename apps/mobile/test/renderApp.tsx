@@ -1,7 +1,7 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createRootComponent } from '../src/App';
-import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/DoubleTapGuard';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/controls/DoubleTapGuard';
 import type { TestDevice } from './createTestDevice';
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -88,6 +88,6 @@ export async function restoreDevice(
   if (!isOnline) billing.failure = 'unavailable';
 
   await device.start();
-  await environment.settle();
+  await environment.waitUntilIdle();
   return device;
 }

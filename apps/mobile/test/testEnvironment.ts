@@ -23,7 +23,7 @@ export class TestEnvironment {
       ...options,
     });
     this.devices.push(device);
-    await this.settle();
+    await this.waitUntilIdle();
     return device;
   }
 
@@ -51,7 +51,7 @@ export class TestEnvironment {
       { code, initiatorId: null },
       joiner.services.profile.getNickname() ?? 'Joiner',
     );
-    await this.settle();
+    await this.waitUntilIdle();
   }
 
   /**
@@ -68,7 +68,7 @@ export class TestEnvironment {
     const { code } = await initiator.services.pairing.createCode(getNickname(initiator));
     const invitation = { code, initiatorId: null };
     const claim = await joiner.services.pairing.claimCode(invitation, getNickname(joiner));
-    await this.settle();
+    await this.waitUntilIdle();
 
     const joinerContact = (await joiner.getContact(claim.contactId))!;
     const initiatorContact = (await initiator.services.contacts.listContacts()).find(
@@ -88,12 +88,12 @@ export class TestEnvironment {
   ): Promise<Message> {
     await sender.services.messages.sendText({ contactId, body, replyToId });
     const { messages } = await sender.services.messages.loadPageBefore(contactId, null);
-    await this.settle();
+    await this.waitUntilIdle();
     return messages[messages.length - 1];
   }
 
   /** Resolves when nothing more happens until a clock advances. */
-  async settle(): Promise<void> {
+  async waitUntilIdle(): Promise<void> {
     let idleTaskCount = 0;
     for (let taskCount = 0; idleTaskCount < IDLE_TASK_COUNT; taskCount += 1) {
       if (taskCount > MAX_SETTLE_TASK_COUNT) throw new Error('The devices never became idle');
@@ -106,15 +106,15 @@ export class TestEnvironment {
 
   /** Settles, moves every clock in one step, and settles again. */
   async advance(durationMs: number): Promise<void> {
-    await this.settle();
+    await this.waitUntilIdle();
     this.clock.advance(durationMs);
     this.devices.forEach((device) => device.platform.clock.advance(durationMs));
-    await this.settle();
+    await this.waitUntilIdle();
   }
 
   async setOnline(device: TestDevice, isOnline: boolean): Promise<void> {
     device.platform.network.setConnected(isOnline);
-    await this.settle();
+    await this.waitUntilIdle();
   }
 
   stop(): void {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { ToastProvider } from '../components/Toast';
+import { ToastProvider } from '../components/feedback/Toast';
 import { CrashScreen } from '../screens/Crash/CrashScreen';
 import { FirstLaunchScreen } from '../screens/FirstLaunch/FirstLaunchScreen';
 import { StartupFailureScreen } from '../screens/Startup/StartupFailureScreen';

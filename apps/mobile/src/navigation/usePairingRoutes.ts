@@ -1,7 +1,7 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { DAMAGED_LINK_MESSAGE } from '../components/pairingMessages';
-import { useShowToast } from '../components/Toast';
+import { useShowToast } from '../components/feedback/Toast';
+import { DAMAGED_LINK_MESSAGE } from '../features/pairing/pairingMessages';
 import { findPairingOffer } from '../model/invitation';
 import { resetToContact } from '../screens/resetToContact';
 import type { RouteParams } from '../screens/routes';

@@ -14,7 +14,7 @@ async function openAlbum() {
   const items = await recipient.listMessages(senderId);
   const store = createAlbumViewerStore(recipient.services, items[0]);
   const close = store.getState().start();
-  await environment.settle();
+  await environment.waitUntilIdle();
   return { ...conversation, items, store, close };
 }
 
@@ -48,7 +48,7 @@ describe('an album', () => {
     const { environment, recipient, items, store } = await openAlbum();
 
     await recipient.services.messages.deleteForMe(items[0]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(store.getState()).toMatchObject({
       phase: 'ready',
@@ -61,7 +61,7 @@ describe('an album', () => {
     const { environment, recipient, items, store } = await openAlbum();
 
     for (const item of items) await recipient.services.messages.deleteForMe(item);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(store.getState().phase).toBe('revoked');
   });
@@ -103,7 +103,7 @@ describe.each([
     const { environment, device, getMedia } = await refuseTransfer('1800');
 
     await device.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await getMedia()).toMatchObject({ pause: null, nextFragmentIndex: 1 });
   });

@@ -13,7 +13,7 @@ async function createAliasCode() {
   const environment = createTestEnvironment();
   const owner = await environment.createDevice({ nickname: 'Kite' });
   const { code, qrPayload } = await owner.services.pairing.createCode(null);
-  await environment.settle();
+  await environment.waitUntilIdle();
   return { environment, owner, code, aliasId: parseQrPayload(qrPayload).initiatorId };
 }
 
@@ -104,7 +104,7 @@ describe('the connection of several identities', () => {
     environment.relay.injectFault({ operation: 'POST /auth/nonce', effect: 'stall', count: 9 });
 
     await owner.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.hasSocket(first.aliasId)).toBe(false);
     expect(await owner.services.contacts.listContacts()).toHaveLength(2);
@@ -141,7 +141,7 @@ describe('the connection of several identities', () => {
     const { relay } = environment;
     relay.injectFault({ operation: 'POST /auth/nonce', effect: 'disconnect', count: Infinity });
     await owner.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
     relay.requests.length = 0;
 
     await environment.advance(SECOND_MS);
@@ -157,7 +157,7 @@ describe('the connection of several identities', () => {
       await environment.sendText(peer, ownerId, 'hi');
 
     await owner.platform.push.fireWake();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listStatuses(first.peer, first.ownerId)).toEqual(['delivered']);
     expect(await listStatuses(second.peer, second.ownerId)).toEqual(['delivered']);
@@ -190,7 +190,7 @@ describe('the end of an alias', () => {
     const { environment, owner, first, second } = await createAliasChats();
 
     await owner.services.contacts.removeContact(first.contactId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(isKnown(environment, owner, first.aliasId)).toEqual(UNKNOWN);
     expect(environment.relay.hasSocket(second.aliasId)).toBe(true);
@@ -201,7 +201,7 @@ describe('the end of an alias', () => {
     await environment.setOnline(first.peer, false);
     await environment.sendText(owner, first.contactId, 'goodbye');
     await owner.services.contacts.removeContact(first.contactId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await environment.setOnline(first.peer, true);
 
@@ -214,11 +214,11 @@ describe('the end of an alias', () => {
     environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: first.aliasId });
     await owner.services.messages.deleteForBoth(message);
     await owner.services.contacts.removeContact(first.contactId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     environment.relay.clearFaults();
     await owner.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await first.peer.listBodies(first.ownerId)).toEqual([]);
     expect(environment.relay.state.pushTokens.has(first.aliasId)).toBe(false);
@@ -228,10 +228,10 @@ describe('the end of an alias', () => {
     const { environment, owner, first } = await createAliasChats();
     await owner.services.contacts.removeContact(first.contactId);
     owner.killAfterWrites(writeCount);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await owner.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(isKnown(environment, owner, first.aliasId)).toEqual(UNKNOWN);
   });
@@ -240,7 +240,7 @@ describe('the end of an alias', () => {
     const { environment, owner, code, aliasId } = await createAliasCode();
 
     await owner.services.pairing.cancelCode(code);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(isKnown(environment, owner, aliasId)).toEqual(UNKNOWN);
   });
@@ -259,7 +259,7 @@ describe('the end of an alias', () => {
 
     const claim = services.pairing.claimCode({ code: 'K7QM4XWD', initiatorId: null }, null);
     await expect(claim).rejects.toMatchObject({ reason: 'notFound' });
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await services.relayData.fetchReport()).toMatchObject({ aliasCount: 0 });
   });

@@ -173,7 +173,7 @@ describe('instant delivery', () => {
     const { environment, recipient, service, isConnected } = await createAbsentRecipient('instant');
 
     await recipient.services.delivery.chooseMode('periodic');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(service.isRunning).toBe(false);
     expect(isConnected()).toBe(false);
@@ -208,7 +208,7 @@ describe('delivery only when open', () => {
     const expectedCount = environment.relay.requests.length;
 
     await push.fireWake();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(recipient.platform.databaseFile.includes('hello')).toBe(false);
     expect(environment.relay.requests).toHaveLength(expectedCount);

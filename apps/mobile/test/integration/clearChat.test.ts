@@ -15,7 +15,7 @@ describe('Clear chat', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createChat();
 
     await sender.services.messages.clearChat(recipientId, 'me');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await sender.listBodies(recipientId)).toEqual([]);
     expect(await recipient.listBodies(senderId)).toEqual(['own 1', 'theirs', 'own 2']);
@@ -25,7 +25,7 @@ describe('Clear chat', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createChat();
 
     await sender.services.messages.clearChat(recipientId, 'both');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual(['theirs']);
   });
@@ -34,7 +34,7 @@ describe('Clear chat', () => {
     const { environment, sender, recipient, recipientId } = await createChat();
     await environment.setOnline(recipient, false);
     await sender.services.messages.clearChat(recipientId, 'both');
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect(await sender.listBodies(recipientId)).toEqual(['deletionPending']);
 
     await environment.setOnline(recipient, true);
@@ -46,7 +46,7 @@ describe('Clear chat', () => {
     const { environment, sender, recipient, recipientId } = await createChat();
     await environment.setOnline(recipient, false);
     await sender.services.messages.clearChat(recipientId, 'both');
-    await environment.settle();
+    await environment.waitUntilIdle();
     const [lostRequest] = environment.relay.getEnvelopes(recipient.deviceId);
     environment.relay.state.deleteEnvelopes(({ id }) => id === lostRequest.id);
 

@@ -226,9 +226,9 @@ describe('a 1-day pairing on a phone whose date moves 2 days ahead', () => {
   it('survives two starts without an answer from the relay', async () => {
     const { environment, sender, recipientId } = await moveDateInBackground();
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await setAppState(environment, sender, 'active');
 

@@ -5,7 +5,7 @@ describe('connection status', () => {
   it('is offline while the relay is unreachable', async () => {
     const { environment, sender } = await createConversation();
     environment.relay.setReachable(false);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.services.connection.getStatus()).toBe('offline');
   });

@@ -45,7 +45,7 @@ describe('contact details', () => {
     environment.relay.requests.length = 0;
 
     await sender.services.contacts.setLocalName(recipientId, ' Work ');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect((await sender.getContact(recipientId)).localName).toBe('Work');
     expect(environment.relay.requests).toEqual([]);
@@ -106,7 +106,7 @@ describe('removing a contact', () => {
     await environment.sendText(sender, recipientId, 'hello');
 
     await sender.services.contacts.removeContact(recipientId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.platform.databaseFile.includes(recipient.deviceId)).toBe(false);
   });
@@ -167,7 +167,7 @@ describe('removing a contact', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     environment.relay.injectFault(STALL_PAIRING_CHECKS);
     await recipient.services.contacts.removeContact(senderId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await environment.sendText(sender, recipientId, 'hello');
 
@@ -231,7 +231,7 @@ describe('expiring pairings', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
 
     await sender.services.contacts.setPairingLifetime(recipientId, '1h');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual(['pairingExpirySet']);
     expect((await recipient.getContact(senderId)).unreadCount).toBe(0);

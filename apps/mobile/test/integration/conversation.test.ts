@@ -10,7 +10,7 @@ async function createLongConversation(messageCount) {
   for (let index = 0; index < messageCount; index += 1) {
     await sender.services.messages.sendText({ contactId, body: `${index}`, replyToId: null });
   }
-  await environment.settle();
+  await environment.waitUntilIdle();
   return { ...conversation, ids: (await recipient.listMessages(senderId)).map(({ id }) => id) };
 }
 
@@ -96,7 +96,7 @@ describe('reading', () => {
     await environment.setOnline(sender, false);
     await environment.setOnline(recipient, true);
     await recipient.services.messages.markRead(senderId, [id]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     reverseQueue(environment, sender.deviceId);
     await environment.setOnline(sender, true);

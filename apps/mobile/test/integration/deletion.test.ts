@@ -7,7 +7,7 @@ describe('deletion', () => {
     const message = await environment.sendText(sender, recipientId, 'hello');
 
     await sender.services.messages.deleteForMe(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await sender.listBodies(recipientId)).toEqual([]);
     expect(await recipient.listBodies(senderId)).toEqual(['hello']);
@@ -36,10 +36,10 @@ describe('deletion', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');
     await recipient.services.contacts.removeContact(senderId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await sender.services.messages.deleteForBoth(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await sender.listBodies(recipientId)).toEqual(['deletionUnconfirmed']);
   });
@@ -48,7 +48,7 @@ describe('deletion', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');
     await recipient.services.contacts.removeContact(senderId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await sender.services.messages.deleteForBoth(message);
 
@@ -60,7 +60,7 @@ describe('deletion', () => {
     const message = await environment.sendText(sender, recipientId, 'hello');
 
     await sender.services.messages.deleteForBoth(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
   });
@@ -72,7 +72,7 @@ describe('deletion', () => {
 
     await sender.services.messages.deleteForBoth(message);
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect(await sender.listBodies(recipientId)).toEqual(['deletionPending']);
 
     await environment.setOnline(recipient, true);
@@ -84,7 +84,7 @@ describe('deletion', () => {
     await environment.setOnline(recipient, false);
     const message = await environment.sendText(sender, recipientId, 'hello');
     await sender.services.messages.deleteForBoth(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     reverseQueue(environment, recipient.deviceId);
     await environment.setOnline(recipient, true);

@@ -17,7 +17,7 @@ describe('delivery', () => {
     await environment.setOnline(recipient, true);
     statuses.push(...(await listStatuses(sender, recipientId)));
     await recipient.services.messages.markRead(senderId, [id]);
-    await environment.settle();
+    await environment.waitUntilIdle();
     statuses.push(...(await listStatuses(sender, recipientId)));
 
     expect(statuses).toEqual(['pending', 'sent', 'delivered', 'read']);
@@ -135,7 +135,7 @@ describe('delivery', () => {
     for (const body of bodies) {
       await sender.services.messages.sendText({ contactId: recipientId, body, replyToId: null });
     }
-    await environment.settle();
+    await environment.waitUntilIdle();
     const envelopeCount = environment.relay.acceptedEnvelopes.length;
 
     await environment.setOnline(recipient, true);
@@ -149,11 +149,11 @@ describe('delivery', () => {
     await sender.services.messages.sendText({ contactId: recipientId, body: 'a', replyToId: null });
     sender.killAfterWrites(writeCount);
     recipient.killAfterWrites(writeCount);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await sender.restart();
     await recipient.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual(['a']);
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);

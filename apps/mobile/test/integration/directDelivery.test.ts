@@ -32,7 +32,7 @@ describe('direct delivery', () => {
     await environment.advance(ANSWER_TIMEOUT_MS);
     expect(relay.getEnvelopes(deviceId)).toHaveLength(1);
     await recipient.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual(['hello']);
     expect(relay.getEnvelopes(deviceId)).toEqual([]);
@@ -120,7 +120,7 @@ describe('a message that arrives in a visible chat', () => {
     const { environment, sender, recipient, recipientId } = await receiveInVisibleChat();
 
     recipient.platform.appState.setState('background');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });

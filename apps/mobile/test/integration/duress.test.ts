@@ -25,11 +25,11 @@ async function createCoercedDevice() {
   await appLock.setDuressPasscode(DURESS_PASSCODE);
   await appLock.setErasesAfterFailures(true);
   await device.restart();
-  await environment.settle();
+  await environment.waitUntilIdle();
 
   async function enterDuressPasscode(): Promise<void> {
     await device.services.appLock.unlockWithPasscode(DURESS_PASSCODE);
-    await environment.settle();
+    await environment.waitUntilIdle();
   }
   const secrets = ['Kestrel', 'Sparrow', 'harbour', 'ledger', device.deviceId, peer.deviceId];
   return { environment, device, secrets, enterDuressPasscode };
@@ -172,7 +172,7 @@ describe('the duress passcode', () => {
       expect(device.isKilled).toBe(true);
 
       await device.start();
-      await environment.settle();
+      await environment.waitUntilIdle();
 
       expect(await device.services.contacts.listContacts()).toEqual([]);
       expect(await device.services.appLock.verifyPasscode(DURESS_PASSCODE)).toBe('accepted');

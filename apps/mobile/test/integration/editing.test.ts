@@ -21,15 +21,15 @@ async function createEditing(timer = '1h') {
       const attachment = await prepareFile(sender, { bytes: Uint8Array.of(1) });
       const message = { contactId: recipientId, caption: ORIGINAL, replyToId: null };
       await sender.services.media.sendStagedAttachments({ ...message, attachments: [attachment] });
-      await environment.settle();
+      await environment.waitUntilIdle();
     },
     async edit(input = EDITED) {
       await sender.services.messages.editMessage(await getSent(), input);
-      await environment.settle();
+      await environment.waitUntilIdle();
     },
     async read() {
       await recipient.services.messages.markRead(senderId, [(await getReceived()).id]);
-      await environment.settle();
+      await environment.waitUntilIdle();
     },
   };
 }
@@ -89,7 +89,7 @@ describe('an edit', () => {
 
     environment.relay.clearFaults();
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect((await getReceived()).body).toBe(EDITED);
   });
@@ -309,7 +309,7 @@ describe('an edit that crosses', () => {
     expect(await getReceived()).toBeUndefined();
 
     await sender.services.messages.resend(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect((await getReceived()).body).toBe(EDITED);
     expect((await getSent()).isEditPending).toBe(false);
   });
@@ -359,7 +359,7 @@ describe('an edit that crosses', () => {
     const message = await send();
     await edit();
     await sender.services.messages.deleteForBoth(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     reverseQueue(environment, recipient.deviceId);
     await environment.setOnline(recipient, true);
@@ -400,7 +400,7 @@ describe('an edit that crosses', () => {
     const { environment, sender, recipient, senderId, send, edit } = await createEditing();
     await send();
     await recipient.services.contacts.removeContact(senderId);
-    await environment.settle();
+    await environment.waitUntilIdle();
     await environment.pairDevices(sender, recipient);
 
     await edit();

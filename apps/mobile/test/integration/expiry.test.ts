@@ -90,7 +90,7 @@ describe('timers', () => {
     await environment.advance(MINUTE_MS);
 
     environment.relay.deliverEnvelope(envelope);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
     expect(environment.relay.getEnvelopes(recipient.deviceId)).toEqual([]);

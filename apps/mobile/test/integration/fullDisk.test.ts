@@ -31,7 +31,7 @@ describe('a message for a full disk', () => {
     await environment.sendText(sender, recipientId, 'waiting');
 
     await recipient.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(recipient.services.diskSpace.isFull()).toBe(true);
   });
@@ -42,7 +42,7 @@ describe('a message for a full disk', () => {
     await environment.sendText(sender, recipientId, 'waiting');
 
     void recipient.platform.push.fireWake();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(recipient.platform.notifier.isShowingDiskFull).toBe(true);
   });
@@ -54,7 +54,7 @@ describe('a message for a full disk', () => {
     await environment.sendText(first.peer, first.ownerId, 'waiting');
 
     void owner.platform.push.fireWake();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(owner.platform.notifier.isShowingDiskFull).toBe(true);
   });
@@ -99,7 +99,7 @@ describe('on a full disk', () => {
     const claim = recipient.services.pairing.claimCode({ code, initiatorId: null }, null);
 
     await expect(claim).rejects.toMatchObject({ reason: 'diskFull' });
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect(await initiator.services.contacts.listContacts()).toEqual([]);
   });
 
@@ -138,7 +138,7 @@ describe('on a full disk', () => {
     const { environment, recipient } = await createFullRecipient();
 
     await recipient.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(recipient.runtime.getState()).toEqual({ phase: 'firstLaunch' });
     expect(describeStorage(recipient)).toMatchObject({ privateKey: null, database: null });

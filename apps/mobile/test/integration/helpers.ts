@@ -38,7 +38,7 @@ export async function setAppState(
   state: AppState,
 ) {
   device.platform.appState.setState(state);
-  await environment.settle();
+  await environment.waitUntilIdle();
 }
 
 /** Makes the relay deliver the envelopes that wait for `deviceId` in reverse order. */

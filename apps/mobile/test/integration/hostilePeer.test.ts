@@ -42,7 +42,7 @@ async function createHostilePeer(nickname = null, deviceNickname: string | null 
     const sealed = sealEnvelope(session, metadata, plaintext);
     session = sealed.session;
     environment.relay.deliverEnvelope(sealed.envelope);
-    await environment.settle();
+    await environment.waitUntilIdle();
   }
   const sendControl = (control) => sendPayload({ type: 'control', ...control });
 

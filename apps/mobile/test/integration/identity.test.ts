@@ -95,7 +95,7 @@ describe('start-up', () => {
     await sender.start();
 
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.runtime.getState()).toEqual({ phase: 'firstLaunch' });
     expect(environment.relay.state.pairings).toEqual([]);

@@ -43,7 +43,7 @@ describe('a cancelled code', () => {
     });
 
     await join();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listContacts(initiator)).toEqual([]);
   });
@@ -67,7 +67,7 @@ describe('a claim whose response is lost', () => {
     parties.environment.relay.injectFault({ operation: CLAIM_ROUTE, effect: 'loseResponse' });
     await parties.join(nickname).catch(() => undefined);
     parties.joiner.kill();
-    await parties.environment.settle();
+    await parties.environment.waitUntilIdle();
     return parties;
   }
 
@@ -77,7 +77,7 @@ describe('a claim whose response is lost', () => {
     await environment.sendText(initiator, (await listContacts(initiator))[0].id, 'hello');
 
     await joiner.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const [contact] = await listContacts(joiner);
     expect([contact.nickname, await joiner.listBodies(contact.id)]).toEqual(['Kite', ['hello']]);
@@ -88,7 +88,7 @@ describe('a claim whose response is lost', () => {
     await environment.advance(7 * DAY_MS);
 
     await initiator.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listContacts(initiator)).toMatchObject([{ hasEnded: true }]);
   });
@@ -151,7 +151,7 @@ describe('a removal by the peer', () => {
     await environment.setOnline(recipient, false);
     await recipient.services.contacts.removeContact(senderId);
     await sender.services.messages.deleteForBoth(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await environment.setOnline(recipient, true);
 
@@ -162,7 +162,7 @@ describe('a removal by the peer', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
 
     await recipient.services.contacts.removeContact(senderId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect((await sender.getContact(recipientId)).hasEnded).toBe(true);
   });

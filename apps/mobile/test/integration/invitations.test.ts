@@ -8,7 +8,7 @@ async function createOpenInvitation(nickname: string | null = 'Kite', lifetimeDa
   const creator = await environment.createDevice();
   const joiner = await environment.createDevice();
   const lookupId = await creator.services.pairing.createInvitation(nickname, lifetimeDays);
-  await environment.settle();
+  await environment.waitUntilIdle();
   const [{ link }] = await creator.services.pairing.listInvitations();
   const invitation = findInvitation(link);
   const join = (name = 'Wren', device = joiner) =>
@@ -27,7 +27,7 @@ describe('joining', () => {
     const { environment, creator, joiner, join } = await createOpenInvitation(creatorName);
 
     await join(joinerName);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listContacts(joiner)).toMatchObject([{ nickname: creatorName }]);
     expect(await listContacts(creator)).toMatchObject([{ nickname: joinerName }]);
@@ -42,7 +42,7 @@ describe('joining', () => {
     await environment.advance(6 * DAY_MS);
 
     await creator.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const [contact] = await listContacts(creator);
     expect(await creator.listBodies(contact.id)).toEqual(['hello']);
@@ -57,10 +57,10 @@ describe('joining', () => {
       const { contactId } = await join(joinerName);
       await environment.sendText(joiner, contactId, 'goodbye');
       await joiner.services.contacts.removeContact(contactId);
-      await environment.settle();
+      await environment.waitUntilIdle();
 
       await creator.start();
-      await environment.settle();
+      await environment.waitUntilIdle();
 
       const contacts = await listContacts(creator);
       expect(contacts).toMatchObject([{ nickname: joinerName, hasEnded: true }]);
@@ -73,7 +73,7 @@ describe('joining', () => {
     creator.kill();
 
     await join();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const storedText = JSON.stringify(environment.relay.state.codes);
     expect(storedText).toContain(deriveLookupId(invitation.secret));
@@ -89,7 +89,7 @@ describe('joining', () => {
   it('works once', async () => {
     const { environment, join } = await createOpenInvitation();
     await join();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await expect(join('Lark', await environment.createDevice())).rejects.toMatchObject({
       reason: 'alreadyUsed',
@@ -121,7 +121,7 @@ describe('joining', () => {
     expect(isStored(creator)).toBe(true);
 
     await join();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect([creator, joiner].map(isStored)).toEqual([false, false]);
   });
@@ -147,7 +147,7 @@ describe('a relay that puts itself in between', () => {
     row.joiner = { ...row.joiner, publicKey: row.initiator.publicKey };
 
     await creator.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listContacts(creator)).toEqual([]);
     expect(await listInvitations(creator)).toMatchObject([{ link: null }]);
@@ -169,7 +169,7 @@ describe('an open invitation', () => {
     await creator.services.pairing.setInvitationNote(lookupId, 'Harbour');
 
     await join();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listContacts(creator)).toMatchObject([{ localName: 'Harbour', nickname: 'Wren' }]);
     expect(await listInvitations(creator)).toEqual([]);

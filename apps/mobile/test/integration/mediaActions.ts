@@ -38,7 +38,7 @@ export async function prepareFile(device: TestDevice, selection: SelectedFile) {
 async function deliverLastMessage(conversation: Conversation) {
   const { environment, sender, senderId, recipientId: contactId } = conversation;
   const { id, media } = (await sender.listMessages(contactId)).at(-1);
-  await environment.settle();
+  await environment.waitUntilIdle();
   return {
     mediaId: media.id,
     outgoingKey: { contactId, id },

@@ -44,7 +44,7 @@ describe('the order of files', () => {
     const { environment, sender, recipient, senderId } = await sendBehindStalledFile();
 
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listLabels(recipient, senderId)).toEqual(['large', 'small']);
   });
@@ -53,7 +53,7 @@ describe('the order of files', () => {
     const { environment, sender, recipient, senderId, largeKey } = await sendBehindStalledFile();
 
     await sender.services.media.cancelTransfer(largeKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listLabels(recipient, senderId)).toEqual(['small']);
   });
@@ -75,7 +75,7 @@ describe('the order of files', () => {
     const { environment, sender, small } = await sendBehindStalledFile();
 
     await sender.services.media.cancelTransfer(small.outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.getFragmentCount(small.mediaId)).toBe(0);
   });
@@ -135,7 +135,7 @@ describe('the relay’s fragments', () => {
     const { outgoingKey, mediaId } = await sendFile(conversation, SMALL_FILE);
     const [lateRequest] = handleRequest.mock.calls.findLast(([{ method }]) => method === 'PUT');
     await sender.services.messages.deleteForBoth(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
     relay.handleRequest(lateRequest);
     expect(relay.getFragmentCount(mediaId)).toBe(1);
     return { ...conversation, mediaId };
@@ -155,7 +155,7 @@ describe('the relay’s fragments', () => {
     await environment.advance(HOUR_MS);
 
     await sender.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.getFragmentCount(mediaId)).toBe(0);
   });

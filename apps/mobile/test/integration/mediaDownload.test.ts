@@ -74,7 +74,7 @@ describe('the relay copy', () => {
     const { environment, sender, outgoingKey, connectRecipient, getMedia } =
       await sendToOfflineRecipient();
     await sender.services.messages.deleteForMe(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
     await connectRecipient();
 
     expect((await getMedia()).state).toBe('ready');
@@ -84,7 +84,7 @@ describe('the relay copy', () => {
     const { environment, relay, sender, outgoingKey, mediaId } = await sendToOfflineRecipient();
     await environment.setOnline(sender, false);
     await sender.services.messages.deleteForBoth(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect(listFragmentFiles(sender)).toEqual([]);
     await environment.setOnline(sender, true);
 
@@ -97,7 +97,7 @@ describe('an interrupted download', () => {
     const { environment, relay, recipient, getMedia } = await startDownload({ effect: 'stall' });
     relay.requests.length = 0;
     await recipient.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listRequestedIndexes(environment, DOWNLOAD)).toEqual([3, 4]);
     expect((await getMedia()).state).toBe('ready');
@@ -109,11 +109,11 @@ describe('an interrupted download', () => {
     });
     await recipient.services.media.cancelTransfer(incomingKey);
     await recipient.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect((await getMedia()).transferError).toBe('cancelled');
 
     await recipient.services.media.retryDownload(incomingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect((await getMedia()).state).toBe('ready');
   });
 
@@ -135,7 +135,7 @@ describe('an interrupted download', () => {
       effect: 'stall',
     });
     await sender.services.messages.deleteForBoth(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listFragmentFiles(recipient)).toEqual([]);
   });
@@ -174,7 +174,7 @@ describe('a failed download', () => {
       alter: flipBit,
     });
     await recipient.services.media.retryDownload(incomingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect((await getMedia()).state).toBe('ready');
   });
@@ -211,7 +211,7 @@ describe('missing media on screen', () => {
     download.relay.purgeMedia();
     await download.connectRecipient();
     await recipient.services.messages.markRead(incomingKey.contactId, [incomingKey.id]);
-    await environment.settle();
+    await environment.waitUntilIdle();
     return download;
   }
 
@@ -267,7 +267,7 @@ describe('a disk that fills during a download', () => {
     const { environment, recipient, incomingKey, getMedia } = await fillDisk();
     recipient.platform.files.capacityBytes = Infinity;
     await recipient.services.media.retryDownload(incomingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect((await getMedia()).state).toBe('ready');
   });

@@ -76,7 +76,7 @@ describe('a stalled upload', () => {
     const { environment, sender, recipient, incomingKey } = await startStalledUpload();
     environment.relay.requests.length = 0;
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listRequestedIndexes(environment, UPLOAD)).toEqual([3, 4, 5, 6]);
     expect(hashBytes(await readOpenedFile(recipient, incomingKey))).toBe(
@@ -104,7 +104,7 @@ describe('a stalled upload', () => {
   it('is deleted everywhere when it is cancelled', async () => {
     const { environment, sender, recipientId, outgoingKey, mediaId } = await startStalledUpload();
     await sender.services.media.cancelTransfer(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await sender.listMessages(recipientId)).toEqual([]);
     expect(listFragmentFiles(sender)).toEqual([]);
@@ -114,7 +114,7 @@ describe('a stalled upload', () => {
   it('leaves no file after a wipe', async () => {
     const { environment, sender } = await startStalledUpload();
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.platform.files.listFiles()).toEqual([]);
   });
@@ -172,7 +172,7 @@ describe('upload retries', () => {
     const { environment, sender, recipient, senderId, recipientId } = conversation;
     environment.relay.injectFault(STALL_PAIRING_CHECKS);
     await recipient.services.contacts.removeContact(senderId);
-    await environment.settle();
+    await environment.waitUntilIdle();
     await sendFile(conversation, SMALL_FILE);
 
     expect(await sender.getContact(recipientId)).toMatchObject({ hasEnded: true, failedCount: 1 });
@@ -187,7 +187,7 @@ describe('resending media', () => {
     });
     environment.relay.requests.length = 0;
     await sender.services.messages.resend(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listRequestedIndexes(environment, UPLOAD)).toEqual([5, 6]);
     expect((await getMessage(sender, outgoingKey)).status).toBe('delivered');
@@ -200,7 +200,7 @@ describe('resending media', () => {
     const { environment, sender, recipient, outgoingKey, incomingKey } = await failSend(fault);
     environment.relay.purgeMedia();
     await sender.services.messages.resend(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(hashBytes(await readOpenedFile(recipient, incomingKey))).toBe(
       hashBytes(LARGE_FILE.bytes),

@@ -52,7 +52,7 @@ describe('opening media', () => {
   it('leaves the message unread until it is shown', async () => {
     const { environment, sender, media, incomingKey, outgoingKey } = await deliverFile();
     await media.openMedia(incomingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect((await getMessage(sender, outgoingKey)).status).toBe('delivered');
   });
@@ -102,13 +102,13 @@ describe('leaving the app during decryption', () => {
       recipient.platform.appState.setState('background');
     });
     const opening = media.openMedia(incomingKey, { onProgress });
-    await environment.settle();
+    await environment.waitUntilIdle();
     return { ...delivery, opening };
   }
 
   async function returnToApp({ environment, recipient }) {
     recipient.platform.appState.setState('active');
-    await environment.settle();
+    await environment.waitUntilIdle();
   }
 
   it('keeps the message unread and encrypted until the user returns', async () => {
@@ -150,7 +150,7 @@ describe('an open viewer', () => {
     const onRevoked = jest.fn();
     await delivery.media.openMedia(delivery.incomingKey, { onRevoked });
     await deleteMessage(delivery);
-    await delivery.environment.settle();
+    await delivery.environment.waitUntilIdle();
 
     expect(onRevoked).toHaveBeenCalledTimes(1);
     expect(delivery.recipient.platform.files.listFiles()).toEqual([]);
@@ -162,7 +162,7 @@ describe('an open viewer', () => {
     const opened = await media.openMedia(incomingKey);
     const other = await sendFile(delivery, { bytes: randomBytes(10) });
     await recipient.services.messages.deleteForMe(other.incomingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listTemporaryFiles(recipient)).toEqual([opened.path]);
   });
@@ -173,7 +173,7 @@ describe('an open viewer', () => {
     const appendFile = files.appendFile.bind(files);
     jest.spyOn(files, 'appendFile').mockImplementationOnce(async (path, bytes) => {
       await recipient.services.messages.deleteForMe(incomingKey);
-      await environment.settle();
+      await environment.waitUntilIdle();
       await appendFile(path, bytes);
     });
 

@@ -33,7 +33,7 @@ describe('a relay outage that outlasts the retries', () => {
     const { environment, sender, recipient, senderId, recipientId } = await createFailedMessages();
 
     await sender.services.messages.resendAll(recipientId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual(['original', 'reply', 'third', null]);
     expect(await listStatuses(sender, recipientId)).toEqual(Array(4).fill('delivered'));
@@ -44,7 +44,7 @@ describe('a relay outage that outlasts the retries', () => {
     const { messages } = sender.services;
 
     await Promise.all([messages.resendAll(recipientId), messages.resendAll(recipientId)]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const { acceptedEnvelopes } = environment.relay;
     expect(acceptedEnvelopes.filter(({ to }) => to === recipient.deviceId)).toHaveLength(4);
@@ -79,7 +79,7 @@ describe('a message that fails while later ones have retries left', () => {
     const { environment, sender, recipient, senderId, recipientId } = await failOriginal();
 
     await sender.services.messages.resendAll(recipientId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const expectedBodies = ['unrelated', 'original', 'reply', 'second reply'];
     expect(await recipient.listBodies(senderId)).toEqual(expectedBodies);

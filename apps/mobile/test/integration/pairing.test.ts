@@ -25,7 +25,7 @@ describe('pairing', () => {
     const { environment, initiator, joiner, code } = await createOpenCode('Kite');
 
     await claimCode(joiner, code, null);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const { fingerprint, nickname } = await joiner.getContact(await joiner.getContactId(initiator));
     const [joinerContact] = await initiator.services.contacts.listContacts();
@@ -38,7 +38,7 @@ describe('pairing', () => {
     const { environment, joiner, code } = await createOpenCode('Kite');
 
     await claimCode(joiner, code, 'Wren');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.state.codes).toMatchObject([
       { initiator: { nickname: null }, joiner: { nickname: null } },
@@ -51,7 +51,7 @@ describe('pairing', () => {
     initiator.services.events.on('paired', listener);
 
     await joiner.services.pairing.claimCode(parseQrPayload(qrPayload), 'Wren');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listener.mock.calls).toEqual([
       [{ contactId: await initiator.getContactId(joiner), code }],
@@ -95,7 +95,7 @@ describe('pairing', () => {
       claimCode(joiner, code),
       claimCode(secondJoiner, code),
     ]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const outcomes = results.map((result) => result.reason?.reason ?? 'paired');
     expect(outcomes.sort()).toEqual(['alreadyUsed', 'paired']);
@@ -106,7 +106,7 @@ describe('pairing', () => {
     const { environment, initiator, joiner, code } = await createOpenCode();
     environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
     await expect(claimCode(joiner, code)).rejects.toMatchObject({ reason: 'offline' });
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await claimCode(joiner, code);
     await environment.sendText(initiator, await initiator.getContactId(joiner), 'hello');
@@ -118,7 +118,7 @@ describe('pairing', () => {
     const { environment, initiator, joiner, code } = await createOpenCode();
     environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
     await claimCode(joiner, code).catch(() => undefined);
-    await environment.settle();
+    await environment.waitUntilIdle();
     await environment.sendText(initiator, await initiator.getContactId(joiner), 'hello');
     expect(await listStatuses(initiator, await initiator.getContactId(joiner))).toEqual([
       'pending',
@@ -132,7 +132,7 @@ describe('pairing', () => {
   it('keeps the session when the joiner repeats a successful claim', async () => {
     const { environment, initiator, joiner, code } = await createOpenCode();
     await claimCode(joiner, code);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const { wasAlreadyPaired } = await claimCode(joiner, code);
     await environment.sendText(joiner, await joiner.getContactId(initiator), 'hello');
@@ -160,7 +160,7 @@ describe('pairing', () => {
     await environment.advance(HOUR_MS);
 
     await initiator.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await initiator.listBodies(await initiator.getContactId(joiner))).toEqual([
       'one',
@@ -188,7 +188,7 @@ describe('pairing', () => {
     await environment.sendText(joiner, contactId, 'hello');
 
     await initiator.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await initiator.listBodies(await initiator.getContactId(joiner))).toEqual(['hello']);
   });

@@ -18,7 +18,7 @@ async function createCodeAfterRemoval() {
   const { environment, sender, recipient, senderId } = conversation;
   environment.relay.injectFault(STALL_PAIRING_CHECKS);
   await recipient.services.contacts.removeContact(senderId);
-  await environment.settle();
+  await environment.waitUntilIdle();
   const { code } = await sender.services.pairing.createCode('Kite');
   const claimCode = async () =>
     (await recipient.services.pairing.claimCode({ code, initiatorId: null }, 'Wren')).contactId;
@@ -44,7 +44,7 @@ describe('pairing again after a removal', () => {
     await environment.setOnline(sender, false);
     await environment.sendText(sender, recipientId, 'hello');
     await claimCode();
-    await environment.settle();
+    await environment.waitUntilIdle();
     environment.relay.requests.length = 0;
 
     await environment.setOnline(sender, true);
@@ -117,7 +117,7 @@ describe('pairing again after a removal', () => {
     await sender.services.contacts.removeContact(recipientId);
     const { code } = await sender.services.pairing.createCode('Kite');
     environment.relay.closeSockets(recipient.deviceId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await recipient.services.pairing.claimCode({ code, initiatorId: null }, 'Wren');
     await environment.advance(2 * SECOND_MS);
@@ -171,9 +171,9 @@ describe('pairing again after a connection expiry was set', () => {
     const { environment, sender, recipient, senderId, recipientId } = conversation;
     await environment.sendText(sender, recipientId, 'old');
     if (setter === 'remover') await recipient.services.contacts.setPairingLifetime(senderId, '1h');
-    await environment.settle();
+    await environment.waitUntilIdle();
     await recipient.services.contacts.removeContact(senderId);
-    await environment.settle();
+    await environment.waitUntilIdle();
     const removeFault = environment.relay.injectFault({
       ...REFUSE_SENDS,
       deviceId: sender.deviceId,

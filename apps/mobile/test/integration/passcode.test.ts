@@ -21,7 +21,7 @@ async function createLockedDevice(configure?: (appLock: AppLock) => Promise<unkn
       await appLock.unlockWithPasscode(WRONG_PASSCODE);
       delaysMs.push(appLock.getPasscodeDelayMs());
     }
-    await environment.settle();
+    await environment.waitUntilIdle();
     return delaysMs;
   }
   return { environment, device, appLock: device.services.appLock, failAttempts };
@@ -120,7 +120,7 @@ describe('failed attempts', () => {
     await failAttempts(5);
     await environment.advance(20 * SECOND_MS);
     device.platform.appState.setState('background');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await device.restart();
 
@@ -141,7 +141,7 @@ describe('failed attempts', () => {
     const { environment, device, appLock } = await createLockedDevice();
     device.platform.passwordHasher.computeArgon2id = () => new Promise(() => undefined);
     void appLock.unlockWithPasscode(WRONG_PASSCODE);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await device.restart();
 
@@ -176,7 +176,7 @@ describe('an attempt that cannot be stored', () => {
   async function createDeviceWithoutReserve() {
     const lockedDevice = await createLockedDevice((lock) => lock.setErasesAfterFailures(true));
     const { environment, device } = lockedDevice;
-    await environment.settle();
+    await environment.waitUntilIdle();
     await device.platform.disk.releaseReserve();
     device.platform.disk.setFull(true);
     return lockedDevice;

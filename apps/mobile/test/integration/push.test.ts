@@ -8,7 +8,7 @@ async function createNotifiedRecipient() {
   await setAppState(environment, recipient, 'background');
   const message = await environment.sendText(sender, recipientId, 'hello');
   await recipient.platform.push.fireWake();
-  await environment.settle();
+  await environment.waitUntilIdle();
   return { ...conversation, message, notifier: recipient.platform.notifier };
 }
 
@@ -48,7 +48,7 @@ describe('a push token that has expired on the relay', () => {
     const { environment, device, getRelayToken } = await createIdleDevice();
 
     await device.services.pairing.createCode('Kite');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(getRelayToken()).toBe(device.platform.push.token);
   });
@@ -91,7 +91,7 @@ describe('a wake', () => {
     await sender.services.messages.deleteForBoth(
       await environment.sendText(sender, recipientId, 'a'),
     );
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await recipient.platform.push.fireWake();
 
@@ -125,7 +125,7 @@ describe('the notification', () => {
   it('is cancelled when the only unread message is deleted by its sender', async () => {
     const { environment, sender, recipient, message, notifier } = await createNotifiedRecipient();
     await sender.services.messages.deleteForBoth(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await recipient.platform.push.fireWake();
 

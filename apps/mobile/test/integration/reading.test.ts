@@ -148,7 +148,7 @@ describe('an unread message', () => {
     await environment.advance(8 * DAY_MS);
 
     await recipient.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
   });

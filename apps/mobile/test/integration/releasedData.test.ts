@@ -222,7 +222,7 @@ describe('released data, back online', () => {
     expect(await findMessage(peer, 'Owner', label)).toBeUndefined();
 
     await owner.services.messages.resend(await findMessage(owner, 'Peer', label));
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await findMessage(owner, 'Peer', label)).toMatchObject({ status: 'delivered' });
   });
@@ -237,7 +237,7 @@ describe('released data, back online', () => {
     const { environment, owner } = await restoreConversation('peer');
 
     scenario.delayedEnvelopes.forEach((envelope) => environment.relay.deliverEnvelope(envelope));
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await findMessage(owner, 'Peer', 'delayed')).toMatchObject({ direction: 'in' });
     expect(await findMessage(owner, 'Peer', 'delayed and deleted')).toBeUndefined();
@@ -248,7 +248,7 @@ describe('released data, back online', () => {
     const { contactId, id } = await findMessage(owner, 'Peer', 'unread, after read');
 
     await owner.services.messages.markRead(contactId, [id]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await findMessage(peer, 'Owner', 'unread, after read')).toMatchObject({
       status: 'read',
@@ -300,7 +300,7 @@ describe('released data, back online', () => {
       { code: scenario.openCode, initiatorId: null },
       'Newcomer',
     );
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     const received = await exchangeMessages(environment, owner, newcomer, 'Newcomer');
     expect(received).toMatchObject(BOTH_RECEIVED);

@@ -51,7 +51,7 @@ describe('reactions', () => {
     const { id } = await environment.sendText(sender, recipientId, 'hello');
 
     await recipient.services.messages.setReaction({ contactId: senderId, id }, '👍');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listMessages(senderId)).toMatchObject([{ ownReaction: '👍' }]);
     expect(await sender.listMessages(recipientId)).toMatchObject([{ peerReaction: '👍' }]);
@@ -63,7 +63,7 @@ describe('reactions', () => {
     await environment.setOnline(sender, false);
     await recipient.services.messages.setReaction({ contactId: senderId, id }, '👍');
     await recipient.services.messages.setReaction({ contactId: senderId, id }, null);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     reverseQueue(environment, sender.deviceId);
     await environment.setOnline(sender, true);
@@ -90,7 +90,7 @@ describe('reactions', () => {
     const message = await environment.sendText(sender, recipientId, 'hello');
     await sender.services.messages.setReaction(message, '👍');
     await sender.services.messages.setReaction(message, '😂');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     reverseQueue(environment, recipient.deviceId);
     await environment.setOnline(recipient, true);
@@ -111,7 +111,7 @@ describe('reactions', () => {
       await deleter.device.services.messages.deleteForMe(deleter.key);
 
       await reactor.device.services.messages.setReaction(reactor.key, '😮');
-      await environment.settle();
+      await environment.waitUntilIdle();
 
       expect(deleter.device.platform.databaseFile.includes('😮')).toBe(false);
     },
@@ -138,7 +138,7 @@ describe('reactions', () => {
     environment.relay.clearFaults();
 
     await sender.services.messages.resend(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listMessages(senderId)).toMatchObject([{ peerReaction: '🙏' }]);
   });

@@ -69,7 +69,7 @@ describe('retries', () => {
     environment.relay.clearFaults();
 
     await sender.services.messages.resend(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await recipient.listBodies(senderId)).toEqual(['hello']);
   });
@@ -110,7 +110,7 @@ describe('retries', () => {
 
     await environment.sendText(sender, recipientId, 'other');
     await sender.services.messages.resend(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
     await environment.setOnline(recipient, true);
 
     expect(await sender.listBodies(recipientId)).toEqual(['other', 'resent']);

@@ -35,7 +35,7 @@ describe('a build without a store', () => {
 
     device.platform.billing = billing;
     await device.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(device.services.subscription.getSubscription().trialEndsAt).toBe(
       environment.clock.getTime() + TRIAL_DURATION_MS,
@@ -87,7 +87,7 @@ describe('the trial', () => {
 
     await device.runtime.wipeIdentity();
     await device.runtime.createIdentity('');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(device.services.subscription.canSend()).toBe(false);
   });
@@ -112,7 +112,7 @@ describe('after the trial', () => {
 
     const { id } = await environment.sendText(sender, recipientId, 'hello');
     await recipient.services.messages.markRead(senderId, [id]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listStatuses(sender, recipientId)).toEqual(['read']);
   });
@@ -184,7 +184,7 @@ describe('after the trial', () => {
     device.platform.billing.failure = 'unavailable';
 
     await device.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(device.services.subscription.canSend()).toBe(true);
   });

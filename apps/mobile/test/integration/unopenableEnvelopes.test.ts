@@ -46,7 +46,7 @@ async function createForgeableConversation() {
 
   async function waitForEmptyQueue() {
     await waitUntil(() => countQueued() === 0);
-    await environment.settle();
+    await environment.waitUntilIdle();
   }
 
   /** Loses LARGE_GAP messages, and delivers the next. */
@@ -165,7 +165,7 @@ describe('a programming error while an envelope is opened', () => {
     expect(await listStatuses(sender, recipientId)).toEqual(['sent']);
 
     await recipient.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });
@@ -195,7 +195,7 @@ describe('a programming error while an envelope is opened', () => {
     const onWakeEnd = jest.fn();
 
     void recipient.platform.push.fireWake().then(onWakeEnd);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(onWakeEnd).toHaveBeenCalled();
   });

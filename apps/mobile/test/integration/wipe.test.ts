@@ -35,7 +35,7 @@ async function createUnconfirmedDeletion() {
   const message = await environment.sendText(sender, recipientId, 'regret');
   await environment.setOnline(recipient, false);
   await sender.services.messages.deleteForBoth(message);
-  await environment.settle();
+  await environment.waitUntilIdle();
   return conversation;
 }
 
@@ -66,7 +66,7 @@ describe('wipe', () => {
     const { deviceId } = sender;
     environment.relay.injectFault(STALL_PAIRING_CHECKS);
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await environment.sendText(recipient, senderId, 'anyone there?');
 
@@ -112,7 +112,7 @@ describe('wipe', () => {
     await environment.setOnline(sender, false);
     await sender.runtime.wipeIdentity();
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect(sender.runtime.hasPendingPurges()).toBe(true);
 
     await environment.setOnline(sender, true);
@@ -143,7 +143,7 @@ describe('wipe', () => {
     relay.clearFaults();
 
     await sender.start();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(relay.state.pairings).toEqual([]);
   });
@@ -154,7 +154,7 @@ describe('a wipe with unconfirmed deletion requests', () => {
     const { environment, sender, recipient, senderId } = await createUnconfirmedDeletion();
 
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
     await environment.setOnline(recipient, true);
 
     expect(await recipient.listBodies(senderId)).toEqual([]);
@@ -165,7 +165,7 @@ describe('a wipe with unconfirmed deletion requests', () => {
     await environment.sendText(sender, recipientId, 'undelivered');
 
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.getEnvelopes(recipient.deviceId)).toHaveLength(1);
   });
@@ -173,10 +173,10 @@ describe('a wipe with unconfirmed deletion requests', () => {
   it('leaves the request of a removed contact', async () => {
     const { environment, sender, recipient, recipientId } = await createUnconfirmedDeletion();
     await sender.services.contacts.removeContact(recipientId);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.getEnvelopes(recipient.deviceId)).toHaveLength(1);
   });
@@ -185,11 +185,11 @@ describe('a wipe with unconfirmed deletion requests', () => {
     const { environment, sender, recipient } = await createUnconfirmedDeletion();
     failWrites(sender, (methodName) => methodName === 'deletePrivateKey');
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
     failWrites(sender, () => false);
 
     await sender.restart();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.getEnvelopes(recipient.deviceId)).toHaveLength(1);
   });
@@ -229,7 +229,7 @@ describe('a failing wipe', () => {
     failWrites(sender, (_methodName, writeIndex) => writeIndex === index);
 
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(describeStorage(sender)).toMatchObject({ privateKey: null, database: null, files: [] });
     expect(environment.relay.state.pairings).toEqual([]);
@@ -245,7 +245,7 @@ describe('a failing wipe', () => {
       expect(sender.isKilled).toBe(true);
 
       await sender.start();
-      await environment.settle();
+      await environment.waitUntilIdle();
 
       expect(describeStorage(sender)).toEqual(ERASED_STORAGE);
       expect(environment.relay.state.pairings).toEqual([]);
@@ -277,7 +277,7 @@ describe('a failing wipe', () => {
     failWrites(sender, (methodName) => /PrivateKey|PendingPurges/.test(methodName));
 
     await sender.runtime.wipeIdentity();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(environment.relay.state.pairings).toEqual([]);
   });

@@ -52,6 +52,6 @@ export class SimulatedPairing {
       const wasKilled = device.isKilled || device.runtime !== runtime;
       if (!(error instanceof PairingError) && !wasKilled) device.taskErrors.push(error);
     });
-    await Promise.race([completion, this.environment.settle()]);
+    await Promise.race([completion, this.environment.waitUntilIdle()]);
   }
 }

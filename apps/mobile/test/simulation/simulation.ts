@@ -63,7 +63,7 @@ export class Simulation {
     const nicknames = usesAlias.map((isAlias) => (isAlias ? null : 'Kite'));
     const { code } = await initiator.pairing.createCode(nicknames[0]);
     await joiner.pairing.claimCode({ code, initiatorId: null }, nicknames[1]);
-    await environment.settle();
+    await environment.waitUntilIdle();
     const contacts = [
       ...(await initiator.contacts.listContacts()),
       ...(await joiner.contacts.listContacts()),
@@ -80,7 +80,7 @@ export class Simulation {
     );
     this.recordOfflineDevices();
     if (taskCount === null) {
-      await this.environment.settle();
+      await this.environment.waitUntilIdle();
       this.users.recordClockCorrections();
     }
     for (let taskIndex = 0; taskIndex < (taskCount ?? 0); taskIndex += 1) {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Heading } from '../../components/Heading';
-import { ListRow, SectionLabel } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { Logo } from '../../components/Logo';
-import { Text } from '../../components/Text';
+import { ListRow, SectionLabel } from '../../components/controls/ListRow';
+import { Logo } from '../../components/graphics/Logo';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { Heading } from '../../components/text/Heading';
+import { Text } from '../../components/text/Text';
 import { usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';

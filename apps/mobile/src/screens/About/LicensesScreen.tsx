@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppBar } from '../../components/AppBar';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { ListRow } from '../../components/controls/ListRow';
+import { AppBar } from '../../components/layout/AppBar';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/text/Text';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import credits from './generated/credits.json';

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/controls/ListRow';
+import { Icon } from '../../components/graphics/Icon';
 import { createThemedStyles, sizes } from '../../theme';
 
 interface CheckboxRowProps {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useShowToast } from '../../components/Toast';
+import { useShowToast } from '../../components/feedback/Toast';
 import { NewPasscodeEntry } from '../Lock/NewPasscodeEntry';
 import type { ScreenProps } from '../routes';
 

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { EmptyState, LoadingState } from '../../components/feedback/EmptyState';
 import type { PickableKind } from '../../model/attachment';
 import {
   canRetryItem,

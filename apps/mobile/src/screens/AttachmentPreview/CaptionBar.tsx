@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { BottomBar } from '../../components/Toast';
+import { BottomBar } from '../../components/feedback/Toast';
 import type { Contact } from '../../model/contact';
 import { MAX_CAPTION_LENGTH } from '../../model/media';
 import { createThemedStyles, sizes, spacing } from '../../theme';

@@ -77,7 +77,7 @@ it.each([
   await openChat();
 
   await pressButtons(/^Disappearing timer/);
-  await act(() => environment.settle());
+  await act(() => environment.waitUntilIdle());
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

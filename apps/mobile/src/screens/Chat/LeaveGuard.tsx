@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 
 interface LeaveGuardProps {
   hasUnsentWork: boolean;

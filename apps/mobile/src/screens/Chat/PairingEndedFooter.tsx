@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useCopyText } from '../../components/useCopyText';
+import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
+import { Button } from '../../components/controls/Button';
+import { useCopyText } from '../../components/feedback/useCopyText';
+import { Text } from '../../components/text/Text';
 import { useComposerStore } from '../../store/conversation/context';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { useChat } from './chatContext';

@@ -1,5 +1,5 @@
-import { DISK_FULL_FAILURE } from '../../components/describeFailure';
-import { formatFileSize } from '../../components/format';
+import { DISK_FULL_FAILURE } from '../../components/feedback/describeFailure';
+import { formatFileSize } from '../../i18n/format';
 import { AttachmentError, MAX_PICKED_COUNT, type AttachmentFailure } from '../../model/attachment';
 import { MAX_FILE_BYTES } from '../../model/media';
 import { SendError, type SendFailure } from '../../model/sendError';

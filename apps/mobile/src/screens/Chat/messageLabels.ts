@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { formatClockTime, TIMER_LABELS } from '../../components/format';
+import { formatClockTime, TIMER_LABELS } from '../../i18n/format';
 import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
 import type { Timer } from '../../model/timer';

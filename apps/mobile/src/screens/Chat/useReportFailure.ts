@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useShowToast } from '../../components/Toast';
+import { useShowToast } from '../../components/feedback/Toast';
 import { SendError } from '../../model/sendError';
 import { usePlatform } from '../../store/hooks';
 import type { Navigation } from '../routes';

@@ -1,8 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { DeliverySheet } from '../../components/DeliverySheet';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { DeliverySheet } from '../../features/delivery/DeliverySheet';
 import { useContactsStore, useDeliveryStore } from '../../store/hooks';
 
 /** Offers the one-time question to a user who has a contact but was not asked when pairing. */

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, type ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/IconButton';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
+import { IconButton } from '../../components/controls/IconButton';
+import { Banner } from '../../components/feedback/Banner';
 import { useContact } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
 

@@ -1,8 +1,8 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { formatTimeLeftInWords } from '../../components/format';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { formatTimeLeftInWords } from '../../i18n/format';
 import { getSubscriptionPhase, getTrialRemainingMs } from '../../model/subscription';
 import { DAY_MS, MINUTE_MS } from '../../model/timer';
 import { useSubscriptionStore } from '../../store/hooks';

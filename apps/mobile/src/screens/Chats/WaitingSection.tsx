@@ -2,10 +2,10 @@ import Link from 'lucide-react-native/icons/link';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { SectionLabel } from '../../components/ListRow';
-import { formatInvitationTimeLeft } from '../../components/pairingMessages';
-import { Text } from '../../components/Text';
+import { SectionLabel } from '../../components/controls/ListRow';
+import { Icon } from '../../components/graphics/Icon';
+import { Text } from '../../components/text/Text';
+import { formatInvitationTimeLeft } from '../../features/pairing/pairingMessages';
 import type { TimedInvitation } from '../../store/useOpenInvitations';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 

@@ -1,5 +1,5 @@
-import { formatCount, formatTimeLeftInWords } from '../../components/format';
-import type { MarkedStatus } from '../../components/StatusMark';
+import type { MarkedStatus } from '../../components/graphics/StatusMark';
+import { formatCount, formatTimeLeftInWords } from '../../i18n/format';
 import type { Contact } from '../../model/contact';
 import type { ColorName } from '../../theme';
 

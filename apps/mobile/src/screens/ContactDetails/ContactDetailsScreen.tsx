@@ -1,24 +1,24 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { PairingExpirySheet } from '../../components/PairingExpirySheet';
-import { FingerprintCard } from '../../components/FingerprintCard';
-import { formatDate } from '../../components/format';
-import { Icon } from '../../components/Icon';
-import { IdentityHeader } from '../../components/IdentityHeader';
-import { ListRow, SectionLabel } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { NameSheet } from '../../components/NameSheet';
-import { RemoveContactSheet } from '../../components/RemoveContactSheet';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useRunAction } from '../../components/useRunAction';
+import { ListRow, SectionLabel } from '../../components/controls/ListRow';
+import { useRunAction } from '../../components/feedback/useRunAction';
+import { Avatar } from '../../components/graphics/Avatar';
+import { Icon } from '../../components/graphics/Icon';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/text/Text';
+import { PairingExpirySheet } from '../../features/contact/PairingExpirySheet';
+import { RemoveContactSheet } from '../../features/contact/RemoveContactSheet';
+import { NameSheet } from '../../features/names/NameSheet';
+import { FingerprintCard } from '../../features/verification/FingerprintCard';
+import { formatDate } from '../../i18n/format';
 import { getContactName } from '../../model/contact';
 import { isolateBidi } from '../../model/text';
 import { useContact, useContactsStore } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { IdentityHeader } from './IdentityHeader';
 import { PairingExpiryRow } from './PairingExpiryRow';
 
 export function ContactDetailsScreen({

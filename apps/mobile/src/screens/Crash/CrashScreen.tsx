@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { Button } from '../../components/Button';
-import { MessageScreen } from '../../components/MessageScreen';
+import { Button } from '../../components/controls/Button';
+import { MessageScreen } from '../../components/layout/MessageScreen';
 
 /** The error itself is not shown or reported, since it could contain message content. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {

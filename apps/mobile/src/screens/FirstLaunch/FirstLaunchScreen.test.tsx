@@ -22,7 +22,7 @@ it.each([
   typeNickname(input);
 
   await pressButtons('Get started');
-  await act(() => environment.settle());
+  await act(() => environment.waitUntilIdle());
 
   await screen.findByText('No connections yet');
   expect(device.services.profile.getNickname()).toBe(expectedNickname);

@@ -19,7 +19,7 @@ beforeEach(async () => {
 async function join() {
   const joiner = await environment.createDevice();
   await joiner.services.pairing.claimCode(findInvitation(link), 'Wren');
-  await environment.settle();
+  await environment.waitUntilIdle();
 }
 
 it('shares a message that holds the link', async () => {

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
-import { PRIVATE_INPUT_PROPS } from '../../components/privateInputProps';
-import { Text } from '../../components/Text';
+import { PRIVATE_INPUT_PROPS } from '../../components/controls/privateInputProps';
+import { Text } from '../../components/text/Text';
 import { CODE_LENGTH } from '../../model/pairingCode';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 

@@ -40,7 +40,7 @@ it.each([
   await renderApp(joiner);
   await presentLink();
   await screen.findByText(HEADING);
-  await act(() => environment.settle());
+  await act(() => environment.waitUntilIdle());
   expect(environment.relay.state.pairings).toEqual([]);
 
   await pressJoin();

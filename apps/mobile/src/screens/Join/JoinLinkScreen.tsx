@@ -1,21 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppBar } from '../../components/AppBar';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
-import { Heading } from '../../components/Heading';
-import { InlineMessage } from '../../components/InlineMessage';
-import { NameChoice, useNameChoice } from '../../components/NameChoice';
+import { Button } from '../../components/controls/Button';
+import { DoubleTapGuard } from '../../components/controls/DoubleTapGuard';
+import { InlineMessage } from '../../components/feedback/InlineMessage';
+import { Avatar } from '../../components/graphics/Avatar';
+import { AppBar } from '../../components/layout/AppBar';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenBody } from '../../components/layout/ScreenBody';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
+import { Heading } from '../../components/text/Heading';
+import { Text } from '../../components/text/Text';
+import { NameChoice, useNameChoice } from '../../features/names/NameChoice';
 import {
   INVITATION_FAILURE_MESSAGES,
   PAIRING_FAILURE_MESSAGES,
-} from '../../components/pairingMessages';
-import { PairingOfflineBanner } from '../../components/PairingOfflineBanner';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
-import { Text } from '../../components/Text';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+} from '../../features/pairing/pairingMessages';
+import { PairingOfflineBanner } from '../../features/pairing/PairingOfflineBanner';
 import { isInvitation } from '../../model/invitation';
 import type { PairingFailure } from '../../model/pairingCode';
 import { isolateBidi } from '../../model/text';

@@ -1,4 +1,4 @@
-import { useShowToast } from '../../components/Toast';
+import { useShowToast } from '../../components/feedback/Toast';
 import type { PairingOffer } from '../../model/invitation';
 import type { PairingFailure } from '../../model/pairingCode';
 import { usePlatform } from '../../store/hooks';

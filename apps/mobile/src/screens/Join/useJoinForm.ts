@@ -1,7 +1,10 @@
 import { useRef, useState } from 'react';
-import type { InlineMessageProps } from '../../components/InlineMessage';
-import { DAMAGED_LINK_MESSAGE, PAIRING_FAILURE_MESSAGES } from '../../components/pairingMessages';
-import { useTransientMessage } from '../../components/useTransientMessage';
+import type { InlineMessageProps } from '../../components/feedback/InlineMessage';
+import { useTransientMessage } from '../../components/feedback/useTransientMessage';
+import {
+  DAMAGED_LINK_MESSAGE,
+  PAIRING_FAILURE_MESSAGES,
+} from '../../features/pairing/pairingMessages';
 import { hasAmbiguousCharacter, parseCodeInput } from '../../model/codeInput';
 import { findPairingOffer, isInvitation, type PairingOffer } from '../../model/invitation';
 import { CODE_LENGTH, type PairingCode, type PairingFailure } from '../../model/pairingCode';

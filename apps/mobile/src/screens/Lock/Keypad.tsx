@@ -1,9 +1,9 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon, type IconComponent } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Icon, type IconComponent } from '../../components/graphics/Icon';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
+import { Text } from '../../components/text/Text';
 import { usePlatform } from '../../store/hooks';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 

@@ -1,10 +1,10 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { describeFailure } from '../../components/describeFailure';
-import { InlineMessage } from '../../components/InlineMessage';
-import { MessageScreen } from '../../components/MessageScreen';
+import { Button } from '../../components/controls/Button';
+import { describeFailure } from '../../components/feedback/describeFailure';
+import { InlineMessage } from '../../components/feedback/InlineMessage';
+import { MessageScreen } from '../../components/layout/MessageScreen';
 import { useAppLockStore } from '../../store/hooks';
 import { EraseScreen } from '../Startup/EraseScreen';
 import { NewPasscodeEntry } from './NewPasscodeEntry';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { formatCount, formatCountdown } from '../../components/format';
+import { formatCount, formatCountdown } from '../../i18n/format';
 import {
   MAX_PASSCODE_FAILURES,
   type PasscodeResult,

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { useRunAction } from '../../components/useRunAction';
+import { Button } from '../../components/controls/Button';
+import { useRunAction } from '../../components/feedback/useRunAction';
+import { Text } from '../../components/text/Text';
 import type { Media } from '../../model/media';
 import type { Message } from '../../model/message';
 import { useMediaFile } from '../../store/media/hooks';

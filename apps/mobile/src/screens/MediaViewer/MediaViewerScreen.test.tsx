@@ -29,7 +29,7 @@ async function openViewer(kind) {
     getReadAt: async () => (await getMessage(recipient, incomingKey)).readAt,
     async leaveApp() {
       await act(async () => recipient.platform.appState.setState('background'));
-      await act(() => environment.settle());
+      await act(() => environment.waitUntilIdle());
     },
   };
 }
@@ -43,10 +43,10 @@ describe('an album', () => {
     await renderApp(recipient);
     await pressButtons(/5 new messages/, /5 photos/);
     async function loadPhotos() {
-      await act(() => environment.settle());
+      await act(() => environment.waitUntilIdle());
       const photos = await screen.findAllByLabelText('Photo', { includeHiddenElements: true });
       photos.forEach((content) => fireEvent(content, 'load'));
-      await act(() => environment.settle());
+      await act(() => environment.waitUntilIdle());
     }
     await loadPhotos();
     const listStatuses = async () =>

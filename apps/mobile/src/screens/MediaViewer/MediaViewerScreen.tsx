@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppBar } from '../../components/AppBar';
-import { LoadingState } from '../../components/EmptyState';
-import { formatClockTime } from '../../components/format';
-import { Screen } from '../../components/Screen';
+import { LoadingState } from '../../components/feedback/EmptyState';
+import { AppBar } from '../../components/layout/AppBar';
+import { Screen } from '../../components/layout/Screen';
+import { formatClockTime } from '../../i18n/format';
 import { getContactName } from '../../model/contact';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';

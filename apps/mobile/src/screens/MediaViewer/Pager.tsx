@@ -11,9 +11,9 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
+import { IconButton } from '../../components/controls/IconButton';
+import { Text } from '../../components/text/Text';
 import { durationsMs, spacing } from '../../theme';
 
 /** Above the distance that starts scrubbing, so that a video's scrubber wins. */

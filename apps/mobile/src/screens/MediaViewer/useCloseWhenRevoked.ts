@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useShowToast } from '../../components/Toast';
+import { useShowToast } from '../../components/feedback/Toast';
 import type { Navigation } from '../routes';
 
 /** Leaves a screen whose message was deleted or has expired, and says so. */

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Spinner } from '../../components/Spinner';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Text } from '../../components/text/Text';
 import { useSubscriptionStore } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
 

@@ -1,12 +1,12 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppBar } from '../../components/AppBar';
-import { LoadingState } from '../../components/EmptyState';
-import { formatClockTime } from '../../components/format';
-import { Icon } from '../../components/Icon';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { LoadingState } from '../../components/feedback/EmptyState';
+import { Icon } from '../../components/graphics/Icon';
+import { AppBar } from '../../components/layout/AppBar';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/text/Text';
+import { formatClockTime } from '../../i18n/format';
 import { getContactName } from '../../model/contact';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';

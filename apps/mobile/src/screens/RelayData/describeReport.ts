@@ -1,4 +1,4 @@
-import { formatFileSize, formatUpperBound } from '../../components/format';
+import { formatFileSize, formatUpperBound } from '../../i18n/format';
 import type { RelayReport } from '../../store/useRelayReport';
 
 export interface ReportRow {

@@ -2,9 +2,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState, type ReactNode } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { OptionSheet, type Option } from '../../components/OptionSheet';
-import { useRunAction } from '../../components/useRunAction';
+import { ListRow } from '../../components/controls/ListRow';
+import { useRunAction } from '../../components/feedback/useRunAction';
+import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import type { Appearance } from '../../model/appearance';
 import { useAppStore } from '../../store/hooks';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { DELIVERY_OPTIONS, DeliverySheet } from '../../components/DeliverySheet';
-import { DeliveryWarnings } from '../../components/DeliveryWarnings';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/controls/ListRow';
+import { DELIVERY_OPTIONS, DeliverySheet } from '../../features/delivery/DeliverySheet';
+import { DeliveryWarnings } from '../../features/delivery/DeliveryWarnings';
 import { useDeliveryStore } from '../../store/hooks';
 
 export function DeliveryRow(): ReactNode {

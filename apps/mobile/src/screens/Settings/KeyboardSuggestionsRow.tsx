@@ -1,9 +1,9 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useState, type ReactNode } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { OptionSheet, type Option } from '../../components/OptionSheet';
-import { useRunAction } from '../../components/useRunAction';
+import { ListRow } from '../../components/controls/ListRow';
+import { useRunAction } from '../../components/feedback/useRunAction';
+import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import { useProfileStore } from '../../store/hooks';
 
 const TITLE = 'Keyboard suggestions';

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { formatFingerprint } from '../../components/format';
-import { Icon } from '../../components/Icon';
-import { NicknameSheet } from '../../components/NicknameSheet';
-import { Text } from '../../components/Text';
+import { Avatar } from '../../components/graphics/Avatar';
+import { Icon } from '../../components/graphics/Icon';
+import { Text } from '../../components/text/Text';
+import { NicknameSheet } from '../../features/names/NicknameSheet';
+import { formatFingerprint } from '../../i18n/format';
 import { getDeviceFingerprint } from '../../model/contact';
 import { useProfileStore } from '../../store/hooks';
 import { createThemedStyles, sizes, spacing } from '../../theme';

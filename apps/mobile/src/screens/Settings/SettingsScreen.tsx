@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { ListRow, SectionLabel } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
+import { ListRow, SectionLabel } from '../../components/controls/ListRow';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { useAppLockStore } from '../../store/hooks';
 import { METHOD_LABELS } from '../AppLock/lockLabels';
 import type { ScreenProps } from '../routes';

@@ -1,11 +1,11 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { InlineMessage } from '../../components/InlineMessage';
-import { ListRow, SectionLabel } from '../../components/ListRow';
-import { usePurchase } from '../../components/usePurchase';
+import { Button } from '../../components/controls/Button';
+import { ListRow, SectionLabel } from '../../components/controls/ListRow';
+import { InlineMessage } from '../../components/feedback/InlineMessage';
+import { Icon } from '../../components/graphics/Icon';
+import { usePurchase } from '../../features/subscription/usePurchase';
 import { MINUTE_MS } from '../../model/timer';
 import { useSubscriptionStore } from '../../store/hooks';
 import { useCurrentTime } from '../../store/useCurrentTime';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { Bullet } from '../../components/BulletList';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { formatCount } from '../../components/format';
+import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
+import type { Bullet } from '../../components/text/BulletList';
+import { formatCount } from '../../i18n/format';
 import type { DeletionRequestCounts } from '../../model/wipe';
 import { useAppStore, useContactsStore, useIsOffline } from '../../store/hooks';
 import { useDeletionRequestCounts } from '../../store/useDeletionRequestCounts';

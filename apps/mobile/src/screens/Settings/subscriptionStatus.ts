@@ -1,4 +1,4 @@
-import { formatDate, formatTimeLeftInWords } from '../../components/format';
+import { formatDate, formatTimeLeftInWords } from '../../i18n/format';
 import {
   getSubscriptionPhase,
   getTrialRemainingMs,

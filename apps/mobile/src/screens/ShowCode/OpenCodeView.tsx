@@ -1,11 +1,11 @@
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { QrCode } from '../../components/QrCode';
-import { ScreenBody } from '../../components/ScreenBody';
-import { ShareButtons } from '../../components/ShareButtons';
-import { Text } from '../../components/Text';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QrCode } from '../../components/graphics/QrCode';
+import { ScreenBody } from '../../components/layout/ScreenBody';
+import { Text } from '../../components/text/Text';
+import { ShareButtons } from '../../features/pairing/ShareButtons';
 import { createShareSentence, formatCode } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
 import { useIsOffline } from '../../store/hooks';

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
-import { AppBar } from '../../components/AppBar';
-import { EmptyState, LoadingState } from '../../components/EmptyState';
-import { PAIRING_FAILURE_MESSAGES } from '../../components/pairingMessages';
-import { Screen } from '../../components/Screen';
+import { EmptyState, LoadingState } from '../../components/feedback/EmptyState';
+import { AppBar } from '../../components/layout/AppBar';
+import { Screen } from '../../components/layout/Screen';
+import { PAIRING_FAILURE_MESSAGES } from '../../features/pairing/pairingMessages';
 import type { PairingFailure } from '../../model/pairingCode';
 import { usePairingCode } from '../../store/usePairingCode';
 import { resetToContact } from '../resetToContact';

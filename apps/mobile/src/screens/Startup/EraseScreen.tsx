@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { MessageScreen } from '../../components/MessageScreen';
+import { Button } from '../../components/controls/Button';
+import { MessageScreen } from '../../components/layout/MessageScreen';
 import { useAppStore, usePlatform } from '../../store/hooks';
 
 const CONSEQUENCES = [

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Logo } from '../../components/Logo';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Logo } from '../../components/graphics/Logo';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/text/Text';
 import { spacing } from '../../theme';
 
 /** Continues the native splash screen, which centres the logo in the whole window. */

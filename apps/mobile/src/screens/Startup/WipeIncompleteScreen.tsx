@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { Bullet } from '../../components/BulletList';
-import { MessageScreen } from '../../components/MessageScreen';
+import { MessageScreen } from '../../components/layout/MessageScreen';
+import type { Bullet } from '../../components/text/BulletList';
 import type { WipeRemnant } from '../../model/wipe';
 import { RetryButton } from './RetryButton';
 

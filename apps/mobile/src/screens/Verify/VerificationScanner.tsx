@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Scanner } from '../../components/Scanner';
-import { useTransientMessage } from '../../components/useTransientMessage';
+import { useTransientMessage } from '../../components/feedback/useTransientMessage';
+import { Scanner } from '../../features/scanner/Scanner';
 import type { Contact } from '../../model/contact';
 import { useContactsStore } from '../../store/hooks';
 

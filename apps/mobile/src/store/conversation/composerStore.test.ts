@@ -8,16 +8,16 @@ async function openComposer() {
   const { environment, sender, recipientId } = conversation;
   const store = createComposerStore(sender.services, sender.platform.appState, recipientId);
   const stop = store.getState().start();
-  await environment.settle();
+  await environment.waitUntilIdle();
   const readStoredDraft = async () => {
-    await environment.settle();
+    await environment.waitUntilIdle();
     return (await sender.services.contacts.getDraft(recipientId)).text;
   };
   const reopen = async () => {
     stop();
     const next = createComposerStore(sender.services, sender.platform.appState, recipientId);
     next.getState().start();
-    await environment.settle();
+    await environment.waitUntilIdle();
     return next.getState();
   };
   return { ...conversation, reopen, store, composer: store.getState(), stop, readStoredDraft };
@@ -150,7 +150,7 @@ describe('composer store', () => {
     composer.startReply(original);
 
     await sender.services.messages.deleteForBoth(original);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(store.getState().reply).toEqual({ id: original.id, quote: null });
   });

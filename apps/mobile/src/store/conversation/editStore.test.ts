@@ -8,7 +8,7 @@ async function openEdit() {
   const store = createEditStore(sender.services);
   store.getState().openEdit(await environment.sendText(sender, recipientId, 'Meet at nine'));
   store.getState().setText('Meet at ten');
-  await environment.settle();
+  await environment.waitUntilIdle();
   return { ...conversation, store };
 }
 

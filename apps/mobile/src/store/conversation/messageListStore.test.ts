@@ -6,7 +6,7 @@ import { createMessageListStore, REMOVAL_ANIMATION_MS } from './messageListStore
 async function openList(environment, device, contactId) {
   const store = createMessageListStore(device.services, device.platform.appState, contactId);
   store.getState().start();
-  await environment.settle();
+  await environment.waitUntilIdle();
   return store;
 }
 
@@ -18,7 +18,7 @@ async function sendNumberedTexts({ environment, sender, recipientId }, count) {
       replyToId: null,
     });
   }
-  await environment.settle();
+  await environment.waitUntilIdle();
 }
 
 const listBodies = (store) =>
@@ -44,7 +44,7 @@ describe('message list store', () => {
     expect(store.getState().messages.map((message) => message.id)).not.toContain(id);
 
     await store.getState().scrollToOriginal(id);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(store.getState()).toMatchObject({ scrollRequest: { messageId: id }, highlightedId: id });
     expect(store.getState().messages[0]).toMatchObject({ id, body: null, status: 'delivered' });
@@ -66,7 +66,7 @@ describe('message list store', () => {
     const store = await openList(environment, sender, recipientId);
 
     await sender.services.messages.deleteForMe(message);
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect(await sender.listBodies(recipientId)).toEqual([]);
     expect([...store.getState().removedIds]).toEqual([message.id]);
 

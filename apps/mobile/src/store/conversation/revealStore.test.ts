@@ -16,9 +16,9 @@ async function openChat(bodies: string[], position: 'end' | 'beforeEnd' = 'end')
   list.getState().start();
   reveal.start();
   reveal.setChatVisible(true);
-  await environment.settle();
+  await environment.waitUntilIdle();
   list.getState().setPosition(position);
-  await environment.settle();
+  await environment.waitUntilIdle();
 
   const getStatuses = () => listStatuses(recipient, senderId);
   return { environment, recipient, list, reveal, receiveText, getStatuses };
@@ -35,7 +35,7 @@ describe('reveal store', () => {
     const { environment, list, getStatuses } = await openChat(['a'], 'beforeEnd');
 
     list.getState().setPosition('end');
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await getStatuses()).toEqual(['delivered']);
   });
@@ -57,7 +57,7 @@ describe('reveal store', () => {
 
     await setAppState(environment, recipient, 'active');
     reveal.setChatVisible(true);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(await getStatuses()).toEqual(['delivered']);
   });

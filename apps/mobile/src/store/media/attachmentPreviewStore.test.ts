@@ -29,7 +29,7 @@ async function openPreview(selections) {
     pickedItems,
     close: store.getState().start(),
     async listReceivedMessages() {
-      await environment.settle();
+      await environment.waitUntilIdle();
       return recipient.listMessages(senderId);
     },
   };
@@ -40,17 +40,17 @@ describe('closing the preview', () => {
     const { environment, sender, close } = await openPreview([PHOTO, VIDEO, PHOTO]);
 
     close();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.platform.files.listFiles()).toEqual([]);
   });
 
   it('leaves no file after preparation', async () => {
     const { environment, sender, close } = await openPreview([PHOTO, VIDEO, PHOTO]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     close();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.platform.files.listFiles()).toEqual([]);
   });
@@ -70,7 +70,7 @@ describe('closing the preview', () => {
     await send('');
 
     close();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.platform.files.listFiles()).toHaveLength(2);
   });
@@ -79,10 +79,10 @@ describe('closing the preview', () => {
 describe('plaintext', () => {
   it('exists only for the selected item once all are prepared', async () => {
     const { environment, sender, selectItem } = await openPreview([PHOTO, PHOTO, VIDEO]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     selectItem(2);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listTemporaryFiles(sender)).toEqual([expect.stringMatching(/\.mp4$/)]);
   });
@@ -90,7 +90,7 @@ describe('plaintext', () => {
   it('of an item that cannot be sent is deleted at once', async () => {
     const { environment, sender } = await openPreview([{ ...VIDEO, bytes: Buffer.from('text') }]);
 
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.platform.files.listFiles()).toEqual([]);
   });
@@ -102,7 +102,7 @@ describe('plaintext', () => {
       if (items[1].phase === 'ready') paths ??= listTemporaryFiles(sender);
     });
 
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(paths).toEqual([pickedItems[2].path]);
   });
@@ -174,7 +174,7 @@ describe('a disk that fills during encryption', () => {
       if (path.startsWith(files.mediaDirectory)) files.capacityBytes = 0;
       return createDirectory(path);
     });
-    await preview.environment.settle();
+    await preview.environment.waitUntilIdle();
     files.createDirectory.mockRestore();
     files.capacityBytes = Infinity;
     expect(preview.store.getState().items).toMatchObject([{ error: { reason: 'diskFull' } }]);
@@ -198,7 +198,7 @@ describe('a disk that fills during encryption', () => {
     const { environment, sender, close } = await openPreviewOnFullDisk(VIDEO);
 
     close();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(sender.platform.files.listFiles()).toEqual([]);
   });
@@ -218,10 +218,10 @@ describe('removing an item', () => {
 
   it('selects and shows the next item', async () => {
     const { environment, store, removeItem } = await openPreview([PHOTO, PHOTO]);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     removeItem(0);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(store.getState()).toMatchObject({ selectedId: 1, shown: { id: 1 } });
   });
@@ -235,7 +235,7 @@ describe('quality', () => {
   ])('after the choices %j sends a width of %i', async (qualities, width) => {
     const { environment, setQuality, send, listReceivedMessages } = await openPreview([PHOTO]);
     for (const quality of qualities) {
-      await environment.settle();
+      await environment.waitUntilIdle();
       setQuality(quality);
     }
 

@@ -27,7 +27,7 @@ describe('voice player store', () => {
 
     await player.play(incomingKey.id);
     audioPlayer.listener.onEnd();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect((await getMessage(recipient, incomingKey)).readAt).not.toBeNull();
   });
@@ -68,7 +68,7 @@ describe('voice player store', () => {
     await player.play(incomingKey.id);
 
     await sender.services.messages.deleteForBoth(outgoingKey);
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(audioPlayer.state).toBe('stopped');
   });
@@ -138,7 +138,7 @@ describe('consecutive voice messages', () => {
     const store = createVoicePlayerStore(recipient.services, audioPlayer, senderId);
     await store.getState().play(ids[0]);
     audioPlayer.listener.onEnd();
-    await environment.settle();
+    await environment.waitUntilIdle();
     return { ids, state: store.getState() };
   }
 

@@ -66,11 +66,11 @@ describe('voice recorder store', () => {
     await recorder.startRecording({ isLocked: true });
     await environment.advance(SECOND_MS);
     recorder.interrupt();
-    await environment.settle();
+    await environment.waitUntilIdle();
     expect(listTemporaryFiles(sender)).toHaveLength(1);
 
     stop();
-    await environment.settle();
+    await environment.waitUntilIdle();
 
     expect(listTemporaryFiles(sender)).toEqual([]);
   });

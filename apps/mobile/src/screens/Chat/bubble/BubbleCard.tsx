@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, type IconComponent } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { Icon, type IconComponent } from '../../../components/graphics/Icon';
+import { Text } from '../../../components/text/Text';
 import type { Direction } from '../../../model/message';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, CARD_PADDING } from './bubbleColors';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_MARK_SIZE, StatusMark } from '../../../components/StatusMark';
-import { Text } from '../../../components/Text';
+import { STATUS_MARK_SIZE, StatusMark } from '../../../components/graphics/StatusMark';
+import { Text } from '../../../components/text/Text';
 import type { Message } from '../../../model/message';
 import { PALETTES, spacing, ThemeProvider } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';

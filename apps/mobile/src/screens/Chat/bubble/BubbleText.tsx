@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/text/Text';
 import type { Message } from '../../../model/message';
 import { spacing } from '../../../theme';
 import { useChat } from '../chatContext';

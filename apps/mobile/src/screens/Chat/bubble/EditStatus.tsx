@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { Icon } from '../../../components/graphics/Icon';
+import { Text } from '../../../components/text/Text';
 import { isLockedByReading } from '../../../model/edit';
 import type { Message } from '../../../model/message';
 import { spacing } from '../../../theme';

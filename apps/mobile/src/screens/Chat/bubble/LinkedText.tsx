@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, type TextProps } from '../../../components/Text';
+import { Text, type TextProps } from '../../../components/text/Text';
 import { splitLinks } from '../../../model/links';
 import type { ColorName } from '../../../theme';
 

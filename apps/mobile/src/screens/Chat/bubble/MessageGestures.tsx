@@ -14,7 +14,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Icon } from '../../../components/Icon';
+import { Icon } from '../../../components/graphics/Icon';
 import { usePlatform } from '../../../store/hooks';
 import { durationsMs } from '../../../theme';
 

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { Icon } from '../../../components/graphics/Icon';
+import { Text } from '../../../components/text/Text';
 import type { Album } from '../../../model/album';
 import type { Message } from '../../../model/message';
 import { useConversationActions } from '../../../store/conversation/context';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/text/Text';
 import type { Quote } from '../../../model/message';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { spacing, useTheme, type ColorName } from '../../../theme';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/text/Text';
 import type { Direction, Message, Reaction } from '../../../model/message';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { useChat } from '../chatContext';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useRunAction } from '../../../components/useRunAction';
+import { useRunAction } from '../../../components/feedback/useRunAction';
 import type { Message } from '../../../model/message';
 import { isRevealable } from '../../../model/reading';
 import { useConversationActions } from '../../../store/conversation/context';

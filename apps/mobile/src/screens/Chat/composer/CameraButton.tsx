@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { usePickAttachments } from '../media/usePickAttachments';
 
 /** Below this width at normal text size, the input needs the space. Attach also has the camera. */

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { MAX_TEXT_LENGTH } from '../../../model/message';
 import { isBlankText } from '../../../model/text';
 import type { Timer } from '../../../model/timer';

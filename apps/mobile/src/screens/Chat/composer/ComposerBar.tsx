@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/controls/Button';
+import { Text } from '../../../components/text/Text';
 import { createThemedStyles, spacing } from '../../../theme';
 
 /** The bar does not scroll, and it must leave space for the messages. */

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FadeIn } from '../../../components/FadeIn';
-import { Icon, type IconComponent } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Icon, type IconComponent } from '../../../components/graphics/Icon';
+import { FadeIn } from '../../../components/layout/FadeIn';
 import { sizes, spacing } from '../../../theme';
 
 interface ComposerHeaderProps {

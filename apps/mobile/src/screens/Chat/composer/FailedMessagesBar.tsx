@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { formatCount } from '../../../components/format';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useAnnouncement } from '../../../components/accessibility/useAnnouncement';
+import { formatCount } from '../../../i18n/format';
 import { useConversationActions } from '../../../store/conversation/context';
 import { useContactsStore } from '../../../store/hooks';
 import { useChat } from '../chatContext';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { InlineMessage } from '../../../components/feedback/InlineMessage';
 import { countCodePoints } from '../../../model/text';
 import { spacing } from '../../../theme';
 

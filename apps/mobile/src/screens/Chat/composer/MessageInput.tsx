@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
-import { PRIVATE_INPUT_PROPS } from '../../../components/privateInputProps';
-import { MAX_FONT_SCALE } from '../../../components/Text';
+import { PRIVATE_INPUT_PROPS } from '../../../components/controls/privateInputProps';
+import { MAX_FONT_SCALE } from '../../../components/text/Text';
 import { useProfileStore } from '../../../store/hooks';
 import { sizes, spacing, typography, useTheme } from '../../../theme';
 

@@ -1,8 +1,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Icon, type IconComponent } from '../../../components/Icon';
-import { Spinner } from '../../../components/Spinner';
+import { Spinner } from '../../../components/feedback/Spinner';
+import { Icon, type IconComponent } from '../../../components/graphics/Icon';
 import { createThemedStyles, sizes } from '../../../theme';
 
 interface SendButtonProps {

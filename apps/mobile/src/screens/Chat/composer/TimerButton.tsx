@@ -1,9 +1,9 @@
 import TimerIcon from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { TIMER_LABELS } from '../../../components/format';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { Icon } from '../../../components/graphics/Icon';
+import { Text } from '../../../components/text/Text';
+import { TIMER_LABELS } from '../../../i18n/format';
 import type { Timer } from '../../../model/timer';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { FadeIn } from '../../../components/FadeIn';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
+import { FadeIn } from '../../../components/layout/FadeIn';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
-import { EmptyState, LoadingState } from '../../../components/EmptyState';
-import { TIMER_LABELS } from '../../../components/format';
+import { EmptyState, LoadingState } from '../../../components/feedback/EmptyState';
+import { TIMER_LABELS } from '../../../i18n/format';
 import type { Contact } from '../../../model/contact';
 import type { Timer } from '../../../model/timer';
 import { useMessageListStore } from '../../../store/conversation/context';

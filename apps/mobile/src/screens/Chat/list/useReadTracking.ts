@@ -1,5 +1,5 @@
 import { useEffect, type RefObject } from 'react';
-import { useRunAction } from '../../../components/useRunAction';
+import { useRunAction } from '../../../components/feedback/useRunAction';
 import { listUncoveredItems } from '../../../model/album';
 import type { Message } from '../../../model/message';
 import { isReadWhenVisible } from '../../../model/reading';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useRunAction } from '../../../components/useRunAction';
+import { useRunAction } from '../../../components/feedback/useRunAction';
 import type { Media } from '../../../model/media';
 import type { Message } from '../../../model/message';
 import { useConversationActions, useVoicePlayerStore } from '../../../store/conversation/context';

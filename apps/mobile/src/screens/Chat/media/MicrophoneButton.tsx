@@ -11,8 +11,8 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { FadeIn } from '../../../components/FadeIn';
-import { Icon } from '../../../components/Icon';
+import { Icon } from '../../../components/graphics/Icon';
+import { FadeIn } from '../../../components/layout/FadeIn';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 
 const HOLD_DELAY_MS = 150;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
-import { useRunAction } from '../../../components/useRunAction';
+import { useRunAction } from '../../../components/feedback/useRunAction';
+import { ConfirmationSheet } from '../../../components/sheets/ConfirmationSheet';
 import { usePlatform } from '../../../store/hooks';
 import type { DeniedAccess } from '../chatContext';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '../../../components/Spinner';
+import { Spinner } from '../../../components/feedback/Spinner';
 import { createThemedStyles } from '../../../theme';
 
 /** Behind the system's picker, and in front while it copies a large file. */

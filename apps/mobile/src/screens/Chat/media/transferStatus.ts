@@ -1,4 +1,4 @@
-import { formatClockTime, formatFileSize } from '../../../components/format';
+import { formatClockTime, formatFileSize } from '../../../i18n/format';
 import {
   FRAGMENT_BYTES,
   type Media,

@@ -1,5 +1,5 @@
-import { useShowToast } from '../../../components/Toast';
-import { useRunAction } from '../../../components/useRunAction';
+import { useShowToast } from '../../../components/feedback/Toast';
+import { useRunAction } from '../../../components/feedback/useRunAction';
 import { isPermissionDenied } from '../../../model/attachment';
 import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { PairingExpirySheet } from '../../../components/PairingExpirySheet';
-import { RemoveContactSheet } from '../../../components/RemoveContactSheet';
+import { PairingExpirySheet } from '../../../features/contact/PairingExpirySheet';
+import { RemoveContactSheet } from '../../../features/contact/RemoveContactSheet';
 import type { Contact } from '../../../model/contact';
 import { useMessageListStore } from '../../../store/conversation/context';
 import type { ChatSheet } from '../chatContext';

@@ -1,10 +1,10 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { ActionCard } from '../../../components/Card';
-import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
-import { Sheet } from '../../../components/Sheet';
-import { useRunAction } from '../../../components/useRunAction';
+import { ActionCard } from '../../../components/controls/Card';
+import { useRunAction } from '../../../components/feedback/useRunAction';
+import { ConfirmationSheet } from '../../../components/sheets/ConfirmationSheet';
+import { Sheet } from '../../../components/sheets/Sheet';
 import type { ClearScope } from '../../../model/message';
 import { useConversationActions } from '../../../store/conversation/context';
 import { useChat } from '../chatContext';

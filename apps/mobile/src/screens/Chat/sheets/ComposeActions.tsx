@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
-import { ActionCard } from '../../../components/Card';
+import { ActionCard } from '../../../components/controls/Card';
 import { canEdit } from '../../../model/edit';
 import type { Message } from '../../../model/message';
 import {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { useRunAction } from '../../../components/useRunAction';
+import { InlineMessage } from '../../../components/feedback/InlineMessage';
+import { useRunAction } from '../../../components/feedback/useRunAction';
+import { ConfirmationSheet } from '../../../components/sheets/ConfirmationSheet';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { Text } from '../../../components/text/Text';
 import { parseLinkDestination, type LinkWarning } from '../../../model/linkDestination';
 import { usePlatform } from '../../../store/hooks';
 import { createThemedStyles, spacing } from '../../../theme';

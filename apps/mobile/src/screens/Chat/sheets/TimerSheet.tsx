@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatNameInSentence, TIMER_LABELS } from '../../../components/format';
-import { OptionSheet } from '../../../components/OptionSheet';
-import { useRunAction } from '../../../components/useRunAction';
+import { useRunAction } from '../../../components/feedback/useRunAction';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { formatNameInSentence, TIMER_LABELS } from '../../../i18n/format';
 import type { Contact } from '../../../model/contact';
 import { TIMERS, type Timer } from '../../../model/timer';
 import { useContactsStore } from '../../../store/hooks';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useRunAction } from '../../../components/useRunAction';
+import { useRunAction } from '../../../components/feedback/useRunAction';
 import { isMasked } from '../../../model/reading';
 import { useMessageListStore, useRevealStore } from '../../../store/conversation/context';
 import { ComposerBar } from '../composer/ComposerBar';

@@ -1,9 +1,0 @@
-import { useContactsStore } from '../store/hooks';
-import { useRunAction } from './useRunAction';
-
-/** Returns a function that removes the contact and reports a failure in a toast. */
-export function useRemoveContact(contactId: string): () => void {
-  const removeContact = useContactsStore((state) => state.removeContact);
-  const runAction = useRunAction();
-  return () => runAction(removeContact(contactId), 'Couldn’t remove the contact. Try again.');
-}

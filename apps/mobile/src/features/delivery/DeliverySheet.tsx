@@ -1,0 +1,80 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { OptionCard, OptionGroup } from '../../components/controls/Card';
+import { useRunAction } from '../../components/feedback/useRunAction';
+import { Sheet, useCloseSheet } from '../../components/sheets/Sheet';
+import { useDeliveryStore } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { DeliveryWarnings } from './DeliveryWarnings';
+
+const TITLE = 'New messages';
+
+export const DELIVERY_OPTIONS = {
+  instant: {
+    icon: Zap,
+    title: 'Instantly',
+    description: 'Stays connected. It costs battery, and the relay sees this phone as present.',
+  },
+  periodic: {
+    icon: Clock,
+    title: 'Periodically',
+    description: 'About every 15 minutes, or later when idle. A 5-minute message can expire first.',
+  },
+  whenOpen: {
+    icon: BellOff,
+    title: 'Only when open',
+    description: 'No notifications. Messages wait on the relay for up to 7 days.',
+  },
+};
+
+const IOS_PERIODIC_DESCRIPTION =
+  'iOS chooses when Mayfly checks. That can be hours later, after a message has expired, and never once you swipe Mayfly away.';
+
+/** However it is closed, the selected mode applies, so the question is asked only once. */
+export function DeliverySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const modes = useDeliveryStore((state) => state.modes);
+  const currentMode = useDeliveryStore((state) => state.mode);
+  const hasChosenMode = useDeliveryStore((state) => state.hasChosenMode);
+  const chooseMode = useDeliveryStore((state) => state.chooseMode);
+  const runAction = useRunAction();
+  const [selectedMode, setSelectedMode] = useState(currentMode);
+  const isIos = !modes.includes('instant');
+
+  const handleClose = (): void => {
+    if (!hasChosenMode || selectedMode !== currentMode) runAction(chooseMode(selectedMode));
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={TITLE}
+      description="How should they reach you while Mayfly is closed? A notification says only “New message”."
+      onClose={handleClose}
+    >
+      <OptionGroup label={TITLE}>
+        {modes.map((mode) => (
+          <OptionCard
+            key={mode}
+            {...DELIVERY_OPTIONS[mode]}
+            {...(isIos && mode === 'periodic' && { description: IOS_PERIODIC_DESCRIPTION })}
+            isSelected={mode === selectedMode}
+            onPress={() => setSelectedMode(mode)}
+          />
+        ))}
+      </OptionGroup>
+      <DeliveryWarnings mode={selectedMode} />
+      <DoneButton />
+    </Sheet>
+  );
+}
+
+function DoneButton(): ReactNode {
+  const closeSheet = useCloseSheet();
+  return <Button label="Done" onPress={() => closeSheet()} style={styles.button} />;
+}
+
+const styles = StyleSheet.create({ button: { marginTop: spacing.sm } });
