@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import lingui from 'eslint-plugin-lingui';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -48,6 +49,24 @@ const LAYER_IMPORTS = {
   model: [],
 };
 const LAYERS_WITHOUT_REACT = ['services', 'db', 'api', 'crypto', 'i18n', 'model'];
+
+const TEXT_PROPS = /^(aria-label|accessibilityHint|label|title|description|message|placeholder)$/;
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+    message: 'src/ must not test for the browser; pass a stand-in from dev/.',
+  },
+  {
+    // lingui/no-unlocalized-strings takes a single lowercase word for an identifier.
+    selector: `JSXText[value=/\\b[a-z]/], JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=/^[a-z]/]`,
+    message: 'Mark this text for translation with `t`.',
+  },
+  {
+    selector: 'Property[key.name=/^(margin|padding|border)(Left|Right)(Width|Color)?$/]',
+    message: 'Use the Start or End property, which a right-to-left layout mirrors.',
+  },
+];
 
 const restrictDirectories = (directories, message) => ({
   regex: `^\\.\\.?/(\\.\\./)*(${directories.join('|')})(/|$)`,
@@ -109,11 +128,31 @@ export default defineConfig(
       ...createImportRule('src', ['native']),
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'Buffer', 'TextDecoder'],
-      'no-restricted-syntax': [
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+    },
+  },
+  {
+    files: [`${SOURCE}/{navigation,screens,features,components,i18n}/**`],
+    ignores: TEST_FILES,
+    plugins: { lingui },
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+      'lingui/no-unlocalized-strings': [
         'error',
         {
-          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
-          message: 'src/ must not test for the browser; pass a stand-in from dev/.',
+          // Route names have a union type.
+          useTsTypes: true,
+          // No letters, an identifier, or the app's name.
+          ignore: ['^[^a-zA-Z]*$', '^[a-z][\\w-]*$', '^Mayfly$'],
+          ignoreNames: ['key', 'testID', 'd'],
+          ignoreFunctions: [
+            'Error',
+            'StyleSheet.create',
+            'createThemedStyles',
+            'useRequiredContext',
+          ],
         },
       ],
     },

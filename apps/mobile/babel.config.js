@@ -18,6 +18,7 @@ function readRelayUrl(isRelease) {
 module.exports = (api) => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    '@lingui/babel-plugin-lingui-macro',
     ['transform-define', { __RELAY_URL__: readRelayUrl(api.env('production')) }],
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',

@@ -15,7 +15,8 @@ const ES_MODULE_PACKAGES = [
 
 const SOURCE_FILES = '\\.(m?js|tsx?)$';
 
-const transformOptions = {
+const sharedOptions = {
+  setupFilesAfterEnv: ['<rootDir>/test/setupLocale.ts'],
   transform: { [SOURCE_FILES]: 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };
@@ -25,7 +26,7 @@ const NATIVE_TESTS = '<rootDir>/(src/native|test/native)/';
 const HERMES_TESTS = '<rootDir>/test/hermes/';
 
 const coreProject = {
-  ...transformOptions,
+  ...sharedOptions,
   displayName: 'core',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
@@ -58,7 +59,7 @@ module.exports = {
     coreProject,
     hermesProject,
     {
-      ...transformOptions,
+      ...sharedOptions,
       displayName: 'ui',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

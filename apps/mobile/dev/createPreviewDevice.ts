@@ -9,6 +9,7 @@ import { createBilling } from './standIns/billing';
 import { createCompressor } from './standIns/compressor';
 import { createDatabaseDriver } from './standIns/database';
 import { createDeviceServices } from './standIns/deviceServices';
+import { DirectionView } from './standIns/DirectionView';
 import { IndexedDbFileSystem } from './standIns/indexedDbFileSystem';
 import { createKeyStore, createPreferenceStore } from './standIns/keyValueStores';
 import { createPicker } from './standIns/picker';
@@ -67,7 +68,7 @@ export async function createPreviewDevice({
     recorder: createAudioRecorder(files),
     audioPlayer: createAudioPlayer(files),
 
-    views: { QrScanner: createQrScanner(store), VideoPlayer },
+    views: { DirectionView, QrScanner: createQrScanner(store), VideoPlayer },
   };
 
   const controls: DeviceControls = {

@@ -39,6 +39,9 @@ export interface DeviceSettings {
   /** Fails the writes of the database, the preferences and the files. */
   isDiskFull: boolean;
   isScreenReaderEnabled: boolean;
+  /** A BCP 47 tag with a region. Read when the app starts or returns to the foreground. */
+  phoneLanguageTag: string;
+  uses24HourClock: boolean;
 }
 
 export interface DeviceState extends DeviceSettings {
@@ -100,6 +103,8 @@ const INITIAL_STATE: DeviceState = {
   slowSql: null,
   isDiskFull: false,
   isScreenReaderEnabled: false,
+  phoneLanguageTag: 'en-GB',
+  uses24HourClock: true,
   subscription: null,
   notification: null,
   diskReserve: 'none',

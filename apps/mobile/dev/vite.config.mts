@@ -1,4 +1,4 @@
-import { transformAsync } from '@babel/core';
+import { transformAsync, type PluginItem } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
@@ -9,15 +9,15 @@ const extensions = [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXT
 /** React Native libraries ship JSX in `.js` files. */
 const moduleTypes = { '.js': 'jsx' } as const;
 
-/** Runs the worklets Babel plugin, as Metro does, on the modules that can contain a worklet. */
-function compileWorklets(): Plugin {
+/** Runs one of Metro's Babel plugins on the modules whose code matches `codePattern`. */
+function createBabelPlugin(name: string, babelPlugin: PluginItem, codePattern: RegExp): Plugin {
   return {
-    name: 'compile-worklets',
+    name,
     enforce: 'pre',
     transform: {
       filter: {
         id: /\.[jt]sx?$/,
-        code: /['"](worklet|react-native-(reanimated|gesture-handler|keyboard-controller))['"]/,
+        code: codePattern,
       },
       async handler(code, filename) {
         const result = await transformAsync(code, {
@@ -29,7 +29,7 @@ function compileWorklets(): Plugin {
           parserOpts: {
             plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
           },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+          plugins: [babelPlugin],
         });
         return { code: result?.code ?? code, map: result?.map };
       },
@@ -37,15 +37,29 @@ function compileWorklets(): Plugin {
   };
 }
 
+const compileMessages = createBabelPlugin(
+  'compile-messages',
+  '@lingui/babel-plugin-lingui-macro',
+  /'@lingui\/core\/macro'/,
+);
+
+const compileWorklets = createBabelPlugin(
+  'compile-worklets',
+  ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+  /['"](worklet|react-native-(reanimated|gesture-handler|keyboard-controller))['"]/,
+);
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: '../build/vite',
   clearScreen: false,
-  plugins: [compileWorklets()],
+  plugins: [compileMessages, compileWorklets],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: {
-    rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [compileWorklets()] },
+    // Babel removes its import before the browser would load it.
+    exclude: ['@lingui/core/macro'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [compileWorklets] },
   },
   server: { host: '127.0.0.1', port: 5173, strictPort: true },
   build: {

@@ -23,7 +23,7 @@ export function createApp(platform: Platform): ComponentType {
 }
 
 export function createRootComponent(platform: Platform, runtime: Runtime): ComponentType {
-  const appStore = createAppStore(runtime);
+  const appStore = createAppStore(runtime, platform);
   const linkStore = createLinkStore(platform.links, runtime);
   return function App() {
     useLaunchUrl(platform.links, linkStore);

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { View } from 'react-native';
 import { createRootComponent } from '../src/App';
 import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/controls/DoubleTapGuard';
+import { DirectionView } from '../src/native/DirectionView';
 import type { TestDevice } from './createTestDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -12,6 +13,7 @@ export const SCANNER_TEST_ID = 'qr-scanner';
 export async function renderApp(device: TestDevice) {
   const views = {
     ...device.platform.views,
+    DirectionView,
     QrScanner: (props) => <View testID={SCANNER_TEST_ID} {...props} />,
   };
   const App = createRootComponent({ ...device.platform, views }, device.runtime);

@@ -17,6 +17,7 @@ type DeviceServices = Pick<
   | 'links'
   | 'haptics'
   | 'screenReader'
+  | 'localization'
 >;
 
 export function createDeviceServices(
@@ -103,5 +104,13 @@ export function createDeviceServices(
     haptics: { play: () => {} },
 
     screenReader: { isEnabled: async () => store.getState().isScreenReaderEnabled },
+
+    localization: {
+      getPhoneLocale() {
+        const { phoneLanguageTag, uses24HourClock } = store.getState();
+        const { language, region = '' } = new Intl.Locale(phoneLanguageTag);
+        return { languageCodes: [language], regionCode: region, uses24HourClock };
+      },
+    },
   };
 }

@@ -1,16 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../model/timer';
+import { formatFileSize, formatFingerprint, formatNameInSentence } from './format';
 import {
   formatCountdown,
   formatDuration,
-  formatFileSize,
-  formatFingerprint,
   formatMediaDuration,
-  formatNameInSentence,
   formatRelativeTime,
   formatTimeLeft,
   formatTimeLeftInWords,
   formatUpperBound,
-} from './format';
+} from './formatTime';
 
 const SUNDAY_NOON = new Date(2027, 0, 10, 12).getTime();
 

@@ -11,6 +11,7 @@ import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { database } from './database';
+import { DirectionView } from './DirectionView';
 import { pickDocuments } from './documentPicker';
 import { files } from './files';
 import { createForegroundService } from './foregroundService';
@@ -21,6 +22,7 @@ import { pickPhotosAndVideos } from './imagePicker';
 import { IosQrScanner } from './IosQrScanner';
 import { keyStore } from './keyStore';
 import { links } from './links';
+import { localization } from './localization';
 import { createNetworkMonitor } from './network';
 import { notifier } from './notifier';
 import { passwordHasher } from './passwordHasher';
@@ -59,6 +61,7 @@ export function createNativePlatform(): Platform {
     links,
     haptics,
     screenReader,
+    localization,
 
     background: {
       foregroundService: NativePlatform.OS === 'android' ? createForegroundService() : null,
@@ -78,6 +81,7 @@ export function createNativePlatform(): Platform {
     audioPlayer: createAudioPlayer(),
 
     views: {
+      DirectionView,
       QrScanner: NativePlatform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
       VideoPlayer,
     },

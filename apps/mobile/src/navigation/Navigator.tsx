@@ -8,7 +8,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { LicenseScreen, LicensesScreen } from '../screens/About/LicensesScreen';
@@ -31,19 +31,31 @@ import type { RouteParams } from '../screens/routes';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ShowCodeScreen } from '../screens/ShowCode/ShowCodeScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
+import { useAppStore } from '../store/hooks';
 import { BrandTheme, useTheme } from '../theme';
 import { useCloseDeletedContactRoutes } from './useCloseDeletedContactRoutes';
 import { usePairingRoutes } from './usePairingRoutes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-function renderBrandLayout({ children }: { children: ReactElement }): ReactElement {
-  return <BrandTheme>{children}</BrandTheme>;
+/** Remounts a screen in a new language, memoized parts included. The stack stays as it is. */
+function LanguageBoundary({ children }: { children: ReactNode }): ReactNode {
+  const language = useAppStore((state) => state.locale.language);
+  return <Fragment key={language}>{children}</Fragment>;
+}
+
+function renderLayout({ children }: { children: ReactElement }): ReactElement {
+  return <LanguageBoundary>{children}</LanguageBoundary>;
+}
+
+function renderBrandLayout(props: { children: ReactElement }): ReactElement {
+  return <BrandTheme>{renderLayout(props)}</BrandTheme>;
 }
 
 /** No route uses a modal presentation, which iOS would draw in front of the lock screen. */
 export function Navigator(): ReactNode {
   const { name, colors } = useTheme();
+  const direction = useAppStore((state) => state.locale.direction);
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<RouteParams>();
   useCloseDeletedContactRoutes(navigationRef);
@@ -56,8 +68,16 @@ export function Navigator(): ReactNode {
   });
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, ...createAnimationOptions('default') }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenLayout={renderLayout}
+        screenOptions={{ headerShown: false, ...createAnimationOptions('default') }}
+      >
         <Stack.Screen name="Chats" component={ChatsScreen} />
         <Stack.Screen name="Pair" component={PairScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />

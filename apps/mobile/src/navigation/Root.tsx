@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { ToastProvider } from '../components/feedback/Toast';
+import { DirectionView } from '../components/layout/DirectionView';
 import { CrashScreen } from '../screens/Crash/CrashScreen';
 import { FirstLaunchScreen } from '../screens/FirstLaunch/FirstLaunchScreen';
 import { StartupFailureScreen } from '../screens/Startup/StartupFailureScreen';
@@ -14,12 +15,16 @@ import { LockGate } from './LockGate';
 import { Navigator } from './Navigator';
 
 export function Root(): ReactNode {
+  // `t` reads the active locale without a subscription, so a new language renders from here.
+  useAppStore((state) => state.locale.language);
   return (
     <BrandTheme>
-      {/* Stores and services live outside React, so a reset only remounts the screens. */}
-      <ErrorBoundary FallbackComponent={CrashScreen}>
-        <LifecycleContent />
-      </ErrorBoundary>
+      <DirectionView style={styles.root}>
+        {/* Stores and services live outside React, so a reset only remounts the screens. */}
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <LifecycleContent />
+        </ErrorBoundary>
+      </DirectionView>
     </BrandTheme>
   );
 }
@@ -58,3 +63,5 @@ function LifecycleContent(): ReactNode {
       );
   }
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,3 +1,5 @@
+import type { PhoneLocale } from '../model/language';
+
 export type Unsubscribe = () => void;
 
 export interface NetworkMonitor {
@@ -84,6 +86,11 @@ export type HapticPattern = 'selection' | 'impact' | 'success' | 'warning';
 
 export interface Haptics {
   play(pattern: HapticPattern): void;
+}
+
+export interface Localization {
+  /** The result can change while the app is in the background. */
+  getPhoneLocale(): PhoneLocale;
 }
 
 /** VoiceOver or TalkBack. */

@@ -5,6 +5,7 @@ import type {
   DeviceAuthenticator,
   Haptics,
   IncomingLinks,
+  Localization,
   NetworkMonitor,
   PasswordHasher,
   Permissions,
@@ -58,6 +59,7 @@ export interface Platform {
   links: IncomingLinks;
   haptics: Haptics;
   screenReader: ScreenReader;
+  localization: Localization;
 
   background: BackgroundExecution;
   push: PushGateway;

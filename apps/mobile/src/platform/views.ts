@@ -1,4 +1,6 @@
 import type { ComponentType, Ref } from 'react';
+import type { ViewProps } from 'react-native';
+import type { LayoutDirection } from '../model/language';
 
 export interface QrScannerProps {
   /** Fires for every decoded frame, so the same payload can repeat. */
@@ -21,8 +23,13 @@ export interface VideoPlayerProps {
   onError: () => void;
 }
 
-/** Each view fills its parent and draws no controls. */
+export interface DirectionViewProps extends ViewProps {
+  direction: LayoutDirection;
+}
+
+/** The scanner and the player fill their parent and draw no controls. */
 export interface PlatformViews {
+  DirectionView: ComponentType<DirectionViewProps>;
   /** Mounted only after the camera permission is granted. */
   QrScanner: ComponentType<QrScannerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;

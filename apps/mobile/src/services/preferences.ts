@@ -1,4 +1,5 @@
 import { APPEARANCES } from '../model/appearance';
+import { LANGUAGE_CHOICES } from '../model/language';
 import { z } from '../model/zod';
 import type { PreferenceStore } from '../platform';
 
@@ -11,6 +12,7 @@ const PENDING_PURGE = z.object({
 
 const SCHEMAS = {
   appearance: z.enum(APPEARANCES),
+  language: z.enum(LANGUAGE_CHOICES),
   billingStatus: z.object({
     active: z.boolean(),
     productId: z.string().nullable(),

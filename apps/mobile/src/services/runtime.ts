@@ -6,6 +6,7 @@ import type { RelayTransport } from '../api/transport';
 import type { Identity } from '../crypto/keys';
 import type { Settings } from '../db/settingsRepository';
 import type { Appearance } from '../model/appearance';
+import type { LanguageChoice } from '../model/language';
 import { parseNickname } from '../model/nickname';
 import type { WipeRemnant } from '../model/wipe';
 import type { Platform } from '../platform';
@@ -34,7 +35,7 @@ export type RuntimeState =
 
 export type RuntimeEvents = {
   stateChanged: RuntimeState;
-  appearanceChanged: Appearance;
+  displayPreferencesChanged: undefined;
   pendingPurgesChanged: undefined;
   /** Start-up, a wipe or a relay purge has failed. Each of them is retried. */
   taskFailed: unknown;
@@ -52,6 +53,7 @@ export class Runtime {
   private readonly wipeContext: WipeContext;
   private state: RuntimeState = { phase: 'starting' };
   private appearance: Appearance = 'system';
+  private languageChoice: LanguageChoice = 'system';
   private running: (RunningServices & { identity: Identity }) | null = null;
   /** Also held in memory, because storing it can fail. */
   private pendingWipe: PendingWipe | null = null;
@@ -125,12 +127,21 @@ export class Runtime {
 
   async setAppearance(appearance: Appearance): Promise<void> {
     await writePreference(this.platform.preferences, 'appearance', appearance);
-    await this.loadAppearance();
+    await this.loadDisplayPreferences();
+  }
+
+  getLanguageChoice(): LanguageChoice {
+    return this.languageChoice;
+  }
+
+  async setLanguageChoice(choice: LanguageChoice): Promise<void> {
+    await writePreference(this.platform.preferences, 'language', choice);
+    await this.loadDisplayPreferences();
   }
 
   private async load(): Promise<void> {
     const { platform } = this;
-    await this.loadAppearance();
+    await this.loadDisplayPreferences();
     // A killed process can leave plaintext. Failing to delete it must not lock the user out.
     await platform.files.deleteTemporaryFiles().catch(this.scope.reportError);
     const pendingWipe = (await readPendingWipe(platform)) ?? this.pendingWipe;
@@ -144,7 +155,7 @@ export class Runtime {
 
     // A wipe that could not be recorded can have left files or preferences.
     await eraseIdentity(this.wipeContext, {}, null);
-    await this.loadAppearance();
+    await this.loadDisplayPreferences();
     this.setState({ phase: 'firstLaunch' });
   }
 
@@ -181,7 +192,7 @@ export class Runtime {
   private async clearPendingWipe(): Promise<void> {
     await finishWipe(this.platform);
     this.pendingWipe = null;
-    await this.loadAppearance();
+    await this.loadDisplayPreferences();
   }
 
   private fail(error: unknown): void {
@@ -190,9 +201,11 @@ export class Runtime {
     this.setState({ phase: 'failed', reason });
   }
 
-  private async loadAppearance(): Promise<void> {
-    this.appearance = (await readPreference(this.platform.preferences, 'appearance')) ?? 'system';
-    this.events.emit('appearanceChanged', this.appearance);
+  private async loadDisplayPreferences(): Promise<void> {
+    const { preferences } = this.platform;
+    this.appearance = (await readPreference(preferences, 'appearance')) ?? 'system';
+    this.languageChoice = (await readPreference(preferences, 'language')) ?? 'system';
+    this.events.emit('displayPreferencesChanged');
   }
 
   /** `passcode` unlocks the identity before it is shown. */

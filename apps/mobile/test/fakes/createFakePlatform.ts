@@ -25,7 +25,11 @@ export async function createFakePlatform(clock = new FakeClock()) {
     ...createDeviceFakes(),
     billing: new FakeBilling(),
     ...createMediaFakes(files),
-    views: { QrScanner: () => null, VideoPlayer: () => null } as Platform['views'],
+    views: {
+      DirectionView: () => null,
+      QrScanner: () => null,
+      VideoPlayer: () => null,
+    } as Platform['views'],
   } satisfies Platform;
   return { ...platform, databaseFile, disk };
 }

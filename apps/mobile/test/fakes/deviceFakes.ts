@@ -17,6 +17,7 @@ import type {
 } from '../../src/platform';
 import { FakeBackground } from './fakeBackground';
 import { FakeLinks } from './fakeLinks';
+import { FakeLocalization } from './fakeLocalization';
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
   listeners.add(listener);
@@ -183,6 +184,7 @@ export function createDeviceFakes() {
     sharing: new FakeSharing(),
     haptics: { play: () => undefined },
     screenReader: { isEnabled: async () => false },
+    localization: new FakeLocalization(),
     links: new FakeLinks(),
     background: new FakeBackground(appState),
     push: new FakePushGateway(),

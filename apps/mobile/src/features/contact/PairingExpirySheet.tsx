@@ -4,7 +4,7 @@ import { useRunAction } from '../../components/feedback/useRunAction';
 import { ConfirmationButtons } from '../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { BulletList } from '../../components/text/BulletList';
-import { formatTimeLeftInWords, TIMER_LABELS } from '../../i18n/format';
+import { formatTimeLeftInWords, formatTimer } from '../../i18n/formatTime';
 import type { Contact } from '../../model/contact';
 import {
   PAIRING_LIFETIMES,
@@ -38,7 +38,7 @@ export function PairingExpirySheet({
 
   if (lifetime !== null) {
     return (
-      <Sheet title={`End in ${TIMER_LABELS[lifetime]}?`} onClose={onClose}>
+      <Sheet title={`End in ${formatTimer(lifetime)}?`} onClose={onClose}>
         <BulletList items={CONSEQUENCES} />
         <ConfirmationButtons
           confirmLabel="Start countdown"
@@ -64,7 +64,7 @@ export function PairingExpirySheet({
           {shorterLifetimes.map((option) => (
             <OptionCard
               key={option}
-              title={`In ${TIMER_LABELS[option]}`}
+              title={`In ${formatTimer(option)}`}
               isSelected={false}
               onPress={() => setLifetime(option)}
             />

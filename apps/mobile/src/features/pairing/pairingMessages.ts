@@ -1,5 +1,5 @@
 import { DISK_FULL_MESSAGE } from '../../components/feedback/describeFailure';
-import { formatTimeLeftInWords } from '../../i18n/format';
+import { formatTimeLeftInWords } from '../../i18n/formatTime';
 import { MAX_ALIAS_COUNT } from '../../model/alias';
 import type { PairingFailure } from '../../model/pairingCode';
 import { DAY_MS, HOUR_MS } from '../../model/timer';

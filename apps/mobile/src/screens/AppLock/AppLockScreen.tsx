@@ -29,8 +29,6 @@ const METHODS: Omit<Option<LockMethod>, 'title'>[] = [
   { value: 'passcode', icon: KeyRound, description: 'Six digits that only Mayfly asks for' },
 ];
 
-const DELAY_OPTIONS = LOCK_DELAYS_MS.map((value) => ({ value, title: formatLockDelay(value) }));
-
 const FAILURE_MESSAGES = {
   rejected: UNCONFIRMED_MESSAGE,
   unavailable: 'This phone has no lock. Choose a passcode instead.',
@@ -108,7 +106,7 @@ function AppLockSettings({ navigation }: ScreenProps<'AppLock'>): ReactNode {
           title="Lock"
           description="Choose how soon Mayfly locks after you leave it."
           footnote="While locked, nothing is shown or marked read."
-          options={DELAY_OPTIONS}
+          options={LOCK_DELAYS_MS.map((value) => ({ value, title: formatLockDelay(value) }))}
           selectedValue={delayMs}
           onContinue={(value) => value !== delayMs && runChange(setDelayMs(value))}
           onClose={() => setIsDelaySheetOpen(false)}

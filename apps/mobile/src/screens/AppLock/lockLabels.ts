@@ -1,4 +1,4 @@
-import { formatTimeLeftInWords } from '../../i18n/format';
+import { formatTimeLeftInWords } from '../../i18n/formatTime';
 import type { LockMethod } from '../../model/appLock';
 
 export const METHOD_LABELS: Record<LockMethod, string> = {

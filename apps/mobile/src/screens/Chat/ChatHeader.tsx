@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { Avatar } from '../../components/graphics/Avatar';
 import { AppBar } from '../../components/layout/AppBar';
-import { TIMER_LABELS } from '../../i18n/format';
+import { formatTimer } from '../../i18n/formatTime';
 import type { Contact } from '../../model/contact';
 import type { Timer } from '../../model/timer';
 import type { Navigation } from '../routes';
@@ -18,7 +18,7 @@ const MIN_FULL_SUMMARY_WIDTH = 375;
 /** Speaks of the user's own messages only: the peer chooses the timer of theirs. */
 function useOwnTimerSummary(timer: Timer): string {
   const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_FULL_SUMMARY_WIDTH) return `Yours: ${TIMER_LABELS[timer]}`;
+  if (width / fontScale < MIN_FULL_SUMMARY_WIDTH) return `Yours: ${formatTimer(timer)}`;
   return `Yours go ${describeDeadline(timer)}`;
 }
 

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/feedback/Banner';
-import { formatCountdown, formatTimeLeftInWords } from '../../i18n/format';
+import { formatCountdown, formatTimeLeftInWords } from '../../i18n/formatTime';
 import { MINUTE_MS, SECOND_MS } from '../../model/timer';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { useChat } from './chatContext';

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { formatClockTime, TIMER_LABELS } from '../../i18n/format';
+import { formatClockTime, formatTimer } from '../../i18n/formatTime';
 import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
 import type { Timer } from '../../model/timer';
@@ -38,7 +38,7 @@ export function getAuthorName(direction: Direction, contactName: string): string
 
 /** "after read", "after 1 hour". */
 export function describeDeadline(timer: Timer): string {
-  return `after ${timer === 'afterRead' ? 'read' : TIMER_LABELS[timer]}`;
+  return `after ${timer === 'afterRead' ? 'read' : formatTimer(timer)}`;
 }
 
 function formatDay(time: number, now: number): string {

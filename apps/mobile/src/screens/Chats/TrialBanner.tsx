@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
-import { formatTimeLeftInWords } from '../../i18n/format';
+import { formatTimeLeftInWords } from '../../i18n/formatTime';
 import { getSubscriptionPhase, getTrialRemainingMs } from '../../model/subscription';
 import { DAY_MS, MINUTE_MS } from '../../model/timer';
 import { useSubscriptionStore } from '../../store/hooks';

@@ -1,5 +1,6 @@
 import type { MarkedStatus } from '../../components/graphics/StatusMark';
-import { formatCount, formatTimeLeftInWords } from '../../i18n/format';
+import { formatCount } from '../../i18n/format';
+import { formatTimeLeftInWords } from '../../i18n/formatTime';
 import type { Contact } from '../../model/contact';
 import type { ColorName } from '../../theme';
 

@@ -12,7 +12,7 @@ import { PairingExpirySheet } from '../../features/contact/PairingExpirySheet';
 import { RemoveContactSheet } from '../../features/contact/RemoveContactSheet';
 import { NameSheet } from '../../features/names/NameSheet';
 import { FingerprintCard } from '../../features/verification/FingerprintCard';
-import { formatDate } from '../../i18n/format';
+import { formatDate } from '../../i18n/formatTime';
 import { getContactName } from '../../model/contact';
 import { isolateBidi } from '../../model/text';
 import { useContact, useContactsStore } from '../../store/hooks';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/controls/ListRow';
-import { formatClockTime, formatDate, formatTimeLeft } from '../../i18n/format';
+import { formatClockTime, formatDate, formatTimeLeft } from '../../i18n/formatTime';
 import { SECOND_MS } from '../../model/timer';
 import { useCurrentTime } from '../../store/useCurrentTime';
 

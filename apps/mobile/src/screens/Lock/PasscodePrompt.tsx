@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { formatCount, formatCountdown } from '../../i18n/format';
+import { formatCount } from '../../i18n/format';
+import { formatCountdown } from '../../i18n/formatTime';
 import {
   MAX_PASSCODE_FAILURES,
   type PasscodeResult,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/feedback/EmptyState';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
-import { formatClockTime } from '../../i18n/format';
+import { formatClockTime } from '../../i18n/formatTime';
 import { getContactName } from '../../model/contact';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';

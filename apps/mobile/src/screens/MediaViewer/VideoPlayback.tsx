@@ -5,7 +5,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/text/Text';
-import { formatDuration, formatMediaDuration } from '../../i18n/format';
+import { formatDuration, formatMediaDuration } from '../../i18n/formatTime';
 import type { VideoPlayerHandle } from '../../platform';
 import { usePlatform } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';

@@ -6,7 +6,7 @@ import { Icon } from '../../components/graphics/Icon';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
-import { formatClockTime } from '../../i18n/format';
+import { formatClockTime } from '../../i18n/formatTime';
 import { getContactName } from '../../model/contact';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';

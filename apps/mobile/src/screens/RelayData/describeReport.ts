@@ -1,4 +1,5 @@
-import { formatFileSize, formatUpperBound } from '../../i18n/format';
+import { formatFileSize } from '../../i18n/format';
+import { formatUpperBound } from '../../i18n/formatTime';
 import type { RelayReport } from '../../store/useRelayReport';
 
 export interface ReportRow {

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../routes';
 import { AppearanceRow } from './AppearanceRow';
 import { DeliveryRow } from './DeliveryRow';
 import { KeyboardSuggestionsRow } from './KeyboardSuggestionsRow';
+import { LanguageRow } from './LanguageRow';
 import { ProfileRow } from './ProfileRow';
 import { SubscriptionRows } from './SubscriptionRows';
 import { WipeSheet } from './WipeSheet';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <SectionLabel>App</SectionLabel>
       <DeliveryRow />
       <AppearanceRow />
+      <LanguageRow />
 
       <SectionLabel>Privacy</SectionLabel>
       <ListRow

@@ -1,4 +1,4 @@
-import { formatDate, formatTimeLeftInWords } from '../../i18n/format';
+import { formatDate, formatTimeLeftInWords } from '../../i18n/formatTime';
 import {
   getSubscriptionPhase,
   getTrialRemainingMs,

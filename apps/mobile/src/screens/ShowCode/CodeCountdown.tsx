@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 import { Text } from '../../components/text/Text';
-import { formatCountdown } from '../../i18n/format';
+import { formatCountdown } from '../../i18n/formatTime';
 import { CODE_LIFETIME_MS } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
 import { useIsOffline } from '../../store/hooks';

@@ -5,7 +5,7 @@ import type { PreferenceKey } from '../preferences';
 
 /** What a duress wipe keeps, because an onlooker would notice it change. */
 export const KEPT_BY_DURESS_WIPE: { preferences: PreferenceKey[]; settings: (keyof Settings)[] } = {
-  preferences: ['appearance', 'billingStatus'],
+  preferences: ['appearance', 'language', 'billingStatus'],
   settings: ['lockDelayMs', 'deliveryMode'],
 };
 

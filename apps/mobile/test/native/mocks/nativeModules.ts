@@ -57,6 +57,12 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
+jest.mock('react-native-localize', () => ({
+  getCountry: jest.fn(() => 'GB'),
+  getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  uses24HourClock: jest.fn(() => true),
+}));
+
 jest.mock('react-native-background-fetch', () => ({
   STATUS_AVAILABLE: 2,
   configure: jest.fn(async () => 2),

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressRing } from '../../../components/feedback/ProgressRing';
 import { Text } from '../../../components/text/Text';
-import { formatTimeLeft, formatTimeLeftInWords } from '../../../i18n/format';
+import { formatTimeLeft, formatTimeLeftInWords } from '../../../i18n/formatTime';
 import type { Message, MessageKind } from '../../../model/message';
 import { MINUTE_MS, SECOND_MS, TIMER_DURATIONS_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
-import { TIMER_LABELS } from '../../../i18n/format';
+import { formatTimer } from '../../../i18n/formatTime';
 import type { Timer } from '../../../model/timer';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 
@@ -20,7 +20,7 @@ export function TimerButton({ timer, disabled, onPress }: TimerButtonProps): Rea
   const styles = useStyles();
   const isFixed = timer !== 'afterRead';
   // Voice control finds a button by its visible text, so the name contains it.
-  const name = isFixed ? `${TIMER_LABELS[timer]} (${timer})` : TIMER_LABELS[timer];
+  const name = isFixed ? `${formatTimer(timer)} (${timer})` : formatTimer(timer);
   return (
     <Pressable
       role="button"

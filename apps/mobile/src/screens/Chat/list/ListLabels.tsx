@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
-import { formatClockTime } from '../../../i18n/format';
+import { formatClockTime } from '../../../i18n/formatTime';
 import type { NoticeKind } from '../../../model/message';
 import { MINUTE_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';

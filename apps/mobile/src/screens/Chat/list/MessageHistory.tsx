@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { EmptyState, LoadingState } from '../../../components/feedback/EmptyState';
-import { TIMER_LABELS } from '../../../i18n/format';
+import { formatTimer } from '../../../i18n/formatTime';
 import type { Contact } from '../../../model/contact';
 import type { Timer } from '../../../model/timer';
 import { useMessageListStore } from '../../../store/conversation/context';
@@ -10,7 +10,7 @@ import { MessageList } from './MessageList';
 
 function describeEmptyChat(timer: Timer): string {
   const lifetime =
-    timer === 'afterRead' ? '30 seconds after they see it' : `after ${TIMER_LABELS[timer]}`;
+    timer === 'afterRead' ? '30 seconds after they see it' : `after ${formatTimer(timer)}`;
   return `This chat is end-to-end encrypted. What you send disappears ${lifetime}.`;
 }
 

@@ -15,14 +15,15 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { usePickAttachments } from './usePickAttachments';
 import { useRecorderControls } from './useRecorderControls';
 
-const DESCRIPTION = `Up to ${MAX_PICKED_COUNT} files of ${formatFileSize(MAX_FILE_BYTES)} each, encrypted before they leave this phone.`;
+const describeLimits = (): string =>
+  `Up to ${MAX_PICKED_COUNT} files of ${formatFileSize(MAX_FILE_BYTES)} each, encrypted before they leave this phone.`;
 
 export function AttachMenuSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const pickAttachments = usePickAttachments();
   const { startRecording } = useRecorderControls();
   return (
-    <Sheet title="Attach" description={DESCRIPTION} onClose={onClose}>
+    <Sheet title="Attach" description={describeLimits()} onClose={onClose}>
       <View style={styles.row}>
         <Tile
           icon={Images}

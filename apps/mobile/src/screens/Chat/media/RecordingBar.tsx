@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { InlineMessage } from '../../../components/feedback/InlineMessage';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
-import { formatDuration, formatMediaDuration } from '../../../i18n/format';
+import { formatDuration, formatMediaDuration } from '../../../i18n/formatTime';
 import { useVoiceRecorderStore } from '../../../store/conversation/context';
 import type { StopReason } from '../../../store/media/voiceRecorderStore';
 import { createThemedStyles, sizes, spacing } from '../../../theme';

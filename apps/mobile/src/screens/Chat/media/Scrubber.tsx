@@ -7,7 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { formatDuration, formatMediaDuration } from '../../../i18n/format';
+import { formatDuration, formatMediaDuration } from '../../../i18n/formatTime';
 import { sizes } from '../../../theme';
 
 /** Below the distance that starts swipe to reply, so that scrubbing wins inside a bubble. */

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
-import { formatMediaDuration } from '../../../i18n/format';
+import { formatMediaDuration } from '../../../i18n/formatTime';
 import { IMAGE_MIMES } from '../../../model/image';
 import type { Media } from '../../../model/media';
 import { BrandTheme, PALETTES, spacing } from '../../../theme';

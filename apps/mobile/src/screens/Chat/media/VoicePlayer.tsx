@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Spinner } from '../../../components/feedback/Spinner';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
-import { formatDuration, formatMediaDuration } from '../../../i18n/format';
+import { formatDuration, formatMediaDuration } from '../../../i18n/formatTime';
 import type { Media } from '../../../model/media';
 import type { Message } from '../../../model/message';
 import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';

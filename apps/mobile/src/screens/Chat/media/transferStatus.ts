@@ -1,4 +1,5 @@
-import { formatClockTime, formatFileSize } from '../../../i18n/format';
+import { formatFileSize } from '../../../i18n/format';
+import { formatClockTime } from '../../../i18n/formatTime';
 import {
   FRAGMENT_BYTES,
   type Media,

@@ -7,7 +7,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { ActionCard } from '../../../components/controls/Card';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { formatTimeLeftInWords, TIMER_LABELS } from '../../../i18n/format';
+import { formatTimeLeftInWords, formatTimer } from '../../../i18n/formatTime';
 import type { Contact } from '../../../model/contact';
 import { MINUTE_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';
@@ -25,7 +25,7 @@ export function ChatMenuSheet(props: { contact: Contact; onClose: () => void }):
         <ActionCard
           icon={TimerIcon}
           title="Disappearing timer"
-          description={TIMER_LABELS[defaultTimer]}
+          description={formatTimer(defaultTimer)}
           onPress={() => openSheet({ type: 'timer' })}
         />
       )}

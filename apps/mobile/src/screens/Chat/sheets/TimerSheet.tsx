@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { useRunAction } from '../../../components/feedback/useRunAction';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
-import { formatNameInSentence, TIMER_LABELS } from '../../../i18n/format';
+import { formatNameInSentence } from '../../../i18n/format';
+import { formatTimer } from '../../../i18n/formatTime';
 import type { Contact } from '../../../model/contact';
 import { TIMERS, type Timer } from '../../../model/timer';
 import { useContactsStore } from '../../../store/hooks';
 import { usePeerTimer } from '../../../store/usePeerTimer';
 import { describeDeadline } from '../messageLabels';
 
-const OPTIONS = TIMERS.map((timer) => ({
-  value: timer,
-  title: TIMER_LABELS[timer],
-  description: timer === 'afterRead' ? '30 seconds after they see it' : undefined,
-}));
+const listOptions = () =>
+  TIMERS.map((timer) => ({
+    value: timer,
+    title: formatTimer(timer),
+    description: timer === 'afterRead' ? '30 seconds after they see it' : undefined,
+  }));
 
 function describeScope(contact: Contact, peerTimer: Timer | null): string {
   const scope = 'Applies to what you send from now on.';
@@ -31,7 +33,7 @@ export function TimerSheet(props: { contact: Contact; onClose: () => void }): Re
       title="Messages disappear"
       description={describeScope(contact, peerTimer)}
       footnote="Fixed timers start when you send."
-      options={OPTIONS}
+      options={listOptions()}
       selectedValue={contact.defaultTimer}
       onSelect={(timer) =>
         runAction(setTimer(contact.id, timer), 'Couldn’t change the timer. Try again.')

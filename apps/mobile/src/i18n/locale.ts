@@ -1,0 +1,31 @@
+// Of the `Intl` classes that Lingui uses, Hermes lacks only `PluralRules`.
+import 'intl-pluralrules';
+import { i18n, type Messages } from '@lingui/core';
+import type { Language, Locale } from '../model/language';
+import { messages as ar } from './generated/ar';
+import { messages as en } from './generated/en';
+import { messages as es } from './generated/es';
+import { messages as ru } from './generated/ru';
+
+const CATALOGS: Record<Language, Messages> = { en, es, ru, ar };
+
+let activeLocale: Locale | null = null;
+
+/** Applies to every later `t`, `plural` and `format…` call in the process. */
+export function activateLocale(locale: Locale): void {
+  activeLocale = locale;
+  i18n.loadAndActivate({
+    locale: locale.language,
+    locales: [locale.formatTag],
+    messages: CATALOGS[locale.language],
+  });
+}
+
+export function getLocale(): Locale {
+  if (activeLocale === null) throw new Error('getLocale was called before activateLocale');
+  return activeLocale;
+}
+
+export function isRightToLeft(): boolean {
+  return getLocale().direction === 'rtl';
+}
