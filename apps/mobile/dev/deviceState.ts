@@ -39,7 +39,7 @@ export interface DeviceSettings {
   /** Fails the writes of the database, the preferences and the files. */
   isDiskFull: boolean;
   isScreenReaderEnabled: boolean;
-  /** A BCP 47 tag with a region. Read when the app starts or returns to the foreground. */
+  /** A BCP 47 tag with a region. */
   phoneLanguageTag: string;
   uses24HourClock: boolean;
 }

@@ -100,6 +100,23 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
       <section>
         <h3 className="label">System</h3>
         <Select
+          label="Language"
+          value={state.phoneLanguageTag}
+          optionLabels={{
+            'en-GB': 'English (UK)',
+            'en-US': 'English (US)',
+            'es-MX': 'Spanish',
+            'ru-RU': 'Russian',
+            'ar-EG': 'Arabic',
+          }}
+          onChange={(phoneLanguageTag) => store.setState({ phoneLanguageTag })}
+        />
+        <Switch
+          label="24-hour clock"
+          isOn={state.uses24HourClock}
+          onChange={(uses24HourClock) => store.setState({ uses24HourClock })}
+        />
+        <Select
           label="Store"
           value={state.billingResult}
           optionLabels={{

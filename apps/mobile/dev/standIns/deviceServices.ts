@@ -2,6 +2,7 @@ import { argon2idAsync } from '@noble/hashes/argon2.js';
 import type { Platform } from '../../src/platform';
 import { subscribeToKey, type DeviceStore } from '../deviceState';
 import type { IndexedDbFileSystem } from './indexedDbFileSystem';
+import { createLocalization } from './localization';
 
 type DeviceServices = Pick<
   Platform,
@@ -103,14 +104,16 @@ export function createDeviceServices(
     // A desktop has no haptic engine.
     haptics: { play: () => {} },
 
-    screenReader: { isEnabled: async () => store.getState().isScreenReaderEnabled },
-
-    localization: {
-      getPhoneLocale() {
-        const { phoneLanguageTag, uses24HourClock } = store.getState();
-        const { language, region = '' } = new Intl.Locale(phoneLanguageTag);
-        return { languageCodes: [language], regionCode: region, uses24HourClock };
+    screenReader: {
+      isEnabled: async () => store.getState().isScreenReaderEnabled,
+      moveFocus(view) {
+        if (!store.getState().isScreenReaderEnabled) return;
+        const element = view as unknown as HTMLElement;
+        if (!element.hasAttribute('tabindex')) element.tabIndex = -1;
+        element.focus({ preventScroll: true });
       },
     },
+
+    localization: createLocalization(store),
   };
 }

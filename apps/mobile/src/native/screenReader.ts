@@ -3,4 +3,5 @@ import type { ScreenReader } from '../platform';
 
 export const screenReader: ScreenReader = {
   isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { PhoneLocale } from '../model/language';
 
 export type Unsubscribe = () => void;
@@ -96,4 +97,6 @@ export interface Localization {
 /** VoiceOver or TalkBack. */
 export interface ScreenReader {
   isEnabled(): Promise<boolean>;
+  /** Does nothing while the screen reader is off. */
+  moveFocus(view: HostInstance): void;
 }

@@ -183,7 +183,7 @@ export function createDeviceFakes() {
     clipboard: new FakeClipboard(),
     sharing: new FakeSharing(),
     haptics: { play: () => undefined },
-    screenReader: { isEnabled: async () => false },
+    screenReader: { isEnabled: async () => false, moveFocus: () => undefined },
     localization: new FakeLocalization(),
     links: new FakeLinks(),
     background: new FakeBackground(appState),

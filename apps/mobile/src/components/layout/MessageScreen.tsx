@@ -9,7 +9,9 @@ import { Screen } from './Screen';
 import { ScreenBody } from './ScreenBody';
 
 interface MessageScreenProps {
+  /** Includes its punctuation. */
   title: string;
+  /** Ignored. */
   punctuation?: '.' | '?';
   description: string;
   bullets?: readonly Bullet[];
@@ -19,7 +21,6 @@ interface MessageScreenProps {
 /** A full screen that states one thing and offers one action. */
 export function MessageScreen({
   title,
-  punctuation,
   description,
   bullets,
   footer,
@@ -28,7 +29,7 @@ export function MessageScreen({
     <Screen>
       <ScreenBody contentStyle={styles.content} footer={footer}>
         <Logo size={76} />
-        <Heading align="center" punctuation={punctuation} style={styles.title}>
+        <Heading align="center" style={styles.title}>
           {title}
         </Heading>
         <Text color="textSecondary" align="center" style={styles.description}>

@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from './Text';
 
+const TRAILING_MARK = /[.?!؟]$/;
+
 interface HeadingProps extends TextProps {
-  /** Appended in the accent colour. */
+  /** Ignored. */
   punctuation?: '.' | '?';
 }
 
-export function Heading({
-  variant = 'heading',
-  punctuation = '.',
-  children,
-  ...props
-}: HeadingProps): ReactNode {
+/** Draws the text's trailing punctuation mark in the accent colour. */
+export function Heading({ variant = 'heading', children, ...props }: HeadingProps): ReactNode {
+  const mark = typeof children === 'string' && TRAILING_MARK.exec(children)?.[0];
   return (
     <Text role="heading" variant={variant} {...props}>
-      {children}
+      {mark ? children.slice(0, -1) : children}
       <Text variant={variant} color="textAccent">
-        {punctuation}
+        {mark}
       </Text>
     </Text>
   );

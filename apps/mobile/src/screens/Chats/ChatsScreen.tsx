@@ -14,7 +14,7 @@ import { BottomBar } from '../../components/feedback/Toast';
 import { Logo } from '../../components/graphics/Logo';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
-import { Heading } from '../../components/text/Heading';
+import { AppName } from '../../components/text/AppName';
 import { sortContacts } from '../../store/contactsStore';
 import { useContactsStore } from '../../store/hooks';
 import { useOpenInvitations } from '../../store/useOpenInvitations';
@@ -36,7 +36,7 @@ export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactN
         leading={
           <View style={styles.brand}>
             <Logo size={30} />
-            <Heading variant="title">mayfly</Heading>
+            <AppName variant="title" />
           </View>
         }
         trailing={
