@@ -1,4 +1,4 @@
-import { findNextAlbumItem, groupAlbums, listUncoveredItems, summarizeAlbum } from './album';
+import { findNextAlbumItem, groupAlbums, listUncoveredItems, mergeAlbumItems } from './album';
 
 const createItem = (senderSeq, overrides = {}) => ({
   id: `item${senderSeq}`,
@@ -33,23 +33,23 @@ describe('groupAlbums', () => {
   );
 });
 
-describe('summarizeAlbum', () => {
+describe('mergeAlbumItems', () => {
   it('has the least advanced status', () => {
     const album = [createItem(1, { status: 'read' }), createItem(2, { status: 'sent' })];
 
-    expect(summarizeAlbum(album).status).toBe('sent');
+    expect(mergeAlbumItems(album).status).toBe('sent');
   });
 
   it("has the peer's reaction to any item, which an older app shows singly", () => {
     const album = [createItem(1, { peerReaction: null }), createItem(2, { peerReaction: '👍' })];
 
-    expect(summarizeAlbum(album).peerReaction).toBe('👍');
+    expect(mergeAlbumItems(album).peerReaction).toBe('👍');
   });
 
   it('has the earliest deadline', () => {
     const album = [createItem(1), createItem(2, { readAt: 10, expiresAt: 40 })];
 
-    expect(summarizeAlbum(album)).toMatchObject({ id: 'item1', readAt: 10, expiresAt: 40 });
+    expect(mergeAlbumItems(album)).toMatchObject({ id: 'item1', readAt: 10, expiresAt: 40 });
   });
 });
 

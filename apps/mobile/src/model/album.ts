@@ -31,7 +31,7 @@ export function groupAlbums(messages: Message[]): Album[] {
 }
 
 /** The first item, with the least advanced status, the earliest deadline and any peer reaction. */
-export function summarizeAlbum(album: Album): Message {
+export function mergeAlbumItems(album: Album): Message {
   const [first] = album;
   if (album.length === 1) return first;
   const status = STATUS_ORDER.find((value) => album.some((item) => item.status === value));

@@ -9,7 +9,7 @@ export interface DeliveryState {
   restrictions: DeliveryRestriction[];
   chooseMode: (mode: DeliveryMode) => Promise<void>;
   loadRestrictions: () => Promise<void>;
-  liftRestriction: (restriction: DeliveryRestriction) => Promise<void>;
+  requestRestrictionRemoval: (restriction: DeliveryRestriction) => Promise<void>;
 }
 
 export function createDeliveryStore({ delivery, events }: Services): StoreApi<DeliveryState> {
@@ -26,8 +26,8 @@ export function createDeliveryStore({ delivery, events }: Services): StoreApi<De
       // If the system does not answer, the last known restrictions stay.
       set({ restrictions: await delivery.listRestrictions().catch(() => get().restrictions) });
     },
-    async liftRestriction(restriction) {
-      await delivery.liftRestriction(restriction);
+    async requestRestrictionRemoval(restriction) {
+      await delivery.requestRestrictionRemoval(restriction);
       await get().loadRestrictions();
     },
   }));

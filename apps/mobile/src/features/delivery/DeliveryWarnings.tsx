@@ -43,7 +43,7 @@ export function DeliveryWarnings({ mode }: { mode: DeliveryMode }): ReactNode {
     (state) => state.hasChosenMode && state.mode !== 'whenOpen',
   );
   const loadRestrictions = useDeliveryStore((state) => state.loadRestrictions);
-  const liftRestriction = useDeliveryStore((state) => state.liftRestriction);
+  const requestRestrictionRemoval = useDeliveryStore((state) => state.requestRestrictionRemoval);
   const runAction = useRunAction();
   const isActive = useAppState() === 'active';
 
@@ -56,7 +56,7 @@ export function DeliveryWarnings({ mode }: { mode: DeliveryMode }): ReactNode {
     .filter((restriction) => restriction !== 'notificationsDenied' || hasRequestedPermission)
     .map((restriction) => {
       const { action, ...content } = WARNINGS[restriction];
-      const handlePress = (): void => runAction(liftRestriction(restriction));
+      const handlePress = (): void => runAction(requestRestrictionRemoval(restriction));
       return (
         <Banner
           key={restriction}

@@ -20,7 +20,7 @@ export interface DeliveryService {
   /** Reads the system settings, whichever mode they affect. */
   listRestrictions(): Promise<DeliveryRestriction[]>;
   /** Shows the system's prompt or settings page for `restriction`. The user decides there. */
-  liftRestriction(restriction: DeliveryRestriction): Promise<void>;
+  requestRestrictionRemoval(restriction: DeliveryRestriction): Promise<void>;
   /**
    * Starts or stops the foreground service to match the mode. Never rejects. Runtime stops it when
    * the phase is no longer `ready`.
@@ -92,7 +92,7 @@ export async function createDeliveryService(
       return restrictions;
     },
 
-    async liftRestriction(restriction) {
+    async requestRestrictionRemoval(restriction) {
       if (restriction === 'batteryOptimized') return foregroundService?.openBatterySettings();
       if (restriction === 'notificationsDenied') {
         // iOS lists an app's notifications in its settings only after the app has asked.

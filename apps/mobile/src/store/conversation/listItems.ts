@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { getAlbumKey, groupAlbums, summarizeAlbum, type Album } from '../../model/album';
+import { getAlbumKey, groupAlbums, mergeAlbumItems, type Album } from '../../model/album';
 import type { Message, NoticeKind } from '../../model/message';
 import { isCountingDown, isMasked, isUnread } from '../../model/reading';
 import { MINUTE_MS } from '../../model/timer';
@@ -55,7 +55,7 @@ export function createListItems(source: ListSource): ListItem[] {
 
   for (const group of groupAlbums(messages)) {
     const album = omitRemovedItems(group, removedIds);
-    const message = summarizeAlbum(album);
+    const message = mergeAlbumItems(album);
     // A resend dates an item later, but does not move its album.
     const sentAt = Math.min(...group.map((item) => item.sentAt));
     const label = createTimeLabel({ ...message, sentAt }, previousTime);
