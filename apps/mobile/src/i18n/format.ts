@@ -1,6 +1,7 @@
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
-import { getContactName, type Contact } from '../model/contact';
+import { getContactName } from './contactName';
+import type { Contact } from '../model/contact';
 import { isolateBidi } from '../model/text';
 
 const KILOBYTE = 1024;

@@ -1,6 +1,6 @@
 // Of the `Intl` classes that Lingui uses, Hermes lacks only `PluralRules`.
 import 'intl-pluralrules';
-import { i18n, type Messages } from '@lingui/core';
+import { i18n, setupI18n, type MessageDescriptor, type Messages } from '@lingui/core';
 import type { Language, Locale } from '../model/language';
 import { messages as ar } from './generated/ar';
 import { messages as en } from './generated/en';
@@ -28,4 +28,11 @@ export function getLocale(): Locale {
 
 export function isRightToLeft(): boolean {
   return getLocale().direction === 'rtl';
+}
+
+/** Works before `activateLocale`, and does not depend on the active locale. */
+export function translateIntoEveryLanguage(message: MessageDescriptor): string[] {
+  return Object.keys(CATALOGS).map((locale) =>
+    setupI18n({ locale, messages: CATALOGS })._(message),
+  );
 }

@@ -1,5 +1,4 @@
 import type { MessageStatus } from './message';
-import { isolateBidi } from './text';
 import { DAY_MS, type Timer } from './timer';
 
 export interface Contact {
@@ -51,10 +50,4 @@ export const EMPTY_DRAFT: Draft = { text: '', replyToId: null };
 
 export function getDeviceFingerprint(deviceId: string): string {
   return deviceId.slice(0, 20);
-}
-
-export function getContactName(contact: Contact): string {
-  const name = contact.localName ?? contact.nickname;
-  if (name === null) return `Anonymous · ${contact.nameSuffix ?? contact.fingerprint.slice(0, 4)}`;
-  return contact.nameSuffix === undefined ? name : `${isolateBidi(name)} · ${contact.nameSuffix}`;
 }

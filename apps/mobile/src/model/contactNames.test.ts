@@ -1,4 +1,4 @@
-import { getContactName } from './contact';
+import { ANONYMOUS_LABELS, getContactName } from '../i18n/contactName';
 import { distinguishNames } from './contactNames';
 import { removeBidiControls } from './text';
 
@@ -12,12 +12,14 @@ const createContacts = (nicknames, fingerprints = FINGERPRINTS) =>
   }));
 
 const listNames = (contacts) =>
-  distinguishNames(contacts).map((contact) => removeBidiControls(getContactName(contact)));
+  distinguishNames(contacts, ANONYMOUS_LABELS).map((contact) =>
+    removeBidiControls(getContactName(contact)),
+  );
 
 it('returns contacts with distinct names as they are', () => {
   const contacts = createContacts(['Kite', 'Class of 2024']);
 
-  expect(distinguishNames(contacts)[1]).toBe(contacts[1]);
+  expect(distinguishNames(contacts, ANONYMOUS_LABELS)[1]).toBe(contacts[1]);
 });
 
 it.each(['Kite', 'kite', 'Kit\u0435', 'Ki\u200Bte', 'Klte'])('tells %j from Kite', (nickname) => {
@@ -54,7 +56,7 @@ it('lengthens suffixes that are equal', () => {
 });
 
 it('removes the suffix once the other contact is gone', () => {
-  const [remainingContact] = distinguishNames(createContacts(['Kite', 'Kite']));
+  const [remainingContact] = distinguishNames(createContacts(['Kite', 'Kite']), ANONYMOUS_LABELS);
 
   expect(listNames([remainingContact])).toEqual(['Kite']);
 });

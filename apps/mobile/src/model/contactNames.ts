@@ -1,11 +1,22 @@
 import type { Contact } from './contact';
 import { foldLookalikes } from './lookalikes';
 
-const SUFFIX_LENGTHS = [4, 8, 12, 16];
-const ANONYMOUS_SKELETON = computeSkeleton('Anonymous');
+export const MIN_SUFFIX_LENGTH = 4;
+const SUFFIX_LENGTHS = [MIN_SUFFIX_LENGTH, 8, 12, 16];
 
-/** Ends as the app's own labels do: a separator, and characters of a fingerprint. */
-const IMITATED_SUFFIX = /[^A-Z0-9\s]\s*([0-9A-F]{4})+$/;
+/** Lower case, so that it equals the skeleton of no name. */
+const ANONYMOUS_SKELETON = 'anonymous';
+
+/**
+ * A separator and characters of a fingerprint, as in the app's own labels. They count at either
+ * end, because right-to-left text and direction marks reverse the displayed order.
+ */
+const IMITATED_SUFFIX = /[^A-Z0-9\s]\s*([0-9A-F]{4})+$|^([0-9A-F]{4})+\s*[^A-Z0-9\s]/;
+
+/** Persian, Urdu and Kurdish letters that are drawn like the Arabic letter heh. */
+const HEH_VARIANTS = /[\u06BE\u06C1\u06D5]/g;
+const HEH = '\u0647';
+const TATWEEL = /\u0640/g;
 
 interface NameEntry {
   contact: Contact;
@@ -20,14 +31,17 @@ function foldName(name: string): string {
 function computeSkeleton(name: string): string {
   return foldName(name)
     .replace(/[\s\p{P}\p{Default_Ignorable_Code_Point}]/gu, '')
+    .replace(TATWEEL, '')
+    .replace(HEH_VARIANTS, HEH)
     .replace(/[1L]/g, 'I')
     .replace(/0/g, 'O');
 }
 
-function getSkeleton({ localName, nickname }: Contact): string {
+function getSkeleton({ localName, nickname }: Contact, labelSkeletons: string[]): string {
   const name = localName ?? nickname;
-  const skeleton = name === null ? ANONYMOUS_SKELETON : computeSkeleton(name);
-  return skeleton.startsWith(ANONYMOUS_SKELETON) ? ANONYMOUS_SKELETON : skeleton;
+  if (name === null) return ANONYMOUS_SKELETON;
+  const skeleton = computeSkeleton(name);
+  return labelSkeletons.some((label) => skeleton.includes(label)) ? ANONYMOUS_SKELETON : skeleton;
 }
 
 function imitatesLabel({ localName, nickname }: Contact, skeleton: string): boolean {
@@ -44,12 +58,20 @@ function findSuffix({ fingerprint }: Contact, others: Contact[]): string {
 }
 
 /**
- * Gives a `nameSuffix` to each contact whose name looks like another's, or like one of the app's
- * labels, so a label always ends in its own fingerprint. An unchanged contact keeps its identity.
+ * Gives a `nameSuffix` to each contact whose name looks like another's, or like one of
+ * `anonymousLabels`, so a label always ends in its own fingerprint. An unchanged contact is returned
+ * as the same object.
  */
-export function distinguishNames(contacts: Iterable<Contact>): Contact[] {
-  const entries = Array.from(contacts, (contact) => ({ contact, skeleton: getSkeleton(contact) }));
-  // The contacts that are hardest to tell apart become neighbours.
+export function distinguishNames(
+  contacts: Iterable<Contact>,
+  anonymousLabels: string[],
+): Contact[] {
+  const labelSkeletons = anonymousLabels.map(computeSkeleton);
+  const entries = Array.from(contacts, (contact) => ({
+    contact,
+    skeleton: getSkeleton(contact, labelSkeletons),
+  }));
+  // Among equal skeletons, the fingerprints with the longest common prefix become adjacent.
   const getSortKey = (entry: NameEntry) => `${entry.skeleton} ${entry.contact.fingerprint}`;
   const sortedEntries = [...entries].sort((first, second) =>
     getSortKey(first) < getSortKey(second) ? -1 : 1,

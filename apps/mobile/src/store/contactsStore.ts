@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
+import { ANONYMOUS_LABELS } from '../i18n/contactName';
 import type { Contact } from '../model/contact';
 import { distinguishNames } from '../model/contactNames';
 import type { PairingLifetime, Timer } from '../model/timer';
@@ -23,7 +24,9 @@ export interface ContactsState {
 }
 
 function indexContacts(contacts: Iterable<Contact>): Map<string, Contact> {
-  return new Map(distinguishNames(contacts).map((contact) => [contact.id, contact]));
+  return new Map(
+    distinguishNames(contacts, ANONYMOUS_LABELS).map((contact) => [contact.id, contact]),
+  );
 }
 
 export function createContactsStore({ contacts, events }: Services): StoreApi<ContactsState> {

@@ -1,4 +1,4 @@
-import { getContactName } from '../../src/model/contact';
+import { getContactName } from '../../src/i18n/contactName';
 import { CODE_LIFETIME_MS, parseQrPayload } from '../../src/model/pairingCode';
 import { HOUR_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation, createTestEnvironment } from '../createTestEnvironment';

@@ -13,7 +13,7 @@ import { RemoveContactSheet } from '../../features/contact/RemoveContactSheet';
 import { NameSheet } from '../../features/names/NameSheet';
 import { FingerprintCard } from '../../features/verification/FingerprintCard';
 import { formatDate } from '../../i18n/formatTime';
-import { getContactName } from '../../model/contact';
+import { getContactName } from '../../i18n/contactName';
 import { isolateBidi } from '../../model/text';
 import { useContact, useContactsStore } from '../../store/hooks';
 import { spacing } from '../../theme';

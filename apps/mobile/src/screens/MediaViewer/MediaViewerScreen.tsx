@@ -4,7 +4,7 @@ import { LoadingState } from '../../components/feedback/EmptyState';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { formatClockTime } from '../../i18n/formatTime';
-import { getContactName } from '../../model/contact';
+import { getContactName } from '../../i18n/contactName';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';
 import { useAlbumViewer } from '../../store/media/hooks';

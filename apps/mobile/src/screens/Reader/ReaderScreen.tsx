@@ -7,7 +7,7 @@ import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
 import { formatClockTime } from '../../i18n/formatTime';
-import { getContactName } from '../../model/contact';
+import { getContactName } from '../../i18n/contactName';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';
 import { useReader } from '../../store/media/hooks';
