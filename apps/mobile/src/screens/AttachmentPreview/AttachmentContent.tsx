@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
@@ -15,13 +16,14 @@ import { DocumentSummary, ProgressState } from '../MediaViewer/MediaStates';
 import { VideoPlayback } from '../MediaViewer/VideoPlayback';
 import { ZoomableImage } from '../MediaViewer/ZoomableImage';
 
-const CLEANING_NOTE = 'Removing its location and device details too.';
-
-export const PREPARATION_LABELS: Record<PickableKind, { title: string; description?: string }> = {
-  image: { title: 'Compressing photo', description: CLEANING_NOTE },
-  video: { title: 'Compressing video', description: CLEANING_NOTE },
-  document: { title: 'Encrypting' },
-};
+export function describePreparation(kind: PickableKind): { title: string; description?: string } {
+  const description = t`Removing its location and device details too.`;
+  return {
+    image: { title: t`Compressing photo`, description },
+    video: { title: t`Compressing video`, description },
+    document: { title: t`Encrypting` },
+  }[kind];
+}
 
 interface AttachmentContentProps {
   item: PreviewItem;
@@ -36,7 +38,7 @@ export function AttachmentContent(props: AttachmentContentProps): ReactNode {
   const handleError = (): void => setHasFailed(true);
 
   if (item.phase === 'preparing') {
-    return <ProgressState {...PREPARATION_LABELS[item.picked.kind]} fraction={item.progress} />;
+    return <ProgressState {...describePreparation(item.picked.kind)} fraction={item.progress} />;
   }
   if (item.phase === 'failed') {
     return (
@@ -45,8 +47,8 @@ export function AttachmentContent(props: AttachmentContentProps): ReactNode {
         {...getFailureMessage(item.error)}
         action={
           canRetryItem(item)
-            ? { label: 'Try again', onPress: onRetry }
-            : { label: 'Remove it', variant: 'outlined', onPress: onRemove }
+            ? { label: t`Try again`, onPress: onRetry }
+            : { label: t`Remove it`, variant: 'outlined', onPress: onRemove }
         }
       />
     );
@@ -67,8 +69,8 @@ export function AttachmentContent(props: AttachmentContentProps): ReactNode {
     return (
       <EmptyState
         icon={EyeOff}
-        title="No preview"
-        description="This phone can’t show the file. You can still send it, but theirs may not either."
+        title={t`No preview`}
+        description={t`This phone can’t show the file. You can still send it, but theirs may not either.`}
       />
     );
   }

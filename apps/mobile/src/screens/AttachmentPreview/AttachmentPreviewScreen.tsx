@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,17 +8,18 @@ import { IconButton } from '../../components/controls/IconButton';
 import { useShowToast } from '../../components/feedback/Toast';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
-import { formatFileSize, formatNameInSentence } from '../../i18n/format';
+import { formatFileSize, formatNameInSentence, formatNumber } from '../../i18n/format';
 import { useContact, usePlatform } from '../../store/hooks';
 import { canRetryItem, type PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { LeaveGuard } from '../Chat/LeaveGuard';
+import { formatItemPosition } from '../Chat/media/albumLabels';
 import { KIND_LABELS } from '../Chat/messageLabels';
 import { useReportFailure } from '../Chat/useReportFailure';
 import { FailureState, ProgressState } from '../MediaViewer/MediaStates';
 import type { ScreenProps } from '../routes';
-import { AttachmentContent, PREPARATION_LABELS } from './AttachmentContent';
+import { AttachmentContent, describePreparation } from './AttachmentContent';
 import { CaptionBar } from './CaptionBar';
 import { ItemDetails } from './ItemDetails';
 import { ItemStrip } from './ItemStrip';
@@ -25,7 +27,7 @@ import { ItemStrip } from './ItemStrip';
 function getSubtitle(item: PreviewItem, items: PreviewItem[]): string {
   const name =
     items.length > 1
-      ? `${items.indexOf(item) + 1} of ${items.length}`
+      ? formatItemPosition(items.indexOf(item), items.length)
       : KIND_LABELS[item.picked.kind];
   return item.phase === 'ready' ? `${name} · ${formatFileSize(item.staged.sizeBytes)}` : name;
 }
@@ -47,13 +49,18 @@ export function AttachmentPreviewScreen({
   useEffect(() => {
     if (phase !== 'sent' || !navigation.isFocused()) return;
     haptics.play('selection');
-    if (failedCount > 0) showToast(`${failedCount} of ${itemCount} couldn’t be sent.`);
+    if (failedCount > 0) {
+      const failed = formatNumber(failedCount);
+      const total = formatNumber(itemCount);
+      showToast(t`${failed} of ${total} couldn’t be sent.`);
+    }
     navigation.goBack();
   }, [phase, failedCount, itemCount, haptics, navigation, showToast]);
 
   const item = items.find(({ id }) => id === selectedId);
   if (!contact || !item) return <Screen />;
 
+  const name = formatNameInSentence(contact);
   const isEditing = phase === 'editing';
   const hasSeveralItems = itemCount > 1;
   const hasPhoto = items.some(({ picked }) => picked.kind === 'image');
@@ -63,12 +70,12 @@ export function AttachmentPreviewScreen({
   return (
     <Screen>
       <AppBar
-        title={`To ${formatNameInSentence(contact)}`}
+        title={t`To ${name}`}
         subtitle={getSubtitle(item, items)}
         trailing={
           isEditing &&
           hasSeveralItems && (
-            <IconButton icon={Trash} label="Remove this item" onPress={removeSelectedItem} />
+            <IconButton icon={Trash} label={t`Remove this item`} onPress={removeSelectedItem} />
           )
         }
         onClose={closeScreen}
@@ -112,11 +119,11 @@ export function AttachmentPreviewScreen({
       )}
       <LeaveGuard
         hasUnsentWork={isEditing && (caption.trim() !== '' || itemCount - failedCount > 1)}
-        title={hasSeveralItems ? 'Discard these attachments?' : 'Discard this attachment?'}
+        title={hasSeveralItems ? t`Discard these attachments?` : t`Discard this attachment?`}
         description={
           caption.trim() === ''
-            ? 'Nothing has been sent.'
-            : 'Nothing has been sent, and your caption goes too.'
+            ? t`Nothing has been sent.`
+            : t`Nothing has been sent, and your caption goes too.`
         }
       />
     </Screen>
@@ -135,12 +142,14 @@ function SendingProgress(props: { items: PreviewItem[]; onCancel: () => void }):
   return (
     <>
       <ProgressState
-        title={PREPARATION_LABELS[current?.picked.kind ?? 'document'].title}
-        description={current && items.length > 1 ? `${index + 1} of ${items.length}` : undefined}
+        title={describePreparation(current?.picked.kind ?? 'document').title}
+        description={
+          current && items.length > 1 ? formatItemPosition(index, items.length) : undefined
+        }
         fraction={progressSum / items.length}
       />
       <View style={styles.footer}>
-        <Button variant="outlined" label="Cancel" disabled={!current} onPress={onCancel} />
+        <Button variant="outlined" label={t`Cancel`} disabled={!current} onPress={onCancel} />
       </View>
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { BottomBar } from '../../components/feedback/Toast';
@@ -32,7 +33,7 @@ export function CaptionBar(props: CaptionBarProps): ReactNode {
     <BottomBar style={styles.bar}>
       <LengthLimitMessage text={caption} maxLength={MAX_CAPTION_LENGTH} />
       <View style={styles.row}>
-        <MessageInput label="Add a caption" value={caption} onChangeText={onChangeCaption} />
+        <MessageInput label={t`Add a caption`} value={caption} onChangeText={onChangeCaption} />
         <TimerButton timer={contact.defaultTimer} disabled={false} onPress={openTimerSheet} />
         <SendButton
           disabled={!hasSendableItem || countExcessCharacters(caption, MAX_CAPTION_LENGTH) > 0}
@@ -53,6 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'flex-end',
     gap: spacing.sm,
     margin: spacing.sm,
-    marginLeft: spacing.md,
+    marginStart: spacing.md,
   },
 }));

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Square from 'lucide-react-native/icons/square';
@@ -23,13 +24,15 @@ function getNote(item: PreviewItem): { icon: IconComponent; text: string } | nul
   if (item.phase !== 'ready') return null;
   const { kind, isAnimationLost } = item.staged;
   if (kind === 'document') {
-    const text = 'Documents are sent unchanged, with their name and any details inside them.';
+    const text = t`Documents are sent unchanged, with their name and any details inside them.`;
     return { icon: Info, text };
   }
-  const details = 'Location and device details removed';
   return isAnimationLost
-    ? { icon: Info, text: `This animation is sent as a still picture. ${details}.` }
-    : { icon: ShieldCheck, text: details };
+    ? {
+        icon: Info,
+        text: t`This animation is sent as a still picture. Location and device details removed.`,
+      }
+    : { icon: ShieldCheck, text: t`Location and device details removed` };
 }
 
 /** What is sent of the selected item, and the quality of all photos. */
@@ -58,7 +61,7 @@ export function ItemDetails({ item, quality, onChangeQuality }: ItemDetailsProps
         >
           <Icon icon={isFull ? SquareCheck : Square} size={20} color="textAccent" />
           <Text variant="captionMedium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            Full quality
+            {t`Full quality`}
           </Text>
         </Pressable>
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -6,6 +7,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { ProgressRing } from '../../components/feedback/ProgressRing';
 import { Icon } from '../../components/graphics/Icon';
+import { formatNumber, joinPhrases } from '../../i18n/format';
 import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { createThemedStyles, spacing } from '../../theme';
 import { ThumbnailImage } from '../Chat/media/ThumbnailImage';
@@ -13,7 +15,14 @@ import { KIND_LABELS } from '../Chat/messageLabels';
 
 const TILE_SIZE = 56;
 const KIND_ICONS = { image: ImageIcon, video: Play, document: FileText };
-const PHASE_LABELS = { preparing: ', preparing', ready: '', failed: ', can’t be sent' };
+
+function getTileLabel({ picked, phase }: PreviewItem, index: number): string {
+  return joinPhrases([
+    `${KIND_LABELS[picked.kind]} ${formatNumber(index + 1)}`,
+    phase === 'preparing' && t`preparing`,
+    phase === 'failed' && t`can’t be sent`,
+  ]);
+}
 
 interface ItemStripProps {
   items: PreviewItem[];
@@ -35,7 +44,7 @@ export function ItemStrip({ items, selectedId, onSelect }: ItemStripProps): Reac
         <Pressable
           key={item.id}
           role="button"
-          aria-label={`${KIND_LABELS[item.picked.kind]} ${index + 1}${PHASE_LABELS[item.phase]}`}
+          aria-label={getTileLabel(item, index)}
           onPress={() => onSelect(item.id)}
           style={({ pressed }) => [
             styles.tile,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -68,7 +69,7 @@ export function MediaPage(props: MediaPageProps): ReactNode {
   }, [isFailureShown, recordFailure]);
 
   if (viewing.phase === 'opening')
-    return <ProgressState title="Decrypting" fraction={viewing.progress} />;
+    return <ProgressState title={t`Decrypting`} fraction={viewing.progress} />;
   if (viewing.phase === 'failed')
     return isCurrent && <FailureState error={viewing.error} onClose={onClose} />;
 
@@ -116,15 +117,15 @@ export function MediaPage(props: MediaPageProps): ReactNode {
               align="center"
               maxFontSizeMultiplier={1.4}
             >
-              The app you choose can keep its own copy. Mayfly can’t make that one disappear.
+              {t`The app you choose can keep its own copy. Mayfly can’t make that one disappear.`}
             </Text>
             {/* This finishes a document: Mayfly itself shows only its name. */}
             <Button
-              label="Open with…"
+              label={t`Open with…`}
               onPress={() =>
                 runAction(
                   openWithAnotherApp(media.mime).then(recordFinish),
-                  'No app could open this file.',
+                  t`No app could open this file.`,
                 )
               }
             />

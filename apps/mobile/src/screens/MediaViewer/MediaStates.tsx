@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ProgressRing } from '../../components/feedback/ProgressRing';
 import { Icon } from '../../components/graphics/Icon';
 import { Text } from '../../components/text/Text';
-import { formatFileSize } from '../../i18n/format';
+import { formatFileSize, formatPercent } from '../../i18n/format';
 import type { MediaDescription } from '../../model/media';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { getFailureMessage } from '../Chat/failureMessages';
@@ -20,7 +21,6 @@ interface ProgressStateProps {
 
 export function ProgressState({ title, description, fraction }: ProgressStateProps): ReactNode {
   const styles = useStyles();
-  const percent = Math.round(fraction * 100);
   return (
     <View style={styles.container}>
       <View
@@ -29,12 +29,14 @@ export function ProgressState({ title, description, fraction }: ProgressStatePro
         aria-label={title}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={percent}
+        aria-valuenow={Math.round(fraction * 100)}
         style={styles.graphic}
       >
         <ProgressRing fraction={fraction} size={88} strokeWidth={4} />
         <View style={[StyleSheet.absoluteFill, styles.centered]}>
-          <Text variant="mono" maxFontSizeMultiplier={1.4}>{`${percent}%`}</Text>
+          <Text variant="mono" maxFontSizeMultiplier={1.4}>
+            {formatPercent(fraction)}
+          </Text>
         </View>
       </View>
       <Text variant="barTitle" align="center">
@@ -54,7 +56,7 @@ export function FailureState(props: { error: unknown; onClose: () => void }): Re
     <EmptyState
       icon={CircleAlert}
       {...getFailureMessage(props.error)}
-      action={{ label: 'Back to chat', onPress: props.onClose }}
+      action={{ label: t`Back to chat`, onPress: props.onClose }}
     />
   );
 }

@@ -1,17 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/feedback/EmptyState';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
-import { formatClockTime } from '../../i18n/formatTime';
 import { getContactName } from '../../i18n/contactName';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';
 import { useAlbumViewer } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { Countdown } from '../Chat/bubble/Countdown';
-import { KIND_LABELS } from '../Chat/messageLabels';
 import type { ScreenProps } from '../routes';
+import { formatViewerSubtitle } from './formatViewerSubtitle';
 import { FailureState } from './MediaStates';
 import { PageControls, Pager } from './Pager';
 import { useCloseWhenRevoked } from './useCloseWhenRevoked';
@@ -41,10 +41,8 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   return (
     <Screen>
       <AppBar
-        title={isOwn ? 'You' : getContactName(contact)}
-        subtitle={
-          message ? `${KIND_LABELS[message.kind]} · ${formatClockTime(message.sentAt)}` : undefined
-        }
+        title={isOwn ? t`You` : getContactName(contact)}
+        subtitle={message ? formatViewerSubtitle(message) : undefined}
         trailing={message && <ViewerCountdown message={message} />}
         onClose={close}
       />
@@ -80,7 +78,7 @@ function ViewerCountdown({ message }: { message: Message }): ReactNode {
         ringColor="textAccent"
         ringSize={18}
         notStartedLabel={
-          message.direction === 'in' ? '0:30 after you\nfinish and close' : undefined
+          message.direction === 'in' ? t`0:30 after you\nfinish and close` : undefined
         }
       />
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, type ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { useAnnouncement } from '../../components/accessibility/useAnnouncement'
 import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/text/Text';
 import { durationsMs, spacing } from '../../theme';
+import { formatItemPosition } from '../Chat/media/albumLabels';
 
 /** Above the distance that starts scrubbing, so that a video's scrubber wins. */
 const SWIPE_START_DISTANCE = 16;
@@ -99,13 +101,13 @@ interface PageControlsProps {
 }
 
 export function PageControls({ index, count, onChangeIndex }: PageControlsProps): ReactNode {
-  const label = `${index + 1} of ${count}`;
+  const label = formatItemPosition(index, count);
   useAnnouncement(label);
   return (
     <View style={styles.controls}>
       <IconButton
         icon={ChevronLeft}
-        label="Previous"
+        label={t({ message: 'Previous', context: 'Item of an album' })}
         color="textAccent"
         disabled={index === 0}
         onPress={() => onChangeIndex(index - 1)}
@@ -115,7 +117,7 @@ export function PageControls({ index, count, onChangeIndex }: PageControlsProps)
       </Text>
       <IconButton
         icon={ChevronRight}
-        label="Next"
+        label={t({ message: 'Next', context: 'Item of an album' })}
         color="textAccent"
         disabled={index === count - 1}
         onPress={() => onChangeIndex(index + 1)}

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
+import type { IconComponent } from '../../components/graphics/Icon';
 import { Text } from '../../components/text/Text';
 import { formatDuration, formatMediaDuration } from '../../i18n/formatTime';
 import type { VideoPlayerHandle } from '../../platform';
@@ -12,11 +14,15 @@ import { createThemedStyles, spacing } from '../../theme';
 import { Scrubber } from '../Chat/media/Scrubber';
 import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
 
-const TOGGLE_BUTTONS = {
-  playing: { icon: Pause, label: 'Pause' },
-  paused: { icon: Play, label: 'Play' },
-  ended: { icon: RotateCcw, label: 'Play again' },
-};
+type PlaybackPhase = 'playing' | 'paused' | 'ended';
+
+function getToggleButton(phase: PlaybackPhase): { icon: IconComponent; label: string } {
+  return {
+    playing: { icon: Pause, label: t`Pause` },
+    paused: { icon: Play, label: t`Play` },
+    ended: { icon: RotateCcw, label: t`Play again` },
+  }[phase];
+}
 
 interface VideoPlaybackProps {
   uri: string;
@@ -43,7 +49,7 @@ export function VideoPlayback({
   const styles = useStyles();
   const { views } = usePlatform();
   const playerRef = useRef<VideoPlayerHandle>(null);
-  const [phase, setPhase] = useState<keyof typeof TOGGLE_BUTTONS>(autoPlay ? 'playing' : 'paused');
+  const [phase, setPhase] = useState<PlaybackPhase>(autoPlay ? 'playing' : 'paused');
   const [positionMs, setPositionMs] = useState(0);
   const [durationMs, setDurationMs] = useState(0);
 
@@ -92,7 +98,7 @@ export function VideoPlayback({
       </Pressable>
       {caption}
       <View style={styles.controls}>
-        <IconButton {...TOGGLE_BUTTONS[phase]} color="textAccent" onPress={togglePlayback} />
+        <IconButton {...getToggleButton(phase)} color="textAccent" onPress={togglePlayback} />
         <Text variant="monoSmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {phase === 'ended' ? formatMediaDuration(durationMs) : formatDuration(positionMs)}
         </Text>
@@ -121,11 +127,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xxl,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xxl,
     paddingVertical: spacing.sm,
   },
   track: { height: 3, flexDirection: 'row', alignItems: 'center', backgroundColor: colors.border },
   playedTrack: { height: 3, backgroundColor: colors.accent },
-  thumb: { width: 10, height: 10, marginLeft: -5, backgroundColor: colors.accent },
+  thumb: { width: 10, height: 10, marginStart: -5, backgroundColor: colors.accent },
 }));

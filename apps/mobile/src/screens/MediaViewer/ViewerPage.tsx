@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
@@ -65,12 +66,12 @@ function DownloadState(props: {
   return (
     <EmptyState
       icon={transfer.isError ? CircleAlert : Download}
-      title={transfer.isError ? transfer.label : 'Not downloaded'}
-      description="The rest of the album isn’t affected."
+      title={transfer.isError ? transfer.label : t`Not downloaded`}
+      description={t`The rest of the album isn’t affected.`}
       action={
         transfer.canRetry
           ? {
-              label: transfer.isError ? 'Try again' : 'Download',
+              label: transfer.isError ? t`Try again` : t`Download`,
               onPress: () => runAction(onRetry()),
             }
           : undefined

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -57,7 +58,7 @@ export function ZoomableImage(props: ZoomableImageProps): ReactNode {
             {/* Android decodes at most 2,048 pixels a side unless resizing is off. */}
             <Image
               accessible
-              aria-label="Photo"
+              aria-label={t`Photo`}
               source={{ uri }}
               resizeMethod="none"
               style={[styles.image, fittedSize]}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useShowToast } from '../../components/feedback/Toast';
@@ -9,7 +10,7 @@ export function useCloseWhenRevoked(isRevoked: boolean): void {
   const showToast = useShowToast();
   useEffect(() => {
     if (!isRevoked || !navigation.isFocused()) return;
-    showToast('This message is gone');
+    showToast(t`This message is gone`);
     navigation.goBack();
   }, [isRevoked, navigation, showToast]);
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +7,13 @@ import { Icon } from '../../components/graphics/Icon';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
-import { formatClockTime } from '../../i18n/formatTime';
 import { getContactName } from '../../i18n/contactName';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';
 import { useReader } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { Countdown } from '../Chat/bubble/Countdown';
+import { formatViewerSubtitle } from '../MediaViewer/formatViewerSubtitle';
 import { FailureState } from '../MediaViewer/MediaStates';
 import { useCloseWhenRevoked } from '../MediaViewer/useCloseWhenRevoked';
 import type { ScreenProps } from '../routes';
@@ -32,10 +33,10 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
     <Screen>
       <AppBar
         title={getContactName(contact)}
-        subtitle={message ? `Message · ${formatClockTime(message.sentAt)}` : undefined}
+        subtitle={message ? formatViewerSubtitle(message) : undefined}
         onClose={close}
       />
-      {reading.phase === 'opening' && <LoadingState label="Loading message" />}
+      {reading.phase === 'opening' && <LoadingState label={t`Loading message`} />}
       {reading.phase === 'failed' && <FailureState error={reading.error} onClose={close} />}
       {message && (
         <>
@@ -64,7 +65,7 @@ function ReaderFooter({ message }: { message: Message }): ReactNode {
             maxFontSizeMultiplier={1.4}
             style={styles.footerText}
           >
-            Goes 30 seconds after you finish and close it
+            {t`Goes 30 seconds after you finish and close it`}
           </Text>
         </>
       ) : (

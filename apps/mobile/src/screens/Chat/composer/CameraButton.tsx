@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -14,7 +15,7 @@ export function CameraButton({ disabled }: { disabled: boolean }): ReactNode {
   return (
     <IconButton
       icon={Camera}
-      label="Camera"
+      label={t`Camera`}
       disabled={disabled}
       onPress={() => void pickAttachments('photoCamera')}
     />

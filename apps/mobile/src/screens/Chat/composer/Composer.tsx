@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
@@ -61,12 +62,12 @@ export function Composer({ timer }: { timer: Timer }): ReactNode {
         <View aria-hidden={isRecorderOpen} style={styles.fields}>
           <IconButton
             icon={Plus}
-            label="Attach"
+            label={t`Attach`}
             size={24}
             disabled={isRecorderOpen}
             onPress={() => openSheet({ type: 'attach' })}
           />
-          <MessageInput ref={inputRef} label="Message" value={draft} onChangeText={setDraft} />
+          <MessageInput ref={inputRef} label={t`Message`} value={draft} onChangeText={setDraft} />
           <TimerButton
             timer={timer}
             disabled={isRecorderOpen}

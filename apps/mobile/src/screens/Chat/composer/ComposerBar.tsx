@@ -44,10 +44,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,
-    borderLeftWidth: 3,
-    borderLeftColor: colors.accent,
+    borderStartWidth: 3,
+    borderStartColor: colors.accent,
   },
-  errorEdge: { borderLeftColor: colors.textError },
+  errorEdge: { borderStartColor: colors.textError },
   lines: { flex: 1 },
   action: { maxWidth: '50%' },
 }));

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -24,7 +25,7 @@ export function EditComposer({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (editing.phase !== 'revoked') return;
-    showToast('The message you were editing is gone.');
+    showToast(t`The message you were editing is gone.`);
     closeEdit();
   }, [editing.phase, showToast, closeEdit]);
 
@@ -40,14 +41,14 @@ function EditForm({ message, text }: { message: Message; text: string }): ReactN
   useEffect(() => inputRef.current?.focus(), []);
 
   const isCaption = message.kind !== 'text';
-  const title = isCaption ? 'Edit caption' : 'Edit message';
+  const title = isCaption ? t`Edit caption` : t`Edit message`;
   const maxLength = getMaxBodyLength(message.kind);
   const isLocked = isLockedByReading(message);
   const isValid = (isCaption || !isBlankText(text)) && countExcessCharacters(text, maxLength) === 0;
 
   return (
     <View style={styles.composer}>
-      <ComposerHeader icon={Pencil} cancelLabel="Cancel edit" onCancel={closeEdit}>
+      <ComposerHeader icon={Pencil} cancelLabel={t`Cancel edit`} onCancel={closeEdit}>
         <QuoteLines
           title={title}
           text={message.body ?? ''}
@@ -57,7 +58,7 @@ function EditForm({ message, text }: { message: Message; text: string }): ReactN
       </ComposerHeader>
       {isLocked && (
         <View style={styles.lockMessage}>
-          <InlineMessage message="They’ve read it, so it can’t be edited any more." />
+          <InlineMessage message={t`They’ve read it, so it can’t be edited any more.`} />
         </View>
       )}
       <LengthLimitMessage text={text} maxLength={maxLength} />
@@ -65,15 +66,15 @@ function EditForm({ message, text }: { message: Message; text: string }): ReactN
         <MessageInput ref={inputRef} label={title} value={text} onChangeText={setText} />
         <SendButton
           icon={Check}
-          label="Save edit"
+          label={t`Save edit`}
           disabled={isLocked || !isValid}
           onPress={() => void saveEdit().catch(reportFailure)}
         />
       </View>
       <LeaveGuard
         hasUnsentWork={text !== message.body}
-        title="Discard your edit?"
-        description="The message stays as it is."
+        title={t`Discard your edit?`}
+        description={t`The message stays as it is.`}
       />
     </View>
   );
@@ -87,6 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'flex-end',
     gap: spacing.sm,
     margin: spacing.sm,
-    marginLeft: spacing.md,
+    marginStart: spacing.md,
   },
 }));

@@ -1,6 +1,6 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useAnnouncement } from '../../../components/accessibility/useAnnouncement';
-import { formatCount } from '../../../i18n/format';
 import { useConversationActions } from '../../../store/conversation/context';
 import { useContactsStore } from '../../../store/hooks';
 import { useChat } from '../chatContext';
@@ -15,7 +15,10 @@ export function FailedMessagesBar(): ReactNode {
   );
   const { resendAll } = useConversationActions();
   const reportFailure = useReportFailure();
-  const title = failedCount > 0 ? `${formatCount(failedCount, 'message')} not sent` : null;
+  const title =
+    failedCount > 0
+      ? plural(failedCount, { one: '# message not sent', other: '# messages not sent' })
+      : null;
   useAnnouncement(title);
 
   return (
@@ -23,7 +26,7 @@ export function FailedMessagesBar(): ReactNode {
       <ComposerBar
         isError
         title={title}
-        actionLabel={failedCount > 1 ? 'Resend all' : 'Resend'}
+        actionLabel={failedCount > 1 ? t`Resend all` : t`Resend`}
         onAction={() => void resendAll().then(jumpToLatest, reportFailure)}
       />
     )

@@ -1,6 +1,8 @@
+import { plural } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InlineMessage } from '../../../components/feedback/InlineMessage';
+import { formatNumber } from '../../../i18n/format';
 import { countCodePoints } from '../../../model/text';
 import { spacing } from '../../../theme';
 
@@ -8,13 +10,23 @@ export function countExcessCharacters(text: string, maxLength: number): number {
   return Math.max(0, countCodePoints(text.trim()) - maxLength);
 }
 
-export function LengthLimitMessage(props: { text: string; maxLength: number }): ReactNode {
-  const excessCount = countExcessCharacters(props.text, props.maxLength);
+export function LengthLimitMessage({
+  text,
+  maxLength,
+}: {
+  text: string;
+  maxLength: number;
+}): ReactNode {
+  const excessCount = countExcessCharacters(text, maxLength);
   if (excessCount === 0) return null;
-  const [limit, excess] = [props.maxLength, excessCount].map((count) => count.toLocaleString('en'));
+  const excess = formatNumber(excessCount);
+  const message = plural(maxLength, {
+    one: `The limit is # character. Remove ${excess} to send.`,
+    other: `The limit is # characters. Remove ${excess} to send.`,
+  });
   return (
     <View style={styles.limitMessage}>
-      <InlineMessage message={`The limit is ${limit} characters. Remove ${excess} to send.`} />
+      <InlineMessage message={message} />
     </View>
   );
 }

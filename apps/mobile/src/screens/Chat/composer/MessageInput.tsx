@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.sm,
-    paddingRight: 0,
+    paddingStart: spacing.sm,
+    paddingEnd: 0,
     // iOS ignores `paddingVertical` on a multiline input.
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
 import type { Quote } from '../../../model/message';
@@ -8,8 +9,8 @@ export function ReplyBar(props: { quote: Quote | null; onCancel: () => void }): 
   return (
     <ComposerHeader
       icon={Reply}
-      iconLabel="Replying to"
-      cancelLabel="Cancel reply"
+      iconLabel={t`Replying to`}
+      cancelLabel={t`Cancel reply`}
       onCancel={props.onCancel}
     >
       <QuoteBlock quote={props.quote} lineColor="textAccent" textColor="textSecondary" />

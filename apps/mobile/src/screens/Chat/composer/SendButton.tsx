@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
@@ -15,7 +16,7 @@ interface SendButtonProps {
 
 export function SendButton({
   icon = ArrowUp,
-  label = 'Send',
+  label = t`Send`,
   onPress,
   disabled = false,
   busy = false,

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
-import { formatTimer } from '../../../i18n/formatTime';
+import { formatShortTimer, formatTimer } from '../../../i18n/formatTime';
 import type { Timer } from '../../../model/timer';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 
@@ -18,20 +19,20 @@ interface TimerButtonProps {
 
 export function TimerButton({ timer, disabled, onPress }: TimerButtonProps): ReactNode {
   const styles = useStyles();
-  const isFixed = timer !== 'afterRead';
+  const shortName = formatShortTimer(timer);
   // Voice control finds a button by its visible text, so the name contains it.
-  const name = isFixed ? `${formatTimer(timer)} (${timer})` : formatTimer(timer);
+  const name = timer === 'afterRead' ? formatTimer(timer) : `${formatTimer(timer)} (${shortName})`;
   return (
     <Pressable
       role="button"
-      aria-label={`Disappearing timer: ${name}`}
+      aria-label={t`Disappearing timer: ${name}`}
       disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Icon icon={TimerIcon} size={16} color="textAccent" />
       <Text variant="captionMedium" color="textAccent" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-        {isFixed ? timer : 'Read'}
+        {shortName}
       </Text>
     </Pressable>
   );

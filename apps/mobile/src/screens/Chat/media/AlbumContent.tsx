@@ -8,7 +8,12 @@ import {
   type Album,
 } from '../../../model/album';
 import { BubbleCard } from '../bubble/BubbleCard';
-import { getAlbumTitle, getAlbumTransferLabel, listAlbumCardDetails } from './albumLabels';
+import {
+  formatItemPosition,
+  getAlbumTitle,
+  getAlbumTransferLabel,
+  listAlbumCardDetails,
+} from './albumLabels';
 import { AlbumTile } from './AlbumTile';
 import { ThumbnailBadge } from './Thumbnail';
 import { useOpenViewer } from './useOpenViewer';
@@ -40,7 +45,7 @@ export function AlbumContent({ album }: { album: Album }): ReactNode {
       <AlbumTile
         key={message.id}
         message={message}
-        positionLabel={`${index + 1} of ${album.length}`}
+        positionLabel={formatItemPosition(index, album.length)}
         coveredCount={index < uncoveredCount ? 0 : album.length - uncoveredCount}
         onPress={() => openViewer(message)}
       />

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
@@ -6,6 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { ProgressRing } from '../../../components/feedback/ProgressRing';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
+import { formatNumber } from '../../../i18n/format';
 import type { Message } from '../../../model/message';
 import { BrandTheme, PALETTES, spacing } from '../../../theme';
 import { KIND_LABELS } from '../messageLabels';
@@ -41,7 +43,9 @@ export function AlbumTile(props: AlbumTileProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={coveredCount > 0 ? `+${coveredCount} more` : label}
+      aria-label={
+        coveredCount > 0 ? plural(coveredCount, { one: '+# more', other: '+# more' }) : label
+      }
       onPress={onPress}
       style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
     >
@@ -49,7 +53,7 @@ export function AlbumTile(props: AlbumTileProps): ReactNode {
         <ThumbnailImage thumbnail={message.media?.thumbnail ?? null} />
         {coveredCount > 0 ? (
           <View style={[StyleSheet.absoluteFill, styles.cover]}>
-            <Text variant="title">{`+${coveredCount}`}</Text>
+            <Text variant="title">{`+${formatNumber(coveredCount)}`}</Text>
           </View>
         ) : (
           mark && <View style={styles.plate}>{mark}</View>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
@@ -15,37 +16,50 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { usePickAttachments } from './usePickAttachments';
 import { useRecorderControls } from './useRecorderControls';
 
-const describeLimits = (): string =>
-  `Up to ${MAX_PICKED_COUNT} files of ${formatFileSize(MAX_FILE_BYTES)} each, encrypted before they leave this phone.`;
+function describeLimits(): string {
+  const size = formatFileSize(MAX_FILE_BYTES);
+  return plural(MAX_PICKED_COUNT, {
+    one: `Up to # file of ${size}, encrypted before it leaves this phone.`,
+    other: `Up to # files of ${size} each, encrypted before they leave this phone.`,
+  });
+}
 
 export function AttachMenuSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const pickAttachments = usePickAttachments();
   const { startRecording } = useRecorderControls();
   return (
-    <Sheet title="Attach" description={describeLimits()} onClose={onClose}>
+    <Sheet title={t`Attach`} description={describeLimits()} onClose={onClose}>
       <View style={styles.row}>
         <Tile
           icon={Images}
-          label="Photos and videos"
+          label={t`Photos and videos`}
           onPress={() => void pickAttachments('library')}
         />
       </View>
       <View style={styles.row}>
         <Tile
           icon={Camera}
-          label="Take photo"
+          label={t`Take photo`}
           onPress={() => void pickAttachments('photoCamera')}
         />
         <Tile
           icon={Video}
-          label="Record video"
+          label={t`Record video`}
           onPress={() => void pickAttachments('videoCamera')}
         />
       </View>
       <View style={styles.row}>
-        <Tile icon={FileText} label="Document" onPress={() => void pickAttachments('documents')} />
-        <Tile icon={Mic} label="Voice message" onPress={() => startRecording({ isLocked: true })} />
+        <Tile
+          icon={FileText}
+          label={t`Document`}
+          onPress={() => void pickAttachments('documents')}
+        />
+        <Tile
+          icon={Mic}
+          label={t`Voice message`}
+          onPress={() => startRecording({ isLocked: true })}
+        />
       </View>
     </Sheet>
   );

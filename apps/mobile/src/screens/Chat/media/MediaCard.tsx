@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -36,7 +37,7 @@ function listDetails(message: Message, media: Media, transfer: TransferStatus): 
   if (transfer.label !== null) return [transfer.label];
   if (message.hasOpenFailed) return [getOpenFailureLabel(message.kind), RETRY_LABEL];
   if (message.kind === 'document') return [formatFileSize(media.sizeBytes)];
-  return [message.resumeFraction > 0 ? 'Tap to continue' : 'Tap to view'];
+  return [message.resumeFraction > 0 ? t`Tap to continue` : t`Tap to view`];
 }
 
 function getTitle(kind: MessageKind, { fileName, durationMs }: Media): string {
@@ -88,7 +89,7 @@ export function CancelTransferButton(props: {
   return (
     <Pressable
       role="button"
-      aria-label="Cancel transfer"
+      aria-label={t`Cancel transfer`}
       onPress={onPress}
       style={({ pressed }) => [styles.leading, pressed && styles.pressed]}
     >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mic from 'lucide-react-native/icons/mic';
@@ -87,7 +88,7 @@ export function MicrophoneButton(props: MicrophoneButtonProps): ReactNode {
     <View>
       {isHeld && (
         <FadeIn style={styles.lockHint}>
-          <Icon icon={LockKeyhole} size={18} color="textAccent" label="Slide up to lock" />
+          <Icon icon={LockKeyhole} size={18} color="textAccent" label={t`Slide up to lock`} />
           <Icon icon={ChevronUp} size={18} color="textSecondary" />
         </FadeIn>
       )}
@@ -95,7 +96,7 @@ export function MicrophoneButton(props: MicrophoneButtonProps): ReactNode {
         <View
           accessible
           role="button"
-          aria-label="Record voice message"
+          aria-label={t`Record voice message`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={onAccessibilityTap}
           onAccessibilityTap={onAccessibilityTap}

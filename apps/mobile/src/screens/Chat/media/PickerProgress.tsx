@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spinner } from '../../../components/feedback/Spinner';
@@ -8,7 +9,7 @@ export function PickerProgress(): ReactNode {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Spinner label="Loading the file" color="accent" />
+      <Spinner label={t`Loading the file`} color="accent" />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -14,11 +15,13 @@ import { Waveform } from './Waveform';
 
 const MAX_BAR_FONT_SCALE = 1.3;
 
-const STOP_MESSAGES: Record<StopReason, string> = {
-  limit: 'Voice messages end at 5 minutes. Send or discard it.',
-  interruption: 'Recording stopped. Send or discard it.',
-  sendFailure: 'Not sent yet. Your recording is still here.',
-};
+function describeStopReason(reason: StopReason): string {
+  return {
+    limit: t`Voice messages end at 5 minutes. Send or discard it.`,
+    interruption: t`Recording stopped. Send or discard it.`,
+    sendFailure: t`Not sent yet. Your recording is still here.`,
+  }[reason];
+}
 
 export function RecordingBar(props: { isHeld: boolean; onDiscard: () => void }): ReactNode {
   const { isHeld, onDiscard } = props;
@@ -30,13 +33,13 @@ export function RecordingBar(props: { isHeld: boolean; onDiscard: () => void }):
       {!isHeld && (
         <IconButton
           icon={Trash}
-          label="Discard recording"
+          label={t`Discard recording`}
           color="textError"
           disabled={phase === 'sending'}
           onPress={onDiscard}
         />
       )}
-      {isLive && <View accessible role="img" aria-label="Recording" style={styles.indicator} />}
+      {isLive && <View accessible role="img" aria-label={t`Recording`} style={styles.indicator} />}
       <Text
         testID="recording-duration"
         role="timer"
@@ -52,7 +55,7 @@ export function RecordingBar(props: { isHeld: boolean; onDiscard: () => void }):
         <View style={styles.hint}>
           <Icon icon={ChevronLeft} size={14} color="textSecondary" />
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            Slide to cancel
+            {t`Slide to cancel`}
           </Text>
         </View>
       )}
@@ -67,7 +70,7 @@ export function RecordingStopMessage(): ReactNode {
   if (stopReason === null) return null;
   return (
     <View style={styles.stopMessage}>
-      <InlineMessage tone="hint" message={STOP_MESSAGES[stopReason]} />
+      <InlineMessage tone="hint" message={describeStopReason(stopReason)} />
     </View>
   );
 }
@@ -77,12 +80,12 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingRight: sizes.touchTarget + spacing.md,
+    paddingEnd: sizes.touchTarget + spacing.md,
     backgroundColor: colors.background,
   },
-  heldBar: { paddingLeft: spacing.sm },
+  heldBar: { paddingStart: spacing.sm },
   indicator: { width: 10, height: 10, backgroundColor: colors.textError },
   waveform: { flex: 1 },
-  hint: { flexDirection: 'row', alignItems: 'center', marginLeft: spacing.sm },
+  hint: { flexDirection: 'row', alignItems: 'center', marginStart: spacing.sm },
   stopMessage: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

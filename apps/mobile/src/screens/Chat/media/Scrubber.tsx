@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import {
@@ -33,6 +34,8 @@ export function Scrubber({
   const [width, setWidth] = useState(1);
   const [dragFraction, setDragFraction] = useState<number | null>(null);
   const fraction = durationMs > 0 ? clamp(positionMs / durationMs, 0, 1) : 0;
+  const elapsed = formatDuration(positionMs);
+  const duration = formatMediaDuration(durationMs);
   const seekTo = (target: number): void => onSeek(Math.round(clamp(target, 0, 1) * durationMs));
 
   const drag = usePanGesture({
@@ -56,11 +59,11 @@ export function Scrubber({
       <View
         accessible
         role="slider"
-        aria-label="Playback position"
+        aria-label={t`Playback position`}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}
-        aria-valuetext={`${formatDuration(positionMs)} of ${formatMediaDuration(durationMs)}`}
+        aria-valuetext={t`${elapsed} of ${duration}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         style={styles.scrubber}

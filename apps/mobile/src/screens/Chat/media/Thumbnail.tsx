@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -13,7 +14,7 @@ import { CancelTransferButton, type MediaPartProps } from './MediaCard';
 import { ThumbnailImage } from './ThumbnailImage';
 
 function getPlaybackLabel({ mime, durationMs }: Media): string | null {
-  if (mime === IMAGE_MIMES.gif) return 'GIF';
+  if (mime === IMAGE_MIMES.gif) return t`GIF`;
   return durationMs === null ? null : formatMediaDuration(durationMs);
 }
 

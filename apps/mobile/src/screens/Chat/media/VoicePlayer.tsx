@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Spinner } from '../../../components/feedback/Spinner';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
+import { formatNumber } from '../../../i18n/format';
 import { formatDuration, formatMediaDuration } from '../../../i18n/formatTime';
 import type { Media } from '../../../model/media';
 import type { Message } from '../../../model/message';
@@ -36,13 +38,14 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
   const { accent, secondary } = BUBBLE_COLORS[message.direction];
   const durationMs = media.durationMs ?? 0;
   const isPlaying = phase === 'playing';
+  const speed = `${formatNumber(rate)}×`;
   const isLoaded = isPlaying || phase === 'paused';
 
   return (
     <View style={styles.player}>
       <Pressable
         role="button"
-        aria-label={isPlaying ? 'Pause voice message' : 'Play voice message'}
+        aria-label={isPlaying ? t`Pause voice message` : t`Play voice message`}
         disabled={isRecording || phase === 'loading'}
         style={({ pressed }) => [styles.button, (pressed || isRecording) && styles.dimmed]}
         onPress={() => void (isPlaying ? pause() : play(message.id)).catch(reportFailure)}
@@ -77,7 +80,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
       {isLoaded && (
         <Pressable
           role="button"
-          aria-label={`Playback speed: ${rate}×`}
+          aria-label={t`Playback speed: ${speed}`}
           style={({ pressed }) => [styles.button, styles.rateButton, pressed && styles.dimmed]}
           onPress={() => void selectNextRate().catch(reportFailure)}
         >
@@ -88,7 +91,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
             maxFontSizeMultiplier={1.3}
             style={[styles.rate, { borderColor: colors[accent] }]}
           >
-            {`${rate}×`}
+            {speed}
           </Text>
         </Pressable>
       )}
@@ -102,8 +105,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: -spacing.sm,
     paddingTop: spacing.xs,
-    paddingLeft: spacing.xs,
-    paddingRight: BUBBLE_PADDING,
+    paddingStart: spacing.xs,
+    paddingEnd: BUBBLE_PADDING,
   },
   button: {
     width: sizes.touchTarget,
@@ -111,7 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  duration: { marginLeft: spacing.sm },
+  duration: { marginStart: spacing.sm },
   rateButton: { alignItems: 'flex-end' },
   rate: { minWidth: 36, paddingVertical: spacing.xs, borderWidth: sizes.hairline },
   dimmed: { opacity: 0.5 },

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useVoiceRecorderStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
@@ -58,8 +59,8 @@ export function VoiceRecorder({ replyToId, onSent }: VoiceRecorderProps): ReactN
       )}
       <LeaveGuard
         hasUnsentWork={phase === 'recording' || phase === 'stopped'}
-        title="Discard this recording?"
-        description="It hasn’t been sent, and it isn’t kept when you leave the chat."
+        title={t`Discard this recording?`}
+        description={t`It hasn’t been sent, and it isn’t kept when you leave the chat.`}
       />
     </>
   );

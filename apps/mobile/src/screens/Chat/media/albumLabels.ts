@@ -1,21 +1,23 @@
+import { plural, t } from '@lingui/core/macro';
+import { formatNumber, joinPhrases } from '../../../i18n/format';
 import type { Album } from '../../../model/album';
 import type { Message } from '../../../model/message';
-import { getTransferStatus } from './transferStatus';
+import { describeActiveTransfer, getTransferStatus } from './transferStatus';
 
-function countItems(album: readonly Message[], isMatch: (item: Message) => unknown): number {
-  return album.filter(isMatch).length;
-}
-
-function formatCount(count: number, noun: string): string[] {
-  return count === 0 ? [] : [`${count} ${noun}${count === 1 ? '' : 's'}`];
+/** "2 of 5" for `index` 1 and `itemCount` 5. */
+export function formatItemPosition(index: number, itemCount: number): string {
+  const position = formatNumber(index + 1);
+  const total = formatNumber(itemCount);
+  return t`${position} of ${total}`;
 }
 
 export function getAlbumTitle(album: readonly Message[]): string {
-  const videoCount = countItems(album, ({ kind }) => kind === 'video');
-  return [
-    ...formatCount(album.length - videoCount, 'photo'),
-    ...formatCount(videoCount, 'video'),
-  ].join(', ');
+  const videoCount = album.filter(({ kind }) => kind === 'video').length;
+  const photoCount = album.length - videoCount;
+  return joinPhrases([
+    photoCount > 0 && plural(photoCount, { one: '# photo', other: '# photos' }),
+    videoCount > 0 && plural(videoCount, { one: '# video', other: '# videos' }),
+  ]);
 }
 
 /** What keeps some items from being opened, or null if nothing does. */
@@ -27,18 +29,21 @@ export function getAlbumTransferLabel(album: Album): string | null {
   const paused = active.find(({ isPaused }) => isPaused);
   if (paused) return paused.label;
   if (active.length > 0) {
-    const verb = album[0].direction === 'out' ? 'Sending' : 'Receiving';
-    return `${verb} · ${album.length - active.length} of ${album.length}`;
+    const completed = formatNumber(album.length - active.length);
+    const total = formatNumber(album.length);
+    return describeActiveTransfer(album[0].direction, t`${completed} of ${total}`);
   }
   const stoppedCount = transfers.filter(({ type }) => type === 'stopped').length;
-  if (stoppedCount > 0) return `${stoppedCount} not downloaded`;
+  if (stoppedCount > 0) {
+    return plural(stoppedCount, { one: '# not downloaded', other: '# not downloaded' });
+  }
   return transfers.find(({ label }) => label !== null)?.label ?? null;
 }
 
 /** The card's countdown is that of the seen items, so it says that the others stay. */
 export function listAlbumCardDetails(album: Album): string[] {
-  const seenCount = countItems(album, ({ readAt }) => readAt !== null);
-  if (seenCount === 0) return ['Tap to view'];
-  const label = `Tap to view · ${seenCount} seen`;
-  return seenCount < album.length ? [label, 'Unseen ones stay'] : [label];
+  const seenCount = album.filter(({ readAt }) => readAt !== null).length;
+  if (seenCount === 0) return [t`Tap to view`];
+  const label = plural(seenCount, { one: 'Tap to view · # seen', other: 'Tap to view · # seen' });
+  return seenCount < album.length ? [label, t`Unseen ones stay`] : [label];
 }

@@ -1,4 +1,5 @@
-import { formatFileSize } from '../../../i18n/format';
+import { t } from '@lingui/core/macro';
+import { formatFileSize, formatNumber } from '../../../i18n/format';
 import { formatClockTime } from '../../../i18n/formatTime';
 import {
   FRAGMENT_BYTES,
@@ -6,7 +7,7 @@ import {
   type TransferError,
   type TransferPause,
 } from '../../../model/media';
-import type { MessageStatus } from '../../../model/message';
+import type { Direction, MessageStatus } from '../../../model/message';
 import { ATTACHMENT_FAILURES } from '../failureMessages';
 
 export type TransferStatus =
@@ -15,31 +16,40 @@ export type TransferStatus =
   | { type: 'active'; label: string; fraction: number }
   | { type: 'stopped'; label: string; isError: boolean; canRetry: boolean };
 
-const DOWNLOAD_FAILURES: Record<TransferError, string> = {
-  cancelled: 'Tap to download',
-  network: 'Download failed',
-  quota: 'Download failed',
-  diskFull: 'Your phone is out of space',
-  missing: 'No longer available — ask to resend',
-  damaged: ATTACHMENT_FAILURES.damaged.title,
-};
+function describeDownloadFailure(error: TransferError): string {
+  return {
+    cancelled: t`Tap to download`,
+    network: t`Download failed`,
+    quota: t`Download failed`,
+    diskFull: t`Your phone is out of space`,
+    missing: t`No longer available — ask to resend`,
+    damaged: ATTACHMENT_FAILURES.damaged.title,
+  }[error];
+}
 
-const PAUSE_REASONS: Record<TransferPause['reason'], string> = {
-  rateLimited: 'Relay limit reached',
-  unavailable: 'Relay unavailable',
-};
+function describePause({ reason, endsAt }: TransferPause): string {
+  const time = formatClockTime(endsAt);
+  return {
+    rateLimited: t`Relay limit reached · resumes at ${time}`,
+    unavailable: t`Relay unavailable · resumes at ${time}`,
+  }[reason];
+}
 
-function createActiveStatus(verb: string, media: Media): TransferStatus {
+/** `amount` is a size or a progress, such as "8 MB" or "2 of 5". */
+export function describeActiveTransfer(direction: Direction, amount: string): string {
+  return direction === 'out' ? t`Sending · ${amount}` : t`Receiving · ${amount}`;
+}
+
+function createActiveStatus(direction: Direction, media: Media): TransferStatus {
   const transferredBytes = Math.min(media.nextFragmentIndex * FRAGMENT_BYTES, media.sizeBytes);
-  const totalSize = formatFileSize(media.sizeBytes);
+  const total = formatFileSize(media.sizeBytes);
   // A fragment is 1 MB, so its index counts the megabytes transferred.
+  const completed = formatNumber(media.nextFragmentIndex);
   const isPartial = transferredBytes > 0 && transferredBytes < media.sizeBytes;
-  const amount = isPartial ? `${media.nextFragmentIndex} of ${totalSize}` : totalSize;
+  const amount = isPartial ? t`${completed} of ${total}` : total;
   return {
     type: 'active',
-    label: media.pause
-      ? `${PAUSE_REASONS[media.pause.reason]} · resumes at ${formatClockTime(media.pause.endsAt)}`
-      : `${verb} · ${amount}`,
+    label: media.pause ? describePause(media.pause) : describeActiveTransfer(direction, amount),
     fraction: transferredBytes / media.sizeBytes,
   };
 }
@@ -47,15 +57,16 @@ function createActiveStatus(verb: string, media: Media): TransferStatus {
 export function getTransferStatus(media: Media, messageStatus: MessageStatus): TransferStatus {
   const { state, transferError } = media;
   if (state === 'uploading') {
-    if (messageStatus !== 'failed') return createActiveStatus('Sending', media);
-    const label = transferError === 'quota' ? 'Too much is waiting on the relay. Try later.' : null;
+    if (messageStatus !== 'failed') return createActiveStatus('out', media);
+    const label =
+      transferError === 'quota' ? t`Too much is waiting on the relay. Try later.` : null;
     return { type: 'available', label };
   }
   if (state !== 'downloading') return { type: 'available', label: null };
-  if (transferError === null) return createActiveStatus('Receiving', media);
+  if (transferError === null) return createActiveStatus('in', media);
   return {
     type: 'stopped',
-    label: DOWNLOAD_FAILURES[transferError],
+    label: describeDownloadFailure(transferError),
     isError: transferError !== 'cancelled',
     canRetry: transferError !== 'missing',
   };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useShowToast } from '../../../components/feedback/Toast';
 import { useRunAction } from '../../../components/feedback/useRunAction';
 import { isPermissionDenied } from '../../../model/attachment';
@@ -38,6 +39,6 @@ export function useRecorderControls(): RecorderControls {
       haptics.play('warning');
       runAction(discard());
     },
-    showHoldHint: () => showToast('Hold to record, release to send'),
+    showHoldHint: () => showToast(t`Hold to record, release to send`),
   };
 }
