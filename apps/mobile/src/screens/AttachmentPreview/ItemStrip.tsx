@@ -30,11 +30,13 @@ interface ItemStripProps {
   onSelect: (id: number) => void;
 }
 
+/** A ScrollView follows its own layout direction. A FlatList would follow `I18nManager.isRTL`. */
 export function ItemStrip({ items, selectedId, onSelect }: ItemStripProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
+      role="radiogroup"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -43,7 +45,8 @@ export function ItemStrip({ items, selectedId, onSelect }: ItemStripProps): Reac
       {items.map((item, index) => (
         <Pressable
           key={item.id}
-          role="button"
+          role="radio"
+          aria-checked={item.id === selectedId}
           aria-label={getTileLabel(item, index)}
           onPress={() => onSelect(item.id)}
           style={({ pressed }) => [
@@ -72,7 +75,7 @@ const TileContent = memo(function TileContent({ item }: { item: PreviewItem }): 
     <>
       <ThumbnailImage thumbnail={thumbnail} />
       {kind === 'video' && (
-        <View style={styles.plate}>
+        <View style={styles.iconBackground}>
           <Icon icon={Play} size={14} color="textAccent" />
         </View>
       )}
@@ -94,5 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.accent },
   pressed: { opacity: 0.7 },
-  plate: { padding: spacing.xs, backgroundColor: colors.background },
+  iconBackground: { padding: spacing.xs, backgroundColor: colors.background },
 }));

@@ -5,7 +5,9 @@ import { LoadingState } from '../../components/feedback/EmptyState';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { getContactName } from '../../i18n/contactName';
+import { formatCountdown } from '../../i18n/formatTime';
 import type { Message } from '../../model/message';
+import { TIMER_DURATIONS_MS } from '../../model/timer';
 import { useContact } from '../../store/hooks';
 import { useAlbumViewer } from '../../store/media/hooks';
 import { spacing } from '../../theme';
@@ -29,9 +31,9 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   const currentIndex = pages.findIndex(({ id }) => id === currentId);
   const message = pages[currentIndex]?.message;
   const isOwn = pages.some((page) => page.message?.direction === 'out');
-  const close = (): void => navigation.goBack();
+  const closeScreen = (): void => navigation.goBack();
 
-  function showIndex(index: number): void {
+  function showPageAt(index: number): void {
     const page = pages[index];
     if (page === undefined) return;
     setIsZoomed(false);
@@ -44,23 +46,32 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         title={isOwn ? t`You` : getContactName(contact)}
         subtitle={message ? formatViewerSubtitle(message) : undefined}
         trailing={message && <ViewerCountdown message={message} />}
-        onClose={close}
+        onClose={closeScreen}
       />
       {phase === 'loading' && <LoadingState />}
-      {phase === 'failed' && <FailureState error={null} onClose={close} />}
+      {phase === 'failed' && <FailureState error={null} onClose={closeScreen} />}
       {phase === 'ready' && (
         <>
           <Pager
             pages={pages}
             currentIndex={currentIndex}
             isSwipeEnabled={pages.length > 1 && !isZoomed}
-            onChangeIndex={showIndex}
+            onChangeIndex={showPageAt}
             renderPage={(page) => (
-              <ViewerPage page={page} viewer={viewer} onZoomChange={setIsZoomed} onClose={close} />
+              <ViewerPage
+                page={page}
+                viewer={viewer}
+                onZoomChange={setIsZoomed}
+                onClose={closeScreen}
+              />
             )}
           />
           {pages.length > 1 && (
-            <PageControls index={currentIndex} count={pages.length} onChangeIndex={showIndex} />
+            <PageControls
+              index={currentIndex}
+              pageCount={pages.length}
+              onChangeIndex={showPageAt}
+            />
           )}
         </>
       )}
@@ -69,6 +80,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
 }
 
 function ViewerCountdown({ message }: { message: Message }): ReactNode {
+  const countdown = formatCountdown(TIMER_DURATIONS_MS.afterRead);
   return (
     <View accessible style={styles.countdown}>
       <Countdown
@@ -78,7 +90,7 @@ function ViewerCountdown({ message }: { message: Message }): ReactNode {
         ringColor="textAccent"
         ringSize={18}
         notStartedLabel={
-          message.direction === 'in' ? t`0:30 after you\nfinish and close` : undefined
+          message.direction === 'in' ? t`${countdown} after you\nfinish and close` : undefined
         }
       />
     </View>

@@ -15,13 +15,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
 import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/text/Text';
+import { isRightToLeft } from '../../i18n/locale';
 import { durationsMs, spacing } from '../../theme';
 import { formatItemPosition } from '../Chat/media/albumLabels';
 
-/** Above the distance that starts scrubbing, so that a video's scrubber wins. */
+/** Above the distance that starts scrubbing, so that a video's scrubber activates first. */
 const SWIPE_START_DISTANCE = 16;
 const SWIPE_TRIGGER_DISTANCE = 60;
-const SLIDE = { duration: durationsMs.entrance };
+const SLIDE_TIMING = { duration: durationsMs.entrance };
 
 interface PagerProps<Page> {
   pages: Page[];
@@ -35,21 +36,24 @@ interface PagerProps<Page> {
 export function Pager<Page extends { id: string }>(props: PagerProps<Page>): ReactNode {
   const { pages, currentIndex, isSwipeEnabled, onChangeIndex, renderPage } = props;
   const { width } = useWindowDimensions();
+  // Gestures and transforms use screen coordinates, which the layout direction does not mirror.
+  const pageOffset = isRightToLeft() ? -width : width;
   const lastIndex = pages.length - 1;
   const position = useSharedValue(currentIndex);
-  useEffect(() => position.set(withTiming(currentIndex, SLIDE)), [position, currentIndex]);
+  useEffect(() => position.set(withTiming(currentIndex, SLIDE_TIMING)), [position, currentIndex]);
 
   const swipe = usePanGesture({
+    testID: 'pager-swipe',
     enabled: isSwipeEnabled,
     maxPointers: 1,
     activeOffsetX: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
     onUpdate: ({ translationX }) =>
-      position.set(clamp(currentIndex - translationX / width, 0, lastIndex)),
+      position.set(clamp(currentIndex - translationX / pageOffset, 0, lastIndex)),
     onDeactivate: ({ translationX, canceled }) => {
       const isTriggered = !canceled && Math.abs(translationX) >= SWIPE_TRIGGER_DISTANCE;
-      const step = isTriggered ? -Math.sign(translationX) : 0;
+      const step = isTriggered ? -Math.sign(translationX / pageOffset) : 0;
       const index = clamp(currentIndex + step, 0, lastIndex);
-      position.set(withTiming(index, SLIDE));
+      position.set(withTiming(index, SLIDE_TIMING));
       if (index !== currentIndex) scheduleOnRN(onChangeIndex, index);
     },
   });
@@ -64,6 +68,7 @@ export function Pager<Page extends { id: string }>(props: PagerProps<Page>): Rea
                 key={page.id}
                 index={index}
                 position={position}
+                pageOffset={pageOffset}
                 isCurrent={index === currentIndex}
               >
                 {renderPage(page)}
@@ -78,14 +83,15 @@ export function Pager<Page extends { id: string }>(props: PagerProps<Page>): Rea
 interface SlideProps {
   index: number;
   position: SharedValue<number>;
+  /** The horizontal distance from one page to the next. Negative from right to left. */
+  pageOffset: number;
   isCurrent: boolean;
   children: ReactNode;
 }
 
-function Slide({ index, position, isCurrent, children }: SlideProps): ReactNode {
-  const { width } = useWindowDimensions();
+function Slide({ index, position, pageOffset, isCurrent, children }: SlideProps): ReactNode {
   const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: (index - position.get()) * width }],
+    transform: [{ translateX: (index - position.get()) * pageOffset }],
   }));
   return (
     <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, style]}>
@@ -96,12 +102,12 @@ function Slide({ index, position, isCurrent, children }: SlideProps): ReactNode 
 
 interface PageControlsProps {
   index: number;
-  count: number;
+  pageCount: number;
   onChangeIndex: (index: number) => void;
 }
 
-export function PageControls({ index, count, onChangeIndex }: PageControlsProps): ReactNode {
-  const label = formatItemPosition(index, count);
+export function PageControls({ index, pageCount, onChangeIndex }: PageControlsProps): ReactNode {
+  const label = formatItemPosition(index, pageCount);
   useAnnouncement(label);
   return (
     <View style={styles.controls}>
@@ -119,7 +125,7 @@ export function PageControls({ index, count, onChangeIndex }: PageControlsProps)
         icon={ChevronRight}
         label={t({ message: 'Next', context: 'Item of an album' })}
         color="textAccent"
-        disabled={index === count - 1}
+        disabled={index === pageCount - 1}
         onPress={() => onChangeIndex(index + 1)}
       />
     </View>

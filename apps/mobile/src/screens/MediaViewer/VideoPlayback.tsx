@@ -6,6 +6,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import type { IconComponent } from '../../components/graphics/Icon';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { Text } from '../../components/text/Text';
 import { formatDuration, formatMediaDuration } from '../../i18n/formatTime';
 import type { VideoPlayerHandle } from '../../platform';
@@ -97,7 +98,7 @@ export function VideoPlayback({
         />
       </Pressable>
       {caption}
-      <View style={styles.controls}>
+      <DirectionView direction="ltr" style={styles.controls}>
         <IconButton {...getToggleButton(phase)} color="textAccent" onPress={togglePlayback} />
         <Text variant="monoSmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {phase === 'ended' ? formatMediaDuration(durationMs) : formatDuration(positionMs)}
@@ -116,7 +117,7 @@ export function VideoPlayback({
         <Text variant="monoSmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {formatMediaDuration(durationMs)}
         </Text>
-      </View>
+      </DirectionView>
     </>
   );
 }

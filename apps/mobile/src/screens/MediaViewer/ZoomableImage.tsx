@@ -42,7 +42,12 @@ export function ZoomableImage(props: ZoomableImageProps): ReactNode {
   const pixelSize = usePixelSize(uri, onError);
   const [frame, setFrame] = useState(NO_SIZE);
   const fittedSize = pixelSize ? getFittedSize(pixelSize, frame) : NO_SIZE;
-  const { gesture, zoomStyle } = useZoom({ frame, fittedSize, isActive, onZoomChange });
+  const { gesture, zoomStyle, accessibilityProps } = useZoom({
+    frame,
+    fittedSize,
+    isActive,
+    onZoomChange,
+  });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -54,11 +59,12 @@ export function ZoomableImage(props: ZoomableImageProps): ReactNode {
         }
       >
         {pixelSize && (
-          <Animated.View style={zoomStyle}>
+          <Animated.View testID="zoomed-content" style={zoomStyle}>
             {/* Android decodes at most 2,048 pixels a side unless resizing is off. */}
             <Image
               accessible
               aria-label={t`Photo`}
+              {...accessibilityProps}
               source={{ uri }}
               resizeMethod="none"
               style={[styles.image, fittedSize]}

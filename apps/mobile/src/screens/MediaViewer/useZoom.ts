@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { AccessibilityActionEvent, ViewProps } from 'react-native';
 import {
   usePanGesture,
   usePinchGesture,
@@ -10,14 +11,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Size } from '../../model/image';
 import { durationsMs } from '../../theme';
 import { constrainZoom, getInitialZoom, NO_ZOOM, zoomAround, type Zoom } from './zoom';
+import { listZoomActions } from './zoomActions';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const TAP_MAX_DISTANCE = 12;
 const DRAG_START_DISTANCE = 10;
 
-/** A released drag goes on as far as its velocity would take it in this time. */
+/** A released drag continues for the distance that its velocity covers in this time. */
 const FLING_SECONDS = 0.25;
-const FLING = { duration: 750, easing: Easing.out(Easing.cubic) };
+const FLING_TIMING = { duration: 750, easing: Easing.out(Easing.cubic) };
 
 interface ZoomOptions {
   frame: Size;
@@ -29,12 +31,15 @@ interface ZoomOptions {
 interface ZoomControls {
   gesture: ReturnType<typeof useSimultaneousGestures>;
   zoomStyle: ReturnType<typeof useAnimatedStyle>;
+  /** A screen reader's equivalents of the gestures. */
+  accessibilityProps: Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 }
 
 export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptions): ZoomControls {
   const zoom = useSharedValue(NO_ZOOM);
-  const [isZoomed, setIsZoomed] = useState(false);
-  if (isZoomed && !isActive) setIsZoomed(false);
+  const [restingScale, setRestingScale] = useState(1);
+  const isZoomed = restingScale > 1;
+  if (isZoomed && !isActive) setRestingScale(1);
 
   const fittedHeight = fittedSize.height;
   useEffect(
@@ -43,13 +48,19 @@ export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptio
   );
 
   function reportScale(scale: number): void {
-    setIsZoomed(scale > 1);
+    setRestingScale(scale);
     onZoomChange?.(scale > 1);
   }
 
   function constrainToFrame(nextZoom: Zoom): Zoom {
     'worklet';
     return constrainZoom(nextZoom, frame, fittedSize);
+  }
+
+  function animateZoom(target: Zoom): void {
+    'worklet';
+    zoom.set(withTiming(constrainToFrame(target), { duration: durationsMs.entrance }));
+    scheduleOnRN(reportScale, target.scale);
   }
 
   const pinch = usePinchGesture({
@@ -73,7 +84,7 @@ export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptio
     onDeactivate: ({ velocityX, velocityY }) => {
       const { scale, x, y } = zoom.get();
       const target = { scale, x: x + velocityX * FLING_SECONDS, y: y + velocityY * FLING_SECONDS };
-      zoom.set(withTiming(constrainToFrame(target), FLING));
+      zoom.set(withTiming(constrainToFrame(target), FLING_TIMING));
     },
   });
 
@@ -82,9 +93,7 @@ export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptio
     maxDistance: TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) => {
       const factor = zoom.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE;
-      const target = constrainToFrame(zoomAround(zoom.get(), frame, { x, y }, factor));
-      zoom.set(withTiming(target, { duration: durationsMs.entrance }));
-      scheduleOnRN(reportScale, target.scale);
+      animateZoom(zoomAround(zoom.get(), frame, { x, y }, factor));
     },
   });
 
@@ -93,5 +102,19 @@ export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptio
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
-  return { gesture: useSimultaneousGestures(pinch, drag, doubleTap), zoomStyle };
+  const actions = listZoomActions(restingScale, frame, fittedSize);
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const action = actions.find(({ name }) => name === nativeEvent.actionName);
+    if (action) animateZoom(action.getTarget(zoom.get()));
+  }
+
+  return {
+    gesture: useSimultaneousGestures(pinch, drag, doubleTap),
+    zoomStyle,
+    accessibilityProps: {
+      accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+      onAccessibilityAction: handleAccessibilityAction,
+    },
+  };
 }

@@ -10,7 +10,7 @@ import {
 const FRAME = { width: 400, height: 800 };
 
 describe('zoom', () => {
-  it('keeps the content under the fingers still', () => {
+  it('keeps the content at the focal point fixed', () => {
     expect(zoomAround(NO_ZOOM, FRAME, { x: 300, y: 400 }, 2)).toEqual({ scale: 2, x: -100, y: 0 });
   });
 
@@ -29,9 +29,11 @@ describe('zoom', () => {
     expect(getInitialZoom(800, 3000)).toEqual({ scale: 1, x: 0, y: 1100 });
   });
 
-  it('limits the scale', () => {
-    expect(zoomAround(NO_ZOOM, FRAME, { x: 0, y: 0 }, 100).scale).toBe(MAX_SCALE);
-    expect(zoomAround(NO_ZOOM, FRAME, { x: 0, y: 0 }, 0.1).scale).toBe(1);
+  it.each([
+    [100, MAX_SCALE],
+    [0.1, 1],
+  ])('limits a factor of %d to a scale of %d', (factor, expectedScale) => {
+    expect(zoomAround(NO_ZOOM, FRAME, { x: 0, y: 0 }, factor).scale).toBe(expectedScale);
   });
 
   it('moves the image only as far as it overflows the frame', () => {

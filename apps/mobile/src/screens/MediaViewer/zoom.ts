@@ -25,7 +25,7 @@ export function getInitialZoom(frameHeight: number, fittedHeight: number): Zoom 
   return { ...NO_ZOOM, y: Math.max(0, (fittedHeight - frameHeight) / 2) };
 }
 
-/** Multiplies the scale by `factor` and keeps the content at `point`, in frame coordinates, still. */
+/** Multiplies the scale by `factor` and keeps the content at `point` (frame coordinates) fixed. */
 export function zoomAround(
   zoom: Zoom,
   frame: Size,

@@ -28,16 +28,16 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
 
   if (!contact || isRevoked) return <Screen />;
   const message = reading.phase === 'open' ? reading.message : null;
-  const close = (): void => navigation.goBack();
+  const closeScreen = (): void => navigation.goBack();
   return (
     <Screen>
       <AppBar
         title={getContactName(contact)}
         subtitle={message ? formatViewerSubtitle(message) : undefined}
-        onClose={close}
+        onClose={closeScreen}
       />
       {reading.phase === 'opening' && <LoadingState label={t`Loading message`} />}
-      {reading.phase === 'failed' && <FailureState error={reading.error} onClose={close} />}
+      {reading.phase === 'failed' && <FailureState error={reading.error} onClose={closeScreen} />}
       {message && (
         <>
           <ReaderText

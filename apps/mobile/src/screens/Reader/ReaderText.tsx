@@ -9,9 +9,9 @@ const TEXT_PADDING = spacing.xxl;
 
 interface ReaderTextProps {
   text: string;
-  /** The part of the text that is above the screen at first. */
+  /** The fraction of the text that is above the viewport at first. */
   initialFraction: number;
-  /** Reports the part that is above the screen. */
+  /** Reports the fraction that is above the viewport. */
   onProgress: (fraction: number) => void;
   /** The last line is on screen. */
   onFinish: () => void;

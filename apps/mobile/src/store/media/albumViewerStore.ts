@@ -23,7 +23,7 @@ export interface AlbumViewerState {
   retryDownload: (id: string) => Promise<void>;
 }
 
-/** `album` is in order. Pages whose message is gone keep their index. */
+/** `album` is in order. Pages whose message was deleted keep their index. */
 function mergePages(pages: AlbumPage[], album: Message[]): AlbumPage[] {
   const merged: AlbumPage[] = album.map((message) => ({ id: message.id, message }));
   for (const [index, { id }] of pages.entries()) {

@@ -28,7 +28,7 @@ export interface AttachmentPreviewState {
   shown: { id: number; uri: string | null } | null;
   quality: PhotoQuality;
 
-  /** Prepares the items in turn. The returned function cancels and deletes what is unsent. */
+  /** Prepares the items sequentially. The returned function cancels and deletes what is unsent. */
   start: () => Unsubscribe;
   selectItem: (id: number) => void;
   removeItem: (id: number) => void;

@@ -5,7 +5,7 @@ import type { Services } from '../../services';
 export const PROGRESS_SAVE_INTERVAL_MS = SECOND_MS;
 
 /**
- * Stores how far the user has got in one viewing of a long message or media. A failed write is
+ * Stores the user's progress in one viewing of a long message or media. A failed write is
  * ignored: it leaves the message unfinished, which deletes nothing.
  */
 export interface ProgressRecorder {

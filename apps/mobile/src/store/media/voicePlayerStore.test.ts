@@ -18,12 +18,19 @@ async function receiveVoiceMessage() {
 }
 
 describe('voice player store', () => {
-  it('starts the "After read" countdown at the end of playback, not at a pause', async () => {
+  it('starts no "After read" countdown at a pause', async () => {
+    const { environment, recipient, incomingKey, player } = await receiveVoiceMessage();
+    await player.play(incomingKey.id);
+
+    await player.pause();
+    await environment.waitUntilIdle();
+
+    expect((await getMessage(recipient, incomingKey)).readAt).toBeNull();
+  });
+
+  it('starts the "After read" countdown at the end of playback', async () => {
     const { environment, recipient, incomingKey, audioPlayer, player } =
       await receiveVoiceMessage();
-    await player.play(incomingKey.id);
-    await player.pause();
-    expect((await getMessage(recipient, incomingKey)).readAt).toBeNull();
 
     await player.play(incomingKey.id);
     audioPlayer.listener.onEnd();
@@ -142,7 +149,7 @@ describe('consecutive voice messages', () => {
     return { ids, state: store.getState() };
   }
 
-  it('play in turn with fixed timers', async () => {
+  it('play automatically with fixed timers', async () => {
     const { ids, state } = await playFirstToEnd(['1h', '1d']);
 
     expect(state).toMatchObject({ messageId: ids[1], phase: 'playing' });

@@ -34,8 +34,8 @@ export function getStartPositionMs({ pendingSeek }: VoicePlayerState, message: M
   return Math.round(message.resumeFraction * (message.media?.durationMs ?? 0));
 }
 
-/** An "After read" message never plays unasked, because playing it leads to its deletion. */
-function canPlayInTurn({ kind, timer, media }: Message): boolean {
+/** An "After read" message never plays automatically, because playing it leads to its deletion. */
+function canAutoPlay({ kind, timer, media }: Message): boolean {
   return kind === 'voice' && timer !== 'afterRead' && media?.state !== 'downloading';
 }
 
@@ -110,12 +110,12 @@ export function createVoicePlayerStore(
     /** Unloads `finished`, and plays the voice message that directly follows it. */
     async function playNext(finished: Message): Promise<void> {
       if (get().messageId !== finished.id) return;
-      const shouldContinue = get().phase === 'playing' && canPlayInTurn(finished);
+      const shouldContinue = get().phase === 'playing' && canAutoPlay(finished);
       await unload();
       if (!shouldContinue) return;
       const { messages } = await services.messages.loadPageAfter(contactId, getCursor(finished));
       const [next] = messages;
-      if (next && canPlayInTurn(next)) await play(next.id);
+      if (next && canAutoPlay(next)) await play(next.id);
     }
 
     function runCommand(command: () => Promise<void>): Promise<void> {
@@ -158,7 +158,7 @@ export function createVoicePlayerStore(
         runCommand(async () => {
           const rate = PLAYBACK_RATES[PLAYBACK_RATES.indexOf(get().rate) + 1] ?? 1;
           set({ rate });
-          // Android's MediaPlayer starts playing when its rate is set, so a paused one waits.
+          // Android's MediaPlayer starts playing when its rate is set, so a paused one gets it on resume.
           if (get().phase === 'playing') await audioPlayer.setRate(rate);
         }),
     };

@@ -12,7 +12,7 @@ async function openRecorder() {
 }
 
 describe('voice recorder store', () => {
-  it('sends nothing when the finger lifts before the recorder has started', async () => {
+  it('sends nothing when the button is released before the recorder has started', async () => {
     const { recorder, sender } = await openRecorder();
 
     const [, outcome] = await Promise.all([
@@ -48,7 +48,7 @@ describe('voice recorder store', () => {
     expect(listTemporaryFiles(sender)).toEqual([]);
   });
 
-  it('keeps a gated recording and sends it after a subscription', async () => {
+  it('keeps a recording after the trial and sends it after a subscription', async () => {
     const { environment, recorder, sender, recipientId } = await openRecorder();
     await environment.advance(8 * DAY_MS);
     await recorder.startRecording({ isLocked: false });

@@ -15,7 +15,7 @@ export type StopReason = 'limit' | 'interruption' | 'sendFailure';
 export interface VoiceRecorderState {
   /** `stopped`: the recording is kept until the user sends or discards it. */
   phase: 'idle' | 'starting' | 'recording' | 'stopped' | 'sending';
-  /** A locked recording continues without a finger on the microphone. */
+  /** A locked recording continues after the microphone button is released. */
   isLocked: boolean;
   stopReason: StopReason | null;
   durationMs: number;
@@ -45,7 +45,7 @@ export function createVoiceRecorderStore(
   services: Pick<Services, 'media' | 'clock'>,
   contactId: string,
 ): StoreApi<VoiceRecorderState> {
-  // A finger can lift while the recorder is still starting, so commands run in order.
+  // The button can be released while the recorder is still starting, so commands run in order.
   const mutex = new Mutex();
   let recording: Recording | null = null;
   /** Stopped, but a full disk has left no space for its attachment. */

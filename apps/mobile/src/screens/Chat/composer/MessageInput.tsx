@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { PRIVATE_INPUT_PROPS } from '../../../components/controls/privateInputProps';
 import { MAX_FONT_SCALE } from '../../../components/text/Text';
+import { isRightToLeft } from '../../../i18n/locale';
 import { useProfileStore } from '../../../store/hooks';
 import { sizes, spacing, typography, useTheme } from '../../../theme';
 
@@ -28,6 +29,8 @@ export function MessageInput({ label, ...props }: MessageInputProps): ReactNode 
     MAX_LINE_COUNT * lineHeight + 2 * VERTICAL_PADDING,
     windowHeight * MAX_WINDOW_FRACTION,
   );
+  // An input's alignment ignores the layout direction. Typed text follows its own script.
+  const textAlign = props.value === '' && isRightToLeft() ? 'right' : 'auto';
   return (
     <TextInput
       {...PRIVATE_INPUT_PROPS}
@@ -41,7 +44,7 @@ export function MessageInput({ label, ...props }: MessageInputProps): ReactNode 
       selectionColor={colors.accent}
       keyboardAppearance={name === 'light' ? 'light' : 'dark'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.input, { color: colors.textPrimary, maxHeight }]}
+      style={[styles.input, { color: colors.textPrimary, maxHeight, textAlign }]}
     />
   );
 }

@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Pressable, type View } from 'react-native';
 import { Spinner } from '../../../components/feedback/Spinner';
 import { Icon, type IconComponent } from '../../../components/graphics/Icon';
 import { createThemedStyles, sizes } from '../../../theme';
 
 interface SendButtonProps {
+  ref?: Ref<View>;
   icon?: IconComponent;
   label?: string;
   onPress: () => void;
@@ -15,6 +16,7 @@ interface SendButtonProps {
 }
 
 export function SendButton({
+  ref,
   icon = ArrowUp,
   label = t`Send`,
   onPress,
@@ -24,6 +26,7 @@ export function SendButton({
   const styles = useStyles();
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={label}
       aria-busy={busy}

@@ -14,31 +14,31 @@ import { KIND_LABELS } from '../messageLabels';
 import { ThumbnailImage } from './ThumbnailImage';
 import { getTransferStatus } from './transferStatus';
 
-const MARK_SIZE = 20;
+const ICON_SIZE = 20;
 
 interface AlbumTileProps {
   message: Message;
   positionLabel: string;
-  /** Above 0, the tile stands for this many items. */
+  /** Above 0, the tile represents this many items. */
   coveredCount: number;
   onPress: () => void;
 }
 
-function renderMark({ kind, media, status, hasOpenFailed }: Message): ReactNode {
+function renderStateIcon({ kind, media, status, hasOpenFailed }: Message): ReactNode {
   const transfer = media && getTransferStatus(media, status);
   if (hasOpenFailed || status === 'failed' || transfer?.type === 'stopped') {
-    return <Icon icon={CircleAlert} size={MARK_SIZE} color="textError" />;
+    return <Icon icon={CircleAlert} size={ICON_SIZE} color="textError" />;
   }
   if (transfer?.type === 'active') {
-    return <ProgressRing fraction={transfer.fraction} size={MARK_SIZE} strokeWidth={2} />;
+    return <ProgressRing fraction={transfer.fraction} size={ICON_SIZE} strokeWidth={2} />;
   }
   if (kind === 'image' && media?.thumbnail) return null;
-  return <Icon icon={kind === 'video' ? Play : ImageIcon} size={MARK_SIZE} color="textAccent" />;
+  return <Icon icon={kind === 'video' ? Play : ImageIcon} size={ICON_SIZE} color="textAccent" />;
 }
 
 export function AlbumTile(props: AlbumTileProps): ReactNode {
   const { message, positionLabel, coveredCount, onPress } = props;
-  const mark = renderMark(message);
+  const stateIcon = renderStateIcon(message);
   const label = `${KIND_LABELS[message.kind]} ${positionLabel}`;
   return (
     <Pressable
@@ -56,7 +56,7 @@ export function AlbumTile(props: AlbumTileProps): ReactNode {
             <Text variant="title">{`+${formatNumber(coveredCount)}`}</Text>
           </View>
         ) : (
-          mark && <View style={styles.plate}>{mark}</View>
+          stateIcon && <View style={styles.iconBackground}>{stateIcon}</View>
         )}
       </BrandTheme>
     </Pressable>
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTES.brand.surface,
   },
   cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: PALETTES.brand.scrim },
-  plate: { padding: spacing.sm, backgroundColor: PALETTES.brand.background },
+  iconBackground: { padding: spacing.sm, backgroundColor: PALETTES.brand.background },
   pressed: { opacity: 0.8 },
 });

@@ -21,7 +21,7 @@ import type { TransferStatus } from './transferStatus';
 
 const KIND_ICONS: Partial<Record<MessageKind, IconComponent>> = { image: ImageIcon, video: Play };
 
-export interface MediaPartProps {
+export interface MediaViewProps {
   message: Message;
   media: Media;
   transfer: TransferStatus;
@@ -59,7 +59,7 @@ export function MediaCard({
   transfer,
   onPress,
   onCancel,
-}: MediaPartProps): ReactNode {
+}: MediaViewProps): ReactNode {
   const { kind, direction, hasOpenFailed } = message;
   const isError = hasOpenFailed || (transfer.type === 'stopped' && transfer.isError);
   const color = BUBBLE_COLORS[direction].accent;

@@ -14,14 +14,14 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../components/graphics/Icon';
 import { FadeIn } from '../../../components/layout/FadeIn';
+import { isRightToLeft } from '../../../i18n/locale';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 
 const HOLD_DELAY_MS = 150;
 const CANCEL_DISTANCE = 100;
 const LOCK_DISTANCE = 72;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-/** Each hold ends in exactly one of `onRelease`, `onSlideLeft`, `onSlideUp` and `onInterrupt`. */
+/** A hold ends in exactly one of `onRelease`, `onSlideToCancel`, `onSlideToLock`, `onInterrupt`. */
 interface MicrophoneButtonProps {
   isHeld: boolean;
   onTap: () => void;
@@ -29,9 +29,9 @@ interface MicrophoneButtonProps {
   /** A screen reader's activation, which cannot hold. */
   onAccessibilityTap: () => void;
   onRelease: () => void;
-  onSlideLeft: () => void;
-  onSlideUp: () => void;
-  /** The system took the touch away. */
+  onSlideToCancel: () => void;
+  onSlideToLock: () => void;
+  /** The system cancelled the touch. */
   onInterrupt: () => void;
 }
 
@@ -42,12 +42,13 @@ export function MicrophoneButton(props: MicrophoneButtonProps): ReactNode {
     onHold,
     onAccessibilityTap,
     onRelease,
-    onSlideLeft,
-    onSlideUp,
+    onSlideToCancel,
+    onSlideToLock,
     onInterrupt,
   } = props;
   const styles = useStyles();
-  /** Null unless a hold is in progress. */
+  const directionSign = isRightToLeft() ? -1 : 1;
+  /** Null unless a hold is in progress. `x` is negative towards the start of the row. */
   const slide = useSharedValue<{ x: number; y: number } | null>(null);
 
   function endHold(onEnd: () => void): void {
@@ -58,15 +59,17 @@ export function MicrophoneButton(props: MicrophoneButtonProps): ReactNode {
   }
 
   const hold = usePanGesture({
+    testID: 'microphone-hold',
     activateAfterLongPress: HOLD_DELAY_MS,
     onActivate: () => {
       slide.set({ x: 0, y: 0 });
       scheduleOnRN(onHold);
     },
     onUpdate: ({ translationX, translationY }) => {
-      if (translationX <= -CANCEL_DISTANCE) endHold(onSlideLeft);
-      else if (translationY <= -LOCK_DISTANCE) endHold(onSlideUp);
-      else if (slide.get() !== null) slide.set({ x: translationX, y: translationY });
+      const x = translationX * directionSign;
+      if (x <= -CANCEL_DISTANCE) endHold(onSlideToCancel);
+      else if (translationY <= -LOCK_DISTANCE) endHold(onSlideToLock);
+      else if (slide.get() !== null) slide.set({ x, y: translationY });
     },
     onDeactivate: ({ canceled }) => endHold(canceled ? onInterrupt : onRelease),
   });
@@ -78,7 +81,7 @@ export function MicrophoneButton(props: MicrophoneButtonProps): ReactNode {
     const { x, y } = slide.get() ?? { x: 0, y: 0 };
     return {
       transform: [
-        { translateX: x < y ? clamp(x, -CANCEL_DISTANCE, 0) : 0 },
+        { translateX: x < y ? clamp(x, -CANCEL_DISTANCE, 0) * directionSign : 0 },
         { translateY: x < y ? 0 : clamp(y, -LOCK_DISTANCE, 0) },
       ],
     };
@@ -97,7 +100,7 @@ export function MicrophoneButton(props: MicrophoneButtonProps): ReactNode {
           accessible
           role="button"
           aria-label={t`Record voice message`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={[{ name: 'activate', label: t`Start recording` }]}
           onAccessibilityAction={onAccessibilityTap}
           onAccessibilityTap={onAccessibilityTap}
         >

@@ -11,10 +11,9 @@ import { clamp } from 'react-native-reanimated';
 import { formatDuration, formatMediaDuration } from '../../../i18n/formatTime';
 import { sizes } from '../../../theme';
 
-/** Below the distance that starts swipe to reply, so that scrubbing wins inside a bubble. */
+/** Below the distance that starts swipe to reply, so that scrubbing activates first. */
 const DRAG_START_DISTANCE = 6;
-const ACCESSIBILITY_STEP = 0.1;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_STEP_FRACTION = 0.1;
 
 interface ScrubberProps {
   positionMs: number;
@@ -25,6 +24,7 @@ interface ScrubberProps {
   renderTrack: (fraction: number) => ReactNode;
 }
 
+/** Runs left to right in every language, so its parent must set that layout direction. */
 export function Scrubber({
   positionMs,
   durationMs,
@@ -51,7 +51,9 @@ export function Scrubber({
   const gesture = useCompetingGestures(drag, tap);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    seekTo(fraction + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP);
+    seekTo(
+      fraction + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_FRACTION,
+    );
   }
 
   return (
@@ -64,7 +66,10 @@ export function Scrubber({
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}
         aria-valuetext={t`${elapsed} of ${duration}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: t`Skip forward` },
+          { name: 'decrement', label: t`Skip back` },
+        ]}
         onAccessibilityAction={handleAccessibilityAction}
         style={styles.scrubber}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

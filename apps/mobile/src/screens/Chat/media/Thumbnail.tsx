@@ -10,7 +10,7 @@ import { IMAGE_MIMES } from '../../../model/image';
 import type { Media } from '../../../model/media';
 import { BrandTheme, PALETTES, spacing } from '../../../theme';
 import { KIND_LABELS } from '../messageLabels';
-import { CancelTransferButton, type MediaPartProps } from './MediaCard';
+import { CancelTransferButton, type MediaViewProps } from './MediaCard';
 import { ThumbnailImage } from './ThumbnailImage';
 
 function getPlaybackLabel({ mime, durationMs }: Media): string | null {
@@ -18,18 +18,18 @@ function getPlaybackLabel({ mime, durationMs }: Media): string | null {
   return durationMs === null ? null : formatMediaDuration(durationMs);
 }
 
-export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): ReactNode {
+export function Thumbnail(props: MediaViewProps & { aspectRatio: number }): ReactNode {
   const { message, media, transfer, aspectRatio, onPress, onCancel } = props;
   const isVideo = message.kind === 'video';
   const badge = transfer.label ?? getPlaybackLabel(media);
   const frameStyle = [styles.frame, { aspectRatio }];
 
-  // Overlays sit on a picture, so they keep the brand palette in both appearances.
+  // Overlays are drawn on a picture, so they keep the brand palette in both appearances.
   const content = (
     <BrandTheme>
       <ThumbnailImage thumbnail={media.thumbnail} />
       {transfer.type === 'active' ? (
-        <View style={styles.plate}>
+        <View style={styles.iconBackground}>
           <CancelTransferButton
             fraction={transfer.fraction}
             color="textAccent"
@@ -38,7 +38,7 @@ export function Thumbnail(props: MediaPartProps & { aspectRatio: number }): Reac
         </View>
       ) : (
         (isVideo || media.thumbnail === null) && (
-          <View style={styles.plate}>
+          <View style={styles.iconBackground}>
             <Icon icon={isVideo ? Play : ImageIcon} size={24} color="textAccent" />
           </View>
         )
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: PALETTES.brand.surface,
   },
-  plate: {
+  iconBackground: {
     width: 56,
     height: 56,
     alignItems: 'center',

@@ -2,10 +2,11 @@ import { t } from '@lingui/core/macro';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Spinner } from '../../../components/feedback/Spinner';
 import { Icon } from '../../../components/graphics/Icon';
+import { DirectionView } from '../../../components/layout/DirectionView';
 import { Text } from '../../../components/text/Text';
 import { formatNumber } from '../../../i18n/format';
 import { formatDuration, formatMediaDuration } from '../../../i18n/formatTime';
@@ -42,7 +43,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
   const isLoaded = isPlaying || phase === 'paused';
 
   return (
-    <View style={styles.player}>
+    <DirectionView direction="ltr" style={styles.player}>
       <Pressable
         role="button"
         aria-label={isPlaying ? t`Pause voice message` : t`Play voice message`}
@@ -95,7 +96,7 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
           </Text>
         </Pressable>
       )}
-    </View>
+    </DirectionView>
   );
 }
 

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
+import { useAccessibilityFocus } from '../../../components/accessibility/useAccessibilityFocus';
 import { useVoiceRecorderStore } from '../../../store/conversation/context';
 import { usePlatform } from '../../../store/hooks';
 import { SendButton } from '../composer/SendButton';
@@ -27,6 +28,8 @@ export function VoiceRecorder({ replyToId, onSent }: VoiceRecorderProps): ReactN
 
   const isHeld = (phase === 'starting' || phase === 'recording') && !isLocked;
   const isHandsFree = phase !== 'idle' && !isHeld;
+  // Send replaces the microphone button, which had the screen reader's focus.
+  const sendButtonRef = useAccessibilityFocus(isHandsFree);
 
   function sendRecording(): void {
     send(replyToId).then((outcome) => {
@@ -44,7 +47,7 @@ export function VoiceRecorder({ replyToId, onSent }: VoiceRecorderProps): ReactN
     <>
       {phase !== 'idle' && <RecordingBar isHeld={isHeld} onDiscard={discardRecording} />}
       {isHandsFree ? (
-        <SendButton busy={phase === 'sending'} onPress={sendRecording} />
+        <SendButton ref={sendButtonRef} busy={phase === 'sending'} onPress={sendRecording} />
       ) : (
         <MicrophoneButton
           isHeld={isHeld}
@@ -52,8 +55,8 @@ export function VoiceRecorder({ replyToId, onSent }: VoiceRecorderProps): ReactN
           onHold={() => startRecording({ isLocked: false })}
           onAccessibilityTap={() => startRecording({ isLocked: true })}
           onRelease={sendRecording}
-          onSlideLeft={discardRecording}
-          onSlideUp={lockRecording}
+          onSlideToCancel={discardRecording}
+          onSlideToLock={lockRecording}
           onInterrupt={interrupt}
         />
       )}

@@ -20,7 +20,7 @@ export function getAlbumTitle(album: readonly Message[]): string {
   ]);
 }
 
-/** What keeps some items from being opened, or null if nothing does. */
+/** Describes the unfinished transfers of `album`. Null if there are none. */
 export function getAlbumTransferLabel(album: Album): string | null {
   const transfers = album.flatMap(({ media, status }) =>
     media ? [{ ...getTransferStatus(media, status), isPaused: media.pause !== null }] : [],
@@ -40,7 +40,7 @@ export function getAlbumTransferLabel(album: Album): string | null {
   return transfers.find(({ label }) => label !== null)?.label ?? null;
 }
 
-/** The card's countdown is that of the seen items, so it says that the others stay. */
+/** The card's countdown is that of the seen items, so it says that the others are not deleted. */
 export function listAlbumCardDetails(album: Album): string[] {
   const seenCount = album.filter(({ readAt }) => readAt !== null).length;
   if (seenCount === 0) return [t`Tap to view`];

@@ -19,7 +19,7 @@ describe('getTransferStatus', () => {
     });
   });
 
-  it('says why a transfer is paused, and until when', () => {
+  it('gives the reason and the end time of a pause', () => {
     const endsAt = new Date(2030, 0, 1, 9, 45).getTime();
     const media = createMedia({ state: 'uploading', pause: { reason: 'rateLimited', endsAt } });
 
@@ -40,7 +40,7 @@ describe('getTransferStatus', () => {
     expect(getTransferStatus(media, 'delivered').label).toBe('Media damaged — ask to resend');
   });
 
-  it('offers no retry once the relay has lost the fragments', () => {
+  it('offers no retry when the fragments are missing on the relay', () => {
     const media = createMedia({ state: 'downloading', transferError: 'missing' });
 
     expect(getTransferStatus(media, 'delivered')).toMatchObject({ canRetry: false });
