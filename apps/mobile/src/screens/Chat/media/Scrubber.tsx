@@ -60,7 +60,8 @@ export function Scrubber({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t`Playback position`}
         aria-valuemin={0}
         aria-valuemax={100}
