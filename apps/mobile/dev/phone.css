@@ -45,3 +45,22 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* In a phone's Text, unlike its TextInput, `left` and `right` follow the layout direction. */
+[dir='ltr'] {
+  --start: left;
+  --end: right;
+}
+
+[dir='rtl'] {
+  --start: right;
+  --end: left;
+}
+
+[style*='text-align: left']:not(input, textarea) {
+  text-align: var(--start) !important;
+}
+
+[style*='text-align: right']:not(input, textarea) {
+  text-align: var(--end) !important;
+}

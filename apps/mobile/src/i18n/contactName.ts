@@ -10,7 +10,7 @@ const ANONYMOUS_LABEL = msg({
   comment: 'Stands for the name of a contact who has none',
 });
 
-interface ContactNameParts {
+export interface ContactNameParts {
   name: string;
   /** The start of the safety fingerprint. It tells contacts apart, so it is never truncated. */
   suffix: string | null;

@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { DirectionView } from '../components/layout/DirectionView';
 import { LockScreen } from '../screens/Lock/LockScreen';
 import { useIsLocked } from '../store/hooks';
 import { useIsContentHidden } from '../store/useIsContentHidden';
@@ -45,12 +47,14 @@ function LockOverlay(): ReactNode {
   // A separate window keeps the back button and a hardware keyboard away from the hidden screens.
   return (
     <Modal
-      aria-label="App lock"
+      aria-label={t`App lock`}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={() => BackHandler.exitApp()}
     >
-      <LockScreen />
+      <DirectionView style={styles.content}>
+        <LockScreen />
+      </DirectionView>
     </Modal>
   );
 }

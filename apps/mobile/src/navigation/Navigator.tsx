@@ -38,14 +38,14 @@ import { usePairingRoutes } from './usePairingRoutes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-/** Remounts a screen in a new language, memoized parts included. The stack stays as it is. */
-function LanguageBoundary({ children }: { children: ReactNode }): ReactNode {
-  const language = useAppStore((state) => state.locale.language);
-  return <Fragment key={language}>{children}</Fragment>;
+/** Remounts a screen in a new language or format, memoized parts included. The stack stays as it is. */
+function LocaleBoundary({ children }: { children: ReactNode }): ReactNode {
+  const localeKey = useAppStore(({ locale }) => `${locale.formatTag} ${locale.uses24HourClock}`);
+  return <Fragment key={localeKey}>{children}</Fragment>;
 }
 
 function renderLayout({ children }: { children: ReactElement }): ReactElement {
-  return <LanguageBoundary>{children}</LanguageBoundary>;
+  return <LocaleBoundary>{children}</LocaleBoundary>;
 }
 
 function renderBrandLayout(props: { children: ReactElement }): ReactElement {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useColorScheme } from 'react-native';
@@ -42,7 +43,7 @@ function LifecycleContent(): ReactNode {
     case 'starting':
       return <StartupScreen />;
     case 'wiping':
-      return <StartupScreen message="Wiping this identity…" />;
+      return <StartupScreen message={t`Wiping this identity…`} />;
     case 'wipeIncomplete':
       return <WipeIncompleteScreen remnants={lifecycle.remnants} />;
     case 'failed':

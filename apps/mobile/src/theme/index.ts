@@ -1,3 +1,4 @@
 export * from './palettes';
 export * from './ThemeProvider';
 export * from './tokens';
+export * from './typography';

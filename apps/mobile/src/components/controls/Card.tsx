@@ -40,7 +40,7 @@ function Card({
       <View style={styles.texts}>
         <Text variant="bodyMedium">{title}</Text>
         {description !== undefined && (
-          <Text variant="caption" color="textSecondary" align="left">
+          <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         )}

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { createThemedStyles, sizes, spacing, typography, useTheme } from '../../theme';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { InlineMessage } from '../feedback/InlineMessage';
-import { Text } from '../text/Text';
+import { useLayoutDirection } from '../layout/DirectionView';
+import { getTextStyle, Text } from '../text/Text';
 import { PRIVATE_INPUT_PROPS } from './privateInputProps';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -15,6 +16,10 @@ export function TextField({ label, counter, error, ...inputProps }: TextFieldPro
   const styles = useStyles();
   const { name, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // No lineHeight: iOS misplaces single-line input text that has one.
+  const { fontFamily, fontWeight, fontSize } = getTextStyle('title', inputProps.value);
+  // Unlike Text, TextInput does not mirror `textAlign`.
+  const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
@@ -35,7 +40,12 @@ export function TextField({ label, counter, error, ...inputProps }: TextFieldPro
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isFocused && styles.focused, !!error && styles.invalid]}
+        style={[
+          styles.input,
+          { fontFamily, fontWeight, fontSize, textAlign },
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+        ]}
       />
       {!!error && <InlineMessage message={error} />}
     </View>
@@ -47,9 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
   labels: { flexDirection: 'row', gap: spacing.md, marginBottom: -spacing.xs },
   label: { flex: 1 },
   input: {
-    // No lineHeight: iOS misplaces single-line input text that has one.
-    fontFamily: typography.title.fontFamily,
-    fontSize: typography.title.fontSize,
     minHeight: sizes.touchTarget,
     padding: 0,
     color: colors.textPrimary,

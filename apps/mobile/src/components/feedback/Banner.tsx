@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -44,24 +45,23 @@ export function Banner(props: BannerProps): ReactNode {
   );
 }
 
-const OFFLINE_MESSAGE = 'Offline — messages will send when connected';
-
-/** What OFFLINE_MESSAGE does not hold for. Only time without a network uses no retries. */
+/** The exception to the offline message. Only time without a network uses no retries. */
 function useOfflineException(): string | undefined {
   const hasNetwork = useHasNetwork();
   const hasFailedMessages = useContactsStore(({ contactsById }) =>
     [...contactsById.values()].some(({ failedCount, hasEnded }) => failedCount > 0 && !hasEnded),
   );
-  if (hasFailedMessages) return 'Those marked “Not sent” wait for you to resend.';
-  return hasNetwork ? 'If that takes over a minute, you’ll need to resend.' : undefined;
+  if (hasFailedMessages) return t`Those marked “Not sent” wait for you to resend.`;
+  return hasNetwork ? t`If that takes over a minute, you’ll need to resend.` : undefined;
 }
 
 /** Renders nothing while the relay is connected. */
 export function OfflineBanner(): ReactNode {
   const isOffline = useIsOffline();
   const exception = useOfflineException();
-  useAnnouncement(isOffline ? OFFLINE_MESSAGE : null);
-  return isOffline && <Banner icon={WifiOff} message={OFFLINE_MESSAGE} description={exception} />;
+  const message = t`Offline — messages will send when connected`;
+  useAnnouncement(isOffline ? message : null);
+  return isOffline && <Banner icon={WifiOff} message={message} description={exception} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -72,10 +72,10 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.surface,
-    borderLeftWidth: 3,
-    borderLeftColor: colors.accent,
+    borderStartWidth: 3,
+    borderStartColor: colors.accent,
   },
-  errorEdge: { borderLeftColor: colors.textError },
+  errorEdge: { borderStartColor: colors.textError },
   // With large text, a button that would squeeze the message wraps below it.
   content: {
     flex: 1,

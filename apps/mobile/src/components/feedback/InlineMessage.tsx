@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { Icon } from '../graphics/Icon';
-import { Text } from '../text/Text';
+import { getTextStyle, Text } from '../text/Text';
 
 export interface InlineMessageProps {
   message: string;
@@ -18,7 +18,7 @@ export function InlineMessage({ message, tone = 'error' }: InlineMessageProps): 
   const color = tone === 'error' ? 'textError' : 'textAccent';
   return (
     <View role="alert" style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.iconLine, { height: getTextStyle('caption').lineHeight }]}>
         <Icon icon={tone === 'error' ? CircleAlert : Info} size={16} color={color} />
       </View>
       <Text variant="caption" color={color} style={styles.message}>
@@ -30,6 +30,6 @@ export function InlineMessage({ message, tone = 'error' }: InlineMessageProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  icon: { paddingTop: 2 },
+  iconLine: { justifyContent: 'center' },
   message: { flexShrink: 1 },
 });

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
 export function Spinner({
-  label = 'Loading',
+  label = t`Loading`,
   color = 'textAccent',
 }: {
   label?: string;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { usePlatform } from '../../store/hooks';
 import { useShowToast } from './Toast';
 import { useRunAction } from './useRunAction';
@@ -7,11 +8,11 @@ export function useCopyText(): (text: string, confirmation?: string) => void {
   const { clipboard, haptics } = usePlatform();
   const showToast = useShowToast();
   const runAction = useRunAction();
-  return (text, confirmation = 'Copied') => {
+  return (text, confirmation = t`Copied`) => {
     haptics.play('selection');
     runAction(
       clipboard.writeText(text).then(() => showToast(confirmation)),
-      'Couldn’t copy. Try again.',
+      t`Couldn’t copy. Try again.`,
     );
   };
 }

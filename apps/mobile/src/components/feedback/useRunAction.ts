@@ -1,8 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import { describeFailure } from './describeFailure';
 import { useShowToast } from './Toast';
-
-const DEFAULT_FAILURE_MESSAGE = 'That didn’t work. Try again.';
 
 type RunAction = (action: Promise<unknown>, failureMessage?: string) => void;
 
@@ -10,7 +9,7 @@ type RunAction = (action: Promise<unknown>, failureMessage?: string) => void;
 export function useRunAction(): RunAction {
   const showToast = useShowToast();
   return useCallback(
-    (action, failureMessage = DEFAULT_FAILURE_MESSAGE) => {
+    (action, failureMessage = t`That didn’t work. Try again.`) => {
       action.catch((error) => showToast(describeFailure(error, failureMessage)));
     },
     [showToast],

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -14,11 +15,20 @@ export const STATUS_MARK_SIZE = 14;
 export type MarkedStatus = Exclude<MessageStatus, 'failed'>;
 
 const MARKS = {
-  pending: { icon: Clock, size: 12, label: 'Pending' },
-  sent: { icon: Check, size: 14, label: 'Sent' },
-  delivered: { icon: CheckCheck, size: 14, label: 'Delivered' },
-  read: { icon: Check, size: 9, label: 'Read', color: 'background', strokeWidth: 4 },
+  pending: { icon: Clock, size: 12 },
+  sent: { icon: Check, size: 14 },
+  delivered: { icon: CheckCheck, size: 14 },
+  read: { icon: Check, size: 9, color: 'background', strokeWidth: 4 },
 } as const;
+
+export function describeStatus(status: MarkedStatus): string {
+  return {
+    pending: t`Pending`,
+    sent: t`Sent`,
+    delivered: t`Delivered`,
+    read: t({ message: 'Read', context: 'The status of a sent message' }),
+  }[status];
+}
 
 /** Each status has its own shape, so that colour is never the only difference. */
 export function StatusMark(props: { status: MarkedStatus; color: ColorName }): ReactNode {
@@ -26,7 +36,7 @@ export function StatusMark(props: { status: MarkedStatus; color: ColorName }): R
   const styles = useStyles();
   return (
     <View style={[styles.mark, status === 'read' && styles.circle]}>
-      <Icon color={color} strokeWidth={2} {...MARKS[status]} />
+      <Icon color={color} strokeWidth={2} label={describeStatus(status)} {...MARKS[status]} />
     </View>
   );
 }

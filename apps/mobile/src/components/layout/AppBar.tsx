@@ -1,15 +1,18 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import type { ContactNameParts } from '../../i18n/contactName';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { IconButton } from '../controls/IconButton';
+import { NameLine } from '../text/NameLine';
 import { Text } from '../text/Text';
 
 const MAX_BAR_FONT_SCALE = 1.4;
 
 interface AppBarProps {
-  title?: string;
+  title?: string | ContactNameParts;
   subtitle?: string;
   /** Shows a chevron named "Back". */
   onBack?: () => void;
@@ -38,15 +41,12 @@ export function AppBar({
       {leading}
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text
+          <NameLine
+            {...(typeof title === 'string' ? { name: title, suffix: null } : title)}
             role="heading"
             variant="barTitle"
-            align="left"
-            numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {title}
-          </Text>
+          />
         )}
         {subtitle !== undefined && (
           <Text
@@ -64,9 +64,15 @@ export function AppBar({
   return (
     <View style={[styles.bar, name !== 'brand' && styles.divider]}>
       {onBack && (
-        <IconButton icon={ChevronLeft} label="Back" color="textAccent" size={26} onPress={onBack} />
+        <IconButton
+          icon={ChevronLeft}
+          label={t`Back`}
+          color="textAccent"
+          size={26}
+          onPress={onBack}
+        />
       )}
-      {onClose && <IconButton icon={X} label="Close" size={24} onPress={onClose} />}
+      {onClose && <IconButton icon={X} label={t`Close`} size={24} onPress={onClose} />}
       {onTitlePress ? (
         <Pressable
           role="button"

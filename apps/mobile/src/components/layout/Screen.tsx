@@ -17,8 +17,7 @@ export function Screen({ children, hasBottomInset = true }: ScreenProps): ReactN
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingHorizontal: Math.max(insets.left, insets.right),
     paddingBottom: hasBottomInset ? insets.bottom : 0,
   };
   return (

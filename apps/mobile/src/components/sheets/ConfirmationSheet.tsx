@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../store/hooks';
@@ -42,7 +43,7 @@ export function ConfirmationSheet({
 
 export function ConfirmationButtons({
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t`Cancel`,
   isDestructive = false,
   onConfirm,
 }: ConfirmationButtonsProps): ReactNode {

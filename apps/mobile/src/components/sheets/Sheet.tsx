@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
@@ -104,7 +105,7 @@ function OpenSheet({ title, description, label, onClose, children }: SheetProps)
           drawUnderStatusBar={false}
           overlayColor={colors.scrim}
           defaultOverlayOpacity={1}
-          backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+          backdropProps={{ role: 'button', 'aria-label': t`Dismiss` }}
           containerStyle={styles.container}
           indicatorStyle={styles.grip}
           onClose={handleClose}
@@ -113,11 +114,11 @@ function OpenSheet({ title, description, label, onClose, children }: SheetProps)
             <View style={styles.content} onAccessibilityEscape={() => closeSheet()}>
               {title !== undefined && (
                 <View style={styles.header}>
-                  <Text role="heading" variant="title" align="left">
+                  <Text role="heading" variant="title">
                     {title}
                   </Text>
                   {description !== undefined && (
-                    <Text variant="caption" color="textSecondary" align="left">
+                    <Text variant="caption" color="textSecondary">
                       {description}
                     </Text>
                   )}

@@ -8,7 +8,9 @@ export function AppName({ variant }: { variant?: TextVariant }): ReactNode {
   return (
     <DirectionView direction="ltr">
       {/* eslint-disable-next-line lingui/no-unlocalized-strings, no-restricted-syntax -- A name. */}
-      <Heading variant={variant}>mayfly.</Heading>
+      <Heading variant={variant} script="latin">
+        mayfly.
+      </Heading>
     </DirectionView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, spacing, typography } from '../../theme';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { createThemedStyles, spacing } from '../../theme';
+import { getTextStyle, MAX_FONT_SCALE, Text } from './Text';
 
 export interface Bullet {
   title: string;
@@ -11,7 +11,7 @@ export interface Bullet {
 export function BulletList({ items }: { items: readonly Bullet[] }): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const lineHeight = typography.bodyMedium.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const lineHeight = getTextStyle('bodyMedium').lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View role="list" style={styles.list}>
       {items.map(({ title, description }) => (

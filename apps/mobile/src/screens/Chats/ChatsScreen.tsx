@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
@@ -42,7 +43,7 @@ export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactN
         trailing={
           <IconButton
             icon={Settings2}
-            label="Settings"
+            label={t`Settings`}
             onPress={() => navigation.navigate('Settings')}
           />
         }
@@ -70,23 +71,23 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
   );
   const openPairing = (): void => navigation.navigate('Pair');
 
-  if (status === 'loading') return <LoadingState label="Loading chats" />;
+  if (status === 'loading') return <LoadingState label={t`Loading chats`} />;
   if (status === 'failed') {
     return (
       <EmptyState
         icon={CircleAlert}
-        title="Your chats didn’t load"
-        description="Mayfly couldn’t read this phone’s storage. Nothing was deleted."
-        action={{ label: 'Try again', onPress: () => void loadContacts() }}
+        title={t`Your chats didn’t load`}
+        description={t`Mayfly couldn’t read this phone’s storage. Nothing was deleted.`}
+        action={{ label: t`Try again`, onPress: () => void loadContacts() }}
       />
     );
   }
   if (contacts.length === 0 && invitations.length === 0) {
     return (
       <EmptyState
-        title="No connections yet"
-        description="Swap a one-time code with someone to start a private chat."
-        action={{ label: 'Pair', onPress: openPairing }}
+        title={t`No connections yet`}
+        description={t`Swap a one-time code with someone to start a private chat.`}
+        action={{ label: t`Pair`, onPress: openPairing }}
       />
     );
   }
@@ -109,13 +110,13 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
         contentContainerStyle={{ paddingBottom: buttonOffset + sizes.button + spacing.xxl }}
       />
       <BottomBar style={[styles.pairButton, { bottom: insets.bottom }]}>
-        <Button icon={Plus} label="Pair" compact onPress={openPairing} />
+        <Button icon={Plus} label={t`Pair`} compact onPress={openPairing} />
       </BottomBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
-  pairButton: { position: 'absolute', right: spacing.lg, paddingBottom: spacing.lg },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingStart: spacing.xs },
+  pairButton: { position: 'absolute', end: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, type ReactNode } from 'react';
@@ -5,14 +6,15 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/graphics/Avatar';
 import { Icon } from '../../components/graphics/Icon';
 import { StatusMark } from '../../components/graphics/StatusMark';
+import { NameLine } from '../../components/text/NameLine';
 import { Text } from '../../components/text/Text';
 import { formatUnreadCount } from '../../i18n/format';
 import { formatRelativeTime } from '../../i18n/formatTime';
-import { getContactName } from '../../i18n/contactName';
+import { getContactNameParts } from '../../i18n/contactName';
 import type { Contact } from '../../model/contact';
 import { SECOND_MS } from '../../model/timer';
 import { useCurrentTime } from '../../store/useCurrentTime';
-import { createThemedStyles, fonts, sizes, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing } from '../../theme';
 import { getContactStatus } from './contactStatus';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
@@ -39,15 +41,12 @@ export const ContactRow = memo(function ContactRow({
       <Avatar deviceId={contact.deviceId} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          {/* Anonymous contacts differ only in their last characters. */}
-          <Text variant="bodyMedium" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-            {getContactName(contact)}
-          </Text>
+          <NameLine {...getContactNameParts(contact)} variant="bodyMedium" />
           {contact.isVerified && (
-            <Icon icon={BadgeCheck} size={15} color="textAccent" label="Verified" />
+            <Icon icon={BadgeCheck} size={15} color="textAccent" label={t`Verified`} />
           )}
           {contact.pairingExpiresAt !== null && (
-            <Icon icon={Hourglass} size={14} color="textAccent" label="Expiring connection" />
+            <Icon icon={Hourglass} size={14} color="textAccent" label={t`Expiring connection`} />
           )}
           <Text variant="footnote" color="textSecondary" style={styles.time}>
             {formatRelativeTime(contact.lastActivityAt, now)}
@@ -64,7 +63,7 @@ export const ContactRow = memo(function ContactRow({
           </Text>
           {unreadCount > 0 && (
             <View aria-hidden style={styles.badge}>
-              <Text variant="footnote" color="onAccent" align="center" style={styles.badgeText}>
+              <Text variant="badge" color="onAccent" align="center">
                 {formatUnreadCount(unreadCount)}
               </Text>
             </View>
@@ -88,8 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.surface },
   lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1, overflow: 'hidden' },
-  time: { marginLeft: 'auto', paddingLeft: spacing.sm, flexShrink: 0 },
+  time: { marginStart: 'auto', paddingStart: spacing.sm, flexShrink: 0 },
   status: { flex: 1 },
   badge: {
     minWidth: 22,
@@ -98,5 +96,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.accent,
   },
-  badgeText: { fontFamily: fonts.bold, fontSize: 12 },
 }));

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
@@ -15,8 +16,10 @@ export function DeliveryBanner(): ReactNode {
     <>
       <Banner
         icon={Bell}
-        message="Get messages while Mayfly is closed."
-        trailing={<Button compact variant="text" label="Set up" onPress={() => setIsOpen(true)} />}
+        message={t`Get messages while Mayfly is closed.`}
+        trailing={
+          <Button compact variant="text" label={t`Set up`} onPress={() => setIsOpen(true)} />
+        }
       />
       {isOpen && <DeliverySheet onClose={() => setIsOpen(false)} />}
     </>

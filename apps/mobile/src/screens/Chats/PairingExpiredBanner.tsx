@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
@@ -8,14 +9,13 @@ import { Banner } from '../../components/feedback/Banner';
 import { useContact } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
 
-const MESSAGE = 'That connection’s time ran out';
-
 /** Says why the user's chat closed, until they dismiss it or leave Chats. */
 export function PairingExpiredBanner({ contactId }: { contactId: string }): ReactNode {
   const navigation = useNavigation<ScreenProps<'Chats'>['navigation']>();
   // A contact that a wrong clock has hidden returns when the relay corrects the time.
   const isExpired = useContact(contactId) === undefined;
-  useAnnouncement(isExpired ? MESSAGE : null);
+  const message = t`That connection’s time ran out`;
+  useAnnouncement(isExpired ? message : null);
 
   const dismiss = useCallback(
     () => navigation.setParams({ expiredContactId: undefined }),
@@ -27,9 +27,9 @@ export function PairingExpiredBanner({ contactId }: { contactId: string }): Reac
     isExpired && (
       <Banner
         icon={Hourglass}
-        message={MESSAGE}
-        description="The chat and any draft are gone."
-        trailing={<IconButton icon={X} label="Dismiss" size={20} onPress={dismiss} />}
+        message={message}
+        description={t`The chat and any draft are gone.`}
+        trailing={<IconButton icon={X} label={t`Dismiss`} size={20} onPress={dismiss} />}
       />
     )
   );

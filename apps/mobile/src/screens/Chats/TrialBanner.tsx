@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
@@ -15,11 +16,12 @@ export function TrialBanner({ onSubscribe }: { onSubscribe: () => void }): React
   if (subscription === null || getSubscriptionPhase(subscription, now) !== 'trial') return null;
   const remainingMs = getTrialRemainingMs(subscription, now);
   if (remainingMs > DAY_MS) return null;
+  const timeLeft = formatTimeLeftInWords(remainingMs);
   return (
     <Banner
       icon={Hourglass}
-      message={`Your free trial ends in ${formatTimeLeftInWords(remainingMs)}.`}
-      trailing={<Button compact variant="text" label="Subscribe" onPress={onSubscribe} />}
+      message={t`Your free trial ends in ${timeLeft}.`}
+      trailing={<Button compact variant="text" label={t`Subscribe`} onPress={onSubscribe} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Link from 'lucide-react-native/icons/link';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactNode } from 'react';
@@ -19,7 +20,9 @@ export function WaitingSection({ invitations, onPress }: WaitingSectionProps): R
   if (invitations.length === 0) return null;
   return (
     <View>
-      <SectionLabel>Waiting</SectionLabel>
+      <SectionLabel>
+        {t({ message: 'Waiting', context: 'The heading of the open invitations' })}
+      </SectionLabel>
       {invitations.map(({ lookupId, link, nickname, note, remainingMs }) => (
         <Pressable
           key={lookupId}
@@ -32,11 +35,11 @@ export function WaitingSection({ invitations, onPress }: WaitingSectionProps): R
           </View>
           <View style={styles.lines}>
             <Text variant="bodyMedium" numberOfLines={1}>
-              {note ?? (nickname === null ? 'Without name' : 'With nickname')}
+              {note ?? (nickname === null ? t`Without name` : t`With nickname`)}
             </Text>
             <Text variant="caption" color={link === null ? 'textError' : 'textSecondary'}>
-              Invitation ·{' '}
-              {link === null ? 'No longer works' : formatInvitationTimeLeft(remainingMs)}
+              {t`Invitation`} ·{' '}
+              {link === null ? t`No longer works` : formatInvitationTimeLeft(remainingMs)}
             </Text>
           </View>
         </Pressable>

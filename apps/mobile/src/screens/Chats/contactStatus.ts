@@ -1,5 +1,5 @@
-import type { MarkedStatus } from '../../components/graphics/StatusMark';
-import { formatCount } from '../../i18n/format';
+import { plural, t } from '@lingui/core/macro';
+import { describeStatus, type MarkedStatus } from '../../components/graphics/StatusMark';
 import { formatTimeLeftInWords } from '../../i18n/formatTime';
 import type { Contact } from '../../model/contact';
 import type { ColorName } from '../../theme';
@@ -10,38 +10,35 @@ interface ContactStatus {
   mark?: MarkedStatus;
 }
 
-const STATUS_TEXTS: Record<MarkedStatus, string> = {
-  pending: 'Waiting to send',
-  sent: 'Sent',
-  delivered: 'Delivered',
-  read: 'Read',
-};
-
 function describeOutgoing(mark: MarkedStatus): ContactStatus {
-  return { text: STATUS_TEXTS[mark], color: 'textSecondary', mark };
+  const text = mark === 'pending' ? t`Waiting to send` : describeStatus(mark);
+  return { text, color: 'textSecondary', mark };
 }
 
 function describeIdleChat({ lastMessageAt, lastActivityAt, pairedAt }: Contact): string {
-  if (lastMessageAt !== null) return 'No new messages';
-  return lastActivityAt > pairedAt ? 'Nothing left here' : 'No messages yet';
+  if (lastMessageAt !== null) return t`No new messages`;
+  return lastActivityAt > pairedAt ? t`Nothing left here` : t`No messages yet`;
 }
 
 /** The most urgent fact about a chat. It never includes message content. */
 export function getContactStatus(contact: Contact, now: number): ContactStatus {
   const { unreadCount, pairingExpiresAt, lastOutgoingStatus } = contact;
-  const unreadText = unreadCount > 0 && formatCount(unreadCount, 'new message');
+  const unreadText =
+    unreadCount > 0 && plural(unreadCount, { one: '# new message', other: '# new messages' });
   if (contact.failedCount > 0 && !contact.hasEnded) {
-    return { text: unreadText ? `Not sent · ${unreadText}` : 'Not sent', color: 'textError' };
+    const failureText = t`Not sent`;
+    return {
+      text: unreadText ? `${failureText} · ${unreadText}` : failureText,
+      color: 'textError',
+    };
   }
   if (unreadText) return { text: unreadText, color: 'textPrimary' };
-  if (contact.hasEnded) return { text: 'Connection ended', color: 'textSecondary' };
+  if (contact.hasEnded) return { text: t`Connection ended`, color: 'textSecondary' };
   if (contact.pendingCount > 0) return describeOutgoing('pending');
-  if (contact.hasDraft) return { text: 'Draft', color: 'textAccent' };
+  if (contact.hasDraft) return { text: t`Draft`, color: 'textAccent' };
   if (pairingExpiresAt !== null) {
-    return {
-      text: `Ends in ${formatTimeLeftInWords(pairingExpiresAt - now)}`,
-      color: 'textAccent',
-    };
+    const timeLeft = formatTimeLeftInWords(pairingExpiresAt - now);
+    return { text: t`Ends in ${timeLeft}`, color: 'textAccent' };
   }
   if (lastOutgoingStatus !== null && lastOutgoingStatus !== 'failed') {
     return describeOutgoing(lastOutgoingStatus);
