@@ -2,6 +2,7 @@ import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { getContactName } from './contactName';
 import type { Contact } from '../model/contact';
+import type { MessageStatus } from '../model/message';
 import { isolateBidi } from '../model/text';
 
 const KILOBYTE = 1024;
@@ -46,6 +47,16 @@ export function formatFileSize(sizeBytes: number): string {
   return kilobytes < 1000
     ? t`${{ size: formatNumber(kilobytes) }} KB`
     : t`${{ size: formatNumber(sizeBytes / MEGABYTE) }} MB`;
+}
+
+export function formatMessageStatus(status: MessageStatus): string {
+  return {
+    pending: t`Pending`,
+    sent: t`Sent`,
+    delivered: t`Delivered`,
+    read: t({ message: 'Read', context: 'The status of a sent message' }),
+    failed: t`Not sent`,
+  }[status];
 }
 
 /** Joins the parts of an accessibility label with the language's comma, and omits empty ones. */

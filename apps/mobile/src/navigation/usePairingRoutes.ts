@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useShowToast } from '../components/feedback/Toast';
@@ -42,7 +43,7 @@ function useOpenedLink(navigation: Navigation): void {
       linkStore.setState({ url: null });
       const offer = findPairingOffer(url);
       if (offer === 'damaged') return showToast(DAMAGED_LINK_MESSAGE);
-      if (offer === null) return showToast('That link isn’t an invitation');
+      if (offer === null) return showToast(t`That link isn’t an invitation`);
       // A new screen, so that a link cannot replace the one that the user is about to confirm.
       const isShown =
         JSON.stringify(navigation.getCurrentRoute()?.params) === JSON.stringify({ offer });

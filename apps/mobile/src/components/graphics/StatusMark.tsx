@@ -1,9 +1,9 @@
-import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatMessageStatus } from '../../i18n/format';
 import type { MessageStatus } from '../../model/message';
 import { createThemedStyles, type ColorName } from '../../theme';
 import { Icon } from './Icon';
@@ -21,22 +21,13 @@ const MARKS = {
   read: { icon: Check, size: 9, color: 'background', strokeWidth: 4 },
 } as const;
 
-export function describeStatus(status: MarkedStatus): string {
-  return {
-    pending: t`Pending`,
-    sent: t`Sent`,
-    delivered: t`Delivered`,
-    read: t({ message: 'Read', context: 'The status of a sent message' }),
-  }[status];
-}
-
 /** Each status has its own shape, so that colour is never the only difference. */
 export function StatusMark(props: { status: MarkedStatus; color: ColorName }): ReactNode {
   const { status, color } = props;
   const styles = useStyles();
   return (
     <View style={[styles.mark, status === 'read' && styles.circle]}>
-      <Icon color={color} strokeWidth={2} label={describeStatus(status)} {...MARKS[status]} />
+      <Icon color={color} strokeWidth={2} label={formatMessageStatus(status)} {...MARKS[status]} />
     </View>
   );
 }

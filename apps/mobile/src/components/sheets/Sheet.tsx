@@ -8,7 +8,9 @@ import type { AppStateMonitor } from '../../platform';
 import { useRequiredContext } from '../../store/context';
 import { usePlatform } from '../../store/hooks';
 import { useIsContentHidden } from '../../store/useIsContentHidden';
-import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
+import { createThemedStyles, durationsMs, sizes, spacing, useTheme } from '../../theme';
+import { useAccessibilityFocus } from '../accessibility/useAccessibilityFocus';
+import { DirectionView } from '../layout/DirectionView';
 import { Text } from '../text/Text';
 
 /**
@@ -94,42 +96,60 @@ function OpenSheet({ title, description, label, onClose, children }: SheetProps)
       aria-label={label ?? title}
       onRequestClose={() => closeSheet()}
     >
-      <GestureHandlerRootView>
-        <ActionSheet
-          ref={sheetRef}
-          isModal={false}
-          closeOnPressBack={false}
-          gestureEnabled
-          disableElevation
-          animated={!isMotionReduced}
-          drawUnderStatusBar={false}
-          overlayColor={colors.scrim}
-          defaultOverlayOpacity={1}
-          backdropProps={{ role: 'button', 'aria-label': t`Dismiss` }}
-          containerStyle={styles.container}
-          indicatorStyle={styles.grip}
-          onClose={handleClose}
-        >
-          <SheetScrollView>
-            <View style={styles.content} onAccessibilityEscape={() => closeSheet()}>
-              {title !== undefined && (
-                <View style={styles.header}>
-                  <Text role="heading" variant="title">
-                    {title}
-                  </Text>
-                  {description !== undefined && (
-                    <Text variant="caption" color="textSecondary">
-                      {description}
-                    </Text>
-                  )}
-                </View>
-              )}
-              <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
-            </View>
-          </SheetScrollView>
-        </ActionSheet>
-      </GestureHandlerRootView>
+      <DirectionView style={styles.modal}>
+        <GestureHandlerRootView>
+          <ActionSheet
+            ref={sheetRef}
+            isModal={false}
+            closeOnPressBack={false}
+            gestureEnabled
+            disableElevation
+            animated={!isMotionReduced}
+            drawUnderStatusBar={false}
+            overlayColor={colors.scrim}
+            defaultOverlayOpacity={1}
+            backdropProps={{ role: 'button', 'aria-label': t`Dismiss` }}
+            containerStyle={styles.container}
+            indicatorStyle={styles.grip}
+            onClose={handleClose}
+          >
+            <SheetScrollView>
+              <View style={styles.content} onAccessibilityEscape={() => closeSheet()}>
+                <SheetHeader title={title} description={description} label={label} />
+                <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+              </View>
+            </SheetScrollView>
+          </ActionSheet>
+        </GestureHandlerRootView>
+      </DirectionView>
     </Modal>
+  );
+}
+
+/** Takes the screen reader's focus, which would otherwise start on the backdrop. */
+function SheetHeader({
+  title,
+  description,
+  label,
+}: Omit<SheetProps, 'onClose' | 'children'>): ReactNode {
+  const styles = useStyles();
+  // A view cannot take the focus while it is still below the screen.
+  const headingRef = useAccessibilityFocus(true, durationsMs.entrance);
+  const headingProps = { ref: headingRef, accessible: true, role: 'heading' } as const;
+  if (title === undefined) {
+    return <View {...headingProps} aria-label={label} style={styles.invisibleHeader} />;
+  }
+  return (
+    <View style={styles.header}>
+      <View {...headingProps}>
+        <Text variant="title">{title}</Text>
+      </View>
+      {description !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -144,6 +164,7 @@ function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  modal: { flex: 1 },
   container: {
     backgroundColor: colors.background,
     borderTopWidth: sizes.hairline,
@@ -160,5 +181,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.textSecondary,
   },
   content: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg, gap: spacing.sm },
+  // Covers the top padding, since a screen reader skips a view without an area.
+  invisibleHeader: { position: 'absolute', top: 0, start: 0, end: 0, height: spacing.lg },
   header: { gap: spacing.sm, marginBottom: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
-import { describeStatus, type MarkedStatus } from '../../components/graphics/StatusMark';
+import type { MarkedStatus } from '../../components/graphics/StatusMark';
+import { formatMessageStatus } from '../../i18n/format';
 import { formatTimeLeftInWords } from '../../i18n/formatTime';
 import type { Contact } from '../../model/contact';
 import type { ColorName } from '../../theme';
@@ -11,7 +12,7 @@ interface ContactStatus {
 }
 
 function describeOutgoing(mark: MarkedStatus): ContactStatus {
-  const text = mark === 'pending' ? t`Waiting to send` : describeStatus(mark);
+  const text = mark === 'pending' ? t`Waiting to send` : formatMessageStatus(mark);
   return { text, color: 'textSecondary', mark };
 }
 
@@ -26,7 +27,7 @@ export function getContactStatus(contact: Contact, now: number): ContactStatus {
   const unreadText =
     unreadCount > 0 && plural(unreadCount, { one: '# new message', other: '# new messages' });
   if (contact.failedCount > 0 && !contact.hasEnded) {
-    const failureText = t`Not sent`;
+    const failureText = formatMessageStatus('failed');
     return {
       text: unreadText ? `${failureText} · ${unreadText}` : failureText,
       color: 'textError',
