@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, SectionLabel } from '../../components/controls/ListRow';
@@ -5,6 +6,7 @@ import { Logo } from '../../components/graphics/Logo';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Heading } from '../../components/text/Heading';
 import { Text } from '../../components/text/Text';
+import { formatNumber } from '../../i18n/format';
 import { usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
@@ -13,29 +15,29 @@ import credits from './generated/credits.json';
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
   const relayHost = usePlatform().relayUrl.split('/')[2];
   return (
-    <ListScreen title="About" onBack={navigation.goBack}>
+    <ListScreen title={t`About`} onBack={navigation.goBack}>
       <View style={styles.header}>
         <Logo size={64} />
-        <Heading>mayfly</Heading>
+        <Heading>mayfly.</Heading>
         <Text color="textSecondary" align="center">
-          Messages that don’t stick around.
+          {t`Messages that don’t stick around.`}
         </Text>
       </View>
-      <ListRow title="Version" value={credits.version} />
-      <ListRow title="Relay" value={relayHost} />
+      <ListRow title={t`Version`} value={credits.version} />
+      <ListRow title={t`Relay`} value={relayHost} />
 
-      <SectionLabel>Licences</SectionLabel>
+      <SectionLabel>{t`Licences`}</SectionLabel>
       {credits.fonts.map(({ name, license }) => (
         <ListRow
           key={name}
           title={name}
-          value={`Font · ${license}`}
+          value={t`Font · ${license}`}
           onPress={() => navigation.navigate('License', { name })}
         />
       ))}
       <ListRow
-        title="Libraries"
-        value={String(credits.libraries.length)}
+        title={t`Libraries`}
+        value={formatNumber(credits.libraries.length)}
         onPress={() => navigation.navigate('Licenses')}
       />
     </ListScreen>

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/controls/ListRow';
 import { AppBar } from '../../components/layout/AppBar';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
@@ -13,7 +15,7 @@ import credits from './generated/credits.json';
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNode {
   return (
     <Screen>
-      <AppBar title="Libraries" onBack={navigation.goBack} />
+      <AppBar title={t`Libraries`} onBack={navigation.goBack} />
       <FlashList
         data={credits.libraries}
         keyExtractor={({ name }) => name}
@@ -33,15 +35,18 @@ export function LicenseScreen({ navigation, route }: ScreenProps<'License'>): Re
   const { name } = route.params;
   const entry = [...credits.fonts, ...credits.libraries].find((other) => other.name === name);
   const paragraphs = entry?.paragraphIndexes.map((index) => credits.paragraphs[index]) ?? [];
+  const hasText = paragraphs.length > 0;
   return (
     <ListScreen title={name} onBack={navigation.goBack}>
-      <View style={styles.text}>
+      {/* A licence stays in English. */}
+      <DirectionView direction={hasText ? 'ltr' : undefined} style={styles.text}>
         <Text variant="bodyMedium">{entry?.license}</Text>
         <Text variant="caption" color="textSecondary">
-          {paragraphs.join('\n\n') ||
-            'The package names this licence, and includes no text for it.'}
+          {hasText
+            ? paragraphs.join('\n\n')
+            : t`The package names this licence, and includes no text for it.`}
         </Text>
-      </View>
+      </DirectionView>
     </ListScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -16,23 +17,26 @@ import { useIsContentHidden } from '../../store/useIsContentHidden';
 import { BrandTheme, spacing } from '../../theme';
 import { PasscodePrompt } from '../Lock/PasscodePrompt';
 import type { ScreenProps } from '../routes';
-import { formatLockDelay, METHOD_LABELS, UNCONFIRMED_MESSAGE } from './lockLabels';
+import { describeRejectedChange, formatLockDelay, formatLockMethod } from './lockLabels';
 import { PasscodeRows } from './PasscodeRows';
 
-const METHODS: Omit<Option<LockMethod>, 'title'>[] = [
-  { value: 'off', icon: LockOpen },
-  {
-    value: 'device',
-    icon: Smartphone,
-    description: 'Whoever can unlock this phone can open Mayfly',
-  },
-  { value: 'passcode', icon: KeyRound, description: 'Six digits that only Mayfly asks for' },
-];
+function getMethodOptions(): Omit<Option<LockMethod>, 'title'>[] {
+  return [
+    { value: 'off', icon: LockOpen },
+    {
+      value: 'device',
+      icon: Smartphone,
+      description: t`Whoever can unlock this phone can open Mayfly`,
+    },
+    { value: 'passcode', icon: KeyRound, description: t`Six digits that only Mayfly asks for` },
+  ];
+}
 
-const FAILURE_MESSAGES = {
-  rejected: UNCONFIRMED_MESSAGE,
-  unavailable: 'This phone has no lock. Choose a passcode instead.',
-};
+function describeFailedChange(result: 'rejected' | 'unavailable'): string {
+  return result === 'rejected'
+    ? describeRejectedChange()
+    : t`This phone has no lock. Choose a passcode instead.`;
+}
 
 /** Asks for the passcode first, and again after the app has been hidden. */
 export function AppLockScreen(props: ScreenProps<'AppLock'>): ReactNode {
@@ -46,7 +50,7 @@ export function AppLockScreen(props: ScreenProps<'AppLock'>): ReactNode {
   return (
     <BrandTheme>
       <PasscodePrompt
-        description="To change the app lock."
+        description={t`To change the app lock.`}
         onBack={props.navigation.goBack}
         onSubmit={async (passcode) => {
           const result = await verifyPasscode(passcode);
@@ -65,10 +69,13 @@ function AppLockSettings({ navigation }: ScreenProps<'AppLock'>): ReactNode {
   const showToast = useShowToast();
   const runAction = useRunAction();
   const [isDelaySheetOpen, setIsDelaySheetOpen] = useState(false);
+  const delayTitle = t({ message: 'Lock', context: 'When the app locks' });
 
   function runChange(change: Promise<AuthenticationResult>): void {
     runAction(
-      change.then((result) => result !== 'authenticated' && showToast(FAILURE_MESSAGES[result])),
+      change.then(
+        (result) => result !== 'authenticated' && showToast(describeFailedChange(result)),
+      ),
     );
   }
 
@@ -79,14 +86,14 @@ function AppLockSettings({ navigation }: ScreenProps<'AppLock'>): ReactNode {
   }
 
   return (
-    <ListScreen title="App lock" onBack={navigation.goBack}>
+    <ListScreen title={t`App lock`} onBack={navigation.goBack}>
       <View style={styles.methods}>
-        <OptionGroup label="Unlock with">
-          {METHODS.map(({ value, ...content }) => (
+        <OptionGroup label={t`Unlock with`}>
+          {getMethodOptions().map(({ value, ...content }) => (
             <OptionCard
               key={value}
               {...content}
-              title={METHOD_LABELS[value]}
+              title={formatLockMethod(value)}
               isSelected={value === method}
               onPress={() => selectMethod(value)}
             />
@@ -95,7 +102,7 @@ function AppLockSettings({ navigation }: ScreenProps<'AppLock'>): ReactNode {
       </View>
       {delayMs !== null && (
         <ListRow
-          title="Lock"
+          title={delayTitle}
           value={formatLockDelay(delayMs)}
           onPress={() => setIsDelaySheetOpen(true)}
         />
@@ -103,9 +110,9 @@ function AppLockSettings({ navigation }: ScreenProps<'AppLock'>): ReactNode {
       {passcodeStatus && <PasscodeRows status={passcodeStatus} />}
       {isDelaySheetOpen && (
         <OptionSheet<number | null>
-          title="Lock"
-          description="Choose how soon Mayfly locks after you leave it."
-          footnote="While locked, nothing is shown or marked read."
+          title={delayTitle}
+          description={t`Choose how soon Mayfly locks after you leave it.`}
+          footnote={t`While locked, nothing is shown or marked read.`}
           options={LOCK_DELAYS_MS.map((value) => ({ value, title: formatLockDelay(value) }))}
           selectedValue={delayMs}
           onContinue={(value) => value !== delayMs && runChange(setDelayMs(value))}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useShowToast } from '../../components/feedback/Toast';
 import { NewPasscodeEntry } from '../Lock/NewPasscodeEntry';
@@ -7,7 +8,7 @@ export function NewPasscodeScreen({ navigation, route }: ScreenProps<'NewPasscod
   const showToast = useShowToast();
   const { kind } = route.params;
   const handleSaved = (): void => {
-    showToast(kind === 'duress' ? 'Duress passcode set' : 'Passcode set');
+    showToast(kind === 'duress' ? t`Duress passcode set` : t`Passcode set`);
     if (navigation.isFocused()) navigation.goBack();
   };
   return <NewPasscodeEntry kind={kind} onBack={navigation.goBack} onSaved={handleSaved} />;

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -8,41 +9,51 @@ import { useShowToast } from '../../components/feedback/Toast';
 import { useRunAction } from '../../components/feedback/useRunAction';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../components/sheets/Sheet';
+import type { Bullet } from '../../components/text/BulletList';
 import { MAX_PASSCODE_FAILURES, type PasscodeStatus } from '../../model/appLock';
 import { useAppLockStore, usePlatform } from '../../store/hooks';
 import type { Navigation } from '../routes';
 import { CheckboxRow } from './CheckboxRow';
-import { UNCONFIRMED_MESSAGE } from './lockLabels';
+import { describeRejectedChange } from './lockLabels';
 
-const DURESS_CONSEQUENCES = [
-  {
-    title: 'It wipes this identity',
-    description: 'Your keys, contacts and messages are erased, even offline. There is no way back.',
-  },
-  {
-    title: 'It opens an empty Mayfly',
-    description: 'No screen shows that anything was erased, but a forensic examination could.',
-  },
-  { title: 'Biometrics turn off', description: 'A forced finger or face would bypass it.' },
-];
+function getDuressConsequences(): Bullet[] {
+  return [
+    {
+      title: t`It wipes this identity`,
+      description: t`Your keys, contacts and messages are erased, even offline. There is no way back.`,
+    },
+    {
+      title: t`It opens an empty Mayfly`,
+      description: t`No screen shows that anything was erased, but a forensic examination could.`,
+    },
+    { title: t`Biometrics turn off`, description: t`A forced finger or face would bypass it.` },
+  ];
+}
 
 export function PasscodeRows({ status }: { status: PasscodeStatus }): ReactNode {
   const navigation = useNavigation<Navigation>();
   const setErasesAfterFailures = useAppLockStore((state) => state.setErasesAfterFailures);
   const runAction = useRunAction();
+  const failureCount = MAX_PASSCODE_FAILURES;
   return (
     <>
       <ListRow
-        title="Change passcode"
+        title={t`Change passcode`}
         onPress={() => navigation.navigate('NewPasscode', { kind: 'passcode' })}
       />
       <BiometricsRow status={status} />
 
-      <SectionLabel>If this phone is taken</SectionLabel>
+      <SectionLabel>{t`If this phone is taken`}</SectionLabel>
       <DuressRow isSet={status.hasDuressPasscode} />
       <CheckboxRow
-        title={`Erase after ${MAX_PASSCODE_FAILURES} failures`}
-        description={`${MAX_PASSCODE_FAILURES} wrong passcodes in a row wipe this identity.`}
+        title={plural(failureCount, {
+          one: 'Erase after # failure',
+          other: 'Erase after # failures',
+        })}
+        description={plural(failureCount, {
+          one: '# wrong passcode wipes this identity.',
+          other: '# wrong passcodes in a row wipe this identity.',
+        })}
         isChecked={status.erasesAfterFailures}
         onChange={(isEnabled) => runAction(setErasesAfterFailures(isEnabled))}
       />
@@ -63,28 +74,28 @@ function BiometricsRow({ status }: { status: PasscodeStatus }): ReactNode {
   if (status.hasDuressPasscode) {
     return (
       <ListRow
-        title="Biometrics"
+        title={t`Biometrics`}
         value="Off"
-        description="They would bypass your duress passcode."
+        description={t`They would bypass your duress passcode.`}
       />
     );
   }
   if (!isAvailable && !status.usesBiometrics) {
     return (
       <ListRow
-        title="Biometrics"
+        title={t`Biometrics`}
         value="Off"
-        description="This phone has none that Mayfly can use."
+        description={t`This phone has none that Mayfly can use.`}
       />
     );
   }
   const changeBiometrics = async (isEnabled: boolean): Promise<void> => {
-    if ((await setBiometrics(isEnabled)) !== 'authenticated') showToast(UNCONFIRMED_MESSAGE);
+    if ((await setBiometrics(isEnabled)) !== 'authenticated') showToast(describeRejectedChange());
   };
   return (
     <CheckboxRow
-      title="Biometrics"
-      description="Only the fingerprints or faces on this phone now."
+      title={t`Biometrics`}
+      description={t`Only the fingerprints or faces on this phone now.`}
       isChecked={status.usesBiometrics}
       onChange={(isEnabled) => runAction(changeBiometrics(isEnabled))}
     />
@@ -98,31 +109,35 @@ function DuressRow({ isSet }: { isSet: boolean }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const choosePasscode = () => navigation.navigate('NewPasscode', { kind: 'duress' });
   const sheetProps = {
-    title: 'Duress passcode',
-    description: 'A second passcode, for when you are forced to unlock Mayfly.',
+    title: t`Duress passcode`,
+    description: t`A second passcode, for when you are forced to unlock Mayfly.`,
     onClose: () => setIsOpen(false),
   };
   return (
     <>
       <ListRow
-        title="Duress passcode"
-        value={isSet ? 'On' : 'Off'}
+        title={t`Duress passcode`}
+        value={isSet ? t`On` : t`Off`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && !isSet && (
         <ConfirmationSheet
           {...sheetProps}
-          consequences={DURESS_CONSEQUENCES}
-          confirmLabel="Choose one"
+          consequences={getDuressConsequences()}
+          confirmLabel={t({ message: 'Choose one', context: 'The duress passcode' })}
           onConfirm={choosePasscode}
         />
       )}
       {isOpen && isSet && (
         <Sheet {...sheetProps}>
-          <ActionCard icon={KeyRound} title="Change it" onPress={choosePasscode} />
+          <ActionCard
+            icon={KeyRound}
+            title={t({ message: 'Change it', context: 'The duress passcode' })}
+            onPress={choosePasscode}
+          />
           <ActionCard
             icon={Trash}
-            title="Remove it"
+            title={t({ message: 'Remove it', context: 'The duress passcode' })}
             isDestructive
             onPress={() => runAction(setDuressPasscode(null))}
           />

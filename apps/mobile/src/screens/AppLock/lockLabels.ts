@@ -1,14 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { formatTimeLeftInWords } from '../../i18n/formatTime';
 import type { LockMethod } from '../../model/appLock';
 
-export const METHOD_LABELS: Record<LockMethod, string> = {
-  off: 'Off',
-  device: 'Phone’s lock',
-  passcode: 'Passcode',
-};
-
-export const UNCONFIRMED_MESSAGE = 'Your phone didn’t confirm that it’s you, so nothing changed.';
+export function formatLockMethod(method: LockMethod): string {
+  return { off: t`Off`, device: t`Phone’s lock`, passcode: t`Passcode` }[method];
+}
 
 export function formatLockDelay(delayMs: number): string {
-  return delayMs === 0 ? 'Immediately' : `After ${formatTimeLeftInWords(delayMs)}`;
+  if (delayMs === 0) return t`Immediately`;
+  const duration = formatTimeLeftInWords(delayMs);
+  return t({ message: `After ${duration}`, context: 'When the app locks' });
+}
+
+export function describeRejectedChange(): string {
+  return t`Your phone didn’t confirm that it’s you, so nothing changed.`;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/controls/Button';
@@ -7,9 +8,9 @@ import { MessageScreen } from '../../components/layout/MessageScreen';
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <MessageScreen
-      title="Something went wrong"
-      description="Your contacts, messages and drafts are safe, and no report was sent anywhere."
-      footer={<Button label="Try again" onPress={() => resetErrorBoundary()} />}
+      title={t`Something went wrong.`}
+      description={t`Your contacts, messages and drafts are safe, and no report was sent anywhere.`}
+      footer={<Button label={t`Try again`} onPress={() => resetErrorBoundary()} />}
     />
   );
 }

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconComponent } from '../../components/graphics/Icon';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 import { Text } from '../../components/text/Text';
 import { usePlatform } from '../../store/hooks';
@@ -34,7 +36,7 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps): 
     <Key key={digit} label={digit} disabled={disabled} onPress={() => onDigit(digit)} />
   );
   return (
-    <View style={styles.keypad}>
+    <DirectionView direction="ltr" style={styles.keypad}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={styles.row}>
           {digits.map(renderDigit)}
@@ -43,9 +45,9 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps): 
       <View style={styles.row}>
         {extraKey ? <Key {...extraKey} disabled={false} /> : <View style={styles.key} />}
         {renderDigit('0')}
-        <Key icon={Delete} label="Delete digit" disabled={disabled} onPress={onDelete} />
+        <Key icon={Delete} label={t`Delete digit`} disabled={disabled} onPress={onDelete} />
       </View>
-    </View>
+    </DirectionView>
   );
 }
 
@@ -85,7 +87,7 @@ function Key({ icon, label, disabled, onPress }: KeyProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  keypad: { gap: spacing.sm, direction: 'ltr' },
+  keypad: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   key: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   tallKey: { minHeight: 68 },

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
@@ -25,25 +26,27 @@ function PasscodeLock(): ReactNode {
   if (isErasing) {
     return (
       <EraseScreen
-        description="A passcode can’t be reset or recovered. The only way in is to wipe this identity."
+        description={t`A passcode can’t be reset or recovered. The only way in is to wipe this identity.`}
         onCancel={() => setIsErasing(false)}
       />
     );
   }
   const biometricsKey = {
     icon: FingerprintPattern,
-    label: 'Use biometrics',
+    label: t`Use biometrics`,
     onPress: requestUnlock,
   };
   return (
     <PasscodePrompt
       description={
         result === 'unavailable'
-          ? 'This phone’s fingerprints or faces changed, so biometrics are now off.'
+          ? t`This phone’s fingerprints or faces changed, so biometrics are now off.`
           : undefined
       }
       extraKey={usesBiometrics ? biometricsKey : undefined}
-      footer={<Button variant="text" label="Forgot passcode" onPress={() => setIsErasing(true)} />}
+      footer={
+        <Button variant="text" label={t`Forgot passcode`} onPress={() => setIsErasing(true)} />
+      }
       onSubmit={unlockWithPasscode}
     />
   );
@@ -54,14 +57,14 @@ function DeviceLock(): ReactNode {
   if (result === 'unavailable') return <MissingDeviceLock />;
   return (
     <MessageScreen
-      title="Mayfly is locked"
-      description="Your chats stay hidden and unread until you unlock it."
+      title={t`Mayfly is locked.`}
+      description={t`Your chats stay hidden and unread until you unlock it.`}
       footer={
         <>
           {result === 'rejected' && (
-            <InlineMessage message="Your phone didn’t confirm that it’s you. Try again." />
+            <InlineMessage message={t`Your phone didn’t confirm that it’s you. Try again.`} />
           )}
-          <Button icon={LockOpen} label="Unlock" onPress={requestUnlock} />
+          <Button icon={LockOpen} label={t`Unlock`} onPress={requestUnlock} />
         </>
       }
     />
@@ -78,18 +81,18 @@ function MissingDeviceLock(): ReactNode {
   }
   const turnLockOff = (): void => {
     setDelayMs(null).catch((cause) =>
-      setError(describeFailure(cause, 'Couldn’t turn it off. Try again.')),
+      setError(describeFailure(cause, t`Couldn’t turn it off. Try again.`)),
     );
   };
   return (
     <MessageScreen
-      title="Your phone’s lock was removed"
-      description="The app lock relied on it. Set a passcode to keep your chats locked."
+      title={t`Your phone’s lock was removed.`}
+      description={t`The app lock relied on it. Set a passcode to keep your chats locked.`}
       footer={
         <>
           {error !== null && <InlineMessage message={error} />}
-          <Button variant="outlined" label="Turn app lock off" onPress={turnLockOff} />
-          <Button label="Set a passcode" onPress={() => setIsChoosingPasscode(true)} />
+          <Button variant="outlined" label={t`Turn app lock off`} onPress={turnLockOff} />
+          <Button label={t`Set a passcode`} onPress={() => setIsChoosingPasscode(true)} />
         </>
       }
     />

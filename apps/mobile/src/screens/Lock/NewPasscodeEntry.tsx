@@ -1,23 +1,25 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { useAppLockStore, usePlatform } from '../../store/hooks';
-import { UNCONFIRMED_MESSAGE } from '../AppLock/lockLabels';
+import { describeRejectedChange } from '../AppLock/lockLabels';
 import { PasscodeEntry } from './PasscodeEntry';
 
-const TEXTS = {
-  passcode: {
-    title: 'Choose a passcode',
-    description:
-      'Make it different from your phone’s. If you forget it, the only way in is a wipe.',
-    conflict: 'That is your duress passcode. Choose another.',
-  },
-  duress: {
-    title: 'Choose a duress passcode',
-    description: 'Entering it on the lock screen erases everything, without asking.',
-    conflict: 'That is your passcode. Choose another.',
-  },
-};
+export type PasscodeKind = 'passcode' | 'duress';
 
-export type PasscodeKind = keyof typeof TEXTS;
+function getTexts(kind: PasscodeKind): { title: string; description: string; conflict: string } {
+  return {
+    passcode: {
+      title: t`Choose a passcode.`,
+      description: t`Make it different from your phone’s. If you forget it, the only way in is a wipe.`,
+      conflict: t`That is your duress passcode. Choose another.`,
+    },
+    duress: {
+      title: t`Choose a duress passcode.`,
+      description: t`Entering it on the lock screen erases everything, without asking.`,
+      conflict: t`That is your passcode. Choose another.`,
+    },
+  }[kind];
+}
 
 interface NewPasscodeEntryProps {
   kind: PasscodeKind;
@@ -33,11 +35,11 @@ export function NewPasscodeEntry({ kind, onBack, onSaved }: NewPasscodeEntryProp
   const { haptics } = usePlatform();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
-  const { title, description, conflict } = TEXTS[kind];
+  const { title, description, conflict } = getTexts(kind);
   const errors = {
-    mismatch: 'They didn’t match. Start again.',
+    mismatch: t`They didn’t match. Start again.`,
     conflict,
-    rejected: UNCONFIRMED_MESSAGE,
+    rejected: describeRejectedChange(),
   };
 
   async function submitPasscode(passcode: string): Promise<boolean> {
@@ -59,7 +61,7 @@ export function NewPasscodeEntry({ kind, onBack, onSaved }: NewPasscodeEntryProp
 
   return (
     <PasscodeEntry
-      title={firstEntry === null ? title : 'Enter it again'}
+      title={firstEntry === null ? title : t`Enter it again.`}
       description={description}
       error={error}
       onBack={onBack}

@@ -1,14 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
 import { describeFailure } from '../../components/feedback/describeFailure';
 import { Logo } from '../../components/graphics/Logo';
 import { AppBar } from '../../components/layout/AppBar';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 import { Heading } from '../../components/text/Heading';
 import { Text } from '../../components/text/Text';
+import { formatNumber } from '../../i18n/format';
 import { PASSCODE_LENGTH } from '../../model/appLock';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { Keypad, type IconKey } from './Keypad';
@@ -27,6 +30,12 @@ export interface PasscodeEntryProps {
   onBack?: () => void;
   /** Resolves to whether the entry is done. If it is not, the digits are cleared for another. */
   onSubmit: (passcode: string) => Promise<boolean>;
+}
+
+function describeProgress(digitCount: number): string {
+  const enteredCount = formatNumber(digitCount);
+  const totalCount = formatNumber(PASSCODE_LENGTH);
+  return t`${enteredCount} of ${totalCount} digits entered`;
 }
 
 export function PasscodeEntry(props: PasscodeEntryProps): ReactNode {
@@ -51,7 +60,7 @@ export function PasscodeEntry(props: PasscodeEntryProps): ReactNode {
     if (digitsRef.current.length < PASSCODE_LENGTH) return;
     setFailure(null);
     const isDone = await props.onSubmit(digitsRef.current).catch((cause) => {
-      setFailure(describeFailure(cause, 'That didn’t work. Try again.'));
+      setFailure(describeFailure(cause, t`That didn’t work. Try again.`));
       return false;
     });
     if (!isDone) setDigits('');
@@ -80,16 +89,17 @@ export function PasscodeEntry(props: PasscodeEntryProps): ReactNode {
         <Heading align="center" variant={isShortScreen ? 'title' : 'heading'}>
           {title}
         </Heading>
-        <View
+        <DirectionView
+          direction="ltr"
           accessible
           role="img"
-          aria-label={`${digitCount} of ${PASSCODE_LENGTH} digits entered`}
+          aria-label={describeProgress(digitCount)}
           style={styles.marks}
         >
           {Array.from({ length: PASSCODE_LENGTH }, (_value, index) => (
             <View key={index} style={[styles.mark, index < digitCount && styles.filledMark]} />
           ))}
-        </View>
+        </DirectionView>
         <Text
           variant="caption"
           align="center"

@@ -1,5 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
-import { formatCount } from '../../i18n/format';
 import { formatCountdown } from '../../i18n/formatTime';
 import {
   MAX_PASSCODE_FAILURES,
@@ -24,7 +24,10 @@ function describeErasure(status: PasscodeStatus | null): string | null {
   if (!status?.erasesAfterFailures) return null;
   const attemptCount = Math.max(1, MAX_PASSCODE_FAILURES - status.failureCount);
   if (attemptCount > WARNING_ATTEMPT_COUNT) return null;
-  return `Mayfly erases everything after ${formatCount(attemptCount, 'more wrong passcode')}.`;
+  return plural(attemptCount, {
+    one: 'Mayfly erases everything after # more wrong passcode.',
+    other: 'Mayfly erases everything after # more wrong passcodes.',
+  });
 }
 
 /** Asks for the current passcode, and shows the delay that follows failures. */
@@ -50,17 +53,16 @@ export function PasscodePrompt({ onSubmit, ...entryProps }: PasscodePromptProps)
     return false;
   }
 
+  const countdown = formatCountdown(delayMs);
   const isWrong = attempt === 'wrong' && delayMs === 0;
-  const error = [isWrong && 'Wrong passcode.', describeErasure(status)].filter(Boolean).join(' ');
+  const error = [isWrong && t`Wrong passcode.`, describeErasure(status)].filter(Boolean).join(' ');
   return (
     <PasscodeEntry
       {...entryProps}
       description={delayMs > 0 ? undefined : entryProps.description}
-      title="Enter your passcode"
+      title={t`Enter your passcode.`}
       error={error || null}
-      countdown={
-        delayMs > 0 ? `Too many tries. Try again in ${formatCountdown(delayMs)}.` : undefined
-      }
+      countdown={delayMs > 0 ? t`Too many tries. Try again in ${countdown}.` : undefined}
       disabled={delayMs > 0}
       onSubmit={submitPasscode}
     />

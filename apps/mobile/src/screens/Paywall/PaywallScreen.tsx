@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -7,7 +8,7 @@ import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
-import { BulletList } from '../../components/text/BulletList';
+import { BulletList, type Bullet } from '../../components/text/BulletList';
 import { Heading } from '../../components/text/Heading';
 import { Text } from '../../components/text/Text';
 import { usePurchase } from '../../features/subscription/usePurchase';
@@ -19,18 +20,25 @@ import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { PriceCard } from './PriceCard';
 
-const HEADINGS: Record<SubscriptionPhase, string> = {
-  trial: 'Your free week ends soon',
-  trialEnded: 'Your free week is over',
-  lapsed: 'Your subscription has ended',
-  subscribed: 'You’re subscribed',
-};
+function getHeading(phase: SubscriptionPhase): string {
+  return {
+    trial: t`Your free week ends soon.`,
+    trialEnded: t`Your free week is over.`,
+    lapsed: t`Your subscription has ended.`,
+    subscribed: t`You’re subscribed.`,
+  }[phase];
+}
 
-const BENEFITS = [
-  { title: 'You can always receive', description: 'Incoming messages never need a subscription.' },
-  { title: 'No ads and no tracking', description: 'Subscriptions are our only income.' },
-  { title: 'Not linked to your chats', description: 'The relay never learns who pays.' },
-];
+function getBenefits(): Bullet[] {
+  return [
+    {
+      title: t`You can always receive`,
+      description: t`Incoming messages never need a subscription.`,
+    },
+    { title: t`No ads and no tracking`, description: t`Subscriptions are our only income.` },
+    { title: t`Not linked to your chats`, description: t`The relay never learns who pays.` },
+  ];
+}
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const subscription = useSubscriptionStore((state) => state.subscription);
@@ -47,14 +55,14 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     <>
       {notice && <InlineMessage {...notice} />}
       <Button
-        label="Subscribe"
+        label={t`Subscribe`}
         busy={runningAction === 'subscribe'}
         disabled={runningAction === 'restore'}
         onPress={() => runPurchase('subscribe')}
       />
       <Button
         variant="text"
-        label="Restore purchases"
+        label={t`Restore purchases`}
         busy={runningAction === 'restore'}
         disabled={runningAction === 'subscribe'}
         onPress={() => runPurchase('restore')}
@@ -67,12 +75,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
       <AppBar onClose={navigation.goBack} />
       <ScreenBody footer={footer}>
         {!isShortScreen && <Logo size={68} />}
-        <Heading style={styles.heading}>{phase && HEADINGS[phase]}</Heading>
+        <Heading style={styles.heading}>{phase && getHeading(phase)}</Heading>
         <Text color="textSecondary" style={styles.description}>
-          Subscribe to keep sending. Your chats and drafts stay as they are.
+          {t`Subscribe to keep sending. Your chats and drafts stay as they are.`}
         </Text>
         <PriceCard />
-        <BulletList items={BENEFITS} />
+        <BulletList items={getBenefits()} />
       </ScreenBody>
     </Screen>
   );

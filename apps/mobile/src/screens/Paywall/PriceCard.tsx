@@ -1,10 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Text } from '../../components/text/Text';
+import type { Product } from '../../model/subscription';
 import { useSubscriptionStore } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
+
+function formatPrice({ price, period }: Product): string {
+  return { week: t`${price} a week`, month: t`${price} a month`, year: t`${price} a year` }[period];
+}
 
 export function PriceCard(): ReactNode {
   const styles = useStyles();
@@ -17,11 +23,9 @@ export function PriceCard(): ReactNode {
     return (
       <View accessible style={styles.card}>
         <View style={styles.texts}>
-          <Text variant="title">
-            {product.price} a {product.period}
-          </Text>
+          <Text variant="title">{formatPrice(product)}</Text>
           <Text variant="caption" color="textSecondary">
-            Renews until you cancel in your phone’s store.
+            {t`Renews until you cancel in your phone’s store.`}
           </Text>
         </View>
       </View>
@@ -30,12 +34,12 @@ export function PriceCard(): ReactNode {
   return (
     <View style={styles.card}>
       <Text variant="caption" color="textSecondary" style={styles.texts}>
-        {product === 'loading' ? 'Asking the store for the price…' : 'The price didn’t load.'}
+        {product === 'loading' ? t`Asking the store for the price…` : t`The price didn’t load.`}
       </Text>
       {product === 'loading' ? (
         <Spinner />
       ) : (
-        <Button compact variant="text" label="Try again" onPress={() => void loadProduct()} />
+        <Button compact variant="text" label={t`Try again`} onPress={() => void loadProduct()} />
       )}
     </View>
   );

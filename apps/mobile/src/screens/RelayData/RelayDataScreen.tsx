@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { ListRow, SectionLabel } from '../../components/controls/ListRow';
 import { LoadingState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { BulletList } from '../../components/text/BulletList';
+import { BulletList, type Bullet } from '../../components/text/BulletList';
 import { Text } from '../../components/text/Text';
 import { MINUTE_MS } from '../../model/timer';
 import { useIsOffline } from '../../store/hooks';
@@ -16,32 +17,35 @@ import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { describeReport } from './describeReport';
 
-const VISIBLE_FACTS = [
-  {
-    title: 'Who is paired with whom',
-    description:
-      'As IDs. Your chats with a nickname share one, and each chat without a name has its own.',
-  },
-  {
-    title: 'When you send, and how much',
-    description: 'The time and size of each encrypted item.',
-  },
-  { title: 'A nickname, during pairing', description: 'Only if you choose to share one.' },
-  {
-    title: 'Your network address',
-    description: 'While you’re connected. It shows which IDs share a phone, and it isn’t stored.',
-  },
-];
+function getVisibleFacts(): Bullet[] {
+  return [
+    {
+      title: t`Who is paired with whom`,
+      description: t`As IDs. Your chats with a nickname share one, and each chat without a name has its own.`,
+    },
+    {
+      title: t`When you send, and how much`,
+      description: t`The time and size of each encrypted item.`,
+    },
+    { title: t`A nickname, during pairing`, description: t`Only if you choose to share one.` },
+    {
+      title: t`Your network address`,
+      description: t`While you’re connected. It shows which IDs share a phone, and it isn’t stored.`,
+    },
+  ];
+}
 
-const HIDDEN_FACTS = [
-  {
-    title: 'What you say or send',
-    description: 'Text, voice, photos, videos, files and their names.',
-  },
-  { title: 'Your name, number or email', description: 'Mayfly never asks for them.' },
-  { title: 'What you call your contacts', description: 'Private names stay on this phone.' },
-  { title: 'Whether you pay', description: 'Purchases stay between you and the store.' },
-];
+function getHiddenFacts(): Bullet[] {
+  return [
+    {
+      title: t`What you say or send`,
+      description: t`Text, voice, photos, videos, files and their names.`,
+    },
+    { title: t`Your name, number or email`, description: t`Mayfly never asks for them.` },
+    { title: t`What you call your contacts`, description: t`Private names stay on this phone.` },
+    { title: t`Whether you pay`, description: t`Purchases stay between you and the store.` },
+  ];
+}
 
 export function RelayDataScreen({ navigation }: ScreenProps<'RelayData'>): ReactNode {
   const { status, refresh } = useRelayReport();
@@ -49,12 +53,12 @@ export function RelayDataScreen({ navigation }: ScreenProps<'RelayData'>): React
   const now = useCurrentTime(MINUTE_MS);
   return (
     <ListScreen
-      title="What the relay holds"
+      title={t`What the relay holds`}
       onBack={navigation.goBack}
       trailing={
         <IconButton
           icon={RefreshCw}
-          label="Refresh"
+          label={t`Refresh`}
           size={20}
           disabled={status.kind === 'loading'}
           onPress={refresh}
@@ -62,31 +66,30 @@ export function RelayDataScreen({ navigation }: ScreenProps<'RelayData'>): React
       }
     >
       <Text color="textSecondary" style={styles.block}>
-        The relay is the server that passes encrypted messages between phones. This is its own
-        report of what it holds for you.
+        {t`The relay is the server that passes encrypted messages between phones. This is its own report of what it holds for you.`}
       </Text>
 
-      <SectionLabel>Right now</SectionLabel>
-      {status.kind === 'loading' && <LoadingState label="Asking the relay" />}
+      <SectionLabel>{t`Right now`}</SectionLabel>
+      {status.kind === 'loading' && <LoadingState label={t`Asking the relay`} />}
       {status.kind === 'ready' &&
         describeReport(status.report, now).map((row) => <ListRow key={row.title} {...row} />)}
       {status.kind === 'failed' && (
         <ListRow
-          title={isOffline ? 'Offline' : 'The relay didn’t answer'}
+          title={isOffline ? t`Offline` : t`The relay didn’t answer`}
           description={
-            isOffline ? 'The report loads when you’re connected.' : 'Try again in a moment.'
+            isOffline ? t`The report loads when you’re connected.` : t`Try again in a moment.`
           }
-          trailing={<Button compact variant="outlined" label="Try again" onPress={refresh} />}
+          trailing={<Button compact variant="outlined" label={t`Try again`} onPress={refresh} />}
         />
       )}
 
-      <SectionLabel>It can see</SectionLabel>
+      <SectionLabel>{t`It can see`}</SectionLabel>
       <View style={styles.block}>
-        <BulletList items={VISIBLE_FACTS} />
+        <BulletList items={getVisibleFacts()} />
       </View>
-      <SectionLabel>It can’t see</SectionLabel>
+      <SectionLabel>{t`It can’t see`}</SectionLabel>
       <View style={styles.block}>
-        <BulletList items={HIDDEN_FACTS} />
+        <BulletList items={getHiddenFacts()} />
       </View>
     </ListScreen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
@@ -8,28 +9,31 @@ import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import type { Appearance } from '../../model/appearance';
 import { useAppStore } from '../../store/hooks';
 
-const OPTIONS: Option<Appearance>[] = [
-  { value: 'system', title: 'System', description: 'Follows your phone', icon: Smartphone },
-  { value: 'dark', title: 'Dark', icon: Moon },
-  { value: 'light', title: 'Light', icon: Sun },
-];
+function getOptions(): Option<Appearance>[] {
+  return [
+    { value: 'system', title: t`System`, description: t`Follows your phone`, icon: Smartphone },
+    { value: 'dark', title: t`Dark`, icon: Moon },
+    { value: 'light', title: t`Light`, icon: Sun },
+  ];
+}
 
 export function AppearanceRow(): ReactNode {
   const appearance = useAppStore((state) => state.appearance);
   const setAppearance = useAppStore((state) => state.setAppearance);
   const runAction = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
+  const options = getOptions();
   return (
     <>
       <ListRow
-        title="Appearance"
-        value={OPTIONS.find(({ value }) => value === appearance)?.title}
+        title={t`Appearance`}
+        value={options.find(({ value }) => value === appearance)?.title}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
-          title="Appearance"
-          options={OPTIONS}
+          title={t`Appearance`}
+          options={options}
           selectedValue={appearance}
           onSelect={(value) => runAction(setAppearance(value))}
           onClose={() => setIsOpen(false)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { ListRow } from '../../components/controls/ListRow';
 import { DELIVERY_OPTIONS, DeliverySheet } from '../../features/delivery/DeliverySheet';
@@ -10,7 +11,7 @@ export function DeliveryRow(): ReactNode {
   return (
     <>
       <ListRow
-        title="New messages"
+        title={t`New messages`}
         value={DELIVERY_OPTIONS[mode].title}
         onPress={() => setIsOpen(true)}
       />

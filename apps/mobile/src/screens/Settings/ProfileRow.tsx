@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -21,14 +22,14 @@ export function ProfileRow(): ReactNode {
     <>
       <Pressable
         role="button"
-        accessibilityHint="Your nickname and device fingerprint. Edits the nickname."
+        accessibilityHint={t`Your nickname and device fingerprint. Edits the nickname.`}
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
         <Avatar deviceId={deviceId} size={52} />
         <View style={styles.texts}>
           <Text variant="bodyMedium" numberOfLines={2} align="left">
-            {nickname ?? 'Add a nickname'}
+            {nickname ?? t`Add a nickname`}
           </Text>
           <Text
             variant="mono"

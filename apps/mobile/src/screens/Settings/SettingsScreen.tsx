@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { ListRow, SectionLabel } from '../../components/controls/ListRow';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useAppLockStore } from '../../store/hooks';
-import { METHOD_LABELS } from '../AppLock/lockLabels';
+import { formatLockMethod } from '../AppLock/lockLabels';
 import type { ScreenProps } from '../routes';
 import { AppearanceRow } from './AppearanceRow';
 import { DeliveryRow } from './DeliveryRow';
@@ -16,28 +17,28 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const [isWipeSheetOpen, setIsWipeSheetOpen] = useState(false);
   const lockMethod = useAppLockStore((state) => state.method);
   return (
-    <ListScreen title="Settings" onBack={navigation.goBack}>
+    <ListScreen title={t`Settings`} onBack={navigation.goBack}>
       <ProfileRow />
 
-      <SectionLabel>App</SectionLabel>
+      <SectionLabel>{t`App`}</SectionLabel>
       <DeliveryRow />
       <AppearanceRow />
       <LanguageRow />
 
-      <SectionLabel>Privacy</SectionLabel>
+      <SectionLabel>{t`Privacy`}</SectionLabel>
       <ListRow
-        title="App lock"
-        value={METHOD_LABELS[lockMethod]}
+        title={t`App lock`}
+        value={formatLockMethod(lockMethod)}
         onPress={() => navigation.navigate('AppLock')}
       />
       <KeyboardSuggestionsRow />
-      <ListRow title="What the relay holds" onPress={() => navigation.navigate('RelayData')} />
+      <ListRow title={t`What the relay holds`} onPress={() => navigation.navigate('RelayData')} />
 
       <SubscriptionRows />
 
-      <SectionLabel>This phone</SectionLabel>
-      <ListRow title="About" onPress={() => navigation.navigate('About')} />
-      <ListRow title="Wipe identity" isDestructive onPress={() => setIsWipeSheetOpen(true)} />
+      <SectionLabel>{t`This phone`}</SectionLabel>
+      <ListRow title={t`About`} onPress={() => navigation.navigate('About')} />
+      <ListRow title={t`Wipe identity`} isDestructive onPress={() => setIsWipeSheetOpen(true)} />
       {isWipeSheetOpen && <WipeSheet onClose={() => setIsWipeSheetOpen(false)} />}
     </ListScreen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,14 +25,14 @@ export function SubscriptionRows(): ReactNode {
   ) : (
     <Button
       compact
-      label="Subscribe"
+      label={t`Subscribe`}
       busy={runningAction === 'subscribe'}
       onPress={() => runPurchase('subscribe')}
     />
   );
   return (
     <>
-      <SectionLabel>Subscription</SectionLabel>
+      <SectionLabel>{t`Subscription`}</SectionLabel>
       {notice && (
         <View style={styles.notice}>
           <InlineMessage {...notice} />
@@ -39,7 +40,7 @@ export function SubscriptionRows(): ReactNode {
       )}
       <ListRow {...describeSubscription(subscription, now)} trailing={trailing} />
       <ListRow
-        title="Restore purchases"
+        title={t`Restore purchases`}
         busy={runningAction === 'restore'}
         onPress={() => runPurchase('restore')}
       />

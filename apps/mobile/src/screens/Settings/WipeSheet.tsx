@@ -1,7 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import type { Bullet } from '../../components/text/BulletList';
-import { formatCount } from '../../i18n/format';
 import type { DeletionRequestCounts } from '../../model/wipe';
 import { useAppStore, useContactsStore, useIsOffline } from '../../store/hooks';
 import { useDeletionRequestCounts } from '../../store/useDeletionRequestCounts';
@@ -10,14 +10,20 @@ function describeDeletionRequests({ keptCount, lostCount }: DeletionRequestCount
   const bullets: Bullet[] = [];
   if (keptCount > 0) {
     bullets.push({
-      title: `The relay keeps ${formatCount(keptCount, 'deletion request')}`,
-      description: 'With your old ID, until their phone connects, for up to 7 days.',
+      title: plural(keptCount, {
+        one: 'The relay keeps # deletion request',
+        other: 'The relay keeps # deletion requests',
+      }),
+      description: t`With your old ID, until their phone connects, for up to 7 days.`,
     });
   }
   if (lostCount > 0) {
     bullets.push({
-      title: `${formatCount(lostCount, 'deletion request')} can’t be sent`,
-      description: 'What you asked to delete stays on their phone until it expires.',
+      title: plural(lostCount, {
+        one: '# deletion request can’t be sent',
+        other: '# deletion requests can’t be sent',
+      }),
+      description: t`What you asked to delete stays on their phone until it expires.`,
     });
   }
   return bullets;
@@ -30,25 +36,30 @@ export function WipeSheet({ onClose }: { onClose: () => void }): ReactNode {
   const requestCounts = useDeletionRequestCounts();
   const consequences = [
     {
-      title: 'Gone from this phone',
+      title: t`Gone from this phone`,
       description:
         contactCount === 0
-          ? 'Your keys, nickname and settings.'
-          : `Your keys, ${formatCount(contactCount, 'contact')} and every message.`,
+          ? t`Your keys, nickname and settings.`
+          : plural(contactCount, {
+              one: 'Your keys, # contact and every message.',
+              other: 'Your keys, # contacts and every message.',
+            }),
     },
     {
-      title: 'Gone from the relay',
-      description: `Anything still waiting to be delivered${isOffline ? ', once this phone is back online' : ''}.`,
+      title: t`Gone from the relay`,
+      description: isOffline
+        ? t`Anything still waiting to be delivered, once this phone is back online.`
+        : t`Anything still waiting to be delivered.`,
     },
     ...(requestCounts ? describeDeletionRequests(requestCounts) : []),
-    { title: 'No way back', description: 'To talk again, you pair again.' },
+    { title: t`No way back`, description: t`To talk again, you pair again.` },
   ];
   return (
     <ConfirmationSheet
-      title="Wipe this identity?"
+      title={t`Wipe this identity?`}
       consequences={consequences}
-      cancelLabel="Keep it"
-      confirmLabel="Wipe identity"
+      cancelLabel={t({ message: 'Keep it', context: 'The identity' })}
+      confirmLabel={t`Wipe identity`}
       isDestructive
       onConfirm={() => void wipeIdentity()}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { formatDate, formatTimeLeftInWords } from '../../i18n/formatTime';
 import {
   getSubscriptionPhase,
@@ -13,21 +14,23 @@ export function describeSubscription(
   switch (getSubscriptionPhase(subscription, now)) {
     case 'subscribed':
       return {
-        title: 'Subscribed',
+        title: t`Subscribed`,
         description:
           // A past date is the last known one, from before the store became unreachable.
           expiresAt === null || expiresAt <= now
-            ? 'Managed in your phone’s store'
-            : `Paid until ${formatDate(expiresAt)}`,
+            ? t`Managed in your phone’s store`
+            : t`Paid until ${{ date: formatDate(expiresAt) }}`,
       };
-    case 'trial':
+    case 'trial': {
+      const duration = formatTimeLeftInWords(getTrialRemainingMs(subscription, now));
       return {
-        title: 'Free trial',
-        description: `${formatTimeLeftInWords(getTrialRemainingMs(subscription, now))} left`,
+        title: t`Free trial`,
+        description: t({ message: `${duration} left`, context: 'Free trial' }),
       };
+    }
     case 'trialEnded':
-      return { title: 'Trial ended', description: 'You can receive, but not send' };
+      return { title: t`Trial ended`, description: t`You can receive, but not send` };
     case 'lapsed':
-      return { title: 'Subscription ended', description: 'You can receive, but not send' };
+      return { title: t`Subscription ended`, description: t`You can receive, but not send` };
   }
 }

@@ -1,12 +1,16 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { MessageScreen } from '../../components/layout/MessageScreen';
+import type { Bullet } from '../../components/text/BulletList';
 import { useAppStore, usePlatform } from '../../store/hooks';
 
-const CONSEQUENCES = [
-  { title: 'Gone from this phone', description: 'Your keys, contacts and every message.' },
-  { title: 'No way back', description: 'To talk again, you pair again.' },
-];
+function getConsequences(): Bullet[] {
+  return [
+    { title: t`Gone from this phone`, description: t`Your keys, contacts and every message.` },
+    { title: t`No way back`, description: t`To talk again, you pair again.` },
+  ];
+}
 
 interface EraseScreenProps {
   description: string;
@@ -23,15 +27,14 @@ export function EraseScreen({ description, onCancel }: EraseScreenProps): ReactN
   };
   return (
     <MessageScreen
-      title="Erase and start over"
-      punctuation="?"
+      title={t`Erase and start over?`}
       description={description}
-      bullets={CONSEQUENCES}
+      bullets={getConsequences()}
       footer={
         // Cancel is last, under the finger that opened this screen, so a double tap erases nothing.
         <>
-          <Button variant="destructive" label="Erase everything" onPress={handleConfirm} />
-          <Button variant="outlined" label="Cancel" onPress={onCancel} />
+          <Button variant="destructive" label={t`Erase everything`} onPress={handleConfirm} />
+          <Button variant="outlined" label={t`Cancel`} onPress={onCancel} />
         </>
       }
     />

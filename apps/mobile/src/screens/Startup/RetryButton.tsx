@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { useAppStore } from '../../store/hooks';
@@ -9,5 +10,5 @@ export function RetryButton(): ReactNode {
     setIsBusy(true);
     void start().then(() => setIsBusy(false));
   };
-  return <Button label="Try again" busy={isBusy} onPress={handlePress} />;
+  return <Button label={t`Try again`} busy={isBusy} onPress={handlePress} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../components/graphics/Logo';
@@ -12,7 +13,7 @@ export function StartupScreen({ message }: { message?: string }): ReactNode {
       <View
         accessible
         role="progressbar"
-        aria-label={message ?? 'Opening Mayfly'}
+        aria-label={message ?? t`Opening Mayfly`}
         style={styles.content}
       >
         <Logo size={96} />
