@@ -48,7 +48,8 @@ export interface DeviceState extends DeviceSettings {
   subscription: { productId: string; expiresAt: number } | null;
   /** The text of the notification that is showing. */
   notification: string | null;
-  isForegroundServiceRunning: boolean;
+  /** The foreground service's notification, or null while the service is stopped. */
+  ongoingNotification: string | null;
   diskReserve: 'none' | 'allocated' | 'released';
   /** The last thing that the app handed to the operating system. */
   systemEvent: {
@@ -79,7 +80,7 @@ const TRANSIENT_STATE = {
   appState: 'active',
   cameraImageUrl: null,
   openedLink: null,
-  isForegroundServiceRunning: false,
+  ongoingNotification: null,
   systemEvent: null,
 } as const;
 

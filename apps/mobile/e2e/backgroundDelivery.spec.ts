@@ -62,7 +62,7 @@ test('Instantly: a message arrives without a wake', async ({ pair: { initiator, 
   await initiator.send('Private words');
 
   await expectNotification(joiner);
-  expect((await joiner.getState()).isForegroundServiceRunning).toBe(true);
+  expect((await joiner.getState()).ongoingNotification).toBe('Ready for messages');
 });
 
 test('Only when open: a wake fetches nothing', async ({ pair: { initiator, joiner } }) => {

@@ -201,10 +201,10 @@ export function DevicePanel({ title, phone, otherPhone }: DevicePanelProps): Rea
             {state.notification}
           </button>
         )}
-        {state.isForegroundServiceRunning && (
+        {state.ongoingNotification !== null && (
           <p className="event">
             <span className="label">Foreground service</span>
-            Ready for messages
+            {state.ongoingNotification}
           </p>
         )}
         {state.systemEvent !== null && (

@@ -1,3 +1,4 @@
+import { describeNotification } from '../../src/i18n/systemText';
 import { WAKE_INTERVAL_MS } from '../../src/model/delivery';
 import type { BackgroundExecution, Clock, ForegroundService } from '../../src/platform';
 import type { DeviceStore } from '../deviceState';
@@ -5,14 +6,14 @@ import type { DeviceStore } from '../deviceState';
 function createForegroundService(store: DeviceStore): ForegroundService {
   return {
     async start() {
-      const { appState, isBatteryOptimized, isForegroundServiceRunning } = store.getState();
-      if (appState === 'background' && isBatteryOptimized && !isForegroundServiceRunning) {
+      const { appState, isBatteryOptimized, ongoingNotification } = store.getState();
+      if (appState === 'background' && isBatteryOptimized && ongoingNotification === null) {
         throw new Error('ForegroundServiceStartNotAllowedException');
       }
-      store.setState({ isForegroundServiceRunning: true });
+      store.setState({ ongoingNotification: describeNotification('foregroundService').title });
     },
     async stop() {
-      store.setState({ isForegroundServiceRunning: false });
+      store.setState({ ongoingNotification: null });
     },
     isBatteryOptimized: async () => store.getState().isBatteryOptimized,
     async openBatterySettings() {

@@ -1,3 +1,5 @@
+import { describeNotification } from '../../src/i18n/systemText';
+import type { NotificationKind } from '../../src/model/notification';
 import type { Notifier, PushGateway, Unsubscribe } from '../../src/platform';
 import type { DevelopmentRelayClient } from '../developmentRelay';
 import type { DeviceStore } from '../deviceState';
@@ -56,15 +58,17 @@ export class PollingPushGateway implements PushGateway {
 
 export function createNotifier(store: DeviceStore): Notifier {
   const isAllowed = async () => !store.getState().deniedPermissions.includes('notifications');
-  async function showNotification(notification: string): Promise<void> {
-    if (await isAllowed()) store.setState({ notification });
+  async function showNotification(kind: NotificationKind): Promise<void> {
+    if (await isAllowed()) store.setState({ notification: describeNotification(kind).title });
   }
   return {
     isAllowed,
-    showNewMessage: () => showNotification('New message'),
-    showDiskFull: () => showNotification('Out of space'),
+    showNewMessage: () => showNotification('newMessage'),
+    showDiskFull: () => showNotification('diskFull'),
     async cancelAll() {
       store.setState({ notification: null });
     },
+    // The preview has no channels.
+    renameChannels: async () => {},
   };
 }

@@ -42,3 +42,6 @@ export interface PasscodeStatus {
   erasesAfterFailures: boolean;
   failureCount: number;
 }
+
+/** Why the system prompts for the phone's lock or for biometrics. */
+export type AuthenticationPurpose = 'unlock' | 'changeLock';

@@ -9,7 +9,7 @@ describe('authenticator', () => {
   it('authenticates by reading an entry protected by biometrics or the passcode', async () => {
     keychain.getGenericPassword.mockResolvedValueOnce(ENTRY);
 
-    expect(await authenticator.authenticate('Unlock')).toBe('authenticated');
+    expect(await authenticator.authenticate('unlock')).toBe('authenticated');
     expect(keychain.setGenericPassword.mock.lastCall[2]).toMatchObject({
       accessControl: 'BiometryAnyOrDevicePasscode',
       storage: 'KeystoreAESGCM',
@@ -20,7 +20,7 @@ describe('authenticator', () => {
     keychain.isPasscodeAuthAvailable.mockResolvedValueOnce(false);
     keychain.getSupportedBiometryType.mockResolvedValueOnce('Fingerprint');
 
-    await authenticator.authenticate('Unlock');
+    await authenticator.authenticate('unlock');
 
     expect(keychain.setGenericPassword.mock.lastCall[2].accessControl).toBe('BiometryAny');
   });
@@ -28,7 +28,7 @@ describe('authenticator', () => {
   it('is unavailable without biometrics or a passcode', async () => {
     keychain.isPasscodeAuthAvailable.mockResolvedValueOnce(false);
 
-    expect(await authenticator.enroll('Unlock')).toBe('unavailable');
+    expect(await authenticator.enroll('unlock')).toBe('unavailable');
   });
 
   it.each(['setGenericPassword', 'getGenericPassword'])(
@@ -36,19 +36,19 @@ describe('authenticator', () => {
     async (method) => {
       keychain[method].mockRejectedValueOnce({ code: 'E_AUTH_CANCELED' });
 
-      expect(await authenticator.authenticate('Unlock')).toBe('rejected');
+      expect(await authenticator.authenticate('unlock')).toBe('rejected');
     },
   );
 
   it('rejects the user if the entry is missing', async () => {
-    expect(await authenticator.authenticate('Unlock')).toBe('rejected');
+    expect(await authenticator.authenticate('unlock')).toBe('rejected');
   });
 
   it("never deletes the identity key's entry", async () => {
     await keyStore.readPrivateKey();
     const [identityEntry] = keychain.getGenericPassword.mock.lastCall;
 
-    await authenticator.enroll('Unlock');
+    await authenticator.enroll('unlock');
     await authenticator.unenroll();
 
     expect(keychain.resetGenericPassword).toHaveBeenCalled();

@@ -8,6 +8,8 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
+import { describeAuthenticationPrompt } from '../i18n/systemText';
+import type { AuthenticationPurpose } from '../model/appLock';
 import type { AuthenticationResult, DeviceAuthenticator } from '../platform';
 
 const service = 'app.mayfly.appLock';
@@ -24,12 +26,16 @@ async function selectAccessControl(): Promise<ACCESS_CONTROL | null> {
  * again each time: the system invalidates it when the passcode is removed, and a stale entry would
  * lock the user out permanently.
  */
-async function authenticate(prompt: string): Promise<AuthenticationResult> {
+async function authenticate(purpose: AuthenticationPurpose): Promise<AuthenticationResult> {
   try {
     const accessControl = await selectAccessControl();
     if (accessControl === null) return 'unavailable';
 
-    const options = { service, accessControl, authenticationPrompt: { title: prompt } };
+    const options = {
+      service,
+      accessControl,
+      authenticationPrompt: describeAuthenticationPrompt(purpose),
+    };
     await resetGenericPassword({ service });
     // Android prompts for this write and accepts the result for the read; iOS prompts for the read.
     await setGenericPassword('appLock', 'enabled', {

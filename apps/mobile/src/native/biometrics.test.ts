@@ -6,7 +6,7 @@ describe('biometrics', () => {
   it('binds its entry to the current enrolment, without the device passcode', async () => {
     keychain.getSupportedBiometryType.mockResolvedValueOnce('FaceID');
 
-    await biometrics.enroll('Unlock');
+    await biometrics.enroll('unlock');
 
     expect(keychain.setGenericPassword.mock.lastCall[2].accessControl).toBe('BiometryCurrentSet');
   });
@@ -15,12 +15,12 @@ describe('biometrics', () => {
     keychain.setGenericPassword.mockClear();
     keychain.getGenericPassword.mockResolvedValueOnce({ password: 'enabled' });
 
-    expect(await biometrics.authenticate('Unlock')).toBe('authenticated');
+    expect(await biometrics.authenticate('unlock')).toBe('authenticated');
     expect(keychain.setGenericPassword).not.toHaveBeenCalled();
   });
 
   it('is unavailable if the entry is missing', async () => {
-    expect(await biometrics.authenticate('Unlock')).toBe('unavailable');
+    expect(await biometrics.authenticate('unlock')).toBe('unavailable');
   });
 
   it.each([
@@ -29,6 +29,6 @@ describe('biometrics', () => {
   ])('reports %s as %s', async (code, expectedResult) => {
     keychain.getGenericPassword.mockRejectedValueOnce({ code });
 
-    expect(await biometrics.authenticate('Unlock')).toBe(expectedResult);
+    expect(await biometrics.authenticate('unlock')).toBe(expectedResult);
   });
 });

@@ -1,9 +1,7 @@
-import notifee, {
-  AndroidForegroundServiceType,
-  AndroidImportance,
-  AndroidVisibility,
-} from '@notifee/react-native';
+import notifee, { AndroidForegroundServiceType, AndroidVisibility } from '@notifee/react-native';
+import { describeNotification } from '../i18n/systemText';
 import type { ForegroundService } from '../platform';
+import { createChannel } from './notificationChannels';
 
 export function createForegroundService(): ForegroundService {
   let isStarted = false;
@@ -17,15 +15,10 @@ export function createForegroundService(): ForegroundService {
   return {
     async start() {
       isStarted = true;
-      const channelId = await notifee.createChannel({
-        id: 'connection',
-        name: 'Background connection',
-        importance: AndroidImportance.LOW,
-        badge: false,
-      });
+      const channelId = await createChannel('connection');
       await notifee.displayNotification({
         id: 'connection',
-        title: 'Ready for messages',
+        ...describeNotification('foregroundService'),
         android: {
           channelId,
           asForegroundService: true,

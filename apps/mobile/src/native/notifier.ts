@@ -1,20 +1,19 @@
-import notifee, { AndroidImportance } from '@notifee/react-native';
+import notifee from '@notifee/react-native';
+import { describeNotification } from '../i18n/systemText';
+import type { NotificationKind } from '../model/notification';
 import type { Notifier } from '../platform';
+import { createChannel, renameChannels } from './notificationChannels';
 import { hasNotificationPermission } from './permissions';
 
 /** A fixed ID replaces the previous notification, so their number reveals nothing. */
 const NOTIFICATION_ID = 'newMessage';
 const CHANNEL_ID = 'messages';
 
-async function showNotification(content: { title: string; body?: string }): Promise<void> {
-  const channelId = await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: 'Messages',
-    importance: AndroidImportance.HIGH,
-  });
+async function showNotification(kind: NotificationKind): Promise<void> {
+  const channelId = await createChannel(CHANNEL_ID);
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
-    ...content,
+    ...describeNotification(kind),
     android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
     ios: { sound: 'default' },
   });
@@ -24,10 +23,10 @@ export const notifier: Notifier = {
   isAllowed: async () =>
     (await hasNotificationPermission()) && !(await notifee.isChannelBlocked(CHANNEL_ID)),
 
-  showNewMessage: () => showNotification({ title: 'New message' }),
-  showDiskFull: () =>
-    showNotification({ title: 'Out of space', body: 'Free some space to receive messages.' }),
+  showNewMessage: () => showNotification('newMessage'),
+  showDiskFull: () => showNotification('diskFull'),
 
   // Android keeps the notification of a foreground service.
   cancelAll: () => notifee.cancelAllNotifications(),
+  renameChannels,
 };

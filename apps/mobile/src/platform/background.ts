@@ -1,6 +1,9 @@
 /** Keeps the process running, and its network open, behind an ongoing notification. */
 export interface ForegroundService {
-  /** Can be repeated. In the background it rejects while the battery is optimized. */
+  /**
+   * A repeated call updates the notification to the active language. In the background, the first
+   * call rejects while the battery is optimized.
+   */
   start(): Promise<void>;
   stop(): Promise<void>;
   isBatteryOptimized(): Promise<boolean>;

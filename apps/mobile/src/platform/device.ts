@@ -1,4 +1,5 @@
 import type { HostInstance } from 'react-native';
+import type { AuthenticationPurpose } from '../model/appLock';
 import type { PhoneLocale } from '../model/language';
 
 export type Unsubscribe = () => void;
@@ -31,8 +32,8 @@ export type AuthenticationResult = 'authenticated' | 'rejected' | 'unavailable';
 /** Biometrics or the device passcode, for the app lock. */
 export interface DeviceAuthenticator {
   /** Creates the protected keystore entry and authenticates once. */
-  enroll(prompt: string): Promise<AuthenticationResult>;
-  authenticate(prompt: string): Promise<AuthenticationResult>;
+  enroll(purpose: AuthenticationPurpose): Promise<AuthenticationResult>;
+  authenticate(purpose: AuthenticationPurpose): Promise<AuthenticationResult>;
   unenroll(): Promise<void>;
 }
 

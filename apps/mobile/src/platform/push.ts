@@ -19,4 +19,6 @@ export interface Notifier {
   /** Replaces "New message", and is replaced by it. */
   showDiskFull(): Promise<void>;
   cancelAll(): Promise<void>;
+  /** Gives Android's notification channels their names in the active language. */
+  renameChannels(): Promise<void>;
 }

@@ -139,6 +139,12 @@ export class Runtime {
     await this.loadDisplayPreferences();
   }
 
+  /** Applies the active language to the notification channels and the ongoing notification. */
+  updateSystemText(): void {
+    this.platform.notifier.renameChannels().catch(this.scope.reportError);
+    void this.running?.services.delivery.updateForegroundService();
+  }
+
   private async load(): Promise<void> {
     const { platform } = this;
     await this.loadDisplayPreferences();

@@ -56,10 +56,16 @@ export function createAppStore(runtime: Runtime, platform: Platform): AppStore {
   runtime.events.on('stateChanged', (state) =>
     store.setState({ lifecycle: createLifecycle(state) }),
   );
-  runtime.events.on('displayPreferencesChanged', () => store.setState(applyDisplayPreferences()));
+  const refreshDisplayState = (): void => {
+    store.setState(applyDisplayPreferences());
+    runtime.updateSystemText();
+  };
+  runtime.events.on('displayPreferencesChanged', refreshDisplayState);
+  // The phone's locale can change while the app is in the background.
   platform.appState.onChange((appState) => {
-    if (appState === 'active') store.setState(applyDisplayPreferences());
+    if (appState === 'active') refreshDisplayState();
   });
+  platform.push.onWake(async () => refreshDisplayState());
   runtime.events.on('pendingPurgesChanged', () =>
     store.setState({ hasPendingPurges: runtime.hasPendingPurges() }),
   );

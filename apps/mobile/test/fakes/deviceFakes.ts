@@ -128,6 +128,8 @@ class FakeNotifier implements Notifier {
     this.isShowing = false;
     this.isShowingDiskFull = false;
   }
+
+  async renameChannels(): Promise<void> {}
 }
 
 class FakeScreenWakeLock implements ScreenWakeLock {

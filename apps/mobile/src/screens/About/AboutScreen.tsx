@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow, SectionLabel } from '../../components/controls/ListRow';
 import { Logo } from '../../components/graphics/Logo';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { Heading } from '../../components/text/Heading';
+import { AppName } from '../../components/text/AppName';
 import { Text } from '../../components/text/Text';
 import { formatNumber } from '../../i18n/format';
 import { usePlatform } from '../../store/hooks';
@@ -18,7 +18,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
     <ListScreen title={t`About`} onBack={navigation.goBack}>
       <View style={styles.header}>
         <Logo size={64} />
-        <Heading>mayfly.</Heading>
+        <AppName />
         <Text color="textSecondary" align="center">
           {t`Messages that don’t stick around.`}
         </Text>

@@ -5,9 +5,6 @@ import type { ServiceContext } from '../context';
 import { createLockState, type LockState } from './lockState';
 import { Passcode, type PasscodeChange, type PasscodeContext } from './passcode';
 
-const UNLOCK_PROMPT = 'Unlock Mayfly';
-const SETTINGS_PROMPT = 'Confirm it’s you to change the app lock';
-
 /**
  * While the phone's lock guards the app, each change prompts for it. While a passcode does, the
  * screen that makes the changes calls `verifyPasscode` first.
@@ -62,7 +59,7 @@ export async function createAppLock(
   /** Removing the phone's lock required it, so its absence authorizes a change too. */
   async function authorizeChange(): Promise<boolean> {
     if (getMethod() !== 'device') return true;
-    const result = await runSystemPrompt(() => authenticator.authenticate(SETTINGS_PROMPT));
+    const result = await runSystemPrompt(() => authenticator.authenticate('changeLock'));
     return result !== 'rejected';
   }
 
@@ -72,7 +69,7 @@ export async function createAppLock(
   }
 
   async function enableDeviceLock(newDelayMs: number): Promise<AuthenticationResult> {
-    const result = await runSystemPrompt(() => authenticator.enroll(SETTINGS_PROMPT));
+    const result = await runSystemPrompt(() => authenticator.enroll('changeLock'));
     if (result !== 'authenticated') return result;
     await passcode.remove({ lockDelayMs: newDelayMs });
     applyDelay(newDelayMs);
@@ -81,7 +78,7 @@ export async function createAppLock(
 
   async function promptForBiometrics(): Promise<AuthenticationResult> {
     if (!passcode.getStatus()?.usesBiometrics) return 'unavailable';
-    const result = await runSystemPrompt(() => biometrics.authenticate(UNLOCK_PROMPT));
+    const result = await runSystemPrompt(() => biometrics.authenticate('unlock'));
     if (result === 'authenticated') await passcode.throttle.reset();
     if (result === 'unavailable') await passcode.update({ usesBiometrics: false });
     return result;
@@ -91,7 +88,7 @@ export async function createAppLock(
     const result =
       getMethod() === 'passcode'
         ? await promptForBiometrics()
-        : await runSystemPrompt(() => authenticator.authenticate(UNLOCK_PROMPT));
+        : await runSystemPrompt(() => authenticator.authenticate('unlock'));
     if (result === 'authenticated') lockState.unlock();
     return result;
   }
@@ -143,7 +140,7 @@ export async function createAppLock(
     async setBiometrics(usesBiometrics) {
       if (usesBiometrics) {
         if (passcode.getStatus()?.hasDuressPasscode) return 'unavailable';
-        const result = await runSystemPrompt(() => biometrics.enroll(SETTINGS_PROMPT));
+        const result = await runSystemPrompt(() => biometrics.enroll('changeLock'));
         if (result !== 'authenticated') return result;
       }
       await passcode.update({ usesBiometrics });

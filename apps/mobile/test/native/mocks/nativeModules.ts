@@ -14,6 +14,7 @@ jest.mock('@notifee/react-native', () => ({
   cancelAllNotifications: jest.fn(async () => {}),
   createChannel: jest.fn(async ({ id }) => id),
   displayNotification: jest.fn(async () => {}),
+  getChannel: jest.fn(async () => null),
   getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
   isBatteryOptimizationEnabled: jest.fn(async () => false),
   isChannelBlocked: jest.fn(async () => false),
