@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
@@ -5,21 +6,25 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { Avatar } from '../../components/graphics/Avatar';
 import { AppBar } from '../../components/layout/AppBar';
-import { formatTimer } from '../../i18n/formatTime';
+import { formatTimer, formatTimerInSentence } from '../../i18n/formatTime';
 import type { Contact } from '../../model/contact';
 import type { Timer } from '../../model/timer';
 import type { Navigation } from '../routes';
 import { useChat } from './chatContext';
-import { describeDeadline } from './messageLabels';
 
 /** The window width at which "Yours go after 5 minutes" fits the app bar. */
 const MIN_FULL_SUMMARY_WIDTH = 375;
 
-/** Speaks of the user's own messages only: the peer chooses the timer of theirs. */
+/** Describes only the user's own messages: the peer chooses the timer of theirs. */
 function useOwnTimerSummary(timer: Timer): string {
   const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_FULL_SUMMARY_WIDTH) return `Yours: ${formatTimer(timer)}`;
-  return `Yours go ${describeDeadline(timer)}`;
+  if (width / fontScale < MIN_FULL_SUMMARY_WIDTH) {
+const timerLabel = formatTimer(timer);
+return t`Yours: ${timerLabel}`;
+}
+if (timer === 'afterRead') return t`Yours go after read`;
+const duration = formatTimerInSentence(timer);
+return t`Yours go after ${duration}`;
 }
 
 export function ChatHeader({ contact }: { contact: Contact }): ReactNode {
@@ -29,12 +34,12 @@ export function ChatHeader({ contact }: { contact: Contact }): ReactNode {
   return (
     <AppBar
       title={contactName}
-      subtitle={hasEnded ? 'Not connected' : timerSummary}
+      subtitle={hasEnded ? t`Not connected` : timerSummary}
       leading={<Avatar deviceId={contact.deviceId} size={36} />}
       trailing={
         <IconButton
           icon={EllipsisVertical}
-          label="Chat menu"
+          label={t`Chat menu`}
           onPress={() => openSheet({ type: 'menu' })}
         />
       }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
@@ -24,8 +25,8 @@ export function LeaveGuard({ hasUnsentWork, title, description }: LeaveGuardProp
       <ConfirmationSheet
         title={title}
         description={description}
-        cancelLabel="Keep it"
-        confirmLabel="Discard"
+        cancelLabel={t`Keep it`}
+        confirmLabel={t`Discard`}
         isDestructive
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}

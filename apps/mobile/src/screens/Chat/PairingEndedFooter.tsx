@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
@@ -9,8 +10,6 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 import { useChat } from './chatContext';
 import { ComposerBar } from './composer/ComposerBar';
 
-const TITLE = 'This connection has ended';
-
 /** The footer does not scroll, and it must leave space for the messages. */
 const MAX_FOOTER_FONT_SCALE = 1.4;
 
@@ -20,20 +19,21 @@ export function PairingEndedFooter(): ReactNode {
   const { openSheet } = useChat();
   const draft = useComposerStore((state) => state.draft);
   const copyText = useCopyText();
-  useAnnouncement(TITLE);
+  const title = t`This connection has ended`;
+  useAnnouncement(title);
   return (
     <>
       {draft.trim() !== '' && (
         <ComposerBar
           isError
-          title="Your draft wasn’t sent"
-          actionLabel="Copy it"
+          title={t`Your draft wasn’t sent`}
+          actionLabel={t`Copy it`}
           onAction={() => copyText(draft)}
         />
       )}
       <View style={styles.footer}>
         <Text variant="barTitle" align="center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
-          {TITLE}
+          {title}
         </Text>
         <Text
           variant="caption"
@@ -41,11 +41,11 @@ export function PairingEndedFooter(): ReactNode {
           align="center"
           maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
         >
-          Your messages no longer reach them. To talk again, you pair again.
+          {t`Your messages no longer reach them. To talk again, you pair again.`}
         </Text>
         <Button
           variant="outlined"
-          label="Remove contact"
+          label={t`Remove contact`}
           style={styles.button}
           onPress={() => openSheet({ type: 'removeContact' })}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/feedback/Banner';
@@ -14,6 +15,6 @@ export function PairingExpiryBanner({ expiresAt }: { expiresAt: number }): React
   const isFinal = remainingMs <= FINAL_COUNTDOWN_MS;
   const timeLeft = isFinal ? formatCountdown(remainingMs) : formatTimeLeftInWords(remainingMs);
   // The deadline still deletes what is left of an ended pairing.
-  const subject = hasEnded ? 'This chat will be deleted' : 'This connection ends';
-  return <Banner icon={Hourglass} isError={isFinal} message={`${subject} in ${timeLeft}`} />;
+  const message = hasEnded ? t`This chat will be deleted in ${timeLeft}` : t`This connection ends in ${timeLeft}`;
+  return <Banner icon={Hourglass} isError={isFinal} message={message} />;
 }

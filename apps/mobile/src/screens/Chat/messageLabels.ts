@@ -1,10 +1,11 @@
+import { i18n } from '@lingui/core';
+import { plural, t } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { formatClockTime, formatTimer } from '../../i18n/formatTime';
-import type { Direction, MessageKind, NoticeKind, Quote } from '../../model/message';
+import { formatClockTime } from '../../i18n/formatTime';
+import type { Direction, MessageKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
-import type { Timer } from '../../model/timer';
 
+/** TEMPORARY: use `getKindLabel`. */
 export const KIND_LABELS: Record<MessageKind, string> = {
   text: 'Message',
   voice: 'Voice message',
@@ -15,37 +16,49 @@ export const KIND_LABELS: Record<MessageKind, string> = {
   notice: 'Message gone',
 };
 
-export const NOTICE_LABELS: Record<NoticeKind, string> = {
-  deliveryUnconfirmed: 'Expired · delivery not confirmed',
-  readUnconfirmed: 'Expired · no read receipt',
-  expiredUnread: 'A message expired unread',
-  deletionPending: 'Waiting for their phone',
-  deletionConfirmed: 'Their phone confirmed the deletion',
-  deletionUnconfirmed: 'Connection ended · deletion not confirmed',
-  updateRequired: 'They use a newer Mayfly. Update yours, then ask them to resend',
-  pairingExpirySet: 'A countdown started for this connection',
-};
-
+/** TEMPORARY: use `getRetryLabel`. */
 export const RETRY_LABEL = 'Tap to retry';
 
+export function getKindLabel(kind: MessageKind): string {
+  switch (kind) {
+    case 'text':
+      return t`Message`;
+    case 'voice':
+      return t`Voice message`;
+    case 'image':
+      return t`Photo`;
+    case 'video':
+      return t`Video`;
+    case 'document':
+      return t`Document`;
+    case 'unsupported':
+      return t`Update Mayfly to see this message`;
+    case 'notice':
+      return t`Message gone`;
+  }
+}
+
+export function getRetryLabel(): string {
+  return t`Tap to retry`;
+}
+
 export function getOpenFailureLabel(kind: MessageKind): string {
-  return kind === 'voice' || kind === 'video' ? 'Couldn’t be played' : 'Couldn’t be opened';
+  return kind === 'voice' || kind === 'video' ? t`Couldn’t be played` : t`Couldn’t be opened`;
 }
 
 export function getAuthorName(direction: Direction, contactName: string): string {
-  return direction === 'out' ? 'You' : isolateBidi(contactName);
+  return direction === 'out' ? t`You` : isolateBidi(contactName);
 }
 
-/** "after read", "after 1 hour". */
-export function describeDeadline(timer: Timer): string {
-  return `after ${timer === 'afterRead' ? 'read' : formatTimer(timer)}`;
+export function getUnreadLabel(unreadCount: number): string {
+  return plural(unreadCount, { one: '# unread', other: '# unread' });
 }
 
 function formatDay(time: number, now: number): string {
   const dayCount = differenceInCalendarDays(now, time);
-  if (dayCount === 0) return 'Today';
-  if (dayCount === 1) return 'Yesterday';
-  return format(time, 'EEEE d MMM');
+  if (dayCount === 0) return t`Today`;
+  if (dayCount === 1) return t`Yesterday`;
+  return i18n.date(new Date(time), { weekday: 'long', day: 'numeric', month: 'short' });
 }
 
 /** "Today · 14:02", "Monday 4 Jan · 09:30". */
@@ -54,6 +67,6 @@ export function formatDayAndTime(time: number, now: number): string {
 }
 
 export function getQuoteText(quote: Quote | null): string {
-  if (quote === null) return 'Message gone';
-  return quote.body ?? KIND_LABELS[quote.kind];
+  if (quote === null) return t`Message gone`;
+  return quote.body ?? getKindLabel(quote.kind);
 }

@@ -7,7 +7,7 @@ import { spacing } from '../../../theme';
 import { AlbumContent } from '../media/AlbumContent';
 import { MediaContent } from '../media/MediaContent';
 import { getThumbnailSize, isThumbnailShown } from '../media/thumbnailSize';
-import { KIND_LABELS } from '../messageLabels';
+import { getKindLabel } from '../messageLabels';
 import { BUBBLE_COLORS, BUBBLE_PADDING, CARD_PADDING } from './bubbleColors';
 import { BubbleFooter } from './BubbleFooter';
 import { BubbleFrame } from './BubbleFrame';
@@ -17,14 +17,12 @@ import { MaskedText } from './MaskedText';
 import { QuoteButton } from './QuoteBlock';
 import { RevealableContent } from './RevealableContent';
 import { isLargeEmoji } from './textLayout';
-import type { MessageAccessibilityProps } from './useMessageCommands';
 
 const VOICE_BUBBLE_WIDTH = 260;
 
 interface ContentProps {
   message: Message;
   album: Album | null;
-  accessibilityProps: MessageAccessibilityProps;
 }
 
 function getFixedWidth(message: Message): number | undefined {
@@ -35,7 +33,7 @@ export function Bubble({ isRunEnd, ...props }: ContentProps & { isRunEnd: boolea
   const { message } = props;
   const { direction, timer, kind, body, replyToId } = message;
   const isEmoji = kind === 'text' && replyToId === null && body !== null && isLargeEmoji(body);
-  const content = isEmoji ? <EmojiText {...props} text={body} /> : <BubbleContent {...props} />;
+  const content = isEmoji ? <EmojiText message={message} text={body} /> : <BubbleContent {...props} />;
   return (
     <BubbleFrame
       direction={direction}
@@ -44,7 +42,7 @@ export function Bubble({ isRunEnd, ...props }: ContentProps & { isRunEnd: boolea
       hasFill={!isEmoji}
     >
       {direction === 'in' && timer === 'afterRead' ? (
-        <RevealableContent key={message.id} {...props}>
+        <RevealableContent key={message.id} message={message}>
           {content}
         </RevealableContent>
       ) : (
@@ -80,19 +78,18 @@ function BubbleContent(props: ContentProps): ReactNode {
   );
 }
 
-/** The text or the caption, or what stands for it, and the footer. */
-function Body(props: ContentProps): ReactNode {
-  const { message, album } = props;
+/** The text or the caption, or its placeholder, and the footer. */
+function Body({ message, album }: ContentProps): ReactNode {
   const { kind, body, bodyByteCount } = message;
 
   if (isLongMessage(message)) {
     return (
       <>
-        <LongMessageCard {...props} />
+        <LongMessageCard message={message} />
         {isUnread(message) ? (
           <View style={styles.cardEnd} />
         ) : (
-          <BubbleFooter {...props} placement="below" />
+          <BubbleFooter message={message} placement="below" />
         )}
       </>
     );
@@ -103,15 +100,15 @@ function Body(props: ContentProps): ReactNode {
         <View style={styles.maskedCaption}>
           <MaskedText byteCount={bodyByteCount} />
         </View>
-        <BubbleFooter {...props} placement="below" />
+        <BubbleFooter message={message} placement="below" />
       </>
     );
   }
-  const text = kind === 'unsupported' ? KIND_LABELS.unsupported : body;
-  if (text !== null) return <BubbleText {...props} text={text} />;
+  const text = kind === 'unsupported' ? getKindLabel(kind) : body;
+  if (text !== null) return <BubbleText message={message} text={text} />;
   if (album?.every(isUnread) && isMasked(message)) return <View style={styles.cardEnd} />;
   const hasPicture = album ? message.timer !== 'afterRead' : isThumbnailShown(message);
-  return <BubbleFooter {...props} placement={hasPicture ? 'overlay' : 'below'} />;
+  return <BubbleFooter message={message} placement={hasPicture ? 'overlay' : 'below'} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,9 +5,9 @@ import { Text } from '../../../components/text/Text';
 import type { Direction } from '../../../model/message';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, CARD_PADDING } from './bubbleColors';
-import type { MessageAccessibilityProps } from './useMessageCommands';
+import { useBubbleAccessibility } from './useBubbleAccessibility';
 
-interface BubbleCardProps extends MessageAccessibilityProps {
+interface BubbleCardProps {
   direction: Direction;
   icon: IconComponent;
   /** Replaces the icon. */
@@ -19,11 +19,14 @@ interface BubbleCardProps extends MessageAccessibilityProps {
   onPress: (() => void) | null;
 }
 
-/** Stands for content that a bubble does not show itself. */
+/** A placeholder for content that a bubble does not show itself. */
 export function BubbleCard(props: BubbleCardProps): ReactNode {
-  const { direction, icon, leading, title, details, isError, onPress, ...accessibility } = props;
+  const { direction, icon, leading, title, details, isError, onPress } = props;
   const { colors } = useTheme();
   const bubbleColors = BUBBLE_COLORS[direction];
+  const accessibilityProps = useBubbleAccessibility(title, ...details);
+  // Without `onPress`, the label goes on the texts, so that a `leading` button stays focusable.
+  const textGroupProps = { accessible: true, role: 'group', ...accessibilityProps } as const;
 
   const content = (
     <>
@@ -32,7 +35,7 @@ export function BubbleCard(props: BubbleCardProps): ReactNode {
           <Icon icon={icon} color={isError ? bubbleColors.error : bubbleColors.accent} />
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={styles.texts} {...(onPress === null && textGroupProps)}>
         <Text
           variant="bodyMedium"
           color={bubbleColors.text}
@@ -61,7 +64,7 @@ export function BubbleCard(props: BubbleCardProps): ReactNode {
       role="button"
       onPress={onPress}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
-      {...accessibility}
+      {...accessibilityProps}
     >
       {content}
     </Pressable>
@@ -74,8 +77,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: CARD_PADDING,
-    paddingRight: spacing.lg,
+    paddingStart: CARD_PADDING,
+    paddingEnd: spacing.lg,
     paddingTop: CARD_PADDING,
   },
   icon: {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_MARK_SIZE, StatusMark } from '../../../components/graphics/StatusMark';
@@ -6,13 +7,11 @@ import type { Message } from '../../../model/message';
 import { PALETTES, spacing, ThemeProvider } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
 import { Countdown, getNotStartedLabel, isCountdownRunning } from './Countdown';
-import { EDIT_PREFIXES, useEditStatus } from './EditStatus';
-import type { MessageAccessibilityProps } from './useMessageCommands';
+import { getEditLabel, getShownStatus, useEditStatus, type EditStatus } from './EditStatus';
 
 const RING_SIZE = 12;
 const GAP = spacing.xs;
 const INSET = 10;
-const WIDEST_TIME_LEFT = '00m';
 
 /** `inline` shares the text's last line, `below` has its own, and `overlay` lies on a picture. */
 type FooterPlacement = 'inline' | 'below' | 'overlay' | 'besideEmoji';
@@ -20,27 +19,33 @@ type FooterPlacement = 'inline' | 'below' | 'overlay' | 'besideEmoji';
 interface BubbleFooterProps {
   message: Message;
   placement: FooterPlacement;
-  accessibilityProps: MessageAccessibilityProps;
 }
 
-/** The countdown and, for an outgoing message, the status. */
-export function BubbleFooter(props: BubbleFooterProps): ReactNode {
-  const { message, placement, accessibilityProps } = props;
+function getEditPrefix(editStatus: EditStatus): string {
+  const label = getEditLabel(editStatus);
+  return label === null ? '' : `${label} · `;
+}
+
+function getWidestTimeLeft(): string {
+  return t({ message: '00m', comment: 'Invisible. Two digits and the widest short unit of time' });
+}
+
+/** The countdown and, for an outgoing message, the status. The bubble's label states both. */
+export function BubbleFooter({ message, placement }: BubbleFooterProps): ReactNode {
   const editStatus = useEditStatus(message);
   const { direction } = message;
-  // The message's own status would suggest that the peer has the new text.
-  const status = editStatus === 'pending' ? 'pending' : message.status;
+  const status = getShownStatus(message, editStatus);
   const isOverlay = placement === 'overlay';
   const color = isOverlay ? 'textPrimary' : BUBBLE_COLORS[direction].secondary;
   const footer = (
-    <View accessible style={[styles.footer, styles[placement]]} {...accessibilityProps}>
+    <View aria-hidden style={[styles.footer, styles[placement]]}>
       <Countdown
         message={message}
         variant="footnote"
         color={color}
         ringColor={color}
         ringSize={RING_SIZE}
-        prefix={EDIT_PREFIXES[editStatus]}
+        prefix={getEditPrefix(editStatus)}
       />
       {direction === 'out' && status !== 'failed' && <StatusMark status={status} color={color} />}
     </View>
@@ -53,15 +58,15 @@ export function BubbleFooter(props: BubbleFooterProps): ReactNode {
  * when the last line is full, in the same layout pass, and a tick of the countdown moves nothing.
  */
 export function FooterSpacer({ message }: { message: Message }): ReactNode {
-  const prefix = EDIT_PREFIXES[useEditStatus(message)];
+  const prefix = getEditPrefix(useEditStatus(message));
   const isRunning = isCountdownRunning(message);
   const ringWidth = isRunning ? RING_SIZE + GAP : 0;
   const statusWidth = message.direction === 'out' ? STATUS_MARK_SIZE + GAP : 0;
   return (
-    <View aria-hidden style={[styles.spacer, { paddingRight: ringWidth + statusWidth }]}>
+    <View aria-hidden style={[styles.spacer, { paddingEnd: ringWidth + statusWidth }]}>
       <Text variant="footnote">
         {prefix}
-        {isRunning ? WIDEST_TIME_LEFT : getNotStartedLabel(message)}
+        {isRunning ? getWidestTimeLeft() : getNotStartedLabel(message)}
       </Text>
     </View>
   );
@@ -69,17 +74,17 @@ export function FooterSpacer({ message }: { message: Message }): ReactNode {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP },
-  inline: { position: 'absolute', right: INSET, bottom: spacing.sm },
-  below: { paddingLeft: BUBBLE_PADDING, paddingRight: INSET, paddingTop: 4, paddingBottom: 8 },
+  inline: { position: 'absolute', end: INSET, bottom: spacing.sm },
+  below: { paddingStart: BUBBLE_PADDING, paddingEnd: INSET, paddingTop: 4, paddingBottom: 8 },
   overlay: {
     position: 'absolute',
-    right: 6,
+    end: 6,
     bottom: 6,
     paddingHorizontal: 6,
     paddingVertical: 3,
     backgroundColor: PALETTES.dark.background,
     pointerEvents: 'none',
   },
-  besideEmoji: { marginLeft: 'auto', paddingBottom: 6 },
-  spacer: { opacity: 0, paddingLeft: spacing.sm, pointerEvents: 'none' },
+  besideEmoji: { marginStart: 'auto', paddingBottom: 6 },
+  spacer: { opacity: 0, paddingStart: spacing.sm, pointerEvents: 'none' },
 });

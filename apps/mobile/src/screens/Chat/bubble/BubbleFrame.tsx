@@ -34,6 +34,6 @@ export function BubbleFrame(props: BubbleFrameProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { maxWidth: '80%', borderRadius: sizes.bubbleRadius, overflow: 'hidden' },
-  incomingEnd: { borderBottomLeftRadius: 0 },
-  outgoingEnd: { borderBottomRightRadius: 0 },
+  incomingEnd: { borderBottomStartRadius: 0 },
+  outgoingEnd: { borderBottomEndRadius: 0 },
 });

@@ -1,16 +1,19 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DirectionView } from '../../../components/layout/DirectionView';
 import { Text } from '../../../components/text/Text';
+import { getLocale } from '../../../i18n/locale';
 import type { Message } from '../../../model/message';
 import { spacing } from '../../../theme';
 import { useChat } from '../chatContext';
-import { getAuthorName } from '../messageLabels';
+import { getKindLabel } from '../messageLabels';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
 import { BubbleFooter, FooterSpacer } from './BubbleFooter';
 import { isUnfinished } from './Countdown';
 import { LinkedText } from './LinkedText';
-import { hasRightToLeftText } from './textLayout';
-import type { MessageAccessibilityProps } from './useMessageCommands';
+import { endsInDirection, getTextDirection } from './textLayout';
+import { useBubbleAccessibility } from './useBubbleAccessibility';
 
 /** With larger text, a footer alone can be wider than a line. */
 const MAX_INLINE_FONT_SCALE = 1.3;
@@ -18,64 +21,52 @@ const MAX_INLINE_FONT_SCALE = 1.3;
 interface BubbleTextProps {
   message: Message;
   text: string;
-  accessibilityProps: MessageAccessibilityProps;
 }
 
-/** A text or a caption, and the footer. */
-export function BubbleText({ message, text, accessibilityProps }: BubbleTextProps): ReactNode {
-  const { contactName, openSheet } = useChat();
+/** A text or a caption, in its own direction, and the footer. */
+export function BubbleText({ message, text }: BubbleTextProps): ReactNode {
+  const { openSheet } = useChat();
   const { fontScale } = useWindowDimensions();
-  const { id, direction, kind } = message;
+  const { id, direction, kind, media } = message;
+  const accessibilityProps = useBubbleAccessibility(media ? t`Caption` : getKindLabel('text'), text);
   const bubbleColors = BUBBLE_COLORS[direction];
-  // A right-to-left line ends on the left, so its spacer would not be under the footer.
+  // A line that runs against the layout would end, with its spacer, opposite the footer.
   const isInline =
-    fontScale <= MAX_INLINE_FONT_SCALE && !isUnfinished(message) && !hasRightToLeftText(text);
+    fontScale <= MAX_INLINE_FONT_SCALE &&
+    !isUnfinished(message) &&
+    endsInDirection(text, getLocale().direction);
   return (
     <View>
-      <View
-        accessible
-        role="group"
-        aria-label={`${getAuthorName(direction, contactName)}: ${text}`}
-        style={[styles.text, isInline && styles.textWithFooter]}
-        {...accessibilityProps}
-      >
-        <Text>
-          <LinkedText
-            text={text}
-            color={kind === 'unsupported' ? bubbleColors.secondary : bubbleColors.text}
-            linkColor={bubbleColors.accent}
-            onLinkPress={(url) => openSheet({ type: 'link', messageId: id, url })}
-          />
-          {isInline && <FooterSpacer message={message} />}
-        </Text>
+      <View accessible role="group" {...accessibilityProps}>
+        <DirectionView
+          direction={getTextDirection(text)}
+          style={[styles.text, isInline && styles.textWithFooter]}
+        >
+          <Text>
+            <LinkedText
+              text={text}
+              color={kind === 'unsupported' ? bubbleColors.secondary : bubbleColors.text}
+              linkColor={bubbleColors.accent}
+              onLinkPress={(url) => openSheet({ type: 'link', messageId: id, url })}
+            />
+            {isInline && <FooterSpacer message={message} />}
+          </Text>
+        </DirectionView>
       </View>
-      <BubbleFooter
-        message={message}
-        placement={isInline ? 'inline' : 'below'}
-        accessibilityProps={accessibilityProps}
-      />
+      <BubbleFooter message={message} placement={isInline ? 'inline' : 'below'} />
     </View>
   );
 }
 
 /** Large emoji, and the footer. */
-export function EmojiText({ message, text, accessibilityProps }: BubbleTextProps): ReactNode {
-  const { contactName } = useChat();
+export function EmojiText({ message, text }: BubbleTextProps): ReactNode {
+  const accessibilityProps = useBubbleAccessibility(getKindLabel('text'), text);
   return (
     <View style={styles.emoji}>
-      <View
-        accessible
-        role="group"
-        aria-label={`${getAuthorName(message.direction, contactName)}: ${text}`}
-        {...accessibilityProps}
-      >
+      <View accessible role="group" {...accessibilityProps}>
         <Text variant="emoji">{text}</Text>
       </View>
-      <BubbleFooter
-        message={message}
-        placement="besideEmoji"
-        accessibilityProps={accessibilityProps}
-      />
+      <BubbleFooter message={message} placement="besideEmoji" />
     </View>
   );
 }

@@ -1,21 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressRing } from '../../../components/feedback/ProgressRing';
 import { Text } from '../../../components/text/Text';
 import { formatTimeLeft, formatTimeLeftInWords } from '../../../i18n/formatTime';
-import type { Message, MessageKind } from '../../../model/message';
+import type { Message } from '../../../model/message';
 import { MINUTE_MS, SECOND_MS, TIMER_DURATIONS_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';
 import type { ColorName, TextVariant } from '../../../theme';
 
 const RING_STEP_COUNT = 60;
-
-const NOT_STARTED_LABELS: Partial<Record<MessageKind, string>> = {
-  voice: 'After played',
-  image: 'After viewed',
-  video: 'After viewed',
-  document: 'After opened',
-};
 
 interface CountdownProps {
   message: Message;
@@ -39,7 +33,22 @@ export function isUnfinished(message: Message): boolean {
 }
 
 export function getNotStartedLabel({ kind }: Message): string {
-  return NOT_STARTED_LABELS[kind] ?? 'After read';
+  switch (kind) {
+    case 'voice':
+      return t`After played`;
+    case 'image':
+    case 'video':
+      return t`After viewed`;
+    case 'document':
+      return t`After opened`;
+    default:
+      return t`After read`;
+  }
+}
+
+export function describeTimeLeft(remainingMs: number): string {
+  const timeLeft = formatTimeLeftInWords(remainingMs);
+  return t`Disappears in ${timeLeft}`;
 }
 
 /** The time that a message has left, or what will start its countdown. */
@@ -61,27 +70,29 @@ export function Countdown(props: CountdownProps): ReactNode {
 
 function UnfinishedLabel({ message }: { message: Message }): ReactNode {
   const timeLeft = formatTimeLeftInWords(message.expiresAt - useCurrentTime(MINUTE_MS));
-  return `${message.direction === 'in' ? 'Unfinished' : 'Opened'} · goes in ${timeLeft}`;
+  return message.direction === 'in' ? t`Unfinished · goes in ${timeLeft}` : t`Opened · goes in ${timeLeft}`;
 }
 
 const MemoizedRing = memo(ProgressRing);
 
-/** The only part of a bubble that follows the clock, so a tick re-renders nothing else. */
+/** The only part of a bubble that re-renders every second. */
 function RunningCountdown({
   message,
   variant,
   color,
   ringColor,
   ringSize,
-  prefix = '',
+  prefix,
 }: CountdownProps): ReactNode {
   const durationMs = TIMER_DURATIONS_MS[message.timer];
   const remainingMs = Math.min(message.expiresAt - useCurrentTime(SECOND_MS), durationMs);
   const fraction = Math.ceil((remainingMs / durationMs) * RING_STEP_COUNT) / RING_STEP_COUNT;
   return (
     <View
+      accessible
       role="timer"
-      aria-label={`${prefix}Disappears in ${formatTimeLeftInWords(remainingMs)}`}
+      testID="countdown"
+      aria-label={describeTimeLeft(remainingMs)}
       style={[styles.countdown, { gap: ringSize / 3 }]}
     >
       <MemoizedRing fraction={fraction} size={ringSize} color={ringColor} />

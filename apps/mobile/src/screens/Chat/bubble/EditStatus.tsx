@@ -1,22 +1,26 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
 import { isLockedByReading } from '../../../model/edit';
-import type { Message } from '../../../model/message';
+import type { Message, MessageStatus } from '../../../model/message';
 import { spacing } from '../../../theme';
 import { useChat } from '../chatContext';
 
 /** `unconfirmed`: a confirmation can no longer be expected. */
-type EditStatus = 'none' | 'edited' | 'pending' | 'unconfirmed';
+export type EditStatus = 'none' | 'edited' | 'pending' | 'unconfirmed';
 
-export const EDIT_PREFIXES: Record<EditStatus, string> = {
-  none: '',
-  edited: 'Edited · ',
-  pending: 'Edit pending · ',
-  unconfirmed: 'Edited · ',
-};
+export function getEditLabel(editStatus: EditStatus): string | null {
+  if (editStatus === 'none') return null;
+  return editStatus === 'pending' ? t`Edit pending` : t`Edited`;
+}
+
+/** During a pending edit, the message's own status would suggest that the peer has the new text. */
+export function getShownStatus(message: Message, editStatus: EditStatus): MessageStatus {
+  return editStatus === 'pending' ? 'pending' : message.status;
+}
 
 export function useEditStatus(message: Message): EditStatus {
   const { hasEnded } = useChat();
@@ -33,7 +37,7 @@ export function UnconfirmedEditLine({ message }: { message: Message }): ReactNod
     <View style={styles.line}>
       <Icon icon={CircleAlert} size={14} color="textError" />
       <Text variant="captionMedium" color="textError" style={styles.text}>
-        {isLockedByReading(message) ? 'Read before your edit was confirmed' : 'Edit not confirmed'}
+        {isLockedByReading(message) ? t`Read before your edit was confirmed` : t`Edit not confirmed`}
       </Text>
     </View>
   );

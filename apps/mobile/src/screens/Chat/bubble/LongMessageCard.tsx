@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
@@ -6,23 +7,18 @@ import type { Message } from '../../../model/message';
 import { isUnread } from '../../../model/reading';
 import type { Navigation } from '../../routes';
 import { BubbleCard } from './BubbleCard';
-import type { MessageAccessibilityProps } from './useMessageCommands';
 
 /** About 220 words. */
 const BYTES_READ_PER_MINUTE = 1250;
 
 function describeAction(message: Message): string {
-  if (message.readAt !== null) return 'Tap to read again';
-  if (!isUnread(message)) return 'Tap to continue';
-  const minutes = Math.max(1, Math.round(message.bodyByteCount / BYTES_READ_PER_MINUTE));
-  return `Tap to read · about ${minutes} min`;
+  if (message.readAt !== null) return t`Tap to read again`;
+  if (!isUnread(message)) return t`Tap to continue`;
+  const minuteCount = Math.max(1, Math.round(message.bodyByteCount / BYTES_READ_PER_MINUTE));
+  return plural(minuteCount, { one: 'Tap to read · about # min', other: 'Tap to read · about # min' });
 }
 
-export function LongMessageCard(props: {
-  message: Message;
-  accessibilityProps: MessageAccessibilityProps;
-}): ReactNode {
-  const { message, accessibilityProps } = props;
+export function LongMessageCard({ message }: { message: Message }): ReactNode {
   const navigation = useNavigation<Navigation>();
 
   function openReader(): void {
@@ -34,10 +30,9 @@ export function LongMessageCard(props: {
     <BubbleCard
       direction={message.direction}
       icon={TextAlignStart}
-      title="Long message"
+      title={t`Long message`}
       details={[describeAction(message)]}
       onPress={openReader}
-      {...accessibilityProps}
     />
   );
 }

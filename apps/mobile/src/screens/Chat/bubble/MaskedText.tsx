@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { isRightToLeft } from '../../../i18n/locale';
 import { useTheme } from '../../../theme';
 
 const SQUARE_SIZE = 7;
@@ -25,7 +26,7 @@ export function MaskedText({ byteCount }: { byteCount: number }): ReactNode {
     return `M${x} ${y}h${SQUARE_SIZE}v${SQUARE_SIZE}h-${SQUARE_SIZE}z`;
   });
   return (
-    <View aria-hidden>
+    <View aria-hidden style={[styles.squares, isRightToLeft() && styles.mirrored]}>
       <Svg
         width={(Math.min(count, COLUMN_COUNT) - 1) * COLUMN_WIDTH + SQUARE_SIZE}
         height={(Math.ceil(count / COLUMN_COUNT) - 1) * ROW_HEIGHT + SQUARE_SIZE}
@@ -35,3 +36,5 @@ export function MaskedText({ byteCount }: { byteCount: number }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ squares: { alignSelf: 'flex-start' }, mirrored: { transform: [{ scaleX: -1 }] } });

@@ -15,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../components/graphics/Icon';
+import { isRightToLeft } from '../../../i18n/locale';
 import { usePlatform } from '../../../store/hooks';
 import { durationsMs } from '../../../theme';
 
@@ -31,13 +32,14 @@ interface MessageGesturesProps {
   children: ReactNode;
 }
 
-/** Long-press, and a swipe to the right that reveals a reply arrow. */
+/** Long-press, and a swipe in the reading direction that reveals a reply arrow. */
 export function MessageGestures({
   onLongPress,
   onSwipe,
   children,
 }: MessageGesturesProps): ReactNode {
   const { haptics } = usePlatform();
+  const directionSign = isRightToLeft() ? -1 : 1;
   const offset = useSharedValue(0);
   const playTriggerHaptic = (): void => haptics.play('selection');
 
@@ -47,13 +49,14 @@ export function MessageGestures({
   });
   const swipe = usePanGesture({
     enabled: onSwipe !== null,
-    activeOffsetX: SWIPE_START_DISTANCE,
+    activeOffsetX: directionSign * SWIPE_START_DISTANCE,
     failOffsetY: [-SCROLL_DISTANCE, SCROLL_DISTANCE],
     onUpdate: ({ translationX }) => {
-      if (offset.get() < SWIPE_TRIGGER_DISTANCE && translationX >= SWIPE_TRIGGER_DISTANCE) {
+      const distance = directionSign * translationX;
+      if (offset.get() < SWIPE_TRIGGER_DISTANCE && distance >= SWIPE_TRIGGER_DISTANCE) {
         scheduleOnRN(playTriggerHaptic);
       }
-      offset.set(clamp(translationX, 0, SWIPE_MAX_DISTANCE));
+      offset.set(clamp(distance, 0, SWIPE_MAX_DISTANCE));
     },
     onDeactivate: ({ canceled }) => {
       if (onSwipe && !canceled && offset.get() >= SWIPE_TRIGGER_DISTANCE) scheduleOnRN(onSwipe);
@@ -62,7 +65,7 @@ export function MessageGestures({
   });
   const gesture = useCompetingGestures(swipe, longPress);
 
-  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: directionSign * offset.get() }] }));
   const arrowStyle = useAnimatedStyle(() => ({
     opacity: Math.min(offset.get() / SWIPE_TRIGGER_DISTANCE, 1),
   }));
@@ -80,5 +83,5 @@ export function MessageGestures({
 }
 
 const styles = StyleSheet.create({
-  arrow: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
+  arrow: { position: 'absolute', top: 0, bottom: 0, start: 0, justifyContent: 'center' },
 });

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -14,6 +15,7 @@ import { UnconfirmedEditLine } from './EditStatus';
 import { MessageGestures } from './MessageGestures';
 import { ReactionBadges } from './ReactionBadges';
 import { RowHighlight } from './RowHighlight';
+import { BubbleAccessibilityProvider } from './useBubbleAccessibility';
 import { useMessageCommands } from './useMessageCommands';
 
 interface MessageRowProps {
@@ -34,12 +36,9 @@ export const MessageRow = memo(function MessageRow({
       <MessageGestures onLongPress={commands.openActions} onSwipe={commands.reply}>
         <RowHighlight messages={album ?? [message]} />
         <View style={alignment}>
-          <Bubble
-            message={message}
-            album={album}
-            isRunEnd={isRunEnd}
-            accessibilityProps={commands.accessibilityProps}
-          />
+          <BubbleAccessibilityProvider message={message} actionProps={commands.actionProps}>
+            <Bubble message={message} album={album} isRunEnd={isRunEnd} />
+          </BubbleAccessibilityProvider>
           <ReactionBadges message={message} />
           <UnconfirmedEditLine message={message} />
         </View>
@@ -54,7 +53,8 @@ function FailureLine({ messages }: { messages: Album }): ReactNode {
   const { resend } = useConversationActions();
   const reportFailure = useReportFailure();
   const failedIds = messages.filter(({ status }) => status === 'failed').map(({ id }) => id);
-  const label = messages.length > 1 ? `${failedIds.length} not sent` : 'Not sent';
+  const failedCount = failedIds.length;
+  const label = messages.length > 1 ? plural(failedCount, { one: '# not sent', other: '# not sent' }) : t`Not sent`;
   return (
     <Pressable
       role="button"
@@ -65,7 +65,7 @@ function FailureLine({ messages }: { messages: Album }): ReactNode {
     >
       <Icon icon={CircleAlert} size={14} color="textError" />
       <Text variant="captionMedium" color="textError" style={styles.failureText}>
-        {hasEnded ? label : `${label} · Tap to resend`}
+        {hasEnded ? label : [label, t`Tap to resend`].join(' · ')}
       </Text>
     </Pressable>
   );

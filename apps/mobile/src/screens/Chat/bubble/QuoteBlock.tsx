@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/text/Text';
@@ -27,7 +28,7 @@ export function QuoteButton(props: QuoteBlockProps & { originalId: string }): Re
   return (
     <Pressable
       role="button"
-      accessibilityHint="Goes to the quoted message"
+      accessibilityHint={t`Goes to the quoted message`}
       hitSlop={spacing.xs}
       style={({ pressed }) => pressed && styles.pressed}
       {...tapHandlers}
@@ -53,7 +54,7 @@ export function QuoteLines(props: QuoteColors & { title: string | null; text: st
   const { title, text, lineColor, textColor } = props;
   const { colors } = useTheme();
   return (
-    <View style={[styles.quote, { borderLeftColor: colors[lineColor] }]}>
+    <View style={[styles.quote, { borderStartColor: colors[lineColor] }]}>
       {title !== null && (
         <Text variant="captionMedium" color={lineColor} align="left" numberOfLines={1}>
           {title}
@@ -67,6 +68,6 @@ export function QuoteLines(props: QuoteColors & { title: string | null; text: st
 }
 
 const styles = StyleSheet.create({
-  quote: { borderLeftWidth: 2, paddingLeft: spacing.sm, overflow: 'hidden' },
+  quote: { borderStartWidth: 2, paddingStart: spacing.sm, overflow: 'hidden' },
   pressed: { opacity: 0.6 },
 });

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/text/Text';
 import type { Direction, Message, Reaction } from '../../../model/message';
+import { isolateBidi } from '../../../model/text';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { useChat } from '../chatContext';
-import { getAuthorName } from '../messageLabels';
 
 export function ReactionBadges({ message }: { message: Message }): ReactNode {
   const styles = useStyles();
@@ -21,12 +22,12 @@ export function ReactionBadges({ message }: { message: Message }): ReactNode {
 function ReactionBadge(props: { reaction: Reaction; direction: Direction }): ReactNode {
   const { reaction, direction } = props;
   const styles = useStyles();
-  const { contactName } = useChat();
+  const name = isolateBidi(useChat().contactName);
   return (
     <View
       accessible
       role="img"
-      aria-label={`${getAuthorName(direction, contactName)} reacted with ${reaction}`}
+      aria-label={direction === 'out' ? t`You reacted with ${reaction}` : t`${name} reacted with ${reaction}`}
       style={[styles.badge, direction === 'out' && styles.ownBadge]}
     >
       <Text variant="caption">{reaction}</Text>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,27 +7,20 @@ import type { Message } from '../../../model/message';
 import { isRevealable } from '../../../model/reading';
 import { useConversationActions } from '../../../store/conversation/context';
 import { createThemedStyles, durationsMs } from '../../../theme';
-import { useChat } from '../chatContext';
-import { REVEAL_FAILURE } from '../failureMessages';
-import { getAuthorName } from '../messageLabels';
+import { getRevealFailure } from '../failureMessages';
 import { BUBBLE_PADDING } from './bubbleColors';
 import { MaskedText } from './MaskedText';
-import type { MessageAccessibilityProps } from './useMessageCommands';
+import { useBubbleAccessibility } from './useBubbleAccessibility';
 import { useTapHandlers } from './useTapHandlers';
 
 interface RevealableContentProps {
   message: Message;
-  accessibilityProps: MessageAccessibilityProps;
   children: ReactNode;
 }
 
 /** Squares that a tap cross-fades into `children`. Key it by message: the list recycles rows. */
-export function RevealableContent(props: RevealableContentProps): ReactNode {
-  const { message, accessibilityProps, children } = props;
+export function RevealableContent({ message, children }: RevealableContentProps): ReactNode {
   const styles = useStyles();
-  const { contactName } = useChat();
-  const { reveal } = useConversationActions();
-  const runAction = useRunAction();
 
   const isMasked = isRevealable(message);
   const [wasMasked] = useState(isMasked);
@@ -37,30 +31,33 @@ export function RevealableContent(props: RevealableContentProps): ReactNode {
   const contentStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const squaresStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
 
-  const tapHandlers = useTapHandlers(() => runAction(reveal(message.id), REVEAL_FAILURE));
-
-  const squares = <MaskedText byteCount={message.bodyByteCount} />;
   if (!wasMasked) return children;
-  if (!isMasked) {
-    return (
-      <>
-        <Animated.View style={contentStyle}>{children}</Animated.View>
-        <Animated.View style={[styles.squares, styles.overlay, squaresStyle]}>
-          {squares}
-        </Animated.View>
-      </>
-    );
-  }
+  if (isMasked) return <RevealButton message={message} />;
+  return (
+    <>
+      <Animated.View style={contentStyle}>{children}</Animated.View>
+      <Animated.View style={[styles.squares, styles.overlay, squaresStyle]}>
+        <MaskedText byteCount={message.bodyByteCount} />
+      </Animated.View>
+    </>
+  );
+}
+
+function RevealButton({ message }: { message: Message }): ReactNode {
+  const styles = useStyles();
+  const { reveal } = useConversationActions();
+  const runAction = useRunAction();
+  const tapHandlers = useTapHandlers(() => runAction(reveal(message.id), getRevealFailure()));
+  const accessibilityProps = useBubbleAccessibility(t`Hidden message`);
   return (
     <Pressable
       role="button"
-      aria-label={`Unread message from ${getAuthorName('in', contactName)}`}
-      accessibilityHint="Shows it for 30 seconds"
+      accessibilityHint={t`Shows it for 30 seconds`}
       style={({ pressed }) => [styles.squares, pressed && styles.pressed]}
       {...tapHandlers}
       {...accessibilityProps}
     >
-      {squares}
+      <MaskedText byteCount={message.bodyByteCount} />
     </Pressable>
   );
 }

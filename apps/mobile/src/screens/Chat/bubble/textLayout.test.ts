@@ -1,4 +1,4 @@
-import { hasRightToLeftText, isLargeEmoji } from './textLayout';
+import { endsInDirection, getTextDirection, isLargeEmoji } from './textLayout';
 
 it.each(['👍', '❤️', '☝🏽', '🇵🇹', '1️⃣', '👨‍👩‍👧‍👦👍🏽⚓', '👍 👍 👍'])('enlarges %s', (text) => {
   expect(isLargeEmoji(text)).toBe(true);
@@ -9,10 +9,31 @@ it.each(['', '1', '#', '©', 'ok 👍', '👍👍👍👍', '👍\n👍'])('does
 });
 
 it.each([
+  ['سأصل at 5', 'rtl'],
+  ['5 👍 سأصل', 'rtl'],
+  ['Meet at תחנה', 'ltr'],
+  ['١٢٣', 'ltr'],
+])('takes the direction of %j from its first letter: %s', (text, expected) => {
+  expect(getTextDirection(text)).toBe(expected);
+});
+
+it.each([
+  ['Привет 我在桥边 ❤️', true],
+  ['سأصل', false],
+  ['Meet at תחנה', false],
+  ['\u202Eoverride', false],
+])('decides whether %j ends left to right: %s', (text, expected) => {
+  expect(endsInDirection(text, 'ltr')).toBe(expected);
+});
+
+it.each([
   ['سأصل', true],
-  ['Meet at תחנה', true],
-  ['\u202Eoverride', true],
-  ['Привет 我在桥边 ❤️', false],
-])('detects right-to-left text in %j: %s', (text, expected) => {
-  expect(hasRightToLeftText(text)).toBe(expected);
+  ['سأصل إلى Paddington', true],
+  ['See you', false],
+  ['سأصل\nSee you', false],
+  ['See you\nسأصل', false],
+  ['سأصل\n18:30', false],
+  ['سأصل \u202Doverride', false],
+])('decides whether %j ends right to left: %s', (text, expected) => {
+  expect(endsInDirection(text, 'rtl')).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import type { ViewProps } from 'react-native';
 import { splitLinks } from '../../../model/links';
@@ -6,7 +7,7 @@ import { useComposerStore, useEditStore } from '../../../store/conversation/cont
 import { usePlatform } from '../../../store/hooks';
 import { useChat } from '../chatContext';
 
-export type MessageAccessibilityProps = Pick<
+export type AccessibilityActionProps = Pick<
   ViewProps,
   'accessibilityActions' | 'onAccessibilityAction'
 >;
@@ -16,7 +17,7 @@ interface MessageCommands {
   /** Null once the pairing has ended, and during an edit. */
   reply: (() => void) | null;
   /** The gestures and the message's links, as screen reader actions. */
-  accessibilityProps: MessageAccessibilityProps;
+  actionProps: AccessibilityActionProps;
 }
 
 export function useMessageCommands(message: Message): MessageCommands {
@@ -34,18 +35,18 @@ export function useMessageCommands(message: Message): MessageCommands {
     const reply = hasEnded || isEditing ? null : () => startReply(message);
     const urls = new Set(splitLinks(message.body ?? '').flatMap(({ url }) => url ?? []));
     const actions = [
-      { name: 'longpress', label: 'Message actions', run: openActions },
-      ...(reply ? [{ name: 'reply', label: 'Reply', run: reply }] : []),
+      { name: 'longpress', label: t`Message actions`, run: openActions },
+      ...(reply ? [{ name: 'reply', label: t`Reply`, run: reply }] : []),
       ...[...urls].map((url) => ({
         name: url,
-        label: `Open ${url}`,
+        label: t`Open ${url}`,
         run: () => openSheet({ type: 'link', messageId, url }),
       })),
     ];
     return {
       openActions,
       reply,
-      accessibilityProps: {
+      actionProps: {
         accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
         onAccessibilityAction: ({ nativeEvent }) =>
           actions.find(({ name }) => name === nativeEvent.actionName)?.run(),

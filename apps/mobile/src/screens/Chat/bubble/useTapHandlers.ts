@@ -14,7 +14,7 @@ export function useTapHandlers(onTap: () => void): Pick<PressableProps, 'onPress
       pressStartRef.current = null;
       const isGesture =
         start &&
-        (nativeEvent.pageX - start.x > SWIPE_START_DISTANCE ||
+        (Math.abs(nativeEvent.pageX - start.x) > SWIPE_START_DISTANCE ||
           timeStamp - start.time >= LONG_PRESS_MS);
       if (!isGesture) onTap();
     },

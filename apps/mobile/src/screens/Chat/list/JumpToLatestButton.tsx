@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -14,7 +15,7 @@ export function JumpToLatestButton(): ReactNode {
     <FadeIn style={styles.frame}>
       <IconButton
         icon={ChevronDown}
-        label="Jump to latest"
+        label={t`Jump to latest`}
         color="textAccent"
         onPress={() => void scrollToLatest()}
       />
@@ -25,7 +26,7 @@ export function JumpToLatestButton(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   frame: {
     position: 'absolute',
-    right: spacing.lg,
+    end: spacing.lg,
     bottom: spacing.lg,
     backgroundColor: colors.surface,
     borderWidth: sizes.hairline,

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,14 +8,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
+import { formatNumber } from '../../../i18n/format';
 import { formatClockTime } from '../../../i18n/formatTime';
 import type { NoticeKind } from '../../../model/message';
 import { MINUTE_MS } from '../../../model/timer';
 import { useCurrentTime } from '../../../store/useCurrentTime';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
-import { formatDayAndTime, NOTICE_LABELS } from '../messageLabels';
+import { formatDayAndTime } from '../messageLabels';
 
-const NOTICE_ICONS: Record<Exclude<NoticeKind, 'expiredUnread'>, IconComponent> = {
+type IconNotice = Exclude<NoticeKind, 'expiredUnread'>;
+
+const NOTICE_ICONS: Record<IconNotice, IconComponent> = {
   deliveryUnconfirmed: TimerOff,
   readUnconfirmed: TimerOff,
   deletionPending: Clock,
@@ -24,13 +28,25 @@ const NOTICE_ICONS: Record<Exclude<NoticeKind, 'expiredUnread'>, IconComponent> 
   pairingExpirySet: Hourglass,
 };
 
+function describeNotice(notice: IconNotice): string {
+  return {
+    deliveryUnconfirmed: t`Expired · delivery not confirmed`,
+    readUnconfirmed: t`Expired · no read receipt`,
+    deletionPending: t`Waiting for their phone`,
+    deletionConfirmed: t`Their phone confirmed the deletion`,
+    deletionUnconfirmed: t`Connection ended · deletion not confirmed`,
+    updateRequired: t`They use a newer Mayfly. Update yours, then ask them to resend`,
+    pairingExpirySet: t`A countdown started for this connection`,
+  }[notice];
+}
+
 export function EncryptionLabel(): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.firstRow]}>
       <View style={styles.square} />
       <Text variant="label" color="textSecondary" style={styles.text}>
-        End-to-end encrypted
+{t`End-to-end encrypted`}
       </Text>
     </View>
   );
@@ -66,7 +82,7 @@ export function NoticeLabel({ notice, count }: { notice: NoticeKind; count: numb
   if (notice === 'expiredUnread') {
     return (
       <Text variant="label" color="textSecondary" align="center" style={styles.row}>
-        {count > 1 ? `${count} messages expired unread` : NOTICE_LABELS[notice]}
+        {plural(count, { one: 'A message expired unread', other: '# messages expired unread' })}
       </Text>
     );
   }
@@ -74,7 +90,8 @@ export function NoticeLabel({ notice, count }: { notice: NoticeKind; count: numb
     <View style={styles.row}>
       <Icon icon={NOTICE_ICONS[notice]} size={14} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {count > 1 ? `${NOTICE_LABELS[notice]} (${count})` : NOTICE_LABELS[notice]}
+        {describeNotice(notice)}
+{count > 1 && ` (${formatNumber(count)})`}
       </Text>
     </View>
   );

@@ -1,17 +1,20 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { EmptyState, LoadingState } from '../../../components/feedback/EmptyState';
-import { formatTimer } from '../../../i18n/formatTime';
+import { formatTimerInSentence } from '../../../i18n/formatTime';
 import type { Contact } from '../../../model/contact';
 import type { Timer } from '../../../model/timer';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { MessageList } from './MessageList';
 
 function describeEmptyChat(timer: Timer): string {
-  const lifetime =
-    timer === 'afterRead' ? '30 seconds after they see it' : `after ${formatTimer(timer)}`;
-  return `This chat is end-to-end encrypted. What you send disappears ${lifetime}.`;
+  if (timer === 'afterRead') {
+    return t`This chat is end-to-end encrypted. What you send disappears 30 seconds after they see it.`;
+  }
+  const duration = formatTimerInSentence(timer);
+  return t`This chat is end-to-end encrypted. What you send disappears after ${duration}.`;
 }
 
 /** The message list, or its loading, failed or empty state. */
@@ -22,22 +25,22 @@ export function MessageHistory(props: { contact: Contact; unreadCount: number })
   const windowVersion = useMessageListStore((state) => state.windowVersion);
   const loadInitialPage = useMessageListStore((state) => state.loadInitialPage);
 
-  if (status === 'loading') return <LoadingState label="Loading messages" />;
+  if (status === 'loading') return <LoadingState label={t`Loading messages`} />;
   if (status === 'failed') {
     return (
       <EmptyState
         icon={CircleAlert}
-        title="Couldn’t load this chat"
-        description="Your messages are still on this phone."
-        action={{ label: 'Try again', onPress: () => void loadInitialPage() }}
+        title={t`Couldn’t load this chat`}
+        description={t`Your messages are still on this phone.`}
+        action={{ label: t`Try again`, onPress: () => void loadInitialPage() }}
       />
     );
   }
   if (isEmpty) {
     const description = contact.hasEnded
-      ? 'Nothing is left of this chat.'
+      ? t`Nothing is left of this chat.`
       : describeEmptyChat(contact.defaultTimer);
-    return <EmptyState icon={LockKeyhole} title="No messages" description={description} />;
+    return <EmptyState icon={LockKeyhole} title={t`No messages`} description={description} />;
   }
   return <MessageList key={windowVersion} unreadCount={unreadCount} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { createListItems, type ListItem } from '../../../store/conversation/listItems';
 import { MessageRow } from '../bubble/MessageRow';
+import { getUnreadLabel } from '../messageLabels';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { ListCell } from './ListCell';
 import { DividerLabel, EncryptionLabel, NoticeLabel, TimeLabel } from './ListLabels';
@@ -29,9 +31,9 @@ function renderItem({ item, index, extraData: unreadCount }: ListRenderItemInfo<
     case 'message':
       return (
         <RemovableRow index={index} isRemoved={item.isRemoved}>
-          {item.divider === 'new' && <DividerLabel text="New messages" />}
+          {item.divider === 'new' && <DividerLabel text={t`New messages`} />}
           {item.divider === 'unread' && unreadCount > 0 && (
-            <DividerLabel text={`${unreadCount} unread`} />
+            <DividerLabel text={getUnreadLabel(unreadCount)} />
           )}
           <MessageRow message={item.message} album={item.album} isRunEnd={item.isRunEnd} />
         </RemovableRow>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type RefObject } from 'react';
 import { useRunAction } from '../../../components/feedback/useRunAction';
 import { listUncoveredItems } from '../../../model/album';
@@ -43,7 +44,7 @@ export function useReadTracking(listRef: RefObject<List | null>, items: ListItem
       const visible = list?.getLayout(0) ? listVisibleMessages(list, items) : [];
       const resting = visible.filter((message) => previous.includes(message));
       previous = visible;
-      runAction(markVisible(resting), 'Couldn’t mark these messages as read.');
+      runAction(markVisible(resting), t`Couldn’t mark these messages as read.`);
     }, CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [listRef, items, isChatVisible, markVisible, runAction]);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -14,48 +15,50 @@ import { useCurrentTime } from '../../../store/useCurrentTime';
 import type { Navigation } from '../../routes';
 import { useChat } from '../chatContext';
 
+function describePairingExpiry(expiresAt: number | null, now: number): string {
+  if (expiresAt === null) return t`Off`;
+  const timeLeft = formatTimeLeftInWords(expiresAt - now);
+  return t`Ends in ${timeLeft}`;
+}
+
 export function ChatMenuSheet(props: { contact: Contact; onClose: () => void }): ReactNode {
   const { defaultTimer, isVerified, pairingExpiresAt } = props.contact;
   const navigation = useNavigation<Navigation>();
   const { contactId, hasEnded, openSheet } = useChat();
   const now = useCurrentTime(MINUTE_MS);
   return (
-    <Sheet label="Chat options" onClose={props.onClose}>
+    <Sheet label={t`Chat options`} onClose={props.onClose}>
       {!hasEnded && (
         <ActionCard
           icon={TimerIcon}
-          title="Disappearing timer"
+          title={t`Disappearing timer`}
           description={formatTimer(defaultTimer)}
           onPress={() => openSheet({ type: 'timer' })}
         />
       )}
       <ActionCard
         icon={ShieldCheck}
-        title="Safety fingerprint"
-        description={isVerified ? 'Verified' : 'Not verified yet'}
+        title={t`Safety fingerprint`}
+        description={isVerified ? t`Verified` : t`Not verified yet`}
         onPress={() => navigation.navigate('ContactDetails', { contactId })}
       />
       {!hasEnded && (
         <ActionCard
           icon={Hourglass}
-          title="Connection expiry"
-          description={
-            pairingExpiresAt === null
-              ? 'Off'
-              : `Ends in ${formatTimeLeftInWords(pairingExpiresAt - now)}`
-          }
+          title={t`Connection expiry`}
+          description={describePairingExpiry(pairingExpiresAt, now)}
           onPress={() => openSheet({ type: 'connectionExpiry' })}
         />
       )}
       <ActionCard
         icon={Eraser}
-        title="Clear chat"
+        title={t`Clear chat`}
         isDestructive
         onPress={() => openSheet({ type: 'clearChat', scope: hasEnded ? 'me' : undefined })}
       />
       <ActionCard
         icon={UserX}
-        title="Remove contact"
+        title={t`Remove contact`}
         isDestructive
         onPress={() => openSheet({ type: 'removeContact' })}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -9,48 +10,49 @@ import type { ClearScope } from '../../../model/message';
 import { useConversationActions } from '../../../store/conversation/context';
 import { useChat } from '../chatContext';
 
-const LOCAL_CONSEQUENCE = {
-  title: 'Gone from this phone',
-  description: 'Every message in this chat, unread and unsent ones too.',
+function describeClearing(scope: ClearScope) {
+const localConsequence = {
+  title: t`Gone from this phone`,
+  description: t`Every message in this chat, unread and unsent ones too.`,
 };
-
-const CONFIRMATIONS = {
+return {
   me: {
-    title: 'Clear this chat for you?',
-    confirmLabel: 'Clear for me',
+    title: t`Clear this chat for you?`,
+    confirmLabel: t`Clear for me`,
     consequences: [
-      LOCAL_CONSEQUENCE,
-      { title: 'Their phone keeps its copies', description: 'Until the timers end.' },
+      localConsequence,
+      { title: t`Their phone keeps its copies`, description: t`Until the timers end.` },
     ],
   },
   both: {
-    title: 'Clear this chat for both?',
-    confirmLabel: 'Clear for both',
+    title: t`Clear this chat for both?`,
+    confirmLabel: t`Clear for both`,
     consequences: [
-      LOCAL_CONSEQUENCE,
+      localConsequence,
       {
-        title: 'Their phone is asked to delete yours',
-        description: 'It performs the deletion, and the chat shows when it has confirmed.',
+        title: t`Their phone is asked to delete yours`,
+        description: t`It performs the deletion, and the chat shows when it has confirmed.`,
       },
-      { title: 'They keep their own messages', description: 'Until the timers end.' },
+      { title: t`They keep their own messages`, description: t`Until the timers end.` },
     ],
   },
-};
+}[scope];
+}
 
 export function ClearScopeSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { openSheet } = useChat();
   return (
-    <Sheet title="Clear chat" description="You stay connected." onClose={onClose}>
+    <Sheet title={t`Clear chat`} description={t`You stay connected.`} onClose={onClose}>
       <ActionCard
         icon={Smartphone}
-        title="For me"
-        description="Deletes every message on this phone"
+        title={t`For me`}
+        description={t`Deletes every message on this phone`}
         onPress={() => openSheet({ type: 'clearChat', scope: 'me' })}
       />
       <ActionCard
         icon={Users}
-        title="For both"
-        description="Also asks their phone to delete yours"
+        title={t`For both`}
+        description={t`Also asks their phone to delete yours`}
         onPress={() => openSheet({ type: 'clearChat', scope: 'both' })}
       />
     </Sheet>
@@ -62,9 +64,9 @@ export function ClearChatSheet(props: { scope: ClearScope; onClose: () => void }
   const runAction = useRunAction();
   return (
     <ConfirmationSheet
-      {...CONFIRMATIONS[props.scope]}
+      {...describeClearing(props.scope)}
       isDestructive
-      onConfirm={() => runAction(clearChat(props.scope), 'Couldn’t clear the chat. Try again.')}
+      onConfirm={() => runAction(clearChat(props.scope), t`Couldn’t clear the chat. Try again.`)}
       onClose={props.onClose}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
@@ -18,11 +19,11 @@ export function ComposeActions({ message }: { message: Message }): ReactNode {
   if (editing.phase === 'open') return null;
   return (
     <>
-      <ActionCard icon={Reply} title="Reply" onPress={() => startReply(message)} />
+      <ActionCard icon={Reply} title={t`Reply`} onPress={() => startReply(message)} />
       {canEdit(message) && !isRecorderOpen && (
         <ActionCard
           icon={Pencil}
-          title={message.kind === 'text' ? 'Edit' : 'Edit caption'}
+          title={message.kind === 'text' ? t`Edit` : t`Edit caption`}
           onPress={() => openEdit(message)}
         />
       )}

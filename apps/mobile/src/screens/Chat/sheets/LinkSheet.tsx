@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { InlineMessage } from '../../../components/feedback/InlineMessage';
 import { useRunAction } from '../../../components/feedback/useRunAction';
+import { DirectionView } from '../../../components/layout/DirectionView';
 import { ConfirmationSheet } from '../../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/text/Text';
@@ -9,10 +11,12 @@ import { parseLinkDestination, type LinkWarning } from '../../../model/linkDesti
 import { usePlatform } from '../../../store/hooks';
 import { createThemedStyles, spacing } from '../../../theme';
 
-const WARNINGS: Record<LinkWarning, string> = {
-  lookalikeHost: 'This name has letters that can imitate another site. Its real spelling is above.',
-  userInfo: 'The link had text before an @, which can pose as another site. Mayfly leaves it out.',
-};
+function describeWarning(warning: LinkWarning): string {
+return {
+  lookalikeHost: t`This name has letters that can imitate another site. Its real spelling is above.`,
+  userInfo: t`The link had text before an @, which can pose as another site. Mayfly leaves it out.`,
+}[warning];
+}
 
 export function LinkSheet({ url, onClose }: { url: string; onClose: () => void }): ReactNode {
   const styles = useStyles();
@@ -22,8 +26,8 @@ export function LinkSheet({ url, onClose }: { url: string; onClose: () => void }
   if (!destination) {
     return (
       <Sheet
-        title="This link can’t be opened"
-        description="It doesn’t name a valid site. Ask them to send it again."
+        title={t`This link can’t be opened`}
+        description={t`It doesn’t name a valid site. Ask them to send it again.`}
         onClose={onClose}
       >
         {null}
@@ -34,27 +38,26 @@ export function LinkSheet({ url, onClose }: { url: string; onClose: () => void }
   const { displayHost, warnings } = destination;
   return (
     <ConfirmationSheet
-      title="Open this link?"
-      confirmLabel={warnings.length > 0 ? 'Open anyway' : 'Open link'}
+      title={t`Open this link?`}
+      confirmLabel={warnings.length > 0 ? t`Open anyway` : t`Open link`}
       isDestructive={warnings.length > 0}
-      onConfirm={() => runAction(sharing.openUrl(destination.url), 'No app could open this link.')}
+      onConfirm={() => runAction(sharing.openUrl(destination.url), t`No app could open this link.`)}
       onClose={onClose}
     >
       <View style={styles.content}>
-        <View style={styles.destination}>
+        <DirectionView direction="ltr" style={styles.destination}>
           <Text variant="monoLarge" align="left" maxFontSizeMultiplier={1.4}>
             {displayHost}
           </Text>
           <Text variant="monoSmall" color="textSecondary" align="left">
             {destination.url}
           </Text>
-        </View>
+        </DirectionView>
         {warnings.map((warning) => (
-          <InlineMessage key={warning} message={WARNINGS[warning]} />
+          <InlineMessage key={warning} message={describeWarning(warning)} />
         ))}
         <Text variant="caption" color="textSecondary">
-          It opens outside Mayfly. The site sees your IP address, and your browser may remember the
-          visit.
+          {t`It opens outside Mayfly. The site sees your IP address, and your browser may remember the visit.`}
         </Text>
       </View>
     </ConfirmationSheet>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -19,12 +20,8 @@ import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
 import { useChat } from '../chatContext';
 import { getAlbumTitle } from '../media/albumLabels';
-import { formatDayAndTime, KIND_LABELS } from '../messageLabels';
+import { formatDayAndTime, getKindLabel } from '../messageLabels';
 import { ComposeActions } from './ComposeActions';
-
-const DELETION_FAILURE = 'Couldn’t delete the message. Try again.';
-/** A pending message may have reached the relay without an acknowledgment. */
-const PENDING_DELETION_NOTE = 'Stops sending it, unless it has already left your phone';
 
 /** The messages in the bubble of `message`. */
 function useAlbumItems(message: Message): Message[] {
@@ -46,6 +43,9 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
   const copyText = useCopyText();
   const runAction = useRunAction();
   const showToast = useShowToast();
+  const deletionFailure = t`Couldn’t delete the message. Try again.`;
+  // A pending message may have reached the relay without an acknowledgment.
+  const pendingDeletionNote = t`Stops sending it, unless it has already left your phone`;
 
   async function deleteOwnCopy(): Promise<void> {
     const { wasPending } = await deleteForMe(id);
@@ -53,27 +53,27 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
   }
 
   return (
-    <Sheet label="Message actions" onClose={onClose}>
+    <Sheet label={t`Message actions`} onClose={onClose}>
       <MessageExcerpt message={message} title={items.length > 1 ? getAlbumTitle(items) : null} />
       {!hasEnded && <ReactionPicker message={message} />}
       {!hasEnded && <ComposeActions message={message} />}
-      {body !== null && <ActionCard icon={Copy} title="Copy" onPress={() => copyText(body)} />}
+      {body !== null && <ActionCard icon={Copy} title={t`Copy`} onPress={() => copyText(body)} />}
       <ActionCard
         icon={Trash}
-        title="Delete for me"
+        title={t`Delete for me`}
         description={
-          items.some(({ status }) => status === 'pending') ? PENDING_DELETION_NOTE : undefined
+          items.some(({ status }) => status === 'pending') ? pendingDeletionNote : undefined
         }
         isDestructive
-        onPress={() => runAction(deleteOwnCopy(), DELETION_FAILURE)}
+        onPress={() => runAction(deleteOwnCopy(), deletionFailure)}
       />
       {direction === 'out' && !hasEnded && (
         <ActionCard
           icon={Trash}
-          title="Delete for both"
-          description="Their phone performs the deletion"
+          title={t`Delete for both`}
+          description={t`Their phone performs the deletion`}
           isDestructive
-          onPress={() => runAction(deleteForBoth(id), DELETION_FAILURE)}
+          onPress={() => runAction(deleteForBoth(id), deletionFailure)}
         />
       )}
     </Sheet>
@@ -92,7 +92,7 @@ function MessageExcerpt({ message, title }: { message: Message; title: string | 
       </Text>
       <View style={[styles.excerpt, { backgroundColor: colors[fill] }]}>
         <Text color={text} numberOfLines={2}>
-          {title ?? message.body ?? message.media?.fileName ?? KIND_LABELS[message.kind]}
+          {title ?? message.body ?? message.media?.fileName ?? getKindLabel(message.kind)}
         </Text>
       </View>
     </View>
@@ -120,7 +120,7 @@ function ReactionPicker({ message }: { message: Message }): ReactNode {
           <Pressable
             key={reaction}
             role="button"
-            aria-label={isSelected ? `Remove reaction ${reaction}` : `React with ${reaction}`}
+            aria-label={isSelected ? t`Remove reaction ${reaction}` : t`React with ${reaction}`}
             style={({ pressed }) => [
               styles.reaction,
               isSelected && styles.selected,

@@ -1,10 +1,12 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useRunAction } from '../../../components/feedback/useRunAction';
 import { isMasked } from '../../../model/reading';
 import { useMessageListStore, useRevealStore } from '../../../store/conversation/context';
 import { ComposerBar } from '../composer/ComposerBar';
-import { REVEAL_FAILURE } from '../failureMessages';
+import { getRevealFailure } from '../failureMessages';
+import { getUnreadLabel } from '../messageLabels';
 
 export function UnreadBar({ unreadCount }: { unreadCount: number }): ReactNode {
   const showNext = useRevealStore((state) => state.showNext);
@@ -15,14 +17,14 @@ export function UnreadBar({ unreadCount }: { unreadCount: number }): ReactNode {
   function handleAction(): void {
     // The keyboard would hide part of what is revealed.
     Keyboard.dismiss();
-    runAction(showNext(), REVEAL_FAILURE);
+    runAction(showNext(), getRevealFailure());
   }
 
   return (
     <ComposerBar
-      title={`${unreadCount} unread`}
-      description={hasMasked ? 'Gone 30 seconds after showing' : undefined}
-      actionLabel="Show next"
+      title={getUnreadLabel(unreadCount)}
+      description={hasMasked ? t`Gone 30 seconds after showing` : undefined}
+      actionLabel={t`Show next`}
       onAction={handleAction}
     />
   );
