@@ -19,12 +19,12 @@ const MIN_FULL_SUMMARY_WIDTH = 375;
 function useOwnTimerSummary(timer: Timer): string {
   const { width, fontScale } = useWindowDimensions();
   if (width / fontScale < MIN_FULL_SUMMARY_WIDTH) {
-const timerLabel = formatTimer(timer);
-return t`Yours: ${timerLabel}`;
-}
-if (timer === 'afterRead') return t`Yours go after read`;
-const duration = formatTimerInSentence(timer);
-return t`Yours go after ${duration}`;
+    const timerLabel = formatTimer(timer);
+    return t`Yours: ${timerLabel}`;
+  }
+  if (timer === 'afterRead') return t`Yours go after read`;
+  const duration = formatTimerInSentence(timer);
+  return t`Yours go after ${duration}`;
 }
 
 export function ChatHeader({ contact }: { contact: Contact }): ReactNode {

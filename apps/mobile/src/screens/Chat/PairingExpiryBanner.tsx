@@ -15,6 +15,8 @@ export function PairingExpiryBanner({ expiresAt }: { expiresAt: number }): React
   const isFinal = remainingMs <= FINAL_COUNTDOWN_MS;
   const timeLeft = isFinal ? formatCountdown(remainingMs) : formatTimeLeftInWords(remainingMs);
   // The deadline still deletes what is left of an ended pairing.
-  const message = hasEnded ? t`This chat will be deleted in ${timeLeft}` : t`This connection ends in ${timeLeft}`;
+  const message = hasEnded
+    ? t`This chat will be deleted in ${timeLeft}`
+    : t`This connection ends in ${timeLeft}`;
   return <Banner icon={Hourglass} isError={isFinal} message={message} />;
 }

@@ -33,7 +33,11 @@ export function Bubble({ isRunEnd, ...props }: ContentProps & { isRunEnd: boolea
   const { message } = props;
   const { direction, timer, kind, body, replyToId } = message;
   const isEmoji = kind === 'text' && replyToId === null && body !== null && isLargeEmoji(body);
-  const content = isEmoji ? <EmojiText message={message} text={body} /> : <BubbleContent {...props} />;
+  const content = isEmoji ? (
+    <EmojiText message={message} text={body} />
+  ) : (
+    <BubbleContent {...props} />
+  );
   return (
     <BubbleFrame
       direction={direction}

@@ -28,7 +28,10 @@ export function BubbleText({ message, text }: BubbleTextProps): ReactNode {
   const { openSheet } = useChat();
   const { fontScale } = useWindowDimensions();
   const { id, direction, kind, media } = message;
-  const accessibilityProps = useBubbleAccessibility(media ? t`Caption` : getKindLabel('text'), text);
+  const accessibilityProps = useBubbleAccessibility(
+    media ? t`Caption` : getKindLabel('text'),
+    text,
+  );
   const bubbleColors = BUBBLE_COLORS[direction];
   // A line that runs against the layout would end, with its spacer, opposite the footer.
   const isInline =

@@ -70,7 +70,9 @@ export function Countdown(props: CountdownProps): ReactNode {
 
 function UnfinishedLabel({ message }: { message: Message }): ReactNode {
   const timeLeft = formatTimeLeftInWords(message.expiresAt - useCurrentTime(MINUTE_MS));
-  return message.direction === 'in' ? t`Unfinished · goes in ${timeLeft}` : t`Opened · goes in ${timeLeft}`;
+  return message.direction === 'in'
+    ? t`Unfinished · goes in ${timeLeft}`
+    : t`Opened · goes in ${timeLeft}`;
 }
 
 const MemoizedRing = memo(ProgressRing);

@@ -37,7 +37,9 @@ export function UnconfirmedEditLine({ message }: { message: Message }): ReactNod
     <View style={styles.line}>
       <Icon icon={CircleAlert} size={14} color="textError" />
       <Text variant="captionMedium" color="textError" style={styles.text}>
-        {isLockedByReading(message) ? t`Read before your edit was confirmed` : t`Edit not confirmed`}
+        {isLockedByReading(message)
+          ? t`Read before your edit was confirmed`
+          : t`Edit not confirmed`}
       </Text>
     </View>
   );

@@ -15,7 +15,10 @@ function describeAction(message: Message): string {
   if (message.readAt !== null) return t`Tap to read again`;
   if (!isUnread(message)) return t`Tap to continue`;
   const minuteCount = Math.max(1, Math.round(message.bodyByteCount / BYTES_READ_PER_MINUTE));
-  return plural(minuteCount, { one: 'Tap to read · about # min', other: 'Tap to read · about # min' });
+  return plural(minuteCount, {
+    one: 'Tap to read · about # min',
+    other: 'Tap to read · about # min',
+  });
 }
 
 export function LongMessageCard({ message }: { message: Message }): ReactNode {

@@ -37,4 +37,7 @@ export function MaskedText({ byteCount }: { byteCount: number }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ squares: { alignSelf: 'flex-start' }, mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({
+  squares: { alignSelf: 'flex-start' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -65,7 +65,9 @@ export function MessageGestures({
   });
   const gesture = useCompetingGestures(swipe, longPress);
 
-  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: directionSign * offset.get() }] }));
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: directionSign * offset.get() }],
+  }));
   const arrowStyle = useAnimatedStyle(() => ({
     opacity: Math.min(offset.get() / SWIPE_TRIGGER_DISTANCE, 1),
   }));

@@ -54,7 +54,10 @@ function FailureLine({ messages }: { messages: Album }): ReactNode {
   const reportFailure = useReportFailure();
   const failedIds = messages.filter(({ status }) => status === 'failed').map(({ id }) => id);
   const failedCount = failedIds.length;
-  const label = messages.length > 1 ? plural(failedCount, { one: '# not sent', other: '# not sent' }) : t`Not sent`;
+  const label =
+    messages.length > 1
+      ? plural(failedCount, { one: '# not sent', other: '# not sent' })
+      : t`Not sent`;
   return (
     <Pressable
       role="button"

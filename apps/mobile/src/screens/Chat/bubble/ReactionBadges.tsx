@@ -27,7 +27,9 @@ function ReactionBadge(props: { reaction: Reaction; direction: Direction }): Rea
     <View
       accessible
       role="img"
-      aria-label={direction === 'out' ? t`You reacted with ${reaction}` : t`${name} reacted with ${reaction}`}
+      aria-label={
+        direction === 'out' ? t`You reacted with ${reaction}` : t`${name} reacted with ${reaction}`
+      }
       style={[styles.badge, direction === 'out' && styles.ownBadge]}
     >
       <Text variant="caption">{reaction}</Text>

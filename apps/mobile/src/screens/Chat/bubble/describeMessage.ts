@@ -24,7 +24,13 @@ export function describeState(message: Message, editStatus: EditStatus, now: num
 function describeStatus(message: Message, editStatus: EditStatus): string | null {
   if (isUnfinished(message)) return message.direction === 'in' ? t`Unfinished` : t`Opened`;
   if (message.direction === 'in') return isUnread(message) ? t`Unread` : null;
-  return getStatusLabel(getShownStatus(message, editStatus));
+  return {
+    pending: t`Pending`,
+    sent: t`Sent`,
+    delivered: t`Delivered`,
+    read: t`Read`,
+    failed: t`Not sent`,
+  }[getShownStatus(message, editStatus)];
 }
 
 function describeExpiry(message: Message, now: number): string {

@@ -29,7 +29,8 @@ export function BubbleAccessibilityProvider(props: {
 }): ReactNode {
   const { message, actionProps, children } = props;
   const { contactName } = useChat();
-  const now = useCurrentTime(MINUTE_MS);
+  // The time left rounds down, so its wording changes 1 ms after each whole minute.
+  const now = useCurrentTime(MINUTE_MS, message.expiresAt + 1);
   const senderLabel = describeSender(message.direction, contactName);
   const stateLabel = describeState(message, useEditStatus(message), now);
   const value = useMemo(

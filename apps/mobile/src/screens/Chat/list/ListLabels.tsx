@@ -46,7 +46,7 @@ export function EncryptionLabel(): ReactNode {
     <View style={[styles.row, styles.firstRow]}>
       <View style={styles.square} />
       <Text variant="label" color="textSecondary" style={styles.text}>
-{t`End-to-end encrypted`}
+        {t`End-to-end encrypted`}
       </Text>
     </View>
   );
@@ -91,7 +91,7 @@ export function NoticeLabel({ notice, count }: { notice: NoticeKind; count: numb
       <Icon icon={NOTICE_ICONS[notice]} size={14} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
         {describeNotice(notice)}
-{count > 1 && ` (${formatNumber(count)})`}
+        {count > 1 && ` (${formatNumber(count)})`}
       </Text>
     </View>
   );

@@ -11,32 +11,32 @@ import { useConversationActions } from '../../../store/conversation/context';
 import { useChat } from '../chatContext';
 
 function describeClearing(scope: ClearScope) {
-const localConsequence = {
-  title: t`Gone from this phone`,
-  description: t`Every message in this chat, unread and unsent ones too.`,
-};
-return {
-  me: {
-    title: t`Clear this chat for you?`,
-    confirmLabel: t`Clear for me`,
-    consequences: [
-      localConsequence,
-      { title: t`Their phone keeps its copies`, description: t`Until the timers end.` },
-    ],
-  },
-  both: {
-    title: t`Clear this chat for both?`,
-    confirmLabel: t`Clear for both`,
-    consequences: [
-      localConsequence,
-      {
-        title: t`Their phone is asked to delete yours`,
-        description: t`It performs the deletion, and the chat shows when it has confirmed.`,
-      },
-      { title: t`They keep their own messages`, description: t`Until the timers end.` },
-    ],
-  },
-}[scope];
+  const localConsequence = {
+    title: t`Gone from this phone`,
+    description: t`Every message in this chat, unread and unsent ones too.`,
+  };
+  return {
+    me: {
+      title: t`Clear this chat for you?`,
+      confirmLabel: t`Clear for me`,
+      consequences: [
+        localConsequence,
+        { title: t`Their phone keeps its copies`, description: t`Until the timers end.` },
+      ],
+    },
+    both: {
+      title: t`Clear this chat for both?`,
+      confirmLabel: t`Clear for both`,
+      consequences: [
+        localConsequence,
+        {
+          title: t`Their phone is asked to delete yours`,
+          description: t`It performs the deletion, and the chat shows when it has confirmed.`,
+        },
+        { title: t`They keep their own messages`, description: t`Until the timers end.` },
+      ],
+    },
+  }[scope];
 }
 
 export function ClearScopeSheet({ onClose }: { onClose: () => void }): ReactNode {

@@ -12,10 +12,10 @@ import { usePlatform } from '../../../store/hooks';
 import { createThemedStyles, spacing } from '../../../theme';
 
 function describeWarning(warning: LinkWarning): string {
-return {
-  lookalikeHost: t`This name has letters that can imitate another site. Its real spelling is above.`,
-  userInfo: t`The link had text before an @, which can pose as another site. Mayfly leaves it out.`,
-}[warning];
+  return {
+    lookalikeHost: t`This name has letters that can imitate another site. Its real spelling is above.`,
+    userInfo: t`The link had text before an @, which can pose as another site. Mayfly leaves it out.`,
+  }[warning];
 }
 
 export function LinkSheet({ url, onClose }: { url: string; onClose: () => void }): ReactNode {
