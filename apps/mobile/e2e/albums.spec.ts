@@ -85,7 +85,7 @@ test('the preview removes an item, adds a caption and changes the timer', async 
   const bubble = joiner.getBubble('Both of them');
   await expect(bubble.getByRole('button', { name: 'Photo 1 of 2' })).toBeVisible();
   await expect(bubble.getByRole('button', { name: 'Video 2 of 2' })).toBeVisible();
-  await expect(bubble.getByRole('timer')).toHaveText('23h');
+  await expect(bubble.getByTestId('countdown')).toHaveText('23h');
 });
 
 test('"Full quality" sends a photo at its own size', async ({

@@ -11,7 +11,7 @@ test('the footer of a short text is beside it', async ({ pair: { initiator } }) 
   await initiator.send('Just left.');
 
   const text = await getBox(initiator.getText('Just left.'));
-  const countdown = await getBox(initiator.getBubble('Just left.').getByRole('timer'));
+  const countdown = await getBox(initiator.getBubble('Just left.').getByTestId('countdown'));
 
   expect(countdown.left).toBeGreaterThan(text.right);
   expect(countdown.top).toBeLessThan(text.bottom);

@@ -13,7 +13,7 @@ test('acceptance 6: an "After read" message leaves both devices 30 seconds after
 
   await joiner.openChat('Kite');
   await expect(initiator.getStatusIcon('Read me once', 'Read')).toBeVisible();
-  await expect(joiner.getBubble('Read me once').getByRole('timer')).toHaveText(/^[1-3]\ds$/);
+  await expect(joiner.getBubble('Read me once').getByTestId('countdown')).toHaveText(/^[1-3]\ds$/);
   await advanceClock(30 * SECOND_MS);
 
   for (const device of [initiator, joiner]) {
@@ -34,7 +34,7 @@ test('a fixed timer removes a message from both phones while they are offline', 
   ]);
 
   await advanceClock(55 * MINUTE_MS);
-  await expect(joiner.getBubble('For an hour').getByRole('timer')).toHaveText(/^[34]m$/);
+  await expect(joiner.getBubble('For an hour').getByTestId('countdown')).toHaveText(/^[34]m$/);
   await advanceClock(5 * MINUTE_MS);
 
   await expect(initiator.getBubble('For an hour')).toBeHidden();
@@ -92,7 +92,7 @@ test('a fixed-timer backlog opens at its first message, and only those on screen
 
   await joiner.openChat('Kite');
   await expect(joiner.getBubble('Message 1.')).toBeInViewport();
-  await expect(joiner.getBubble('Message 1.').getByRole('timer')).toBeVisible();
+  await expect(joiner.getBubble('Message 1.').getByTestId('countdown')).toBeVisible();
   await joiner.waitPastReadDelay();
   await joiner.tap('Back');
 

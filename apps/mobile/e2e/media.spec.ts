@@ -136,7 +136,7 @@ test('an "After read" photo stays while it is open and goes 30 seconds after it 
 
   await advanceClock(2 * MINUTE_MS);
   await joiner.tap('Close');
-  await expect(initiator.getBubble('Photo').getByRole('timer')).toBeVisible();
+  await expect(initiator.getBubble('Photo').getByTestId('countdown')).toBeVisible();
   await advanceClock(30 * SECOND_MS);
 
   await expect(joiner.getBubble('Photo')).toBeHidden();

@@ -10,7 +10,7 @@ test('a voice message arrives, plays to its end, and only then counts down', asy
 
   await joiner.tap('Play voice message');
 
-  await expect(joiner.getTestId('message-bubble').getByRole('timer')).toBeVisible();
+  await expect(joiner.getTestId('message-bubble').getByTestId('countdown')).toBeVisible();
   await expect(
     initiator.getTestId('message-bubble').getByLabel('Read', { exact: true }),
   ).toBeVisible();

@@ -118,7 +118,7 @@ test.describe('an arrival in an open chat', () => {
   test('is shown without a tap', async ({ pair: { initiator, joiner } }) => {
     await initiator.send('Hello');
 
-    await expect(joiner.getBubble('Hello').getByRole('timer')).toBeVisible();
+    await expect(joiner.getBubble('Hello').getByTestId('countdown')).toBeVisible();
   });
 
   test('waits for a tap after a minute without a touch', async ({ pair, advanceClock }) => {

@@ -10,11 +10,11 @@ export function createLongText(label: string): string {
 }
 
 export function getMaskedBubbles(device: Device): Locator {
-  return device.getControl('Unread message from');
+  return device.getControl('Hidden message');
 }
 
 export function getCountdowns(device: Device): Locator {
-  return device.getTestId('message-bubble').getByRole('timer');
+  return device.getTestId('message-bubble').getByTestId('countdown');
 }
 
 export async function expectUnreadCount(device: Device, count: number): Promise<void> {
