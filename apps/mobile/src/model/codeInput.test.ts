@@ -1,5 +1,8 @@
 import { hasAmbiguousCharacter, parseCodeInput } from './codeInput';
-import { createShareSentence } from './pairingCode';
+
+/** What the released app shares. */
+const createReleasedSentence = (code) =>
+  `Pair with me on Mayfly using the code ${code}. It works once, for 10 minutes.`;
 
 describe('parseCodeInput', () => {
   it.each([
@@ -9,8 +12,8 @@ describe('parseCodeInput', () => {
     'K7QM–4XWD',
     'Ｋ７ＱＭ４ＸＷＤ',
     '\u200FK7QM\u200B-4XWD',
-    createShareSentence('K7QM4XWD'),
-    `Jean-Marc: ${createShareSentence('K7QM4XWD')}`,
+    createReleasedSentence('K7QM-4XWD'),
+    `Jean-Marc: ${createReleasedSentence('K7QM-4XWD')}`,
     'hey there, k7qm4xwd is the one',
     'the code they sent: K7QM-4XWD',
     'code: K7QM - 4XWD',
@@ -24,7 +27,7 @@ describe('parseCodeInput', () => {
   it.each([
     ['Code: HAVR CZX2', 'HAVRCZX2'],
     ['use KHQM 4XWD when ready', 'KHQM4XWD'],
-    [createShareSentence('ABCDEFGH'), 'ABCDEFGH'],
+    [createReleasedSentence('ABCD-EFGH'), 'ABCDEFGH'],
     ['the code is abcd-efgh', 'ABCDEFGH'],
   ])('tells the code from the words in %j', (input, code) => {
     expect(parseCodeInput(input)).toEqual({ kind: 'code', code });

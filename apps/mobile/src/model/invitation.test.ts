@@ -1,5 +1,5 @@
 import vectors from '../../test/fixtures/invitationVectors.json';
-import { createInvitationLink, createInvitationMessage, findInvitation } from './invitation';
+import { createInvitationLink, findInvitation } from './invitation';
 
 const { link, nickname } = vectors;
 const invitation = { secret: vectors.secretHex, initiatorId: vectors.creatorId, nickname };
@@ -21,7 +21,10 @@ it('sanitizes the nickname', () => {
 });
 
 it.each([
-  ['the shared message', createInvitationMessage(link)],
+  [
+    'the released app’s message',
+    `Pair with me on Mayfly. Open this link, or paste this message into Enter code. It works once.\n\n${link}`,
+  ],
   ['a sentence', `Jean-Marc: use ${link} when ready.`],
   ['brackets', `(<${link}>)`],
   ['upper case', link.toUpperCase()],

@@ -51,10 +51,6 @@ export function createInvitationLink({ secret, initiatorId, nickname }: Invitati
   return LINK_PREFIX + base32nopad.encode(concatBytes(content, checksum)).toLowerCase();
 }
 
-export function createInvitationMessage(link: string): string {
-  return `Pair with me on Mayfly. Open this link, or paste this message into Enter code. It works once.\n\n${link}`;
-}
-
 function decodeInvitation(data: string): Invitation | null {
   try {
     const bytes = base32nopad.decode(data.toUpperCase());

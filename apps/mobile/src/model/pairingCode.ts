@@ -47,10 +47,6 @@ export function formatCode(code: string): string {
     : code;
 }
 
-export function createShareSentence(code: string): string {
-  return `Pair with me on Mayfly using the code ${formatCode(code)}. It works once, for 10 minutes.`;
-}
-
 export function createQrPayload(code: string, initiatorId: string): string {
   return `mayfly://pair?code=${code}&id=${initiatorId}`;
 }

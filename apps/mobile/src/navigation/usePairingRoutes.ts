@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useShowToast } from '../components/feedback/Toast';
-import { DAMAGED_LINK_MESSAGE } from '../features/pairing/pairingMessages';
+import { getDamagedLinkMessage } from '../features/pairing/pairingMessages';
 import { findPairingOffer } from '../model/invitation';
 import { resetToContact } from '../screens/resetToContact';
 import type { RouteParams } from '../screens/routes';
@@ -42,7 +42,7 @@ function useOpenedLink(navigation: Navigation): void {
       if (url === null || !navigation.isReady()) return;
       linkStore.setState({ url: null });
       const offer = findPairingOffer(url);
-      if (offer === 'damaged') return showToast(DAMAGED_LINK_MESSAGE);
+      if (offer === 'damaged') return showToast(getDamagedLinkMessage());
       if (offer === null) return showToast(t`That link isn’t an invitation`);
       // A new screen, so that a link cannot replace the one that the user is about to confirm.
       const isShown =

@@ -50,7 +50,7 @@ function Card({
   );
 }
 
-export function ButtonCard(content: CardContent): ReactNode {
+export function ButtonCard(content: CardContent & Pick<PressableProps, 'aria-label'>): ReactNode {
   return <Card {...content} role="button" />;
 }
 

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { OptionCard, OptionGroup } from '../../components/controls/Card';
 import { useRunAction } from '../../components/feedback/useRunAction';
 import { ConfirmationButtons } from '../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { BulletList } from '../../components/text/BulletList';
-import { formatTimeLeftInWords, formatTimer } from '../../i18n/formatTime';
+import { formatTimeLeftInWords, formatTimerInSentence } from '../../i18n/formatTime';
 import type { Contact } from '../../model/contact';
 import {
   PAIRING_LIFETIMES,
@@ -15,13 +16,15 @@ import {
 import { useContactsStore } from '../../store/hooks';
 import { useCurrentTime } from '../../store/useCurrentTime';
 
-const TITLE = 'End this connection';
+function describeDeadline(remainingMs: number): string {
+  const duration = formatTimeLeftInWords(remainingMs);
+  return t`It ends in ${duration}. The earliest deadline wins, so it can’t be extended.`;
+}
 
-const CONSEQUENCES = [
-  { title: 'Gone from both phones', description: 'The contact, its keys and every message.' },
-  { title: 'They see the countdown', description: 'It reaches their phone like a message.' },
-  { title: 'No way back', description: 'Either of you can end it sooner, but not later.' },
-];
+function describeLifetime(lifetime: PairingLifetime): string {
+  const duration = formatTimerInSentence(lifetime);
+  return t({ message: `In ${duration}`, comment: 'When a connection ends' });
+}
 
 /** Two steps: choose when the pairing ends, then confirm. */
 export function PairingExpirySheet({
@@ -37,11 +40,17 @@ export function PairingExpirySheet({
   const [lifetime, setLifetime] = useState<PairingLifetime | null>(null);
 
   if (lifetime !== null) {
+    const duration = formatTimerInSentence(lifetime);
+    const consequences = [
+      { title: t`Gone from both phones`, description: t`The contact, its keys and every message.` },
+      { title: t`They see the countdown`, description: t`It reaches their phone like a message.` },
+      { title: t`No way back`, description: t`Either of you can end it sooner, but not later.` },
+    ];
     return (
-      <Sheet title={`End in ${formatTimer(lifetime)}?`} onClose={onClose}>
-        <BulletList items={CONSEQUENCES} />
+      <Sheet title={t`End in ${duration}?`} onClose={onClose}>
+        <BulletList items={consequences} />
         <ConfirmationButtons
-          confirmLabel="Start countdown"
+          confirmLabel={t`Start countdown`}
           isDestructive
           onConfirm={() => runAction(setPairingLifetime(contact.id, lifetime))}
         />
@@ -53,18 +62,19 @@ export function PairingExpirySheet({
   const shorterLifetimes = PAIRING_LIFETIMES.filter(
     (option) => TIMER_DURATIONS_MS[option] < remainingMs,
   );
+  const title = t`End this connection`;
   const description =
     contact.pairingExpiresAt === null
-      ? 'Choose when this contact and everything in the chat leave both phones.'
-      : `It ends in ${formatTimeLeftInWords(remainingMs)}. The earliest deadline wins, so it can’t be extended.`;
+      ? t`Choose when this contact and everything in the chat leave both phones.`
+      : describeDeadline(remainingMs);
   return (
-    <Sheet title={TITLE} description={description} onClose={onClose}>
+    <Sheet title={title} description={description} onClose={onClose}>
       {shorterLifetimes.length > 0 && (
-        <OptionGroup label={TITLE}>
+        <OptionGroup label={title}>
           {shorterLifetimes.map((option) => (
             <OptionCard
               key={option}
-              title={`In ${formatTimer(option)}`}
+              title={describeLifetime(option)}
               isSelected={false}
               onPress={() => setLifetime(option)}
             />

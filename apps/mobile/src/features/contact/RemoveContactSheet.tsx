@@ -1,18 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { formatNameInSentence } from '../../i18n/format';
 import type { Contact } from '../../model/contact';
 import { useRemoveContact } from './useRemoveContact';
-
-const LOCAL_DELETION = {
-  title: 'Gone from this phone',
-  description: 'The contact, its keys and every message.',
-};
-const PEER_EFFECT = {
-  title: 'They can’t reach you',
-  description: 'When they next write, they see that the connection has ended.',
-};
-const NO_UNDO = { title: 'No way back', description: 'To talk again, you pair again.' };
 
 /** The navigator closes the contact's screens once it is removed. */
 export function RemoveContactSheet({
@@ -23,14 +14,24 @@ export function RemoveContactSheet({
   onClose: () => void;
 }): ReactNode {
   const removeContact = useRemoveContact(contact.id);
+  const name = formatNameInSentence(contact);
+  const localDeletion = {
+    title: t`Gone from this phone`,
+    description: t`The contact, its keys and every message.`,
+  };
+  const peerEffect = {
+    title: t`They can’t reach you`,
+    description: t`When they next write, they see that the connection has ended.`,
+  };
+  const noUndo = { title: t`No way back`, description: t`To talk again, you pair again.` };
   return (
     <ConfirmationSheet
-      title={`Remove ${formatNameInSentence(contact)}?`}
+      title={t`Remove ${name}?`}
       consequences={
-        contact.hasEnded ? [LOCAL_DELETION, NO_UNDO] : [LOCAL_DELETION, PEER_EFFECT, NO_UNDO]
+        contact.hasEnded ? [localDeletion, noUndo] : [localDeletion, peerEffect, noUndo]
       }
-      cancelLabel="Keep contact"
-      confirmLabel="Remove contact"
+      cancelLabel={t`Keep contact`}
+      confirmLabel={t`Remove contact`}
       isDestructive
       onConfirm={removeContact}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRunAction } from '../../components/feedback/useRunAction';
 import { useContactsStore } from '../../store/hooks';
 
@@ -5,5 +6,5 @@ import { useContactsStore } from '../../store/hooks';
 export function useRemoveContact(contactId: string): () => void {
   const removeContact = useContactsStore((state) => state.removeContact);
   const runAction = useRunAction();
-  return () => runAction(removeContact(contactId), 'Couldn’t remove the contact. Try again.');
+  return () => runAction(removeContact(contactId), t`Couldn’t remove the contact. Try again.`);
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
@@ -14,29 +15,33 @@ import {
 import { useDeliveryStore } from '../../store/hooks';
 import { useAppState } from '../../store/useAppState';
 
-const WARNINGS: Record<
-  DeliveryRestriction,
-  { icon: IconComponent; message: string; action: string }
-> = {
-  notificationsDenied: {
-    icon: BellOff,
-    message: 'Notifications are off. You won’t be told of new messages.',
-    action: 'Turn on',
-  },
-  wakesDenied: {
-    icon: RefreshCwOff,
-    message: 'Background activity is off, so Mayfly can’t check while it’s closed.',
-    action: 'Allow',
-  },
-  batteryOptimized: {
-    icon: BatteryWarning,
-    message:
-      'Android may stop Mayfly to save battery. Find it under All apps and choose Don’t optimize.',
-    action: 'Open list',
-  },
-};
+interface Warning {
+  icon: IconComponent;
+  message: string;
+  action: string;
+}
 
-/** The system settings that hold `mode` back, each with a way to change it. */
+function getWarning(restriction: DeliveryRestriction): Warning {
+  return {
+    notificationsDenied: {
+      icon: BellOff,
+      message: t`Notifications are off. You won’t be told of new messages.`,
+      action: t({ message: 'Turn on', context: 'Notifications' }),
+    },
+    wakesDenied: {
+      icon: RefreshCwOff,
+      message: t`Background activity is off, so Mayfly can’t check while it’s closed.`,
+      action: t`Allow`,
+    },
+    batteryOptimized: {
+      icon: BatteryWarning,
+      message: t`Android may stop Mayfly to save battery. Find it under All apps and choose Don’t optimize.`,
+      action: t`Open list`,
+    },
+  }[restriction];
+}
+
+/** The system settings that restrict `mode`, each with a way to change it. */
 export function DeliveryWarnings({ mode }: { mode: DeliveryMode }): ReactNode {
   const restrictions = useDeliveryStore((state) => state.restrictions);
   const hasRequestedPermission = useDeliveryStore(
@@ -55,7 +60,7 @@ export function DeliveryWarnings({ mode }: { mode: DeliveryMode }): ReactNode {
   return filterRestrictions(mode, restrictions)
     .filter((restriction) => restriction !== 'notificationsDenied' || hasRequestedPermission)
     .map((restriction) => {
-      const { action, ...content } = WARNINGS[restriction];
+      const { action, ...content } = getWarning(restriction);
       const handlePress = (): void => runAction(requestRestrictionRemoval(restriction));
       return (
         <Banner

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import UserRound from 'lucide-react-native/icons/user-round';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import { useState, type ReactNode } from 'react';
@@ -29,22 +30,22 @@ export function NameChoice({ nickname, onChange }: NameChoiceProps): ReactNode {
 
   return (
     <>
-      <OptionGroup label="How they see you">
+      <OptionGroup label={t`How they see you`}>
         <OptionCard
           icon={UserRound}
-          title="With nickname"
+          title={t`With nickname`}
           description={
             savedNickname === null
-              ? 'Choose a nickname first'
-              : `They see “${isolateBidi(savedNickname)}”`
+              ? t`Choose a nickname first`
+              : t`They see “${{ name: isolateBidi(savedNickname) }}”`
           }
           isSelected={nickname !== null}
           onPress={chooseNickname}
         />
         <OptionCard
           icon={VenetianMask}
-          title="Without name"
-          description="A new identity that shares no name or key with your other chats."
+          title={t`Without name`}
+          description={t`A new identity that shares no name or key with your other chats.`}
           isSelected={nickname === null}
           onPress={() => onChange(false)}
         />

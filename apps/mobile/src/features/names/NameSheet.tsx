@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -46,7 +47,7 @@ function NameForm({ fieldLabel, name, input, onInputChange, onSave }: NameFormPr
     if (isNicknameTooLong(value)) return;
     onSave(value).then(
       () => closeSheet(),
-      (cause) => setError(describeFailure(cause, 'Couldn’t save the name. Try again.')),
+      (cause) => setError(describeFailure(cause, t`Couldn’t save the name. Try again.`)),
     );
   };
 
@@ -64,13 +65,13 @@ function NameForm({ fieldLabel, name, input, onInputChange, onSave }: NameFormPr
         {isClearable && (
           <Button
             variant="outlined"
-            label="Clear"
+            label={t({ message: 'Clear', context: 'Removes a name or a note' })}
             onPress={() => saveName('')}
             style={styles.button}
           />
         )}
         <Button
-          label="Save"
+          label={t`Save`}
           disabled={isNicknameTooLong(input)}
           onPress={() => saveName(input)}
           style={styles.button}

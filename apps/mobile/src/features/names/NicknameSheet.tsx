@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useProfileStore } from '../../store/hooks';
 import { NameSheet } from './NameSheet';
@@ -7,9 +8,9 @@ export function NicknameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const setNickname = useProfileStore((state) => state.setNickname);
   return (
     <NameSheet
-      title="Your nickname"
-      description="Shared only when you pair with it. People you’ve already paired with won’t see a change."
-      fieldLabel="Nickname"
+      title={t`Your nickname`}
+      description={t`Shared only when you pair with it. People you’ve already paired with won’t see a change.`}
+      fieldLabel={t`Nickname`}
       name={nickname}
       onSave={setNickname}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/feedback/Banner';
@@ -9,7 +10,7 @@ export function PairingOfflineBanner(): ReactNode {
   const hasNetwork = useHasNetwork();
   if (!isOffline) return null;
   const message = hasNetwork
-    ? 'The relay isn’t answering — pairing needs it'
-    : 'Offline — pairing needs a connection';
+    ? t`The relay isn’t answering — pairing needs it`
+    : t`Offline — pairing needs a connection`;
   return <Banner icon={WifiOff} message={message} />;
 }

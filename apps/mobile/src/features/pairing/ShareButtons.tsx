@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { DoubleTapGuard } from '../../components/controls/DoubleTapGuard';
@@ -5,13 +6,8 @@ import { useCopyText } from '../../components/feedback/useCopyText';
 import { useRunAction } from '../../components/feedback/useRunAction';
 import { useAppLockStore, usePlatform } from '../../store/hooks';
 
-const LABELS = {
-  code: { copy: 'Copy code', copied: 'Code copied', share: 'Share code' },
-  link: { copy: 'Copy link', copied: 'Link copied', share: 'Share link' },
-};
-
 interface ShareButtonsProps {
-  kind: keyof typeof LABELS;
+  kind: 'code' | 'link';
   copiedText: string;
   sharedText: string;
 }
@@ -21,7 +17,10 @@ export function ShareButtons({ kind, copiedText, sharedText }: ShareButtonsProps
   const runSystemPrompt = useAppLockStore((state) => state.runSystemPrompt);
   const copyText = useCopyText();
   const runAction = useRunAction();
-  const labels = LABELS[kind];
+  const labels = {
+    code: { copy: t`Copy code`, copied: t`Code copied`, share: t`Share code` },
+    link: { copy: t`Copy link`, copied: t`Link copied`, share: t`Share link` },
+  }[kind];
   return (
     <DoubleTapGuard>
       <Button

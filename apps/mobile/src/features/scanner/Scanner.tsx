@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -50,7 +51,7 @@ export function Scanner({
         <Button
           compact
           variant="text"
-          label={camera.status === 'denied' ? 'Open settings' : 'Try the camera again'}
+          label={camera.status === 'denied' ? t`Open settings` : t`Try the camera again`}
           onPress={camera.recover}
         />
       </View>
@@ -79,7 +80,7 @@ export function Scanner({
         align="center"
         style={styles.instruction}
       >
-        {error ?? 'Point at their QR code'}
+        {error ?? t`Point at their QR code`}
       </Text>
     </View>
   );

@@ -1,18 +1,24 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { InlineMessageProps } from '../../components/feedback/InlineMessage';
 import { useShowToast } from '../../components/feedback/Toast';
 import type { PurchaseAction, PurchaseOutcome } from '../../model/subscription';
 import { usePlatform, useSubscriptionStore } from '../../store/hooks';
 
-const OUTCOME_NOTICES: Record<Exclude<PurchaseOutcome, 'active'>, InlineMessageProps> = {
-  cancelled: { tone: 'hint', message: 'Cancelled. You weren’t charged.' },
-  nothingToRestore: { tone: 'hint', message: 'The store has no subscription to restore.' },
-  refused: {
-    tone: 'error',
-    message: 'The store refused. Check your payment details there, then try again.',
-  },
-  unavailable: { tone: 'error', message: 'Couldn’t reach the store. Try again later.' },
-};
+type FailedOutcome = Exclude<PurchaseOutcome, 'active'>;
+
+function getOutcomeNotice(outcome: FailedOutcome): InlineMessageProps {
+  const notices: Record<FailedOutcome, InlineMessageProps> = {
+    cancelled: { tone: 'hint', message: t`Cancelled. You weren’t charged.` },
+    nothingToRestore: { tone: 'hint', message: t`The store has no subscription to restore.` },
+    refused: {
+      tone: 'error',
+      message: t`The store refused. Check your payment details there, then try again.`,
+    },
+    unavailable: { tone: 'error', message: t`Couldn’t reach the store. Try again later.` },
+  };
+  return notices[outcome];
+}
 
 interface Purchase {
   runningAction: PurchaseAction | null;
@@ -29,9 +35,9 @@ export function usePurchase(): Purchase {
   const [notice, setNotice] = useState<InlineMessageProps | null>(null);
 
   const handleOutcome = (outcome: PurchaseOutcome): void => {
-    if (outcome !== 'active') return setNotice(OUTCOME_NOTICES[outcome]);
+    if (outcome !== 'active') return setNotice(getOutcomeNotice(outcome));
     haptics.play('success');
-    showToast('You’re subscribed. Thank you.');
+    showToast(t`You’re subscribed. Thank you.`);
   };
 
   const runPurchase = (action: PurchaseAction): void => {

@@ -1,7 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { Text, type TextProps } from '../../components/text/Text';
 import { formatFingerprint } from '../../i18n/format';
+import { spellCharacters } from '../../i18n/spellCharacters';
 import { getDeviceFingerprint, type Contact } from '../../model/contact';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 
@@ -21,7 +24,7 @@ export function FingerprintCard({ contact, isSymmetric = false }: FingerprintCar
     <View style={styles.card}>
       <View style={[styles.section, styles.divider]}>
         <Fingerprint
-          label="Safety fingerprint"
+          label={t`Safety fingerprint`}
           value={contact.fingerprint}
           testID="safety-fingerprint"
           variant={width < MIN_WIDTH_FOR_LARGE_TEXT ? 'mono' : 'monoLarge'}
@@ -39,12 +42,12 @@ function NamedDevices({ contact }: { contact: Contact }): ReactNode {
   return (
     <>
       <Fingerprint
-        label={contact.isAlias ? 'Your alias in this chat' : 'Your device'}
+        label={contact.isAlias ? t`Your alias in this chat` : t`Your device`}
         value={getDeviceFingerprint(contact.identityId)}
         testID="own-device-fingerprint"
       />
       <Fingerprint
-        label="Their device"
+        label={t`Their device`}
         value={getDeviceFingerprint(contact.deviceId)}
         testID="peer-device-fingerprint"
       />
@@ -57,37 +60,47 @@ function SortedDevices({ contact }: { contact: Contact }): ReactNode {
   return (
     <View accessible testID="device-fingerprints" style={styles.fingerprint}>
       <Text variant="label" color="textSecondary">
-        Both devices
+        {t`Both devices`}
       </Text>
       {[contact.identityId, contact.deviceId].sort().map((deviceId) => (
-        <Text
+        <FingerprintValue
           key={deviceId}
-          variant="mono"
-          testID={`${deviceId === contact.identityId ? 'own' : 'peer'}-device-fingerprint`}
-        >
-          {formatFingerprint(getDeviceFingerprint(deviceId))}
-        </Text>
+          value={getDeviceFingerprint(deviceId)}
+          testID={
+            deviceId === contact.identityId ? 'own-device-fingerprint' : 'peer-device-fingerprint'
+          }
+        />
       ))}
     </View>
   );
 }
 
-export function Fingerprint({
+interface FingerprintValueProps extends TextProps {
+  value: string;
+}
+
+function Fingerprint({
   label,
-  value,
-  align,
-  ...textProps
-}: TextProps & { label: string; value: string }): ReactNode {
+  ...valueProps
+}: FingerprintValueProps & { label: string }): ReactNode {
   const styles = useStyles();
   return (
     <View accessible style={styles.fingerprint}>
-      <Text variant="label" color="textSecondary" align={align}>
+      <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <Text variant="mono" align={align} {...textProps}>
+      <FingerprintValue {...valueProps} />
+    </View>
+  );
+}
+
+function FingerprintValue({ value, ...textProps }: FingerprintValueProps): ReactNode {
+  return (
+    <DirectionView direction="ltr">
+      <Text variant="mono" aria-label={spellCharacters(value)} {...textProps}>
         {formatFingerprint(value)}
       </Text>
-    </View>
+    </DirectionView>
   );
 }
 
@@ -95,5 +108,5 @@ const useStyles = createThemedStyles((colors) => ({
   card: { alignSelf: 'stretch', backgroundColor: colors.surface },
   section: { padding: spacing.lg, gap: spacing.md },
   divider: { borderBottomWidth: sizes.hairline, borderBottomColor: colors.border },
-  fingerprint: { gap: spacing.xs },
+  fingerprint: { alignItems: 'flex-start', gap: spacing.xs },
 }));

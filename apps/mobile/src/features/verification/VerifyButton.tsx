@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,7 @@ export function VerifyButton({ contact }: { contact: Contact }): ReactNode {
         <View role="status" style={styles.confirmation}>
           <Icon icon={BadgeCheck} size={20} color="textAccent" />
           <Text variant="button" color="textAccent">
-            Verified
+            {t`Verified`}
           </Text>
         </View>
       </FadeIn>
@@ -32,7 +33,7 @@ export function VerifyButton({ contact }: { contact: Contact }): ReactNode {
     haptics.play('success');
     runAction(setVerified(contact.id, true));
   };
-  return <Button variant="outlined" label="Mark as verified" onPress={markVerified} />;
+  return <Button variant="outlined" label={t`Mark as verified`} onPress={markVerified} />;
 }
 
 const styles = StyleSheet.create({

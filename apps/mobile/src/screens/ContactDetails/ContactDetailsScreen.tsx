@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,19 +36,19 @@ export function ContactDetailsScreen({
 
   if (!contact) return <Screen />;
 
+  const date = formatDate(contact.pairedAt);
   return (
-    <ListScreen title="Contact details" onBack={navigation.goBack}>
+    <ListScreen title={t`Contact details`} onBack={navigation.goBack}>
       <IdentityHeader deviceId={contact.deviceId} name={getContactName(contact)}>
         {contact.localName !== null && contact.nickname !== null && (
           <Text variant="caption" color="textSecondary" align="center">
-            They go by “{isolateBidi(contact.nickname)}”
+            {t`They go by “${{ name: isolateBidi(contact.nickname) }}”`}
           </Text>
         )}
         <View style={styles.status}>
           {contact.isVerified && <Icon icon={BadgeCheck} size={15} color="textAccent" />}
           <Text variant="caption" color="textSecondary" align="center" style={styles.statusText}>
-            {contact.isVerified ? 'Verified' : 'Not verified'} · Paired{' '}
-            {formatDate(contact.pairedAt)}
+            {contact.isVerified ? t`Verified · Paired ${date}` : t`Not verified · Paired ${date}`}
           </Text>
         </View>
       </IdentityHeader>
@@ -56,49 +57,49 @@ export function ContactDetailsScreen({
         <FingerprintCard contact={contact} />
       </View>
       <ListRow
-        title="Verify"
-        description="Check that no one is in between"
+        title={t`Verify`}
+        description={t`Check that no one is in between`}
         onPress={() => navigation.navigate('Verify', { contactId })}
       />
       {contact.isVerified && (
         <ListRow
-          title="Clear verification"
+          title={t`Clear verification`}
           onPress={() => runAction(setVerified(contactId, false))}
         />
       )}
 
-      <SectionLabel>How they see you</SectionLabel>
+      <SectionLabel>{t`How they see you`}</SectionLabel>
       <ListRow
-        title={contact.isAlias ? 'Under an alias' : 'As your device'}
+        title={contact.isAlias ? t`Under an alias` : t`As your device`}
         description={
           contact.isAlias
-            ? 'It shares no name or key with your other chats, and goes when you remove this contact.'
-            : 'The same key as in Settings, and in every chat that you start with your nickname.'
+            ? t`It shares no name or key with your other chats, and goes when you remove this contact.`
+            : t`The same key as in Settings, and in every chat that you start with your nickname.`
         }
         trailing={<Avatar deviceId={contact.identityId} size={36} />}
       />
 
-      <SectionLabel>Connection</SectionLabel>
+      <SectionLabel>{t({ message: 'Connection', context: 'With a contact' })}</SectionLabel>
       <ListRow
-        title="Private name"
-        value={contact.localName ?? 'None'}
+        title={t`Private name`}
+        value={contact.localName ?? t({ message: 'None', context: 'No private name' })}
         onPress={() => setOpenSheet('name')}
       />
       {contact.hasEnded ? (
-        <ListRow title="This connection has ended" description="To talk again, pair again." />
+        <ListRow title={t`This connection has ended`} description={t`To talk again, pair again.`} />
       ) : (
         <PairingExpiryRow
           expiresAt={contact.pairingExpiresAt}
           onPress={() => setOpenSheet('expiry')}
         />
       )}
-      <ListRow title="Remove contact" isDestructive onPress={() => setOpenSheet('remove')} />
+      <ListRow title={t`Remove contact`} isDestructive onPress={() => setOpenSheet('remove')} />
 
       {openSheet === 'name' && (
         <NameSheet
-          title="Name this contact"
-          description="Only you see this name. It never leaves your phone."
-          fieldLabel="Private name"
+          title={t`Name this contact`}
+          description={t`Only you see this name. It never leaves your phone.`}
+          fieldLabel={t`Private name`}
           name={contact.localName}
           onSave={(input) => setLocalName(contactId, input)}
           onClose={closeSheet}

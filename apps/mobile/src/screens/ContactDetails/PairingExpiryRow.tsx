@@ -1,10 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/controls/ListRow';
 import { formatClockTime, formatDate, formatTimeLeft } from '../../i18n/formatTime';
 import { SECOND_MS } from '../../model/timer';
 import { useCurrentTime } from '../../store/useCurrentTime';
-
-const TITLE = 'Connection expiry';
 
 export function PairingExpiryRow({
   expiresAt,
@@ -14,12 +13,24 @@ export function PairingExpiryRow({
   onPress: () => void;
 }): ReactNode {
   const now = useCurrentTime(SECOND_MS);
-  if (expiresAt === null) return <ListRow title={TITLE} value="Off" onPress={onPress} />;
+  const title = t`Connection expiry`;
+  if (expiresAt === null)
+    return (
+      <ListRow
+        title={title}
+        value={t({ message: 'Off', context: 'Connection expiry' })}
+        onPress={onPress}
+      />
+    );
+
+  const timeLeft = formatTimeLeft(expiresAt - now);
+  const date = formatDate(expiresAt);
+  const time = formatClockTime(expiresAt);
   return (
     <ListRow
-      title={TITLE}
-      value={`Ends in ${formatTimeLeft(expiresAt - now)}`}
-      description={`Leaves both phones on ${formatDate(expiresAt)} at ${formatClockTime(expiresAt)}`}
+      title={title}
+      value={t`Ends in ${timeLeft}`}
+      description={t`Leaves both phones on ${date} at ${time}`}
       onPress={onPress}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,21 +10,26 @@ import { FadeIn } from '../../components/layout/FadeIn';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
-import { BulletList } from '../../components/text/BulletList';
-import { Heading } from '../../components/text/Heading';
+import { AppName } from '../../components/text/AppName';
+import { BulletList, type Bullet } from '../../components/text/BulletList';
 import { Text } from '../../components/text/Text';
 import { NameField } from '../../features/names/NameField';
 import { isNicknameTooLong } from '../../model/nickname';
 import { useAppStore, usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-const PRINCIPLES = [
-  { title: 'Nothing is registered', description: 'No account, phone number or email.' },
-  { title: 'This phone is your identity', description: 'Your keys are made here and stay here.' },
-  { title: 'Read, then gone', description: 'No archive and no backup.' },
-];
-
-const TRIAL = { title: 'Free for 7 days', description: 'Then sending needs a subscription.' };
+function listPrinciples(hasStore: boolean): Bullet[] {
+  const principles = [
+    { title: t`Nothing is registered`, description: t`No account, phone number or email.` },
+    {
+      title: t`This phone is your identity`,
+      description: t`Your keys are made here and stay here.`,
+    },
+    { title: t`Read, then gone`, description: t`No archive and no backup.` },
+  ];
+  const trial = { title: t`Free for 7 days`, description: t`Then sending needs a subscription.` };
+  return hasStore ? [...principles, trial] : principles;
+}
 
 export function FirstLaunchScreen(): ReactNode {
   const createIdentity = useAppStore((state) => state.createIdentity);
@@ -39,21 +45,21 @@ export function FirstLaunchScreen(): ReactNode {
     setError(null);
     createIdentity(nickname).catch((cause) => {
       setIsCreating(false);
-      setError(describeFailure(cause, 'Couldn’t save your keys on this phone. Try again.'));
+      setError(describeFailure(cause, t`Couldn’t save your keys on this phone. Try again.`));
     });
   };
 
   const footer = (
     <View style={styles.footer}>
       <NameField
-        label="Nickname · optional"
-        placeholder="No name"
+        label={t`Nickname · optional`}
+        placeholder={t`No name`}
         value={nickname}
         error={error}
         onChangeText={setNickname}
       />
       <Button
-        label="Get started"
+        label={t`Get started`}
         busy={isCreating}
         disabled={isNicknameTooLong(nickname)}
         onPress={submitNickname}
@@ -66,7 +72,7 @@ export function FirstLaunchScreen(): ReactNode {
       {hasPendingPurges && (
         <Banner
           icon={CloudOff}
-          message="This phone is wiped. The relay still holds your old data, until Mayfly can reach it."
+          message={t`This phone is wiped. The relay still holds your old data, until Mayfly can reach it.`}
         />
       )}
       <ScreenBody footer={footer}>
@@ -76,14 +82,16 @@ export function FirstLaunchScreen(): ReactNode {
               <Logo size={84} />
             </View>
           )}
-          <Heading variant="display">mayfly</Heading>
+          <View style={styles.appName}>
+            <AppName variant="display" />
+          </View>
           <Text
             color="textSecondary"
             style={[styles.tagline, isShortScreen && styles.shortTagline]}
           >
-            Messages that don’t stick around.
+            {t`Messages that don’t stick around.`}
           </Text>
-          <BulletList items={hasStore ? [...PRINCIPLES, TRIAL] : PRINCIPLES} />
+          <BulletList items={listPrinciples(hasStore)} />
         </FadeIn>
       </ScreenBody>
     </Screen>
@@ -93,6 +101,7 @@ export function FirstLaunchScreen(): ReactNode {
 const styles = StyleSheet.create({
   introduction: { paddingTop: spacing.lg },
   logo: { marginTop: spacing.xl, marginBottom: spacing.md },
+  appName: { alignSelf: 'flex-start' },
   tagline: { fontSize: 18, lineHeight: 24, marginTop: spacing.xs, marginBottom: spacing.xxxl },
   shortTagline: { fontSize: 16, marginBottom: spacing.lg },
   footer: { gap: spacing.xxl },

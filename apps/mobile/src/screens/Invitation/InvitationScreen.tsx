@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -30,9 +31,9 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
     }
   }, [contactId, isContactLoaded, navigation]);
 
-  const revoke = (): void => {
+  const revokeAndClose = (): void => {
     setStep('revoked');
-    runAction(revokeInvitation(lookupId), 'Couldn’t revoke the invitation. Try again.');
+    runAction(revokeInvitation(lookupId), t`Couldn’t revoke the invitation. Try again.`);
     navigation.goBack();
   };
 
@@ -52,27 +53,27 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
       {!invitation && (
         <EmptyState
           icon={TimerOff}
-          title="Invitation expired"
-          description="It can’t be used any more. If someone joined in time, they’ll appear in Chats."
-          action={{ label: 'New invitation', onPress: () => navigation.replace('Pair') }}
+          title={t`Invitation expired`}
+          description={t`It can’t be used any more. If someone joined in time, they’ll appear in Chats.`}
+          action={{ label: t`New invitation`, onPress: () => navigation.replace('Pair') }}
         />
       )}
       {invitation?.link === null && (
         <EmptyState
           icon={Link2Off}
-          title="This invitation no longer works"
-          description="No one was added. They may have joined and left again, or the relay lost it. Send them a new one."
-          action={{ label: 'Remove it', onPress: revoke }}
+          title={t`This invitation no longer works`}
+          description={t`No one was added. They may have joined and left again, or the relay lost it. Send them a new one.`}
+          action={{ label: t`Remove it`, onPress: revokeAndClose }}
         />
       )}
       {invitation?.link && <OpenInvitationView invitation={invitation} link={invitation.link} />}
       {step === 'confirming' && (
         <ConfirmationSheet
-          title="Revoke this invitation?"
-          description="No one will become your contact through it, even if they’ve already opened it."
-          confirmLabel="Revoke"
+          title={t`Revoke this invitation?`}
+          description={t`No one will become your contact through it, even if they’ve already opened it.`}
+          confirmLabel={t`Revoke`}
           isDestructive
-          onConfirm={revoke}
+          onConfirm={revokeAndClose}
           onClose={() => setStep('showing')}
         />
       )}
@@ -88,7 +89,7 @@ function RevokeButton({ onPress }: { onPress: () => void }): ReactNode {
       style={({ pressed }) => [styles.revokeButton, pressed && styles.pressed]}
     >
       <Text variant="button" color="textError">
-        Revoke
+        {t`Revoke`}
       </Text>
     </Pressable>
   );

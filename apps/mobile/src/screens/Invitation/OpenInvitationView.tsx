@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { Text } from '../../components/text/Text';
 import { NameSheet } from '../../features/names/NameSheet';
 import { formatInvitationTimeLeft } from '../../features/pairing/pairingMessages';
 import { ShareButtons } from '../../features/pairing/ShareButtons';
-import { createInvitationMessage } from '../../model/invitation';
+import { getSharedInvitationText } from '../../features/pairing/sharedText';
 import { isolateBidi } from '../../model/text';
 import { usePairingStore } from '../../store/hooks';
 import type { TimedInvitation } from '../../store/useOpenInvitations';
@@ -25,23 +26,28 @@ export function OpenInvitationView({ invitation, link }: OpenInvitationViewProps
   const { lookupId, nickname, note, lifetimeMs, remainingMs } = invitation;
   const setNote = usePairingStore((state) => state.setNote);
   const [isEditingNote, setIsEditingNote] = useState(false);
-  const visibility = nickname === null ? 'Without name' : `As ${isolateBidi(nickname)}`;
+  const visibility = nickname === null ? t`Without name` : t`As ${{ name: isolateBidi(nickname) }}`;
   const footer = (
-    <ShareButtons kind="link" copiedText={link} sharedText={createInvitationMessage(link)} />
+    <ShareButtons
+      kind="link"
+      copiedText={link}
+      sharedText={getSharedInvitationText(link, nickname)}
+    />
   );
 
   return (
     <>
       <ScreenBody footer={footer} contentStyle={styles.content}>
         <View style={styles.introduction}>
-          <Heading align="center">They can join later</Heading>
+          <Heading align="center">{t`They can join later.`}</Heading>
           <Text variant="caption" color="textSecondary" align="center">
-            Works once, even while your phone is off.{'\n'}Whoever opens it first becomes your
-            contact.
+            {t`Works once, even while your phone is off.`}
+            {'\n'}
+            {t`Whoever opens it first becomes your contact.`}
           </Text>
         </View>
         <View style={styles.code}>
-          <QrCode payload={link} label="Invitation QR code" />
+          <QrCode payload={link} label={t`Invitation QR code`} />
           <View style={styles.status}>
             <ProgressRing fraction={remainingMs / lifetimeMs} size={14} color="textSecondary" />
             <Text variant="caption" color="textSecondary" style={styles.statusText}>
@@ -51,16 +57,16 @@ export function OpenInvitationView({ invitation, link }: OpenInvitationViewProps
         </View>
         <ButtonCard
           icon={Pencil}
-          title={note ?? 'Add a note'}
-          description="Only you see this note"
+          title={note ?? t`Add a note`}
+          description={t`Only you see this note`}
           onPress={() => setIsEditingNote(true)}
         />
       </ScreenBody>
       {isEditingNote && (
         <NameSheet
-          title="Who is it for?"
-          description="Only you see this note. When they join, it becomes your private name for them."
-          fieldLabel="Note"
+          title={t`Who is it for?`}
+          description={t`Only you see this note. When they join, it becomes your private name for them.`}
+          fieldLabel={t`Note`}
           name={note}
           onSave={(input) => setNote(lookupId, input)}
           onClose={() => setIsEditingNote(false)}

@@ -1,7 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { PRIVATE_INPUT_PROPS } from '../../components/controls/privateInputProps';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { Text } from '../../components/text/Text';
+import { spellCharacters } from '../../i18n/spellCharacters';
 import { CODE_LENGTH } from '../../model/pairingCode';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 
@@ -39,7 +42,7 @@ export function CodeInput({
   }, []);
 
   return (
-    <View>
+    <DirectionView direction="ltr">
       <View aria-hidden style={styles.cells}>
         {CELL_INDEXES.map((index) => (
           <View
@@ -51,11 +54,7 @@ export function CodeInput({
               isInvalid && styles.invalidCell,
             ]}
           >
-            <Text
-              variant="code"
-
-              style={styles.character}
-            >
+            <Text variant="code" style={styles.character}>
               {code[index]}
             </Text>
           </View>
@@ -63,7 +62,9 @@ export function CodeInput({
       </View>
       <TextInput
         {...PRIVATE_INPUT_PROPS}
-        aria-label="Pairing code"
+        aria-label={t`Pairing code`}
+        // A screen reader pronounces the value as a word.
+        accessibilityHint={spellCharacters(code)}
         value={code}
         autoCapitalize="characters"
         keyboardType={KEYBOARD_TYPE}
@@ -77,7 +78,7 @@ export function CodeInput({
         onBlur={() => onFocusChange(false)}
         style={styles.input}
       />
-    </View>
+    </DirectionView>
   );
 }
 
@@ -91,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 2,
     borderBottomColor: colors.textSecondary,
   },
-  groupStart: { marginLeft: spacing.md },
+  groupStart: { marginStart: spacing.md },
   activeCell: { backgroundColor: colors.surface, borderBottomColor: colors.accent },
   invalidCell: { borderBottomColor: colors.textError },
   character: { fontSize: 28, lineHeight: 36 },

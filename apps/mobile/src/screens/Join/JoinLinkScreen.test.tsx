@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp, scanQrCode, waitPastDoubleTap } from '../../../test/renderApp';
-import { createInvitationMessage } from '../../model/invitation';
+import { getSharedInvitationText } from '../../features/pairing/sharedText';
 
 const HEADING = /Kite. invited you/;
 
@@ -24,7 +24,10 @@ async function scanLink() {
 
 async function pasteLink() {
   await pressButtons('Pair', 'Enter code');
-  fireEvent.changeText(screen.getByLabelText('Pairing code'), createInvitationMessage(link));
+  fireEvent.changeText(
+    screen.getByLabelText('Pairing code'),
+    getSharedInvitationText(link, 'Kite'),
+  );
 }
 
 async function pressJoin() {

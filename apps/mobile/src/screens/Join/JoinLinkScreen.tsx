@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -12,8 +13,8 @@ import { Heading } from '../../components/text/Heading';
 import { Text } from '../../components/text/Text';
 import { NameChoice, useNameChoice } from '../../features/names/NameChoice';
 import {
-  INVITATION_FAILURE_MESSAGES,
-  PAIRING_FAILURE_MESSAGES,
+  describeCodeFailure,
+  describeInvitationFailure,
 } from '../../features/pairing/pairingMessages';
 import { PairingOfflineBanner } from '../../features/pairing/PairingOfflineBanner';
 import { isInvitation } from '../../model/invitation';
@@ -23,7 +24,7 @@ import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { useJoin } from './useJoin';
 
-/** Any app or page can open a link, so the relay hears nothing of it until the user taps Join. */
+/** Any app or page can open a link, so no request is sent to the relay until the user taps Join. */
 export function JoinLinkScreen({ navigation, route }: ScreenProps<'JoinLink'>): ReactNode {
   const { offer, prefersNickname } = route.params;
   const [nickname, setPrefersNickname] = useNameChoice(prefersNickname);
@@ -31,37 +32,40 @@ export function JoinLinkScreen({ navigation, route }: ScreenProps<'JoinLink'>): 
   const [failure, setFailure] = useState<PairingFailure | null>(null);
   const isShortScreen = useIsShortScreen();
   const peerNickname = isInvitation(offer) ? offer.nickname : null;
-  const messages = isInvitation(offer) ? INVITATION_FAILURE_MESSAGES : PAIRING_FAILURE_MESSAGES;
+  const describeFailure = isInvitation(offer) ? describeInvitationFailure : describeCodeFailure;
 
-  const join = async (): Promise<void> => {
+  const submitOffer = async (): Promise<void> => {
     setFailure(null);
     setFailure(await claimOffer(offer));
   };
 
   const footer = (
     <DoubleTapGuard>
-      {failure !== null && <InlineMessage message={messages[failure]} />}
-      <Button label="Join" busy={isClaiming} onPress={() => void join()} />
+      {failure !== null && <InlineMessage message={describeFailure(failure)} />}
+      <Button label={t`Join`} busy={isClaiming} onPress={() => void submitOffer()} />
     </DoubleTapGuard>
   );
 
   return (
     <Screen>
-      <AppBar title="Join" onBack={navigation.goBack} />
+      <AppBar title={t({ message: 'Join', context: 'Screen title' })} onBack={navigation.goBack} />
       <PairingOfflineBanner />
       <ScreenBody footer={footer} contentStyle={styles.content}>
         <View style={styles.introduction}>
           {!isShortScreen && offer.initiatorId && <Avatar deviceId={offer.initiatorId} size={72} />}
           <Heading align="center">
-            {peerNickname === null ? 'You’re invited' : `${isolateBidi(peerNickname)} invited you`}
+            {peerNickname === null
+              ? t`You’re invited.`
+              : t`${{ name: isolateBidi(peerNickname) }} invited you.`}
           </Heading>
           <Text variant="caption" color="textSecondary" align="center" style={styles.description}>
-            {peerNickname === null ? '' : 'Anyone can choose that name. '}Join only if you trust
-            where this came from.
+            {peerNickname === null
+              ? t`Join only if you trust where this came from.`
+              : t`Anyone can choose that name. Join only if you trust where this came from.`}
           </Text>
         </View>
         <Text role="heading" variant="label" color="textSecondary">
-          How should they see you?
+          {t`How should they see you?`}
         </Text>
         <NameChoice nickname={nickname} onChange={setPrefersNickname} />
       </ScreenBody>

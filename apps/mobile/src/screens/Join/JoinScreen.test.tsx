@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp, SCANNER_TEST_ID, scanQrCode } from '../../../test/renderApp';
-import { createQrPayload, createShareSentence } from '../../model/pairingCode';
+import { getSharedCodeText } from '../../features/pairing/sharedText';
+import { createQrPayload } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
 
 const CLAIM_OPERATION = /claim/;
@@ -27,7 +28,7 @@ const countClaims = () =>
 it.each([
   ['in lower case with a hyphen', (code) => `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase()],
   ['with spaces', (code) => ` ${code.slice(0, 4)} ${code.slice(4)} `],
-  ['inside the shared sentence', createShareSentence],
+  ['inside the shared sentence', (code) => getSharedCodeText(code, 'Kite')],
 ])('pairs with a code entered %s', async (_, formatInput) => {
   const { code } = await initiator.services.pairing.createCode('Kite');
   await openJoinScreen();
@@ -51,7 +52,7 @@ it('lets the user choose among the codes in a pasted text', async () => {
   await openJoinScreen();
 
   typeCode('not K7QM-4XWD but HAVR-CZX2');
-  await pressButtons('HAVR-CZX2');
+  await pressButtons('H A V R, C Z X 2');
 
   expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('HAVRCZX2');
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { Text } from '../../components/text/Text';
 import { Scanner } from '../../features/scanner/Scanner';
+import { spellCharacters } from '../../i18n/spellCharacters';
 import { formatCode } from '../../model/pairingCode';
+import { isolateBidi } from '../../model/text';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { CodeInput } from './CodeInput';
@@ -25,21 +28,21 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
   const isFocused = useIsFocused();
   return (
     <Screen>
-      <AppBar title="Enter code" onBack={props.navigation.goBack} />
+      <AppBar title={t`Enter code`} onBack={props.navigation.goBack} />
       <ScreenBody
         contentStyle={styles.content}
-        footer={<Button label="Join" busy={form.isClaiming} onPress={form.submitCode} />}
+        footer={<Button label={t`Join`} busy={form.isClaiming} onPress={form.submitCode} />}
       >
         <Scanner
           error={form.scanError}
-          cameraOffMessage="Camera off — type the code"
+          cameraOffMessage={t`Camera off — type the code`}
           isHidden={isTyping || !isFocused}
           onScan={form.handleScan}
           style={styles.scanner}
         />
         <View style={styles.form}>
           <Text variant="label" color="textSecondary">
-            {isTyping ? 'Type the code' : 'Or type the code'}
+            {isTyping ? t`Type the code` : t`Or type the code`}
           </Text>
           <CodeInput
             code={form.code}
@@ -52,14 +55,19 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
           {form.notice && <InlineMessage {...form.notice} />}
           {!form.notice && form.codeChoices.length === 0 && (
             <Text variant="caption" color="textSecondary">
-              You can also paste an invitation, or their whole message.
+              {t`You can also paste an invitation, or their whole message.`}
             </Text>
           )}
           {form.codeChoices.length > 0 && (
-            <InlineMessage tone="hint" message="That text has several codes. Which one is it?" />
+            <InlineMessage tone="hint" message={t`That text has several codes. Which one is it?`} />
           )}
           {form.codeChoices.slice(0, MAX_CHOICE_COUNT).map((code) => (
-            <ButtonCard key={code} title={formatCode(code)} onPress={() => form.chooseCode(code)} />
+            <ButtonCard
+              key={code}
+              title={isolateBidi(formatCode(code))}
+              aria-label={spellCharacters(code)}
+              onPress={() => form.chooseCode(code)}
+            />
           ))}
         </View>
       </ScreenBody>

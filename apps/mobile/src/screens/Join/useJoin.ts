@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useShowToast } from '../../components/feedback/Toast';
 import type { PairingOffer } from '../../model/invitation';
 import type { PairingFailure } from '../../model/pairingCode';
@@ -27,7 +28,7 @@ export function useJoin(
       haptics.play('warning');
       return result.reason;
     }
-    if (result.kind === 'alreadyPaired') showToast('You’re already connected');
+    if (result.kind === 'alreadyPaired') showToast(t`You’re already connected`);
     resetToContact(navigation, result.kind === 'paired' ? 'Paired' : 'Chat', result.contactId);
     return null;
   };

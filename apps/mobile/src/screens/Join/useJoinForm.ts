@@ -1,10 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import type { InlineMessageProps } from '../../components/feedback/InlineMessage';
 import { useTransientMessage } from '../../components/feedback/useTransientMessage';
-import {
-  DAMAGED_LINK_MESSAGE,
-  PAIRING_FAILURE_MESSAGES,
-} from '../../features/pairing/pairingMessages';
+import { describeCodeFailure, getDamagedLinkMessage } from '../../features/pairing/pairingMessages';
 import { hasAmbiguousCharacter, parseCodeInput } from '../../model/codeInput';
 import { findPairingOffer, isInvitation, type PairingOffer } from '../../model/invitation';
 import { CODE_LENGTH, type PairingCode, type PairingFailure } from '../../model/pairingCode';
@@ -13,11 +11,6 @@ import { SECOND_MS } from '../../model/timer';
 import { usePlatform } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
 import { useJoin } from './useJoin';
-
-const AMBIGUOUS_CHARACTER_HINT: InlineMessageProps = {
-  tone: 'hint',
-  message: 'Codes never contain 0, O, 1 or I. Check that character again.',
-};
 
 /** After these, the same QR code can still pair. */
 const TRANSIENT_FAILURES: PairingFailure[] = ['offline', 'relayUnreachable', 'relayError'];
@@ -73,7 +66,7 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
   const changeText = (text: string): void => {
     chooseCode(code);
     const offer = findPairingOffer(text);
-    if (offer === 'damaged') return setError(DAMAGED_LINK_MESSAGE);
+    if (offer === 'damaged') return setError(getDamagedLinkMessage());
     if (offer !== null) return acceptOffer(offer);
 
     const input = parseCodeInput(getNewText(text, code));
@@ -84,10 +77,10 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
         setCode('');
         return setCodeChoices(input.codes);
       case 'noCode':
-        return setError('There’s no code or invitation in that text');
+        return setError(t`There’s no code or invitation in that text`);
       case 'unknownCharacter':
         return setError(
-          `Codes never contain “${isolateBidi(input.character)}”. They use A–Z and 2–9.`,
+          t`Codes never contain “${{ character: isolateBidi(input.character) }}”. They use A–Z and 2–9.`,
         );
     }
   };
@@ -95,13 +88,16 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
   const claimCode = async (offer: PairingCode): Promise<PairingFailure | null> => {
     setError(null);
     const failure = await claimOffer(offer);
-    if (failure !== null) setError(PAIRING_FAILURE_MESSAGES[failure]);
+    if (failure !== null) setError(describeCodeFailure(failure));
     return failure;
   };
 
   const submitCode = (): void => {
     if (hasAmbiguousCharacter(code)) return haptics.play('warning');
-    if (code.length < CODE_LENGTH) return setError(`Enter all ${CODE_LENGTH} characters`);
+    if (code.length < CODE_LENGTH)
+      return setError(
+        plural(CODE_LENGTH, { one: 'Enter # character', other: 'Enter all # characters' }),
+      );
     const linkedCode = linkedCodeRef.current;
     void claimCode(linkedCode?.code === code ? linkedCode : { code, initiatorId: null });
   };
@@ -114,7 +110,7 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
 
   const handleScan = async (payload: string): Promise<void> => {
     const offer = findPairingOffer(payload);
-    if (offer === null || offer === 'damaged') return showScanError('Not a pairing code');
+    if (offer === null || offer === 'damaged') return showScanError(t`Not a pairing code`);
     if (isClaiming || !navigation.isFocused()) return;
     if (isInvitation(offer)) return acceptOffer(offer);
     if (isRepeatedScan(payload)) return;
@@ -129,7 +125,9 @@ export function useJoinForm({ navigation, route }: ScreenProps<'Join'>): JoinFor
     }
   };
 
-  const hint = hasAmbiguousCharacter(code) ? AMBIGUOUS_CHARACTER_HINT : null;
+  const hint: InlineMessageProps | null = hasAmbiguousCharacter(code)
+    ? { tone: 'hint', message: t`Codes never contain 0, O, 1 or I. Check that character again.` }
+    : null;
   return {
     code,
     codeChoices,

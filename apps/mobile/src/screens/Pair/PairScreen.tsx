@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -8,24 +9,25 @@ import { ScreenBody } from '../../components/layout/ScreenBody';
 import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import { Heading } from '../../components/text/Heading';
 import { NameChoice, useNameChoice } from '../../features/names/NameChoice';
-import { INVITATION_FAILURE_MESSAGES } from '../../features/pairing/pairingMessages';
+import { describeInvitationFailure } from '../../features/pairing/pairingMessages';
 import { PairingOfflineBanner } from '../../features/pairing/PairingOfflineBanner';
+import { formatTimer } from '../../i18n/formatTime';
 import type { InvitationLifetimeDays } from '../../model/invitation';
 import { usePairingStore } from '../../store/hooks';
 import { getPairingFailure } from '../../store/pairingCodeStore';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 
-const LIFETIME_OPTIONS: Option<InvitationLifetimeDays>[] = [
-  { value: 1, title: '1 day' },
-  { value: 7, title: '7 days' },
-];
-
 export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
   const [nickname, setPrefersNickname] = useNameChoice();
   const createInvitation = usePairingStore((state) => state.createInvitation);
   const [step, setStep] = useState<'idle' | 'choosingLifetime' | 'creating'>('idle');
   const [error, setError] = useState<string | null>(null);
+
+  const lifetimeOptions: Option<InvitationLifetimeDays>[] = [
+    { value: 1, title: formatTimer('1d') },
+    { value: 7, title: formatTimer('7d') },
+  ];
 
   const sendInvitation = async (lifetimeDays: InvitationLifetimeDays): Promise<void> => {
     setError(null);
@@ -34,7 +36,7 @@ export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
       const lookupId = await createInvitation(nickname, lifetimeDays);
       if (navigation.isFocused()) navigation.replace('Invitation', { lookupId });
     } catch (failure) {
-      setError(INVITATION_FAILURE_MESSAGES[getPairingFailure(failure)]);
+      setError(describeInvitationFailure(getPairingFailure(failure)));
     } finally {
       setStep('idle');
     }
@@ -45,32 +47,35 @@ export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
       {error !== null && <InlineMessage message={error} />}
       <Button
         variant="text"
-        label="Send an invitation for later"
+        label={t`Send an invitation for later`}
         busy={step === 'creating'}
         onPress={() => setStep('choosingLifetime')}
       />
       <Button
         variant="outlined"
-        label="Enter code"
+        label={t`Enter code`}
         onPress={() => navigation.navigate('Join', { nickname })}
       />
-      <Button label="Create code" onPress={() => navigation.navigate('ShowCode', { nickname })} />
+      <Button
+        label={t`Create code`}
+        onPress={() => navigation.navigate('ShowCode', { nickname })}
+      />
     </>
   );
 
   return (
     <Screen>
-      <AppBar title="Pair" onBack={navigation.goBack} />
+      <AppBar title={t({ message: 'Pair', context: 'Screen title' })} onBack={navigation.goBack} />
       <PairingOfflineBanner />
       <ScreenBody footer={footer} contentStyle={styles.content}>
-        <Heading punctuation="?">How should they see you</Heading>
+        <Heading>{t`How should they see you?`}</Heading>
         <NameChoice nickname={nickname} onChange={setPrefersNickname} />
       </ScreenBody>
       {step === 'choosingLifetime' && (
         <OptionSheet
-          title="How long should it last?"
-          description="An invitation is a link that works once, even while your phone is off."
-          options={LIFETIME_OPTIONS}
+          title={t`How long should it last?`}
+          description={t`An invitation is a link that works once, even while your phone is off.`}
+          options={lifetimeOptions}
           onContinue={(lifetimeDays) => void sendInvitation(lifetimeDays)}
           onClose={() => setStep('idle')}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -43,12 +44,12 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
       ) : (
         <Button
           variant="text"
-          label="Verify now"
+          label={t`Verify now`}
           onPress={() => navigation.navigate('Verify', { contactId })}
         />
       )}
       <Button
-        label="Open chat"
+        label={t`Open chat`}
         onPress={hasChosenDelivery ? openChat : () => setIsDeliveryShown(true)}
       />
     </DoubleTapGuard>
@@ -67,15 +68,18 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
           </FadeIn>
         )}
         <Heading align="center">
-          Paired with{name.length > MAX_INLINE_NAME_LENGTH ? '\n' : ' '}
-          {name}
+          {name.length > MAX_INLINE_NAME_LENGTH
+            ? t`Paired with\n${name}.`
+            : t`Paired with ${name}.`}
         </Heading>
         <Text variant="caption" color="textSecondary" align="center" style={styles.description}>
-          Both phones show exactly this.{'\n'}If they do, no one is in between.
+          {t`Both phones show exactly this.\nIf they do, no one is in between.`}
         </Text>
         <FingerprintCard isSymmetric contact={contact} />
         {contact.hasEnded && (
-          <InlineMessage message="This connection has ended: their phone didn’t accept it, or they removed you." />
+          <InlineMessage
+            message={t`This connection has ended: their phone didn’t accept it, or they removed you.`}
+          />
         )}
       </ScreenBody>
       {isDeliveryShown && <DeliverySheet onClose={openChat} />}

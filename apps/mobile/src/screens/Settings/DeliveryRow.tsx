@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { ListRow } from '../../components/controls/ListRow';
-import { DELIVERY_OPTIONS, DeliverySheet } from '../../features/delivery/DeliverySheet';
+import { DeliverySheet, getDeliveryOption } from '../../features/delivery/DeliverySheet';
 import { DeliveryWarnings } from '../../features/delivery/DeliveryWarnings';
 import { useDeliveryStore } from '../../store/hooks';
 
@@ -12,7 +12,7 @@ export function DeliveryRow(): ReactNode {
     <>
       <ListRow
         title={t`New messages`}
-        value={DELIVERY_OPTIONS[mode].title}
+        value={getDeliveryOption(mode).title}
         onPress={() => setIsOpen(true)}
       />
       <DeliveryWarnings mode={mode} />

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 import { Text } from '../../components/text/Text';
+import { formatNumber } from '../../i18n/format';
 import { formatCountdown } from '../../i18n/formatTime';
 import { CODE_LIFETIME_MS } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
@@ -15,7 +17,7 @@ export function CodeCountdown({ remainingMs }: { remainingMs: number }): ReactNo
   const shownSeconds = Math.ceil(shownMs / SECOND_MS);
   return (
     <View accessible role="timer" style={styles.countdown}>
-      {/* The ring's own timer ignores clock corrections, so the key redraws it from our clock. */}
+      {/* The ring's own timer ignores clock corrections, so the key redraws it from the app's clock. */}
       <CountdownCircleTimer
         key={shownSeconds}
         duration={CODE_LIFETIME_MS / SECOND_MS}
@@ -28,9 +30,9 @@ export function CodeCountdown({ remainingMs }: { remainingMs: number }): ReactNo
         trailColor={colors.border as ColorFormat}
       />
       <View style={styles.texts}>
-        <Text variant="monoLarge">{formatCountdown(shownMs).padStart(5, '0')}</Text>
+        <Text variant="monoLarge">{formatCountdown(shownMs).padStart(5, formatNumber(0))}</Text>
         <Text variant="caption" color={isOffline ? 'textAccent' : 'textSecondary'}>
-          {isOffline ? 'Offline — they can still join' : 'Waiting for them to join'}
+          {isOffline ? t`Offline — they can still join` : t`Waiting for them to join`}
         </Text>
       </View>
     </View>

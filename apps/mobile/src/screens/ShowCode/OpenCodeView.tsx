@@ -1,12 +1,16 @@
+import { t } from '@lingui/core/macro';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QrCode } from '../../components/graphics/QrCode';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { Text } from '../../components/text/Text';
 import { ShareButtons } from '../../features/pairing/ShareButtons';
-import { createShareSentence, formatCode } from '../../model/pairingCode';
+import { getSharedCodeText } from '../../features/pairing/sharedText';
+import { spellCharacters } from '../../i18n/spellCharacters';
+import { formatCode } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
 import { useIsOffline } from '../../store/hooks';
 import type { OpenCode } from '../../store/pairingCodeStore';
@@ -21,7 +25,7 @@ export function OpenCodeView({
   openCode: OpenCode;
   onNewCode: () => void;
 }): ReactNode {
-  const { code, expiresAt, qrPayload } = openCode;
+  const { code, expiresAt, nickname, qrPayload } = openCode;
   const isOffline = useIsOffline();
   const remainingMs = expiresAt - useCurrentTime(SECOND_MS);
 
@@ -29,13 +33,13 @@ export function OpenCodeView({
     return (
       <EmptyState
         icon={TimerOff}
-        title="Code expired"
+        title={t`Code expired`}
         description={
           isOffline
-            ? 'If they joined in time, you’ll be paired as soon as you’re back online.'
-            : 'A code lasts 10 minutes. Make a new one when they’re ready.'
+            ? t`If they joined in time, you’ll be paired as soon as you’re back online.`
+            : t`A code lasts 10 minutes. Make a new one when they’re ready.`
         }
-        action={{ label: 'New code', onPress: onNewCode }}
+        action={{ label: t`New code`, onPress: onNewCode }}
       />
     );
   }
@@ -44,7 +48,7 @@ export function OpenCodeView({
     <ShareButtons
       kind="code"
       copiedText={formatCode(code)}
-      sharedText={createShareSentence(code)}
+      sharedText={getSharedCodeText(code, nickname)}
     />
   );
 
@@ -52,17 +56,18 @@ export function OpenCodeView({
     <ScreenBody footer={footer} contentStyle={styles.content}>
       <View style={styles.code}>
         <Text role="heading" variant="label" color="textSecondary" align="center">
-          Your pairing code
+          {t`Your pairing code`}
         </Text>
-        {/* The label makes a screen reader spell the code. */}
-        <Text testID="pairing-code" variant="code" accessibilityLabel={[...code].join(' ')}>
-          {formatCode(code).replace('-', ' ')}
-        </Text>
-        <QrCode payload={qrPayload} label="Pairing QR code" />
+        <DirectionView direction="ltr">
+          <Text testID="pairing-code" variant="code" aria-label={spellCharacters(code)}>
+            {formatCode(code).replace('-', ' ')}
+          </Text>
+        </DirectionView>
+        <QrCode payload={qrPayload} label={t`Pairing QR code`} />
       </View>
       <CodeCountdown remainingMs={remainingMs} />
       <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
-        Works once. Show it in person or send it through another app. Going back cancels it.
+        {t`Works once. Show it in person or send it through another app. Going back cancels it.`}
       </Text>
     </ScreenBody>
   );

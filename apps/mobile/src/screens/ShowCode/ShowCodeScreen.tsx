@@ -1,25 +1,26 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { EmptyState, LoadingState } from '../../components/feedback/EmptyState';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
-import { PAIRING_FAILURE_MESSAGES } from '../../features/pairing/pairingMessages';
+import { describeCodeFailure } from '../../features/pairing/pairingMessages';
 import type { PairingFailure } from '../../model/pairingCode';
 import { usePairingCode } from '../../store/usePairingCode';
 import { resetToContact } from '../resetToContact';
 import type { ScreenProps } from '../routes';
 import { OpenCodeView } from './OpenCodeView';
 
-function describeFailure(reason: PairingFailure) {
-  const message = PAIRING_FAILURE_MESSAGES[reason];
+function getFailureContent(reason: PairingFailure) {
+  const message = describeCodeFailure(reason);
   return reason === 'offline'
     ? {
         icon: WifiOff,
         title: message,
-        description: 'Pairing needs a connection. Get back online, then try again.',
+        description: t`Pairing needs a connection. Get back online, then try again.`,
       }
-    : { icon: CircleAlert, title: 'Couldn’t create a code', description: message };
+    : { icon: CircleAlert, title: t`Couldn’t create a code`, description: message };
 }
 
 export function ShowCodeScreen({ navigation, route }: ScreenProps<'ShowCode'>): ReactNode {
@@ -37,12 +38,12 @@ export function ShowCodeScreen({ navigation, route }: ScreenProps<'ShowCode'>): 
   return (
     <Screen>
       <AppBar onBack={navigation.goBack} />
-      {status.kind === 'creating' && <LoadingState label="Creating a code" />}
+      {status.kind === 'creating' && <LoadingState label={t`Creating a code`} />}
       {status.kind === 'open' && <OpenCodeView openCode={status} onNewCode={createNewCode} />}
       {status.kind === 'failed' && (
         <EmptyState
-          {...describeFailure(status.reason)}
-          action={{ label: 'Try again', onPress: createNewCode }}
+          {...getFailureContent(status.reason)}
+          action={{ label: t`Try again`, onPress: createNewCode }}
         />
       )}
     </Screen>

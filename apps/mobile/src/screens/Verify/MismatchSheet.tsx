@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { useRemoveContact } from '../../features/contact/useRemoveContact';
@@ -12,26 +13,27 @@ export function MismatchSheet({
   onClose: () => void;
 }): ReactNode {
   const removeContact = useRemoveContact(contact.id);
+  const name = formatNameInSentence(contact);
   const consequences = [
     {
-      title: 'Check that it’s the right chat',
-      description: `You have ${formatNameInSentence(contact)} open. They need to have you open.`,
+      title: t`Check that it’s the right chat`,
+      description: t`You have ${name} open. They need to have you open.`,
     },
     {
-      title: 'If it is, send nothing private',
-      description: 'Someone in between could be reading this chat.',
+      title: t`If it is, send nothing private`,
+      description: t`Someone in between could be reading this chat.`,
     },
     {
-      title: 'Remove them and pair in person',
-      description: 'Removing deletes the contact and every message from this phone.',
+      title: t`Remove them and pair in person`,
+      description: t`Removing deletes the contact and every message from this phone.`,
     },
   ];
   return (
     <ConfirmationSheet
-      title="The fingerprints don’t match"
+      title={t`The fingerprints don’t match`}
       consequences={consequences}
-      cancelLabel="Check again"
-      confirmLabel="Remove contact"
+      cancelLabel={t`Check again`}
+      confirmLabel={t`Remove contact`}
       isDestructive
       onConfirm={removeContact}
       onClose={onClose}

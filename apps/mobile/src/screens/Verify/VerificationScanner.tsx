@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTransientMessage } from '../../components/feedback/useTransientMessage';
@@ -20,10 +21,10 @@ export function VerificationScanner({ contact, onResult }: VerificationScannerPr
     isCheckingRef.current = true;
     try {
       const result = await verifyScan(contact, payload);
-      if (result === 'notVerificationCode') showError('Not a verification code');
+      if (result === 'notVerificationCode') showError(t`Not a verification code`);
       else onResult(result);
     } catch {
-      showError('Couldn’t save the result. Scan again.');
+      showError(t`Couldn’t save the result. Scan again.`);
     } finally {
       isCheckingRef.current = false;
     }
@@ -32,7 +33,7 @@ export function VerificationScanner({ contact, onResult }: VerificationScannerPr
   return (
     <Scanner
       error={error}
-      cameraOffMessage="Camera off — compare the fingerprints"
+      cameraOffMessage={t`Camera off — compare the fingerprints`}
       onScan={(payload) => void checkPayload(payload)}
       style={styles.scanner}
     />

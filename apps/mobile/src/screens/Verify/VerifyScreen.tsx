@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
@@ -12,11 +13,25 @@ import { Text } from '../../components/text/Text';
 import { FingerprintCard } from '../../features/verification/FingerprintCard';
 import { VerifyButton } from '../../features/verification/VerifyButton';
 import { formatNameInSentence } from '../../i18n/format';
+import type { Contact } from '../../model/contact';
 import { useContact, useContactsStore, usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { MismatchSheet } from './MismatchSheet';
 import { VerificationScanner } from './VerificationScanner';
+
+/** The card sorts the two devices' fingerprints, so this says which one is the user's. */
+function describeOwnFingerprint({ identityId, deviceId, isAlias }: Contact): string {
+  const isFirst = identityId < deviceId;
+  if (isAlias) {
+    return isFirst
+      ? t`Your alias in this chat is the first of the two.`
+      : t`Your alias in this chat is the second of the two.`;
+  }
+  return isFirst
+    ? t`Your device is the first of the two.`
+    : t`Your device is the second of the two.`;
+}
 
 export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): ReactNode {
   const { contactId } = route.params;
@@ -41,40 +56,41 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
     <>
       <VerifyButton contact={contact} />
       {mode === 'scanning' ? (
-        <Button icon={QrCodeIcon} label="Show my code" onPress={() => setMode('showing')} />
+        <Button icon={QrCodeIcon} label={t`Show my code`} onPress={() => setMode('showing')} />
       ) : (
-        <Button icon={ScanLine} label="Scan their code" onPress={() => setMode('scanning')} />
+        <Button icon={ScanLine} label={t`Scan their code`} onPress={() => setMode('scanning')} />
       )}
     </>
   );
 
   return (
     <Screen>
-      <AppBar title={`Verify ${formatNameInSentence(contact)}`} onBack={navigation.goBack} />
+      <AppBar
+        title={t`Verify ${{ name: formatNameInSentence(contact) }}`}
+        onBack={navigation.goBack}
+      />
       <ScreenBody footer={footer} contentStyle={styles.content}>
         {mode === 'scanning' ? (
           <VerificationScanner contact={contact} onResult={handleResult} />
         ) : (
-          <QrCode payload={getVerificationPayload(contact)} label="Verification QR code" />
+          <QrCode payload={getVerificationPayload(contact)} label={t`Verification QR code`} />
         )}
         {mode === 'matched' ? (
-          <InlineMessage tone="hint" message="The codes match. Now let them scan yours." />
+          <InlineMessage tone="hint" message={t`The codes match. Now let them scan yours.`} />
         ) : (
           <Text variant="caption" color="textSecondary" align="center">
-            Open this screen on both phones. Scan each other’s code, or check that both show exactly
-            the same fingerprints.
+            {t`Open this screen on both phones. Scan each other’s code, or check that both show exactly the same fingerprints.`}
           </Text>
         )}
         <FingerprintCard isSymmetric contact={contact} />
         <Text variant="caption" color="textSecondary" align="center">
-          {contact.isAlias ? 'Your alias in this chat' : 'Your device'} is the{' '}
-          {contact.identityId < contact.deviceId ? 'first' : 'second'} of the two.
+          {describeOwnFingerprint(contact)}
         </Text>
         {!contact.isVerified && (
           <Button
             compact
             variant="text"
-            label="They don’t match"
+            label={t`They don’t match`}
             onPress={() => setMode('mismatch')}
           />
         )}
