@@ -6,6 +6,7 @@ import { assertFreeSpace } from './disk';
 
 const PRIVATE_KEY_ENTRY = 'privateKey';
 const PURGES_ENTRY = 'requests';
+const SUCCESSOR_ENTRY = 'settings';
 
 /** As on a phone, an entry is encrypted with a key that cannot be exported. */
 interface EncryptedEntry {
@@ -40,21 +41,29 @@ export function createKeyStore(deviceName: string, store: DeviceStore): KeyStore
     return operation();
   }
 
+  const readText = (name: string) =>
+    accessEntries(async () => {
+      const entry = await get<EncryptedEntry>(name, entries);
+      return entry ? decryptText(entry) : null;
+    });
+  const writeText = (name: string, text: string) =>
+    accessEntries(async () => set(name, await encryptText(text), entries));
+  const deleteEntry = (name: string) => accessEntries(() => del(name, entries));
+
   return {
     readPrivateKey: () =>
       accessEntries(async () => (await get<Uint8Array>(PRIVATE_KEY_ENTRY, entries)) ?? null),
     writePrivateKey: (privateKey) =>
       accessEntries(() => set(PRIVATE_KEY_ENTRY, privateKey, entries)),
-    deletePrivateKey: () => accessEntries(() => del(PRIVATE_KEY_ENTRY, entries)),
+    deletePrivateKey: () => deleteEntry(PRIVATE_KEY_ENTRY),
 
-    readPendingPurges: () =>
-      accessEntries(async () => {
-        const entry = await get<EncryptedEntry>(PURGES_ENTRY, entries);
-        return entry ? decryptText(entry) : null;
-      }),
-    writePendingPurges: (json) =>
-      accessEntries(async () => set(PURGES_ENTRY, await encryptText(json), entries)),
-    deletePendingPurges: () => accessEntries(() => del(PURGES_ENTRY, entries)),
+    readPendingPurges: () => readText(PURGES_ENTRY),
+    writePendingPurges: (json) => writeText(PURGES_ENTRY, json),
+    deletePendingPurges: () => deleteEntry(PURGES_ENTRY),
+
+    readSuccessor: () => readText(SUCCESSOR_ENTRY),
+    writeSuccessor: (json) => writeText(SUCCESSOR_ENTRY, json),
+    deleteSuccessor: () => deleteEntry(SUCCESSOR_ENTRY),
   };
 }
 

@@ -9,8 +9,9 @@ import { decodeBase64, encodeBase64 } from '../model/encoding';
 import type { KeyStore } from '../platform';
 
 const IDENTITY_SERVICE = 'app.mayfly.identity';
-/** Entries can be listed without being decrypted, so the name does not mention a wipe. */
+/** Entries can be listed without being decrypted, so these names do not mention a wipe. */
 const PURGES_SERVICE = 'app.mayfly.requests';
+const SUCCESSOR_SERVICE = 'app.mayfly.settings';
 
 async function readEntry(service: string): Promise<string | null> {
   const entry = await getGenericPassword({ service });
@@ -43,4 +44,8 @@ export const keyStore: KeyStore = {
   readPendingPurges: () => readEntry(PURGES_SERVICE),
   writePendingPurges: (json) => writeEntry(PURGES_SERVICE, 'requests', json),
   deletePendingPurges: () => deleteEntry(PURGES_SERVICE),
+
+  readSuccessor: () => readEntry(SUCCESSOR_SERVICE),
+  writeSuccessor: (json) => writeEntry(SUCCESSOR_SERVICE, 'settings', json),
+  deleteSuccessor: () => deleteEntry(SUCCESSOR_SERVICE),
 };

@@ -10,6 +10,10 @@ export interface KeyStore {
   readPendingPurges(): Promise<string | null>;
   writePendingPurges(json: string): Promise<void>;
   deletePendingPurges(): Promise<void>;
+  /** A third entry, which exists only during a duress wipe. Resolves to null otherwise. */
+  readSuccessor(): Promise<string | null>;
+  writeSuccessor(json: string): Promise<void>;
+  deleteSuccessor(): Promise<void>;
 }
 
 export type SqlValue = string | number | Uint8Array | null;

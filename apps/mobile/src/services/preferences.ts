@@ -24,7 +24,7 @@ const SCHEMAS = {
   /** A wipe has begun and not finished. */
   pendingWipe: z.object({
     keepEnvelopeIds: z.array(z.string()).optional(),
-    /** Present for a duress wipe: the database settings of the identity that it creates. */
+    /** The settings of the identity that a duress wipe creates. Only the keystore holds them. */
     successorSettings: z.record(z.string(), z.unknown()).optional(),
   }),
 

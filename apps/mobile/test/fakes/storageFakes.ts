@@ -4,6 +4,7 @@ import { FakeDisk } from './fakeDisk';
 export class FakeKeyStore implements KeyStore {
   privateKey: Uint8Array | null = null;
   pendingPurges: string | null = null;
+  successor: string | null = null;
   /** How many of the next reads reject, as they do while the phone is locked. */
   failingReadCount = 0;
 
@@ -33,6 +34,18 @@ export class FakeKeyStore implements KeyStore {
 
   async deletePendingPurges(): Promise<void> {
     this.pendingPurges = null;
+  }
+
+  async readSuccessor(): Promise<string | null> {
+    return this.successor;
+  }
+
+  async writeSuccessor(json: string): Promise<void> {
+    this.successor = json;
+  }
+
+  async deleteSuccessor(): Promise<void> {
+    this.successor = null;
   }
 }
 

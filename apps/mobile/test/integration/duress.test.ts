@@ -120,6 +120,26 @@ describe('the duress passcode', () => {
     expect(device.platform.files.listFiles()).toEqual([]);
   });
 
+  it('writes nothing to the unencrypted preferences about its wipe', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+    const setItem = jest.spyOn(device.platform.preferences, 'setItem');
+
+    await enterDuressPasscode();
+
+    expect(setItem.mock.calls.map(([key]) => key)).not.toContain('pendingWipe');
+  });
+
+  it('is finished as an ordinary wipe after a kill if the keystore refuses its record', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+    device.platform.keyStore.writeSuccessor = () => Promise.reject(new Error('Write failed'));
+    device.killAfterWrites(3);
+    await enterDuressPasscode();
+
+    await device.start();
+
+    expect(device.runtime.getState()).toEqual({ phase: 'firstLaunch' });
+  });
+
   it('purges the relay once online, and then forgets the earlier ID', async () => {
     const { environment, device, enterDuressPasscode } = await createCoercedDevice();
     await environment.setOnline(device, false);

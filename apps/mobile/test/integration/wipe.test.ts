@@ -8,7 +8,7 @@ import { describeStorage, findPlaintext } from './storageInspection';
 const ERASED_STORAGE = { privateKey: null, database: null, files: [], preferenceKeys: ['trial'] };
 
 /** The first test of "a failing wipe" keeps this equal to the number of writes. */
-const WIPE_WRITE_COUNT = 12;
+const WIPE_WRITE_COUNT = 13;
 const WRITE_INDEXES = [...Array(WIPE_WRITE_COUNT).keys()];
 
 async function createUsedDevice() {

@@ -5,6 +5,7 @@ import type { WipeRemnant } from '../../model/wipe';
 import type { Platform } from '../../platform';
 import { yieldToUi } from '../backgroundTask';
 import {
+  parsePreference,
   PREFERENCE_KEYS,
   readPreference,
   removePreferences,
@@ -35,18 +36,30 @@ interface WipeStep {
   run(): Promise<void>;
 }
 
-/** After this write, the next start finishes the wipe if this process does not. */
-export function savePendingWipe({ preferences }: Platform, wipe: PendingWipe): Promise<void> {
-  return writePreference(preferences, 'pendingWipe', wipe);
+/**
+ * After this write, the next start finishes the wipe if this process does not. A duress wipe is
+ * recorded in the keystore, because the preferences' free pages would keep its passcode's hash. If
+ * that fails, it is recorded as an ordinary wipe.
+ */
+export async function savePendingWipe(platform: Platform, wipe: PendingWipe): Promise<void> {
+  const { successorSettings, ...ordinaryWipe } = wipe;
+  const saveOrdinaryWipe = () => writePreference(platform.preferences, 'pendingWipe', ordinaryWipe);
+  if (!successorSettings) return saveOrdinaryWipe();
+  const json = JSON.stringify(wipe);
+  await callKeyStore(platform, (store) => store.writeSuccessor(json)).catch(saveOrdinaryWipe);
 }
 
-export async function readPendingWipe({ preferences }: Platform): Promise<PendingWipe | null> {
-  const wipe = await readPreference(preferences, 'pendingWipe');
-  return wipe ?? ((await readPreference(preferences, 'isWiping')) ? {} : null);
+export async function readPendingWipe(platform: Platform): Promise<PendingWipe | null> {
+  const ordinaryWipe = await readPreference(platform.preferences, 'pendingWipe');
+  if (ordinaryWipe) return ordinaryWipe;
+  if (await readPreference(platform.preferences, 'isWiping')) return {};
+  const json = await callKeyStore(platform, (store) => store.readSuccessor());
+  return parsePreference('pendingWipe', json);
 }
 
-export function finishWipe({ preferences }: Platform): Promise<void> {
-  return removePreferences(preferences, ['pendingWipe']);
+export async function finishWipe(platform: Platform): Promise<void> {
+  await callKeyStore(platform, (store) => store.deleteSuccessor());
+  await removePreferences(platform.preferences, ['pendingWipe']);
 }
 
 /**
