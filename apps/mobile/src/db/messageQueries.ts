@@ -229,12 +229,12 @@ export function listReplyIds(
   );
 }
 
-export async function hasUnreadMessages(reader: Reader): Promise<boolean> {
-  const row = await reader.selectRow(
-    `SELECT 1 FROM messages INDEXED BY messages_unread
-     WHERE ${IS_UNREAD} AND expires_at > :now LIMIT 1`,
+/** Resolves to null if no message is unread. */
+export function findLatestUnreadDeadline(reader: Reader): Promise<number | null> {
+  return reader.selectValue(
+    `SELECT MAX(expires_at) FROM messages INDEXED BY messages_unread
+     WHERE ${IS_UNREAD} AND expires_at > :now`,
   );
-  return row !== null;
 }
 
 export function findLatestSentAt(reader: Reader, contactId: string): Promise<number | null> {

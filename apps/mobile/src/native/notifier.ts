@@ -9,12 +9,17 @@ import { hasNotificationPermission } from './permissions';
 const NOTIFICATION_ID = 'newMessage';
 const CHANNEL_ID = 'messages';
 
-async function showNotification(kind: NotificationKind): Promise<void> {
+async function showNotification(kind: NotificationKind, timeoutAfter?: number): Promise<void> {
   const channelId = await createChannel(CHANNEL_ID);
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
     ...describeNotification(kind),
-    android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+      timeoutAfter,
+    },
     ios: { sound: 'default' },
   });
 }
@@ -23,7 +28,7 @@ export const notifier: Notifier = {
   isAllowed: async () =>
     (await hasNotificationPermission()) && !(await notifee.isChannelBlocked(CHANNEL_ID)),
 
-  showNewMessage: () => showNotification('newMessage'),
+  showNewMessage: (timeoutMs) => showNotification('newMessage', timeoutMs),
   showDiskFull: () => showNotification('diskFull'),
 
   // Android keeps the notification of a foreground service.

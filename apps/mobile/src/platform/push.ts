@@ -15,7 +15,8 @@ export interface PushGateway {
 export interface Notifier {
   /** False if the system would not show it. Never prompts. */
   isAllowed(): Promise<boolean>;
-  showNewMessage(): Promise<void>;
+  /** Android removes it after `timeoutMs`, even if the app is not running. iOS has no timeout. */
+  showNewMessage(timeoutMs: number): Promise<void>;
   /** Replaces "New message", and is replaced by it. */
   showDiskFull(): Promise<void>;
   cancelAll(): Promise<void>;

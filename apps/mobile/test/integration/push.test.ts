@@ -132,6 +132,17 @@ describe('the notification', () => {
     expect(notifier.isShowing).toBe(false);
   });
 
+  it('times out at the latest deadline of the unread messages', async () => {
+    const { environment, sender, recipient, recipientId } = await createNotifiedRecipient();
+    const showNewMessage = jest.spyOn(recipient.platform.notifier, 'showNewMessage');
+    await environment.advance(MINUTE_MS);
+    await environment.sendText(sender, recipientId, 'later');
+
+    await recipient.platform.push.fireWake();
+
+    expect(showNewMessage).toHaveBeenLastCalledWith(5 * MINUTE_MS);
+  });
+
   it('is cancelled when the app is opened', async () => {
     const { environment, recipient, notifier } = await createNotifiedRecipient();
 

@@ -1,4 +1,4 @@
-import { findMessage, hasUnreadMessages } from '../../db/messageQueries';
+import { findLatestUnreadDeadline, findMessage } from '../../db/messageQueries';
 import type { Reader } from '../../db/transaction';
 import type { MessageKey } from '../../model/message';
 import { BackgroundTask } from '../backgroundTask';
@@ -56,12 +56,15 @@ export class Notifications {
     if (canNotify && this.diskFullNotice !== 'none') return this.showDiskFullOnce();
     if (this.diskFullNotice === 'shown') this.diskFullNotice = 'none';
 
-    if (canNotify && (await database.read((reader) => isAnyUnread(reader, messages)))) {
+    const timeoutMs = canNotify
+      ? await database.read((reader) => findNotificationTimeoutMs(reader, messages))
+      : null;
+    if (timeoutMs !== null) {
       if (scope.isStopped) return;
       this.mayBeShowing = true;
-      await platform.notifier.showNewMessage();
+      await platform.notifier.showNewMessage(timeoutMs);
     } else if (this.mayBeShowing) {
-      if (appState !== 'active' && (await database.read(hasUnreadMessages))) return;
+      if (appState !== 'active' && (await database.read(findLatestUnreadDeadline)) !== null) return;
       await platform.notifier.cancelAll();
       this.mayBeShowing = false;
     }
@@ -73,6 +76,16 @@ export class Notifications {
     this.mayBeShowing = true;
     await this.context.platform.notifier.showDiskFull();
   }
+}
+
+/** The time until every unread message has expired. Null if none of `keys` is unread. */
+async function findNotificationTimeoutMs(
+  reader: Reader,
+  keys: MessageKey[],
+): Promise<number | null> {
+  if (!(await isAnyUnread(reader, keys))) return null;
+  const deadline = await findLatestUnreadDeadline(reader);
+  return deadline === null ? null : deadline - reader.now;
 }
 
 /** The pull that brought a message may also have deleted it. */
