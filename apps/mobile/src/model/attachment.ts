@@ -50,12 +50,12 @@ export function isPermissionDenied(error: unknown): boolean {
 /** `fraction` is from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-export interface Recording {
+export interface Recording<Result = Attachment> {
   /**
    * Resolves to the recording so far. The caller sends or discards it. After the failure `diskFull`
    * the audio is kept, until another `stop` or `cancel`.
    */
-  stop(): Promise<Attachment>;
+  stop(): Promise<Result>;
   cancel(): Promise<void>;
 }
 

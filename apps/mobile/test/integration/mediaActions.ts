@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
-import type { Attachment } from '../../src/model/attachment';
 import type { MessageKey } from '../../src/model/message';
+import type { StagedAttachment } from '../../src/services/media';
 import type { TestDevice } from '../createTestDevice';
 import type { SelectedFile } from '../fakes/mediaFakes';
 import type { TestEnvironment } from '../testEnvironment';
@@ -46,10 +46,13 @@ async function deliverLastMessage(conversation: Conversation) {
   };
 }
 
-/** For a recording, which is not staged. */
-export async function sendAttachment(conversation: Conversation, attachment: Attachment) {
+export async function sendAttachment(conversation: Conversation, attachment: StagedAttachment) {
   const { sender, recipientId: contactId } = conversation;
-  await sender.services.media.sendAttachment({ ...NO_TEXT, contactId, attachment });
+  await sender.services.media.sendStagedAttachments({
+    ...NO_TEXT,
+    contactId,
+    attachments: [attachment],
+  });
   return deliverLastMessage(conversation);
 }
 

@@ -1,4 +1,4 @@
-import type { Attachment, OpenedMedia, Recording } from '../../model/attachment';
+import type { OpenedMedia, Recording } from '../../model/attachment';
 import type { MessageKey } from '../../model/message';
 import type { PickedItem, PickSource } from '../../platform';
 import { BackgroundTask } from '../backgroundTask';
@@ -9,20 +9,15 @@ import { FragmentStore } from './fragmentStore';
 import { discardPickedItem, pickItems } from './picking';
 import type { PreparationOptions } from './preparation';
 import { startRecording } from './recording';
-import {
-  sendAttachment,
-  sendStagedAttachments,
-  type AttachmentMessage,
-  type StagedMessages,
-} from './sending';
+import { sendStagedAttachments, type StagedMessages } from './sending';
 import {
   discardStagedAttachment,
   openStagedAttachment,
   restagePhoto,
   stageItem,
+  stageRecording,
   type StagedAttachment,
 } from './staging';
-import { deleteTemporaryFile } from './temporaryFiles';
 import { TransferManager } from './transferManager';
 import { ViewingManager, type OpenOptions } from './viewing';
 
@@ -46,10 +41,7 @@ export interface MediaService {
   /** Queues all of them, or rejects with SendError and leaves them staged. */
   sendStagedAttachments(messages: StagedMessages): Promise<void>;
 
-  startRecording(onLevel: (level: number) => void): Promise<Recording>;
-  discardAttachment(attachment: Attachment): Promise<void>;
-  /** Also rejects with SendError. After any rejection the attachment can be sent again. */
-  sendAttachment(message: AttachmentMessage): Promise<void>;
+  startRecording(onLevel: (level: number) => void): Promise<Recording<StagedAttachment>>;
 
   /** An upload is deleted with its message; a download can be retried. */
   cancelTransfer(key: MessageKey): Promise<void>;
@@ -104,9 +96,8 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
     openStagedAttachment: (staged, signal) => openStagedAttachment(context, staged, signal),
     discardStagedAttachment: (staged) => discardStagedAttachment(context, staged),
     sendStagedAttachments: (messages) => sendStagedAttachments(context, messages),
-    startRecording: (onLevel) => startRecording(platform, onLevel),
-    discardAttachment: (attachment) => deleteTemporaryFile(platform.files, attachment.path),
-    sendAttachment: (message) => sendAttachment(context, message),
+    startRecording: async (onLevel) =>
+      stageRecording(context, await startRecording(platform, onLevel)),
     cancelTransfer: (key) => transfers.cancelTransfer(key),
     retryDownload: (key) => transfers.retryDownload(key),
     openMedia: (key, options = {}) => viewings.openMedia(key, options),

@@ -1,22 +1,9 @@
 import { v4 as generateUuid } from 'uuid';
-import type { Attachment } from '../../model/attachment';
 import type { OutgoingMedia } from '../messages/sending';
 import type { MediaContext } from './context';
-import {
-  deleteEncryptedFile,
-  discardStagedAttachment,
-  encryptAttachment,
-  type StagedAttachment,
-} from './staging';
-import { deleteTemporaryFile } from './temporaryFiles';
+import { deleteEncryptedFile, type StagedAttachment } from './staging';
 
-type MessageFields = Omit<OutgoingMedia, 'items'>;
-
-export interface AttachmentMessage extends MessageFields {
-  attachment: Attachment;
-}
-
-export interface StagedMessages extends MessageFields {
+export interface StagedMessages extends Omit<OutgoingMedia, 'items'> {
   attachments: StagedAttachment[];
 }
 
@@ -35,20 +22,4 @@ export async function sendStagedAttachments(
   });
   await context.messages.sendMedia({ ...fields, items });
   for (const { original } of attachments) await deleteEncryptedFile(context, original);
-}
-
-/** Encrypts the attachment, queues its message and deletes the plaintext. */
-export async function sendAttachment(
-  context: MediaContext,
-  { attachment, ...fields }: AttachmentMessage,
-): Promise<void> {
-  await context.messages.assertCanSend(fields.contactId);
-  const staged = await encryptAttachment(context, attachment, {});
-  try {
-    await sendStagedAttachments(context, { ...fields, attachments: [staged] });
-  } catch (error) {
-    await discardStagedAttachment(context, staged);
-    throw error;
-  }
-  await deleteTemporaryFile(context.platform.files, attachment.path);
 }

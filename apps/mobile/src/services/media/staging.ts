@@ -1,7 +1,12 @@
 // A picked file waits for Send as ciphertext, so that a selection is never plaintext all at once.
 // Its fragments have no database row yet, and the next start deletes them if the app is killed.
 
-import { AttachmentError, type Attachment, type OpenedMedia } from '../../model/attachment';
+import {
+  AttachmentError,
+  type Attachment,
+  type OpenedMedia,
+  type Recording,
+} from '../../model/attachment';
 import type { PickedFile, PickedItem } from '../../platform';
 import { toAttachmentError } from './attachmentErrors';
 import type { MediaContext } from './context';
@@ -26,7 +31,7 @@ export interface StagedAttachment extends Omit<Attachment, 'path'> {
 type StagingContext = Pick<MediaContext, 'platform' | 'store'>;
 
 /** Leaves the attachment's plaintext to the caller. */
-export async function encryptAttachment(
+async function encryptAttachment(
   { store }: StagingContext,
   { path, ...description }: Attachment,
   options: StreamOptions,
@@ -84,6 +89,36 @@ export async function stageItem(
     await deleteEncryptedFile(context, original);
     throw failure;
   }
+}
+
+/** Encrypts `recording` when it stops, since it can wait for Send in the background. */
+export function stageRecording(
+  context: StagingContext,
+  recording: Recording,
+): Recording<StagedAttachment> {
+  let attachment: Attachment | null = null;
+
+  async function deletePlaintext(): Promise<void> {
+    if (attachment) await deleteTemporaryFile(context.platform.files, attachment.path);
+  }
+
+  return {
+    async stop() {
+      attachment ??= await recording.stop();
+      try {
+        const staged = await encryptAttachment(context, attachment, {});
+        await deletePlaintext();
+        return staged;
+      } catch (error) {
+        if (toAttachmentError(error, 'unreadable').reason !== 'diskFull') await deletePlaintext();
+        throw error;
+      }
+    },
+    async cancel() {
+      await recording.cancel();
+      await deletePlaintext();
+    },
+  };
 }
 
 async function decryptToTemporaryFile(

@@ -49,7 +49,6 @@ export interface OutgoingMedia {
 
 /** A refusal rejects with SendError and changes nothing. */
 export interface MessageSending {
-  assertCanSend(contactId: string): Promise<void>;
   /** Commits the message and clears the draft. Encryption starts in a later task. */
   sendText(text: OutgoingText): Promise<void>;
   /** Commits a message for each item, with its media `uploading`. `completeUpload` sends it. */
@@ -127,10 +126,6 @@ export function createMessageSending(
   }
 
   return {
-    async assertCanSend(contactId) {
-      await database.read((reader) => findSendableContact(reader, contactId));
-    },
-
     sendText: ({ contactId, body: input, replyToId }) =>
       database.write(async (transaction) => {
         const body = parseBody(input, MAX_TEXT_LENGTH);

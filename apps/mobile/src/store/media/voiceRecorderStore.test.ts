@@ -1,5 +1,5 @@
 import { createConversation } from '../../../test/createTestEnvironment';
-import { listTemporaryFiles } from '../../../test/integration/mediaActions';
+import { listFragmentFiles, listTemporaryFiles } from '../../../test/integration/mediaActions';
 import { MAX_VOICE_DURATION_MS } from '../../model/media';
 import { DAY_MS, SECOND_MS } from '../../model/timer';
 import { createVoiceRecorderStore } from './voiceRecorderStore';
@@ -61,17 +61,28 @@ describe('voice recorder store', () => {
     expect(await sender.listMessages(recipientId)).toMatchObject([{ kind: 'voice' }]);
   });
 
+  it('keeps no plaintext of an interrupted recording', async () => {
+    const { environment, recorder, sender } = await openRecorder();
+    await recorder.startRecording({ isLocked: true });
+    await environment.advance(SECOND_MS);
+
+    recorder.interrupt();
+    await environment.waitUntilIdle();
+
+    expect(listTemporaryFiles(sender)).toEqual([]);
+  });
+
   it('deletes an interrupted recording when the chat closes', async () => {
     const { environment, recorder, stop, sender } = await openRecorder();
     await recorder.startRecording({ isLocked: true });
     await environment.advance(SECOND_MS);
     recorder.interrupt();
     await environment.waitUntilIdle();
-    expect(listTemporaryFiles(sender)).toHaveLength(1);
+    expect(listFragmentFiles(sender)).toHaveLength(1);
 
     stop();
     await environment.waitUntilIdle();
 
-    expect(listTemporaryFiles(sender)).toEqual([]);
+    expect(sender.platform.files.listFiles()).toEqual([]);
   });
 });

@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { AttachmentError, type Attachment, type Recording } from '../../model/attachment';
+import { AttachmentError, type Recording } from '../../model/attachment';
 import { MAX_VOICE_DURATION_MS } from '../../model/media';
 import type { Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
+import type { StagedAttachment } from '../../services/media';
 
 /** A shorter hold is a tap. */
 const MIN_RECORDING_MS = 700;
@@ -47,10 +48,10 @@ export function createVoiceRecorderStore(
 ): StoreApi<VoiceRecorderState> {
   // The button can be released while the recorder is still starting, so commands run in order.
   const mutex = new Mutex();
-  let recording: Recording | null = null;
+  let recording: Recording<StagedAttachment> | null = null;
   /** Stopped, but a full disk has left no space for its attachment. */
-  let unfinishedRecording: Recording | null = null;
-  let attachment: Attachment | null = null;
+  let unfinishedRecording: Recording<StagedAttachment> | null = null;
+  let attachment: StagedAttachment | null = null;
   let startedAt = 0;
   let cancelLimitTimer: (() => void) | null = null;
 
@@ -66,7 +67,7 @@ export function createVoiceRecorderStore(
       set({ levels, durationMs: getElapsedMs() });
     }
 
-    function takeRecording(): Recording | null {
+    function takeRecording(): Recording<StagedAttachment> | null {
       const activeRecording = recording ?? unfinishedRecording;
       recording = null;
       unfinishedRecording = null;
@@ -91,7 +92,7 @@ export function createVoiceRecorderStore(
       attachment = null;
       set(IDLE_STATE);
       await takeRecording()?.cancel();
-      if (unsentAttachment) await services.media.discardAttachment(unsentAttachment);
+      if (unsentAttachment) await services.media.discardStagedAttachment(unsentAttachment);
     }
 
     function stopRecording(stopReason: StopReason): void {
@@ -140,9 +141,9 @@ export function createVoiceRecorderStore(
           try {
             await finishRecording();
             if (attachment === null) throw new AttachmentError('empty');
-            await services.media.sendAttachment({
+            await services.media.sendStagedAttachments({
               contactId,
-              attachment,
+              attachments: [attachment],
               caption: null,
               replyToId,
             });
