@@ -16,7 +16,8 @@ export function activateLocale(locale: Locale): void {
   activeLocale = locale;
   i18n.loadAndActivate({
     locale: locale.language,
-    locales: [locale.formatTag],
+    // Hermes on Android skips a tag without ICU data, such as ru-US, and Lingui's fallback is `en`.
+    locales: [locale.formatTag, locale.language],
     messages: CATALOGS[locale.language],
   });
 }
