@@ -10,6 +10,10 @@ from typing import Generic, TypeVar
 logger = logging.getLogger(__name__)
 
 MAX_QUEUE_SIZE = 4096
+# A batch that is still growing waits for more items, which share its fixed cost. A lone item
+# does not wait.
+FILL_INTERVAL_SECONDS = 0.01
+MAX_FILL_INTERVALS = 5
 POSTPONED_RETRY_SECONDS = 0.02
 # Below the 10 s after which the app replaces its socket.
 POSTPONED_TIMEOUT_SECONDS = 8
@@ -33,12 +37,27 @@ class Entry(Generic[Item, Result]):
     deadline: float
 
 
-async def take_batch(queue: asyncio.Queue[Item], max_size: int) -> list[Item]:
-    """Wait for one item, then take those behind it. No timer delays a lone item."""
-    batch = [await queue.get()]
-    while len(batch) < max_size and not queue.empty():
-        batch.append(queue.get_nowait())
-    return batch
+async def take_batch(
+    queue: asyncio.Queue[Item], max_size: int, timeout_seconds: float | None = None
+) -> list[Item]:
+    """Wait up to `timeout_seconds` for one item, then take it and those behind it."""
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            first_item = await queue.get()
+    except TimeoutError:
+        return []
+    await wait_while_growing(queue, max_size - 1)
+    return [first_item, *(queue.get_nowait() for _ in range(min(queue.qsize(), max_size - 1)))]
+
+
+async def wait_while_growing(queue: asyncio.Queue[Item], max_size: int) -> None:
+    """Return once `queue` is empty, has `max_size` items, or gains none in one interval."""
+    previous_size = 0
+    for _ in range(MAX_FILL_INTERVALS):
+        if not previous_size < queue.qsize() < max_size:
+            return
+        previous_size = queue.qsize()
+        await asyncio.sleep(FILL_INTERVAL_SECONDS)
 
 
 class Batcher(Generic[Item, Result]):
@@ -67,14 +86,11 @@ class Batcher(Generic[Item, Result]):
     async def run(self) -> None:
         postponed: list[Entry[Item, Result]] = []
         while True:
-            try:
-                async with asyncio.timeout(POSTPONED_RETRY_SECONDS if postponed else None):
-                    entries = await take_batch(self._queue, self._max_size)
-            except TimeoutError:
-                entries = []
-            postponed = await self._settle_entries(postponed + entries)
+            timeout_seconds = POSTPONED_RETRY_SECONDS if postponed else None
+            entries = await take_batch(self._queue, self._max_size, timeout_seconds)
+            postponed = await self._execute_entries(postponed + entries)
 
-    async def _settle_entries(
+    async def _execute_entries(
         self, entries: list[Entry[Item, Result]]
     ) -> list[Entry[Item, Result]]:
         """Execute one batch, resolve its futures and return the entries to repeat."""

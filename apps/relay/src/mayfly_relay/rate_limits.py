@@ -1,12 +1,11 @@
 """Per-process limits. Their keys, client addresses included, exist only in memory."""
 
 import math
-from collections import Counter
+from collections import Counter, OrderedDict
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from ipaddress import IPv6Address, IPv6Network
 
-from cachetools import TTLCache
 from starlette.types import Scope
 
 from mayfly_relay.clock import SECOND_MS, Clock
@@ -32,25 +31,29 @@ class RateLimiter:
         self, setting_name: str, limit: int, period_ms: int, clock: Clock, burst: int | None = None
     ) -> None:
         self._message = f"rate exceeds {setting_name}={limit}"
-        self._tokens_per_ms = limit / period_ms
+        self._limit = limit
+        self._period_ms = period_ms
         self._capacity = burst or limit
         self._clock = clock
-        # A bucket that has had time to refill equals a missing one, so it can be evicted.
-        self._buckets: TTLCache[str, tuple[float, int]] = TTLCache(
-            MAX_TRACKED_KEYS, ttl=self._capacity / self._tokens_per_ms, timer=clock.get_time_ms
-        )
+        self._refill_ms = self._capacity * period_ms / limit
+        # Each key's tokens and the time of their update, in the order of the updates.
+        self._buckets: OrderedDict[str, tuple[float, int]] = OrderedDict()
 
     def consume(self, key: str, cost: int = 1) -> None:
         """Take `cost` tokens or raise `rate_limited`. A negative cost returns tokens."""
         now = self._clock.get_time_ms()
         tokens, updated_at = self._buckets.get(key, (self._capacity, now))
-        tokens = min(self._capacity, tokens + max(0, now - updated_at) * self._tokens_per_ms)
+        added_tokens = max(0, now - updated_at) * self._limit / self._period_ms
+        tokens = min(self._capacity, tokens + added_tokens)
         if tokens < cost:
-            retry_after_seconds = math.ceil((cost - tokens) / self._tokens_per_ms / SECOND_MS)
+            retry_after_ms = (cost - tokens) * self._period_ms / self._limit
+            retry_after_seconds = math.ceil(retry_after_ms / SECOND_MS)
             raise RelayError(
                 ErrorCode.RATE_LIMITED, self._message, retry_after_seconds=retry_after_seconds
             )
         self._buckets[key] = (tokens - cost, now)
+        self._buckets.move_to_end(key)
+        self._evict_buckets(now)
 
     @contextmanager
     def count_failure(self, key: str) -> Iterator[None]:
@@ -68,6 +71,14 @@ class RateLimiter:
         finally:
             if not is_refused:
                 self.consume(key, -1)
+
+    def _evict_buckets(self, now: int) -> None:
+        """A bucket that has had time to refill equals a missing one."""
+        while True:
+            _, updated_at = next(iter(self._buckets.values()))
+            if now - updated_at < self._refill_ms and len(self._buckets) <= MAX_TRACKED_KEYS:
+                return
+            self._buckets.popitem(last=False)
 
 
 class ConcurrencyLimiter:

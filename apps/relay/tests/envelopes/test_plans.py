@@ -68,11 +68,11 @@ async def test_batches_use_indexes_after_the_tables_grow(database, is_analyzed):
     try:
         # PostgreSQL may fix a prepared statement's plan after five executions.
         for _ in range(7):
-            await service.run_batch(lambda connection: run_every_batch(connection, envelopes))
+            await service.run_transaction(lambda connection: run_every_batch(connection, envelopes))
         await database.connection.execute(FILL_TABLES)
         if is_analyzed:
             await database.connection.execute("ANALYZE envelopes, pairings")
-        row_count = await service.run_batch(
+        row_count = await service.run_transaction(
             lambda connection: run_every_batch(connection, envelopes)
         )
     finally:

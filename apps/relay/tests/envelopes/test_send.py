@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from dev.identity import encode_base64
-from mayfly_relay.database import Database
+from mayfly_relay import database as database_module
 from mayfly_relay.envelopes.schemas import MAX_CIPHERTEXT_BYTES
 from tests.support.devices import ACCEPTED, build_refusal
 
@@ -72,16 +72,16 @@ async def test_commits_concurrent_envelopes_together(sender, recipient, database
 async def test_delivers_an_envelope_whose_commit_succeeded_but_seemed_to_fail(
     sender, recipient, database, monkeypatch
 ):
-    run_transaction = Database._run_transaction
+    run_operation = database_module.run_operation
     faults = [ConnectionResetError()]
 
-    async def commit_and_lose_first_reply(database_service, operation):
-        result = await run_transaction(database_service, operation)
+    async def commit_and_lose_first_reply(engine, operation):
+        result = await run_operation(engine, operation)
         if faults and await database.count_rows("envelopes"):
             raise faults.pop()
         return result
 
-    monkeypatch.setattr(Database, "_run_transaction", commit_and_lose_first_reply)
+    monkeypatch.setattr(database_module, "run_operation", commit_and_lose_first_reply)
     socket = await recipient.connect()
     envelope = await sender.send_to(recipient)
     assert await socket.wait_for_payloads("envelope:new") == [envelope]

@@ -85,16 +85,16 @@ class EnvelopeAnnouncer:
                     self._sockets.close_device_transports(key.recipient_id)
 
     async def _forward_envelopes(self, keys: set[EnvelopeKey]) -> None:
-        envelopes = await self._database.run_batch(partial(repository.get_envelopes, keys=keys))
+        envelopes = await self._database.run_statement(partial(repository.get_envelopes, keys=keys))
         await asyncio.gather(*map(self._emit_envelope, envelopes))
         if self._push.is_enabled:
             reached_ids = set(filter(self._sockets.has_device, (key.recipient_id for key in keys)))
             fields = [self._process_id, *reached_ids]
-            await self._database.run_batch(
+            await self._database.run_statement(
                 lambda connection: notify(connection, Channel.ENVELOPES_FORWARDED, *fields)
             )
 
     async def _emit_envelope(self, envelope: Envelope) -> None:
         for socket in self._sockets.get_device_sockets(envelope.recipient_id):
             socket.has_suppressed_wake = True
-        await self._sockets.emit(envelope.recipient_id, "envelope:new", envelope.model_dump())
+        await self._sockets.emit(envelope.recipient_id, "envelope:new", envelope)

@@ -68,7 +68,7 @@ class DirectChannel:
         try:
             answer = await self._server.call(
                 "envelope:new",
-                envelope.model_dump(),
+                envelope,
                 to=self._sid,
                 namespace=self._namespace,
                 timeout=ANSWER_TIMEOUT_SECONDS,

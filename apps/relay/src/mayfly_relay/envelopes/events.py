@@ -1,5 +1,6 @@
 """The socket event handlers. Each takes the event's payload and returns its acknowledgment."""
 
+from functools import partial
 from typing import Any, TypeVar
 
 from pydantic import ValidationError
@@ -45,8 +46,9 @@ async def handle_send(service: EnvelopeService, socket: DeviceSocket, payload: o
     envelope = take_request(Envelope, payload)
     if envelope is None:
         return build_refusal(RefusalCode.INVALID_ENVELOPE)
-    async with socket.transport.admit_event(len(envelope.ciphertext)):
-        refusal_code = await service.send_envelope(socket, envelope)
+    refusal_code = await socket.transport.run_event(
+        partial(service.send_envelope, socket, envelope), len(envelope.ciphertext)
+    )
     return build_refusal(refusal_code) if refusal_code else ACCEPTED
 
 
@@ -54,8 +56,7 @@ async def handle_pull(service: EnvelopeService, socket: DeviceSocket, payload: o
     request = take_request(PullRequest, payload)
     if request is None:
         return build_refusal(RefusalCode.INVALID_REQUEST)
-    async with socket.transport.admit_event():
-        page = await service.pull_envelopes(socket, request.limit)
+    page = await socket.transport.run_event(partial(service.pull_envelopes, socket, request.limit))
     return page.model_dump()
 
 
@@ -63,8 +64,9 @@ async def handle_delete(service: EnvelopeService, socket: DeviceSocket, payload:
     request = take_request(DeleteRequest, payload)
     if request is None:
         return build_refusal(RefusalCode.INVALID_REQUEST)
-    async with socket.transport.admit_event(sum(map(len, request.ids))):
-        await service.delete_envelopes(socket, request.ids)
+    await socket.transport.run_event(
+        partial(service.delete_envelopes, socket, request.ids), sum(map(len, request.ids))
+    )
     return ACCEPTED
 
 

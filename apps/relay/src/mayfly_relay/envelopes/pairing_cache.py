@@ -42,7 +42,7 @@ class PairingCache:
             socket.peer_ids = set()
 
     async def _check_batch(self, directions: list[Direction]) -> list[bool]:
-        paired_directions = await self._database.run_batch(
+        paired_directions = await self._database.run_statement(
             partial(repository.get_paired_directions, directions=directions)
         )
         return [direction in paired_directions for direction in directions]

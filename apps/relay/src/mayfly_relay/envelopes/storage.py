@@ -72,7 +72,9 @@ class EnvelopeStorage:
     async def _store_batch(
         self, requests: list[StoreRequest]
     ) -> list[RefusalCode | Postponed | None]:
-        return await self._database.run_batch(partial(self._insert_requests, requests=requests))
+        return await self._database.run_transaction(
+            partial(self._insert_requests, requests=requests)
+        )
 
     async def _insert_requests(
         self, connection: AsyncConnection, requests: list[StoreRequest]
@@ -111,12 +113,12 @@ class EnvelopeStorage:
 
     async def _pull_batch(self, queries: list[PageQuery]) -> list[PullAck]:
         now = self._clock.get_time_ms()
-        return await self._database.run_batch(
+        return await self._database.run_statement(
             partial(repository.get_oldest_pages, queries=queries, now=now)
         )
 
     async def _delete_batch(self, requests: list[set[EnvelopeKey]]) -> list[Postponed | None]:
-        skipped_keys = await self._database.run_batch(
+        skipped_keys = await self._database.run_transaction(
             partial(repository.try_delete_envelopes, keys=set().union(*requests))
         )
         return [Postponed() if keys & skipped_keys else None for keys in requests]

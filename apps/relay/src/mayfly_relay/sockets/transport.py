@@ -1,21 +1,23 @@
 """Flow control for one WebSocket, applied between the ASGI server and Socket.IO."""
 
 import asyncio
-from collections.abc import AsyncIterator, Callable
-from contextlib import asynccontextmanager
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
 
 from starlette.types import Message, Receive, Send
 
-from mayfly_relay.sockets.packets import screen_message
+from mayfly_relay.sockets.packets import filter_message, has_malformed_packet
 
 MAX_EVENTS_IN_FLIGHT = 32
-# Further events are read and wait for their turn. The client's answers to the relay's calls arrive
+# Further events are read and queued. The client's answers to the relay's calls arrive
 # behind them, and the events in flight may depend on those answers.
 MAX_PENDING_BYTES = 1024 * 1024
 EVENT_OVERHEAD_BYTES = 2048
 MAX_BLOCKED_PUSHES = 100
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 DISCONNECT_MESSAGE = {"type": "websocket.disconnect", "code": 1001}
+
+Result = TypeVar("Result")
 
 
 class TransportClosedError(Exception):
@@ -54,10 +56,11 @@ class Transport:
             message = await self._receive()
             if message["type"] != "websocket.receive":
                 return message
-            if text := screen_message(message.get("text") or ""):
-                return {"type": "websocket.receive", "text": text}
-            if self._device_count == 0:
+            text = filter_message(message.get("text") or "")
+            if self._device_count == 0 and (text is None or has_malformed_packet(text)):
                 self.close()
+            elif text:
+                return {"type": "websocket.receive", "text": text}
         return DISCONNECT_MESSAGE
 
     async def send(self, message: Message) -> None:
@@ -86,20 +89,21 @@ class Transport:
         if self._device_count == 0:
             self.close()
 
-    @asynccontextmanager
-    async def admit_event(self, payload_bytes: int = 0) -> AsyncIterator[None]:
-        """Count the event as pending, and wait for its turn. Events are admitted in order."""
+    async def run_event(
+        self, handle: Callable[[], Awaitable[Result]], payload_bytes: int = 0
+    ) -> Result:
+        """Count the event as pending, and call `handle` once a slot is free, in arrival order."""
         self._pending_bytes += EVENT_OVERHEAD_BYTES + payload_bytes
         try:
             async with self._event_slots:
                 self._check_open()
-                yield
+                return await handle()
         finally:
             self._pending_bytes -= EVENT_OVERHEAD_BYTES + payload_bytes
             self._state_changed.set()
 
     def count_push(self) -> None:
-        """Close the transport if pushes pile up. The client pulls them after reconnecting."""
+        """Close the transport beyond MAX_BLOCKED_PUSHES. The client reconnects and pulls."""
         if self._is_write_blocked:
             self._blocked_push_count += 1
             if self._blocked_push_count > MAX_BLOCKED_PUSHES:
