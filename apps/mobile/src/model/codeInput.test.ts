@@ -19,6 +19,14 @@ describe('parseCodeInput', () => {
     'code: K7QM - 4XWD',
     'my well-kept code is k7qm-4xwd',
     '我的代码是K7QM-4XWD请输入',
+    '码K7QM-4XWD',
+    'コードは「Ｋ７ＱＭー４ＸＷＤ」です',
+    'الرمز،\u2066K٧QM-٤XWD\u2069؟',
+    'мойкодk7qm-4xwdвведите',
+    'код №K7QM-4XWD',
+    'tucódigoK7QM-4XWDgracias',
+    'usa este k7qm-4xwd para entrar',
+    'UNA PREGUNTA: ESTE K7QM-4XWD SIRVE?',
     'K7QM-4XWD, again: K7QM 4XWD',
   ])('finds the code in %j', (input) => {
     expect(parseCodeInput(input)).toEqual({ kind: 'code', code: 'K7QM4XWD' });
@@ -28,8 +36,10 @@ describe('parseCodeInput', () => {
     ['Code: HAVR CZX2', 'HAVRCZX2'],
     ['use KHQM 4XWD when ready', 'KHQM4XWD'],
     [createReleasedSentence('ABCD-EFGH'), 'ABCDEFGH'],
+    ['SATURDAY: ABCD-EFGH', 'ABCDEFGH'],
+    ['СЕКРЕТКА: ABCD-EFGH', 'ABCDEFGH'],
     ['the code is abcd-efgh', 'ABCDEFGH'],
-  ])('tells the code from the words in %j', (input, code) => {
+  ])('distinguishes the code from the words in %j', (input, code) => {
     expect(parseCodeInput(input)).toEqual({ kind: 'code', code });
   });
 
@@ -40,12 +50,14 @@ describe('parseCodeInput', () => {
     expect(parseCodeInput(input)).toEqual({ kind: 'severalCodes', codes });
   });
 
-  it.each(['see you when they land', 'Jean-Marc: hello', 'встретимся завтра'])(
-    'finds no code in %j',
-    (input) => {
-      expect(parseCodeInput(input)).toEqual({ kind: 'noCode' });
-    },
-  );
+  it.each([
+    'see you when they land',
+    'Jean-Marc: hello',
+    'встретимся завтра',
+    'una pregunta para ustedes',
+  ])('finds no code in %j', (input) => {
+    expect(parseCodeInput(input)).toEqual({ kind: 'noCode' });
+  });
 
   it.each([
     ['Persian digits', 'K۷M۴-P۹X۲'],

@@ -1,13 +1,39 @@
 import { foldLookalikes } from './lookalikes';
-import { CODE_CHARACTER, CODE_LENGTH } from './pairingCode';
+import { CODE_CHARACTER, CODE_LENGTH, GROUP_LENGTH } from './pairingCode';
+import { normalizePastedText } from './text';
 
-const GROUP_LENGTH = CODE_LENGTH / 2;
 const VALID_CODE = new RegExp(`^${CODE_CHARACTER}{${CODE_LENGTH}}$`);
 const ALPHANUMERIC_CODE = new RegExp(`^[A-Z0-9]{${CODE_LENGTH}}$`);
 
-/** Letters without case are left out, because Chinese and Thai put no space before a code. */
-const WORD = /[\p{Lu}\p{Ll}\p{Nd}]+/gu;
-const GROUP_SEPARATOR = /^\s*[\p{Pd}\u2212._]?\s*$/u;
+/**
+ * A code can touch its neighbours without a space, so the text is split into words in three ways.
+ * Letters without case, as in Chinese, Thai and Arabic, end a word in all three.
+ */
+const WORD_PATTERNS = [
+  /[\p{Lu}\p{Ll}\p{Nd}]+/gu,
+  // Ends at a change of script: "кодk7qm".
+  /[A-Za-z\p{Nd}]+/gu,
+  // Ends at a change of case: "codeK7QM".
+  /[\p{Lu}\p{Nd}]+/gu,
+];
+
+/** Includes the minus sign, the Arabic tatweel and the Japanese long vowel mark. */
+const DASH = /[\p{Pd}\u2212\u0640\u30FC]/u;
+const GROUP_SEPARATOR = new RegExp(`^\\s*(${DASH.source}|[._\\u00B7\\u30FB])?\\s*$`, 'u');
+
+/** How much a candidate resembles a code. Only those of the highest rank in a text are offered. */
+const RANKS = {
+  /** "when they", "Jean-Marc". */
+  words: 0,
+  /** "K7QM-4XW0", which gets the hint about ambiguous characters. */
+  mistyped: 1,
+  /** "K7qm 4xwd", "abcd-efgh". */
+  possible: 2,
+  /** "ABCDEFGH", but also "PREGUNTA". */
+  capitals: 3,
+  /** "K7QM4XWD", "k7qm 4xwd", "ABCD-EFGH". */
+  probable: 4,
+};
 
 export type CodeInput =
   /** Possibly incomplete. An ambiguous character stays, so that the user can correct it. */
@@ -27,8 +53,8 @@ export function hasAmbiguousCharacter(code: string): boolean {
 }
 
 /** Every word of 8 characters, and every pair of adjacent words of 4. */
-function listCandidates(text: string): Candidate[] {
-  const words = Array.from(text.matchAll(WORD), (match) => ({
+function listCandidates(text: string, wordPattern: RegExp): Candidate[] {
+  const words = Array.from(text.matchAll(wordPattern), (match) => ({
     start: match.index,
     end: match.index + match[0].length,
     folded: foldLookalikes(match[0]),
@@ -44,38 +70,61 @@ function listCandidates(text: string): Candidate[] {
   return candidates.filter(({ code }) => ALPHANUMERIC_CODE.test(code));
 }
 
-/** 0 for ordinary words such as "when they" or "Jean-Marc". Higher is more like a code. */
-function scoreCandidate({ text, code }: Candidate): number {
+function splitGroups(code: string): string[] {
+  return [code.slice(0, GROUP_LENGTH), code.slice(GROUP_LENGTH)];
+}
+
+/** Omits "este k7qm" from the candidates in "este k7qm-4xwd". */
+function omitOverlapsWithDashed(candidates: Candidate[]): Candidate[] {
+  const dashedGroups = new Set(
+    candidates.filter(({ text }) => DASH.test(text)).flatMap(({ code }) => splitGroups(code)),
+  );
+  return candidates.filter(
+    ({ text, code }) =>
+      DASH.test(text) || !splitGroups(code).some((group) => dashedGroups.has(group)),
+  );
+}
+
+function rankCandidate({ text, code }: Candidate): number {
   const hasDigit = /\d/.test(code);
+  const hasDash = DASH.test(text);
   const isUpperCase = text === text.toUpperCase();
   const isLowerCase = text === text.toLowerCase();
-  // A mistyped code, which gets the hint about ambiguous characters.
-  if (!VALID_CODE.test(code)) return hasDigit && isUpperCase && !isLowerCase ? 1 : 0;
-  if (isUpperCase || (isLowerCase && hasDigit)) return 3;
-  return hasDigit || (isLowerCase && /\p{Pd}/u.test(text)) ? 2 : 0;
+  if (!VALID_CODE.test(code)) {
+    return hasDigit && isUpperCase && !isLowerCase ? RANKS.mistyped : RANKS.words;
+  }
+  if (isUpperCase) return hasDigit || hasDash ? RANKS.probable : RANKS.capitals;
+  if (hasDigit) return isLowerCase ? RANKS.probable : RANKS.possible;
+  return isLowerCase && hasDash ? RANKS.possible : RANKS.words;
 }
 
 function findCodes(text: string): string[] {
-  const candidates = listCandidates(text);
-  const bestScore = candidates.reduce((best, item) => Math.max(best, scoreCandidate(item)), 1);
-  const bestCandidates = candidates.filter((candidate) => scoreCandidate(candidate) === bestScore);
-  return [...new Set(bestCandidates.map(({ code }) => code))];
+  const candidates = WORD_PATTERNS.flatMap((pattern) => listCandidates(text, pattern));
+  const bestRank = candidates.reduce(
+    (best, item) => Math.max(best, rankCandidate(item)),
+    RANKS.mistyped,
+  );
+  const bestCandidates = candidates.filter((candidate) => rankCandidate(candidate) === bestRank);
+  return [...new Set(omitOverlapsWithDashed(bestCandidates).map(({ code }) => code))];
 }
 
 /** Reads a code as it is typed, or finds it in pasted text. */
 export function parseCodeInput(input: string): CodeInput {
-  const text = input.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const text = normalizePastedText(input);
   const characters = text.match(/[\p{L}\p{N}]/gu) ?? [];
-
-  // One extra character is a keystroke too many, and not yet a text.
-  if (characters.length <= CODE_LENGTH + 1) {
-    const character = characters.find((item) => !/^[A-Z0-9]$/.test(foldLookalikes(item)));
-    if (character) return { kind: 'unknownCharacter', character };
+  // One extra character is a keystroke too many, and not yet a sentence.
+  const isShort = characters.length <= CODE_LENGTH + 1;
+  const unknownCharacter = characters.find((item) => !/^[A-Z0-9]$/.test(foldLookalikes(item)));
+  if (isShort && unknownCharacter === undefined) {
     return { kind: 'code', code: foldLookalikes(characters.join('')).slice(0, CODE_LENGTH) };
   }
 
   const [code, ...otherCodes] = findCodes(text);
-  if (code === undefined) return { kind: 'noCode' };
+  if (code === undefined) {
+    return isShort && unknownCharacter
+      ? { kind: 'unknownCharacter', character: unknownCharacter }
+      : { kind: 'noCode' };
+  }
   return otherCodes.length === 0
     ? { kind: 'code', code }
     : { kind: 'severalCodes', codes: [code, ...otherCodes] };

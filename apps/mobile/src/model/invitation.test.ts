@@ -8,16 +8,18 @@ it('builds the link of the test vector', () => {
   expect(createInvitationLink(invitation)).toBe(link);
 });
 
-it.each([null, 'ليلى', 'Harbour desk ⚓👨‍👩‍👧‍👦', 'a&b=c#d/e'])('carries the nickname %j', (name) => {
-  const found = findInvitation(createInvitationLink({ ...invitation, nickname: name }));
+it.each([null, 'ليلى', 'Harbour desk ⚓👨‍👩‍👧‍👦', 'a&b=c#d/e'])('encodes the nickname %j', (name) => {
+  const foundInvitation = findInvitation(createInvitationLink({ ...invitation, nickname: name }));
 
-  expect(found).toEqual({ ...invitation, nickname: name });
+  expect(foundInvitation).toEqual({ ...invitation, nickname: name });
 });
 
 it('sanitizes the nickname', () => {
-  const found = findInvitation(createInvitationLink({ ...invitation, nickname: 'Ki\u202Ete\n' }));
+  const foundInvitation = findInvitation(
+    createInvitationLink({ ...invitation, nickname: 'Ki\u202Ete\n' }),
+  );
 
-  expect(found.nickname).toBe('Kite');
+  expect(foundInvitation.nickname).toBe('Kite');
 });
 
 it.each([
@@ -27,6 +29,9 @@ it.each([
   ],
   ['a sentence', `Jean-Marc: use ${link} when ready.`],
   ['brackets', `(<${link}>)`],
+  ['words without spaces', `open${link}please`],
+  ['Chinese text', `请打开${link}。谢谢`],
+  ['bidi isolates', `افتح \u2066${link}\u2069، شكرًا`],
   ['upper case', link.toUpperCase()],
   ['wrapped lines', `${link.slice(0, 60)}\r\n${link.slice(60)}\r\nregards`],
   ['text with invisible break points', `${link.slice(0, 40)}\u200B${link.slice(40)}`],
@@ -36,7 +41,7 @@ it.each([
 });
 
 it.each([
-  ['cut short', link.slice(0, -8)],
+  ['truncated', link.slice(0, -8)],
   ['altered', `${link.slice(0, 30)}zz${link.slice(32)}`],
   ['empty', 'mayfly://invite/'],
 ])('reports a link that is %s as damaged', (_name, text) => {

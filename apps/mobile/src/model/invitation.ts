@@ -3,8 +3,10 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { base32nopad } from '@scure/base';
 
 import { decodeHex, decodeUtf8, encodeHex, encodeUtf8 } from './encoding';
+import { foldLookalikes } from './lookalikes';
 import { sanitizePeerNickname } from './nickname';
 import { parseQrPayload, type PairingCode } from './pairingCode';
+import { normalizePastedText } from './text';
 
 export const INVITATION_SECRET_BYTES = 16;
 
@@ -13,6 +15,8 @@ export type InvitationLifetimeDays = 1 | 7;
 const LINK_PREFIX = 'mayfly://invite/';
 const NICKNAME_OFFSET = INVITATION_SECRET_BYTES + 32;
 const CHECKSUM_BYTES = 4;
+/** In base32 characters of 5 bits, for a link without a nickname. */
+const MIN_DATA_LENGTH = Math.ceil(((NICKNAME_OFFSET + CHECKSUM_BYTES) * 8) / 5);
 
 /** Mail programs wrap long lines, so the data can continue after white space. */
 const LINK = /mayfly:\/\/invite\/([a-z2-7\s]{0,2000})/gi;
@@ -53,10 +57,10 @@ export function createInvitationLink({ secret, initiatorId, nickname }: Invitati
 
 function decodeInvitation(data: string): Invitation | null {
   try {
-    const bytes = base32nopad.decode(data.toUpperCase());
+    const bytes = base32nopad.decode(data);
     const content = bytes.subarray(0, -CHECKSUM_BYTES);
     const checksum = encodeHex(bytes.subarray(-CHECKSUM_BYTES));
-    if (content.length < NICKNAME_OFFSET || !encodeHex(sha256(content)).startsWith(checksum)) {
+    if (!encodeHex(sha256(content)).startsWith(checksum)) {
       return null;
     }
     return {
@@ -70,14 +74,14 @@ function decodeInvitation(data: string): Invitation | null {
   }
 }
 
-/** Returns the first intact invitation in `text`. `damaged`: each link was cut short or altered. */
+/** Returns the first intact invitation in `text`. `damaged`: each link was truncated or altered. */
 export function findInvitation(text: string): Invitation | 'damaged' | null {
-  const links = Array.from(text.replace(/\p{Cf}/gu, '').matchAll(LINK));
+  const links = Array.from(foldLookalikes(normalizePastedText(text)).matchAll(LINK));
   for (const [, followingText = ''] of links) {
-    let data = '';
-    for (const part of followingText.split(/\s+/)) {
-      data += part;
-      const invitation = decodeInvitation(data);
+    // Words can follow without a separator, so only the checksum shows where the link ends.
+    const data = followingText.replace(/\s/g, '');
+    for (let length = MIN_DATA_LENGTH; length <= data.length; length++) {
+      const invitation = decodeInvitation(data.slice(0, length));
       if (invitation) return invitation;
     }
   }

@@ -5,7 +5,7 @@ describe('nicknames', () => {
     ['32 precomposed letters', 'é'.repeat(32)],
     ['31 letters and a family emoji', `${'a'.repeat(31)}👨‍👩‍👧‍👦`],
     ['an Arabic name', 'ليلى'],
-  ])('accepts %s whole', (_name, input) => {
+  ])('accepts %s unchanged', (_name, input) => {
     expect(parseNickname(input)).toBe(input);
   });
 
@@ -13,11 +13,11 @@ describe('nicknames', () => {
     expect(parseNickname('e\u0301'.repeat(32))).toBe('é'.repeat(32));
   });
 
-  it('refuses 33 letters', () => {
+  it('rejects 33 letters', () => {
     expect(() => parseNickname('a'.repeat(33))).toThrow(RangeError);
   });
 
-  it('refuses one grapheme that exceeds the relay’s byte limit', () => {
+  it('rejects one grapheme that exceeds the relay’s byte limit', () => {
     expect(isNicknameTooLong(`x${'\u0301'.repeat(600)}`)).toBe(true);
   });
 

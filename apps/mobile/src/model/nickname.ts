@@ -33,7 +33,7 @@ export function parseNickname(input: string): string | null {
   return normalizeNickname(input);
 }
 
-/** A peer's client may ignore the rules, so its nickname is truncated instead of refused. */
+/** A peer's client may ignore the rules, so its nickname is truncated instead of rejected. */
 export function sanitizePeerNickname(nickname: string | null): string | null {
   const graphemes = Array.from(splitGraphemes(normalizeNickname(nickname ?? '') ?? ''));
   return normalizeNickname(graphemes.slice(0, MAX_NICKNAME_LENGTH).join(''));

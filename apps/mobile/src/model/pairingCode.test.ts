@@ -19,8 +19,15 @@ describe('parseQrPayload', () => {
     });
   });
 
+  it.each([
+    ['upper case', `MAYFLY://PAIR?CODE=K7QM4XWD&ID=${DEVICE_ID.toUpperCase()}`],
+    ['an Arabic sentence', `افتح\u200Fmayfly://pair?code=\u200EK٧QM٤XWD&id=${DEVICE_ID}؟`],
+  ])('finds the link in %s', (_name, text) => {
+    expect(parseQrPayload(text)).toEqual({ code: 'K7QM4XWD', initiatorId: DEVICE_ID });
+  });
+
   it.each(['https://example.com', 'K7QM4XWD', 'mayfly://pair?code=K7QM4XWD'])(
-    'refuses %s',
+    'rejects %s',
     (payload) => {
       expect(parseQrPayload(payload)).toBeNull();
     },

@@ -1,11 +1,13 @@
+import { foldLookalikes } from './lookalikes';
+import { normalizePastedText } from './text';
 import { MINUTE_MS } from './timer';
 
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const CODE_CHARACTER = '[2-9A-HJ-NP-Z]';
+export const GROUP_LENGTH = CODE_LENGTH / 2;
 
-const GROUP_LENGTH = CODE_LENGTH / 2;
-const QR_PAYLOAD = new RegExp(`mayfly://pair\\?code=(${CODE_CHARACTER}{8})&id=([0-9a-f]{64})`);
+const QR_PAYLOAD = new RegExp(`mayfly://pair\\?code=(${CODE_CHARACTER}{8})&id=([0-9a-f]{64})`, 'i');
 
 export interface PairingCode {
   code: string;
@@ -53,6 +55,6 @@ export function createQrPayload(code: string, initiatorId: string): string {
 
 /** Also finds the payload inside other text. */
 export function parseQrPayload(payload: string): PairingCode | null {
-  const [, code, initiatorId] = QR_PAYLOAD.exec(payload) ?? [];
-  return code && initiatorId ? { code, initiatorId } : null;
+  const [, code, initiatorId] = QR_PAYLOAD.exec(foldLookalikes(normalizePastedText(payload))) ?? [];
+  return code && initiatorId ? { code, initiatorId: initiatorId.toLowerCase() } : null;
 }

@@ -39,3 +39,8 @@ export function removeUnprintableCharacters(text: string): string {
 export function normalizeSingleLine(text: string): string {
   return removeUnprintableCharacters(removeBidiControls(text)).replace(/\s+/g, ' ').trim();
 }
+
+/** Maps full-width forms to ASCII, and removes bidi marks and other invisible format characters. */
+export function normalizePastedText(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+}

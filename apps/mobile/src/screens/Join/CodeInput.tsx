@@ -5,7 +5,7 @@ import { PRIVATE_INPUT_PROPS } from '../../components/controls/privateInputProps
 import { DirectionView } from '../../components/layout/DirectionView';
 import { Text } from '../../components/text/Text';
 import { spellCharacters } from '../../i18n/spellCharacters';
-import { CODE_LENGTH } from '../../model/pairingCode';
+import { CODE_LENGTH, GROUP_LENGTH } from '../../model/pairingCode';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 
 const CELL_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
@@ -49,7 +49,7 @@ export function CodeInput({
             key={index}
             style={[
               styles.cell,
-              index === CODE_LENGTH / 2 && styles.groupStart,
+              index === GROUP_LENGTH && styles.groupStart,
               index === activeIndex && styles.activeCell,
               isInvalid && styles.invalidCell,
             ]}
