@@ -29,6 +29,16 @@ export async function pressButtons(...names: (string | RegExp)[]) {
   }
 }
 
+/** Runs an action as a screen reader does, which lists it by its label. */
+export async function runAccessibilityAction(label: string | RegExp, actionName: string) {
+  const element = await screen.findByLabelText(label);
+  expect(element.props.accessibilityActions).toContainEqual({
+    name: actionName,
+    label: expect.any(String),
+  });
+  await act(async () => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
+}
+
 export async function scanQrCode(payload: string) {
   const scanner = await screen.findByTestId(SCANNER_TEST_ID);
   await act(async () => scanner.props.onScan(payload));

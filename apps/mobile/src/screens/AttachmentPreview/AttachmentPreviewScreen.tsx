@@ -15,7 +15,7 @@ import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { LeaveGuard } from '../Chat/LeaveGuard';
 import { formatItemPosition } from '../Chat/media/albumLabels';
-import { KIND_LABELS } from '../Chat/messageLabels';
+import { getKindLabel } from '../Chat/messageLabels';
 import { useReportFailure } from '../Chat/useReportFailure';
 import { FailureState, ProgressState } from '../MediaViewer/MediaStates';
 import type { ScreenProps } from '../routes';
@@ -28,7 +28,7 @@ function getSubtitle(item: PreviewItem, items: PreviewItem[]): string {
   const name =
     items.length > 1
       ? formatItemPosition(items.indexOf(item), items.length)
-      : KIND_LABELS[item.picked.kind];
+      : getKindLabel(item.picked.kind);
   return item.phase === 'ready' ? `${name} · ${formatFileSize(item.staged.sizeBytes)}` : name;
 }
 

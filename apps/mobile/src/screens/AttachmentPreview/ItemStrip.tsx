@@ -11,14 +11,14 @@ import { formatNumber, joinPhrases } from '../../i18n/format';
 import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { createThemedStyles, spacing } from '../../theme';
 import { ThumbnailImage } from '../Chat/media/ThumbnailImage';
-import { KIND_LABELS } from '../Chat/messageLabels';
+import { getKindLabel } from '../Chat/messageLabels';
 
 const TILE_SIZE = 56;
 const KIND_ICONS = { image: ImageIcon, video: Play, document: FileText };
 
 function getTileLabel({ picked, phase }: PreviewItem, index: number): string {
   return joinPhrases([
-    `${KIND_LABELS[picked.kind]} ${formatNumber(index + 1)}`,
+    `${getKindLabel(picked.kind)} ${formatNumber(index + 1)}`,
     phase === 'preparing' && t`preparing`,
     phase === 'failed' && t`can’t be sent`,
   ]);

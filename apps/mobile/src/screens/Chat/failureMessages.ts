@@ -58,15 +58,6 @@ export function getAttachmentFailure(reason: AttachmentFailure): FailureMessage 
   }[reason];
 }
 
-/** TEMPORARY: use `getAttachmentFailure`. */
-export const ATTACHMENT_FAILURES = {
-  damaged: {
-    title: 'Media damaged — ask to resend',
-    description: 'It doesn’t match what was sent, so Mayfly won’t open it.',
-  },
-  unavailable: { title: 'This message is gone', description: 'It expired or was deleted.' },
-};
-
 function getSendFailure(reason: SendFailure): FailureMessage {
   return {
     subscriptionRequired: { title: t`Not sent`, description: t`Subscribe to keep sending.` },

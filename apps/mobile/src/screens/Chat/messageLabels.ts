@@ -5,20 +5,6 @@ import { formatClockTime } from '../../i18n/formatTime';
 import type { Direction, MessageKind, Quote } from '../../model/message';
 import { isolateBidi } from '../../model/text';
 
-/** TEMPORARY: use `getKindLabel`. */
-export const KIND_LABELS: Record<MessageKind, string> = {
-  text: 'Message',
-  voice: 'Voice message',
-  image: 'Photo',
-  video: 'Video',
-  document: 'Document',
-  unsupported: 'Update Mayfly to see this message',
-  notice: 'Message gone',
-};
-
-/** TEMPORARY: use `getRetryLabel`. */
-export const RETRY_LABEL = 'Tap to retry';
-
 export function getKindLabel(kind: MessageKind): string {
   switch (kind) {
     case 'text':

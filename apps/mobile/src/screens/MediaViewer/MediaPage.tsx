@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { useRunAction } from '../../components/feedback/useRunAction';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { Text } from '../../components/text/Text';
 import type { Media } from '../../model/media';
 import type { Message } from '../../model/message';
@@ -10,6 +11,7 @@ import { useMediaFile } from '../../store/media/hooks';
 import type { ProgressRecorder } from '../../store/media/progressRecorder';
 import { useAppState } from '../../store/useAppState';
 import { spacing } from '../../theme';
+import { getTextDirection } from '../Chat/bubble/textLayout';
 import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
 import { DocumentSummary, FailureState, ProgressState } from './MediaStates';
 import { VideoPlayback } from './VideoPlayback';
@@ -76,7 +78,9 @@ export function MediaPage(props: MediaPageProps): ReactNode {
   const { uri } = viewing.file;
   const caption = isCurrent && message.body !== null && (
     <ScrollView tabIndex={0} style={styles.caption}>
-      <Text>{message.body}</Text>
+      <DirectionView direction={getTextDirection(message.body)}>
+        <Text>{message.body}</Text>
+      </DirectionView>
     </ScrollView>
   );
   switch (message.kind) {

@@ -11,7 +11,7 @@ import { formatFileSize, formatPercent } from '../../i18n/format';
 import type { MediaDescription } from '../../model/media';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { getFailureMessage } from '../Chat/failureMessages';
-import { KIND_LABELS } from '../Chat/messageLabels';
+import { getKindLabel } from '../Chat/messageLabels';
 
 interface ProgressStateProps {
   title: string;
@@ -72,7 +72,7 @@ export function DocumentSummary(props: {
         <Icon icon={FileText} size={40} color="textAccent" strokeWidth={1.2} />
       </View>
       <Text variant="barTitle" align="center" style={styles.fileName}>
-        {fileName ?? KIND_LABELS.document}
+        {fileName ?? getKindLabel('document')}
       </Text>
       <Text variant="label" color="textSecondary">
         {formatFileSize(sizeBytes)}

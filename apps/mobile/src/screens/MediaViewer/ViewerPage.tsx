@@ -8,7 +8,7 @@ import { useRunAction } from '../../components/feedback/useRunAction';
 import { isMasked } from '../../model/reading';
 import type { AlbumPage, AlbumViewerState } from '../../store/media/albumViewerStore';
 import { useAppState } from '../../store/useAppState';
-import { ATTACHMENT_FAILURES } from '../Chat/failureMessages';
+import { getAttachmentFailure } from '../Chat/failureMessages';
 import { getTransferStatus, type TransferStatus } from '../Chat/media/transferStatus';
 import { MediaPage } from './MediaPage';
 import { ProgressState } from './MediaStates';
@@ -27,7 +27,7 @@ export function ViewerPage({ page, viewer, onZoomChange, onClose }: ViewerPagePr
   const isInBackground = useAppState() === 'background';
 
   if (!message?.media) {
-    return isCurrent && <EmptyState icon={CircleAlert} {...ATTACHMENT_FAILURES.unavailable} />;
+    return isCurrent && <EmptyState icon={CircleAlert} {...getAttachmentFailure('unavailable')} />;
   }
   if (message.media.state === 'downloading') {
     const transfer = getTransferStatus(message.media, message.status);

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { createThemedStyles, spacing } from '../../theme';
 import { LinkedText } from '../Chat/bubble/LinkedText';
+import { getTextDirection } from '../Chat/bubble/textLayout';
 import { LinkSheet } from '../Chat/sheets/LinkSheet';
 import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
 
@@ -50,17 +52,16 @@ export function ReaderText(props: ReaderTextProps): ReactNode {
   // A screen reader moves, and scrolls, one paragraph at a time.
   const paragraphs = useMemo(
     () =>
-      text
-        .split(/\n{2,}/)
-        .map((paragraph, index) => (
+      text.split(/\n{2,}/).map((paragraph, index) => (
+        <DirectionView key={index} direction={getTextDirection(paragraph)}>
           <LinkedText
-            key={index}
             text={paragraph}
             variant="reader"
             linkColor="textAccent"
             onLinkPress={setLinkUrl}
           />
-        )),
+        </DirectionView>
+      )),
     [text],
   );
 

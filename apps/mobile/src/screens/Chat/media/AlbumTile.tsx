@@ -10,7 +10,8 @@ import { Text } from '../../../components/text/Text';
 import { formatNumber } from '../../../i18n/format';
 import type { Message } from '../../../model/message';
 import { BrandTheme, PALETTES, spacing } from '../../../theme';
-import { KIND_LABELS } from '../messageLabels';
+import { useBubbleAccessibility } from '../bubble/useBubbleAccessibility';
+import { getKindLabel, getOpenFailureLabel } from '../messageLabels';
 import { ThumbnailImage } from './ThumbnailImage';
 import { getTransferStatus } from './transferStatus';
 
@@ -36,18 +37,27 @@ function renderStateIcon({ kind, media, status, hasOpenFailed }: Message): React
   return <Icon icon={kind === 'video' ? Play : ImageIcon} size={ICON_SIZE} color="textAccent" />;
 }
 
+/** Null if the item can be opened or is being transferred. */
+function describeItemFailure({ kind, media, status, hasOpenFailed }: Message): string | null {
+  const transfer = media && getTransferStatus(media, status);
+  if (transfer?.type === 'stopped') return transfer.label;
+  return hasOpenFailed ? getOpenFailureLabel(kind) : null;
+}
+
 export function AlbumTile(props: AlbumTileProps): ReactNode {
   const { message, positionLabel, coveredCount, onPress } = props;
   const stateIcon = renderStateIcon(message);
-  const label = `${KIND_LABELS[message.kind]} ${positionLabel}`;
+  const title =
+    coveredCount > 0
+      ? plural(coveredCount, { one: '+# more', other: '+# more' })
+      : `${getKindLabel(message.kind)} ${positionLabel}`;
+  const accessibilityProps = useBubbleAccessibility(title, describeItemFailure(message));
   return (
     <Pressable
       role="button"
-      aria-label={
-        coveredCount > 0 ? plural(coveredCount, { one: '+# more', other: '+# more' }) : label
-      }
       onPress={onPress}
       style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+      {...accessibilityProps}
     >
       <BrandTheme>
         <ThumbnailImage thumbnail={message.media?.thumbnail ?? null} />

@@ -16,7 +16,7 @@ import type { Message, MessageKind } from '../../../model/message';
 import { sizes, type ColorName } from '../../../theme';
 import { BubbleCard } from '../bubble/BubbleCard';
 import { BUBBLE_COLORS } from '../bubble/bubbleColors';
-import { getOpenFailureLabel, KIND_LABELS, RETRY_LABEL } from '../messageLabels';
+import { getKindLabel, getOpenFailureLabel, getRetryLabel } from '../messageLabels';
 import type { TransferStatus } from './transferStatus';
 
 const KIND_ICONS: Partial<Record<MessageKind, IconComponent>> = { image: ImageIcon, video: Play };
@@ -32,10 +32,10 @@ export interface MediaViewProps {
 
 function listDetails(message: Message, media: Media, transfer: TransferStatus): string[] {
   if (transfer.type === 'stopped' && transfer.isError && transfer.canRetry) {
-    return [transfer.label, RETRY_LABEL];
+    return [transfer.label, getRetryLabel()];
   }
   if (transfer.label !== null) return [transfer.label];
-  if (message.hasOpenFailed) return [getOpenFailureLabel(message.kind), RETRY_LABEL];
+  if (message.hasOpenFailed) return [getOpenFailureLabel(message.kind), getRetryLabel()];
   if (message.kind === 'document') return [formatFileSize(media.sizeBytes)];
   return [message.resumeFraction > 0 ? t`Tap to continue` : t`Tap to view`];
 }
@@ -43,8 +43,8 @@ function listDetails(message: Message, media: Media, transfer: TransferStatus): 
 function getTitle(kind: MessageKind, { fileName, durationMs }: Media): string {
   if (fileName !== null) return fileName;
   return durationMs === null
-    ? KIND_LABELS[kind]
-    : `${KIND_LABELS[kind]} · ${formatMediaDuration(durationMs)}`;
+    ? getKindLabel(kind)
+    : `${getKindLabel(kind)} · ${formatMediaDuration(durationMs)}`;
 }
 
 function getIcon(kind: MessageKind, transfer: TransferStatus): IconComponent {

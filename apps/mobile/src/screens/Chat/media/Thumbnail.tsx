@@ -9,7 +9,8 @@ import { formatMediaDuration } from '../../../i18n/formatTime';
 import { IMAGE_MIMES } from '../../../model/image';
 import type { Media } from '../../../model/media';
 import { BrandTheme, PALETTES, spacing } from '../../../theme';
-import { KIND_LABELS } from '../messageLabels';
+import { useBubbleAccessibility } from '../bubble/useBubbleAccessibility';
+import { getKindLabel } from '../messageLabels';
 import { CancelTransferButton, type MediaViewProps } from './MediaCard';
 import { ThumbnailImage } from './ThumbnailImage';
 
@@ -22,6 +23,12 @@ export function Thumbnail(props: MediaViewProps & { aspectRatio: number }): Reac
   const { message, media, transfer, aspectRatio, onPress, onCancel } = props;
   const isVideo = message.kind === 'video';
   const badge = transfer.label ?? getPlaybackLabel(media);
+  // The progress is omitted, because a screen reader repeats a focused label at each change.
+  const accessibilityProps = useBubbleAccessibility(
+    getKindLabel(message.kind),
+    getPlaybackLabel(media),
+    transfer.type !== 'active' && transfer.label,
+  );
   const frameStyle = [styles.frame, { aspectRatio }];
 
   // Overlays are drawn on a picture, so they keep the brand palette in both appearances.
@@ -47,13 +54,21 @@ export function Thumbnail(props: MediaViewProps & { aspectRatio: number }): Reac
     </BrandTheme>
   );
 
-  if (onPress === null) return <View style={frameStyle}>{content}</View>;
+  if (onPress === null) {
+    return (
+      <View style={frameStyle}>
+        {/* A sibling of the content, because an accessible view would hide the cancel button. */}
+        <View accessible role="img" style={StyleSheet.absoluteFill} {...accessibilityProps} />
+        {content}
+      </View>
+    );
+  }
   return (
     <Pressable
       role="button"
-      aria-label={[KIND_LABELS[message.kind], badge].filter(Boolean).join(' ')}
       onPress={onPress}
       style={({ pressed }) => [frameStyle, pressed && styles.pressed]}
+      {...accessibilityProps}
     >
       {content}
     </Pressable>

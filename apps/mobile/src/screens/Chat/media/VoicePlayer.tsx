@@ -16,6 +16,7 @@ import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conve
 import { getStartPositionMs } from '../../../store/media/voicePlayerStore';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from '../bubble/bubbleColors';
+import { useBubbleAccessibility } from '../bubble/useBubbleAccessibility';
 import { useReportFailure } from '../useReportFailure';
 import { Scrubber } from './Scrubber';
 import { Waveform } from './Waveform';
@@ -41,15 +42,19 @@ export function VoicePlayer({ message, media }: { message: Message; media: Media
   const isPlaying = phase === 'playing';
   const speed = `${formatNumber(rate)}×`;
   const isLoaded = isPlaying || phase === 'paused';
+  const accessibilityProps = useBubbleAccessibility(
+    isPlaying ? t`Pause voice message` : t`Play voice message`,
+    formatMediaDuration(durationMs),
+  );
 
   return (
     <DirectionView direction="ltr" style={styles.player}>
       <Pressable
         role="button"
-        aria-label={isPlaying ? t`Pause voice message` : t`Play voice message`}
         disabled={isRecording || phase === 'loading'}
         style={({ pressed }) => [styles.button, (pressed || isRecording) && styles.dimmed]}
         onPress={() => void (isPlaying ? pause() : play(message.id)).catch(reportFailure)}
+        {...accessibilityProps}
       >
         {phase === 'loading' ? (
           <Spinner color={accent} />

@@ -8,7 +8,7 @@ import {
   type TransferPause,
 } from '../../../model/media';
 import type { Direction, MessageStatus } from '../../../model/message';
-import { ATTACHMENT_FAILURES } from '../failureMessages';
+import { getAttachmentFailure } from '../failureMessages';
 
 export type TransferStatus =
   /** The file is on this phone and can be opened. */
@@ -23,7 +23,7 @@ function describeDownloadFailure(error: TransferError): string {
     quota: t`Download failed`,
     diskFull: t`Your phone is out of space`,
     missing: t`No longer available — ask to resend`,
-    damaged: ATTACHMENT_FAILURES.damaged.title,
+    damaged: getAttachmentFailure('damaged').title,
   }[error];
 }
 
