@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createConversation } from '../../../test/createTestEnvironment';
+import { readMediaFixture } from '../../../test/fakes/mediaFakes';
+import { pressButtons, renderApp } from '../../../test/renderApp';
+import { DiskFullError } from '../../platform/errors';
+
+const PHOTO = { kind: 'image', bytes: readMediaFixture('progressive.jpg') };
+
+async function openPreview({ environment, sender }, selections) {
+  await sender.platform.picker.selectFiles(selections);
+  await renderApp(sender);
+  await pressButtons(/@@/);
+  await pressButtons('Camera');
+  await screen.findByLabelText('Add a caption');
+  await act(() => environment.waitUntilIdle());
+}
+
+it('tells a screen reader which item is selected', async () => {
+  await openPreview(await createConversation(), [PHOTO, PHOTO]);
+
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Photo 2' })));
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Photo 2');
+});
+
+it('prepares an item again on "Try again" after a full disk', async () => {
+  const conversation = await createConversation();
+  const { compressor } = conversation.sender.platform;
+  jest.spyOn(compressor, 'compressImage').mockRejectedValueOnce(new DiskFullError());
+  await openPreview(conversation, [PHOTO]);
+
+  await pressButtons('Try again');
+
+  expect(await screen.findByText('Location and device details removed')).toBeOnTheScreen();
+});
