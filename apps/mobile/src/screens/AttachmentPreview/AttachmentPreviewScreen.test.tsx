@@ -9,7 +9,7 @@ const PHOTO = { kind: 'image', bytes: readMediaFixture('progressive.jpg') };
 async function openPreview({ environment, sender }, selections) {
   await sender.platform.picker.selectFiles(selections);
   await renderApp(sender);
-  await pressButtons(/@@/);
+  await pressButtons(/Joiner/);
   await pressButtons('Camera');
   await screen.findByLabelText('Add a caption');
   await act(() => environment.waitUntilIdle());

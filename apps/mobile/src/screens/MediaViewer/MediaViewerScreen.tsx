@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/feedback/EmptyState';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
-import { getContactName } from '../../i18n/contactName';
+import { getContactNameParts } from '../../i18n/contactName';
 import { formatCountdown } from '../../i18n/formatTime';
 import type { Message } from '../../model/message';
 import { TIMER_DURATIONS_MS } from '../../model/timer';
@@ -43,7 +43,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   return (
     <Screen>
       <AppBar
-        title={isOwn ? t`You` : getContactName(contact)}
+        title={isOwn ? t`You` : getContactNameParts(contact)}
         subtitle={message ? formatViewerSubtitle(message) : undefined}
         trailing={message && <ViewerCountdown message={message} />}
         onClose={closeScreen}

@@ -7,7 +7,7 @@ import { Icon } from '../../components/graphics/Icon';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
-import { getContactName } from '../../i18n/contactName';
+import { getContactNameParts } from '../../i18n/contactName';
 import type { Message } from '../../model/message';
 import { useContact } from '../../store/hooks';
 import { useReader } from '../../store/media/hooks';
@@ -32,7 +32,7 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
   return (
     <Screen>
       <AppBar
-        title={getContactName(contact)}
+        title={getContactNameParts(contact)}
         subtitle={message ? formatViewerSubtitle(message) : undefined}
         onClose={closeScreen}
       />

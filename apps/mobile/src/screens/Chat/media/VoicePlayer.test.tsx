@@ -10,7 +10,7 @@ async function playVoiceMessage() {
   const recording = await sender.services.media.startRecording(() => undefined);
   await sendAttachment(conversation, await recording.stop());
   await renderApp(recipient);
-  await pressButtons(/@@/);
+  await pressButtons(/Initiator/);
   await pressButtons(/^Play voice message/);
   await screen.findByLabelText(/^Pause voice message/);
   return recipient.platform.audioPlayer;

@@ -8,7 +8,7 @@ async function openSenderChat() {
   const conversation = await createConversation();
   const { environment, sender, recipientId } = conversation;
   await renderApp(sender);
-  await pressButtons(/@@/);
+  await pressButtons(/Joiner/);
   return {
     sender,
     async recordOneSecond() {
