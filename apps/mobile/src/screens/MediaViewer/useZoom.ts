@@ -57,12 +57,6 @@ export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptio
     return constrainZoom(nextZoom, frame, fittedSize);
   }
 
-  function animateZoom(target: Zoom): void {
-    'worklet';
-    zoom.set(withTiming(constrainToFrame(target), { duration: durationsMs.entrance }));
-    scheduleOnRN(reportScale, target.scale);
-  }
-
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) =>
       zoom.set(
@@ -93,7 +87,9 @@ export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptio
     maxDistance: TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) => {
       const factor = zoom.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE;
-      animateZoom(zoomAround(zoom.get(), frame, { x, y }, factor));
+      const target = constrainToFrame(zoomAround(zoom.get(), frame, { x, y }, factor));
+      zoom.set(withTiming(target, { duration: durationsMs.entrance }));
+      scheduleOnRN(reportScale, target.scale);
     },
   });
 
@@ -106,7 +102,11 @@ export function useZoom({ frame, fittedSize, isActive, onZoomChange }: ZoomOptio
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const action = actions.find(({ name }) => name === nativeEvent.actionName);
-    if (action) animateZoom(action.getTarget(zoom.get()));
+    if (!action) return;
+    // Not animated, so that the next action never starts from an intermediate value.
+    const target = constrainToFrame(action.getTarget(zoom.get()));
+    zoom.set(target);
+    reportScale(target.scale);
   }
 
   return {
