@@ -1,6 +1,6 @@
 // Skipping the keys of missing messages costs one or two HMACs each, which for a large gap is
-// seconds on a phone. The work depends only on the chain, so a caller can do it in steps, away from
-// the stored session, and hand the result to the ratchet.
+// seconds on a phone. The work depends only on the chain, so a caller can do it in steps, outside
+// the transaction that holds the session, and pass the result to the ratchet.
 
 import { equalBytes } from '@noble/ciphers/utils.js';
 
@@ -37,40 +37,41 @@ export function countKeys(gap: ChainGap): number {
   return gap.until - gap.messageNumber;
 }
 
-/** Skips a small gap at once. Throws LargeGapError for a large one that `skippedGaps` lacks. */
+/** Skips a small gap. Throws LargeGapError for a large one that `skippedGaps` lacks. */
 export function skipGap(gap: ChainGap, skippedGaps: readonly SkippedGap[]): SkippedGap {
   if (countKeys(gap) <= MAX_SKIP_PER_STEP) {
     return skipStep({ gap, chainKey: gap.chainKey, keys: [] }, gap.messageNumber);
   }
-  const skipped = skippedGaps.find(
-    (other) => other.gap.until === gap.until && equalBytes(other.gap.chainKey, gap.chainKey),
+  const skippedGap = skippedGaps.find(
+    (candidate) =>
+      candidate.gap.until === gap.until && equalBytes(candidate.gap.chainKey, gap.chainKey),
   );
-  if (!skipped) {
+  if (!skippedGap) {
     throw new LargeGapError(gap);
   }
-  return skipped;
+  return skippedGap;
 }
 
-/** Awaits `pause` before each step. */
+/** Awaits `yieldControl` before each step. */
 export async function skipGapInSteps(
   gap: ChainGap,
-  pause: () => Promise<void>,
+  yieldControl: () => Promise<void>,
 ): Promise<SkippedGap> {
-  let skipped: SkippedGap = { gap, chainKey: gap.chainKey, keys: [] };
-  for (let start = gap.messageNumber; start < gap.until; start += MAX_SKIP_PER_STEP) {
-    await pause();
-    skipped = skipStep(skipped, start);
+  let skippedGap: SkippedGap = { gap, chainKey: gap.chainKey, keys: [] };
+  for (let stepStart = gap.messageNumber; stepStart < gap.until; stepStart += MAX_SKIP_PER_STEP) {
+    await yieldControl();
+    skippedGap = skipStep(skippedGap, stepStart);
   }
-  return skipped;
+  return skippedGap;
 }
 
-/** `previous.chainKey` is the chain key of message `start`. */
-function skipStep(previous: SkippedGap, start: number): SkippedGap {
+/** `previous.chainKey` is the chain key of message `stepStart`. */
+function skipStep(previous: SkippedGap, stepStart: number): SkippedGap {
   const { gap } = previous;
-  const end = Math.min(start + MAX_SKIP_PER_STEP, gap.until);
+  const stepEnd = Math.min(stepStart + MAX_SKIP_PER_STEP, gap.until);
   const keys = [...previous.keys];
   let { chainKey } = previous;
-  for (let messageNumber = start; messageNumber < end; messageNumber += 1) {
+  for (let messageNumber = stepStart; messageNumber < stepEnd; messageNumber += 1) {
     const willBeStored = gap.until - messageNumber <= MAX_STORED_SKIPPED_KEYS;
     if (willBeStored) {
       keys.push({ messageNumber, messageKey: deriveMessageKey(chainKey) });

@@ -33,8 +33,8 @@ export function sealEnvelope(
   const { state, messageKey, header } = deriveSendingKey(session.ratchet);
   const prefix = encodePrefix(header, session.kemCiphertext);
   const associatedData = concatBytes(encodeMetadata(metadata), prefix);
-  const padded = addPadding(plaintext, prefix.length);
-  const frame = concatBytes(prefix, encryptMessage(messageKey, padded, associatedData));
+  const paddedPlaintext = addPadding(plaintext, prefix.length);
+  const frame = concatBytes(prefix, encryptMessage(messageKey, paddedPlaintext, associatedData));
   return {
     envelope: encryptOuterLayer(session.sharedKey, metadata, frame),
     session: { ...session, ratchet: state },

@@ -1,4 +1,4 @@
-/** The peer's keys or prekey bundle are malformed, or do not belong together. */
+/** The peer's keys or prekey bundle are malformed, or do not match each other. */
 export class HandshakeError extends Error {
   constructor(readonly cause: unknown) {
     super('Peer keys failed verification');

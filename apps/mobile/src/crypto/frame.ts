@@ -83,19 +83,19 @@ export function addPadding(payload: Uint8Array, prefixLength: number): Uint8Arra
   }
   const overheadBytes = prefixLength + TAG_BYTES;
   const blockCount = Math.ceil((overheadBytes + payload.length + 1) / FRAME_BLOCK_BYTES);
-  const padded = new Uint8Array(blockCount * FRAME_BLOCK_BYTES - overheadBytes);
-  padded.set(payload);
-  padded[payload.length] = PADDING_MARKER;
-  return padded;
+  const paddedPayload = new Uint8Array(blockCount * FRAME_BLOCK_BYTES - overheadBytes);
+  paddedPayload.set(payload);
+  paddedPayload[payload.length] = PADDING_MARKER;
+  return paddedPayload;
 }
 
-export function removePadding(padded: Uint8Array): Uint8Array {
-  let markerIndex = padded.length - 1;
-  while (padded[markerIndex] === 0) {
+export function removePadding(paddedPayload: Uint8Array): Uint8Array {
+  let markerIndex = paddedPayload.length - 1;
+  while (paddedPayload[markerIndex] === 0) {
     markerIndex -= 1;
   }
-  if (padded[markerIndex] !== PADDING_MARKER) {
+  if (paddedPayload[markerIndex] !== PADDING_MARKER) {
     throw new DecryptionError('Frame padding has no marker byte');
   }
-  return padded.subarray(0, markerIndex);
+  return paddedPayload.subarray(0, markerIndex);
 }

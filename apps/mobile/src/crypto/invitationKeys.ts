@@ -13,13 +13,13 @@ export function generateInvitationSecret(): string {
   return encodeHex(randomBytes(INVITATION_SECRET_BYTES));
 }
 
-/** The name under which the relay stores the invitation. */
+/** The ID under which the relay stores the invitation. */
 export function deriveLookupId(secret: string): string {
   const info = 'mayfly/v1/invitation-lookup';
   return encodeHex(deriveKey(decodeHex(secret), undefined, info, LOOKUP_ID_BYTES));
 }
 
-/** Enters the first root key, so only a holder of the secret can start the session. */
+/** An input of the first root key, so only a holder of the secret can start the session. */
 export function deriveInvitationKey(secret: string): Uint8Array {
   return deriveKey(decodeHex(secret), undefined, 'mayfly/v1/invitation-key');
 }

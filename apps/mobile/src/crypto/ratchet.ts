@@ -110,19 +110,22 @@ export function deriveReceivingKey(
     return skippedStep;
   }
 
-  let next = state;
-  if (!next.receivingChain || !equalBytes(header.ratchetKey, next.receivingChain.ratchetKey)) {
-    next = skipMessageKeys(next, header.previousChainLength, now, skippedGaps);
-    next = performDhRatchet(next, header);
+  let nextState = state;
+  if (
+    !nextState.receivingChain ||
+    !equalBytes(header.ratchetKey, nextState.receivingChain.ratchetKey)
+  ) {
+    nextState = skipMessageKeys(nextState, header.previousChainLength, now, skippedGaps);
+    nextState = performDhRatchet(nextState, header);
   }
-  next = skipMessageKeys(next, header.messageNumber, now, skippedGaps);
+  nextState = skipMessageKeys(nextState, header.messageNumber, now, skippedGaps);
 
-  const chain = next.receivingChain;
+  const chain = nextState.receivingChain;
   if (chain?.messageNumber !== header.messageNumber) {
     throw new DecryptionError(`The key of messageNumber=${header.messageNumber} has been erased`);
   }
   return {
-    state: { ...next, receivingChain: advanceChain(chain) },
+    state: { ...nextState, receivingChain: advanceChain(chain) },
     messageKey: deriveMessageKey(chain.chainKey),
   };
 }
@@ -168,14 +171,14 @@ function skipMessageKeys(
 
 /** DHRatchet */
 function performDhRatchet(state: RatchetState, { ratchetKey }: RatchetHeader): RatchetState {
-  const receiving = advanceRootKey(state.rootKey, state.keyPair, ratchetKey);
+  const receivingKeys = advanceRootKey(state.rootKey, state.keyPair, ratchetKey);
   const keyPair = generateKeyPair();
-  const sending = advanceRootKey(receiving.rootKey, keyPair, ratchetKey);
+  const sendingKeys = advanceRootKey(receivingKeys.rootKey, keyPair, ratchetKey);
   return {
     keyPair,
-    rootKey: sending.rootKey,
-    sendingChain: { chainKey: sending.chainKey, messageNumber: 0 },
-    receivingChain: { ratchetKey, chainKey: receiving.chainKey, messageNumber: 0 },
+    rootKey: sendingKeys.rootKey,
+    sendingChain: { chainKey: sendingKeys.chainKey, messageNumber: 0 },
+    receivingChain: { ratchetKey, chainKey: receivingKeys.chainKey, messageNumber: 0 },
     previousChainLength: state.sendingChain?.messageNumber ?? 0,
     skippedKeys: state.skippedKeys,
   };

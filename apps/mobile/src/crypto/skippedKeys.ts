@@ -5,7 +5,7 @@ import { DAY_MS } from '../model/timer';
 export const MAX_STORED_SKIPPED_KEYS = 2000;
 export const SKIPPED_KEY_LIFETIME_MS = 7 * DAY_MS;
 
-/** The key of a message that has not arrived although a later one has. */
+/** The key of a message that has not been received although a later one has. */
 export interface SkippedKey {
   ratchetKey: Uint8Array;
   messageNumber: number;

@@ -13,11 +13,11 @@ export type ChangeKind =
   /** A media row was inserted, or its state or transfer error was set. */
   | 'mediaStateChanged'
   | 'mediaDeletionQueued'
-  /** A row that kept an identity in use was deleted. */
+  /** A row that references an identity was deleted. */
   | 'identityReleased'
   | SendableChangeKind;
 
-/** The changes after which an identity can have something new to send. */
+/** The changes that can give an identity a sendable outbox entry or unpair. */
 export type SendableChangeKind =
   /** An initiator's session has decrypted its first frame, and can now encrypt. */
   | 'sessionActivated'
@@ -34,7 +34,7 @@ export class ChangeSet {
   /** The contacts whose own row changed. */
   readonly contactIds = new Set<string>();
   readonly messageIdsByContact = new Map<string, Set<string>>();
-  /** The identities that can have something new to send. */
+  /** The identities for which a SendableChangeKind was recorded. */
   readonly senderIds = new Set<string>();
   private readonly kinds = new Set<ChangeKind>();
 

@@ -28,11 +28,11 @@ export const IS_PAIRING_LIVE = '(pairing_expires_at IS NULL OR pairing_expires_a
 
 export const HAS_PARTIES = 'identity_id = :identityId AND device_id = :deviceId';
 
-const countMessages = (index: string, condition: string): string =>
-  `(SELECT COUNT(*) FROM messages INDEXED BY ${index}
+const createCountSubquery = (indexName: string, condition: string): string =>
+  `(SELECT COUNT(*) FROM messages INDEXED BY ${indexName}
     WHERE contact_id = contacts.id AND ${condition} AND expires_at > :now)`;
 
-/** The limit keeps the search for an outgoing message from reading a whole backlog. */
+/** The LIMIT bounds the search for the latest outgoing message in a large backlog. */
 const LATEST_MESSAGES = `
   SELECT sent_at, direction, status FROM messages
   WHERE contact_id = contacts.id AND kind != 'notice' AND expires_at > :now
@@ -45,9 +45,9 @@ const SELECT_CONTACTS = `
     is_verified AS isVerified, default_timer AS defaultTimer, paired_at AS pairedAt,
     last_activity_at AS lastActivityAt, pairing_expires_at AS pairingExpiresAt,
     has_ended AS hasEnded, draft != '' AND draft_expires_at > :now AS hasDraft,
-    ${countMessages('messages_unread', IS_UNREAD)} AS unreadCount,
-    ${countMessages('messages_pending', "status = 'pending'")} AS pendingCount,
-    ${countMessages('messages_failed', "status = 'failed'")} AS failedCount,
+    ${createCountSubquery('messages_unread', IS_UNREAD)} AS unreadCount,
+    ${createCountSubquery('messages_pending', "status = 'pending'")} AS pendingCount,
+    ${createCountSubquery('messages_failed', "status = 'failed'")} AS failedCount,
     (SELECT sent_at FROM (${LATEST_MESSAGES})) AS lastMessageAt,
     (SELECT status FROM (${LATEST_MESSAGES}) WHERE direction = 'out') AS lastOutgoingStatus
   FROM contacts WHERE ${IS_PAIRING_LIVE}`;
@@ -183,7 +183,7 @@ export async function backdatePairing(
   transaction.changes.recordContact('contactSaved', contactId);
 }
 
-/** `time` is when the event happened, not when it arrived. A future time counts as now. */
+/** `time` is when the event happened, not when it arrived. A future `time` is clamped to now. */
 export async function recordActivity(
   transaction: Transaction,
   contactId: string,
@@ -224,7 +224,7 @@ export async function shortenPairing(
   contactId: string,
   expiresAt: number,
 ): Promise<boolean> {
-  const row = await transaction.selectRow(
+  const isShortened = await transaction.hasRow(
     `UPDATE contacts SET pairing_expires_at = :expiresAt, pairing_expiry_set_at = :now
      WHERE id = :contactId
        AND (pairing_expires_at IS NULL OR pairing_expires_at > :expiresAt)
@@ -232,7 +232,7 @@ export async function shortenPairing(
     { contactId, expiresAt },
   );
   transaction.changes.recordContact('contactSaved', contactId);
-  return row !== null;
+  return isShortened;
 }
 
 export async function allocateSenderSeq(

@@ -22,7 +22,7 @@ export interface PersistentClock {
   restoreState(state: ClockState): void;
 }
 
-type Work<Result> = (transaction: Transaction) => Promise<Result>;
+type TransactionCallback<Result> = (transaction: Transaction) => Promise<Result>;
 
 interface Commit<Result> {
   result: Result;
@@ -37,7 +37,7 @@ export class Database {
   readonly events = mitt<{ committed: ChangeSet; diskFullChanged: boolean }>();
   private readonly mutex = new Mutex();
   private isClosed = false;
-  private hasFailedForSpace = false;
+  private hasDiskFullError = false;
 
   private constructor(
     private readonly driver: DatabaseDriver,
@@ -67,16 +67,16 @@ export class Database {
     return this.runExclusive(() => work(new Reader(this.handle, this.clock.getTime())));
   }
 
-  write<Result>(work: Work<Result>): Promise<Result> {
-    return this.commit(() => this.runTransaction(work));
+  write<Result>(work: TransactionCallback<Result>): Promise<Result> {
+    return this.commitAndEmit(() => this.runTransaction(work));
   }
 
   /**
    * Like `write`, for what must succeed on a full disk. Even a deletion needs space for its journal,
    * so `work` then runs a second time while the reserve is released.
    */
-  writeUsingReserve<Result>(work: Work<Result>): Promise<Result> {
-    return this.commit(async () => {
+  writeUsingReserve<Result>(work: TransactionCallback<Result>): Promise<Result> {
+    return this.commitAndEmit(async () => {
       try {
         return await this.runTransaction(work);
       } catch (error) {
@@ -84,9 +84,10 @@ export class Database {
       }
       await this.driver.releaseReserve();
       try {
-        return await this.executeWork(work);
+        return await this.executeCallback(work);
       } finally {
-        // Other writes would use up the space. What is missing is allocated once there is more.
+        // Other writes would consume the released space. After a failure here, the rest of the
+        // reserve is allocated when the disk is no longer full.
         await this.driver.allocateReserve().catch(() => undefined);
       }
     });
@@ -96,9 +97,9 @@ export class Database {
     return this.runExclusive(() => this.driver.allocateReserve());
   }
 
-  /** Whether the latest write found the disk full. */
+  /** Whether the latest write failed with DiskFullError. */
   isDiskFull(): boolean {
-    return this.hasFailedForSpace;
+    return this.hasDiskFullError;
   }
 
   /** Calls `listener` after each commit that includes a change of one of `kinds`. */
@@ -119,16 +120,16 @@ export class Database {
     });
   }
 
-  private async commit<Result>(run: () => Promise<Commit<Result>>): Promise<Result> {
+  private async commitAndEmit<Result>(run: () => Promise<Commit<Result>>): Promise<Result> {
     const { result, changes } = await this.runExclusive(run);
     this.events.emit('committed', changes);
     return result;
   }
 
   /** Also records whether the disk is full. */
-  private async runTransaction<Result>(work: Work<Result>): Promise<Commit<Result>> {
+  private async runTransaction<Result>(work: TransactionCallback<Result>): Promise<Commit<Result>> {
     try {
-      const commit = await this.executeWork(work);
+      const commit = await this.executeCallback(work);
       this.setDiskFull(false);
       return commit;
     } catch (error) {
@@ -137,7 +138,7 @@ export class Database {
     }
   }
 
-  private executeWork<Result>(work: Work<Result>): Promise<Commit<Result>> {
+  private executeCallback<Result>(work: TransactionCallback<Result>): Promise<Commit<Result>> {
     return runInTransaction(this.handle, async () => {
       const transaction = new Transaction(this.handle, this.clock.getTime());
       const result = await work(transaction);
@@ -147,8 +148,8 @@ export class Database {
   }
 
   private setDiskFull(isDiskFull: boolean): void {
-    if (isDiskFull === this.hasFailedForSpace) return;
-    this.hasFailedForSpace = isDiskFull;
+    if (isDiskFull === this.hasDiskFullError) return;
+    this.hasDiskFullError = isDiskFull;
     this.events.emit('diskFullChanged', isDiskFull);
   }
 

@@ -1,15 +1,17 @@
+import { MAX_LIFETIME_MS } from '../model/expiry';
 import type { MessageKey } from '../model/message';
-import { TIMER_DURATIONS_MS } from '../model/timer';
 import { MAX_KEPT_ENVELOPES, type DeletionRequestCounts } from '../model/wipe';
 import type { Reader, Transaction } from './transaction';
 
 /** By then the target has expired on the peer's device too. */
-const REQUEST_LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
+const REQUEST_LIFETIME_MS = MAX_LIFETIME_MS;
 
 /** The deletion requests that the relay has not accepted. */
 const UNSENT_REQUESTS = `outbox WHERE json_extract(control, '$.kind') = 'deleteRequest'`;
 
-/** Call it when the request is sealed: the relay can store it without the app learning so. */
+/**
+ * Call it when the request is sealed: the relay can store it even if the acknowledgment is lost.
+ */
 export function saveDeletionRequest(
   transaction: Transaction,
   target: MessageKey,
@@ -33,14 +35,13 @@ export function deleteExpiredDeletionRequests(transaction: Transaction): Promise
   return transaction.execute('DELETE FROM deletion_requests WHERE expires_at <= :now');
 }
 
-export async function hasUnconfirmedDeletions(reader: Reader, contactId: string): Promise<boolean> {
-  const row = await reader.selectRow(
+export function hasUnconfirmedDeletions(reader: Reader, contactId: string): Promise<boolean> {
+  return reader.hasRow(
     `SELECT 1 FROM deletion_requests WHERE contact_id = :contactId
      UNION ALL SELECT 1 FROM ${UNSENT_REQUESTS} AND contact_id = :contactId AND state = 'queued'
      LIMIT 1`,
     { contactId },
   );
-  return row !== null;
 }
 
 /** The envelopes that the purge of `senderId` leaves on the relay, oldest first. */

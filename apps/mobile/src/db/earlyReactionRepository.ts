@@ -1,11 +1,11 @@
 // The peer's reactions that have arrived before the messages that they refer to.
 
+import { MAX_LIFETIME_MS } from '../model/expiry';
 import type { MessageKey, Reaction } from '../model/message';
-import { TIMER_DURATIONS_MS } from '../model/timer';
 import type { Transaction } from './transaction';
 
 /** The peer can resend a failed message until it expires. */
-const LIFETIME_MS = TIMER_DURATIONS_MS['7d'];
+const EARLY_REACTION_LIFETIME_MS = MAX_LIFETIME_MS;
 
 export interface EarlyReaction {
   reaction: Reaction | null;
@@ -22,7 +22,7 @@ export function saveEarlyReaction(
     `INSERT INTO early_reactions VALUES (:contactId, :id, :reaction, :senderSeq, :expiresAt)
      ON CONFLICT DO UPDATE SET reaction = :reaction, sender_seq = :senderSeq
        WHERE sender_seq < :senderSeq`,
-    { ...key, reaction, senderSeq, expiresAt: transaction.now + LIFETIME_MS },
+    { ...key, reaction, senderSeq, expiresAt: transaction.now + EARLY_REACTION_LIFETIME_MS },
   );
 }
 

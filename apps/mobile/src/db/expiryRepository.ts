@@ -21,7 +21,7 @@ export function listExpiredContactIds(reader: Reader): Promise<string[]> {
   return reader.selectValues('SELECT id FROM contacts WHERE pairing_expires_at <= :now');
 }
 
-/** A backward correction can bring back a pairing that had seemed to have expired. */
+/** After a backward correction, a pairing that queries omitted as expired can be live again. */
 export async function recordPairingDeadlineChanges(transaction: Transaction): Promise<void> {
   const contactIds = await transaction.selectValues<string>(
     'SELECT id FROM contacts WHERE pairing_expires_at IS NOT NULL',
@@ -29,7 +29,10 @@ export async function recordPairingDeadlineChanges(transaction: Transaction): Pr
   contactIds.forEach((id) => transaction.changes.recordContact('contactSaved', id));
 }
 
-/** The earliest deadline of any message, or of a pairing after `pairingsAfter`. It can be past. */
+/**
+ * The earliest deadline of any message, or of a pairing after `pairingsAfter`. It can be in the
+ * past.
+ */
 export function findNextDeadline(reader: Reader, pairingsAfter = -1): Promise<number | null> {
   return reader.selectValue(
     `SELECT MIN(deadline) FROM (
@@ -95,7 +98,7 @@ export async function shiftFutureTimestamps(
   return pairings;
 }
 
-/** No message that the conversation now holds outlasts `expiresAt`. */
+/** Clamps the deadline of each of the contact's stored messages to `expiresAt`. */
 export async function limitMessageDeadlines(
   transaction: Transaction,
   contactId: string,

@@ -7,12 +7,12 @@ export interface StoredAlias {
   publicKey: Uint8Array;
 }
 
-/** An alias is in use while the `identity_id` of one of these tables names it. */
-const IDENTITY_USERS = ['contacts', 'pairing_codes', 'pending_claims', 'pending_unpairs'];
+/** An alias is in use while the `identity_id` of one of these tables references it. */
+const REFERENCING_TABLES = ['contacts', 'pairing_codes', 'pending_claims', 'pending_unpairs'];
 
-const USED_IDENTITY_IDS = IDENTITY_USERS.map((table) => `SELECT identity_id FROM ${table}`).join(
-  ' UNION ALL ',
-);
+const USED_IDENTITY_IDS = REFERENCING_TABLES.map(
+  (table) => `SELECT identity_id FROM ${table}`,
+).join(' UNION ALL ');
 
 /** The public keys are stored too, because deriving them for every alias would delay the start. */
 export function listAliases(reader: Reader): Promise<StoredAlias[]> {

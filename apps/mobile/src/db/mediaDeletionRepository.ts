@@ -19,7 +19,7 @@ export function listLocalDeletions(reader: Reader): Promise<string[]> {
   return reader.selectValues('SELECT media_id FROM media_deletions WHERE has_local_files');
 }
 
-/** The earliest. Local deletion comes first, because it stops the upload. */
+/** The one with the earliest `dueAt`. Its local deletion, which aborts the upload, must be done. */
 export async function findNextRelayDeletion(reader: Reader): Promise<RelayDeletion | null> {
   const row = await reader.selectRow<RelayDeletionRow>(
     `SELECT media_id AS mediaId, relay_id AS relayId, identity_id AS identityId,
@@ -44,7 +44,7 @@ export async function completeDeletions(
   );
 }
 
-/** Leaves one last request, at `dueAt`. */
+/** Schedules one final request, at `dueAt`. */
 export function repeatRelayDeletion(
   transaction: Transaction,
   mediaId: string,

@@ -89,19 +89,18 @@ export async function findMediaWithSecrets(
 }
 
 /** True if the contact's identity has fragments, or still has to delete some, under `relayId`. */
-export async function isRelayIdInUse(
+export function isRelayIdInUse(
   reader: Reader,
   contactId: string,
   relayId: string,
 ): Promise<boolean> {
-  const row = await reader.selectRow(
+  return reader.hasRow(
     `SELECT 1 FROM (SELECT relay_id, identity_id FROM media
        UNION ALL SELECT relay_id, identity_id FROM media_deletions)
      WHERE relay_id = :relayId
        AND identity_id = (SELECT identity_id FROM contacts WHERE id = :contactId)`,
     { contactId, relayId },
   );
-  return row !== null;
 }
 
 /** Also clears the transfer error. */
@@ -176,8 +175,8 @@ export async function setTransferError(
 }
 
 /**
- * Downloads that the network stopped, and uploads for a new session. The message of such an upload
- * is already `sent`, so it cannot fail and the user cannot resend it.
+ * Downloads that failed with a network error, and failed uploads for a new session. The message of
+ * such an upload is already `sent`, so it cannot fail and the user cannot resend it.
  */
 export function listInterruptedTransfers(reader: Reader): Promise<MessageKey[]> {
   return reader.selectRows(

@@ -98,7 +98,7 @@ export async function deleteMessages(
   return deletedIds;
 }
 
-/** Skips any message for which `status` would be a step backwards. */
+/** Skips any message whose current status is not in `PRECEDING_STATUSES[status]`. */
 export function setOutgoingStatus(
   transaction: Transaction,
   contactId: string,

@@ -87,7 +87,10 @@ export function listControlEntries(
   );
 }
 
-/** The user's messages and notices after `sentAfter` that no envelope has dated, in order. */
+/**
+ * The user's messages and notices after `sentAfter` whose `sentAt` is in no envelope, in ascending
+ * order.
+ */
 export function listUnsealedMessageKeys(reader: Reader, sentAfter: number): Promise<MessageKey[]> {
   return reader.selectRows(
     `SELECT contact_id AS contactId, id FROM messages m

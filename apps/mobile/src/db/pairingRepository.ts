@@ -23,8 +23,9 @@ export interface OpenCodeRow extends CodeFields {
 /** The secrets are erased when a row leaves `open`. */
 export interface ClosedCodeRow extends CodeFields {
   /**
-   * `cancelled`: the relay has yet to delete it. `claimed`: its contact is stored, and the relay has
-   * yet to be told. `failed`: an invitation that can no longer be used, listed until it expires.
+   * `cancelled`: the relay has yet to delete it. `claimed`: its contact is stored, and the claim
+   * has yet to be collected on the relay. `failed`: an invitation that can no longer be used,
+   * listed until it expires.
    */
   state: 'cancelled' | 'claimed' | 'failed';
 }
@@ -44,7 +45,7 @@ export function listCodes(reader: Reader, identityId: string): Promise<CodeRow[]
   });
 }
 
-/** Those of every identity that the user still waits for, newest first. */
+/** The unexpired `open` and `failed` rows of every identity, newest first. */
 export function listWaitingCodes(reader: Reader, kind: CodeRow['kind']): Promise<CodeRow[]> {
   return reader.selectRows(
     `${SELECT_CODES} WHERE kind = :kind AND state IN ('open', 'failed') AND expires_at > :now
@@ -58,16 +59,15 @@ export function findCode(reader: Reader, code: string): Promise<CodeRow | null> 
 }
 
 /** True while the contact that claimed `code` has sent no frame. */
-export async function isAwaitingFirstFrame(reader: Reader, code: string): Promise<boolean> {
-  const row = await reader.selectRow(
+export function isAwaitingFirstFrame(reader: Reader, code: string): Promise<boolean> {
+  return reader.hasRow(
     `SELECT 1 FROM pairing_codes JOIN sessions USING (contact_id)
      WHERE code = :code AND NOT can_encrypt`,
     { code },
   );
-  return row !== null;
 }
 
-async function changeCode(
+async function executeCodeChange(
   transaction: Transaction,
   ...statement: Parameters<Transaction['execute']>
 ): Promise<void> {
@@ -79,7 +79,7 @@ export function insertCode(
   transaction: Transaction,
   row: Omit<OpenCodeRow, 'state' | 'note'>,
 ): Promise<void> {
-  return changeCode(
+  return executeCodeChange(
     transaction,
     `INSERT OR REPLACE INTO pairing_codes
        (code, identity_id, kind, prekey_secrets, secret, nickname, lifetime_ms, expires_at)
@@ -95,12 +95,12 @@ export function setCodeNote(
   note: string | null,
 ): Promise<void> {
   const sql = 'UPDATE pairing_codes SET note = :note WHERE code = :code';
-  return changeCode(transaction, sql, { code, note });
+  return executeCodeChange(transaction, sql, { code, note });
 }
 
-/** An expired code is left as it is, because a claim that it got while it was valid still pairs. */
+/** Skips an expired code, because a claim that was made before its expiry still pairs. */
 export function markCodeCancelled(transaction: Transaction, code: string): Promise<void> {
-  return changeCode(
+  return executeCodeChange(
     transaction,
     `UPDATE pairing_codes SET state = 'cancelled', ${ERASE_SECRETS}, note = NULL
      WHERE code = :code AND state != 'claimed' AND expires_at > :now`,
@@ -113,7 +113,7 @@ export function markCodeClaimed(
   code: string,
   contactId: string,
 ): Promise<void> {
-  return changeCode(
+  return executeCodeChange(
     transaction,
     `UPDATE pairing_codes SET state = 'claimed', ${ERASE_SECRETS}, note = NULL,
        contact_id = :contactId
@@ -123,7 +123,7 @@ export function markCodeClaimed(
 }
 
 export function markCodeFailed(transaction: Transaction, code: string): Promise<void> {
-  return changeCode(
+  return executeCodeChange(
     transaction,
     `UPDATE pairing_codes SET state = 'failed', ${ERASE_SECRETS}
      WHERE code = :code AND state = 'open'`,
@@ -132,6 +132,6 @@ export function markCodeFailed(transaction: Transaction, code: string): Promise<
 }
 
 export async function deleteCode(transaction: Transaction, code: string): Promise<void> {
-  await changeCode(transaction, 'DELETE FROM pairing_codes WHERE code = :code', { code });
+  await executeCodeChange(transaction, 'DELETE FROM pairing_codes WHERE code = :code', { code });
   transaction.changes.record('identityReleased');
 }

@@ -1,9 +1,9 @@
-// The parts of a contact's row that only pairing reads and writes.
+// The columns of a contact's row that only pairing reads and writes.
 
 import { IS_PAIRING_LIVE } from './contactRepository';
 import type { Reader, Transaction } from './transaction';
 
-/** The contacts with which `identityId` believes that it is still paired. */
+/** The contacts of `identityId` whose pairing has neither expired nor been marked as ended. */
 export function listPairedContacts(
   reader: Reader,
   identityId: string,
@@ -28,7 +28,7 @@ export function markContactInvited(
   );
 }
 
-/** Works once per invitation, so that a contact cannot rename itself later. */
+/** Applies once per invitation, so that a contact cannot rename itself later. */
 export async function setAwaitedNickname(
   transaction: Transaction,
   contactId: string,

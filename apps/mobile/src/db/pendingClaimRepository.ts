@@ -17,7 +17,7 @@ export interface PendingClaim extends ClaimKey {
   nickname: string | null;
 }
 
-/** Returns the alias that last tried `code`, and counts this as its latest attempt. */
+/** Returns the ID of the alias with a pending claim of `code`, and updates `attempted_at`. */
 export function renewAliasClaim(transaction: Transaction, code: string): Promise<string | null> {
   return transaction.selectValue(
     `UPDATE pending_claims SET attempted_at = :now
@@ -47,25 +47,25 @@ export function savePendingClaim(transaction: Transaction, claim: PendingClaim):
   );
 }
 
-/** With `minAgeMs`, a claim that was attempted more recently stays. Returns whether it was deleted. */
+/** With `minAgeMs`, a more recent claim is not deleted. Returns whether it was deleted. */
 export async function deletePendingClaim(
   transaction: Transaction,
   { code, identityId }: ClaimKey,
   minAgeMs: number | null = null,
 ): Promise<boolean> {
-  const row = await transaction.selectRow(
+  const isDeleted = await transaction.hasRow(
     `DELETE FROM pending_claims WHERE code = :code AND identity_id = :identityId
        AND (:minAgeMs IS NULL OR attempted_at <= :now - :minAgeMs)
      RETURNING 1`,
     { code, identityId, minAgeMs },
   );
-  if (row) transaction.changes.record('identityReleased');
-  return row !== null;
+  if (isDeleted) transaction.changes.record('identityReleased');
+  return isDeleted;
 }
 
 export async function deleteExpiredClaims(transaction: Transaction): Promise<void> {
-  const row = await transaction.selectRow(
+  const isDeleted = await transaction.hasRow(
     `DELETE FROM pending_claims WHERE attempted_at <= :now - ${CLAIM_RETENTION_MS} RETURNING 1`,
   );
-  if (row) transaction.changes.record('identityReleased');
+  if (isDeleted) transaction.changes.record('identityReleased');
 }

@@ -19,12 +19,11 @@ export async function insertTombstones(
   );
 }
 
-export async function hasTombstone(reader: Reader, key: MessageKey): Promise<boolean> {
-  const row = await reader.selectRow(
+export function hasTombstone(reader: Reader, key: MessageKey): Promise<boolean> {
+  return reader.hasRow(
     'SELECT 1 FROM tombstones WHERE contact_id = :contactId AND message_id = :id',
     { ...key },
   );
-  return row !== null;
 }
 
 export function deleteExpiredTombstones(transaction: Transaction): Promise<void> {

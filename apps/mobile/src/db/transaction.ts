@@ -19,6 +19,11 @@ export class Reader {
     return (await this.selectRows<Row>(sql, parameters))[0] ?? null;
   }
 
+  /** Whether the statement returns at least one row. */
+  async hasRow(sql: string, parameters: SqlParameters = {}): Promise<boolean> {
+    return (await this.selectRows(sql, parameters)).length > 0;
+  }
+
   /** Returns the only column of each row. */
   async selectValues<Value>(sql: string, parameters: SqlParameters = {}): Promise<Value[]> {
     const rows = await this.selectRows<Record<string, Value>>(sql, parameters);

@@ -1,12 +1,12 @@
 import type { PairingParties } from '../model/contact';
+import { MAX_LIFETIME_MS } from '../model/expiry';
 import { RETRY_DELAYS_MS } from '../model/retry';
-import { TIMER_DURATIONS_MS } from '../model/timer';
 import { HAS_PARTIES } from './contactRepository';
 import { deleteContactEntries } from './outboxRepository';
 import type { Reader, Transaction } from './transaction';
 
 /** By then every message that a control message can refer to has expired. */
-const MAX_UNPAIR_DELAY_MS = TIMER_DURATIONS_MS['7d'];
+const MAX_UNPAIR_DELAY_MS = MAX_LIFETIME_MS;
 
 /** A removed contact whose pairing the relay still holds. */
 export interface PendingUnpair {
@@ -16,7 +16,7 @@ export interface PendingUnpair {
 
 /**
  * An unpair is ready once the relay has accepted the contact's control messages. After
- * MAX_UNPAIR_DELAY_MS it no longer waits for those that have used their retries.
+ * MAX_UNPAIR_DELAY_MS it no longer waits for those that have exhausted their retries.
  */
 export function listReadyUnpairs(reader: Reader, identityId: string): Promise<PendingUnpair[]> {
   return reader.selectRows(
@@ -28,12 +28,10 @@ export function listReadyUnpairs(reader: Reader, identityId: string): Promise<Pe
   );
 }
 
-export async function hasPendingUnpairs(reader: Reader, identityId: string): Promise<boolean> {
-  const row = await reader.selectRow(
-    'SELECT 1 FROM pending_unpairs WHERE identity_id = :identityId LIMIT 1',
-    { identityId },
-  );
-  return row !== null;
+export function hasPendingUnpairs(reader: Reader, identityId: string): Promise<boolean> {
+  return reader.hasRow('SELECT 1 FROM pending_unpairs WHERE identity_id = :identityId LIMIT 1', {
+    identityId,
+  });
 }
 
 export function findRemovedContactId(

@@ -38,12 +38,11 @@ export async function setOpenFailed(
   });
 }
 
-export async function isViewingFinished(reader: Reader, key: MessageKey): Promise<boolean> {
-  const row = await reader.selectRow(
+export function isViewingFinished(reader: Reader, key: MessageKey): Promise<boolean> {
+  return reader.hasRow(
     'SELECT 1 FROM messages WHERE contact_id = :contactId AND id = :id AND finished_at IS NOT NULL',
     { contactId: key.contactId, id: key.id },
   );
-  return row !== null;
 }
 
 /** The messages that were finished and whose viewer has not closed. */

@@ -38,19 +38,21 @@ export function mergeAlbumItems(album: Album): Message {
   const { readAt, expiresAt } = album.reduce((earliest, item) =>
     item.expiresAt < earliest.expiresAt ? item : earliest,
   );
-  // An older app shows the items singly, so its user can react to any of them.
+  // An older app shows the items separately, so its user can react to any of them.
   const peerReaction = album.find((item) => item.peerReaction)?.peerReaction ?? null;
   return { ...first, status: status ?? first.status, readAt, expiresAt, peerReaction };
 }
 
-/** The items that the grid shows uncovered. With more than fit, the last tile counts the rest. */
+/** The items that the grid shows uncovered. Above MAX_TILE_COUNT, the last tile shows a count. */
 export function listUncoveredItems(album: Album): Message[] {
   return album.slice(0, album.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : MAX_TILE_COUNT);
 }
 
-/** Where the viewer opens: at the first item that is still to be seen, and can be. */
+/** The item at which the viewer opens: the first unread one, preferably one without a failure. */
 export function findNextAlbumItem(album: Album): Message {
-  const unseen = album.filter(({ direction, readAt }) => direction === 'in' && readAt === null);
+  const unreadItems = album.filter(
+    ({ direction, readAt }) => direction === 'in' && readAt === null,
+  );
   const isPlayable = ({ media, hasOpenFailed }: Message) => !hasOpenFailed && !media?.transferError;
-  return unseen.find(isPlayable) ?? unseen[0] ?? album[0];
+  return unreadItems.find(isPlayable) ?? unreadItems[0] ?? album[0];
 }

@@ -1,2 +1,4 @@
-/** All identities share one WebSocket, which holds 256 and needs spare namespaces for new ones. */
+/**
+ * All identities share one WebSocket, whose 256 namespaces must leave some free for new aliases.
+ */
 export const MAX_ALIAS_COUNT = 200;

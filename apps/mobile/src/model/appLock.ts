@@ -8,10 +8,10 @@ export type LockMethod = 'off' | 'device' | 'passcode';
 
 export const PASSCODE_LENGTH = 6;
 
-/** With the opt-in, this many wrong passcodes in a row wipe the identity. */
+/** With the opt-in, this many consecutive wrong passcodes wipe the identity. */
 export const MAX_PASSCODE_FAILURES = 10;
 
-/** Indexed by the number of failures in a row. */
+/** Indexed by the number of consecutive failures. */
 const FAILURE_DELAYS_MS = [0, 0, 0, 0, 0, 30 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS, 15 * MINUTE_MS];
 
 export function getFailureDelayMs(failureCount: number): number {

@@ -6,7 +6,7 @@ export const MAX_PICKED_COUNT = 20;
 export interface Attachment extends Omit<MediaDescription, 'id' | 'fragmentCount' | 'albumId'> {
   kind: MediaKind;
   path: string;
-  /** The picked picture was animated, and this is its first frame. */
+  /** The picked image was animated, and this is its first frame. */
   isAnimationLost?: boolean;
 }
 

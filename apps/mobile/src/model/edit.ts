@@ -6,7 +6,7 @@ import { countCodePoints } from './text';
 
 const EDITABLE_KINDS: MessageKind[] = ['text', 'image', 'video', 'document'];
 
-/** The whole new text. `revision` counts the edits, and the highest one wins. */
+/** The whole new text. `revision` counts the edits, and only a higher one is applied. */
 export interface Edit {
   revision: number;
   /** Null removes a caption. */

@@ -1,4 +1,4 @@
-// The size and format in which a picture is sent. The platform's encoder only carries them out.
+// The size and format in which an image is sent. The platform's encoder only applies them.
 
 export interface Size {
   width: number;
@@ -10,7 +10,7 @@ export type PhotoQuality = 'standard' | 'full';
 export const IMAGE_MIMES = { jpeg: 'image/jpeg', png: 'image/png', gif: 'image/gif' };
 
 /** 64 MB when decoded. Android refuses to draw a bitmap above 100 MB. */
-export const MAX_IMAGE_PIXELS = 16_000_000;
+const MAX_IMAGE_PIXELS = 16_000_000;
 
 /** The limit of JPEG encoders. */
 const MAX_SIDE = 65_500;
@@ -18,7 +18,7 @@ const STANDARD_LONG_SIDE = 2048;
 /** Keeps the text of a scrolling screenshot readable. */
 const STANDARD_SHORT_SIDE = 1080;
 
-/** A preview in the chat crops a taller or wider picture. */
+/** A preview in the chat crops a taller or wider image. */
 export const MIN_THUMBNAIL_ASPECT_RATIO = 3 / 4;
 export const MAX_THUMBNAIL_ASPECT_RATIO = 2;
 

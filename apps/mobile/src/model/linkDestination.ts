@@ -1,5 +1,5 @@
-// Where a link leads. React Native's `URL` cannot tell: it has no IDNA, and it reads the host of
-// `https://a.example/x@b.example` as `b.example`.
+// Parses a link's destination. React Native's `URL` is unsuitable: it has no IDNA, and it reads the
+// host of `https://a.example/x@b.example` as `b.example`.
 
 import { toASCII, toUnicode } from 'tr46';
 
@@ -24,7 +24,7 @@ const DOTTED_DECIMAL_HOST = /^((0|[1-9]\d{0,2})\.){3}(0|[1-9]\d{0,2})$/;
 /** The options of the WHATWG URL Standard. */
 const IDNA_OPTIONS = { checkBidi: true, checkJoiners: true };
 
-/** The letters of European languages, without those that pass for ASCII: ı, ĸ and ŀ. */
+/** The letters of European languages, without those that are confusable with ASCII: ı, ĸ and ŀ. */
 const LATIN_LABEL = /^(?!.*[ıĸŀ])[a-zß-öø-žșț]*$/;
 const SINGLE_SCRIPT_LABELS = [
   /^[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}]+$/u,
@@ -39,8 +39,8 @@ const SINGLE_SCRIPT_LABELS = [
 /** Cyrillic and Greek letters that resemble Latin ones, and CJK strokes that resemble a slash. */
 const LOOKALIKE_LABEL = /^[асԁеԍһіјкӏморԛѕтԝхуүъьыюҽпгѵѡαγηικνορτυχωϳノ丿〳]+$/;
 
-/** Whether a label is in one script, and cannot be taken for a label in another. */
-function isOrdinaryLabel(label: string): boolean {
+/** Whether a label is in one script, and is not confusable with a label in another. */
+function isUnambiguousLabel(label: string): boolean {
   const letters = label.replace(/[\d_-]/g, '');
   if (LATIN_LABEL.test(letters)) return true;
   const hasOneScript = SINGLE_SCRIPT_LABELS.some((pattern) => pattern.test(letters));
@@ -56,13 +56,13 @@ export function parseLinkDestination(typedUrl: string): LinkDestination | null {
   if (NUMERIC_HOST.test(asciiHost) && !DOTTED_DECIMAL_HOST.test(asciiHost)) return null;
 
   const unicodeHost = toUnicode(asciiHost, IDNA_OPTIONS).domain;
-  const isOrdinary = unicodeHost.split('.').every(isOrdinaryLabel);
+  const isUnambiguous = unicodeHost.split('.').every(isUnambiguousLabel);
   const warnings: LinkWarning[] = [];
-  if (!isOrdinary) warnings.push('lookalikeHost');
+  if (!isUnambiguous) warnings.push('lookalikeHost');
   if (userInfo) warnings.push('userInfo');
   return {
     url: `${scheme.toLowerCase()}://${asciiHost}${port}${path.replace(/^\\/, '/')}`,
-    displayHost: isOrdinary ? unicodeHost : asciiHost,
+    displayHost: isUnambiguous ? unicodeHost : asciiHost,
     warnings,
   };
 }

@@ -22,10 +22,13 @@ const FILE_NAME = /^(?!www\.)[^/]+\.(md|py|rs|sh|so|ps|cab|java|mov|zip)$/i;
 
 /** Replaces what ends a link with spaces. Every offset stays the same. */
 function maskLinkTerminators(text: string): string {
-  const mask = (characters: string): string => ' '.repeat(characters.length);
+  const replaceWithSpaces = (characters: string): string => ' '.repeat(characters.length);
   return text
-    .replace(NON_ASCII_PUNCTUATION, mask)
-    .replace(UNSPACED_LETTER_AFTER_HOST, (_match, domain, letter) => domain + mask(letter));
+    .replace(NON_ASCII_PUNCTUATION, replaceWithSpaces)
+    .replace(
+      UNSPACED_LETTER_AFTER_HOST,
+      (_match, domain, letter) => domain + replaceWithSpaces(letter),
+    );
 }
 
 export function splitLinks(text: string): TextSegment[] {

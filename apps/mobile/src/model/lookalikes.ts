@@ -1,4 +1,4 @@
-/** Cyrillic and Greek capitals, by the Latin capital that they cannot be told from. */
+/** Cyrillic and Greek capitals, by the Latin capital of which they are homoglyphs. */
 const LOOKALIKES = {
   A: '\u0410\u0391',
   B: '\u0412\u0392',

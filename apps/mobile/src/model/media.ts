@@ -18,13 +18,13 @@ export type MediaState = 'uploading' | 'uploaded' | 'downloading' | 'ready';
 /** Why a transfer stopped. `missing`: the relay no longer has the fragments. */
 export type TransferError = 'network' | 'quota' | 'diskFull' | 'missing' | 'damaged' | 'cancelled';
 
-/** The relay has told a transfer to wait. */
+/** A transfer's delay from the relay's Retry-After header. */
 export interface TransferPause {
   reason: 'rateLimited' | 'unavailable';
   endsAt: number;
 }
 
-/** What both devices know about a file and can show. */
+/** The fields of a file that both devices store and can display. */
 export interface MediaDescription {
   /** Local to this device, which chooses a new one for an incoming file. */
   id: string;

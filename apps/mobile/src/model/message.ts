@@ -61,7 +61,7 @@ export interface Message extends MessageKey {
   media: Media | null;
   notice: NoticeKind | null;
   replyToId: string | null;
-  /** Null when the message is not a reply or its original is gone. */
+  /** Null when the message is not a reply or its original has been deleted. */
   quote: Quote | null;
   ownReaction: Reaction | null;
   peerReaction: Reaction | null;
@@ -94,5 +94,5 @@ export function compareMessages(first: MessageCursor, second: MessageCursor): nu
   );
 }
 
-/** Whose phone Clear chat deletes from. */
+/** The devices from which Clear chat deletes. */
 export type ClearScope = 'me' | 'both';

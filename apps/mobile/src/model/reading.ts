@@ -3,7 +3,7 @@
 import type { Message } from './message';
 
 /** The reveal limit: what can be read during one "After read" countdown. */
-export const MAX_REVEAL_BYTES = 400;
+const MAX_REVEAL_BYTES = 400;
 export const MAX_REVEAL_COUNT = 8;
 
 /** After this long without a touch, the user may have left the phone. */
@@ -70,7 +70,7 @@ function fitsRevealLimit(messages: Message[]): boolean {
   return messages.length <= MAX_REVEAL_COUNT && byteCount <= MAX_REVEAL_BYTES;
 }
 
-/** Where "Show next" goes. Failed media comes last, since it may never become readable. */
+/** The target of "Show next". Failed media comes last, since it may never become readable. */
 export function findNextUnread(unread: Message[]): Message | undefined {
   const hasFailed = ({ media, hasOpenFailed }: Message) => hasOpenFailed || media?.transferError;
   return unread.find((message) => !hasFailed(message)) ?? unread[0];
@@ -96,8 +96,12 @@ export function canRevealAutomatically(conditions: ChatConditions): boolean {
 
 /** Every masked text, if they are the newest messages and fit the limit. Otherwise none. */
 export function selectAutomaticReveal(candidates: RevealCandidates): Message[] {
-  const masked = candidates.unread.filter(isRevealable);
-  const newest = candidates.latest.filter(({ kind }) => kind !== 'notice').slice(-masked.length);
-  const areNewest = masked.every(({ id }, index) => id === newest[index]?.id);
-  return areNewest && fitsRevealLimit([...candidates.countingDown, ...masked]) ? masked : [];
+  const maskedMessages = candidates.unread.filter(isRevealable);
+  const newestMessages = candidates.latest
+    .filter(({ kind }) => kind !== 'notice')
+    .slice(-maskedMessages.length);
+  const areNewest = maskedMessages.every(({ id }, index) => id === newestMessages[index]?.id);
+  return areNewest && fitsRevealLimit([...candidates.countingDown, ...maskedMessages])
+    ? maskedMessages
+    : [];
 }

@@ -4,7 +4,9 @@ const BIDI_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
 const CONTROLS_EXCEPT_TAB_AND_NEWLINE = /(?![\t\n])\p{Cc}/gu;
 const SURROGATE_PAIR_OR_LONE_SURROGATE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
-/** The blank Braille cell and the null notehead draw nothing either, but are not ignorable. */
+/**
+ * The blank Braille cell and the null notehead have no visible glyph either, but are not ignorable.
+ */
 const BLANK_TEXT = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\u{1D159}]*$/u;
 
 const FIRST_STRONG_ISOLATE = '\u2068';

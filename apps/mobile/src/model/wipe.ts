@@ -1,4 +1,4 @@
-/** What a wipe can fail to erase. */
+/** The kinds of data that a wipe can fail to erase. */
 export type WipeRemnant = 'key' | 'database' | 'files' | 'preferences';
 
 /** The relay refuses a purge that names more envelopes. */

@@ -25,7 +25,7 @@ export type ServiceEvents = {
   invitationsChanged: undefined;
   connectionChanged: ConnectionStatus;
   deliveryModeChanged: DeliveryMode;
-  /** An identity's connection has pulled and sent what was waiting. */
+  /** An identity's connection has pulled its envelopes and sent its outbox. */
   synchronized: undefined;
   subscriptionChanged: Subscription;
   lockChanged: undefined;

@@ -88,7 +88,7 @@ export class Runtime {
   start(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.scope.isStopped || !STARTABLE_PHASES.includes(this.state.phase)) return;
-      await this.load().catch((error) => this.fail(error));
+      await this.loadIdentity().catch((error) => this.handleFailure(error));
       this.purgeQueue.requestSend();
     });
   }
@@ -112,7 +112,7 @@ export class Runtime {
   wipeIdentity(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       this.setState({ phase: 'wiping' });
-      await this.wipe({}).catch((error) => this.fail(error));
+      await this.runWipe({}).catch((error) => this.handleFailure(error));
     });
   }
 
@@ -145,19 +145,19 @@ export class Runtime {
     void this.running?.services.delivery.updateForegroundService();
   }
 
-  private async load(): Promise<void> {
+  private async loadIdentity(): Promise<void> {
     const { platform } = this;
     await this.loadDisplayPreferences();
     // A killed process can leave plaintext. Failing to delete it must not lock the user out.
     await platform.files.deleteTemporaryFiles().catch(this.scope.reportError);
     const pendingWipe = (await readPendingWipe(platform)) ?? this.pendingWipe;
-    if (pendingWipe) return this.wipe(pendingWipe);
+    if (pendingWipe) return this.runWipe(pendingWipe);
 
     const identity = await readIdentity(platform);
     const hasDatabase = await platform.database.exists();
     if (identity && hasDatabase) return this.startIdentity(identity);
     // A reinstall leaves a key without a database.
-    if (identity || hasDatabase) return this.wipe({});
+    if (identity || hasDatabase) return this.runWipe({});
 
     // A wipe that could not be recorded can have left files or preferences.
     await eraseIdentity(this.wipeContext, {}, null);
@@ -168,11 +168,11 @@ export class Runtime {
   /** The phase stays `ready`, so the lock screen shows until the empty identity opens. */
   private wipeUnderDuress(passcode: string, successorSettings: Partial<Settings>): Promise<void> {
     return this.mutex.runExclusive(() =>
-      this.wipe({ successorSettings }, passcode).catch((error) => this.fail(error)),
+      this.runWipe({ successorSettings }, passcode).catch((error) => this.handleFailure(error)),
     );
   }
 
-  private async wipe(wipe: PendingWipe, duressPasscode?: string): Promise<void> {
+  private async runWipe(wipe: PendingWipe, duressPasscode?: string): Promise<void> {
     const { platform, scope } = this;
     this.pendingWipe = wipe;
     await savePendingWipe(platform, wipe).catch(scope.reportError);
@@ -183,7 +183,7 @@ export class Runtime {
 
     const remnants = await eraseIdentity(this.wipeContext, wipe, identity);
     if (wipe.successorSettings) {
-      // A duress wipe never shows what remains: its successor replaces the key and the database.
+      // A duress wipe never reports remnants: its successor replaces the key and the database.
       const successor = await storeNewIdentity(platform, wipe.successorSettings);
       await this.clearPendingWipe();
       return this.startIdentity(successor, duressPasscode);
@@ -201,7 +201,7 @@ export class Runtime {
     await this.loadDisplayPreferences();
   }
 
-  private fail(error: unknown): void {
+  private handleFailure(error: unknown): void {
     this.scope.reportError(error);
     const reason = error instanceof KeyStoreError ? 'keyStore' : 'storage';
     this.setState({ phase: 'failed', reason });

@@ -42,7 +42,7 @@ export async function startServices(
 ): Promise<RunningServices> {
   const context = await createContext(platform, identity);
   try {
-    return await connectServices(context, identity, transport);
+    return await createServices(context, identity, transport);
   } catch (error) {
     context.scope.stop();
     await context.database.close();
@@ -61,11 +61,11 @@ async function createContext(platform: Platform, identity: Identity): Promise<Se
   scope.addCleanup(platform.appState.onChange(updateClock));
   updateClock();
 
-  database.events.on('committed', (changes) => announceChanges(events, changes));
+  database.events.on('committed', (changes) => emitChangeEvents(events, changes));
   return { platform, database, clock, scope, events };
 }
 
-function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): void {
+function emitChangeEvents(events: Emitter<ServiceEvents>, changes: ChangeSet): void {
   for (const [contactId, ids] of changes.messageIdsByContact) {
     events.emit('messagesChanged', { contactId, ids: [...ids] });
   }
@@ -75,7 +75,7 @@ function announceChanges(events: Emitter<ServiceEvents>, changes: ChangeSet): vo
   if (contactIds.size > 0) events.emit('contactsChanged', { contactIds: [...contactIds] });
 }
 
-async function connectServices(
+async function createServices(
   context: ServiceContext,
   identity: Identity,
   transport?: RelayTransport,

@@ -23,7 +23,7 @@ export function createDeliveryStore({ delivery, events }: Services): StoreApi<De
       await get().loadRestrictions();
     },
     async loadRestrictions() {
-      // If the system does not answer, the last known restrictions stay.
+      // If the system call fails, the last known restrictions stay.
       set({ restrictions: await delivery.listRestrictions().catch(() => get().restrictions) });
     },
     async requestRestrictionRemoval(restriction) {

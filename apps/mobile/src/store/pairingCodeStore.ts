@@ -29,7 +29,7 @@ export function createPairingCodeStore(
   nickname: string | null,
   restoredCode?: OpenCode,
 ): StoreApi<PairingCodeState> {
-  // A code that expired while the phone was offline can still turn out to have been claimed.
+  // A code that expired while the phone was offline may have been claimed before its expiry.
   const shownCodes = new Set(restoredCode && [restoredCode.code]);
   const requestCancellation = (code: string): void => {
     // A code that cannot be cancelled still expires by itself.

@@ -9,7 +9,10 @@ export interface PairingState {
   invitations: OpenInvitation[];
   /** The contacts that this process has made from invitations, by lookup ID. */
   invitedContactIds: Record<string, string>;
-  /** A pairing that the user began with the other person, and whose Paired screen is still due. */
+  /**
+   * A pairing that the user began with the other person, and whose Paired screen has not been
+   * shown.
+   */
   unseenContactId: string | null;
   /** Resolves to the lookup ID, once `invitations` includes it. */
   createInvitation: (nickname: string | null, lifetime: InvitationLifetimeDays) => Promise<string>;

@@ -14,8 +14,8 @@ type ConnectionContext = Pick<ServiceContext, 'clock' | 'events' | 'platform' | 
 type AttemptListener = (isConnected: boolean) => void;
 
 /**
- * Keeps every identity's socket open in the foreground, and in the background only while they are
- * held. The status is `online` while any of them is open.
+ * Keeps every identity's socket open in the foreground, and in the background only during
+ * `holdOpen`. The status is `online` while any of them is open.
  */
 export class ConnectionManager {
   private status: ConnectionStatus = 'connecting';
@@ -52,12 +52,15 @@ export class ConnectionManager {
     return this.listSockets().some((socket) => socket.isConnected());
   }
 
-  /** False without a network and while the socket is closed on purpose. */
+  /** False without a network and while the socket is disabled. */
   canConnect(): boolean {
     return this.isEnabled && this.context.platform.network.isConnected();
   }
 
-  /** True if the relay is not about to be reached, unlike the status, which reacts within seconds. */
+  /**
+   * True without a network, or after UNREACHABLE_TIMEOUT_MS of failed attempts. The status becomes
+   * `offline` much sooner.
+   */
   isOffline(): boolean {
     const { clock, network } = this.context.platform;
     const failureDurationMs = clock.getMonotonicTime() - this.failingSince;
@@ -102,7 +105,7 @@ export class ConnectionManager {
     }
   }
 
-  /** Makes one attempt at once if `socket` is closed, and resolves to whether it is open. */
+  /** Makes one attempt immediately if `socket` is closed, and resolves to whether it is open. */
   async ensureConnected(socket: RelaySocket): Promise<boolean> {
     const listeners = this.listenersBySocket.get(socket);
     if (!listeners || !this.canConnect()) return false;

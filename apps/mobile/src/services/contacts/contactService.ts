@@ -78,7 +78,7 @@ export function createContactService({
     saveDraft: (id, { text, replyToId }) =>
       database.writeUsingReserve((transaction) =>
         writeDraft(transaction, id, {
-          text: text.trim() && removeUnprintableCharacters(text),
+          text: text.trim() === '' ? '' : removeUnprintableCharacters(text),
           replyToId,
         }),
       ),

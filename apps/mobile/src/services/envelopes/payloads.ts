@@ -157,7 +157,7 @@ export function encodeMessage(message: Message, file: (Media & MediaSecrets) | n
     revision,
     body,
   };
-  return encodeUtf8(JSON.stringify(file ? { ...header, media: describeFile(file) } : header));
+  return encodeUtf8(JSON.stringify(file ? { ...header, media: serializeFile(file) } : header));
 }
 
 export function encodeEdit({ id, sentAt, revision, body }: Message): Uint8Array {
@@ -166,7 +166,7 @@ export function encodeEdit({ id, sentAt, revision, body }: Message): Uint8Array 
   );
 }
 
-function describeFile(file: Media & MediaSecrets): z.input<typeof media> {
+function serializeFile(file: Media & MediaSecrets): z.input<typeof media> {
   return {
     id: file.relayId,
     sizeBytes: file.sizeBytes,

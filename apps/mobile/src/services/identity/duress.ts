@@ -3,7 +3,7 @@ import type { Reader } from '../../db/transaction';
 import type { PasscodeSettings } from '../../model/appLock';
 import type { PreferenceKey } from '../preferences';
 
-/** What a duress wipe keeps, because an onlooker would notice it change. */
+/** What a duress wipe keeps, because an observer would notice it change. */
 export const KEPT_BY_DURESS_WIPE: { preferences: PreferenceKey[]; settings: (keyof Settings)[] } = {
   preferences: ['appearance', 'language', 'billingStatus'],
   settings: ['lockDelayMs', 'deliveryMode'],

@@ -1,12 +1,12 @@
 import { SECOND_MS } from '../../model/timer';
-import type { AppState } from '../../platform';
+import type { AppState, AppStateMonitor } from '../../platform';
 import type { ServiceContext } from '../context';
 
 /**
  * The shortest lock delay while a system picker or prompt is open. Android reports one as the
  * background, and the app cannot tell whether the user has left it too.
  */
-export const SYSTEM_PROMPT_DELAY_MS = 30 * SECOND_MS;
+const SYSTEM_PROMPT_DELAY_MS = 30 * SECOND_MS;
 
 interface BackgroundPeriod {
   startedAt: number;
@@ -56,7 +56,7 @@ export function createLockState(
     if (!backgroundPeriod) return;
 
     const elapsedMs = clock.getTime() - backgroundPeriod.startedAt;
-    // Setting the clock back hides the time that the phone slept.
+    // A backward clock change makes the time in sleep unmeasurable.
     const wasClockSetBack =
       elapsedMs < 0 || platform.clock.getTime() < backgroundPeriod.wallTimeAtStart;
     if (elapsedMs >= backgroundPeriod.allowedMs || wasClockSetBack) setLocked(true);
@@ -80,4 +80,12 @@ export function createLockState(
       }
     },
   };
+}
+
+/** Whether the app is active and unlocked, so that the user can see its content. */
+export function isAppVisible(
+  appState: AppStateMonitor,
+  lock: Pick<LockState, 'isLocked'>,
+): boolean {
+  return appState.getState() === 'active' && !lock.isLocked();
 }

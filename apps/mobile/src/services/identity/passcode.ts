@@ -52,8 +52,8 @@ export class Passcode {
   }
 
   /**
-   * Without `acceptsDuress`, the duress passcode is a wrong one. Rejects if the attempt cannot be
-   * stored, unless the result is `duress`.
+   * Without `acceptsDuress`, the result for the duress passcode is `wrong`. Rejects if the attempt
+   * cannot be stored, unless the result is `duress`.
    */
   check(
     passcode: string,
@@ -63,7 +63,7 @@ export class Passcode {
     return this.mutex.runExclusive(async () => {
       const settings = this.requireSettings();
       if (this.throttle.getRemainingDelayMs() > 0) return 'delayed';
-      const [recording] = await Promise.allSettled([this.throttle.recordAttempt()]);
+      const [attemptWrite] = await Promise.allSettled([this.throttle.recordAttempt()]);
       const { salt } = settings;
       const hash = await this.computeHash(passcode, salt);
 
@@ -74,8 +74,8 @@ export class Passcode {
         events.emit('duressPasscodeEntered', { passcode, successorSettings });
         return 'duress';
       }
-      // A restart would forget the attempt, so a result would allow unlimited guesses.
-      if (recording.status === 'rejected') throw recording.reason;
+      // The attempt would not persist across a restart, so a result would allow unlimited guesses.
+      if (attemptWrite.status === 'rejected') throw attemptWrite.reason;
       const isCorrect = hash === settings.hash;
       if (isCorrect) await this.throttle.reset();
       events.emit('lockChanged');
@@ -91,15 +91,15 @@ export class Passcode {
 
   /** `otherSettings` are stored in the same transaction. */
   async set(passcode: string, otherSettings: Partial<Settings>): Promise<PasscodeChange> {
-    const previous = this.settings ?? {
+    const previousSettings = this.settings ?? {
       salt: encodeBase64(randomBytes(SALT_BYTES)),
       duressHash: null,
       usesBiometrics: false,
       erasesAfterFailures: false,
     };
-    const hash = await this.computeHash(passcode, previous.salt);
-    if (hash === previous.duressHash) return 'conflict';
-    await this.save({ ...previous, hash }, otherSettings);
+    const hash = await this.computeHash(passcode, previousSettings.salt);
+    if (hash === previousSettings.duressHash) return 'conflict';
+    await this.save({ ...previousSettings, hash }, otherSettings);
     return 'saved';
   }
 
@@ -107,7 +107,10 @@ export class Passcode {
     return this.save(null, otherSettings);
   }
 
-  /** Setting one turns biometrics off, since a forced finger would bypass it. Null removes it. */
+  /**
+   * Setting one turns biometrics off, since a coerced biometric unlock would bypass it. Null
+   * removes it.
+   */
   async setDuress(passcode: string | null): Promise<PasscodeChange> {
     const { salt, hash } = this.requireSettings();
     const duressHash = passcode === null ? null : await this.computeHash(passcode, salt);

@@ -6,8 +6,8 @@ export interface PasscodeThrottle {
   getFailureCount(): number;
   getRemainingDelayMs(): number;
   /**
-   * Counts an attempt as a failure. Call it before the check, which killing the app could hide.
-   * Rejects without counting it if it cannot be stored.
+   * Counts an attempt as a failure. Call it before the check, so that killing the app during the
+   * check still counts it. Rejects without counting it if it cannot be stored.
    */
   recordAttempt(): Promise<void>;
   reset(): Promise<void>;
@@ -23,9 +23,9 @@ export async function createPasscodeThrottle({
   scope,
 }: Pick<ServiceContext, 'database' | 'platform' | 'scope'>): Promise<PasscodeThrottle> {
   const { appState, clock } = platform;
-  const stored = await database.read((reader) => readSetting(reader, 'passcodeFailures'));
-  let count = stored?.count ?? 0;
-  let delayEndsAt = clock.getMonotonicTime() + (stored?.delayMs ?? 0);
+  const storedFailures = await database.read((reader) => readSetting(reader, 'passcodeFailures'));
+  let count = storedFailures?.count ?? 0;
+  let delayEndsAt = clock.getMonotonicTime() + (storedFailures?.delayMs ?? 0);
 
   const getRemainingDelayMs = () => Math.max(0, delayEndsAt - clock.getMonotonicTime());
 
@@ -52,9 +52,9 @@ export async function createPasscodeThrottle({
     getFailureCount: () => count,
     getRemainingDelayMs,
     async recordAttempt() {
-      const previous = { count, delayEndsAt };
+      const previousState = { count, delayEndsAt };
       await setFailureCount(count + 1).catch((error) => {
-        ({ count, delayEndsAt } = previous);
+        ({ count, delayEndsAt } = previousState);
         throw error;
       });
     },

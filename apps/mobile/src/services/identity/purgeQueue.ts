@@ -48,7 +48,7 @@ export class PurgeQueue {
     try {
       await this.synchronizeStorage();
     } finally {
-      this.merge(purges);
+      this.mergePurges(purges);
     }
     await this.synchronizeStorage();
   }
@@ -58,7 +58,7 @@ export class PurgeQueue {
     void this.storageTask.run().then(this.sendTask.request);
   }
 
-  private merge(purges: PendingPurge[]): void {
+  private mergePurges(purges: PendingPurge[]): void {
     for (const purge of purges) {
       const { deviceId } = purge;
       if (this.purgesByDeviceId.has(deviceId) || this.purgedDeviceIds.has(deviceId)) continue;
@@ -84,11 +84,11 @@ export class PurgeQueue {
     return this.mutex.runExclusive(async () => {
       if (this.storedJson === undefined) {
         this.storedJson = await callKeyStore(platform, (store) => store.readPendingPurges());
-        this.merge(parsePreference('pendingPurges', this.storedJson) ?? []);
+        this.mergePurges(parsePreference('pendingPurges', this.storedJson) ?? []);
         if (this.hasPendingPurges()) this.sendTask.request();
       }
       const plaintextPurges = await readPreference(platform.preferences, 'pendingPurges');
-      this.merge(plaintextPurges ?? []);
+      this.mergePurges(plaintextPurges ?? []);
 
       const purges = [...this.purgesByDeviceId.values()];
       const json = purges.length > 0 ? JSON.stringify(purges) : null;

@@ -73,7 +73,7 @@ async function applyReceipt(
 ): Promise<void> {
   const { ids } = receipt;
   const updatedIds = await setOutgoingStatus(transaction, contactId, ids, receipt.kind);
-  // A message that had failed has arrived after all, and no resend will carry its edit.
+  // A `failed` message can get a receipt, and then no resend will include its edit.
   await repeatPendingEdits(transaction, contactId, updatedIds);
   if (receipt.kind === 'delivered') return confirmExpiredDeliveries(transaction, contactId, ids);
 

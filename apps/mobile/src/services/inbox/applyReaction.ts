@@ -5,7 +5,9 @@ import { hasTombstone } from '../../db/tombstoneRepository';
 import type { Transaction } from '../../db/transaction';
 import type { Control } from '../envelopes/payloads';
 
-/** A reaction to the peer's own message can overtake that message, and then waits for it. */
+/**
+ * A reaction to the peer's own message can arrive before that message, and is stored until then.
+ */
 export async function applyReaction(
   transaction: Transaction,
   contactId: string,

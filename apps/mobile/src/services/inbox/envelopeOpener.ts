@@ -14,7 +14,10 @@ import { HOUR_MS } from '../../model/timer';
 import { yieldToUi } from '../backgroundTask';
 import type { ServiceContext } from '../context';
 
-/** Once a sender's envelopes have wasted this many skips, its large gaps are refused for a time. */
+/**
+ * After this many keys were skipped for a sender's invalid envelopes, its large gaps are rejected
+ * until FAILED_SKIP_WINDOW_MS has passed.
+ */
 const MAX_FAILED_SKIP_COUNT = MAX_SKIP;
 const FAILED_SKIP_WINDOW_MS = HOUR_MS;
 
@@ -33,10 +36,10 @@ interface FailedSkips {
   resetAt: number;
 }
 
-/** Opens envelopes in order, with little work per call whatever their headers ask for. */
+/** Opens envelopes in order, with bounded work per call for any header. */
 export class EnvelopeOpener {
   /** For the one envelope that is about to be opened again. */
-  private prepared: { envelopeId: string; skippedGaps: SkippedGap[] } | null = null;
+  private preparedGaps: { envelopeId: string; skippedGaps: SkippedGap[] } | null = null;
   private readonly failedSkipsBySender = new Map<string, FailedSkips>();
 
   constructor(private readonly context: Pick<ServiceContext, 'platform' | 'scope'>) {}
@@ -49,7 +52,7 @@ export class EnvelopeOpener {
       return failedSkips.count < MAX_FAILED_SKIP_COUNT ? outcome : { type: 'invalid' };
     }
 
-    this.prepared = null;
+    this.preparedGaps = null;
     if (outcome.type !== 'opened' && skippedGaps.length > 0) {
       const count = skippedGaps.reduce((sum, { gap }) => sum + countKeys(gap), failedSkips.count);
       this.failedSkipsBySender.set(envelope.from, { ...failedSkips, count });
@@ -58,9 +61,9 @@ export class EnvelopeOpener {
   }
 
   async skipGap(envelope: Envelope, gap: ChainGap): Promise<void> {
-    const skipped = await skipGapInSteps(gap, () => yieldToUi(this.context.platform.appState));
-    const skippedGaps = [...this.getSkippedGaps(envelope), skipped];
-    this.prepared = { envelopeId: envelope.id, skippedGaps };
+    const skippedGap = await skipGapInSteps(gap, () => yieldToUi(this.context.platform.appState));
+    const skippedGaps = [...this.getSkippedGaps(envelope), skippedGap];
+    this.preparedGaps = { envelopeId: envelope.id, skippedGaps };
   }
 
   private tryOpen(...parameters: Parameters<typeof openEnvelope>): OpenOutcome {
@@ -76,7 +79,7 @@ export class EnvelopeOpener {
   }
 
   private getSkippedGaps({ id }: Envelope): SkippedGap[] {
-    return this.prepared?.envelopeId === id ? this.prepared.skippedGaps : [];
+    return this.preparedGaps?.envelopeId === id ? this.preparedGaps.skippedGaps : [];
   }
 
   private getFailedSkips(senderId: string, now: number): FailedSkips {

@@ -13,7 +13,7 @@ import { OfferQueue } from './offerQueue';
 
 const PULL_LIMIT = 200;
 const MAX_BATCH_SIZE = 50;
-/** How long a batch may keep the UI's queries waiting. Each batch costs a commit and a receipt. */
+/** How long a batch may block the UI's queries. Each batch costs a commit and a receipt. */
 const BATCH_BUDGET_MS = 100;
 
 type ProcessedEnvelope = EnvelopeOutcome & { envelope: Envelope };
@@ -57,10 +57,10 @@ export class Inbox {
       this.backlog = 'possible';
       this.task.request();
     });
-    // A deleted identity has nothing left to wait for.
+    // Resolves the pending `drain` calls when the identity is deleted.
     scope.addCleanup(() => this.events.emit('drained'));
     const offers = new OfferQueue(scope, (...parameters) => this.commitOffers(...parameters));
-    // An accepted envelope would overtake the backlog.
+    // An accepted envelope would be applied before the backlog.
     socket.setOfferHandler(async (envelope) => this.backlog === 'none' && offers.add(envelope));
   }
 
@@ -72,12 +72,12 @@ export class Inbox {
   /** Resolves when a pull has succeeded, after any number of retries, or when `signal` aborts. */
   drain(signal: AbortSignal): Promise<void> {
     return new Promise((resolve) => {
-      const finish = (): void => {
-        this.events.off('drained', finish);
+      const stopWaiting = (): void => {
+        this.events.off('drained', stopWaiting);
         resolve();
       };
-      this.events.on('drained', finish);
-      signal.addEventListener('abort', finish);
+      this.events.on('drained', stopWaiting);
+      signal.addEventListener('abort', stopWaiting);
       this.task.request();
     });
   }
@@ -127,19 +127,25 @@ export class Inbox {
     }
   }
 
-  /** Appends to `committedIds` and `newMessages`, so that both survive a failure midway. */
+  /**
+   * Appends to `committedIds` and `newMessages`, so that the caller has both even if this rejects.
+   */
   private async processPage(
     envelopes: Envelope[],
     committedIds: string[],
     newMessages: MessageKey[],
   ): Promise<void> {
-    const unopened = await this.applyEnvelopes(envelopes, committedIds, newMessages);
-    if (unopened.length === 0) return;
+    const unopenedEnvelopes = await this.applyEnvelopes(envelopes, committedIds, newMessages);
+    if (unopenedEnvelopes.length === 0) return;
     // A joiner's first envelopes can arrive before its claim has been collected. The rest of the
-    // page came first, because the claim can replace the session that opens it.
+    // page was applied first, because the claim can replace the session that opens it.
     await this.claimCollector.collectClaims({ hasPulled: true });
-    const invalid = await this.applyEnvelopes(unopened, committedIds, newMessages);
-    committedIds.push(...invalid.map(({ id }) => id));
+    const invalidEnvelopes = await this.applyEnvelopes(
+      unopenedEnvelopes,
+      committedIds,
+      newMessages,
+    );
+    committedIds.push(...invalidEnvelopes.map(({ id }) => id));
   }
 
   /** Returns the envelopes that no current session opens. */
@@ -148,24 +154,24 @@ export class Inbox {
     committedIds: string[],
     newMessages: MessageKey[],
   ): Promise<Envelope[]> {
-    const unopened: Envelope[] = [];
-    let remaining = envelopes;
+    const unopenedEnvelopes: Envelope[] = [];
+    let remainingEnvelopes = envelopes;
     // With a wrong clock, a live message would be discarded as expired.
-    while (remaining.length > 0 && this.connection.verifyClock()) {
-      const result = await this.commitBatch(remaining.slice(0, MAX_BATCH_SIZE));
-      remaining = remaining.slice(result.outcomes.length);
+    while (remainingEnvelopes.length > 0 && this.connection.verifyClock()) {
+      const result = await this.commitBatch(remainingEnvelopes.slice(0, MAX_BATCH_SIZE));
+      remainingEnvelopes = remainingEnvelopes.slice(result.outcomes.length);
       newMessages.push(...result.newMessages);
       // After a programming error the envelope stays on the relay, for a corrected app to open.
       for (const { type, envelope } of result.outcomes) {
         if (type === 'applied') committedIds.push(envelope.id);
-        if (type === 'invalid') unopened.push(envelope);
+        if (type === 'invalid') unopenedEnvelopes.push(envelope);
       }
 
       const { largeGap } = result;
       if (largeGap) await this.opener.skipGap(largeGap.envelope, largeGap.gap);
-      if (remaining.length > 0) await yieldToUi(this.context.platform.appState);
+      if (remainingEnvelopes.length > 0) await yieldToUi(this.context.platform.appState);
     }
-    return unopened;
+    return unopenedEnvelopes;
   }
 
   /** Stops before an envelope that follows a large gap. */

@@ -47,7 +47,7 @@ export class InboxBatch {
       case 'opened':
         sessions.set(contact.id, outcome.session);
         if (!canEncrypt(session)) {
-          // The joiner's first frame: the initiator's own messages have waited for it.
+          // The joiner's first frame: the initiator cannot encrypt before it.
           await activateSession(transaction, contact.id);
           await backdatePairing(transaction, contact.id, envelope.sentAt);
         }
@@ -55,7 +55,7 @@ export class InboxBatch {
         return { type: 'applied' };
       case 'unsupportedVersion':
         await replaceUpdateNotice(transaction, contact.id);
-        this.noteActivity(contact.id, envelope.sentAt);
+        this.updateLatestSentAt(contact.id, envelope.sentAt);
         return { type: 'applied' };
       default:
         return outcome;
@@ -80,7 +80,7 @@ export class InboxBatch {
     return newMessages;
   }
 
-  private noteActivity(contactId: string, sentAt: number): void {
+  private updateLatestSentAt(contactId: string, sentAt: number): void {
     const latestSentAt = this.latestSentAtByContact.get(contactId) ?? 0;
     this.latestSentAtByContact.set(contactId, Math.max(latestSentAt, sentAt));
   }
@@ -97,7 +97,7 @@ export class InboxBatch {
       const sentAt = Math.max(0, Math.floor(envelope.sentAt));
       const isNew = await storeIncomingMessage(this.transaction, contactId, payload, sentAt);
       if (!isNew) return;
-      this.noteActivity(contactId, sentAt);
+      this.updateLatestSentAt(contactId, sentAt);
       const key = { contactId, id: payload.id };
       this.newMessages.push(key);
       if (!('media' in payload)) this.deliveredMessages.push(key);

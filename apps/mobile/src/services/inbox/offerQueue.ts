@@ -6,7 +6,7 @@ interface Offer {
   answer: (isAccepted: boolean) => void;
 }
 
-/** Appends to `committedIds`, so that they survive a failure midway. */
+/** Appends to `committedIds`, so that the caller has them even if this rejects. */
 type CommitEnvelopes = (envelopes: Envelope[], committedIds: string[]) => Promise<void>;
 
 /**

@@ -67,14 +67,14 @@ export async function storeIncomingMessage(
   return isInserted;
 }
 
-/** A resend moves the sender's copy, so this one moves too. Its deadline does not. */
+/** A resend changes `sentAt` on the sender's copy, so this copy gets it too. `expiresAt` stays. */
 export async function updateResentMessage(
   transaction: Transaction,
   key: MessageKey,
   sentAt: number,
 ): Promise<void> {
-  const stored = await findMessage(transaction, key);
-  if (stored?.direction === 'in' && sentAt > stored.sentAt) {
-    await setMessageTimes(transaction, key, { sentAt, expiresAt: stored.expiresAt });
+  const storedMessage = await findMessage(transaction, key);
+  if (storedMessage?.direction === 'in' && sentAt > storedMessage.sentAt) {
+    await setMessageTimes(transaction, key, { sentAt, expiresAt: storedMessage.expiresAt });
   }
 }

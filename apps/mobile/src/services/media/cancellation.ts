@@ -17,17 +17,17 @@ export function waitForEvent(
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     throwIfAborted(signal);
-    const settle = (): void => {
+    const stopWaiting = (): void => {
       unsubscribe();
-      signal.removeEventListener('abort', settle);
+      signal.removeEventListener('abort', stopWaiting);
       if (signal.aborted) {
         reject(new AttachmentError('cancelled'));
       } else {
         resolve();
       }
     };
-    const unsubscribe = subscribe(settle);
-    signal.addEventListener('abort', settle);
+    const unsubscribe = subscribe(stopWaiting);
+    signal.addEventListener('abort', stopWaiting);
   });
 }
 

@@ -14,7 +14,10 @@ import type { MediaContext } from './context';
 import type { TransferManager } from './transferManager';
 
 const RELAY_RETRY_DELAY_MS = MINUTE_MS;
-/** Aborting a PUT does not recall it. After this long, the relay has stored it or timed it out. */
+/**
+ * An aborted PUT can still reach the relay. After this long, the relay has stored it or timed it
+ * out.
+ */
 const LATE_FRAGMENT_DELAY_MS = FRAGMENT_TIMEOUT_MS + MINUTE_MS;
 
 /** Deletes the fragments that `media_deletions` lists. Local deletion never waits for the relay. */

@@ -1,5 +1,4 @@
 import { hasRelayErrorCode } from '../../api/relayError';
-import { findParties } from '../../db/contactRepository';
 import { setNextFragmentIndex, setTransferError } from '../../db/mediaRepository';
 import { AttachmentError } from '../../model/attachment';
 import type { Media, MediaSecrets, TransferError } from '../../model/media';
@@ -7,7 +6,7 @@ import type { MessageKey } from '../../model/message';
 import { DiskFullError } from '../../platform/errors';
 import type { MediaContext } from './context';
 import { transferFragments } from './fragmentWindow';
-import { createPauseRecorder } from './transferPause';
+import { createTransferClient } from './transferClient';
 
 function toTransferError(error: unknown): TransferError {
   if (error instanceof DiskFullError) return 'diskFull';
@@ -16,16 +15,14 @@ function toTransferError(error: unknown): TransferError {
 }
 
 async function downloadMissingFragments(
-  { database, getHttpClient, requests, store }: MediaContext,
+  context: MediaContext,
   key: MessageKey,
   { id: mediaId, relayId, fragmentCount, nextFragmentIndex }: Media & MediaSecrets,
   signal: AbortSignal,
 ): Promise<void> {
-  const parties = await database.read((reader) => findParties(reader, key.contactId));
-  if (parties === null) return;
-
-  const http = getHttpClient(parties.identityId);
-  const onPause = createPauseRecorder({ database }, key);
+  const { store } = context;
+  const client = await createTransferClient(context, key);
+  if (client === null) return;
   await store.createDirectory(mediaId);
   await transferFragments({
     startIndex: nextFragmentIndex,
@@ -33,16 +30,15 @@ async function downloadMissingFragments(
     signal,
     transferFragment: (index, windowSignal) =>
       // Writing inside the request bounds the number of fragments in memory.
-      requests.run(windowSignal, onPause, async (requestSignal) => {
-        const ciphertext = await http.downloadFragment({
+      client.runRequest(windowSignal, async (requestSignal) => {
+        const ciphertext = await client.http.downloadFragment({
           mediaId: relayId,
           index,
           signal: requestSignal,
         });
         await store.writeFragment(mediaId, index, ciphertext);
       }),
-    saveProgress: (index) =>
-      database.write((transaction) => setNextFragmentIndex(transaction, key, index)),
+    saveProgress: client.saveProgress,
   });
 }
 

@@ -18,7 +18,7 @@ export type PauseListener = (
   pause: { reason: TransferPause['reason']; durationMs: number } | null,
 ) => Promise<void>;
 
-type Request<Result> = (signal: AbortSignal) => Promise<Result>;
+export type RelayRequest<Result> = (signal: AbortSignal) => Promise<Result>;
 
 function isRetryable(error: unknown): error is RelayError {
   return (
@@ -37,11 +37,11 @@ export class FragmentRequests {
     private readonly clock: Pick<Clock, 'schedule'>,
   ) {}
 
-  /** Rejects with the last error once the retries are used. Time offline uses none. */
+  /** Rejects with the last error once the retries are exhausted. Time offline uses none. */
   async run<Result>(
     signal: AbortSignal,
     onPause: PauseListener,
-    request: Request<Result>,
+    request: RelayRequest<Result>,
   ): Promise<Result> {
     const remainingDelaysMs = [...RETRY_DELAYS_MS];
     for (;;) {
@@ -70,7 +70,10 @@ export class FragmentRequests {
     }
   }
 
-  private async runAttempt<Result>(signal: AbortSignal, request: Request<Result>): Promise<Result> {
+  private async runAttempt<Result>(
+    signal: AbortSignal,
+    request: RelayRequest<Result>,
+  ): Promise<Result> {
     throwIfAborted(signal);
     const controller = linkAbortController(signal);
     // A request on the previous network would otherwise hang until its timeout.

@@ -104,7 +104,7 @@ export class FragmentStore {
   private async readPlaintext(
     file: EncryptedFile,
     { signal, onProgress }: StreamOptions,
-    consume: (plaintext: Uint8Array) => Promise<void>,
+    onPlaintext: (plaintext: Uint8Array) => Promise<void>,
   ): Promise<void> {
     const hasher = this.cipher.createSha256();
     let sizeBytes = 0;
@@ -113,7 +113,7 @@ export class FragmentStore {
       throwIfAborted(signal);
       hasher.update(plaintext);
       sizeBytes += plaintext.length;
-      await consume(plaintext);
+      await onPlaintext(plaintext);
       onProgress?.((index + 1) / file.fragmentCount);
     }
     if (sizeBytes !== file.sizeBytes || hasher.digestHex() !== file.sha256) {

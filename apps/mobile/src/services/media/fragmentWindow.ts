@@ -24,7 +24,7 @@ export async function transferFragments(options: WindowOptions): Promise<void> {
       throwIfAborted(signal);
       while (inFlight.length < Math.min(WINDOW_SIZE, fragmentCount - index)) {
         const transfer = options.transferFragment(index + inFlight.length, controller.signal);
-        // The rejection is handled when this fragment reaches the front of the window.
+        // The rejection is handled when this fragment is first in `inFlight`.
         transfer.catch(() => undefined);
         inFlight.push(transfer);
       }

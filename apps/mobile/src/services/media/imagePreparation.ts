@@ -52,18 +52,18 @@ async function encodePngOrJpeg(
   if (quality === 'full') return png;
   try {
     const jpeg = await encodeJpeg(codecs, path, quality);
-    const [selected, rejected] = isPngPreferred(png.sizeBytes, jpeg.sizeBytes)
+    const [selectedImage, rejectedImage] = isPngPreferred(png.sizeBytes, jpeg.sizeBytes)
       ? [png, jpeg]
       : [jpeg, png];
-    await deleteTemporaryFile(codecs.files, rejected.path);
-    return selected;
+    await deleteTemporaryFile(codecs.files, rejectedImage.path);
+    return selectedImage;
   } catch (error) {
     await deleteTemporaryFile(codecs.files, png.path);
     throw error;
   }
 }
 
-/** Writes the picture as it is sent, without metadata. Only a GIF keeps its animation. */
+/** Writes the image as it is sent, without metadata. Only a GIF keeps its animation. */
 export async function createCleanImage(
   codecs: Codecs,
   path: string,

@@ -10,7 +10,7 @@ import { createCleanImage, type Codecs } from './imagePreparation';
 import { deleteDerivedFile } from './temporaryFiles';
 import { createThumbnail } from './thumbnail';
 
-/** The share of a video's progress that compression takes; metadata removal takes the rest. */
+/** The fraction of a video's progress that compression takes; metadata removal takes the rest. */
 const COMPRESSION_PROGRESS = 0.9;
 
 const MIME_PATTERN = /^[\w.+-]{1,32}\/[\w.+-]{1,94}$/;
@@ -49,18 +49,18 @@ async function prepareVideo(
   path: string,
   { signal, onProgress }: PreparationOptions,
 ): Promise<PreparedFile> {
-  const encoded = await compressor.compressVideo(path, {
+  const encodedVideo = await compressor.compressVideo(path, {
     signal,
     onProgress: (fraction) => onProgress(fraction * COMPRESSION_PROGRESS),
   });
-  const video = await createCleanFile(files, 'video', encoded.path, (fraction) => {
+  const video = await createCleanFile(files, 'video', encodedVideo.path, (fraction) => {
     throwIfAborted(signal);
     onProgress(COMPRESSION_PROGRESS + fraction * (1 - COMPRESSION_PROGRESS));
-  }).finally(() => deleteDerivedFile(files, encoded.path, path));
+  }).finally(() => deleteDerivedFile(files, encodedVideo.path, path));
   const thumbnail = await createThumbnail(files, (options) =>
     compressor.extractVideoFrame(video.path, options),
   );
-  const { width, height, durationMs } = encoded;
+  const { width, height, durationMs } = encodedVideo;
   return { ...video, width, height, durationMs: Math.round(durationMs), thumbnail };
 }
 
@@ -93,19 +93,19 @@ async function prepareFile(
   }
 }
 
-/** Leaves `file` to the caller. A document's attachment has the same path. */
+/** Does not delete `file`. A document's attachment has the same path. */
 export async function prepareAttachment(
   codecs: Codecs,
   file: PickedFile,
   options: PreparationOptions,
 ): Promise<Attachment> {
-  let prepared: PreparedFile | undefined;
+  let preparedFile: PreparedFile | undefined;
   try {
-    prepared = await prepareFile(codecs, file, options);
+    preparedFile = await prepareFile(codecs, file, options);
     throwIfAborted(options.signal);
-    return { ...NO_DETAILS, ...prepared, kind: file.kind };
+    return { ...NO_DETAILS, ...preparedFile, kind: file.kind };
   } catch (error) {
-    if (prepared) await deleteDerivedFile(codecs.files, prepared.path, file.path);
+    if (preparedFile) await deleteDerivedFile(codecs.files, preparedFile.path, file.path);
     throwIfAborted(options.signal);
     throw toAttachmentError(error, 'unreadable');
   }

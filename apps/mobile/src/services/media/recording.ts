@@ -31,7 +31,7 @@ async function finishRecording(
     return {
       ...file,
       kind: 'voice',
-      // The recorder runs on for a moment after the limit has stopped it.
+      // The recorder continues briefly after it is stopped at the limit.
       durationMs: Math.min(Math.round(durationMs), MAX_VOICE_DURATION_MS),
       waveform: createWaveform(levels),
       fileName: null,

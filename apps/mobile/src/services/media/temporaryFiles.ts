@@ -58,7 +58,7 @@ export async function deleteDerivedFile(
   if (path !== sourcePath) await deleteTemporaryFile(files, path);
 }
 
-/** Another app sees a document's name, so each viewed file has a directory to itself. */
+/** Another app sees a document's name, so each viewed file has its own directory. */
 export async function createViewingPath(
   files: FileSystem,
   kind: MediaKind,

@@ -3,6 +3,7 @@ import {
   listInterruptedTransfers,
   listTransfers,
   setTransferError,
+  setTransferPause,
   type Transfer,
 } from '../../db/mediaRepository';
 import { findMessage } from '../../db/messageQueries';
@@ -12,10 +13,9 @@ import { SECOND_MS } from '../../model/timer';
 import { BackgroundTask } from '../backgroundTask';
 import type { MediaContext } from './context';
 import { downloadMedia } from './download';
-import { createPauseRecorder } from './transferPause';
 import { uploadMedia } from './upload';
 
-/** The wait before a transfer whose outcome could not be committed runs again. */
+/** The delay before a transfer whose outcome could not be committed runs again. */
 const RESTART_DELAY_MS = 10 * SECOND_MS;
 
 interface RunningTransfer extends Transfer {
@@ -100,10 +100,12 @@ export class TransferManager {
   }
 
   private async runTransfer(key: MessageKey, signal: AbortSignal): Promise<void> {
+    const { database } = this.context;
     const earlierUploads = this.waitForRunningUploads(key.contactId);
-    const media = await this.context.database.read((reader) => findMediaWithSecrets(reader, key));
-    // A restart or a retry asks the relay again.
-    if (media?.pause) await createPauseRecorder(this.context, key)(null);
+    const media = await database.read((reader) => findMediaWithSecrets(reader, key));
+    // A restart or a retry ignores the stored pause and repeats the request.
+    if (media?.pause)
+      await database.write((transaction) => setTransferPause(transaction, key, null));
     if (media?.state === 'uploading')
       await uploadMedia(this.context, key, media, earlierUploads, signal);
     if (media?.state === 'downloading') await downloadMedia(this.context, key, media, signal);

@@ -1,6 +1,5 @@
 import { hasRelayErrorCode } from '../../api/relayError';
-import { findParties } from '../../db/contactRepository';
-import { setNextFragmentIndex, setTransferError } from '../../db/mediaRepository';
+import { setTransferError } from '../../db/mediaRepository';
 import { setOutgoingStatus } from '../../db/messageRepository';
 import type { Media } from '../../model/media';
 import type { MessageKey } from '../../model/message';
@@ -8,46 +7,43 @@ import { endPairing } from '../outbox/attemptResults';
 import { waitForPromise } from './cancellation';
 import type { MediaContext } from './context';
 import { transferFragments } from './fragmentWindow';
-import { createPauseRecorder } from './transferPause';
+import { createTransferClient } from './transferClient';
 
 async function uploadMissingFragments(
-  { database, getHttpClient, requests, store }: MediaContext,
+  context: MediaContext,
   key: MessageKey,
   { id: mediaId, fragmentCount, nextFragmentIndex }: Media,
   signal: AbortSignal,
 ): Promise<void> {
-  const parties = await database.read((reader) => findParties(reader, key.contactId));
-  if (parties === null) return;
-
-  const http = getHttpClient(parties.identityId);
-  const onPause = createPauseRecorder({ database }, key);
+  const { store } = context;
+  const client = await createTransferClient(context, key);
+  if (client === null) return;
   const uploadFrom = (startIndex: number): Promise<void> =>
     transferFragments({
       startIndex,
       fragmentCount,
       signal,
       transferFragment: (index, windowSignal) =>
-        requests.run(windowSignal, onPause, (requestSignal) =>
-          http.uploadFragment({
+        client.runRequest(windowSignal, (requestSignal) =>
+          client.http.uploadFragment({
             mediaId,
             index,
-            to: parties.deviceId,
+            to: client.peerDeviceId,
             path: store.getFragmentPath(mediaId, index),
             signal: requestSignal,
           }),
         ),
-      saveProgress: (index) =>
-        database.write((transaction) => setNextFragmentIndex(transaction, key, index)),
+      saveProgress: client.saveProgress,
     });
 
   await uploadFrom(nextFragmentIndex);
   if (nextFragmentIndex === 0) return;
 
   // The relay may have purged the fragments of an earlier attempt.
-  const stored = await requests.run(signal, onPause, (requestSignal) =>
-    http.getMedia(mediaId, requestSignal),
+  const storedMedia = await client.runRequest(signal, (requestSignal) =>
+    client.http.getMedia(mediaId, requestSignal),
   );
-  if (stored.fragmentCount < fragmentCount) await uploadFrom(0);
+  if (storedMedia.fragmentCount < fragmentCount) await uploadFrom(0);
 }
 
 /**

@@ -5,6 +5,7 @@ import { linkAbortController, type LinkedAbortController } from '../../model/abo
 import { AttachmentError, type OpenedMedia, type ProgressListener } from '../../model/attachment';
 import { MEDIA_KINDS, type Media, type MediaKind, type MediaSecrets } from '../../model/media';
 import type { MessageKey } from '../../model/message';
+import { isAppVisible } from '../identity/lockState';
 import { toAttachmentError } from './attachmentErrors';
 import { throwIfAborted, waitForEvent } from './cancellation';
 import type { MediaContext } from './context';
@@ -13,7 +14,7 @@ import { createViewingPath, deleteViewedFile } from './temporaryFiles';
 export interface OpenOptions {
   signal?: AbortSignal;
   onProgress?: ProgressListener;
-  /** The message was deleted or has expired, and the plaintext file is already gone. */
+  /** The message was deleted or has expired, and the plaintext file has been deleted. */
   onRevoked?: () => void;
 }
 
@@ -85,11 +86,6 @@ export class ViewingManager {
     await Promise.all([...this.viewings].map((viewing) => this.revokeViewing(viewing)));
   }
 
-  private isAppVisible(): boolean {
-    const { appLock, platform } = this.context;
-    return platform.appState.getState() === 'active' && !appLock.isLocked();
-  }
-
   private waitForVisibilityChange(signal: AbortSignal): Promise<void> {
     const { events, platform } = this.context;
     return waitForEvent(signal, (listener) => {
@@ -104,11 +100,14 @@ export class ViewingManager {
 
   /** If the user leaves during decryption, the media stays unread and encrypted until they return. */
   private async decryptWhileVisible(key: MessageKey, options: DecryptOptions): Promise<string> {
+    const { appLock, platform } = this.context;
     for (;;) {
-      while (!this.isAppVisible()) await this.waitForVisibilityChange(options.signal);
+      while (!isAppVisible(platform.appState, appLock)) {
+        await this.waitForVisibilityChange(options.signal);
+      }
       const path = await this.decryptMedia(key, options);
-      if (this.isAppVisible()) return path;
-      await deleteViewedFile(this.context.platform.files, path);
+      if (isAppVisible(platform.appState, appLock)) return path;
+      await deleteViewedFile(platform.files, path);
     }
   }
 

@@ -13,7 +13,7 @@ import { insertDeletionNotice } from './notices';
 export interface MessageActions {
   /** `wasPending`: the relay had not accepted the message, and it is not sent again. */
   deleteForMe(key: MessageKey): Promise<{ wasPending: boolean }>;
-  /** For the user's own messages. Leaves a notice that follows the peer's confirmation. */
+  /** For the user's own messages. Inserts a notice, which the peer's confirmation updates. */
   deleteForBoth(key: MessageKey): Promise<void>;
   /** `both` also asks the peer to delete the user's own messages, and leaves one notice. */
   clearChat(contactId: string, scope: ClearScope): Promise<void>;

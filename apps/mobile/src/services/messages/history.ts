@@ -59,14 +59,15 @@ async function readRange(
   contactId: string,
   cursor: MessageCursor | null,
 ): Promise<MessageRange> {
-  const older = await readPageBefore(reader, contactId, cursor);
-  if (!cursor) return { messages: older.messages, hasOlder: older.hasMore, hasNewer: false };
-  const atCursor = await findMessages(reader, contactId, [cursor.id]);
-  const newer = await readPageAfter(reader, contactId, cursor);
+  const olderPage = await readPageBefore(reader, contactId, cursor);
+  if (!cursor)
+    return { messages: olderPage.messages, hasOlder: olderPage.hasMore, hasNewer: false };
+  const cursorMessages = await findMessages(reader, contactId, [cursor.id]);
+  const newerPage = await readPageAfter(reader, contactId, cursor);
   return {
-    messages: [...older.messages, ...atCursor, ...newer.messages],
-    hasOlder: older.hasMore,
-    hasNewer: newer.hasMore,
+    messages: [...olderPage.messages, ...cursorMessages, ...newerPage.messages],
+    hasOlder: olderPage.hasMore,
+    hasNewer: newerPage.hasMore,
   };
 }
 

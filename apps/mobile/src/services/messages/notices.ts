@@ -100,7 +100,7 @@ export async function confirmDeletionNotice(
   await confirmClearNotice(transaction, contactId);
 }
 
-/** One notice stands for all the deletion requests of Clear chat. */
+/** One notice represents all the deletion requests of Clear chat. */
 export async function replaceClearNotice(
   transaction: Transaction,
   contactId: string,

@@ -31,6 +31,7 @@ import {
 } from '../../model/reading';
 import type { ServiceContext } from '../context';
 import type { AppLock } from '../identity/appLock';
+import { isAppVisible } from '../identity/lockState';
 import { enqueueControl, enqueueReceipts } from '../outbox/enqueue';
 import { PAGE_SIZE } from './history';
 
@@ -70,19 +71,22 @@ async function startCountdown(
   await recordQuoteChanges(transaction, contactId, readIds);
 }
 
-async function readMessages(transaction: Transaction, contactId: string, messages: Message[]) {
+async function markMessagesRead(transaction: Transaction, contactId: string, messages: Message[]) {
   const ids = messages.map(({ id }) => id);
   await setIncomingOpened(transaction, contactId, ids);
   await startCountdown(transaction, contactId, ids, transaction.now);
 }
 
-async function openMessage(transaction: Transaction, { contactId, id }: MessageKey) {
+async function markMessageOpened(transaction: Transaction, { contactId, id }: MessageKey) {
   const ids = await setIncomingOpened(transaction, contactId, [id]);
   const openedAt = transaction.now;
   await enqueueReceipts(transaction, contactId, { kind: 'read', ids, readAt: null, openedAt });
 }
 
-/** A kill closes every viewer. A finished message then counts as closed when it was finished. */
+/**
+ * Starts the countdowns of the finished messages whose viewer was open when the process was killed.
+ * Each starts at its `finishedAt`.
+ */
 export async function finishInterruptedViewings({
   database,
 }: Pick<ServiceContext, 'database'>): Promise<void> {
@@ -103,10 +107,9 @@ export function createMessageReading(
 
   /** Checks inside the transaction, since the user can leave while it waits for the database. */
   function writeIfVisible<Result>(work: (transaction: Transaction) => Promise<Result>) {
-    return database.write(async (transaction) => {
-      const isVisible = platform.appState.getState() === 'active' && !appLock.isLocked();
-      return isVisible ? work(transaction) : null;
-    });
+    return database.write(async (transaction) =>
+      isAppVisible(platform.appState, appLock) ? work(transaction) : null,
+    );
   }
 
   return {
@@ -122,17 +125,28 @@ export function createMessageReading(
         const messages = (await findMessages(transaction, contactId, ids)).filter(
           (message) => isRevealable(message) || isReadWhenVisible(message),
         );
-        await readMessages(transaction, contactId, messages);
+        await markMessagesRead(transaction, contactId, messages);
       });
     },
 
     revealNext: (contactId) =>
       writeIfVisible(async (transaction) => {
-        const first = findNextUnread(await listUnreadMessages(transaction, contactId, PAGE_SIZE));
-        if (!first) return null;
-        const following = await listMessagesAfter(transaction, contactId, first, MAX_REVEAL_COUNT);
-        await readMessages(transaction, contactId, selectNextReveal([first, ...following]));
-        return getCursor(first);
+        const firstUnread = findNextUnread(
+          await listUnreadMessages(transaction, contactId, PAGE_SIZE),
+        );
+        if (!firstUnread) return null;
+        const followingMessages = await listMessagesAfter(
+          transaction,
+          contactId,
+          firstUnread,
+          MAX_REVEAL_COUNT,
+        );
+        await markMessagesRead(
+          transaction,
+          contactId,
+          selectNextReveal([firstUnread, ...followingMessages]),
+        );
+        return getCursor(firstUnread);
       }),
 
     revealNewest: (contactId) =>
@@ -142,19 +156,19 @@ export function createMessageReading(
           latest: await listMessagesBefore(transaction, contactId, null, PAGE_SIZE),
           countingDown: await listCountingDownMessages(transaction, contactId),
         });
-        await readMessages(transaction, contactId, messages);
+        await markMessagesRead(transaction, contactId, messages);
         return messages[0] ? getCursor(messages[0]) : null;
       }),
 
     saveProgress: (key, resumeFraction) =>
       database.write(async (transaction) => {
-        await openMessage(transaction, key);
+        await markMessageOpened(transaction, key);
         await setResumeFraction(transaction, key, resumeFraction);
       }),
 
     markFinished: (key) =>
       database.write(async (transaction) => {
-        await openMessage(transaction, key);
+        await markMessageOpened(transaction, key);
         await setViewingFinished(transaction, key);
       }),
 

@@ -141,7 +141,7 @@ export function createMessageSending(
         for (const [index, { kind, media }] of items.entries()) {
           const text = index === 0 ? { body, replyToId } : { body: null, replyToId: null };
           const message = await insertOutgoingMessage(transaction, { contactId, kind, ...text });
-          // A thumbnail would show the picture without starting the timer.
+          // A thumbnail would show the image without starting the timer.
           const thumbnail = message.timer === 'afterRead' ? null : media.thumbnail;
           await insertMedia(transaction, message, { ...media, thumbnail }, 'uploading');
         }

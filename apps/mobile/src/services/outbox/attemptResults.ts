@@ -14,7 +14,7 @@ import { RETRY_DELAYS_MS } from '../../model/retry';
 
 const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
-/** `interrupted` uses no retry: the attempt was early, or the device itself went offline. */
+/** `interrupted` uses no retry: the entry was not due, or the device itself went offline. */
 export type AttemptOutcome = 'accepted' | 'notPaired' | 'failed' | 'interrupted';
 
 export interface AttemptResult {
@@ -32,8 +32,8 @@ export async function recordAttemptResults(
   const otherResults = results.filter(({ outcome }) => outcome !== 'accepted');
   for (const { entry, outcome } of [...acceptedResults, ...otherResults]) {
     // The message may have been deleted, or its session replaced, during the attempt.
-    const current = await findOutboxEntry(transaction, entry.position);
-    if (!current || getEnvelope(current) !== getEnvelope(entry)) continue;
+    const currentEntry = await findOutboxEntry(transaction, entry.position);
+    if (!currentEntry || getEnvelope(currentEntry) !== getEnvelope(entry)) continue;
 
     if (outcome === 'accepted') await recordAcceptance(transaction, entry);
     if (outcome === 'failed') await recordFailure(transaction, entry);
@@ -52,7 +52,9 @@ async function recordAcceptance(transaction: Transaction, entry: OutboxEntry): P
   }
 }
 
-/** Only a pending message can fail. The user cannot resend any other entry, so its retries go on. */
+/**
+ * Only a pending message can fail. The user cannot resend any other entry, so its retries continue.
+ */
 async function recordFailure(transaction: Transaction, entry: OutboxEntry): Promise<void> {
   const { contactId, position } = entry;
   const delayMs = RETRY_DELAYS_MS[entry.attemptCount];
@@ -62,7 +64,9 @@ async function recordFailure(transaction: Transaction, entry: OutboxEntry): Prom
   await saveFailedAttempt(transaction, position, transaction.now + (delayMs ?? MAX_RETRY_DELAY_MS));
 }
 
-/** Also fails the pending replies, which would overtake them. Returns whether any was pending. */
+/**
+ * Also fails the pending replies, which would arrive before them. Returns whether any was pending.
+ */
 async function failMessages(
   transaction: Transaction,
   contactId: string,

@@ -19,8 +19,8 @@ import {
 } from '../envelopes/payloads';
 
 /**
- * Later than every message of the conversation, so that a reply follows its question. It can lie in
- * the future, so timers count from the current time instead.
+ * Later than every message of the conversation, so that a reply sorts after its original. It can be
+ * in the future, so timers count from the current time instead.
  */
 export async function allocateSentAt(reader: Reader, contactId: string): Promise<number> {
   const latestSentAt = (await findLatestSentAt(reader, contactId)) ?? 0;

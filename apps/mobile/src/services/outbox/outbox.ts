@@ -18,7 +18,7 @@ import { recordAttemptResults, type AttemptOutcome, type AttemptResult } from '.
 import { sealEntry } from './sealEntry';
 
 const URGENT_CHANGES: ChangeKind[] = ['outboxEntryQueued', 'sessionActivated', 'unpairQueued'];
-/** The changes after which there can be something new to send. */
+/** The changes that can create a sendable entry or an unpair. */
 export const OUTBOX_CHANGES: ChangeKind[] = [...URGENT_CHANGES, 'deliveredReceiptQueued'];
 
 /** How long a visible chat has to replace a `delivered` receipt with a `read` one. */
@@ -34,13 +34,13 @@ type OutboxContext = Pick<
 
 interface Attempt {
   entry: SealedEntry;
-  /** False for an entry that goes early, with another one or with a new connection. */
+  /** False for an entry that is sent before `dueAt`, with a due entry or on a new connection. */
   isDue: boolean;
 }
 
 /**
  * Sends one identity's entries in order, without waiting for each acknowledgment. When one entry of
- * a contact is due, the contact's other entries go with it, so that none overtakes an earlier one.
+ * a contact is due, the contact's other entries are sent with it, so that their order is preserved.
  * Nothing is sealed or sent on a connection until the Synchronizer calls `resume`.
  */
 export class Outbox {
@@ -65,7 +65,7 @@ export class Outbox {
     context.socket.events.on('disconnected', () => (this.state = 'paused'));
   }
 
-  /** Lets the current connection send. Every waiting entry goes at once, whatever its backoff. */
+  /** Enables sending on the current connection. Every entry is sent now, ignoring its backoff. */
   resume(): Promise<void> {
     if (this.state === 'paused') this.state = 'resuming';
     return this.flush();
@@ -165,27 +165,28 @@ export class Outbox {
   private startBatch(attempts: Attempt[]): void {
     const { database, scope } = this.context;
     attempts.forEach(({ entry }) => this.positionsInFlight.add(entry.position));
-    const release = () => {
+    const releaseEntries = () => {
       attempts.forEach(({ entry }) => this.positionsInFlight.delete(entry.position));
       this.task.request();
     };
 
     const batch = Promise.all(
-      attempts.map(async (attempt) => ({ ...attempt, outcome: await this.send(attempt) })),
+      attempts.map(async (attempt) => ({ ...attempt, outcome: await this.sendAttempt(attempt) })),
     )
       .then((results) =>
         database.write((transaction) => recordAttemptResults(transaction, results)),
       )
       .finally(() => this.batchesInFlight.delete(batch))
-      .then(release, (error) => {
-        // The entries are still due, so releasing them at once would resend them in a tight loop.
+      .then(releaseEntries, (error) => {
+        // The entries are still due, so releasing them immediately would resend them in a tight
+        // loop.
         scope.reportError(error);
-        scope.schedule(STORAGE_RETRY_DELAY_MS, release);
+        scope.schedule(STORAGE_RETRY_DELAY_MS, releaseEntries);
       });
     this.batchesInFlight.add(batch);
   }
 
-  private async send({ entry, isDue }: Attempt): Promise<AttemptOutcome> {
+  private async sendAttempt({ entry, isDue }: Attempt): Promise<AttemptOutcome> {
     try {
       await this.context.socket.sendEnvelope(JSON.parse(entry.envelope));
       return 'accepted';

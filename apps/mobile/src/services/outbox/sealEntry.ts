@@ -38,9 +38,9 @@ export async function sealEntry(
     id: generateUuid(),
     sentAt: content.sentAt,
   };
-  const sealed = sealEnvelope(session, metadata, content.plaintext);
-  sessions.set(entry.contactId, sealed.session);
-  const envelope = JSON.stringify(sealed.envelope);
+  const sealResult = sealEnvelope(session, metadata, content.plaintext);
+  sessions.set(entry.contactId, sealResult.session);
+  const envelope = JSON.stringify(sealResult.envelope);
   await saveEnvelope(transaction, entry.position, envelope);
   const control = entry.kind === 'control' ? deserializeControl(entry.control) : null;
   if (control?.kind === 'deleteRequest') {
@@ -53,15 +53,15 @@ export async function sealEntry(
 async function readContent(reader: Reader, entry: OutboxEntry) {
   if (entry.kind !== 'message') {
     const { kind } = deserializeControl(entry.control);
-    return { plaintext: encodeUtf8(entry.control), sentAt: dateControl(kind, reader.now) };
+    return { plaintext: encodeUtf8(entry.control), sentAt: createControlSentAt(kind, reader.now) };
   }
 
   const message = await findMessage(reader, { contactId: entry.contactId, id: entry.messageId });
   if (!message) return null;
-  // Until the peer has the message, an edit travels as the message itself, so it needs no target.
+  // Until the peer has the message, an edit is sent as the message itself, so it needs no target.
   const isDelivered = message.status === 'delivered' || message.status === 'read';
   if (isDelivered && message.revision > 0) {
-    return { plaintext: encodeEdit(message), sentAt: dateControl('edit', reader.now) };
+    return { plaintext: encodeEdit(message), sentAt: createControlSentAt('edit', reader.now) };
   }
   const media = message.media && (await findMediaWithSecrets(reader, message));
   return { plaintext: encodeMessage(message, media), sentAt: message.sentAt };
@@ -71,7 +71,7 @@ async function readContent(reader: Reader, entry: OutboxEntry) {
  * A phone that connects seals receipts for all its identities at once, and `sentAt` is not
  * encrypted, so the true time would link them. Only `sessionInit` needs it, to date the pairing.
  */
-function dateControl(kind: Control['kind'], now: number): number {
+function createControlSentAt(kind: Control['kind'], now: number): number {
   if (kind === 'sessionInit') return now;
   // Math.random is predictable, so its outputs would link the identities too.
   const randomValue = new DataView(randomBytes(4).buffer).getUint32(0);

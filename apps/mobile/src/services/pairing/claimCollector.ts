@@ -22,18 +22,21 @@ import { BackgroundTask } from '../backgroundTask';
 import type { IdentityContext } from '../context';
 import { storeJoiner } from './storeJoiner';
 
-/** Catches a lost `code:claimed` event, and the expiry that lets the secrets be erased. */
+/**
+ * Polling detects a claim whose `code:claimed` event was lost, and the expiry after which the
+ * secrets are erased.
+ */
 const POLL_INTERVALS_MS = { code: MINUTE_MS, invitation: HOUR_MS };
 
 /** `waiting`: the row stays. `ended`: it can be deleted. */
-type Progress = 'waiting' | 'ended';
+type CodeOutcome = 'waiting' | 'ended';
 
 type ClaimCollectorContext = Pick<
   IdentityContext,
   'clock' | 'database' | 'events' | 'http' | 'identityId' | 'scope' | 'socket'
 >;
 
-/** Follows one identity's codes and invitations until each has been collected or has ended. */
+/** Tracks one identity's codes and invitations until each has been collected or has ended. */
 export class ClaimCollector {
   /** `pullRequired`: a claim waits, because it would replace a session. */
   readonly events = mitt<{ pullRequired: undefined }>();
@@ -61,7 +64,10 @@ export class ClaimCollector {
     this.task.requestAfter(POLL_INTERVALS_MS.code);
   }
 
-  /** From the commit on, the code yields no contact. The relay is told now or at the next connection. */
+  /**
+   * From the commit on, the code yields no contact. The request is sent now or at the next
+   * connection.
+   */
   async cancelCode(code: string): Promise<void> {
     await this.context.database.writeUsingReserve((transaction) =>
       markCodeCancelled(transaction, code),
@@ -88,7 +94,7 @@ export class ClaimCollector {
     });
   }
 
-  private async synchronizeCode(row: CodeRow, hasPulled: boolean): Promise<Progress> {
+  private async synchronizeCode(row: CodeRow, hasPulled: boolean): Promise<CodeOutcome> {
     try {
       switch (row.state) {
         case 'open':
@@ -106,7 +112,7 @@ export class ClaimCollector {
     }
   }
 
-  private async readClaim(row: OpenCodeRow, hasPulled: boolean): Promise<Progress> {
+  private async readClaim(row: OpenCodeRow, hasPulled: boolean): Promise<CodeOutcome> {
     const { http } = this.context;
     const { state, joiner, proof, expiresAt } = await http.getCode(row.code);
     if (!joiner) return state === 'expired' ? 'ended' : 'waiting';
@@ -126,9 +132,9 @@ export class ClaimCollector {
 
   /**
    * Until it is collected, the relay keeps the claim for a joiner whose response was lost, and ends
-   * the pairing after 7 days if that joiner never returns.
+   * the pairing after 7 days if that joiner never reconnects.
    */
-  private async collectClaim(code: string): Promise<Progress> {
+  private async collectClaim(code: string): Promise<CodeOutcome> {
     const { database, http } = this.context;
     if (await database.read((reader) => isAwaitingFirstFrame(reader, code))) return 'waiting';
     await http.collectClaim(code);
@@ -136,7 +142,7 @@ export class ClaimCollector {
   }
 
   /** If the code has been claimed, ends the pairing that the claim created. */
-  private async cancelOnRelay(code: string): Promise<Progress> {
+  private async cancelOnRelay(code: string): Promise<CodeOutcome> {
     const { http } = this.context;
     try {
       await http.cancelCode(code);
@@ -148,8 +154,8 @@ export class ClaimCollector {
     return 'ended';
   }
 
-  /** An invitation stays listed, so that its creator does not wait for it. */
-  private async failCode(row: CodeRow): Promise<Progress> {
+  /** An invitation stays listed as `failed`, so that its creator sees the failure. */
+  private async failCode(row: CodeRow): Promise<CodeOutcome> {
     if (row.kind === 'code' || this.hasExpired(row)) return 'ended';
     await this.context.database.write((transaction) => markCodeFailed(transaction, row.code));
     return 'waiting';

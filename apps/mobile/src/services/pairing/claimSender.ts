@@ -114,7 +114,7 @@ export class ClaimSender {
     }
   }
 
-  /** Ends the pairing that the claim created, which tells the initiator. */
+  /** Ends the pairing that the claim created, which notifies the initiator. */
   private async withdrawClaim(claim: PendingClaim, initiator: ClaimResponse): Promise<void> {
     const { database, http, identityId } = this.context;
     const { deviceId } = initiator;

@@ -14,13 +14,13 @@ import { CODE_LIFETIME_MS, createQrPayload, type CreatedCode } from '../../model
 import { DAY_MS } from '../../model/timer';
 import type { PairingEndpoint } from './pairingEndpoint';
 
-type CodeSummary = Pick<CodeRow, 'code' | 'expiresAt' | 'identityId' | 'nickname'>;
+type CodeFields = Pick<CodeRow, 'code' | 'expiresAt' | 'identityId' | 'nickname'>;
 
-function describeCode({ code, expiresAt, identityId, nickname }: CodeSummary): CreatedCode {
+function toCreatedCode({ code, expiresAt, identityId, nickname }: CodeFields): CreatedCode {
   return { code, expiresAt, nickname, qrPayload: createQrPayload(code, identityId) };
 }
 
-function describeInvitation(row: CodeRow): OpenInvitation {
+function toOpenInvitation(row: CodeRow): OpenInvitation {
   const { code: lookupId, identityId: initiatorId, nickname, note, lifetimeMs, expiresAt } = row;
   const secret = row.state === 'open' ? row.secret : null;
   const link = secret === null ? null : createInvitationLink({ secret, initiatorId, nickname });
@@ -29,11 +29,11 @@ function describeInvitation(row: CodeRow): OpenInvitation {
 
 export async function findOpenCode(reader: Reader): Promise<CreatedCode | null> {
   const [newestRow] = await listWaitingCodes(reader, 'code');
-  return newestRow ? describeCode(newestRow) : null;
+  return newestRow ? toCreatedCode(newestRow) : null;
 }
 
 export async function listInvitations(reader: Reader): Promise<OpenInvitation[]> {
-  return (await listWaitingCodes(reader, 'invitation')).map(describeInvitation);
+  return (await listWaitingCodes(reader, 'invitation')).map(toOpenInvitation);
 }
 
 export async function createCode(
@@ -42,15 +42,15 @@ export async function createCode(
 ): Promise<CreatedCode> {
   const { prekeyBundle, prekeySecrets } = createPrekeys(identity);
   const response = await http.createCode({ nickname, prekeyBundle: encodeBase64(prekeyBundle) });
-  const summary = { ...response, identityId: identity.deviceId, nickname };
+  const fields = { ...response, identityId: identity.deviceId, nickname };
   await claimCollector.addCode({
-    ...summary,
+    ...fields,
     kind: 'code',
     prekeySecrets,
     secret: null,
     lifetimeMs: CODE_LIFETIME_MS,
   });
-  return describeCode(summary);
+  return toCreatedCode(fields);
 }
 
 /** Returns the lookup ID. */

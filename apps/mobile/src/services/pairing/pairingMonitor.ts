@@ -34,7 +34,7 @@ export class PairingMonitor {
     const endedContacts = contacts.filter(({ deviceId }) => !peerIds.has(deviceId));
     if (endedContacts.length === 0) return;
     await database.write(async (transaction) => {
-      // One of them may have paired again since the relay answered.
+      // One of them may have paired again since the relay's response.
       if (this.storedPairingCount !== storedPairingCount) return this.task.request();
       // Pending messages stay queued, because the peer may be about to pair again. Otherwise the
       // relay's refusal fails them.

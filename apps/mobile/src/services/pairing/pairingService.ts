@@ -37,7 +37,7 @@ export interface PairingService {
   claimCode(offer: PairingOffer, nickname: string | null): Promise<ClaimResult>;
 }
 
-const FAILURES: Partial<Record<RelayErrorCode, PairingFailure>> = {
+const FAILURES_BY_ERROR_CODE: Partial<Record<RelayErrorCode, PairingFailure>> = {
   network: 'offline',
   unavailable: 'relayUnreachable',
   code_not_found: 'notFound',
@@ -52,7 +52,7 @@ function toPairingError(error: unknown): unknown {
   if (error instanceof HandshakeError) return new PairingError('keyMismatch');
   if (!(error instanceof RelayError)) return error;
   if (error.hasTimedOut) return new PairingError('relayUnreachable');
-  return new PairingError(FAILURES[error.code] ?? 'relayError');
+  return new PairingError(FAILURES_BY_ERROR_CODE[error.code] ?? 'relayError');
 }
 
 export function createPairingService(
@@ -73,14 +73,14 @@ export function createPairingService(
       if (hasUnpairs && !(await synchronizer.flush())) throw new RelayError('unavailable');
       const result = await unpairQueue.pauseDuring(() => step(endpoint));
       pushRegistration.renew();
-      // A claim is announced on the socket, which may be new or waiting to reconnect.
+      // `code:claimed` arrives on the socket, which may be new or waiting to reconnect.
       void endpoint.ensureConnected();
       return result;
     }
 
     if (!platform.network.isConnected()) throw new PairingError('offline');
     try {
-      // A full disk fails this write, before the relay has used up a code.
+      // A full disk fails this write, before the relay has marked a code as used.
       await database.write(async () => undefined);
       if (identityId === null) return await endpoints.withNewAlias(runStep);
       return await runStep(endpoints.get(identityId));
@@ -98,8 +98,8 @@ export function createPairingService(
     return runPairingStep(identityId, (endpoint) => create(endpoint, nickname));
   }
 
-  /** Null stands for a new alias. A repeated claim without a name reuses the first one's. */
-  async function chooseClaimingIdentity(
+  /** Null means a new alias. A repeated claim without a name reuses the first one's. */
+  async function selectClaimingIdentityId(
     code: string,
     nickname: string | null,
   ): Promise<string | null> {
@@ -134,7 +134,7 @@ export function createPairingService(
     async claimCode(offer, input) {
       const nickname = parseNickname(input ?? '');
       const code = isInvitation(offer) ? deriveLookupId(offer.secret) : offer.code;
-      const identityId = await chooseClaimingIdentity(code, nickname);
+      const identityId = await selectClaimingIdentityId(code, nickname);
       return runPairingStep(identityId, ({ claimSender, identity }) =>
         claimSender.sendClaim({ code, identityId: identity.deviceId, offer, nickname }),
       );

@@ -28,7 +28,7 @@ export function assertOfferedBy({ initiatorId }: PairingOffer, deviceId: string)
   if (initiatorId !== null && initiatorId !== deviceId) throw new PairingError('keyMismatch');
 }
 
-/** Checks the relay's answer to `claim`, and replaces the pending claim with a contact. */
+/** Checks the relay's response to `claim`, and replaces the pending claim with a contact. */
 export async function storeInitiator(
   { database, http, identity, pullEnvelopes }: JoinerContext,
   claim: PendingClaim,
@@ -55,8 +55,8 @@ export async function storeInitiator(
 
   // The new session cannot open what the peer sent with the previous one. If the pull fails, the
   // claim stays pending.
-  const previous = await database.read((reader) => findSettingsByDevice(reader, parties));
-  if (previous) await pullEnvelopes();
+  const previousContact = await database.read((reader) => findSettingsByDevice(reader, parties));
+  if (previousContact) await pullEnvelopes();
 
   const invitation = isInvitation(claim.offer) ? claim.offer : undefined;
   const invitationKey = invitation && deriveInvitationKey(invitation.secret);

@@ -40,7 +40,7 @@ export async function storeJoiner(
       peerNickname: row.kind === 'code' ? joiner.nickname : null,
       session,
       bundleHash: null,
-      // The relay does not say when the claim came. The joiner's first envelope will.
+      // The relay does not report the claim's time. The joiner's first envelope corrects this.
       pairedAt: Math.min(transaction.now, expiresAt),
     });
     if (row.kind === 'invitation') await markContactInvited(transaction, contactId, row.note);

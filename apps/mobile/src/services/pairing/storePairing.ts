@@ -46,9 +46,9 @@ export async function storePairing(
     identityId: identity.deviceId,
     deviceId: deriveDeviceId(pairing.peerPublicKey),
   };
-  const previous = await findSettingsByDevice(transaction, parties);
-  const contactId = previous?.id ?? generateUuid();
-  const deletionRequests = previous ? [] : await deleteRemovedContact(transaction, parties);
+  const previousContact = await findSettingsByDevice(transaction, parties);
+  const contactId = previousContact?.id ?? generateUuid();
+  const deletionRequests = previousContact ? [] : await deleteRemovedContact(transaction, parties);
 
   await upsertContact(transaction, {
     ...parties,
@@ -60,14 +60,14 @@ export async function storePairing(
   await saveSession(transaction, contactId, pairing.session);
   await setBundleHash(transaction, contactId, pairing.bundleHash);
   for (const request of deletionRequests) await enqueueControl(transaction, contactId, request);
-  if (previous?.pairingExpiresAt) {
-    await dropPairingDeadline(transaction, contactId, previous.pairingExpiresAt);
+  if (previousContact?.pairingExpiresAt) {
+    await dropPairingDeadline(transaction, contactId, previousContact.pairingExpiresAt);
   }
-  if (previous) await requeueForNewSession(transaction, contactId);
+  if (previousContact) await requeueForNewSession(transaction, contactId);
   return contactId;
 }
 
-/** Deletes what a removed or expired contact has left, and returns its unsent deletion requests. */
+/** Deletes the rows of a removed or expired contact, and returns its unsent deletion requests. */
 async function deleteRemovedContact(
   transaction: Transaction,
   parties: PairingParties,

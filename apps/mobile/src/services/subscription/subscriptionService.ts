@@ -21,7 +21,7 @@ export interface SubscriptionService {
   /** Null if no store is connected. */
   getSubscription(): Subscription | null;
   canSend(): boolean;
-  /** Resolves to null if the store does not answer. */
+  /** Resolves to null if the store does not respond. */
   fetchProduct(): Promise<Product | null>;
   /** A call during a purchase shares its outcome. Never rejects. */
   subscribe(): Promise<PurchaseOutcome>;
@@ -29,7 +29,7 @@ export interface SubscriptionService {
   restore(): Promise<PurchaseOutcome>;
 }
 
-/** Nobody could pay, so nothing is gated and no trial starts. */
+/** No purchase is possible, so sending is not gated and no trial starts. */
 const SERVICE_WITHOUT_STORE: SubscriptionService = {
   getSubscription: () => null,
   canSend: () => true,
@@ -45,7 +45,7 @@ export async function createSubscriptionService(
   const { billing, preferences } = platform;
   if (billing === null) return SERVICE_WITHOUT_STORE;
 
-  // Without it, a slow status request could overwrite the result of a later purchase.
+  // Without this mutex, a slow status request could overwrite the result of a later purchase.
   const billingMutex = new Mutex();
   let pendingPurchase: Promise<PurchaseOutcome> | null = null;
 

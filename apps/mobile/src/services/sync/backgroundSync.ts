@@ -21,7 +21,10 @@ export interface SyncServices {
   notifications: Notifications;
 }
 
-/** Ends with a pull, because the relay sends no wake for an envelope that found a socket open. */
+/**
+ * Ends with a pull, because the relay sends no wake for an envelope that it stored while a socket
+ * was open.
+ */
 async function exchangeEnvelopes({ inbox, synchronizer }: Endpoint): Promise<void> {
   await synchronizer.flush();
   await inbox.pull();
@@ -73,8 +76,8 @@ async function drainEndpoint(endpoint: Endpoint, signal: AbortSignal): Promise<v
 }
 
 /**
- * Fetches, sends the receipts, deletes expired data and notifies, with or without a UI. A wake does
- * not say which identity it is for, so it serves them all.
+ * Fetches, sends the receipts, deletes expired data and notifies, with or without a UI. A wake
+ * names no identity, so all of them synchronize.
  */
 export async function handleWake(services: SyncServices): Promise<void> {
   const { connection, delivery, endpoints, sweeper, notifications } = services;

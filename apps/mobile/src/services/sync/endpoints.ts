@@ -22,7 +22,7 @@ export class Endpoints {
   readonly deviceKeyId: string;
 
   private readonly endpointsById = new Map<string, Endpoint>();
-  /** The new aliases whose first pairing step is running. No row may name them yet. */
+  /** The new aliases whose first pairing step is running. They may have no referencing row yet. */
   private readonly newAliasIds = new Set<string>();
   private readonly blockedEndpoints = new Set<Endpoint>();
   private readonly deletionTask: BackgroundTask;
@@ -57,7 +57,7 @@ export class Endpoints {
     return [...this.endpointsById.values()];
   }
 
-  /** Those that sign in. The others are about to be used or deleted. */
+  /** The started endpoints. The others are in their first pairing step or about to be deleted. */
   listRunning(): Endpoint[] {
     return this.listAll().filter(({ isRunning }) => isRunning);
   }
@@ -66,10 +66,14 @@ export class Endpoints {
     return this.listAll().filter(({ identity }) => identity !== this.deviceKey).length;
   }
 
-  /** Runs `step` as a new alias, which is deleted again unless `step` stores a row that names it. */
+  /**
+   * Runs `step` as a new alias, which is deleted again unless `step` stores a row that references
+   * it.
+   */
   async withNewAlias<Result>(step: (endpoint: Endpoint) => Promise<Result>): Promise<Result> {
     const { database, platform } = this.context;
-    // An alias is deleted only after the relay has purged it, so offline attempts would add up.
+    // An alias is deleted only after the relay has purged it, so each offline attempt would leave
+    // one.
     if (!platform.network.isConnected()) throw new RelayError('network');
     if (this.countAliases() >= MAX_ALIAS_COUNT) throw new PairingError('tooManyAliases');
 

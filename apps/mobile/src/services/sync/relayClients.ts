@@ -25,7 +25,7 @@ export function createRelayClientFactory(
   let correctedAt = -Infinity;
 
   /**
-   * A signature blocks the UI, so each one has a task to itself. It also waits for the database,
+   * A signature blocks the UI, so each one runs in its own task. It also waits for the database,
    * because a query would otherwise wait for one signature at each of its statements.
    */
   function signNonce(identity: Identity, nonce: string) {

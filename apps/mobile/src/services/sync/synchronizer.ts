@@ -68,7 +68,7 @@ export class Synchronizer {
       // 3. Collect claims, so that nothing is sealed with a session that the peer has replaced.
       await claimCollector.collectClaims({ hasPulled: true });
     } finally {
-      // A failure above is retried, and does not hold up sending: a claim that is collected later
+      // A failure above is retried, and does not block sending: a claim that is collected later
       // sends again what was not delivered. A newer connection starts from step 1.
       if (socket.isConnected() && connectionCount === this.connectionCount) {
         // 4. Send.
@@ -77,7 +77,7 @@ export class Synchronizer {
         // 5. Unpair, once the removed contacts' last control messages have been accepted.
         await unpairQueue.sendReadyUnpairs();
 
-        // 6. Finish this identity's own claims, and learn which pairings have ended.
+        // 6. Finish this identity's own claims, and mark the pairings that have ended.
         this.services.claimSender.request();
         this.services.pairingMonitor.request();
         pushRegistration.request();

@@ -7,8 +7,8 @@ import type { ServiceContext } from '../context';
 import { enqueueControl } from '../outbox/enqueue';
 
 /**
- * Sets the clock to the relay's time. A fast clock is set inside the transaction that moves back
- * what it stamped, so no commit sees one change without the other.
+ * Sets the clock to the relay's time. A fast clock is set inside the transaction that shifts its
+ * timestamps back, so no commit sees one change without the other.
  */
 export async function correctClock(
   {
@@ -29,14 +29,14 @@ export async function correctClock(
     const fastSince = Math.min(now, clock.getEarliestFastTime(-clock.measureCorrection(now)));
     const deltaMs = clock.correct(now);
     transaction.now = clock.getTime();
-    if (deltaMs < 0) await moveTimestampsBack(transaction, -deltaMs, fastSince);
+    if (deltaMs < 0) await shiftTimestampsBack(transaction, -deltaMs, fastSince);
     return deltaMs;
   });
   events.emit('clockCorrected', { deltaMs });
 }
 
 /** Keeps the correction from extending the lifetimes that the fast clock started. */
-async function moveTimestampsBack(
+async function shiftTimestampsBack(
   transaction: Transaction,
   leadMs: number,
   fastSince: number,
@@ -48,7 +48,7 @@ async function moveTimestampsBack(
   await recordPairingDeadlineChanges(transaction);
 }
 
-/** Each message still follows the one that it followed. */
+/** Preserves the order of the messages. */
 async function restampUnsealedMessages(
   transaction: Transaction,
   leadMs: number,
@@ -57,9 +57,9 @@ async function restampUnsealedMessages(
   for (const key of await listUnsealedMessageKeys(transaction, fastSince)) {
     const message = await findMessage(transaction, key);
     if (!message) continue;
-    const [previous] = await listMessagesBefore(transaction, key.contactId, message, 1);
+    const [previousMessage] = await listMessagesBefore(transaction, key.contactId, message, 1);
     await setMessageTimes(transaction, key, {
-      sentAt: Math.max(message.sentAt - leadMs, (previous?.sentAt ?? 0) + 1),
+      sentAt: Math.max(message.sentAt - leadMs, (previousMessage?.sentAt ?? 0) + 1),
       expiresAt: message.expiresAt - leadMs,
     });
   }

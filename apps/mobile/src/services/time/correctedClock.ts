@@ -76,7 +76,7 @@ export class CorrectedClock implements PersistentClock {
 
   getState(): ClockState {
     const time = this.getTime();
-    // Storing a wall clock that was set back as it is would stop time until it had caught up.
+    // Without `lagMs`, a wall clock that was set back would stop the time after a restart.
     const lagMs = Math.max(0, -this.measureWallClockLead());
     const offsetMs = Math.floor(this.wallOffsetMs + lagMs);
     return { time, offsetMs, verifiedUntil: this.verifiedUntil };

@@ -38,7 +38,7 @@ async function deleteExpiredKeys(transaction: Transaction): Promise<void> {
   }
 }
 
-/** Only the recipient knows that a message was not read: a receipt can be late. */
+/** Only the recipient can determine that a message was not read: a receipt can be late. */
 function selectExpiryNotice({ direction, status }: ExpiredMessage) {
   if (direction === 'in') return 'expiredUnread';
   return status === 'delivered' ? 'readUnconfirmed' : 'deliveryUnconfirmed';

@@ -73,7 +73,7 @@ export class Sweeper {
       this.deadlineTask.request();
     } catch (error) {
       scope.reportError(error);
-      await this.announceExpiredData();
+      await this.emitExpiryEvents();
       this.sweepTask.requestAfter(FAILED_SWEEP_INTERVAL_MS);
     }
   }
@@ -113,7 +113,7 @@ export class Sweeper {
   }
 
   /** After a failed sweep, listeners read again, and every query omits expired rows. */
-  private async announceExpiredData(): Promise<void> {
+  private async emitExpiryEvents(): Promise<void> {
     const { database, events } = this.context;
     const messages = await database.read((reader) => listExpiredMessages(reader, NO_LIMIT));
     const contactIds = new Set(await database.read(listExpiredContactIds));

@@ -75,10 +75,10 @@ export class FileCopier {
   async write(bytes: Uint8Array): Promise<void> {
     for (let writtenLength = 0; writtenLength < bytes.length;) {
       const freeLength = BLOCK_BYTES - this.outputBlockLength;
-      const part = bytes.subarray(writtenLength, writtenLength + freeLength);
-      this.outputBlock.set(part, this.outputBlockLength);
-      this.outputBlockLength += part.length;
-      writtenLength += part.length;
+      const chunk = bytes.subarray(writtenLength, writtenLength + freeLength);
+      this.outputBlock.set(chunk, this.outputBlockLength);
+      this.outputBlockLength += chunk.length;
+      writtenLength += chunk.length;
       if (this.outputBlockLength === BLOCK_BYTES) {
         await this.flush();
       }

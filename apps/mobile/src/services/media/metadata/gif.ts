@@ -39,13 +39,13 @@ function getColorTableBytes(flags: number): number {
 async function readSubBlocks(
   copier: FileCopier,
   startOffset: number,
-  consume?: (bytes: Uint8Array) => Promise<void>,
+  onSubBlock?: (bytes: Uint8Array) => Promise<void>,
 ): Promise<number> {
   for (let offset = startOffset; ;) {
     const availableLength = Math.max(1, copier.inputSize - offset);
     const block = await copier.peek(offset, Math.min(MAX_SUB_BLOCK_BYTES, availableLength));
     const length = 1 + (block[0] ?? 0);
-    await consume?.(block.subarray(0, length));
+    await onSubBlock?.(block.subarray(0, length));
     offset += length;
     if (length === 1) return offset;
   }

@@ -27,7 +27,7 @@ interface TopLevelBox extends BoxHeader {
 
 interface ChunkCursor {
   chunk: Chunk | undefined;
-  rest: Iterator<Chunk, undefined>;
+  remainingChunks: Iterator<Chunk, undefined>;
 }
 
 /** Stops at the first bytes that are not a box, which drops a proprietary trailer. */
@@ -47,7 +47,9 @@ async function listTopLevelBoxes(copier: FileCopier): Promise<TopLevelBox[]> {
 
 async function loadBox(copier: FileCopier, box: TopLevelBox): Promise<Box> {
   if (box.size > MAX_LOADED_BOX_BYTES) {
-    throw new UnsupportedFileError(`size=${box.size} exceeds ${MAX_LOADED_BOX_BYTES} bytes`);
+    throw new UnsupportedFileError(
+      `size=${box.size} exceeds MAX_LOADED_BOX_BYTES=${MAX_LOADED_BOX_BYTES}`,
+    );
   }
   return createBox(box, await copier.read(box.offset, box.size));
 }
@@ -82,7 +84,7 @@ async function writeSamples(
     await copier.writeZeros(chunk.offset - offset);
     await copier.copy(chunk.offset, chunk.size);
     offset = chunk.offset + chunk.size;
-    cursor.chunk = cursor.rest.next().value;
+    cursor.chunk = cursor.remainingChunks.next().value;
   }
   await copier.writeZeros(endOffset - offset);
 }
@@ -110,7 +112,7 @@ export async function removeMp4Metadata(files: FileSystem, options: CopyOptions)
   removedTracks.forEach(eraseBox);
 
   const chunks = iterateChunks(retainedTracks);
-  const cursor = { chunk: isFragmented ? undefined : chunks.next().value, rest: chunks };
+  const cursor = { chunk: isFragmented ? undefined : chunks.next().value, remainingChunks: chunks };
   for (const box of boxes) {
     if (box === movieBox) {
       await writeCleanBox(copier, movie);

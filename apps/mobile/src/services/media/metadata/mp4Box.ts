@@ -32,7 +32,7 @@ export function parseBoxHeader(bytes: Uint8Array, availableSize: number): BoxHea
     return null;
   }
   const view = createView(bytes);
-  // Size 0 extends to the end of the container; size 1 announces a 64-bit size.
+  // Size 0 extends to the end of the container; size 1 means that a 64-bit size follows.
   const declaredSize = view.getUint32(0) || availableSize;
   const isLarge = declaredSize === 1 && availableSize >= LARGE_BOX_HEADER_BYTES;
   const headerSize = isLarge ? LARGE_BOX_HEADER_BYTES : BOX_HEADER_BYTES;

@@ -54,7 +54,7 @@ function* iterateTrackChunks(track: Box): Generator<Chunk, undefined> {
 function* mergeTrackChunks(tracks: Box[]): Generator<Chunk, undefined> {
   const cursors = tracks
     .map(iterateTrackChunks)
-    .map((rest) => ({ chunk: rest.next().value, rest }));
+    .map((remainingChunks) => ({ chunk: remainingChunks.next().value, remainingChunks }));
   for (;;) {
     const cursor = cursors.reduce((lowest, other) =>
       (other.chunk?.offset ?? Infinity) < (lowest.chunk?.offset ?? Infinity) ? other : lowest,
@@ -63,24 +63,28 @@ function* mergeTrackChunks(tracks: Box[]): Generator<Chunk, undefined> {
       return;
     }
     yield cursor.chunk;
-    cursor.chunk = cursor.rest.next().value;
+    cursor.chunk = cursor.remainingChunks.next().value;
   }
 }
 
 /** Yields the samples of `tracks` in file order, with adjacent chunks joined into fewer copies. */
 export function* iterateChunks(tracks: Box[]): Generator<Chunk, undefined> {
-  let joined: Chunk | undefined;
+  let mergedChunk: Chunk | undefined;
   for (const chunk of mergeTrackChunks(tracks)) {
-    if (joined && joined.size < BLOCK_BYTES && joined.offset + joined.size === chunk.offset) {
-      joined.size += chunk.size;
+    if (
+      mergedChunk &&
+      mergedChunk.size < BLOCK_BYTES &&
+      mergedChunk.offset + mergedChunk.size === chunk.offset
+    ) {
+      mergedChunk.size += chunk.size;
     } else {
-      if (joined) {
-        yield joined;
+      if (mergedChunk) {
+        yield mergedChunk;
       }
-      joined = chunk;
+      mergedChunk = chunk;
     }
   }
-  if (joined) {
-    yield joined;
+  if (mergedChunk) {
+    yield mergedChunk;
   }
 }
