@@ -1,11 +1,17 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
+import { RELAY_HEADERS } from '../model/relayHeaders';
 import { SharedWebSocket } from './sharedWebSocket';
 import type { HttpRequest, HttpResponse, RelayTransport } from './transport';
 
 /** HTTP through axios, and events through Socket.IO over a WebSocket. */
 export function createNetworkTransport(relayUrl: string): RelayTransport {
-  const client = axios.create({ baseURL: relayUrl, validateStatus: null, withCredentials: false });
+  const client = axios.create({
+    baseURL: relayUrl,
+    validateStatus: null,
+    withCredentials: false,
+    headers: RELAY_HEADERS,
+  });
   let webSocket: SharedWebSocket | undefined;
   return {
     sendRequest: (request) => sendRequest(client, request),

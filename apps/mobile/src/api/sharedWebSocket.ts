@@ -1,5 +1,6 @@
 import { Manager } from 'socket.io-client';
 
+import { RELAY_HEADERS } from '../model/relayHeaders';
 import type { SocketConnection, SocketListener } from './transport';
 import type { SocketAuth } from './types';
 
@@ -18,6 +19,7 @@ export class SharedWebSocket {
   constructor(url: string) {
     this.manager = new Manager(url, {
       transports: ['websocket'],
+      extraHeaders: RELAY_HEADERS,
       reconnection: false,
       autoConnect: false,
     });

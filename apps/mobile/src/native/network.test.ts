@@ -57,6 +57,14 @@ describe('network monitor', () => {
     expect(monitor.isConnected()).toBe(false);
   });
 
+  it('sends the fixed Accept-Language with a probe', async () => {
+    createMonitorOnWifi().reportState(NO_NETWORK);
+
+    await jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS);
+
+    expect(probeRelay.mock.lastCall[1].headers).toEqual({ 'Accept-Language': 'en' });
+  });
+
   it('recovers when the network returns without a report', async () => {
     const { monitor, reportState, listener } = createMonitorOnWifi();
     reportState(NO_NETWORK);

@@ -1,6 +1,7 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import axios from 'axios';
 import mitt from 'mitt';
+import { RELAY_HEADERS } from '../model/relayHeaders';
 import { SECOND_MS } from '../model/timer';
 import type { NetworkMonitor } from '../platform';
 import { clock } from './clock';
@@ -57,7 +58,12 @@ export function createNetworkMonitor(relayUrl: string): NetworkMonitor {
 
 /** A response of any status proves that there is a network. */
 function isRelayReachable(relayUrl: string): Promise<boolean> {
-  const config = { timeout: PROBE_INTERVAL_MS, validateStatus: null, withCredentials: false };
+  const config = {
+    timeout: PROBE_INTERVAL_MS,
+    validateStatus: null,
+    withCredentials: false,
+    headers: RELAY_HEADERS,
+  };
   return axios.get(`${relayUrl}/health`, config).then(
     () => true,
     () => false,
