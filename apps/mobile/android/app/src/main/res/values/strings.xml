@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Mayfly</string>
+    <string name="app_name" translatable="false">Mayfly</string>
 </resources>
