@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createRootComponent } from '../src/App';
@@ -6,6 +7,13 @@ import { DirectionView } from '../src/native/DirectionView';
 import type { TestDevice } from './createTestDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+/**
+ * react-native-actions-sheet never clears its 200 ms closing timer. If that fires after this file's
+ * environment is torn down, it throws in the next test file of the process.
+ */
+const SHEET_CLOSING_TIMEOUT_MS = 250;
+afterAll(() => sleep(SHEET_CLOSING_TIMEOUT_MS));
 
 export const SCANNER_TEST_ID = 'qr-scanner';
 

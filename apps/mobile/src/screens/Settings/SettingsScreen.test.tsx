@@ -1,10 +1,6 @@
-import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createConversation, createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp } from '../../../test/renderApp';
-
-/** The sheet library's closing timer throws in the next test file if it outlives this one. */
-const SHEET_CLOSING_MS = 500;
 
 describe('Settings', () => {
   it('warns that a wipe loses a deletion request that was not sent', async () => {
@@ -30,6 +26,5 @@ describe('Settings', () => {
     act(() => device.platform.appState.setState('background'));
 
     expect(wipeIdentity).toHaveBeenCalledTimes(1);
-    await act(() => setTimeout(SHEET_CLOSING_MS));
   });
 });
