@@ -31,24 +31,33 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
   );
 }
 
+/** A licence stays in English, and so left to right. */
 export function LicenseScreen({ navigation, route }: ScreenProps<'License'>): ReactNode {
   const { name } = route.params;
   const entry = [...credits.fonts, ...credits.libraries].find((other) => other.name === name);
   const paragraphs = entry?.paragraphIndexes.map((index) => credits.paragraphs[index]) ?? [];
-  const hasText = paragraphs.length > 0;
   return (
     <ListScreen title={name} onBack={navigation.goBack}>
-      {/* A licence stays in English. */}
-      <DirectionView direction={hasText ? 'ltr' : undefined} style={styles.text}>
-        <Text variant="bodyMedium">{entry?.license}</Text>
-        <Text variant="caption" color="textSecondary">
-          {hasText
-            ? paragraphs.join('\n\n')
-            : t`The package names this licence, and includes no text for it.`}
+      <DirectionView direction="ltr" style={styles.text}>
+        <Text variant="bodyMedium" script="latin">
+          {entry?.license}
         </Text>
+        {paragraphs.length > 0 && (
+          <Text variant="caption" color="textSecondary" script="latin" accessibilityLanguage="en">
+            {paragraphs.join('\n\n')}
+          </Text>
+        )}
       </DirectionView>
+      {paragraphs.length === 0 && (
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          {t`The package names this licence, and includes no text for it.`}
+        </Text>
+      )}
     </ListScreen>
   );
 }
 
-const styles = StyleSheet.create({ text: { padding: spacing.lg, gap: spacing.lg } });
+const styles = StyleSheet.create({
+  text: { padding: spacing.lg, gap: spacing.lg },
+  note: { paddingHorizontal: spacing.lg },
+});

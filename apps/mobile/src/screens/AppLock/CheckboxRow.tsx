@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { ListRow } from '../../components/controls/ListRow';
 import { Icon } from '../../components/graphics/Icon';
+import { joinPhrases } from '../../i18n/format';
 import { createThemedStyles, sizes } from '../../theme';
 
 interface CheckboxRowProps {
@@ -22,11 +23,15 @@ export function CheckboxRow({ isChecked, onChange, ...texts }: CheckboxRowProps)
   return (
     <Pressable
       role="checkbox"
+      aria-label={joinPhrases([texts.title, texts.description])}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <ListRow {...texts} trailing={mark} />
+      {/* TalkBack would otherwise focus the row's text apart from its checkbox. */}
+      <View aria-hidden>
+        <ListRow {...texts} trailing={mark} />
+      </View>
     </Pressable>
   );
 }

@@ -36,7 +36,7 @@ export function Keypad({ disabled, extraKey, onDigit, onDelete }: KeypadProps): 
     <Key key={digit} label={digit} disabled={disabled} onPress={() => onDigit(digit)} />
   );
   return (
-    <DirectionView direction="ltr" style={styles.keypad}>
+    <DirectionView direction="ltr" testID="keypad" style={styles.keypad}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={styles.row}>
           {digits.map(renderDigit)}

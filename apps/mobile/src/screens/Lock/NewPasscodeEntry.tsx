@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
+import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
 import { useAppLockStore, usePlatform } from '../../store/hooks';
 import { describeRejectedChange } from '../AppLock/lockLabels';
 import { PasscodeEntry } from './PasscodeEntry';
@@ -42,6 +43,9 @@ export function NewPasscodeEntry({ kind, onBack, onSaved }: NewPasscodeEntryProp
     rejected: describeRejectedChange(),
   };
 
+  const repeatTitle = firstEntry === null ? null : t`Enter it again.`;
+  useAnnouncement(repeatTitle);
+
   async function submitPasscode(passcode: string): Promise<boolean> {
     setError(null);
     if (firstEntry === null) {
@@ -61,7 +65,7 @@ export function NewPasscodeEntry({ kind, onBack, onSaved }: NewPasscodeEntryProp
 
   return (
     <PasscodeEntry
-      title={firstEntry === null ? title : t`Enter it again.`}
+      title={repeatTitle ?? title}
       description={description}
       error={error}
       onBack={onBack}

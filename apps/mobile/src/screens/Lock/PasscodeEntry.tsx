@@ -48,6 +48,8 @@ export function PasscodeEntry(props: PasscodeEntryProps): ReactNode {
   const [failure, setFailure] = useState<string | null>(null);
   const error = failure ?? props.error;
   useAnnouncement(error);
+  const isIncomplete = digitCount > 0 && digitCount < PASSCODE_LENGTH;
+  useAnnouncement(isIncomplete ? describeProgress(digitCount) : null);
 
   function setDigits(digits: string): void {
     digitsRef.current = digits;

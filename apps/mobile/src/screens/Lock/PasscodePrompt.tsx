@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
+import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
 import { formatCountdown } from '../../i18n/formatTime';
 import {
   MAX_PASSCODE_FAILURES,
@@ -30,6 +31,11 @@ function describeErasure(status: PasscodeStatus | null): string | null {
   });
 }
 
+function describeDelay(delayMs: number): string {
+  const countdown = formatCountdown(delayMs);
+  return t`Too many tries. Try again in ${countdown}.`;
+}
+
 /** Asks for the current passcode, and shows the delay that follows failures. */
 export function PasscodePrompt({ onSubmit, ...entryProps }: PasscodePromptProps): ReactNode {
   const status = useAppLockStore((state) => state.passcodeStatus);
@@ -40,20 +46,24 @@ export function PasscodePrompt({ onSubmit, ...entryProps }: PasscodePromptProps)
   useCurrentTime(SECOND_MS);
   // An attempt counts as a failure until it has been checked.
   const delayMs = attempt === 'submitted' ? 0 : getDelayMs();
+  // A delay is announced once, with its length when it began or when the prompt opened.
+  const [initialDelayMs, setInitialDelayMs] = useState(delayMs);
+  useAnnouncement(delayMs > 0 ? describeDelay(initialDelayMs) : null);
 
   async function submitPasscode(passcode: string): Promise<boolean> {
     setAttempt('submitted');
     const result = await onSubmit(passcode).catch((error) => {
+      setInitialDelayMs(getDelayMs());
       setAttempt('none');
       throw error;
     });
     if (result === 'accepted') return true;
     haptics.play('warning');
+    setInitialDelayMs(getDelayMs());
     setAttempt('wrong');
     return false;
   }
 
-  const countdown = formatCountdown(delayMs);
   const isWrong = attempt === 'wrong' && delayMs === 0;
   const error = [isWrong && t`Wrong passcode.`, describeErasure(status)].filter(Boolean).join(' ');
   return (
@@ -62,7 +72,7 @@ export function PasscodePrompt({ onSubmit, ...entryProps }: PasscodePromptProps)
       description={delayMs > 0 ? undefined : entryProps.description}
       title={t`Enter your passcode.`}
       error={error || null}
-      countdown={delayMs > 0 ? t`Too many tries. Try again in ${countdown}.` : undefined}
+      countdown={delayMs > 0 ? describeDelay(delayMs) : undefined}
       disabled={delayMs > 0}
       onSubmit={submitPasscode}
     />

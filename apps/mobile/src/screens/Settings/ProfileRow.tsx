@@ -4,9 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/graphics/Avatar';
 import { Icon } from '../../components/graphics/Icon';
+import { DirectionView } from '../../components/layout/DirectionView';
 import { Text } from '../../components/text/Text';
 import { NicknameSheet } from '../../features/names/NicknameSheet';
-import { formatFingerprint } from '../../i18n/format';
+import { formatFingerprint, joinPhrases } from '../../i18n/format';
+import { spellCharacters } from '../../i18n/spellCharacters';
 import { getDeviceFingerprint } from '../../model/contact';
 import { useProfileStore } from '../../store/hooks';
 import { createThemedStyles, sizes, spacing } from '../../theme';
@@ -17,28 +19,32 @@ export function ProfileRow(): ReactNode {
   const deviceId = useProfileStore((state) => state.deviceId);
   const nickname = useProfileStore((state) => state.nickname);
   const [isOpen, setIsOpen] = useState(false);
-  const fingerprint = formatFingerprint(getDeviceFingerprint(deviceId));
+  const fingerprint = getDeviceFingerprint(deviceId);
+  const title = nickname ?? t`Add a nickname`;
   return (
     <>
       <Pressable
         role="button"
+        aria-label={joinPhrases([title, spellCharacters(fingerprint)])}
         accessibilityHint={t`Your nickname and device fingerprint. Edits the nickname.`}
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
         <Avatar deviceId={deviceId} size={52} />
         <View style={styles.texts}>
-          <Text variant="bodyMedium" numberOfLines={2} align="left">
-            {nickname ?? t`Add a nickname`}
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {title}
           </Text>
-          <Text
-            variant="mono"
-            color="textSecondary"
-            testID="device-fingerprint"
-            style={styles.fingerprint}
-          >
-            {fingerprint}
-          </Text>
+          <DirectionView direction="ltr">
+            <Text
+              variant="mono"
+              color="textSecondary"
+              testID="device-fingerprint"
+              style={styles.fingerprint}
+            >
+              {formatFingerprint(fingerprint)}
+            </Text>
+          </DirectionView>
         </View>
         <Icon icon={ChevronRight} size={18} color="textSecondary" />
       </Pressable>
@@ -57,6 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   pressed: { backgroundColor: colors.surface },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start' },
   fingerprint: { fontSize: 13, letterSpacing: 0 },
 }));

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../components/accessibility/useAnnouncement';
 import { Logo } from '../../components/graphics/Logo';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
@@ -8,6 +9,7 @@ import { spacing } from '../../theme';
 
 /** Continues the native splash screen, which centres the logo in the whole window. */
 export function StartupScreen({ message }: { message?: string }): ReactNode {
+  useAnnouncement(message ?? null);
   return (
     <Screen>
       <View
