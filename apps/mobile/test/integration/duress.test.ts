@@ -109,6 +109,15 @@ describe('the duress passcode', () => {
     ]);
   });
 
+  it('keeps the language', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+    await device.runtime.setLanguageChoice('ar');
+
+    await enterDuressPasscode();
+
+    expect(device.runtime.getLanguageChoice()).toBe('ar');
+  });
+
   it('offline, leaves no contact, nickname, message or earlier ID in any storage', async () => {
     const { environment, device, secrets, enterDuressPasscode } = await createCoercedDevice();
     await environment.setOnline(device, false);

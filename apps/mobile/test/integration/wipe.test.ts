@@ -61,6 +61,15 @@ describe('wipe', () => {
     expect(sender.platform.authenticator.isEnrolled).toBe(false);
   });
 
+  it("returns to the phone's language", async () => {
+    const { sender } = await createUsedDevice();
+    await sender.runtime.setLanguageChoice('ar');
+
+    await sender.runtime.wipeIdentity();
+
+    expect(sender.runtime.getLanguageChoice()).toBe('system');
+  });
+
   it('makes the relay refuse messages to the old identity', async () => {
     const { environment, sender, recipient, senderId } = await createUsedDevice();
     const { deviceId } = sender;

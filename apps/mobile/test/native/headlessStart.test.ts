@@ -58,8 +58,8 @@ afterEach(async () => {
 });
 afterAll(() => relay.stop());
 
-/** Pairs a phone with a sender, chooses `mode` and ends the phone's process. */
-async function preparePhone(operatingSystem, mode) {
+/** Pairs a phone with a sender, chooses `mode` and `language`, and ends the phone's process. */
+async function preparePhone(operatingSystem, mode, language = 'system') {
   Platform.OS = operatingSystem;
   AppState.currentState = 'active';
   const sender = await createTestDevice({ transport: createNetworkTransport(relay.url) });
@@ -75,6 +75,7 @@ async function preparePhone(operatingSystem, mode) {
   );
   await waitUntil(async () => (await phone.getState().services.contacts.listContacts()).length);
   await delivery.chooseMode(mode);
+  await phone.setLanguageChoice(language);
   await phone.stop();
   notifee.displayNotification.mockClear();
 
@@ -132,6 +133,16 @@ describe('a start through index.js without a UI', () => {
     await waitUntil(() => BackgroundFetch.finish.mock.calls.length);
 
     expect(listNotificationTitles()).toEqual(['New message']);
+  });
+
+  it("notifies in the language chosen in Settings, not in the phone's", async () => {
+    const { sendMessage } = await preparePhone('android', 'periodic', 'es');
+    await sendMessage();
+    startInBackground();
+
+    await runHeadlessTask();
+
+    expect(listNotificationTitles()).toEqual(['Mensaje nuevo']);
   });
 
   it('restarts the foreground service, which notifies of a later message without a wake', async () => {
