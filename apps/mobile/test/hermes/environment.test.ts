@@ -5,10 +5,15 @@ describe('the Hermes environment', () => {
     ['structuredClone', () => structuredClone({})],
     ['WebAssembly', () => WebAssembly.validate(new Uint8Array())],
     ['Intl.Segmenter', () => new Intl.Segmenter()],
+    ['NumberFormat.formatToParts', () => new Intl.NumberFormat().formatToParts(1)],
     ['crypto.randomUUID', () => crypto.randomUUID()],
     ['Array.prototype.toSorted', () => [].toSorted()],
     ['AbortSignal.throwIfAborted', () => new AbortController().signal.throwIfAborted()],
   ])('has no %s', (_name, useFeature) => {
     expect(useFeature).toThrow(TypeError);
+  });
+
+  it('skips a locale that it has no data for', () => {
+    expect(new Intl.DateTimeFormat(['ru-US', 'en']).resolvedOptions().locale).toBe('en');
   });
 });

@@ -143,7 +143,7 @@ function checkLinks(): void {
   assertEqual('Han host', getHost('https://例え.jp'), '例え.jp');
 }
 
-/** jsQR ignores contrast of up to 24 levels. Above that, it examines every speck. */
+/** jsQR ignores contrast of up to 24 levels. Above that, it examines every noisy pixel. */
 function searchEmptyFrame(stepName: string, noiseLevels: number): void {
   const size = MAX_SCAN_DIMENSION;
   const pixels = new Uint32Array(size * size).map(
