@@ -72,7 +72,7 @@ describe('reconnection', () => {
     expect(socket.isConnected()).toBe(true);
   });
 
-  it('gives up on a handshake that is never answered', async () => {
+  it('times out a handshake that is never answered', async () => {
     const close = jest.fn();
     const openSocket = () => ({ close, closeWebSocket: jest.fn() });
     const transport = { ...relay.createTransport(NO_LATENCY), openSocket };
@@ -120,7 +120,7 @@ describe('disconnect', () => {
     expect(eventNames).toEqual(['disconnected']);
   });
 
-  it('abandons an attempt that is in progress', async () => {
+  it('aborts an attempt that is in progress', async () => {
     socket.disconnect();
     socket.connect();
     socket.disconnect();

@@ -206,7 +206,7 @@ export class RelaySocket {
     }
   }
 
-  /** A socket that was opened on the previous network interface is dead but does not close. */
+  /** A socket that was opened on the previous network interface stops responding but does not close. */
   private reconnect(): void {
     this.group.resetBackoff();
     this.closeConnection('waiting');

@@ -1,5 +1,5 @@
 // The relay is untrusted, so every response is validated. Each schema is annotated with its
-// generated type, so the compiler reports a schema that the API has outgrown.
+// generated type, so the compiler reports a schema that no longer matches the API.
 
 import { decodeBase64 } from '../model/encoding';
 import { MAX_FRAGMENT_COUNT } from '../model/media';

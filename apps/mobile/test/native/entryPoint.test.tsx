@@ -1,7 +1,9 @@
 import './mocks/nativeModules';
+import { readFileSync } from 'node:fs';
 import notifee from '@notifee/react-native';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
+import { resolveAppPath } from './projectFiles';
 
 // index.js runs once per process, as on a phone.
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -18,8 +20,13 @@ describe('index.js', () => {
     expect(await screen.findByText('Get started', {}, { timeout: 30_000 })).toBeOnTheScreen();
   });
 
-  it('registers the name that the native projects start', () => {
-    expect(appName).toBe('Mayfly');
+  it.each([
+    ['android/app/src/main/java/app/mayfly/MainActivity.kt', /getMainComponentName.*"(.+)"/],
+    ['ios/Mayfly/AppDelegate.swift', /withModuleName: "(.+)"/],
+  ])('registers the component that %s starts', (sourcePath, namePattern) => {
+    const [, expectedName] = readFileSync(resolveAppPath(sourcePath), 'utf8').match(namePattern);
+
+    expect(appName).toBe(expectedName);
   });
 
   it("registers Notifee's background handler outside React", () => {
