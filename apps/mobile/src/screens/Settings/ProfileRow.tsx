@@ -7,7 +7,7 @@ import { Icon } from '../../components/graphics/Icon';
 import { DirectionView } from '../../components/layout/DirectionView';
 import { Text } from '../../components/text/Text';
 import { NicknameSheet } from '../../features/names/NicknameSheet';
-import { formatFingerprint, joinPhrases } from '../../i18n/format';
+import { formatFingerprint } from '../../i18n/format';
 import { spellCharacters } from '../../i18n/spellCharacters';
 import { getDeviceFingerprint } from '../../model/contact';
 import { useProfileStore } from '../../store/hooks';
@@ -20,12 +20,10 @@ export function ProfileRow(): ReactNode {
   const nickname = useProfileStore((state) => state.nickname);
   const [isOpen, setIsOpen] = useState(false);
   const fingerprint = getDeviceFingerprint(deviceId);
-  const title = nickname ?? t`Add a nickname`;
   return (
     <>
       <Pressable
         role="button"
-        aria-label={joinPhrases([title, spellCharacters(fingerprint)])}
         accessibilityHint={t`Your nickname and device fingerprint. Edits the nickname.`}
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
@@ -33,12 +31,13 @@ export function ProfileRow(): ReactNode {
         <Avatar deviceId={deviceId} size={52} />
         <View style={styles.texts}>
           <Text variant="bodyMedium" numberOfLines={2}>
-            {title}
+            {nickname ?? t`Add a nickname`}
           </Text>
           <DirectionView direction="ltr">
             <Text
               variant="mono"
               color="textSecondary"
+              aria-label={spellCharacters(fingerprint)}
               testID="device-fingerprint"
               style={styles.fingerprint}
             >
