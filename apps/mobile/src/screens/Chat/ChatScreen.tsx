@@ -21,6 +21,7 @@ import { PairingExpiryBanner } from './PairingExpiryBanner';
 import { ActiveSheet } from './sheets/ActiveSheet';
 import { InteractionArea } from './unread/InteractionArea';
 import { UnreadBar } from './unread/UnreadBar';
+import { useArrivalAnnouncement } from './unread/useArrivalAnnouncement';
 import { useDelayedUnreadCount } from './unread/useDelayedUnreadCount';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNode {
@@ -47,6 +48,7 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
   const { id: contactId, hasEnded, pairingExpiresAt } = contact;
   const contactName = getContactName(contact);
   usePauseWhenHidden();
+  useArrivalAnnouncement(contact.unreadCount);
 
   // Every bubble reads this context, so it leaves out the contact's counts, which change often.
   const chat = useMemo<Chat>(

@@ -33,7 +33,7 @@ describe('composer store', () => {
     expect(await readStoredDraft()).toBe('Half a thought');
   });
 
-  it('keeps a draft that a full disk refused to send', async () => {
+  it('keeps a draft whose send failed on a full disk', async () => {
     const { composer, sender, reopen } = await openComposer();
     sender.platform.disk.setFull(true);
     composer.setDraft('Half a thought');
@@ -43,7 +43,7 @@ describe('composer store', () => {
     expect((await reopen()).draft).toBe('Half a thought');
   });
 
-  it('empties an open composer when its draft expires', async () => {
+  it('clears an open composer when its draft expires', async () => {
     const { environment, composer, store } = await openComposer();
     composer.setDraft('Half a thought');
     await environment.advance(SECOND_MS);
@@ -90,7 +90,7 @@ describe('composer store', () => {
   });
 
   it.each(['cancelReply', 'sendDraft'] as const)(
-    'forgets a stored reply target after %s',
+    'clears a stored reply target after %s',
     async (action) => {
       const { environment, composer, reopen, sender, recipientId } = await openComposer();
       composer.startReply(await environment.sendText(sender, recipientId, 'original'));

@@ -125,7 +125,7 @@ export function createComposerStore(
         const { draft, reply } = get();
         if (isBlankText(draft)) return false;
 
-        // Clearing before the write makes a second tap a no-op and keeps later keystrokes apart.
+        // Clearing before the write makes a second tap a no-op and starts a new draft for later keystrokes.
         cancelSave();
         set({ draft: '', reply: null });
         try {

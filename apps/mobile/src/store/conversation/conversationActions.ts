@@ -7,7 +7,6 @@ import type { Services } from '../../services';
 export interface ConversationActions {
   /** Marks as read those of `visibleMessages` that are read by being seen. */
   markVisible: (visibleMessages: Message[]) => Promise<void>;
-  reveal: (id: string) => Promise<void>;
   resend: (id: string) => Promise<void>;
   resendAll: () => Promise<void>;
   /** These two delete the message's whole album, including items outside the loaded pages. */
@@ -30,7 +29,6 @@ export function createConversationActions(
       const ids = visibleMessages.filter(isReadWhenVisible).map((message) => message.id);
       if (ids.length > 0) await messages.markRead(contactId, ids);
     },
-    reveal: (id) => messages.markRead(contactId, [id]),
     resend: (id) => messages.resend({ contactId, id }),
     resendAll: () => messages.resendAll(contactId),
     async deleteForMe(id) {

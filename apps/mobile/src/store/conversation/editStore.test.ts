@@ -22,7 +22,7 @@ describe('edit store', () => {
     expect(store.getState().editing).toEqual({ phase: 'closed' });
   });
 
-  it('keeps the text when it is refused', async () => {
+  it('keeps the text when the save is rejected', async () => {
     const { store } = await openEdit();
     const text = 'a'.repeat(10_001);
     store.getState().setText(text);

@@ -41,8 +41,8 @@ describe('createListItems', () => {
   it.each([
     [10 * MINUTE_MS - 1, ['message', 'message']],
     [10 * MINUTE_MS, ['message', 'timeLabel', 'message']],
-  ])('after a pause of %i ms lists %j', (pauseMs, expectedTypes) => {
-    const messages = [createMessage('a', TUESDAY), createMessage('b', TUESDAY + pauseMs)];
+  ])('after a gap of %i ms lists %j', (gapMs, expectedTypes) => {
+    const messages = [createMessage('a', TUESDAY), createMessage('b', TUESDAY + gapMs)];
 
     expect(listTypes(createItems(messages, { hasOlder: true }))).toEqual(expectedTypes);
   });

@@ -6,8 +6,8 @@ import type { Message, NoticeKind } from '../../model/message';
 import { isCountingDown, isMasked, isUnread } from '../../model/reading';
 import { MINUTE_MS } from '../../model/timer';
 
-/** A message that follows a pause of at least this length gets a time label. */
-const LABELLED_PAUSE_MS = 10 * MINUTE_MS;
+/** A message that follows a gap of at least this length gets a time label. */
+const TIME_LABEL_GAP_MS = 10 * MINUTE_MS;
 
 /** `unread` moves down as messages are revealed. `new` stays where it was when the chat opened. */
 export type Divider = 'unread' | 'new';
@@ -19,7 +19,7 @@ interface MessageItem {
   message: Message;
   /** Null unless the row has several items. */
   album: Album | null;
-  /** Part of its message's row. As a row that moves, it would take the list with it. */
+  /** Part of its message's row. As a row of its own, it would shift the scroll position when it moves. */
   divider: Divider | null;
   /** A run is one sender's consecutive messages, with no label or notice between them. */
   isRunEnd: boolean;
@@ -98,7 +98,7 @@ function createTimeLabel(message: Message, previousTime: number | undefined): Li
   if (previousTime === undefined || !isSameDay(previousTime, time)) {
     return { type: 'timeLabel', key: `day:${startOfDay(time).getTime()}`, time, hasDay: true };
   }
-  if (notice !== null || time - previousTime < LABELLED_PAUSE_MS) return null;
+  if (notice !== null || time - previousTime < TIME_LABEL_GAP_MS) return null;
   return { type: 'timeLabel', key: `time:${id}`, time, hasDay: false };
 }
 

@@ -25,7 +25,7 @@ const listBodies = (store) =>
   store.getState().messages.map((message) => message.notice ?? message.body);
 
 describe('message list store', () => {
-  it('adds a new message and follows its status', async () => {
+  it('adds a new message and updates its status', async () => {
     const { environment, sender, recipientId } = await createConversation();
     const store = await openList(environment, sender, recipientId);
 
@@ -60,7 +60,7 @@ describe('message list store', () => {
     expect(listBodies(store)).toEqual([null, null]);
   });
 
-  it('keeps the row of a deleted message for the animation, after the database has lost it', async () => {
+  it('keeps the row of a deleted message until its removal animation ends', async () => {
     const { environment, sender, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');
     const store = await openList(environment, sender, recipientId);

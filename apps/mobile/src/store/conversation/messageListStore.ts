@@ -10,6 +10,8 @@ import { createCursor, createWindow, mergeMessages, type MessageWindow } from '.
 
 export const REMOVAL_ANIMATION_MS = 600;
 const HIGHLIGHT_MS = 1500;
+/** A request ends so that its row does not take the focus again when it scrolls back into view. */
+const FOCUS_REQUEST_MS = 1500;
 
 /** Below this count the list may be too short to scroll, so no scroll event would load a page. */
 const MIN_LOADED_COUNT = 20;
@@ -33,8 +35,10 @@ export interface MessageListState extends MessageWindow {
   windowVersion: number;
   position: ListPosition;
   scrollRequest: ScrollRequest;
-  /** The original to which a quote has just led. */
+  /** The original of the quote that the user has just tapped. */
   highlightedId: string | null;
+  /** The message to which the screen reader's focus is to move. */
+  focusRequestId: string | null;
   /** Increases when an incoming message is added. */
   arrivalCount: number;
 
@@ -44,13 +48,15 @@ export interface MessageListState extends MessageWindow {
   loadOlderPage: () => Promise<void>;
   loadNewerPage: () => Promise<void>;
   setPosition: (position: ListPosition) => void;
+  /** Takes effect after the changes that have already been reported, such as a reveal. */
+  requestFocus: (id: string) => Promise<void>;
   /** These three replace the window if their target is outside it. */
   scrollToMessage: (cursor: MessageCursor) => Promise<void>;
   scrollToOriginal: (id: string) => Promise<void>;
   scrollToLatest: () => Promise<void>;
 }
 
-/** A backlog that arrives in an empty chat opens at its start. One live message is no backlog. */
+/** A backlog that arrives in an empty chat opens at its start. A backlog has at least two. */
 function findBacklogStart(messages: Message[]): string | null {
   const [first, second] = messages.filter(isUnread);
   return first && second ? first.id : null;
@@ -65,6 +71,7 @@ export function createMessageListStore(
   const mutex = new Mutex();
   const changedIds = new Set<string>();
   let cancelHighlightEnd: (() => void) | null = null;
+  let cancelFocusRequestEnd: (() => void) | null = null;
 
   return createStore<MessageListState>((set, get) => {
     const runRead = (read: () => Promise<void>): Promise<void> =>
@@ -91,6 +98,14 @@ export function createMessageListStore(
       cancelHighlightEnd?.();
       cancelHighlightEnd = services.clock.schedule(HIGHLIGHT_MS, () =>
         set({ highlightedId: null }),
+      );
+    }
+
+    function focusRow(id: string): void {
+      set({ focusRequestId: id });
+      cancelFocusRequestEnd?.();
+      cancelFocusRequestEnd = services.clock.schedule(FOCUS_REQUEST_MS, () =>
+        set({ focusRequestId: null }),
       );
     }
 
@@ -161,6 +176,7 @@ export function createMessageListStore(
       position: 'unknown',
       scrollRequest: { messageId: null },
       highlightedId: null,
+      focusRequestId: null,
       arrivalCount: 0,
 
       start() {
@@ -200,6 +216,8 @@ export function createMessageListStore(
 
       setPosition: (position) => set({ position }),
 
+      requestFocus: (id) => runRead(async () => focusRow(id)),
+
       scrollToMessage: (cursor) => runRead(() => requestScroll(cursor)),
 
       scrollToOriginal: (id) =>
@@ -208,6 +226,7 @@ export function createMessageListStore(
           if (!original) return;
           await requestScroll(getCursor(original));
           highlightRow(id);
+          focusRow(id);
         }),
 
       scrollToLatest: () =>

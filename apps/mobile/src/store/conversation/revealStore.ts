@@ -13,6 +13,8 @@ export interface RevealState {
   start: () => Unsubscribe;
   setChatVisible: (isChatVisible: boolean) => void;
   recordInteraction: () => void;
+  /** These two also move the screen reader's focus to the first message that they reveal. */
+  revealMessage: (id: string) => Promise<void>;
   /** Reveals the oldest unread messages, up to the limit, and scrolls to them. */
   showNext: () => Promise<void>;
 }
@@ -59,6 +61,11 @@ export function createRevealStore(
         lastInteractionAt = clock.getTime();
       },
 
+      async revealMessage(id) {
+        await messages.markRead(contactId, [id]);
+        await messageList.getState().requestFocus(id);
+      },
+
       async showNext() {
         // A second batch would scroll the first one away before it has been drawn.
         if (isShowingNext) return;
@@ -66,7 +73,9 @@ export function createRevealStore(
         try {
           get().recordInteraction();
           const firstMessage = await messages.revealNext(contactId);
-          if (firstMessage) await messageList.getState().scrollToMessage(firstMessage);
+          if (!firstMessage) return;
+          await messageList.getState().scrollToMessage(firstMessage);
+          await messageList.getState().requestFocus(firstMessage.id);
         } finally {
           isShowingNext = false;
         }

@@ -77,13 +77,13 @@ function BubbleContent(props: ContentProps): ReactNode {
       ) : (
         media && <MediaContent message={message} media={media} />
       )}
-      <Body {...props} />
+      <BubbleBody {...props} />
     </>
   );
 }
 
 /** The text or the caption, or its placeholder, and the footer. */
-function Body({ message, album }: ContentProps): ReactNode {
+function BubbleBody({ message, album }: ContentProps): ReactNode {
   const { kind, body, bodyByteCount } = message;
 
   if (isLongMessage(message)) {
@@ -111,8 +111,8 @@ function Body({ message, album }: ContentProps): ReactNode {
   const text = kind === 'unsupported' ? getKindLabel(kind) : body;
   if (text !== null) return <BubbleText message={message} text={text} />;
   if (album?.every(isUnread) && isMasked(message)) return <View style={styles.cardEnd} />;
-  const hasPicture = album ? message.timer !== 'afterRead' : isThumbnailShown(message);
-  return <BubbleFooter message={message} placement={hasPicture ? 'overlay' : 'below'} />;
+  const hasThumbnail = album ? message.timer !== 'afterRead' : isThumbnailShown(message);
+  return <BubbleFooter message={message} placement={hasThumbnail ? 'overlay' : 'below'} />;
 }
 
 const styles = StyleSheet.create({

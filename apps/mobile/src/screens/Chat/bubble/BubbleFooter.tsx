@@ -13,7 +13,7 @@ const RING_SIZE = 12;
 const GAP = spacing.xs;
 const INSET = 10;
 
-/** `inline` shares the text's last line, `below` has its own, and `overlay` lies on a picture. */
+/** `inline` shares the text's last line, `below` has its own, and `overlay` covers an image. */
 type FooterPlacement = 'inline' | 'below' | 'overlay' | 'besideEmoji';
 
 interface BubbleFooterProps {
@@ -54,7 +54,7 @@ export function BubbleFooter({ message, placement }: BubbleFooterProps): ReactNo
 }
 
 /**
- * Ends a text with a blank as wide as its `inline` footer. The text engine then wraps the blank
+ * Ends a text with an invisible spacer as wide as its `inline` footer. The text engine then wraps it
  * when the last line is full, in the same layout pass, and a tick of the countdown moves nothing.
  */
 export function FooterSpacer({ message }: { message: Message }): ReactNode {

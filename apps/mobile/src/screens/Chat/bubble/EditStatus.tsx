@@ -25,12 +25,12 @@ export function getShownStatus(message: Message, editStatus: EditStatus): Messag
 export function useEditStatus(message: Message): EditStatus {
   const { hasEnded } = useChat();
   if (message.revision === 0) return 'none';
-  // A failed message says that it was not sent, which covers its edit.
+  // The failure line of a failed message also applies to its edit.
   if (!message.isEditPending || message.status === 'failed') return 'edited';
   return hasEnded || isLockedByReading(message) ? 'unconfirmed' : 'pending';
 }
 
-/** Says that the peer may have only the earlier text. */
+/** Warns that the peer may have only the earlier text. */
 export function UnconfirmedEditLine({ message }: { message: Message }): ReactNode {
   if (useEditStatus(message) !== 'unconfirmed') return null;
   return (

@@ -30,20 +30,25 @@ export const MessageRow = memo(function MessageRow({
   isRunEnd,
 }: MessageRowProps): ReactNode {
   const commands = useMessageCommands(message);
+  const rowMessages: Album = album ?? [message];
   const alignment = message.direction === 'out' ? styles.outgoing : styles.incoming;
   return (
     <View style={[styles.row, isRunEnd && styles.runEnd]}>
       <MessageGestures onLongPress={commands.openActions} onSwipe={commands.reply}>
-        <RowHighlight messages={album ?? [message]} />
+        <RowHighlight messages={rowMessages} />
         <View style={alignment}>
-          <BubbleAccessibilityProvider message={message} actionProps={commands.actionProps}>
+          <BubbleAccessibilityProvider
+            message={message}
+            rowMessages={rowMessages}
+            actionProps={commands.actionProps}
+          >
             <Bubble message={message} album={album} isRunEnd={isRunEnd} />
           </BubbleAccessibilityProvider>
           <ReactionBadges message={message} />
           <UnconfirmedEditLine message={message} />
         </View>
       </MessageGestures>
-      {message.status === 'failed' && <FailureLine messages={album ?? [message]} />}
+      {message.status === 'failed' && <FailureLine messages={rowMessages} />}
     </View>
   );
 });

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useRunAction } from '../../../components/feedback/useRunAction';
 import type { Message } from '../../../model/message';
 import { isRevealable } from '../../../model/reading';
-import { useConversationActions } from '../../../store/conversation/context';
+import { useRevealStore } from '../../../store/conversation/context';
 import { createThemedStyles, durationsMs } from '../../../theme';
 import { getRevealFailure } from '../failureMessages';
 import { BUBBLE_PADDING } from './bubbleColors';
@@ -45,9 +45,11 @@ export function RevealableContent({ message, children }: RevealableContentProps)
 
 function RevealButton({ message }: { message: Message }): ReactNode {
   const styles = useStyles();
-  const { reveal } = useConversationActions();
+  const revealMessage = useRevealStore((state) => state.revealMessage);
   const runAction = useRunAction();
-  const tapHandlers = useTapHandlers(() => runAction(reveal(message.id), getRevealFailure()));
+  const tapHandlers = useTapHandlers(() =>
+    runAction(revealMessage(message.id), getRevealFailure()),
+  );
   const accessibilityProps = useBubbleAccessibility(t`Hidden message`);
   return (
     <Pressable

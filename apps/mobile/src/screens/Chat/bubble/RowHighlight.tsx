@@ -4,7 +4,7 @@ import type { Message } from '../../../model/message';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { createThemedStyles, spacing } from '../../../theme';
 
-/** Tints the row of `messages` after a quote has led to one of them. */
+/** Tints the row of `messages` after a tap on a quote of one of them. */
 export function RowHighlight({ messages }: { messages: readonly Message[] }): ReactNode {
   const styles = useStyles();
   const isHighlighted = useMessageListStore(({ highlightedId }) =>

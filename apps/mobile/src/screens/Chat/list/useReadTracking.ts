@@ -28,7 +28,7 @@ function listVisibleMessages(list: List, items: ListItem[]): Message[] {
   });
 }
 
-/** Marks messages with a fixed timer as read once they rest on screen. That deletes nothing. */
+/** Marks messages with a fixed timer as read once they stay on screen. That deletes nothing. */
 export function useReadTracking(listRef: RefObject<List | null>, items: ListItem[]): void {
   const { markVisible } = useConversationActions();
   const isChatVisible = useRevealStore((state) => state.isChatVisible);
@@ -37,14 +37,16 @@ export function useReadTracking(listRef: RefObject<List | null>, items: ListItem
   useEffect(() => {
     const hasUnread = items.flatMap(listShownMessages).some(isReadWhenVisible);
     if (!isChatVisible || !hasUnread) return;
-    let previous: Message[] = [];
+    let previousMessages: Message[] = [];
     const timer = setInterval(() => {
       const list = listRef.current;
       // The list throws if it is asked for its size before its first layout.
-      const visible = list?.getLayout(0) ? listVisibleMessages(list, items) : [];
-      const resting = visible.filter((message) => previous.includes(message));
-      previous = visible;
-      runAction(markVisible(resting), t`Couldn’t mark these messages as read.`);
+      const visibleMessages = list?.getLayout(0) ? listVisibleMessages(list, items) : [];
+      const stableMessages = visibleMessages.filter((message) =>
+        previousMessages.includes(message),
+      );
+      previousMessages = visibleMessages;
+      runAction(markVisible(stableMessages), t`Couldn’t mark these messages as read.`);
     }, CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [listRef, items, isChatVisible, markVisible, runAction]);

@@ -51,8 +51,8 @@ export function useScrollPosition(
     pendingRequestCountRef.current -= 1;
   }
 
-  /** New rows never push messages that wait to be read off the top of the list. */
-  function followEnd(): void {
+  /** Scrolls to the end, but not past the first row of the trailing unread run. */
+  function scrollToEndIfPinned(): void {
     const list = listRef.current;
     const { offset } = scrollRef.current;
     const isMoving = isDraggingRef.current || pendingRequestCountRef.current > 0;
@@ -88,7 +88,7 @@ export function useScrollPosition(
     },
     onScrollBeginDrag: () => (isDraggingRef.current = true),
     onScrollEndDrag: () => (isDraggingRef.current = false),
-    onCommitLayoutEffect: followEnd,
-    onContentSizeChange: followEnd,
+    onCommitLayoutEffect: scrollToEndIfPinned,
+    onContentSizeChange: scrollToEndIfPinned,
   };
 }

@@ -13,7 +13,7 @@ interface InteractionAreaProps {
   children: ReactNode;
 }
 
-/** Tells the reveal store whether the chat is visible, and when the user touches it. */
+/** Reports to the reveal store whether the chat is visible, and when the user touches it. */
 export function InteractionArea({ isCovered, children }: InteractionAreaProps): ReactNode {
   const setChatVisible = useRevealStore((state) => state.setChatVisible);
   const recordInteraction = useRevealStore((state) => state.recordInteraction);
