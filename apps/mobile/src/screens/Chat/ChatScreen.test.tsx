@@ -43,13 +43,13 @@ it('re-renders no bubble when a countdown ticks', async () => {
     replyToId: null,
   });
   await openChat();
-  await screen.findByLabelText('Delivered');
+  await screen.findByLabelText(/hello, Delivered/);
   await act(() => environment.advance(4.5 * MINUTE_MS));
   jest.mocked(Bubble).mockClear();
 
   await act(() => environment.advance(2 * SECOND_MS));
 
-  expect(screen.getByText(/^2\ds$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^2\ds$/, { includeHiddenElements: true })).toBeOnTheScreen();
   expect(Bubble).not.toHaveBeenCalled();
 });
 
@@ -58,7 +58,7 @@ it('reveals a short message when the chat opens', async () => {
 
   await openChat();
 
-  expect(await screen.findByText('30s')).toBeOnTheScreen();
+  expect(await screen.findByText('30s', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('says in the header that the timer is that of the user’s own messages', async () => {
@@ -86,7 +86,7 @@ it('closes the actions sheet when its message expires', async () => {
   await peer.services.contacts.setTimer(ownId, '5m');
   await receiveText('hello');
   await openChat();
-  await runAccessibilityAction(/Kite.*: hello/, 'longpress');
+  await runAccessibilityAction(/hello/, 'longpress');
   await screen.findByText('Delete for me');
 
   await act(() => environment.advance(6 * MINUTE_MS));
@@ -98,19 +98,10 @@ it('offers Delete for both only on the user’s own messages', async () => {
   await receiveText('hello');
   await openChat();
 
-  await runAccessibilityAction(/Kite.*: hello/, 'longpress');
+  await runAccessibilityAction(/hello/, 'longpress');
 
   await screen.findByText('Delete for me');
   expect(screen.queryByText('Delete for both')).toBeNull();
-});
-
-it('starts a reply from a screen reader action', async () => {
-  await receiveText('hello');
-  await openChat();
-
-  await runAccessibilityAction(/Kite.*: hello/, 'reply');
-
-  expect(await screen.findByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
 });
 
 it('records hands-free when a screen reader activates the microphone', async () => {

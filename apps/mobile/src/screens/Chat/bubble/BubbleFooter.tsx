@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_MARK_SIZE, StatusMark } from '../../../components/graphics/StatusMark';
 import { Text } from '../../../components/text/Text';
+import { getLocale } from '../../../i18n/locale';
 import type { Message } from '../../../model/message';
-import { PALETTES, spacing, ThemeProvider } from '../../../theme';
+import { PALETTES, selectScript, spacing, ThemeProvider } from '../../../theme';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
 import { Countdown, getNotStartedLabel, isCountdownRunning } from './Countdown';
 import { getEditLabel, getShownStatus, useEditStatus, type EditStatus } from './EditStatus';
@@ -60,13 +61,14 @@ export function BubbleFooter({ message, placement }: BubbleFooterProps): ReactNo
 export function FooterSpacer({ message }: { message: Message }): ReactNode {
   const prefix = getEditPrefix(useEditStatus(message));
   const isRunning = isCountdownRunning(message);
+  const label = prefix + (isRunning ? getWidestTimeLeft() : getNotStartedLabel(message));
   const ringWidth = isRunning ? RING_SIZE + GAP : 0;
   const statusWidth = message.direction === 'out' ? STATUS_MARK_SIZE + GAP : 0;
   return (
     <View aria-hidden style={[styles.spacer, { paddingEnd: ringWidth + statusWidth }]}>
-      <Text variant="footnote">
-        {prefix}
-        {isRunning ? getWidestTimeLeft() : getNotStartedLabel(message)}
+      {/* The footer's script, instead of the one inherited from the message's text. */}
+      <Text variant="footnote" script={selectScript(getLocale().language, label)}>
+{label}
       </Text>
     </View>
   );

@@ -5,7 +5,7 @@ import { DirectionView } from '../../../components/layout/DirectionView';
 import { Text } from '../../../components/text/Text';
 import { getLocale } from '../../../i18n/locale';
 import type { Message } from '../../../model/message';
-import { spacing } from '../../../theme';
+import { selectScript, spacing } from '../../../theme';
 import { useChat } from '../chatContext';
 import { getKindLabel } from '../messageLabels';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
@@ -32,12 +32,13 @@ export function BubbleText({ message, text }: BubbleTextProps): ReactNode {
     media ? t`Caption` : getKindLabel('text'),
     text,
   );
+  const locale = getLocale();
   const bubbleColors = BUBBLE_COLORS[direction];
   // A line that runs against the layout would end, with its spacer, opposite the footer.
   const isInline =
     fontScale <= MAX_INLINE_FONT_SCALE &&
     !isUnfinished(message) &&
-    endsInDirection(text, getLocale().direction);
+    endsInDirection(text, locale.direction);
   return (
     <View>
       <View accessible role="group" {...accessibilityProps}>
@@ -45,7 +46,7 @@ export function BubbleText({ message, text }: BubbleTextProps): ReactNode {
           direction={getTextDirection(text)}
           style={[styles.text, isInline && styles.textWithFooter]}
         >
-          <Text>
+          <Text script={selectScript(locale.language, text)}>
             <LinkedText
               text={text}
               color={kind === 'unsupported' ? bubbleColors.secondary : bubbleColors.text}
