@@ -68,29 +68,28 @@ const BUBBLE_KINDS = [
   ['album card', 'afterRead', '2 photos', () => receiveFiles(PHOTO, PHOTO)],
 ] as const;
 
-describe.each(BUBBLE_KINDS)('a bubble of kind %s', (_kind, timer, title, receiveMessage) => {
-  const label = new RegExp(`^${title}.*, ${FROM_PEER}, .*Unread, Disappears`);
-
-  beforeEach(async () => {
+it.each(BUBBLE_KINDS)(
+  'gives a %s bubble a full label and actions',
+  async (_, timer, title, receiveMessage) => {
     await setPeerTimer(timer);
     await receiveMessage();
+
     await openChat();
-  });
 
-  it('states its kind, sender, state and expiry, and offers its gestures as actions', async () => {
-    const bubble = await screen.findByLabelText(label);
-
-    expect(bubble.props.accessibilityActions).toEqual([
+    const label = new RegExp(`^${title}.*, ${FROM_PEER}, .*Unread, Disappears`);
+    expect((await screen.findByLabelText(label)).props.accessibilityActions).toEqual([
       { name: 'longpress', label: 'Message actions' },
       { name: 'reply', label: 'Reply' },
     ]);
-  });
+  },
+);
 
-  it('starts a reply from its action', async () => {
-    await runAccessibilityAction(label, 'reply');
+it('starts a reply from a screen reader action', async () => {
+  await openChatWithOwnText('1h');
 
-    expect(await screen.findByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
-  });
+  await runAccessibilityAction(/hello/, 'reply');
+
+  expect(await screen.findByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
 });
 
 describe('a bubble’s label', () => {
@@ -98,7 +97,9 @@ describe('a bubble’s label', () => {
     await openChatWithOwnText('afterRead');
 
     expect(
-      await screen.findByLabelText('Message, from you, hello, Delivered, Disappears after it’s read'),
+      await screen.findByLabelText(
+        'Message, from you, hello, Delivered, Disappears after it’s read',
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -134,7 +135,9 @@ describe('a bubble’s label', () => {
   it('replaces the countdown, which changes every second', async () => {
     await openChatWithOwnText('5m');
 
-    expect(await screen.findByTestId('countdown', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByTestId('countdown', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
     expect(screen.queryByTestId('countdown')).toBeNull();
   });
 

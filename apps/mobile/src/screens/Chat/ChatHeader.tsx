@@ -29,11 +29,11 @@ function useOwnTimerSummary(timer: Timer): string {
 
 export function ChatHeader({ contact }: { contact: Contact }): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const { contactId, contactName, hasEnded, openSheet } = useChat();
+  const { contactId, contactNameParts, hasEnded, openSheet } = useChat();
   const timerSummary = useOwnTimerSummary(contact.defaultTimer);
   return (
     <AppBar
-      title={contactName}
+      title={contactNameParts}
       subtitle={hasEnded ? t`Not connected` : timerSummary}
       leading={<Avatar deviceId={contact.deviceId} size={36} />}
       trailing={

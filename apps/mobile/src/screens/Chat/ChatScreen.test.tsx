@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp } from '../../../test/renderApp';
 import { waitUntil } from '../../../test/waitUntil';
@@ -103,6 +104,29 @@ it('offers Delete for both only on the user’s own messages', async () => {
   await screen.findByText('Delete for me');
   expect(screen.queryByText('Delete for both')).toBeNull();
 });
+
+it.each([
+  ['en', 60, true],
+  ['en', -60, false],
+  ['ar', -60, true],
+  ['ar', 60, false],
+])(
+  'in language=%s, replies on a swipe of %i points: %s',
+  async (language, translationX, expected) => {
+    device.platform.localization.phoneLocale.languageCodes = [language];
+    await peer.services.contacts.setTimer(ownId, '1h');
+    await receiveText('hello');
+    await openChat();
+    await screen.findByText('hello');
+
+    const events = [{ translationX: 0 }, { translationX: 0 }, { translationX }, { translationX }];
+    await act(async () => fireGestureHandler(getByGestureTestId('swipe-to-reply'), events));
+
+    await act(() => environment.advance(SECOND_MS));
+    const { replyToId } = await device.services.contacts.getDraft(peerId);
+    expect(replyToId !== null).toBe(expected);
+  },
+);
 
 it('records hands-free when a screen reader activates the microphone', async () => {
   await openChat();

@@ -5,7 +5,7 @@ import { OfflineBanner } from '../../components/feedback/Banner';
 import { DiskFullBanner } from '../../components/feedback/DiskFullBanner';
 import { BottomBar } from '../../components/feedback/Toast';
 import { Screen } from '../../components/layout/Screen';
-import { getContactName } from '../../i18n/contactName';
+import { getContactName, getContactNameParts } from '../../i18n/contactName';
 import type { Contact } from '../../model/contact';
 import { ConversationProvider, useMessageListStore } from '../../store/conversation/context';
 import { useContact } from '../../store/hooks';
@@ -47,6 +47,7 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
   const [sheet, setSheet] = useState<ChatSheet | null>(null);
   const { id: contactId, hasEnded, pairingExpiresAt } = contact;
   const contactName = getContactName(contact);
+  const { name, suffix } = getContactNameParts(contact);
   usePauseWhenHidden();
   useArrivalAnnouncement(contact.unreadCount);
 
@@ -55,6 +56,7 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
     () => ({
       contactId,
       contactName,
+      contactNameParts: { name, suffix },
       hasEnded,
       openSheet(nextSheet) {
         Keyboard.dismiss();
@@ -63,7 +65,7 @@ function ChatLayout({ contact }: { contact: Contact }): ReactNode {
       closeSheet: () => setSheet(null),
       jumpToLatest: () => void scrollToLatest(),
     }),
-    [contactId, contactName, hasEnded, scrollToLatest],
+    [contactId, contactName, name, suffix, hasEnded, scrollToLatest],
   );
 
   return (

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import type { ContactNameParts } from '../../i18n/contactName';
 import type { ClearScope } from '../../model/message';
 import { useRequiredContext } from '../../store/context';
 
@@ -17,6 +18,7 @@ export type ChatSheet =
 export interface Chat {
   contactId: string;
   contactName: string;
+  contactNameParts: ContactNameParts;
   hasEnded: boolean;
   openSheet: (sheet: ChatSheet) => void;
   closeSheet: () => void;

@@ -2,8 +2,7 @@ import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatClockTime } from '../../i18n/formatTime';
-import type { Direction, MessageKind, Quote } from '../../model/message';
-import { isolateBidi } from '../../model/text';
+import type { MessageKind, Quote } from '../../model/message';
 
 export function getKindLabel(kind: MessageKind): string {
   switch (kind) {
@@ -30,10 +29,6 @@ export function getRetryLabel(): string {
 
 export function getOpenFailureLabel(kind: MessageKind): string {
   return kind === 'voice' || kind === 'video' ? t`Couldn’t be played` : t`Couldn’t be opened`;
-}
-
-export function getAuthorName(direction: Direction, contactName: string): string {
-  return direction === 'out' ? t`You` : isolateBidi(contactName);
 }
 
 export function getUnreadLabel(unreadCount: number): string {

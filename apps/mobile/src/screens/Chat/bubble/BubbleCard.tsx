@@ -39,7 +39,6 @@ export function BubbleCard(props: BubbleCardProps): ReactNode {
         <Text
           variant="bodyMedium"
           color={bubbleColors.text}
-          align="left"
           numberOfLines={1}
           ellipsizeMode="middle"
         >

@@ -68,7 +68,7 @@ export function FooterSpacer({ message }: { message: Message }): ReactNode {
     <View aria-hidden style={[styles.spacer, { paddingEnd: ringWidth + statusWidth }]}>
       {/* The footer's script, instead of the one inherited from the message's text. */}
       <Text variant="footnote" script={selectScript(getLocale().language, label)}>
-{label}
+        {label}
       </Text>
     </View>
   );

@@ -48,6 +48,7 @@ export function MessageGestures({
     onActivate: () => scheduleOnRN(onLongPress),
   });
   const swipe = usePanGesture({
+    testID: 'swipe-to-reply',
     enabled: onSwipe !== null,
     activeOffsetX: directionSign * SWIPE_START_DISTANCE,
     failOffsetY: [-SCROLL_DISTANCE, SCROLL_DISTANCE],

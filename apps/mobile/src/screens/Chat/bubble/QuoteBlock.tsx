@@ -1,12 +1,14 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { NameLine } from '../../../components/text/NameLine';
 import { Text } from '../../../components/text/Text';
+import type { ContactNameParts } from '../../../i18n/contactName';
 import type { Quote } from '../../../model/message';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { spacing, useTheme, type ColorName } from '../../../theme';
 import { useChat } from '../chatContext';
-import { getAuthorName, getQuoteText } from '../messageLabels';
+import { getQuoteText } from '../messageLabels';
 import { useTapHandlers } from './useTapHandlers';
 
 interface QuoteColors {
@@ -17,6 +19,11 @@ interface QuoteColors {
 interface QuoteBlockProps extends QuoteColors {
   /** Null when the original is gone. */
   quote: Quote | null;
+}
+
+interface QuoteLinesProps extends QuoteColors {
+  title: string | ContactNameParts | null;
+  text: string;
 }
 
 /** A bubble's quote. A tap scrolls to its original, while that exists. */
@@ -39,10 +46,10 @@ export function QuoteButton(props: QuoteBlockProps & { originalId: string }): Re
 }
 
 export function QuoteBlock({ quote, lineColor, textColor }: QuoteBlockProps): ReactNode {
-  const { contactName } = useChat();
+  const { contactNameParts } = useChat();
   return (
     <QuoteLines
-      title={quote && getAuthorName(quote.direction, contactName)}
+      title={quote && (quote.direction === 'out' ? t`You` : contactNameParts)}
       text={getQuoteText(quote)}
       lineColor={quote ? lineColor : textColor}
       textColor={textColor}
@@ -50,17 +57,18 @@ export function QuoteBlock({ quote, lineColor, textColor }: QuoteBlockProps): Re
   );
 }
 
-export function QuoteLines(props: QuoteColors & { title: string | null; text: string }): ReactNode {
-  const { title, text, lineColor, textColor } = props;
+export function QuoteLines({ title, text, lineColor, textColor }: QuoteLinesProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.quote, { borderStartColor: colors[lineColor] }]}>
       {title !== null && (
-        <Text variant="captionMedium" color={lineColor} align="left" numberOfLines={1}>
-          {title}
-        </Text>
+        <NameLine
+          {...(typeof title === 'string' ? { name: title, suffix: null } : title)}
+          variant="captionMedium"
+          color={lineColor}
+        />
       )}
-      <Text variant="caption" color={textColor} align="left" numberOfLines={2}>
+      <Text variant="caption" color={textColor} numberOfLines={2}>
         {text}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { joinPhrases } from '../../../i18n/format';
+import { formatMessageStatus, joinPhrases } from '../../../i18n/format';
 import type { Direction, Message, MessageKind } from '../../../model/message';
 import { isUnread } from '../../../model/reading';
 import { isolateBidi } from '../../../model/text';
@@ -24,13 +24,7 @@ export function describeState(message: Message, editStatus: EditStatus, now: num
 function describeStatus(message: Message, editStatus: EditStatus): string | null {
   if (isUnfinished(message)) return message.direction === 'in' ? t`Unfinished` : t`Opened`;
   if (message.direction === 'in') return isUnread(message) ? t`Unread` : null;
-  return {
-    pending: t`Pending`,
-    sent: t`Sent`,
-    delivered: t`Delivered`,
-    read: t`Read`,
-    failed: t`Not sent`,
-  }[getShownStatus(message, editStatus)];
+  return formatMessageStatus(getShownStatus(message, editStatus));
 }
 
 function describeExpiry(message: Message, now: number): string {

@@ -46,10 +46,10 @@ export function LinkSheet({ url, onClose }: { url: string; onClose: () => void }
     >
       <View style={styles.content}>
         <DirectionView direction="ltr" style={styles.destination}>
-          <Text variant="monoLarge" align="left" maxFontSizeMultiplier={1.4}>
+          <Text variant="monoLarge" maxFontSizeMultiplier={1.4}>
             {displayHost}
           </Text>
-          <Text variant="monoSmall" color="textSecondary" align="left">
+          <Text variant="monoSmall" color="textSecondary">
             {destination.url}
           </Text>
         </DirectionView>
