@@ -35,6 +35,10 @@ export function getUnreadLabel(unreadCount: number): string {
   return plural(unreadCount, { one: '# unread', other: '# unread' });
 }
 
+export function getNumberSeparator(): string {
+  return t({ message: ' · ', comment: 'Precedes a number. A dot resembles the Arabic-Indic zero' });
+}
+
 function formatDay(time: number, now: number): string {
   const dayCount = differenceInCalendarDays(now, time);
   if (dayCount === 0) return t`Today`;
@@ -44,7 +48,7 @@ function formatDay(time: number, now: number): string {
 
 /** "Today · 14:02", "Monday 4 Jan · 09:30". */
 export function formatDayAndTime(time: number, now: number): string {
-  return `${formatDay(time, now)} · ${formatClockTime(time)}`;
+  return formatDay(time, now) + getNumberSeparator() + formatClockTime(time);
 }
 
 export function getQuoteText(quote: Quote | null): string {

@@ -6,6 +6,7 @@ import { Text } from '../../../components/text/Text';
 import { getLocale } from '../../../i18n/locale';
 import type { Message } from '../../../model/message';
 import { PALETTES, selectScript, spacing, ThemeProvider } from '../../../theme';
+import { getNumberSeparator } from '../messageLabels';
 import { BUBBLE_COLORS, BUBBLE_PADDING } from './bubbleColors';
 import { Countdown, getNotStartedLabel, isCountdownRunning } from './Countdown';
 import { getEditLabel, getShownStatus, useEditStatus, type EditStatus } from './EditStatus';
@@ -24,7 +25,7 @@ interface BubbleFooterProps {
 
 function getEditPrefix(editStatus: EditStatus): string {
   const label = getEditLabel(editStatus);
-  return label === null ? '' : `${label} · `;
+  return label === null ? '' : label + getNumberSeparator();
 }
 
 function getWidestTimeLeft(): string {
