@@ -49,7 +49,7 @@ export function MessageActionsSheet(props: { message: Message; onClose: () => vo
 
   async function deleteOwnCopy(): Promise<void> {
     const { wasPending } = await deleteForMe(id);
-    if (wasPending) showToast('Deleted. Mayfly stopped sending it.');
+    if (wasPending) showToast(t`Deleted. Mayfly stopped sending it.`);
   }
 
   return (
