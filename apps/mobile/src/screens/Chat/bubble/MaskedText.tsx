@@ -23,6 +23,7 @@ export function MaskedText({ byteCount }: { byteCount: number }): ReactNode {
   const squares = Array.from({ length: count }, (_, index) => {
     const x = (index % COLUMN_COUNT) * COLUMN_WIDTH;
     const y = Math.floor(index / COLUMN_COUNT) * ROW_HEIGHT;
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- SVG path data.
     return `M${x} ${y}h${SQUARE_SIZE}v${SQUARE_SIZE}h-${SQUARE_SIZE}z`;
   });
   return (
