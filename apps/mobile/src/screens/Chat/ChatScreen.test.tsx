@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
-import { pressButtons, renderApp } from '../../../test/renderApp';
+import { pressButtons, renderApp, runAccessibilityAction } from '../../../test/renderApp';
 import { waitUntil } from '../../../test/waitUntil';
 import { MINUTE_MS, SECOND_MS } from '../../model/timer';
 import { Bubble } from './bubble/Bubble';
@@ -31,11 +31,6 @@ async function openChat() {
   await pressButtons(/Kite/);
 }
 
-async function runAccessibilityAction(label, actionName) {
-  const element = await screen.findByLabelText(label);
-  await act(async () => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
-}
-
 it('re-renders no bubble when a countdown ticks', async () => {
   await device.services.contacts.setTimer(peerId, '5m');
   await device.services.messages.sendText({
@@ -62,7 +57,7 @@ it('reveals a short message when the chat opens', async () => {
   expect(await screen.findByText('30s', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-it('says in the header that the timer is that of the user’s own messages', async () => {
+it('labels the header’s timer as that of the user’s own messages', async () => {
   await openChat();
 
   expect(await screen.findByText(/^Yours.*after read$/i)).toBeOnTheScreen();
@@ -157,7 +152,7 @@ it('names the limit and disables Send for a message that is too long', async () 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-it('asks for an update in place of a message of an unknown kind', async () => {
+it('shows an update prompt for a message of an unknown kind', async () => {
   await receiveText('hello');
   const page = await device.services.messages.loadInitialPage(peerId);
   const messages = [{ ...page.messages[0], kind: 'unsupported' as const, body: null, readAt: 0 }];

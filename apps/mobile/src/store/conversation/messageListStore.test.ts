@@ -50,6 +50,17 @@ describe('message list store', () => {
     expect(store.getState().messages[0]).toMatchObject({ id, body: null, status: 'delivered' });
   });
 
+  it('ends a focus request, so that its row does not take the focus again', async () => {
+    const { environment, sender, recipientId } = await createConversation();
+    const { id } = await environment.sendText(sender, recipientId, 'hello');
+    const store = await openList(environment, sender, recipientId);
+    await store.getState().requestFocus(id);
+
+    await environment.advance(MINUTE_MS);
+
+    expect(store.getState().focusRequestId).toBeNull();
+  });
+
   it('holds no masked text, loaded or arriving', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await environment.sendText(sender, recipientId, 'secret');
