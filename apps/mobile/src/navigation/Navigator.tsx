@@ -33,10 +33,18 @@ import { ShowCodeScreen } from '../screens/ShowCode/ShowCodeScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
 import { useAppStore } from '../store/hooks';
 import { BrandTheme, useTheme } from '../theme';
+import { HiddenInBackground } from './HiddenInBackground';
 import { useCloseDeletedContactRoutes } from './useCloseDeletedContactRoutes';
 import { usePairingRoutes } from './usePairingRoutes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+const MESSAGE_ROUTES: (keyof RouteParams)[] = ['Chat', 'MediaViewer', 'Reader'];
+
+interface LayoutProps {
+  route: { name: keyof RouteParams };
+  children: ReactElement;
+}
 
 /** Remounts a screen in a new language or format, memoized parts included. The stack stays as it is. */
 function LocaleBoundary({ children }: { children: ReactNode }): ReactNode {
@@ -44,11 +52,13 @@ function LocaleBoundary({ children }: { children: ReactNode }): ReactNode {
   return <Fragment key={localeKey}>{children}</Fragment>;
 }
 
-function renderLayout({ children }: { children: ReactElement }): ReactElement {
-  return <LocaleBoundary>{children}</LocaleBoundary>;
+function renderLayout({ route, children }: LayoutProps): ReactElement {
+  const screen = <LocaleBoundary>{children}</LocaleBoundary>;
+  const showsMessages = MESSAGE_ROUTES.includes(route.name);
+  return showsMessages ? <HiddenInBackground>{screen}</HiddenInBackground> : screen;
 }
 
-function renderBrandLayout(props: { children: ReactElement }): ReactElement {
+function renderBrandLayout(props: LayoutProps): ReactElement {
   return <BrandTheme>{renderLayout(props)}</BrandTheme>;
 }
 

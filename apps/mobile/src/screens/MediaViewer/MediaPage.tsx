@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { useRunAction } from '../../components/feedback/useRunAction';
@@ -31,22 +31,37 @@ interface MediaPageProps {
 export function MediaPage(props: MediaPageProps): ReactNode {
   const { message, media, isCurrent, recorder, onZoomChange, onClose } = props;
   const { recordProgress, recordFinish, recordFailure } = recorder;
-  const { viewing, reportUnplayable, openWithAnotherApp } = useMediaFile({
+  const { viewing, reopen, reportUnplayable, openWithAnotherApp } = useMediaFile({
     contactId: message.contactId,
     id: message.id,
   });
   const runAction = useRunAction();
   const [isImageLoaded, setIsImageLoaded] = useState(false);
   const [hasPlaybackEnded, setHasPlaybackEnded] = useState(false);
+  const isInBackground = useAppState() === 'background';
 
-  // An open viewer keeps its plaintext file and delays an "After read" countdown. An unfinished
-  // video stays open, and so does a document, which another app may be reading.
-  const shouldClose =
-    useAppState() === 'background' && isCurrent && (isImageLoaded || hasPlaybackEnded);
+  // An open viewer keeps its plaintext file and delays an "After read" countdown. A document stays
+  // open, because another app may be reading it.
+  const shouldClose = isInBackground && isCurrent && (isImageLoaded || hasPlaybackEnded);
   const closeViewer = useEffectEvent(onClose);
   useEffect(() => {
     if (shouldClose) closeViewer();
   }, [shouldClose]);
+
+  // An unfinished video loses its plaintext in the background, and returns paused at its position.
+  const playedFractionRef = useRef(message.resumeFraction);
+  const [suspendedFraction, setSuspendedFraction] = useState<number | null>(null);
+  const shouldSuspend = isInBackground && message.kind === 'video' && !hasPlaybackEnded;
+  useEffect(() => {
+    if (!shouldSuspend) return;
+    setSuspendedFraction(playedFractionRef.current);
+    reopen();
+  }, [shouldSuspend, reopen]);
+
+  function handlePlaybackProgress(fraction: number): void {
+    playedFractionRef.current = fraction;
+    recordProgress(fraction);
+  }
 
   function handlePlaybackEnd(): void {
     recordFinish();
@@ -101,10 +116,10 @@ export function MediaPage(props: MediaPageProps): ReactNode {
       return (
         <VideoPlayback
           uri={uri}
-          autoPlay
+          autoPlay={suspendedFraction === null}
           caption={caption}
-          initialFraction={message.resumeFraction}
-          onProgress={recordProgress}
+          initialFraction={suspendedFraction ?? message.resumeFraction}
+          onProgress={handlePlaybackProgress}
           onEnd={handlePlaybackEnd}
           onError={reportUnplayable}
         />

@@ -9,8 +9,10 @@ import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
 import { getContactNameParts } from '../../i18n/contactName';
 import type { Message } from '../../model/message';
+import { MINUTE_MS } from '../../model/timer';
 import { useContact } from '../../store/hooks';
 import { useReader } from '../../store/media/hooks';
+import { useCurrentTime } from '../../store/useCurrentTime';
 import { spacing } from '../../theme';
 import { Countdown } from '../Chat/bubble/Countdown';
 import { formatViewerSubtitle } from '../MediaViewer/formatViewerSubtitle';
@@ -23,7 +25,10 @@ import { ReaderText } from './ReaderText';
 export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactNode {
   const contact = useContact(route.params.contactId);
   const { reading, recordProgress, recordFinish } = useReader(route.params);
-  const isRevoked = reading.phase === 'revoked';
+  // After a return from the background, the deadline is known before the sweep has run.
+  const now = useCurrentTime(MINUTE_MS);
+  const isExpired = reading.phase === 'open' && reading.message.expiresAt <= now;
+  const isRevoked = reading.phase === 'revoked' || isExpired;
   useCloseWhenRevoked(isRevoked && contact !== undefined);
 
   if (!contact || isRevoked) return <Screen />;

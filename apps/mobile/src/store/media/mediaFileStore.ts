@@ -14,6 +14,8 @@ export interface MediaFileState {
 
   /** Decrypts the media. The returned function deletes the plaintext. */
   start: () => Unsubscribe;
+  /** Deletes the plaintext, and decrypts the media again once the app is visible. */
+  reopen: () => void;
   reportUnplayable: () => void;
   openWithAnotherApp: (mime: string) => Promise<void>;
 }
@@ -28,7 +30,7 @@ export function createMediaFileStore(
   const { signal } = controller;
   let openedMedia: OpenedMedia | null = null;
 
-  return createStore<MediaFileState>((set) => {
+  return createStore<MediaFileState>((set, get) => {
     const setFailure = (error: unknown): void => set({ viewing: { phase: 'failed', error } });
 
     async function openFile(): Promise<void> {
@@ -50,6 +52,13 @@ export function createMediaFileStore(
           controller.abort();
           void openedMedia?.close();
         };
+      },
+
+      reopen() {
+        const { viewing } = get();
+        if (viewing.phase !== 'open') return;
+        set({ viewing: { phase: 'opening', progress: 0 } });
+        viewing.file.close().then(openFile).catch(setFailure);
       },
 
       reportUnplayable: () => setFailure(new AttachmentError('unplayable')),

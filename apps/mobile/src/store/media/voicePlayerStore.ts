@@ -25,6 +25,8 @@ export interface VoicePlayerState {
   /** Moves the position, and neither starts nor pauses playback. */
   seek: (messageId: string, positionMs: number) => Promise<void>;
   pause: () => Promise<void>;
+  /** Ends playback and deletes the plaintext. `play` then resumes at the same position. */
+  suspend: () => Promise<void>;
   selectNextRate: () => Promise<void>;
 }
 
@@ -152,6 +154,14 @@ export function createVoicePlayerStore(
         mutex.runExclusive(async () => {
           if (get().phase !== 'playing') return;
           await audioPlayer.pause().then(() => set({ phase: 'paused' }), unload);
+        }),
+
+      suspend: () =>
+        mutex.runExclusive(async () => {
+          const { messageId, positionMs } = get();
+          if (messageId === null) return;
+          set({ pendingSeek: { messageId, positionMs } });
+          await unload();
         }),
 
       selectNextRate: () =>

@@ -2,15 +2,15 @@ import { useEffect, useEffectEvent } from 'react';
 import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 
-/** Pauses voice playback and stops a recording when the chat leaves the screen. */
+/** Suspends voice playback and stops a recording when the chat leaves the screen. */
 export function usePauseWhenHidden(): void {
   const isVisible = useIsScreenVisible();
-  const pausePlayback = useVoicePlayerStore((state) => state.pause);
+  const suspendPlayback = useVoicePlayerStore((state) => state.suspend);
   const interruptRecording = useVoiceRecorderStore((state) => state.interrupt);
   const isRecording = useVoiceRecorderStore((state) => state.phase === 'recording');
 
   const handleHidden = useEffectEvent(() => {
-    void pausePlayback();
+    void suspendPlayback();
     // The permission prompt also hides the chat, but before the recording has started.
     if (isRecording) interruptRecording();
   });

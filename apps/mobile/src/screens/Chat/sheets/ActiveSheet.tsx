@@ -3,6 +3,7 @@ import { PairingExpirySheet } from '../../../features/contact/PairingExpirySheet
 import { RemoveContactSheet } from '../../../features/contact/RemoveContactSheet';
 import type { Contact } from '../../../model/contact';
 import { useMessageListStore } from '../../../store/conversation/context';
+import { useAppState } from '../../../store/useAppState';
 import type { ChatSheet } from '../chatContext';
 import { AttachMenuSheet } from '../media/AttachMenuSheet';
 import { PermissionSheet } from '../media/PermissionSheet';
@@ -30,6 +31,10 @@ export function ActiveSheet({ sheet, contact, onClose }: ActiveSheetProps): Reac
   useEffect(() => {
     if (isMessageDeleted) onClose();
   }, [isMessageDeleted, onClose]);
+
+  // A sheet is a window of its own, so HiddenInBackground does not hide it.
+  const isInBackground = useAppState() === 'background';
+  if (isInBackground && messageId !== null) return null;
 
   switch (sheet.type) {
     case 'menu':
