@@ -22,8 +22,8 @@ def get_database_url() -> str:
 
 
 def replace_database_name(url: str, name: str) -> str:
-    parts = urlsplit(url)
-    return f"{parts.scheme}://{parts.netloc}/{name}?{parts.query}".removesuffix("?")
+    components = urlsplit(url)
+    return f"{components.scheme}://{components.netloc}/{name}?{components.query}".removesuffix("?")
 
 
 def get_quoted_database_name(url: str) -> str:

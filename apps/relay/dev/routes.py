@@ -56,7 +56,7 @@ def create_dev_router(relay: Relay, clock: AdjustableClock) -> APIRouter:
         wake_counts[body.token] += 1
 
     @router.get("/wakes/{token:path}")
-    async def get_wakes(token: str) -> WakeState:
+    async def get_wake_count(token: str) -> WakeState:
         return WakeState(wake_count=wake_counts[token])
 
     @router.get("/envelopes")

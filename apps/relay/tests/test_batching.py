@@ -29,7 +29,7 @@ def put_items(queue, items):
         queue.put_nowait(item)
 
 
-async def test_a_lone_item_does_not_wait(queue, arrivals):
+async def test_a_single_item_does_not_wait(queue, arrivals):
     put_items(queue, [1])
     arrivals.append(2)
     assert await take_batch(queue, max_size=100) == [1]

@@ -20,7 +20,9 @@ async def test_refuses_an_unsupported_method(relay):
     assert get_error(await relay.http.put("/health")) == (405, "method_not_allowed")
 
 
-@pytest.mark.parametrize("content", [b"{", b"\xff", b"[" * 20_000], ids=["cut", "binary", "deep"])
+@pytest.mark.parametrize(
+    "content", [b"{", b"\xff", b"[" * 20_000], ids=["truncated", "binary", "deep"]
+)
 async def test_refuses_malformed_json(relay, content):
     response = await relay.http.post("/auth/nonce", content=content, headers=JSON_HEADERS)
     assert get_error(response) == (422, "invalid_request")
@@ -42,7 +44,7 @@ async def test_answers_unavailable_while_the_database_is_down(initiator, databas
 
 
 @pytest.mark.relay_settings(requests_per_address_per_minute=1)
-async def test_says_when_to_retry_past_the_request_rate(relay):
+async def test_sets_retry_after_beyond_the_request_rate(relay):
     await relay.http.get("/health")
     response = await relay.http.get("/health")
     assert (get_error(response), response.headers["Retry-After"]) == ((429, "rate_limited"), "60")
@@ -60,7 +62,7 @@ async def test_says_when_to_retry_past_the_request_rate(relay):
         pytest.param("127.0.0.1", ["2001:db8::1", "2001:db8::2"], 429, id="same IPv6 /64"),
     ],
 )
-async def test_tells_clients_apart_only_by_a_trusted_forwarded_address(
+async def test_distinguishes_clients_only_by_a_trusted_forwarded_address(
     start_relay, trusted_proxies, addresses, expected_status
 ):
     relay = await start_relay(trusted_proxies=trusted_proxies, requests_per_address_per_minute=1)

@@ -1,4 +1,4 @@
-"""No column has statistics, so the planner guesses. Requests must still use indexes."""
+"""Requests must use indexes although no column has statistics for the planner."""
 
 import pytest
 from sqlalchemy import Engine, event

@@ -55,7 +55,7 @@ def test_refuses_an_unescaped_password_without_echoing_it(prefix, delimiter):
     url = f"postgresql://mayfly:{prefix}{delimiter}qzx@127.0.0.1/mayfly"
     with pytest.raises(ValidationError, match="percent-encode") as error:
         Settings(**REQUIRED_SETTINGS | {"database_url": url})
-    assert not any(part in str(error.value) for part in (prefix, "qzx"))
+    assert not any(text in str(error.value) for text in (prefix, "qzx"))
 
 
 @pytest.mark.parametrize(

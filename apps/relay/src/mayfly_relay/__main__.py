@@ -19,10 +19,10 @@ def load_settings() -> Settings:
     except ValidationError as error:
         sys.exit(
             "\n".join(
-                f"invalid setting {str(problem['loc'][0]).upper()}: {problem['msg']}"
-                if problem["loc"]
-                else f"invalid settings: {problem['msg']}"
-                for problem in error.errors()
+                f"invalid setting {str(detail['loc'][0]).upper()}: {detail['msg']}"
+                if detail["loc"]
+                else f"invalid settings: {detail['msg']}"
+                for detail in error.errors()
             )
         )
 

@@ -10,8 +10,8 @@ from typing import Generic, TypeVar
 logger = logging.getLogger(__name__)
 
 MAX_QUEUE_SIZE = 4096
-# A batch that is still growing waits for more items, which share its fixed cost. A lone item
-# does not wait.
+# A batch that is still growing waits for more items, which share its fixed cost. A single
+# item does not wait.
 FILL_INTERVAL_SECONDS = 0.01
 MAX_FILL_INTERVALS = 5
 POSTPONED_RETRY_SECONDS = 0.02
@@ -63,7 +63,7 @@ async def wait_while_growing(queue: asyncio.Queue[Item], max_size: int) -> None:
 class Batcher(Generic[Item, Result]):
     """Passes items to `execute_batch` in submission order, one batch at a time.
 
-    Postponed items lead the next batch and do not count towards its `max_size`, so they keep their
+    Postponed items start the next batch and do not count towards its `max_size`, so they keep their
     order and delay no other item.
     """
 

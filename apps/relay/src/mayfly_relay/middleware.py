@@ -42,7 +42,7 @@ def add_error_handlers(app: FastAPI) -> None:
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
         message = "; ".join(
-            f"{'.'.join(map(str, problem['loc']))}: {problem['msg']}" for problem in error.errors()
+            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in error.errors()
         )
         return build_error_response(RelayError(ErrorCode.INVALID_REQUEST, message))
 

@@ -26,11 +26,14 @@ LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1", "[::1]")
 def has_unescaped_credentials(url: str) -> bool:
     """A delimiter in the password splits `url` early, which misplaces the `@` before the host."""
     try:
-        parts = urlsplit(url)
+        components = urlsplit(url)
     except ValueError:
         return True
-    first_parameter_name = parts.query.partition("=")[0]
-    return parts.netloc.count("@") > 1 or "@" in parts.path + first_parameter_name + parts.fragment
+    first_parameter_name = components.query.partition("=")[0]
+    return (
+        components.netloc.count("@") > 1
+        or "@" in components.path + first_parameter_name + components.fragment
+    )
 
 
 class Settings(BaseSettings):

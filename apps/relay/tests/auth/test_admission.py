@@ -21,7 +21,7 @@ def relay_settings():
     }
 
 
-async def test_unauthenticated_requests_do_not_spend_the_address_rate(relay, third_device):
+async def test_unauthenticated_requests_do_not_consume_the_address_rate(relay, third_device):
     for _ in range(ADDRESS_LIMIT):
         await third_device.fetch_auth()
         await relay.http.get("/device")
@@ -53,13 +53,21 @@ class TestAfterAFlood:
     async def test_a_paired_device_registers_its_push_token(self, sender):
         assert (await sender.register_push_token("token")).status_code == 204
 
-    async def test_a_paired_device_wipes_and_can_repeat_the_wipe(self, sender):
-        assert [(await sender.wipe()).status_code for _ in range(2)] == [204, 204]
+    async def test_a_paired_device_wipes(self, sender):
+        assert (await sender.wipe()).status_code == 204
 
-    async def test_a_paired_device_spends_only_its_own_rate(self, sender, recipient):
+    async def test_a_paired_device_repeats_its_wipe(self, sender):
+        await sender.wipe()
+        assert (await sender.wipe()).status_code == 204
+
+    async def test_a_paired_device_is_refused_beyond_its_own_rate(self, sender):
         for _ in range(DEVICE_LIMIT):
             await sender.get_report()
         assert get_error(await sender.request("GET", "/device")) == (429, "rate_limited")
+
+    async def test_a_paired_device_does_not_consume_its_peers_rate(self, sender, recipient):
+        for _ in range(DEVICE_LIMIT):
+            await sender.get_report()
         assert (await recipient.request("GET", "/device")).status_code == 200
 
     async def test_a_handshake_is_refused_while_the_database_is_down(self, sender, database):
@@ -70,18 +78,18 @@ class TestAfterAFlood:
 
 
 class TestUnauthenticatedSockets:
-    async def test_a_new_one_closes_the_oldest(self, relay):
+    async def test_a_new_socket_closes_the_oldest(self, relay):
         oldest, *others = [await open_websocket(relay.url) for _ in range(3)]
         # Shorter than the authentication timeout, which would close all three.
         await asyncio.wait_for(oldest.wait_closed(), 5)
         relay.sockets += map(SocketClient, others)
         assert [websocket.close_code for websocket in others] == [None, None]
 
-    async def test_they_do_not_keep_a_device_from_connecting(self, relay, sender, recipient):
+    async def test_do_not_block_a_devices_connection(self, relay, sender, recipient):
         relay.sockets += [SocketClient(await open_websocket(relay.url)) for _ in range(2)]
         assert await (await sender.connect()).send(sender.build_envelope(recipient)) == ACCEPTED
 
-    async def test_they_do_not_close_an_authenticated_socket(self, relay, sender, recipient):
+    async def test_do_not_close_an_authenticated_socket(self, relay, sender, recipient):
         socket = await sender.connect()
         relay.sockets += [SocketClient(await open_websocket(relay.url)) for _ in range(3)]
         assert await socket.send(sender.build_envelope(recipient)) == ACCEPTED

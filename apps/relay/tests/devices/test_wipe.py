@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from mayfly_relay.devices.recent_wipes import WIPE_MEMORY_MS
+from mayfly_relay.devices.recent_wipes import WIPED_ID_TTL_MS
 from mayfly_relay.devices.schemas import MAX_KEPT_ENVELOPES
 from mayfly_relay.retention import RETENTION_MS
 from tests.support.devices import build_refusal, create_uuid, get_error
@@ -102,7 +102,7 @@ async def test_a_purge_signature_authorizes_nothing_else(relay, sender):
     assert get_error(response) == (401, "unauthenticated")
 
 
-def build_body(*envelopes):
+def build_wipe_body(*envelopes):
     return {"keepEnvelopeIds": [envelope["id"] for envelope in envelopes]}
 
 
@@ -110,32 +110,32 @@ class TestKeptEnvelopes:
     async def test_the_recipient_pulls_only_the_named_envelopes(self, sender, recipient):
         await sender.send_to(recipient)
         envelope = await sender.send_to(recipient)
-        await sender.wipe(json=build_body(envelope))
+        await sender.wipe(json=build_wipe_body(envelope))
         assert await recipient.pull() == [envelope]
 
     async def test_works_with_a_purge_signature(self, relay, sender, recipient):
         envelope = await sender.send_to(recipient)
         await relay.http.request(
-            "DELETE", "/device", headers=build_purge_headers(sender), json=build_body(envelope)
+            "DELETE", "/device", headers=build_purge_headers(sender), json=build_wipe_body(envelope)
         )
         assert await recipient.pull() == [envelope]
 
     async def test_nothing_stays_after_their_delivery(self, sender, recipient, database):
         envelope = await sender.send_to(recipient)
-        await sender.wipe(json=build_body(envelope))
+        await sender.wipe(json=build_wipe_body(envelope))
         await (await recipient.connect()).call("envelope:delete", {"ids": [envelope["id"]]})
         assert await database.dump_rows() == []
 
     async def test_they_keep_their_expiry_time(self, relay, sender, recipient, clock, database):
         envelope = await sender.send_to(recipient)
         clock.advance(RETENTION_MS - 1)
-        await sender.wipe(json=build_body(envelope))
+        await sender.wipe(json=build_wipe_body(envelope))
         clock.advance(1)
         await relay.services.retention.purge_expired_data()
         assert await database.dump_rows() == []
 
     async def test_an_incoming_envelope_cannot_be_kept(self, sender, recipient, database):
-        await recipient.wipe(json=build_body(await sender.send_to(recipient)))
+        await recipient.wipe(json=build_wipe_body(await sender.send_to(recipient)))
         assert await database.dump_rows() == []
 
     @pytest.mark.parametrize(
@@ -175,7 +175,7 @@ class TestLateRequests:
         await joiner.claim(code)
         assert (await third_device.claim(code)).status_code == 200
 
-    async def test_the_relay_forgets_the_wiped_id(self, sender, clock):
+    async def test_the_wiped_id_is_accepted_after_its_ttl(self, sender, clock):
         await sender.wipe()
-        clock.advance(WIPE_MEMORY_MS)
+        clock.advance(WIPED_ID_TTL_MS)
         assert (await sender.post_code()).status_code == 201

@@ -9,15 +9,15 @@ from tests.support.waiting import wait_until
 DECLINED = {"accepted": False}
 
 
-def decline(_envelope):
+def decline_envelope(_envelope):
     return DECLINED
 
 
-def accept(_envelope):
+def accept_envelope(_envelope):
     return ACCEPTED
 
 
-def ignore(_envelope):
+def ignore_envelope(_envelope):
     return None
 
 
@@ -56,7 +56,7 @@ async def test_reads_the_pairing_once(sender, recipient, database):
 
 
 async def test_acknowledges_the_sender_only_after_the_answer(sender, recipient):
-    recipient_socket = await recipient.connect_directly(ignore)
+    recipient_socket = await recipient.connect_directly(ignore_envelope)
     socket = await sender.connect()
     ack = await socket.emit("envelope:send", sender.build_envelope(recipient))
     await wait_until(lambda: recipient_socket.called_payloads)
@@ -85,13 +85,13 @@ async def test_stores_and_announces_after_any_other_answer(sender, recipient, an
 
 @pytest.mark.usefixtures("short_answer_timeout")
 async def test_stores_after_a_timeout(sender, recipient):
-    socket = await recipient.connect_directly(ignore)
+    socket = await recipient.connect_directly(ignore_envelope)
     envelope = await sender.send_to(recipient)
     assert await socket.pull() == [envelope]
 
 
 async def test_stores_declined_envelopes_in_order(sender, recipient):
-    socket = await recipient.connect_directly(decline)
+    socket = await recipient.connect_directly(decline_envelope)
     envelopes = sender.build_envelopes(recipient, 300)
     await (await sender.connect()).send_all(envelopes)
     assert await socket.pull() == envelopes
@@ -100,9 +100,9 @@ async def test_stores_declined_envelopes_in_order(sender, recipient):
 class TestAfterADecline:
     @pytest.fixture
     async def socket(self, sender, recipient):
-        socket = await recipient.connect_directly(decline)
+        socket = await recipient.connect_directly(decline_envelope)
         await sender.send_to(recipient)
-        socket.get_answer = accept
+        socket.get_answer = accept_envelope
         return socket
 
     async def test_keeps_storing_while_pulls_return_envelopes(self, sender, recipient, socket):
@@ -116,7 +116,7 @@ class TestAfterADecline:
         envelope = await sender.send_to(recipient)
         assert (socket.called_payloads[-1], await socket.pull()) == (envelope, [])
 
-    async def test_keeps_storing_if_the_empty_pull_overtook_a_store(
+    async def test_keeps_storing_if_the_empty_pull_ran_during_a_store(
         self, sender, recipient, socket, database
     ):
         await socket.delete(*await socket.pull())
@@ -133,7 +133,7 @@ class TestAfterADecline:
 @pytest.mark.usefixtures("short_answer_timeout")
 async def test_stops_calling_a_socket_that_leaves_calls_unanswered(sender, recipient, monkeypatch):
     monkeypatch.setattr(direct, "MAX_UNANSWERED_CALLS", 3)
-    socket = await recipient.connect_directly(ignore)
+    socket = await recipient.connect_directly(ignore_envelope)
     for _ in range(5):
         await socket.delete(await sender.send_to(recipient))
         await socket.pull()
@@ -143,7 +143,7 @@ async def test_stops_calling_a_socket_that_leaves_calls_unanswered(sender, recip
 @pytest.mark.usefixtures("short_answer_timeout")
 async def test_bounds_the_calls_in_flight(sender, recipient, monkeypatch):
     monkeypatch.setattr(direct, "MAX_UNANSWERED_CALLS", 1)
-    socket = await recipient.connect_directly(ignore)
+    socket = await recipient.connect_directly(ignore_envelope)
     envelopes = sender.build_envelopes(recipient, 10)
     await (await sender.connect()).send_all(envelopes)
     assert (await socket.pull(), socket.called_payloads) == (envelopes, envelopes[:1])
@@ -161,7 +161,7 @@ async def test_offers_nothing_from_an_unpaired_sender(third_device, recipient):
     assert (ack, socket.called_payloads) == (build_refusal("not_paired"), [])
 
 
-async def test_does_not_remember_that_a_sender_was_unpaired(third_device, recipient):
+async def test_does_not_cache_that_a_sender_was_unpaired(third_device, recipient):
     socket = await third_device.connect()
     await socket.send(third_device.build_envelope(recipient))
     await recipient.pair_with(third_device)
@@ -176,9 +176,7 @@ async def test_refuses_the_sender_after_an_unpairing(sender, recipient):
     assert await socket.send(sender.build_envelope(recipient)) == build_refusal("not_paired")
 
 
-async def test_does_not_trust_the_cache_while_notifications_are_lost(
-    relay, sender, recipient, database
-):
+async def test_bypasses_the_cache_while_notifications_are_lost(relay, sender, recipient, database):
     await recipient.connect_directly()
     socket = await sender.connect()
     await socket.send(sender.build_envelope(recipient))

@@ -55,7 +55,9 @@ async def test_waiting_sends_keep_their_order(sender, recipient, lock_pairing):
     assert await recipient.pull() == envelopes
 
 
-async def test_refuses_a_send_that_waits_too_long(sender, recipient, lock_pairing, monkeypatch):
+async def test_refuses_a_send_after_the_postponed_timeout(
+    sender, recipient, lock_pairing, monkeypatch
+):
     monkeypatch.setattr(batching, "POSTPONED_TIMEOUT_SECONDS", 0.05)
     socket = await sender.connect()
     async with lock_pairing():

@@ -59,7 +59,7 @@ async def run_every_batch(connection, envelopes):
     return (await connection.exec_driver_sql(COUNT_READ_ROWS)).scalar_one() - count_at_start
 
 
-@pytest.mark.parametrize("is_analyzed", [False, True], ids=["believed empty", "analyzed"])
+@pytest.mark.parametrize("is_analyzed", [False, True], ids=["stale statistics", "analyzed"])
 async def test_batches_use_indexes_after_the_tables_grow(database, is_analyzed):
     envelopes = [build_envelope(f"{n:064}", create_uuid()) for n in range(1, BATCH_SIZE + 1)]
     await database.connection.execute(DISABLE_AUTOVACUUM)

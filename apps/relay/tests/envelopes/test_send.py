@@ -69,7 +69,7 @@ async def test_commits_concurrent_envelopes_together(sender, recipient, database
     assert await database.connection.fetchval(query) < 200
 
 
-async def test_delivers_an_envelope_whose_commit_succeeded_but_seemed_to_fail(
+async def test_delivers_an_envelope_whose_commit_succeeded_but_whose_reply_was_lost(
     sender, recipient, database, monkeypatch
 ):
     run_operation = database_module.run_operation
@@ -126,7 +126,7 @@ async def test_accepts_the_largest_ciphertext(sender, recipient):
         pytest.param({"sentAt": "1"}, id="sentAt as text"),
     ],
 )
-async def test_refuses_a_malformed_envelope_without_harming_its_batch(sender, recipient, fields):
+async def test_refuses_a_malformed_envelope_without_failing_its_batch(sender, recipient, fields):
     before, malformed, after = sender.build_envelopes(recipient, 3)
     acks = await (await sender.connect()).send_all([before, malformed | fields, after])
     assert acks == [ACCEPTED, build_refusal("invalid_envelope"), ACCEPTED]

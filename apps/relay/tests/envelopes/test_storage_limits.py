@@ -50,13 +50,13 @@ class TestFullRelay:
         await recipient.connect_directly()
         assert await send_large_envelopes(sender, recipient, 1) == [ACCEPTED]
 
-    async def test_a_pull_and_a_delete_make_room(self, relay, sender, recipient):
+    async def test_a_pull_and_a_delete_free_capacity(self, relay, sender, recipient):
         socket = await recipient.connect()
         await socket.delete(*await socket.pull())
         await relay.services.total_size.measure_table()
         assert await send_large_envelopes(sender, recipient, 1) == [ACCEPTED]
 
-    async def test_a_wipe_makes_room(self, relay, recipient):
+    async def test_a_wipe_frees_capacity(self, relay, recipient):
         await recipient.wipe()
         await relay.services.total_size.measure_table()
         assert await send_large_envelopes(*await relay.create_pair(), 1) == [ACCEPTED]
@@ -79,7 +79,7 @@ async def test_the_total_includes_other_processes(start_relay):
     )
 
 
-async def test_a_measurement_may_outlast_the_statement_timeout(start_relay, database, monkeypatch):
+async def test_a_measurement_may_exceed_the_statement_timeout(start_relay, database, monkeypatch):
     """A table at the default limit takes longer than that to read."""
     monkeypatch.setattr("mayfly_relay.database.STATEMENT_TIMEOUT_SECONDS", 1)
     relay = await start_relay()

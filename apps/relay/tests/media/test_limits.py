@@ -70,7 +70,7 @@ async def test_one_device_cannot_take_every_upload_slot(sender, recipient):
 
 
 @pytest.mark.relay_settings(max_concurrent_uploads=1)
-async def test_a_stalled_upload_loses_its_slot(sender, recipient, monkeypatch):
+async def test_a_stalled_upload_releases_its_slot(sender, recipient, monkeypatch):
     monkeypatch.setattr(middleware, "BODY_IDLE_TIMEOUT_SECONDS", 1)
     async with start_upload(sender, recipient, content=b"") as upload:
         assert await upload.read_status() == 408

@@ -48,7 +48,7 @@ def start_maintenance(start_relay, mailbox):
     return start
 
 
-async def test_sends_nothing_when_all_is_well(start_maintenance, mailbox):
+async def test_sends_nothing_without_a_failure(start_maintenance, mailbox):
     await (await start_maintenance(storage_alert_percent=100)).run_job()
     assert mailbox.messages == []
 

@@ -37,7 +37,7 @@ def test_omits_exception_messages_from_a_traceback():
 
 def test_keeps_the_types_and_frames_of_a_traceback():
     text = format_record("mayfly_relay", "failed", create_chained_error())
-    assert all(part in text for part in ("KeyError", "ValueError", "create_chained_error"))
+    assert all(name in text for name in ("KeyError", "ValueError", "create_chained_error"))
 
 
 def test_names_an_errno_without_the_path():

@@ -53,7 +53,7 @@ async def test_the_joiner_can_repeat_a_collected_claim(initiator, joiner, code):
     assert (await joiner.claim(code)).json() == first_response.json()
 
 
-async def test_exactly_one_of_concurrent_joiners_wins(relay, code):
+async def test_exactly_one_of_concurrent_joiners_succeeds(relay, code):
     responses = await asyncio.gather(*(relay.create_device().claim(code) for _ in range(6)))
     assert sorted(response.status_code for response in responses) == [200] + [409] * 5
 

@@ -72,7 +72,7 @@ async def test_allows_ten_open_codes_under_concurrent_requests(initiator):
 
 
 @pytest.mark.relay_settings(max_open_codes=1)
-async def test_says_when_an_open_code_will_expire(initiator, clock):
+async def test_retry_after_is_the_time_until_an_open_code_expires(initiator, clock):
     await initiator.create_code()
     clock.advance(9 * MINUTE_MS)
     response = await initiator.post_code()

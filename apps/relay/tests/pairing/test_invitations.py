@@ -38,7 +38,7 @@ async def test_pairs_one_of_two_simultaneous_joiners(joiner, third_device, looku
 
 @pytest.mark.parametrize("lifetime_days", [1, 7])
 @pytest.mark.parametrize(("remaining_ms", "expected_status"), [(1, 200), (0, 404)])
-async def test_lasts_its_lifetime(
+async def test_expires_after_its_lifetime(
     initiator, joiner, clock, lifetime_days, remaining_ms, expected_status
 ):
     lookup_id = await initiator.create_invitation(lifetime_days)
@@ -69,14 +69,22 @@ async def test_is_purged_at_its_expiry(lookup_id, purge_after, database):
     assert await database.count_rows("codes") == 0
 
 
-async def test_a_late_claim_waits_for_the_whole_retention_period(
+async def test_a_late_claim_is_kept_for_the_whole_retention_period(
+    initiator, joiner, lookup_id, purge_after
+):
+    await purge_after(6 * DAY_MS)
+    await joiner.claim_invitation(lookup_id)
+    await purge_after(RETENTION_MS - 1)
+    assert (await initiator.request("POST", f"/codes/{lookup_id}/collect")).status_code == 204
+
+
+async def test_a_late_claims_envelope_is_kept_for_the_whole_retention_period(
     initiator, joiner, lookup_id, purge_after
 ):
     await purge_after(6 * DAY_MS)
     await joiner.claim_invitation(lookup_id)
     envelope = await joiner.send_to(initiator)
     await purge_after(RETENTION_MS - 1)
-    assert (await initiator.request("POST", f"/codes/{lookup_id}/collect")).status_code == 204
     assert await initiator.pull() == [envelope]
 
 

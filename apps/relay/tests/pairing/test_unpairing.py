@@ -77,7 +77,7 @@ async def test_lists_only_the_remaining_peers(sender, recipient, third_device):
     assert await sender.list_peers() == [third_device.id]
 
 
-async def test_tells_the_peers_socket(sender, recipient):
+async def test_notifies_the_peers_socket(sender, recipient):
     socket = await sender.connect()
     await recipient.unpair(sender)
     assert await socket.wait_for_payloads("pairing:ended") == [{}]

@@ -124,7 +124,7 @@ class Session:
         _version, has_kem_ciphertext, remote_key, *_counters = HEADER.unpack_from(frame)
         prefix = frame[: HEADER.size + has_kem_ciphertext * KEM_CIPHERTEXT_BYTES]
         if remote_key != self.remote_key:
-            self._turn_ratchet(remote_key)
+            self._perform_ratchet_step(remote_key)
         self.receiving_chain, message_key = advance_chain(self.receiving_chain)
         padded = decrypt(frame[len(prefix) :], data + prefix, *derive_nonce_and_key(message_key))
         self.kem_ciphertext = b""
@@ -139,7 +139,7 @@ class Session:
             self.message_number,
         )
 
-    def _turn_ratchet(self, remote_key):
+    def _perform_ratchet_step(self, remote_key):
         self.previous_chain_length, self.message_number = self.message_number, 0
         self.remote_key = remote_key
         self.receiving_chain = self._advance_root()

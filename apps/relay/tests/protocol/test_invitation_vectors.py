@@ -21,9 +21,10 @@ def test_derives_the_proof():
     assert reference.derive_claim_proof(BYTES["secret"], BYTES["joinerPublicKey"]) == BYTES["proof"]
 
 
+def test_derives_the_invitation_key():
+    assert reference.derive_invitation_key(BYTES["secret"]) == BYTES["invitationKey"]
+
+
 def test_derives_the_first_root_key():
-    invitation_key = reference.derive_invitation_key(BYTES["secret"])
-    root_key = reference.derive_first_root_key(
-        BYTES["kemSecret"], BYTES["sharedKey"], invitation_key
-    )
-    assert (invitation_key, root_key) == (BYTES["invitationKey"], BYTES["rootKey"])
+    arguments = (BYTES["kemSecret"], BYTES["sharedKey"], BYTES["invitationKey"])
+    assert reference.derive_first_root_key(*arguments) == BYTES["rootKey"]

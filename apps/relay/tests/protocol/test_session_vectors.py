@@ -31,7 +31,7 @@ def sessions():
     return {"initiator": initiator, "joiner": joiner}
 
 
-def test_the_prekey_bundle():
+def test_builds_the_prekey_bundle():
     bundle = reference.build_prekey_bundle(
         create_identity(INITIATOR),
         read_bytes(INITIATOR, "prekeySecret"),
@@ -40,26 +40,26 @@ def test_the_prekey_bundle():
     assert bundle == read_bytes(VECTORS, "prekeyBundle")
 
 
-def test_the_shared_key():
+def test_derives_the_shared_key():
     shared_key = reference.derive_shared_key(create_identity(INITIATOR), create_identity(JOINER))
     assert shared_key == read_bytes(VECTORS, "sharedKey")
 
 
-def test_the_kem_secret():
+def test_decapsulates_the_kem_secret():
     kem_secret = reference.decapsulate_secret(
         read_bytes(INITIATOR, "kemSeed"), read_bytes(VECTORS, "kemCiphertext")
     )
     assert kem_secret == read_bytes(VECTORS, "kemSecret")
 
 
-def test_the_first_root_key():
+def test_derives_the_first_root_key():
     root_key = reference.derive_first_root_key(
         read_bytes(VECTORS, "kemSecret"), read_bytes(VECTORS, "sharedKey")
     )
     assert root_key == read_bytes(VECTORS, "firstRootKey")
 
 
-def test_the_conversation(sessions):
+def test_reproduces_the_conversation(sessions):
     for message in MESSAGES:
         expected_envelope, payload = message["envelope"], message["payload"].encode()
         metadata = {name: expected_envelope[name] for name in ("from", "to", "id", "sentAt")}

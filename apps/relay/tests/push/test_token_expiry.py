@@ -57,7 +57,7 @@ async def test_counts_from_the_end_of_an_earlier_code(initiator, assert_token_ex
     await assert_token_expires_after(CODE_LIFETIME_MS + RETENTION_MS)
 
 
-async def test_a_stranger_cannot_extend_it(
+async def test_an_unpaired_device_cannot_extend_it(
     initiator, third_device, clock, assert_token_expires_after
 ):
     await initiator.register_push_token("token")

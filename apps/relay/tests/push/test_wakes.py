@@ -51,7 +51,7 @@ async def _register_token(recipient):
 
 @pytest.fixture
 def get_earlier_wakes(relay, gateway):
-    """Wakes leave in order, so once a new one arrives, no earlier one is still pending."""
+    """Wakes are posted in order, so once a new one arrives, no earlier one is still pending."""
 
     async def get_wakes():
         sender, recipient = await relay.create_pair()
@@ -96,7 +96,7 @@ async def test_does_not_wake_a_recipient_on_another_process(
     assert await get_earlier_wakes() == []
 
 
-async def test_wakes_a_recipient_whose_socket_died_with_envelopes_waiting(
+async def test_wakes_a_recipient_whose_socket_was_aborted_with_envelopes_waiting(
     sender, recipient, gateway
 ):
     socket = await recipient.connect()
@@ -143,7 +143,7 @@ async def test_does_not_wake_again_for_a_backlog_that_the_recipient_left(
     assert await get_earlier_wakes() == [{"token": "recipient"}]
 
 
-async def test_does_not_wake_a_recipient_whose_socket_died_with_nothing_waiting(
+async def test_does_not_wake_a_recipient_whose_socket_was_aborted_with_nothing_waiting(
     recipient, get_earlier_wakes
 ):
     (await recipient.connect()).websocket.transport.abort()

@@ -62,7 +62,7 @@ async def test_answers_the_contact_while_the_deletion_is_running(
     await request
 
 
-async def test_an_unfinished_unpairing_spares_a_new_pairing(sender, recipient, database):
+async def test_an_unfinished_unpairing_keeps_the_data_of_a_new_pairing(sender, recipient, database):
     async with lock_envelope(database, await sender.send_to(recipient)):
         request = asyncio.create_task(recipient.unpair(sender))
         await database.wait_for_blocked_statements()
@@ -78,12 +78,12 @@ class TestReadOnlyDirectory:
     async def media_id(self, sender, recipient):
         return await sender.create_media(recipient)
 
-    async def test_no_attempt_claims_success(self, delete_conversation):
+    async def test_no_attempt_reports_success(self, delete_conversation):
         with refuse_file_removal():
             errors = [get_error(await delete_conversation()) for _ in range(2)]
         assert errors == [(503, "unavailable")] * 2
 
-    async def test_no_media_deletion_claims_success(self, recipient, media_id):
+    async def test_no_media_deletion_reports_success(self, recipient, media_id):
         with refuse_file_removal():
             responses = [await recipient.request("DELETE", f"/media/{media_id}") for _ in range(2)]
         assert [response.status_code for response in responses] == [503, 503]

@@ -1,4 +1,4 @@
-"""The identities of one phone act within moments of each other. Their rows must not show it."""
+"""The identities of one phone send requests almost simultaneously. Rows must not reveal that."""
 
 from mayfly_relay.clock import DAY_MS, MINUTE_MS
 from mayfly_relay.retention import RETENTION_MS
@@ -30,7 +30,7 @@ async def test_a_paired_devices_token_holds_no_time(sender, recipient, clock, da
     assert len(set(await fetch_column(database, "push_tokens", "expires_at"))) == 1
 
 
-async def test_an_unchanged_token_leaves_its_row_untouched(sender, database):
+async def test_an_unchanged_token_leaves_its_row_unchanged(sender, database):
     version_columns = "(ctid::text, xmin::text, xmax::text)"
     await sender.register_push_token("token")
     versions = await fetch_column(database, "push_tokens", version_columns)

@@ -33,22 +33,24 @@ async def test_accepts_any_origin(initiator):
     assert await socket.pull() == []
 
 
-async def test_a_flooding_device_does_not_get_ahead_of_others(sender, recipient, database):
-    noisy_socket, quiet_socket = await sender.connect(), await recipient.connect()
-    quiet_envelope = recipient.build_envelope(sender)
+async def test_a_flooding_device_does_not_starve_others(sender, recipient, database):
+    flooding_socket, other_socket = await sender.connect(), await recipient.connect()
+    other_envelope = recipient.build_envelope(sender)
     async with database.hold_lock("LOCK TABLE envelopes IN EXCLUSIVE MODE"):
-        flood = asyncio.create_task(noisy_socket.send_all(sender.build_envelopes(recipient, 900)))
+        flood = asyncio.create_task(
+            flooding_socket.send_all(sender.build_envelopes(recipient, 900))
+        )
         await database.wait_for_blocked_statements()
         # The pull's acknowledgment shows that the relay has read the envelope before it.
-        ack = await quiet_socket.emit("envelope:send", quiet_envelope)
-        await quiet_socket.pull()
+        ack = await other_socket.emit("envelope:send", other_envelope)
+        await other_socket.pull()
     await asyncio.gather(ack, flood)
-    position = await database.connection.fetchval(
+    earlier_row_count = await database.connection.fetchval(
         "SELECT count(*) FROM envelopes "
         "WHERE sequence < (SELECT sequence FROM envelopes WHERE id = $1)",
-        quiet_envelope["id"],
+        other_envelope["id"],
     )
-    assert position <= 2 * transport.MAX_EVENTS_IN_FLIGHT
+    assert earlier_row_count <= 2 * transport.MAX_EVENTS_IN_FLIGHT
 
 
 async def test_refuses_at_once_when_the_batch_queue_is_full(start_relay, database, monkeypatch):

@@ -45,7 +45,7 @@ def get_logged_errors(caplog):
 
 
 def write_frames(socket, frames):
-    """Write in one call, past the client library's own checks."""
+    """Write in one call, bypassing the client library's validation."""
     socket.websocket.transport.write(b"".join(frame.serialize(mask=True) for frame in frames))
 
 
@@ -86,7 +86,7 @@ async def test_ignores_an_unknown_field(initiator):
         [Frame(Opcode.PONG, b"")] * 1000,
         [Frame(Opcode.TEXT, b"3")] * 4 * MAX_QUEUED_MESSAGES,
     ],
-    ids=["empty continuations", "short continuations", "pings", "pongs", "tiny messages"],
+    ids=["empty continuations", "short continuations", "pings", "pongs", "short messages"],
 )
 async def test_closes_a_socket_that_floods_frames(relay, initiator, frames):
     socket = await initiator.connect()
@@ -96,7 +96,7 @@ async def test_closes_a_socket_that_floods_frames(relay, initiator, frames):
     socket.websocket.transport.abort()
 
 
-async def test_answers_a_few_pings(initiator):
+async def test_answers_pings_below_the_frame_limit(initiator):
     socket = await initiator.connect()
     for _ in range(MAX_OVERHEAD_FRAMES // 2):
         await (await socket.websocket.ping(os.urandom(4)))

@@ -29,7 +29,10 @@ class Conversation:
         self.is_running = True
 
     async def run(self):
-        await asyncio.gather(self._repeat(self._send_envelopes), self._repeat(self._upload))
+        await asyncio.gather(
+            self._repeat_operation(self._send_envelopes),
+            self._repeat_operation(self._upload_fragment),
+        )
 
     async def wait_for_progress(self):
         envelope_count = len(self.acknowledged_envelopes)
@@ -45,7 +48,7 @@ class Conversation:
             await socket.delete(*page)
         return envelopes
 
-    async def _repeat(self, operation):
+    async def _repeat_operation(self, operation):
         while self.is_running:
             try:
                 await operation()
@@ -65,7 +68,7 @@ class Conversation:
         self.acknowledged_envelopes += [item for item, ack in pending if await ack == ACCEPTED]
         await asyncio.sleep(0)
 
-    async def _upload(self):
+    async def _upload_fragment(self):
         media_id, content = create_uuid(), os.urandom(50_000)
         if (await self.sender.upload(self.recipient, media_id, content=content)).is_success:
             self.acknowledged_fragments[media_id] = content
@@ -82,7 +85,7 @@ class DirectConversation(Conversation):
         self._empty_pull_count = 0
 
     async def run(self):
-        await asyncio.gather(super().run(), self._repeat(self._receive_continuously))
+        await asyncio.gather(super().run(), self._repeat_operation(self._receive_continuously))
 
     async def wait_for_progress(self):
         accepted_count = self.accepted_count
@@ -118,7 +121,7 @@ async def kill_relay(relay_process, _database):
     await asyncio.to_thread(relay_process.start)
 
 
-async def cut_database_connections(_relay_process, database):
+async def terminate_database_connections(_relay_process, database):
     await database.terminate_relay_connections()
 
 
@@ -127,7 +130,7 @@ async def restart_database(_relay_process, database):
         await asyncio.sleep(0.3)
 
 
-@pytest.fixture(params=[kill_relay, cut_database_connections, restart_database])
+@pytest.fixture(params=[kill_relay, terminate_database_connections, restart_database])
 def run_with_faults(request, relay_process, start_process, database):
     async def run(conversation_class):
         relay = await start_process()
@@ -148,18 +151,22 @@ def run_with_faults(request, relay_process, start_process, database):
     return run
 
 
-async def test_delivers_everything_acknowledged_in_order(run_with_faults):
+async def test_delivers_every_acknowledged_envelope_in_order(run_with_faults):
     for conversation in await run_with_faults(Conversation):
         # An envelope whose acknowledgment was lost may have been stored too.
         acknowledged_ids = {item["id"] for item in conversation.acknowledged_envelopes}
         received = await conversation.receive_envelopes()
         received = [item for item in received if item["id"] in acknowledged_ids]
         assert received == conversation.acknowledged_envelopes
+
+
+async def test_serves_every_acknowledged_fragment(run_with_faults):
+    for conversation in await run_with_faults(Conversation):
         for media_id, content in conversation.acknowledged_fragments.items():
             assert (await conversation.recipient.download(media_id)).content == content
 
 
-async def test_delivers_everything_acknowledged_with_direct_delivery(run_with_faults):
+async def test_delivers_every_acknowledged_envelope_with_direct_delivery(run_with_faults):
     for conversation in await run_with_faults(DirectConversation):
         received = [*conversation.committed_envelopes.values()]
         received += await conversation.receive_envelopes()

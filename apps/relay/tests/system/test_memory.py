@@ -20,7 +20,7 @@ BLOCKED_WRITE_SECONDS = 2
 
 
 @pytest.mark.parametrize("list_count", [40_000, 330_000], ids=["120 kB", "990 kB"])
-async def test_padded_pulls_of_a_client_that_does_not_read(
+async def test_bounds_the_memory_for_padded_pulls_of_a_client_that_does_not_read(
     relay_process, start_process, database, list_count
 ):
     relay = await start_process()
@@ -32,7 +32,7 @@ async def test_padded_pulls_of_a_client_that_does_not_read(
     event = json.dumps(["envelope:pull", payload], separators=(",", ":"))
     process = psutil.Process(relay_process.process.pid)
     start_bytes = process.memory_info().rss
-    growths = []
+    growth_samples = []
 
     async def send_pulls(websocket):
         with suppress(TimeoutError, websockets.ConnectionClosed):
@@ -40,8 +40,8 @@ async def test_padded_pulls_of_a_client_that_does_not_read(
                 await asyncio.wait_for(websocket.send(f"42{ack_id}{event}"), BLOCKED_WRITE_SECONDS)
                 # A round trip gives the relay time to read the pull.
                 await relay.is_healthy()
-                growths.append(process.memory_info().rss - start_bytes)
-                if growths[-1] >= MAX_GROWTH_BYTES:
+                growth_samples.append(process.memory_info().rss - start_bytes)
+                if growth_samples[-1] >= MAX_GROWTH_BYTES:
                     return
 
     auth = await recipient.fetch_auth()
@@ -54,4 +54,4 @@ async def test_padded_pulls_of_a_client_that_does_not_read(
     await asyncio.gather(*map(send_pulls, sockets))
     for websocket in sockets:
         websocket.transport.abort()
-    assert max(growths) < MAX_GROWTH_BYTES
+    assert max(growth_samples) < MAX_GROWTH_BYTES

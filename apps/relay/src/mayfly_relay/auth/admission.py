@@ -1,8 +1,8 @@
-"""Decides whose requests are served when an address is busy.
+"""Decides which requests are served once an address exceeds its rate.
 
 Many people can share an address (NAT, a VPN, Tor). So a request is counted only once its device
-is known, and a paired device does not depend on what its neighbours leave over. Issuing a nonce or
-refusing bad credentials costs about as much as a 429, so neither is counted.
+is known, and a paired device does not depend on the remaining rate of its address. Issuing a nonce
+or refusing invalid credentials costs about as much as a 429, so neither is counted.
 """
 
 import asyncio
@@ -44,7 +44,7 @@ class AdmissionService:
         self._address_rate.consume(address)
 
     async def admit_device(self, address: str, device_id: str) -> None:
-        """Charge the address or, once its rate is spent, the device if it has a pairing."""
+        """Charge the address or, once its rate is exhausted, the device if it has a pairing."""
         try:
             self.admit_address(address)
         except RelayError:

@@ -7,8 +7,8 @@ from mayfly_relay.clock import Clock
 from mayfly_relay.errors import ErrorCode, RelayError
 from mayfly_relay.rate_limits import MAX_TRACKED_KEYS
 
-# Outlasts every nonce that the device obtained before or during its wipe.
-WIPE_MEMORY_MS = 2 * NONCE_LIFETIME_MS
+# Exceeds the lifetime of every nonce that the device obtained before or during its wipe.
+WIPED_ID_TTL_MS = 2 * NONCE_LIFETIME_MS
 
 
 class RecentWipes:
@@ -16,7 +16,7 @@ class RecentWipes:
 
     def __init__(self, clock: Clock) -> None:
         self._device_ids: TTLCache[str, None] = TTLCache(
-            MAX_TRACKED_KEYS, ttl=WIPE_MEMORY_MS, timer=clock.get_time_ms
+            MAX_TRACKED_KEYS, ttl=WIPED_ID_TTL_MS, timer=clock.get_time_ms
         )
 
     def add_device(self, device_id: str) -> None:

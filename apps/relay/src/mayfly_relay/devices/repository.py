@@ -12,7 +12,7 @@ from mayfly_relay.push.models import PushTokenRow
 
 
 async def get_report(session: AsyncSession, device_id: str) -> DeviceReport:
-    async def summarize(
+    async def aggregate_rows(
         condition: ColumnElement[bool],
         size_bytes: SQLColumnExpression[Any] | None = None,
         expires_at: SQLColumnExpression[int] | None = None,
@@ -37,27 +37,27 @@ async def get_report(session: AsyncSession, device_id: str) -> DeviceReport:
         .where(FragmentRow.media_id == MediaRow.id)
         .scalar_subquery()
     )
-    connections = await summarize(PairingRow.sender_id == device_id)
+    connections = await aggregate_rows(PairingRow.sender_id == device_id)
     return DeviceReport(
         connections=connections,
-        codes=await summarize(
+        codes=await aggregate_rows(
             match_device_codes(device_id),
             func.octet_length(CodeRow.prekey_bundle),
             CodeRow.purge_at,
         ),
-        incoming_envelopes=await summarize(
+        incoming_envelopes=await aggregate_rows(
             EnvelopeRow.recipient_id == device_id, envelope_size, EnvelopeRow.expires_at
         ),
-        outgoing_envelopes=await summarize(
+        outgoing_envelopes=await aggregate_rows(
             EnvelopeRow.sender_id == device_id, envelope_size, EnvelopeRow.expires_at
         ),
-        incoming_media=await summarize(
+        incoming_media=await aggregate_rows(
             MediaRow.recipient_id == device_id, media_size, MediaRow.expires_at
         ),
-        outgoing_media=await summarize(
+        outgoing_media=await aggregate_rows(
             MediaRow.owner_id == device_id, media_size, MediaRow.expires_at
         ),
-        push_token=await summarize(
+        push_token=await aggregate_rows(
             PushTokenRow.device_id == device_id,
             func.octet_length(PushTokenRow.token),
             None if connections.count else PushTokenRow.expires_at,

@@ -37,7 +37,7 @@ class DeviceService:
 
     async def wipe_device(self, device_id: str, request: WipeRequest) -> None:
         await self._announce_wipe(device_id)
-        # Pairings go first: without them, nothing can add an envelope or media behind the wipe.
+        # Pairings are deleted first: without them, no envelope or media is added during the wipe.
         async with self._database.begin() as session:
             await lock_devices(session, device_id)
             peer_ids = await pairing_repository.delete_for_device(
@@ -54,7 +54,7 @@ class DeviceService:
         await self._deleter.delete_media(select_device_media(device_id))
 
     async def _announce_wipe(self, device_id: str) -> None:
-        """Commits separately, so that other processes hear of the wipe before it deletes."""
+        """Commits separately, so that other processes are notified before the deletion starts."""
         self._recent_wipes.add_device(device_id)
         async with self._database.begin() as session:
             await notify(session, Channel.WIPE_STARTED, device_id)

@@ -18,7 +18,7 @@ class DirectChannel:
     """Offers envelopes to one socket whose `auth` has `acknowledgesEnvelopes`.
 
     Once an envelope has had to be stored, the later ones are stored behind it, until a pull shows
-    that the recipient has caught up.
+    that the recipient's queue is empty.
     """
 
     def __init__(self, server: AsyncServer, sid: str, namespace: str) -> None:
@@ -27,8 +27,8 @@ class DirectChannel:
         self._namespace = namespace
         self._unanswered_call_count = 0
         self._is_storing = False
-        self._begun_store_count = 0
-        self._ended_store_count = 0
+        self._started_store_count = 0
+        self._finished_store_count = 0
         # Set when the latest envelope has been accepted or passed to the storage.
         self._latest_routed = asyncio.Event()
         self._latest_routed.set()
@@ -43,7 +43,7 @@ class DirectChannel:
             if await self._offer_envelope(envelope):
                 return None
             self._is_storing = True
-            self._begun_store_count += 1
+            self._started_store_count += 1
             # Earlier calls may be declined too, and their envelopes must be stored first.
             await previous_routed.wait()
         finally:
@@ -51,13 +51,13 @@ class DirectChannel:
         try:
             return await store()
         finally:
-            self._ended_store_count += 1
+            self._finished_store_count += 1
 
     async def pull_page(self, pull: Callable[[], Awaitable[PullAck]]) -> PullAck:
         """Resume direct delivery if the page is empty and no store was in flight during `pull`."""
-        ended_store_count = self._ended_store_count
+        finished_store_count = self._finished_store_count
         page = await pull()
-        if not page.envelopes and ended_store_count == self._begun_store_count:
+        if not page.envelopes and finished_store_count == self._started_store_count:
             self._is_storing = False
         return page
 

@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 # A row's other columns and index entries.
 ROW_OVERHEAD_BYTES = 512
 # The start of each queue is exempt from the address's rate, so that a client which exhausts a
-# shared address does not stop its neighbours' conversations.
+# shared address does not block the other clients of that address.
 EXEMPT_QUEUE_BYTES = 128 * 1024
 TOTAL_CHECK_INTERVAL_SECONDS = 30
 
@@ -42,7 +42,7 @@ class TotalSize:
         self._used_bytes = 0
         self._is_outdated = False
 
-    def has_room(self, ciphertext_size: int) -> bool:
+    def has_capacity(self, ciphertext_size: int) -> bool:
         return self._used_bytes + get_disk_bytes(1, ciphertext_size) <= self._max_bytes
 
     def count_envelope(self, ciphertext_size: int) -> None:
@@ -74,7 +74,7 @@ class TotalSize:
             )
 
     def _is_near_limit(self) -> bool:
-        return self._used_bytes >= self._alert_bytes or not self.has_room(MAX_CIPHERTEXT_BYTES)
+        return self._used_bytes >= self._alert_bytes or not self.has_capacity(MAX_CIPHERTEXT_BYTES)
 
 
 class StorageLimits:
@@ -94,7 +94,7 @@ class StorageLimits:
         row_count, byte_count = queue.row_count + 1, queue.byte_count + ciphertext_size
         if row_count > self._max_row_count or byte_count > self._max_byte_count:
             return RefusalCode.QUEUE_FULL
-        if not self._total_size.has_room(ciphertext_size):
+        if not self._total_size.has_capacity(ciphertext_size):
             return RefusalCode.UNAVAILABLE
         if get_disk_bytes(row_count, byte_count) > EXEMPT_QUEUE_BYTES:
             try:

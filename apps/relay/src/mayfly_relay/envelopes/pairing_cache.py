@@ -11,10 +11,10 @@ MAX_BATCH_SIZE = 100
 
 
 class PairingCache:
-    """Remembers on each socket the peers that it may send to, until PAIRING_ENDED names its device.
+    """Caches on each socket the peers that it may send to, until PAIRING_ENDED names its device.
 
     While `listening` is clear, that notification could be missed, so every check reads the table.
-    When the listener is back, the relay closes all sockets, and their entries go with them.
+    When the listener reconnects, the relay closes all sockets, which discards their entries.
     """
 
     def __init__(
@@ -26,7 +26,7 @@ class PairingCache:
         self.batcher = Batcher(self._check_batch, MAX_BATCH_SIZE)
 
     async def is_paired(self, socket: DeviceSocket, recipient_id: str) -> bool:
-        """The calls of one socket return in order, so a hit does not overtake a miss."""
+        """The calls of one socket return in order: a hit waits for an earlier miss."""
         async with socket.pairing_lock:
             peer_ids = socket.peer_ids
             if recipient_id in peer_ids and self._listening.is_set():

@@ -47,7 +47,7 @@ class EnvelopeService:
 
     async def pull_envelopes(self, socket: DeviceSocket, limit: int) -> PullAck:
         pull = partial(self._storage.pull_envelopes, socket.device_id, limit)
-        # One page at a time, so that a device neither fills the batches nor piles up unread pages.
+        # One page at a time, so that a device neither fills the batches nor buffers unread pages.
         async with socket.pull_lock:
             await socket.transport.wait_until_writable()
             return await (socket.channel.pull_page(pull) if socket.channel else pull())

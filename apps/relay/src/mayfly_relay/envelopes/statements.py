@@ -114,12 +114,12 @@ DELETE_ENVELOPES = update_queue_sizes(deleted, sign=-1)
 
 # Each recipient's oldest `limit` envelopes, up to the one that crosses MAX_PAGE_BYTES.
 queries = unnest_arrays(recipient_id=DeviceIdText, limit=BigInteger())
-bytes_so_far = func.sum(ciphertext_size).over(order_by=EnvelopeRow.sequence)
+cumulative_bytes = func.sum(ciphertext_size).over(order_by=EnvelopeRow.sequence)
 next_sequence = func.lead(EnvelopeRow.sequence).over(order_by=EnvelopeRow.sequence)
 page = (
     select(
         envelopes,
-        (bytes_so_far - ciphertext_size).label("byte_offset"),
+        (cumulative_bytes - ciphertext_size).label("byte_offset"),
         next_sequence.is_not(None).label("has_next"),
     )
     .where(

@@ -26,7 +26,7 @@ class StoreRequest:
     envelope: Envelope
     address: str
     # Stays true when the batch is repeated. An attempt that seemed to fail may have committed, and
-    # its envelopes then look like duplicates although nobody has announced them.
+    # its envelopes then look like duplicates although they have not been announced.
     is_new: bool = False
 
     @property

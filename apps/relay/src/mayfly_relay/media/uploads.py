@@ -21,7 +21,7 @@ from mayfly_relay.retention import compute_expiry
 from mayfly_relay.settings import Settings
 
 UPLOAD_TIMEOUT_SECONDS = 120
-# A tiny fragment still costs an inode and a row, so the address rate charges at least this much.
+# A small fragment still costs an inode and a row, so the address rate charges at least this much.
 MIN_CHARGED_BYTES = 64 * 1024
 
 

@@ -1,4 +1,4 @@
-"""The periodic job: purge expired data, and tell the operator about problems."""
+"""The periodic job: purge expired data, and alert the operator about problems."""
 
 import logging
 from datetime import UTC
@@ -28,7 +28,7 @@ class Maintenance:
 
     def create_scheduler(self) -> AsyncIOScheduler:
         scheduler = AsyncIOScheduler(timezone=UTC)
-        # A cron trigger fires in every process at once, and the purge lock lets one through.
+        # A cron trigger fires in every process at once. Only the purge lock's holder purges.
         scheduler.add_job(self.run_job, "cron", minute="*/5", misfire_grace_time=None)
         return scheduler
 

@@ -16,7 +16,7 @@ async def get_code(session: AsyncSession, code: str) -> CodeRow | None:
 
 
 async def lock_code(session: AsyncSession, code: str) -> CodeRow | None:
-    """Read the code's current state and keep the purge away from it."""
+    """Read the code's current state and lock it against the purge."""
     return await session.get(CodeRow, code, with_for_update=True, populate_existing=True)
 
 

@@ -30,14 +30,14 @@ async def end_pairing(session: AsyncSession, device_id: str, peer_id: str, now: 
     await push_repository.extend_tokens(session, unpaired_ids, now)
 
 
-async def is_live_claim(session: AsyncSession, row: CodeRow, joiner_id: str) -> bool:
+async def is_active_claim(session: AsyncSession, row: CodeRow, joiner_id: str) -> bool:
     """Return whether `joiner_id` claimed `row`, and the pairing has not ended since."""
     return row.joiner_id == joiner_id and await repository.is_paired(
         session, joiner_id, row.initiator_id
     )
 
 
-def describe_initiator(row: CodeRow) -> ClaimResponse:
+def build_claim_response(row: CodeRow) -> ClaimResponse:
     return ClaimResponse(
         device_id=row.initiator_id,
         public_key=row.initiator_public_key,
@@ -83,21 +83,21 @@ class PairingService:
             raise RelayError(
                 ErrorCode.INVALID_REQUEST, "publicKey does not hash to the caller's deviceId"
             )
-        return await self._claim(joiner, address, code, nickname=request.nickname)
+        return await self._claim_and_pair(joiner, address, code, nickname=request.nickname)
 
     async def claim_invitation(
         self, joiner: Device, address: str, lookup_id: str, request: InvitationClaimRequest
     ) -> ClaimResponse:
-        return await self._claim(joiner, address, lookup_id, proof=request.proof)
+        return await self._claim_and_pair(joiner, address, lookup_id, proof=request.proof)
 
     async def get_claim(self, joiner_id: str, code: str) -> ClaimResponse:
         async with self._database.begin() as session:
             row = await repository.lock_code(session, code)
-            if row is None or not await is_live_claim(session, row, joiner_id):
+            if row is None or not await is_active_claim(session, row, joiner_id):
                 raise CodeNotFoundError
         if row.purge_at <= self._clock.get_time_ms():
             raise CodeNotFoundError
-        return describe_initiator(row)
+        return build_claim_response(row)
 
     async def confirm_claim(self, joiner_id: str, code: str) -> None:
         async with self._database.begin() as session:
@@ -116,7 +116,7 @@ class PairingService:
             await end_pairing(session, device_id, peer_id, self._clock.get_time_ms())
         await self._deleter.delete_unpaired_data(device_id, peer_id)
 
-    async def _claim(
+    async def _claim_and_pair(
         self,
         joiner: Device,
         address: str,
@@ -131,13 +131,13 @@ class PairingService:
         ):
             async with self._database.begin() as session:
                 row = await self._lock_code_for_claim(session, joiner.device_id, code)
-                if not await is_live_claim(session, row, joiner.device_id):
+                if not await is_active_claim(session, row, joiner.device_id):
                     await self._check_claim(session, row, joiner.device_id)
                     self._address_pairing_rate.consume(address)
                     row.joiner_nickname = nickname
                     row.joiner_proof = proof
                     await self._record_claim(session, row, joiner)
-        return describe_initiator(row)
+        return build_claim_response(row)
 
     async def _lock_code_for_claim(
         self, session: AsyncSession, joiner_id: str, code: str

@@ -14,7 +14,7 @@ async def save_token(session: AsyncSession, device_id: str, token: str, needed_u
     """A replacement keeps `expires_at`, which would otherwise record when the app last ran.
 
     An unchanged token is not written again. A phone registers all its identities at each start,
-    and their new row versions would lie side by side.
+    and their new row versions would be adjacent in the heap.
     """
     stored_token = select(PushTokenRow.token).where(PushTokenRow.device_id == device_id)
     if await session.scalar(stored_token) == token:

@@ -15,7 +15,7 @@ logger = logging.getLogger(__name__)
 
 # Each chunk is its own transaction, so that locks are brief.
 CHUNK_SIZE = 500
-# A younger file without a row may belong to an upload that is about to commit.
+# A newer file without a row may belong to an upload that is about to commit.
 MIN_ORPHAN_AGE_MS = HOUR_MS
 
 

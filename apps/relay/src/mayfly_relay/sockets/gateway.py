@@ -27,7 +27,7 @@ TRANSPORT_SCOPE_KEY = "mayfly.transport"
 
 
 class SocketGateway:
-    """ASGI middleware that takes every WebSocket and passes the rest on."""
+    """ASGI middleware that handles every WebSocket and passes other requests to `app`."""
 
     def __init__(self, app: ASGIApp, relay: Relay) -> None:
         self._app = app
@@ -86,7 +86,7 @@ class SocketGateway:
             return
         self._relay.sockets.remove_socket(socket)
         # A wake is sent only if envelopes are waiting. A clean disconnect alone is no reason for
-        # one: an app that cannot commit its backlog would be woken again and again.
+        # one: an app that cannot commit its backlog would be woken repeatedly.
         is_abrupt = reason != self._relay.socket_server.reason.CLIENT_DISCONNECT
         needs_wake = is_abrupt or socket.has_suppressed_wake
         if needs_wake and not self._relay.sockets.has_device(socket.device_id):

@@ -9,7 +9,7 @@ from mayfly_relay.envelopes.direct import DirectChannel
 from mayfly_relay.pairing.schemas import CodeClaimedEvent
 from mayfly_relay.sockets.transport import Transport
 
-# A device needs one socket, but a dead one lingers until its ping times out.
+# A device needs one socket, but a broken one stays registered until its ping times out.
 MAX_SOCKETS_PER_DEVICE = 8
 
 
@@ -65,7 +65,7 @@ class SocketRegistry:
         return tuple(self._sockets_by_device.get(device_id, ()))
 
     def get_direct_channel(self, device_id: str) -> DirectChannel | None:
-        """Return the newest socket's channel, since an older socket is probably dead."""
+        """Return the newest socket's channel, since an older socket is probably broken."""
         for socket in reversed(self.get_device_sockets(device_id)):
             if socket.channel and not socket.transport.is_closed:
                 return socket.channel
@@ -88,18 +88,18 @@ class SocketRegistry:
 
     def announce_ended_pairing(self, device_id: str) -> None:
         if self.has_device(device_id):
-            self._keep_task(asyncio.create_task(self.emit(device_id, "pairing:ended", {})))
+            self._track_task(asyncio.create_task(self.emit(device_id, "pairing:ended", {})))
 
     def handle_claim_notification(self, initiator_id: str, code: str) -> None:
         payload = CodeClaimedEvent(code=code).model_dump()
-        self._keep_task(asyncio.create_task(self.emit(initiator_id, "code:claimed", payload)))
+        self._track_task(asyncio.create_task(self.emit(initiator_id, "code:claimed", payload)))
 
     def handle_wipe_notification(self, device_id: str) -> None:
         """Unlike a closed transport, a Socket.IO disconnect tells the client not to reconnect."""
         for socket in self.get_device_sockets(device_id):
             disconnection = self._server.disconnect(socket.sid, namespace=socket.namespace)
-            self._keep_task(asyncio.create_task(disconnection))
+            self._track_task(asyncio.create_task(disconnection))
 
-    def _keep_task(self, task: asyncio.Task[None]) -> None:
+    def _track_task(self, task: asyncio.Task[None]) -> None:
         self._background_tasks.add(task)
         task.add_done_callback(self._background_tasks.discard)

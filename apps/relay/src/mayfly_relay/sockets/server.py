@@ -8,8 +8,8 @@ from mayfly_relay.sockets.packets import TextPacket
 
 # Far above the largest envelope, because a larger message closes the socket unacknowledged.
 MAX_MESSAGE_BYTES = 1024 * 1024
-# Each device on a WebSocket signs in on a namespace of its own. The names are fixed, which bounds
-# the devices per WebSocket, and the namespaces that Socket.IO visits when a WebSocket closes.
+# Each device on a WebSocket authenticates on its own namespace. The names are fixed, which bounds
+# the devices per WebSocket, and the namespaces that Socket.IO iterates when a WebSocket closes.
 NAMESPACE_COUNT = 256
 NAMESPACES = ["/", *(f"/{index}" for index in range(1, NAMESPACE_COUNT))]
 

@@ -21,7 +21,7 @@ Result = TypeVar("Result")
 
 
 class TransportClosedError(Exception):
-    """The transport closed while an event waited, so nobody would receive the acknowledgment."""
+    """The transport closed while an event waited, so its acknowledgment cannot be sent."""
 
 
 class Transport:
