@@ -5,8 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { usePickAttachments } from '../media/usePickAttachments';
 
-/** Below this width at normal text size, the input needs the space. Attach also has the camera. */
-const MIN_WINDOW_WIDTH = 300;
+/** Below this width at normal text size, a long placeholder would wrap. Attach has a camera too. */
+const MIN_WINDOW_WIDTH = 330;
 
 export function CameraButton({ disabled }: { disabled: boolean }): ReactNode {
   const { width, fontScale } = useWindowDimensions();

@@ -31,7 +31,7 @@ export function MessageInput({ label, ...props }: MessageInputProps): ReactNode 
     windowHeight * MAX_WINDOW_FRACTION,
   );
   // An input's alignment ignores the layout direction. Typed text follows its own script.
-  const textAlign = props.value === '' && isRightToLeft() ? 'right' : 'auto';
+  const textAlign = props.value === '' && isRightToLeft() ? 'right' : undefined;
   return (
     <TextInput
       {...PRIVATE_INPUT_PROPS}
