@@ -142,16 +142,18 @@ export default defineConfig(
       'lingui/no-unlocalized-strings': [
         'error',
         {
-          // Route names have a union type.
+          // A value of a union type is a code.
           useTsTypes: true,
           // No letters, an identifier, or the app's name.
           ignore: ['^[^a-zA-Z]*$', '^[a-z][\\w-]*$', '^Mayfly$'],
-          ignoreNames: ['key', 'testID', 'd'],
+          ignoreNames: ['key', 'testID', 'd', { regex: { pattern: '_PATH$' } }],
           ignoreFunctions: [
             'Error',
             'StyleSheet.create',
             'createThemedStyles',
             'useRequiredContext',
+            'navigation.*',
+            'resetToContact',
           ],
         },
       ],

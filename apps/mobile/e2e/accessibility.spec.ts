@@ -8,7 +8,7 @@ import { captureStableFrame } from './harness/screenshot';
 const SCREENS = [
   { name: 'Chats', buttons: [], text: 'Read' },
   { name: 'Pair', buttons: ['Pair'], text: 'With nickname' },
-  { name: 'Enter code', buttons: ['Pair', 'Enter code'], text: 'Type the code' },
+  { name: 'Enter code', buttons: ['Pair', 'Enter code'], text: 'Or type the code' },
   { name: 'Chat', buttons: ['Anonymous'], text: 'Incoming' },
   { name: 'The chat menu', buttons: ['Anonymous', 'Chat menu'], text: 'Disappearing timer' },
   {

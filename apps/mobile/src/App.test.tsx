@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createTestEnvironment } from '../test/createTestEnvironment';
 import { pressButtons, renderApp } from '../test/renderApp';
 import { HOUR_MS, MINUTE_MS } from './model/timer';
@@ -71,6 +72,18 @@ describe('app lock', () => {
     await setAppState('background');
 
     expect(screen.queryByText('Kite')).toBeNull();
+  });
+
+  it('announces nothing from the hidden screen', async () => {
+    await renderApp(device);
+    await screen.findByText('Kite');
+    await setAppState('background');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await act(async () => device.services.contacts.removeContact(await device.getContactId(peer)));
+
+    await screen.findByText('No connections yet', { includeHiddenElements: true });
+    expect(announce).not.toHaveBeenCalled();
   });
 
   it('removes an open sheet', async () => {

@@ -1,7 +1,8 @@
 import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/model/timer';
+import { SMALL_VIEWPORT } from '../harness/display';
 import { expect, test } from '../harness/fixtures';
-import { ARABIC_NAME, captureVariants, LONG_NAME, SMALL_VIEWPORT } from './variants';
+import { ARABIC_NAME, captureVariants, LONG_NAME } from './variants';
 
 test('conversation', async ({ pair: { initiator, joiner }, advanceClock }) => {
   test.slow();

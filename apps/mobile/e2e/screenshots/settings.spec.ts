@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../src/model/timer';
+import { SMALL_VIEWPORT } from '../harness/display';
 import { expect, test } from '../harness/fixtures';
-import { captureVariants, EMOJI_NAME, SMALL_VIEWPORT } from './variants';
+import { captureVariants, EMOJI_NAME } from './variants';
 
 test('settings', async ({ createDevice }) => {
   const device = await createDevice('Kite');

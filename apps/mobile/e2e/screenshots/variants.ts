@@ -1,8 +1,6 @@
 import { enlargeText, SMALL_VIEWPORT } from '../harness/display';
 import type { Device } from '../harness/fixtures';
 
-export { SMALL_VIEWPORT };
-
 export const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdo';
 export const ARABIC_NAME = 'طائر السنونو';
 export const EMOJI_NAME = 'Harbour desk ⚓👨‍👩‍👧‍👦';

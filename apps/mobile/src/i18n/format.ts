@@ -14,11 +14,6 @@ export function formatNameInSentence(contact: Contact): string {
   return isolateBidi(getContactName(contact));
 }
 
-/** TEMPORARY: use `plural`. */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** In the digits and separators of the locale. `plural` does the same for `#`. */
 export function formatNumber(value: number): string {
   return i18n.number(value, { maximumFractionDigits: 1 });

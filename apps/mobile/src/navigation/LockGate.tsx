@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { AnnouncementsMutedContext } from '../components/accessibility/useAnnouncement';
 import { DirectionView } from '../components/layout/DirectionView';
 import { LockScreen } from '../screens/Lock/LockScreen';
 import { useIsLocked } from '../store/hooks';
@@ -28,7 +29,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
         aria-hidden={isHidden}
         style={[styles.content, isHidden && styles.hidden]}
       >
-        {children}
+        <AnnouncementsMutedContext value={isHidden}>{children}</AnnouncementsMutedContext>
       </View>
       {isLocked && <LockOverlay />}
     </>

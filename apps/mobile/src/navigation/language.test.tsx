@@ -7,6 +7,7 @@ let device;
 beforeEach(async () => {
   device = await createTestEnvironment().createDevice({ nickname: 'Wren' });
   await renderApp(device);
+  await screen.findByText('No connections yet');
 });
 
 async function chooseRussianInSettings() {

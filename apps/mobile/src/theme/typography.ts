@@ -94,6 +94,3 @@ export function selectScript(language: Language, text: string): Script {
   const languageScript = LANGUAGE_SCRIPTS[language];
   return languageScript === 'latin' && NON_LATIN_LETTER.test(text) ? 'other' : languageScript;
 }
-
-/** TEMPORARY: use `getTextStyle`. */
-export const typography = TYPOGRAPHY.latin;

@@ -11,8 +11,6 @@ import { ScreenBody } from './ScreenBody';
 interface MessageScreenProps {
   /** Includes its punctuation. */
   title: string;
-  /** Ignored. */
-  punctuation?: '.' | '?';
   description: string;
   bullets?: readonly Bullet[];
   footer: ReactNode;

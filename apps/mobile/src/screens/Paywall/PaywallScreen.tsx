@@ -75,7 +75,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
       <AppBar onClose={navigation.goBack} />
       <ScreenBody footer={footer}>
         {!isShortScreen && <Logo size={68} />}
-        <Heading style={styles.heading}>{phase && getHeading(phase)}</Heading>
+        {phase && <Heading style={styles.heading}>{getHeading(phase)}</Heading>}
         <Text color="textSecondary" style={styles.description}>
           {t`Subscribe to keep sending. Your chats and drafts stay as they are.`}
         </Text>
