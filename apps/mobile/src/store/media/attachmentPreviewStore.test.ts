@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { createConversation } from '../../../test/createTestEnvironment';
 import { readMediaFixture } from '../../../test/fakes/mediaFakes';
+import { setAppState } from '../../../test/integration/helpers';
 import {
   listFragmentFiles,
   listTemporaryFiles,
@@ -21,7 +22,7 @@ async function openPreview(selections) {
   sender.platform.compressor.sourceSize = { width: 4096, height: 3072 };
   const pickedItems = await pickFiles(sender, selections);
   const source = { contactId, pickedItems, replyToId: null };
-  const store = createAttachmentPreviewStore(sender.services, source);
+  const store = createAttachmentPreviewStore(sender.services, sender.platform.appState, source);
   return {
     ...conversation,
     ...store.getState(),
@@ -253,5 +254,28 @@ describe('quality', () => {
     await send('');
 
     expect(await listReceivedMessages()).toMatchObject([{ media: { width: 4096 } }]);
+  });
+});
+
+describe('the selected item', () => {
+  async function leaveApp() {
+    const preview = await openPreview([PHOTO]);
+    await preview.environment.waitUntilIdle();
+    await setAppState(preview.environment, preview.sender, 'background');
+    return preview;
+  }
+
+  it('has no plaintext in the background', async () => {
+    const { sender } = await leaveApp();
+
+    expect(listTemporaryFiles(sender)).toEqual([]);
+  });
+
+  it('is shown again on return', async () => {
+    const { environment, sender, store } = await leaveApp();
+
+    await setAppState(environment, sender, 'active');
+
+    expect(store.getState().shown).toEqual({ id: 0, uri: expect.any(String) });
   });
 });

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { linkAbortController } from '../../model/abortSignal';
 import { AttachmentError, type OpenedMedia } from '../../model/attachment';
 import type { PhotoQuality } from '../../model/image';
-import type { PickedItem, Unsubscribe } from '../../platform';
+import type { AppStateMonitor, PickedItem, Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
 import type { StagedAttachment } from '../../services/media';
 
@@ -49,6 +49,7 @@ export function canRetryItem(item: PreviewItem): boolean {
 
 export function createAttachmentPreviewStore(
   { media }: Pick<Services, 'media'>,
+  appState: AppStateMonitor,
   { contactId, pickedItems, replyToId }: AttachmentSource,
 ): StoreApi<AttachmentPreviewState> {
   const controller = new AbortController();
@@ -113,6 +114,7 @@ export function createAttachmentPreviewStore(
     }
 
     async function showSelectedItem(): Promise<void> {
+      if (appState.getState() === 'background') return closeShownFile();
       const { selectedId: id, shown, phase } = get();
       if (shown?.id === id) return;
       await closeShownFile();
@@ -162,7 +164,9 @@ export function createAttachmentPreviewStore(
 
       start() {
         updateFiles();
+        const unsubscribeFromAppState = appState.onChange(updateFiles);
         return () => {
+          unsubscribeFromAppState();
           controller.abort();
           void mutex.runExclusive(discardUnsentItems);
         };

@@ -24,7 +24,8 @@ function useScreenStore<State extends { start: () => Unsubscribe }>(
 
 export function useAttachmentPreview(source: AttachmentSource): AttachmentPreviewState {
   const services = useServices();
-  return useScreenStore(() => createAttachmentPreviewStore(services, source));
+  const { appState } = usePlatform();
+  return useScreenStore(() => createAttachmentPreviewStore(services, appState, source));
 }
 
 export function useAlbumViewer(key: MessageKey): AlbumViewerState {
