@@ -75,7 +75,7 @@ export class TestDevice {
     await this.runtime.start();
   }
 
-  /** Ends the process at once: no further call reaches storage. */
+  /** Ends the process immediately: no further call reaches storage. */
   kill(): void {
     if (this.isKilled) return;
     this.process.isKilled = true;
@@ -93,13 +93,17 @@ export class TestDevice {
     await this.start();
   }
 
+  listContacts(): Promise<Contact[]> {
+    return this.services.contacts.listContacts();
+  }
+
   async getContact(contactId: string): Promise<Contact | undefined> {
     return (await this.services.contacts.getContacts([contactId]))[0];
   }
 
   /** This device's contact ID for `peer`. */
   async getContactId(peer: { deviceId: string }): Promise<string> {
-    const contacts = await this.services.contacts.listContacts();
+    const contacts = await this.listContacts();
     const contact = contacts.find(({ deviceId }) => deviceId === peer.deviceId);
     if (!contact) throw new Error(`No contact has deviceId=${peer.deviceId}`);
     return contact.id;

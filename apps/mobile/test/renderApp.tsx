@@ -29,7 +29,9 @@ export async function renderApp(device: TestDevice) {
   await act(async () => {});
 }
 
-/** Presses each button in turn, waiting for it to appear. Of several matches, a sheet's is last. */
+/**
+ * Presses the buttons in order, waiting for it to appear. Of several matches, a sheet's is last.
+ */
 export async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
     const buttons = await screen.findAllByRole('button', { name });
@@ -52,7 +54,7 @@ export async function scanQrCode(payload: string) {
   await act(async () => scanner.props.onScan(payload));
 }
 
-/** Until then, the buttons inside a `DoubleTapGuard` take no press. */
+/** Until then, the buttons inside a `DoubleTapGuard` ignore presses. */
 export function waitPastDoubleTap() {
   return act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
 }

@@ -30,19 +30,19 @@ interface Transmission {
 
 /** Two sessions and a network that delivers, loses and repeats envelopes in any order. */
 class Conversation {
-  readonly sides: SessionHolder[];
+  readonly parties: SessionHolder[];
   readonly inFlight: Transmission[] = [];
   readonly delivered: (Transmission & { decryptedText: string })[] = [];
   readonly replayErrors: unknown[] = [];
   private sentCount = 0;
 
   constructor({ initiator, joiner }: ReturnType<typeof createSessions>) {
-    this.sides = [joiner.clone(), initiator.clone()];
+    this.parties = [joiner.clone(), initiator.clone()];
     this.send(0);
   }
 
   send(index: number) {
-    const [sender, recipient] = index % 2 === 0 ? this.sides : [...this.sides].reverse();
+    const [sender, recipient] = index % 2 === 0 ? this.parties : [...this.parties].reverse();
     if (canEncrypt(sender.session)) {
       const text = `message ${(this.sentCount += 1)}`;
       this.inFlight.push({ text, envelope: sender.seal(text), recipient });
@@ -56,7 +56,7 @@ class Conversation {
     }
   }
 
-  lose(index: number) {
+  drop(index: number) {
     this.inFlight.splice(index % this.inFlight.length, 1);
   }
 
@@ -68,7 +68,7 @@ class Conversation {
   }
 
   restart(index: number) {
-    const side = this.sides[index % 2];
+    const side = this.parties[index % 2];
     side.session = deserializeSession(serializeSession(side.session));
   }
 
@@ -119,9 +119,9 @@ function canDecryptWithAnySecret(session, envelope): boolean {
 describe('the ratchet', () => {
   it.each([
     ['reordering and simultaneous sending', ['deliver']],
-    ['loss', ['lose']],
+    ['loss', ['drop']],
     ['duplication', ['replay']],
-    ['all of these and restarts', ['deliver', 'lose', 'replay', 'restart']],
+    ['all of these and restarts', ['deliver', 'drop', 'replay', 'restart']],
   ])('decrypts every message that arrives despite %s', (_description, actions) => {
     forEachConversation(actions, (conversation) => {
       conversation.send(0);
@@ -161,7 +161,7 @@ describe("a device's complete current state", () => {
       conversation.deliverAll();
 
       for (const { envelope } of conversation.delivered) {
-        for (const side of conversation.sides) {
+        for (const side of conversation.parties) {
           expect(() => side.open(envelope)).toThrow(DecryptionError);
         }
       }
@@ -169,7 +169,7 @@ describe("a device's complete current state", () => {
   });
 
   it('holds no key that decrypts an envelope that it has received', () => {
-    forEachConversation(['deliver', 'lose'], (conversation) => {
+    forEachConversation(['deliver', 'drop'], (conversation) => {
       conversation.send(0);
       conversation.deliverAll();
 
@@ -196,7 +196,7 @@ describe("a device's complete current state", () => {
     expect(initiator.session.ratchet.keyPair.secretKey).not.toEqual(prekey);
   });
 
-  it('stops decrypting new messages once both sides have changed their ratchet keys', () => {
+  it('stops decrypting new messages once both parties have changed their ratchet keys', () => {
     const { sender, recipient } = createEstablishedSessions();
     const compromisedCopy = recipient.clone();
     const beforeRecovery = sender.seal('exposed');

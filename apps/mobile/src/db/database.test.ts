@@ -1,3 +1,4 @@
+import { FIXED_CLOCK } from '../../test/fakes/fakeClock';
 import { createDatabaseDriver, FakeDatabaseFile } from '../../test/fakes/fakeDatabaseFile';
 import { waitForNextTask } from '../../test/waitUntil';
 import { findContacts, listContacts } from './contactRepository';
@@ -21,15 +22,10 @@ import { readSetting, writeSetting } from './settingsRepository';
 import { Transaction } from './transaction';
 
 const KEY = { deviceId: 'deviceId', encryptionKey: new Uint8Array(32) };
-const CLOCK = {
-  getTime: () => 0,
-  getState: () => ({ time: 0, offsetMs: 0 }),
-  restoreState: () => undefined,
-};
 
 async function openDatabase() {
   const driver = createDatabaseDriver(new FakeDatabaseFile());
-  return { driver, database: await Database.open(driver, KEY, CLOCK) };
+  return { driver, database: await Database.open(driver, KEY, FIXED_CLOCK) };
 }
 
 async function writeAndFail(transaction) {
@@ -49,7 +45,7 @@ describe('Database', () => {
     await write;
   });
 
-  it('announces nothing for a transaction that fails', async () => {
+  it('emits no event for a transaction that fails', async () => {
     const { database } = await openDatabase();
     const listener = jest.fn();
     database.events.on('committed', listener);
@@ -64,7 +60,7 @@ describe('Database', () => {
     await database.write((transaction) => transaction.execute('PRAGMA user_version = 99'));
     await database.close();
 
-    await expect(Database.open(driver, KEY, CLOCK)).rejects.toThrow('user_version=99');
+    await expect(Database.open(driver, KEY, FIXED_CLOCK)).rejects.toThrow('user_version=99');
   });
 });
 

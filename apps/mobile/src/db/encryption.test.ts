@@ -1,21 +1,17 @@
 import { Buffer } from 'node:buffer';
 
+import { FIXED_CLOCK } from '../../test/fakes/fakeClock';
 import { createDatabaseDriver, FakeDatabaseFile } from '../../test/fakes/fakeDatabaseFile';
 import { deriveDatabaseKey, generatePrivateKey } from '../crypto/keys';
 import { Database } from './database';
 
 const MARKER = 'marker-5d1c';
 const KEY = { deviceId: 'deviceId', encryptionKey: deriveDatabaseKey(generatePrivateKey()) };
-const CLOCK = {
-  getTime: () => 0,
-  getState: () => ({ time: 0, offsetMs: 0 }),
-  restoreState: () => undefined,
-};
 
 /** Writes MARKER over several pages. `pragma` overrides one of the app's own. */
 async function createDatabaseWithMarker(pragma?: string) {
   const file = new FakeDatabaseFile();
-  const database = await Database.open(createDatabaseDriver(file), KEY, CLOCK);
+  const database = await Database.open(createDatabaseDriver(file), KEY, FIXED_CLOCK);
   if (pragma) await database.read((reader) => reader.selectRows(`PRAGMA ${pragma}`));
   const execute = (sql) => database.write((transaction) => transaction.execute(sql));
   await execute(`CREATE TABLE notes AS SELECT '${MARKER.repeat(1000)}' AS body`);
@@ -34,7 +30,7 @@ describe('the database on SQLCipher', () => {
     const { file } = await createDatabaseWithMarker();
     const otherKey = { ...KEY, encryptionKey: deriveDatabaseKey(generatePrivateKey()) };
 
-    await expect(Database.open(createDatabaseDriver(file), otherKey, CLOCK)).rejects.toThrow(
+    await expect(Database.open(createDatabaseDriver(file), otherKey, FIXED_CLOCK)).rejects.toThrow(
       'file is not a database',
     );
   });

@@ -40,7 +40,7 @@ describe('mergeAlbumItems', () => {
     expect(mergeAlbumItems(album).status).toBe('sent');
   });
 
-  it("has the peer's reaction to any item, which an older app shows singly", () => {
+  it("has the peer's reaction to any item, which an older app shows separately", () => {
     const album = [createItem(1, { peerReaction: null }), createItem(2, { peerReaction: '👍' })];
 
     expect(mergeAlbumItems(album).peerReaction).toBe('👍');
@@ -57,13 +57,13 @@ it.each([
   [2, 2],
   [4, 4],
   [5, 3],
-])('of %i items leaves %i uncovered', (itemCount, expectedCount) => {
+])('listUncoveredItems of %i items returns %i', (itemCount, expectedCount) => {
   const album = Array.from({ length: itemCount }, (_, index) => createItem(index));
 
   expect(listUncoveredItems(album)).toHaveLength(expectedCount);
 });
 
-it('opens past the items that were seen or have failed', () => {
+it('findNextAlbumItem skips the items that were read or have failed', () => {
   const album = [
     createItem(1, { readAt: 1 }),
     createItem(2, { hasOpenFailed: true }),

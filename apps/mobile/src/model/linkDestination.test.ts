@@ -34,7 +34,7 @@ describe('parseLinkDestination', () => {
     );
   });
 
-  it('leads to the host after the user info, and does not send the user info', () => {
+  it('uses the host after the user info, and removes the user info', () => {
     expect(parseLinkDestination('https://bank.example.org@other.example.net/x')).toEqual({
       url: 'https://other.example.net/x',
       displayHost: 'other.example.net',
@@ -42,7 +42,7 @@ describe('parseLinkDestination', () => {
     });
   });
 
-  it.each(['/', '\\', '?', '#'])('takes an @ after %s for part of the path', (separator) => {
+  it.each(['/', '\\', '?', '#'])('parses an @ after %s as part of the path', (separator) => {
     const destination = parseLinkDestination(`https://example.org${separator}x@example.net`);
 
     expect(destination).toMatchObject({ displayHost: 'example.org', warnings: [] });

@@ -143,7 +143,7 @@ describe('canRevealAutomatically', () => {
 });
 
 describe('selectAutomaticReveal', () => {
-  const select = (latest, countingDown = []) =>
+  const selectFromLatest = (latest, countingDown = []) =>
     selectAutomaticReveal({
       latest,
       countingDown,
@@ -153,37 +153,39 @@ describe('selectAutomaticReveal', () => {
   it('selects the newest messages if they fit the limit', () => {
     const masked = createTexts(200, 200);
 
-    expect(select([createMessage({ direction: 'out' }), ...masked])).toEqual(masked);
+    expect(selectFromLatest([createMessage({ direction: 'out' }), ...masked])).toEqual(masked);
   });
 
   it.each([
     ['bytes', createTexts(200, 201)],
     ['messages', createTexts(...Array(9).fill(1))],
   ])('selects none above the limit in %s', (_name, masked) => {
-    expect(select(masked)).toEqual([]);
+    expect(selectFromLatest(masked)).toEqual([]);
   });
 
   it('counts running countdowns towards the limit', () => {
     const revealed = createRevealed(396);
 
-    expect(select([revealed, createMessage()], [revealed])).toEqual([]);
+    expect(selectFromLatest([revealed, createMessage()], [revealed])).toEqual([]);
   });
 
   it('selects none while an older message is masked', () => {
     const reply = createMessage({ direction: 'out' });
 
-    expect(select([createMessage(), reply, createMessage()])).toEqual([]);
+    expect(selectFromLatest([createMessage(), reply, createMessage()])).toEqual([]);
   });
 
   it('selects text that follows unopened media', () => {
     const text = createMessage();
 
-    expect(select([createPhoto(), text])).toEqual([text]);
+    expect(selectFromLatest([createPhoto(), text])).toEqual([text]);
   });
 
   it('ignores a notice at the end', () => {
     const text = createMessage();
 
-    expect(select([text, createMessage({ kind: 'notice', direction: 'out' })])).toEqual([text]);
+    expect(selectFromLatest([text, createMessage({ kind: 'notice', direction: 'out' })])).toEqual([
+      text,
+    ]);
   });
 });

@@ -1,3 +1,4 @@
+import type { PersistentClock } from '../../src/db/database';
 import type { Clock } from '../../src/platform';
 
 const START_TIME = Date.UTC(2026, 5, 1, 12);
@@ -44,3 +45,10 @@ export class FakeClock implements Clock {
     this.time += deltaMs;
   }
 }
+
+/** For a Database that a test opens without the services. */
+export const FIXED_CLOCK: PersistentClock = {
+  getTime: () => 0,
+  getState: () => ({ time: 0, offsetMs: 0 }),
+  restoreState: () => undefined,
+};

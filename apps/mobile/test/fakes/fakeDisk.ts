@@ -4,7 +4,7 @@ import { DiskFullError } from '../../src/platform/errors';
 export class FakeDisk {
   private hasReserve = false;
   private hasFreeSpace = true;
-  /** Allocating the reserve again takes back the space that releasing it freed. */
+  /** Allocating the reserve again consumes the space that releasing it freed. */
   private isReserveOnlyFreeSpace = false;
 
   setFull(isFull: boolean): void {

@@ -81,7 +81,7 @@ describe.each([
     return { ...conversation, device, getMedia };
   }
 
-  it('records why and until when it waits', async () => {
+  it('stores the reason and the end time of the pause', async () => {
     const { device, getMedia } = await refuseTransfer('1800');
 
     const endsAt = device.services.clock.getTime() + 30 * MINUTE_MS;
@@ -99,7 +99,7 @@ describe.each([
     expect(await getMedia()).toMatchObject({ pause: null, nextFragmentIndex: 1 });
   });
 
-  it('drops the pause at a restart, which asks again', async () => {
+  it('clears the pause and repeats the request at a restart', async () => {
     const { environment, device, getMedia } = await refuseTransfer('1800');
 
     await device.restart();

@@ -127,10 +127,10 @@ describe('app lock', () => {
     it.each([
       ['off', (appLock) => appLock.setDelayMs(null)],
       ['passcode', (appLock) => appLock.setPasscode(PASSCODE)],
-    ])('opens with the method %s', async (expectedMethod, choose) => {
+    ])('opens with the method %s', async (expectedMethod, selectMethod) => {
       const { appLock } = await createLockedDevice();
 
-      await choose(appLock);
+      await selectMethod(appLock);
 
       expect([appLock.getMethod(), appLock.isLocked()]).toEqual([expectedMethod, false]);
     });

@@ -3,7 +3,7 @@ import { createConversation, createTestEnvironment } from '../createTestEnvironm
 import { listStatuses, setAppState } from './helpers';
 
 /** The recipient has chosen `mode` and left the app. Messages last 5 minutes. */
-async function createAbsentRecipient(mode) {
+async function createBackgroundRecipient(mode) {
   const conversation = await createConversation('5m');
   const { environment, recipient } = conversation;
   await recipient.services.delivery.chooseMode(mode);
@@ -17,7 +17,7 @@ async function createAbsentRecipient(mode) {
     push,
     isConnected: () => relay.hasSocket(recipient.deviceId),
     sendMessage: () => environment.sendText(conversation.sender, conversation.recipientId, 'hello'),
-    /** Fires a wake and lets its time limit pass, second by second. */
+    /** Fires a wake and advances past its timeout in steps of one second. */
     async runWake() {
       const wake = push.fireWake();
       for (let second = 0; second <= 20; second += 1) await environment.advance(SECOND_MS);
@@ -71,7 +71,8 @@ describe('periodic delivery', () => {
     { operation: 'envelope:pull', effect: 'disconnect' },
     { operation: 'envelope:pull', effect: 'refuse', code: 'rate_limited' },
   ] as const)('notifies after one $effect of $operation', async (fault) => {
-    const { environment, notifier, sendMessage, runWake } = await createAbsentRecipient('periodic');
+    const { environment, notifier, sendMessage, runWake } =
+      await createBackgroundRecipient('periodic');
     await sendMessage();
     environment.relay.injectFault(fault);
 
@@ -82,7 +83,7 @@ describe('periodic delivery', () => {
 
   it('notifies when the network returns during the wake', async () => {
     const { environment, recipient, notifier, push, sendMessage } =
-      await createAbsentRecipient('periodic');
+      await createBackgroundRecipient('periodic');
     await environment.setOnline(recipient, false);
     await sendMessage();
     const wake = push.fireWake();
@@ -96,7 +97,7 @@ describe('periodic delivery', () => {
 
   it('removes an expired message and its notification in an offline wake', async () => {
     const { environment, recipient, notifier, sendMessage, runWake } =
-      await createAbsentRecipient('periodic');
+      await createBackgroundRecipient('periodic');
     await sendMessage();
     await runWake();
     await environment.setOnline(recipient, false);
@@ -111,20 +112,28 @@ describe('periodic delivery', () => {
 });
 
 describe('instant delivery', () => {
-  it('notifies and sends the receipt without a wake', async () => {
-    const { environment, sender, recipientId, notifier, sendMessage } =
-      await createAbsentRecipient('instant');
+  it('notifies without a wake', async () => {
+    const { environment, notifier, sendMessage } = await createBackgroundRecipient('instant');
     await environment.advance(MINUTE_MS);
 
     await sendMessage();
 
     expect(notifier.isShowing).toBe(true);
+  });
+
+  it('sends the receipt without a wake', async () => {
+    const { environment, sender, recipientId, sendMessage } =
+      await createBackgroundRecipient('instant');
+    await environment.advance(MINUTE_MS);
+
+    await sendMessage();
+
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });
 
   it('notifies after the phone has slept, which pauses its monotonic clock', async () => {
     const { environment, sender, recipient, notifier, sendMessage } =
-      await createAbsentRecipient('instant');
+      await createBackgroundRecipient('instant');
     environment.clock.advance(MINUTE_MS);
     sender.platform.clock.advance(MINUTE_MS);
     recipient.platform.clock.shiftWallClock(MINUTE_MS);
@@ -136,7 +145,7 @@ describe('instant delivery', () => {
 
   it('reconnects in the background when the network returns', async () => {
     const { environment, recipient, notifier, sendMessage } =
-      await createAbsentRecipient('instant');
+      await createBackgroundRecipient('instant');
     await environment.setOnline(recipient, false);
     await sendMessage();
 
@@ -147,7 +156,7 @@ describe('instant delivery', () => {
 
   it('falls back to wakes while Android refuses to restart the service', async () => {
     const { recipient, notifier, isConnected, sendMessage, runWake } =
-      await createAbsentRecipient('instant');
+      await createBackgroundRecipient('instant');
     await recipient.restart();
     await sendMessage();
 
@@ -158,7 +167,7 @@ describe('instant delivery', () => {
   });
 
   it('restarts the service in a wake once the battery exemption allows it', async () => {
-    const { recipient, service, isConnected, runWake } = await createAbsentRecipient('instant');
+    const { recipient, service, isConnected, runWake } = await createBackgroundRecipient('instant');
     await recipient.restart();
     await runWake();
     service.hasBatteryExemption = true;
@@ -170,7 +179,8 @@ describe('instant delivery', () => {
   });
 
   it('stops the service and closes the socket when another mode is chosen', async () => {
-    const { environment, recipient, service, isConnected } = await createAbsentRecipient('instant');
+    const { environment, recipient, service, isConnected } =
+      await createBackgroundRecipient('instant');
 
     await recipient.services.delivery.chooseMode('periodic');
     await environment.waitUntilIdle();
@@ -180,7 +190,7 @@ describe('instant delivery', () => {
   });
 
   it('stops the service in a wipe', async () => {
-    const { recipient, service } = await createAbsentRecipient('instant');
+    const { recipient, service } = await createBackgroundRecipient('instant');
 
     await recipient.runtime.wipeIdentity();
 
@@ -190,7 +200,7 @@ describe('instant delivery', () => {
 
 describe('delivery only when open', () => {
   it('does not contact the relay in a wake', async () => {
-    const { environment, sendMessage, runWake } = await createAbsentRecipient('whenOpen');
+    const { environment, sendMessage, runWake } = await createBackgroundRecipient('whenOpen');
     await sendMessage();
     const expectedCount = environment.relay.requests.length;
 
@@ -200,7 +210,8 @@ describe('delivery only when open', () => {
   });
 
   it('deletes expired messages in a wake, without the relay', async () => {
-    const { environment, recipient, push, sendMessage } = await createAbsentRecipient('whenOpen');
+    const { environment, recipient, push, sendMessage } =
+      await createBackgroundRecipient('whenOpen');
     await setAppState(environment, recipient, 'active');
     await sendMessage();
     await setAppState(environment, recipient, 'background');
@@ -216,8 +227,8 @@ describe('delivery only when open', () => {
 });
 
 describe('a 1-day pairing on a phone whose date is 2 days later', () => {
-  async function createOverduePairing(mode) {
-    const conversation = await createAbsentRecipient(mode);
+  async function moveDatePastDeadline(mode) {
+    const conversation = await createBackgroundRecipient(mode);
     const { environment, recipient, senderId } = conversation;
     await recipient.services.contacts.setLocalName(senderId, 'Local name');
     await recipient.services.contacts.setPairingLifetime(senderId, '1d');
@@ -228,7 +239,7 @@ describe('a 1-day pairing on a phone whose date is 2 days later', () => {
   }
 
   it('is deleted by a wake that does not contact the relay', async () => {
-    const { runWake, isStored } = await createOverduePairing('whenOpen');
+    const { runWake, isStored } = await moveDatePastDeadline('whenOpen');
 
     await runWake();
 
@@ -236,7 +247,7 @@ describe('a 1-day pairing on a phone whose date is 2 days later', () => {
   });
 
   it('is deleted by a wake that cannot reach the relay', async () => {
-    const { environment, runWake, isStored } = await createOverduePairing('periodic');
+    const { environment, runWake, isStored } = await moveDatePastDeadline('periodic');
     environment.relay.setReachable(false);
 
     await runWake();
@@ -245,7 +256,7 @@ describe('a 1-day pairing on a phone whose date is 2 days later', () => {
   });
 
   it.each(['periodic', 'instant'])('survives a %s wake that corrects the date', async (mode) => {
-    const { runWake, isStored } = await createOverduePairing(mode);
+    const { runWake, isStored } = await moveDatePastDeadline(mode);
 
     await runWake();
 

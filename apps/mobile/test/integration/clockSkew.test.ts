@@ -48,7 +48,7 @@ describe('wrong clocks', () => {
     expect(await recipient.listBodies(senderId)).toEqual(['expiredUnread']);
   });
 
-  it('asks the relay for the time when the clock jumps while connected', async () => {
+  it('fetches the relay’s time when the clock jumps while connected', async () => {
     const { environment, sender, recipient, senderId, recipientId } =
       await createConversation('1h');
     await setAppState(environment, recipient, 'inactive');
@@ -223,7 +223,7 @@ describe('a 1-day pairing on a phone whose date moves 2 days ahead', () => {
     expect(await recipient.listBodies(senderId)).toContain('hello');
   });
 
-  it('survives two starts without an answer from the relay', async () => {
+  it('survives two starts without a response from the relay', async () => {
     const { environment, sender, recipientId } = await moveDateInBackground();
     await sender.restart();
     await environment.waitUntilIdle();
@@ -235,7 +235,7 @@ describe('a 1-day pairing on a phone whose date moves 2 days ahead', () => {
     expect(await sender.getContact(recipientId)).toBeDefined();
   });
 
-  it('is hidden until the relay answers, and then announced', async () => {
+  it('is hidden until the relay responds, and then included in contactsChanged', async () => {
     const { environment, sender, recipientId } = await moveDateInBackground();
     environment.relay.setReachable(false);
     await setAppState(environment, sender, 'active');

@@ -13,7 +13,7 @@ describe('contact details', () => {
 
     await environment.sendText(recipient, senderId, 'hello');
 
-    expect(await sender.services.contacts.listContacts()).toMatchObject([
+    expect(await sender.listContacts()).toMatchObject([
       { deviceId: recipient.deviceId, unreadCount: 1 },
       { deviceId: laterContact.deviceId, unreadCount: 0 },
     ]);
@@ -150,7 +150,7 @@ describe('removing a contact', () => {
 
     await environment.pairDevices(sender, await environment.createDevice());
 
-    expect(await sender.services.contacts.listContacts()).toHaveLength(1);
+    expect(await sender.listContacts()).toHaveLength(1);
   });
 
   it('sends a refused deletion request through a new pairing', async () => {
@@ -227,7 +227,7 @@ describe('expiring pairings', () => {
     expect(await recipient.getContact(senderId)).toMatchObject(expected);
   });
 
-  it('tells the peer with a notice that is not counted as unread', async () => {
+  it('shows the peer a notice that is not counted as unread', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
 
     await sender.services.contacts.setPairingLifetime(recipientId, '1h');
@@ -247,7 +247,7 @@ describe('expiring pairings', () => {
     await environment.advance(HOUR_MS);
 
     for (const device of [sender, recipient]) {
-      expect(await device.services.contacts.listContacts()).toEqual([]);
+      expect(await device.listContacts()).toEqual([]);
       expect(device.platform.databaseFile.includes('marker-83be')).toBe(false);
     }
   });
@@ -260,7 +260,7 @@ describe('expiring pairings', () => {
 
     await environment.setOnline(sender, true);
 
-    expect(await recipient.services.contacts.listContacts()).toEqual([]);
+    expect(await recipient.listContacts()).toEqual([]);
     expect(environment.relay.state.isPaired(sender.deviceId, recipient.deviceId)).toBe(false);
   });
 });

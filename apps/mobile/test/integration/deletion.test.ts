@@ -1,5 +1,5 @@
 import { createConversation } from '../createTestEnvironment';
-import { exhaustRetries, reverseQueue } from './helpers';
+import { exhaustRetries, reverseQueue, STALL_PAIRING_CHECKS } from './helpers';
 
 describe('deletion', () => {
   it('deletes only the local copy with Delete for me', async () => {
@@ -32,9 +32,10 @@ describe('deletion', () => {
     expect(await sender.services.messages.deleteForMe(message)).toEqual({ wasPending });
   });
 
-  it('stops waiting for a confirmation when the request finds the pairing ended', async () => {
+  it('stops waiting for a confirmation when the relay refuses the request as not_paired', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const message = await environment.sendText(sender, recipientId, 'hello');
+    environment.relay.injectFault(STALL_PAIRING_CHECKS);
     await recipient.services.contacts.removeContact(senderId);
     await environment.waitUntilIdle();
 

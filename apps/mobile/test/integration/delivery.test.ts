@@ -23,24 +23,33 @@ describe('delivery', () => {
     expect(statuses).toEqual(['pending', 'sent', 'delivered', 'read']);
   });
 
-  it('leaves nothing on the relay and no task error after a conversation', async () => {
+  it('leaves no envelope on the relay after a conversation', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+
     await environment.sendText(sender, recipientId, 'question');
     await environment.sendText(recipient, senderId, 'answer');
 
     expect(environment.relay.state.envelopes).toEqual([]);
+  });
+
+  it('reports no task error during a conversation', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
+
+    await environment.sendText(sender, recipientId, 'question');
+    await environment.sendText(recipient, senderId, 'answer');
+
     expect([...sender.taskErrors, ...recipient.taskErrors]).toEqual([]);
   });
 
-  it('announces a sent message before it is encrypted', async () => {
+  it('emits messagesChanged for a sent message before it is encrypted', async () => {
     const { environment, sender, recipientId } = await createConversation();
     const steps: string[] = [];
-    sender.services.events.on('messagesChanged', () => steps.push('announced'));
+    sender.services.events.on('messagesChanged', () => steps.push('emitted'));
     sender.onStatement = (sql) => sql.includes('SET envelope') && steps.push('encrypted');
 
     await environment.sendText(sender, recipientId, 'hello');
 
-    expect(steps.slice(0, 2)).toEqual(['announced', 'encrypted']);
+    expect(steps.slice(0, 2)).toEqual(['emitted', 'encrypted']);
   });
 
   it('delivers messages queued offline once and in order after a restart', async () => {
@@ -91,7 +100,7 @@ describe('delivery', () => {
     expect(await recipient.listBodies(senderId)).toEqual(['hello']);
   });
 
-  it('reconnects and sends at once when the network changes', async () => {
+  it('reconnects and sends immediately when the network changes', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     environment.relay.makeSocketsUnresponsive(sender.deviceId);
     await environment.sendText(sender, recipientId, 'hello');

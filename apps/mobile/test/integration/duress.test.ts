@@ -44,19 +44,26 @@ describe('the duress passcode', () => {
 
     expect(device.deviceId).not.toBe(deviceId);
     expect(device.services.appLock.isLocked()).toBe(false);
-    expect(await device.services.contacts.listContacts()).toEqual([]);
+    expect(await device.listContacts()).toEqual([]);
     expect(device.services.profile.getNickname()).toBeNull();
   });
 
-  it('passes through no other phase, and never unlocks the old identity', async () => {
+  it('changes to no other phase than ready', async () => {
     const { device, enterDuressPasscode } = await createCoercedDevice();
-    const { appLock } = device.services;
     const phases = [];
     device.runtime.events.on('stateChanged', ({ phase }) => phases.push(phase));
 
     await enterDuressPasscode();
 
     expect(phases).toEqual(['ready']);
+  });
+
+  it('never unlocks the old identity', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+    const { appLock } = device.services;
+
+    await enterDuressPasscode();
+
     expect(appLock.isLocked()).toBe(true);
   });
 
@@ -91,13 +98,27 @@ describe('the duress passcode', () => {
     expect(appLock.isLocked()).toBe(false);
   });
 
-  it('keeps the appearance and the lock delay, and no trace of itself', async () => {
+  it('keeps the appearance', async () => {
     const { device, enterDuressPasscode } = await createCoercedDevice();
 
     await enterDuressPasscode();
 
     expect(device.runtime.getAppearance()).toBe('light');
+  });
+
+  it('keeps the lock delay', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+
+    await enterDuressPasscode();
+
     expect(device.services.appLock.getDelayMs()).toBe(MINUTE_MS);
+  });
+
+  it('leaves no trace of itself', async () => {
+    const { device, enterDuressPasscode } = await createCoercedDevice();
+
+    await enterDuressPasscode();
+
     expect(device.services.appLock.getPasscodeStatus()).toMatchObject({
       hasDuressPasscode: false,
       failureCount: 0,
@@ -149,7 +170,7 @@ describe('the duress passcode', () => {
     expect(device.runtime.getState()).toEqual({ phase: 'firstLaunch' });
   });
 
-  it('purges the relay once online, and then forgets the earlier ID', async () => {
+  it('purges the relay once online, and then deletes the earlier ID', async () => {
     const { environment, device, enterDuressPasscode } = await createCoercedDevice();
     await environment.setOnline(device, false);
     await enterDuressPasscode();
@@ -166,7 +187,7 @@ describe('the duress passcode', () => {
 
     await enterDuressPasscode();
 
-    expect(await device.services.contacts.listContacts()).toEqual([]);
+    expect(await device.listContacts()).toEqual([]);
   });
 
   it('works on a full disk without the reserve', async () => {
@@ -176,7 +197,7 @@ describe('the duress passcode', () => {
 
     await enterDuressPasscode();
 
-    expect(await device.services.contacts.listContacts()).toEqual([]);
+    expect(await device.listContacts()).toEqual([]);
   });
 
   it('overwrites a key that cannot be deleted', async () => {
@@ -203,7 +224,7 @@ describe('the duress passcode', () => {
       await device.start();
       await environment.waitUntilIdle();
 
-      expect(await device.services.contacts.listContacts()).toEqual([]);
+      expect(await device.listContacts()).toEqual([]);
       expect(await device.services.appLock.verifyPasscode(DURESS_PASSCODE)).toBe('accepted');
     },
   );

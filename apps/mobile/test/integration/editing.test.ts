@@ -2,12 +2,12 @@ import { TRIAL_DURATION_MS } from '../../src/model/subscription';
 import { MINUTE_MS, SECOND_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { exhaustRetries, REFUSE_SENDS, reverseQueue } from './helpers';
-import { prepareFile, UPLOAD } from './mediaActions';
+import { stageFile, UPLOAD } from './mediaActions';
 
 const ORIGINAL = 'Meet at nine';
 const EDITED = 'Meet at ten';
 
-async function createEditing(timer = '1h') {
+async function createEditScenario(timer = '1h') {
   const conversation = await createConversation(timer);
   const { environment, sender, recipient, senderId, recipientId } = conversation;
   const getSent = async () => (await sender.listMessages(recipientId))[0];
@@ -16,28 +16,28 @@ async function createEditing(timer = '1h') {
     ...conversation,
     getSent,
     getReceived,
-    send: () => environment.sendText(sender, recipientId, ORIGINAL),
+    sendOriginal: () => environment.sendText(sender, recipientId, ORIGINAL),
     async sendCaption() {
-      const attachment = await prepareFile(sender, { bytes: Uint8Array.of(1) });
+      const attachment = await stageFile(sender, { bytes: Uint8Array.of(1) });
       const message = { contactId: recipientId, caption: ORIGINAL, replyToId: null };
       await sender.services.media.sendStagedAttachments({ ...message, attachments: [attachment] });
       await environment.waitUntilIdle();
     },
-    async edit(input = EDITED) {
+    async editMessage(input = EDITED) {
       await sender.services.messages.editMessage(await getSent(), input);
       await environment.waitUntilIdle();
     },
-    async read() {
+    async readMessage() {
       await recipient.services.messages.markRead(senderId, [(await getReceived()).id]);
       await environment.waitUntilIdle();
     },
   };
 }
 
-/** The relay stores the message, but the sender never learns so. */
-async function failAfterAcceptance(environment, sender, send) {
+/** The relay stores the message, but the acknowledgment is lost. */
+async function failAfterAcceptance(environment, sender, sendOriginal) {
   environment.relay.injectFault({ operation: 'envelope:send', effect: 'loseResponse' });
-  await send();
+  await sendOriginal();
   environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: sender.deviceId });
   await environment.advance(15 * SECOND_MS);
   await exhaustRetries(environment);
@@ -46,21 +46,22 @@ async function failAfterAcceptance(environment, sender, send) {
 
 describe('an edit', () => {
   it('replaces the text and marks it on both devices', async () => {
-    const { send, edit, getSent, getReceived } = await createEditing();
-    await send();
+    const { sendOriginal, editMessage, getSent, getReceived } = await createEditScenario();
+    await sendOriginal();
 
-    await edit();
+    await editMessage();
 
     const expected = { body: EDITED, revision: 1, isEditPending: false };
     expect([await getSent(), await getReceived()]).toMatchObject([expected, expected]);
   });
 
   it('is pending until the peer confirms it', async () => {
-    const { environment, recipient, send, edit, getSent } = await createEditing();
-    await send();
+    const { environment, recipient, sendOriginal, editMessage, getSent } =
+      await createEditScenario();
+    await sendOriginal();
     await environment.setOnline(recipient, false);
 
-    await edit();
+    await editMessage();
     expect((await getSent()).isEditPending).toBe(true);
 
     await environment.setOnline(recipient, true);
@@ -68,12 +69,13 @@ describe('an edit', () => {
   });
 
   it('is not confirmed by the confirmation of an earlier one', async () => {
-    const { environment, sender, recipient, send, edit, getSent } = await createEditing();
-    await send();
+    const { environment, sender, recipient, sendOriginal, editMessage, getSent } =
+      await createEditScenario();
+    await sendOriginal();
     await environment.setOnline(recipient, false);
-    await edit('first edit');
+    await editMessage('first edit');
     environment.relay.injectFault({ ...REFUSE_SENDS, deviceId: sender.deviceId });
-    await edit('second edit');
+    await editMessage('second edit');
 
     await environment.setOnline(recipient, true);
 
@@ -81,10 +83,11 @@ describe('an edit', () => {
   });
 
   it('is retried for longer than a message, and survives a restart', async () => {
-    const { environment, sender, send, edit, getReceived } = await createEditing();
-    await send();
+    const { environment, sender, sendOriginal, editMessage, getReceived } =
+      await createEditScenario();
+    await sendOriginal();
     environment.relay.injectFault(REFUSE_SENDS);
-    await edit();
+    await editMessage();
     await exhaustRetries(environment);
 
     environment.relay.clearFaults();
@@ -95,11 +98,11 @@ describe('an edit', () => {
   });
 
   it('leaves no earlier text in either database', async () => {
-    const { sender, recipient, send, edit } = await createEditing();
-    await send();
+    const { sender, recipient, sendOriginal, editMessage } = await createEditScenario();
+    await sendOriginal();
 
-    await edit('intermediate text');
-    await edit();
+    await editMessage('intermediate text');
+    await editMessage();
 
     for (const { platform } of [sender, recipient]) {
       const texts = [ORIGINAL, 'intermediate text', EDITED];
@@ -108,9 +111,10 @@ describe('an edit', () => {
   });
 
   it('changes no time, position or status', async () => {
-    const { environment, send, read, edit, getSent, getReceived } = await createEditing();
-    await send();
-    await read();
+    const { environment, sendOriginal, readMessage, editMessage, getSent, getReceived } =
+      await createEditScenario();
+    await sendOriginal();
+    await readMessage();
     const listStates = async () =>
       [await getSent(), await getReceived()].map(({ sentAt, expiresAt, readAt, status }) => [
         sentAt,
@@ -121,27 +125,33 @@ describe('an edit', () => {
     const expectedStates = await listStates();
     await environment.advance(10 * MINUTE_MS);
 
-    await edit();
+    await editMessage();
 
     expect(await listStates()).toEqual(expectedStates);
   });
 
-  it('announces the replies that quote its target', async () => {
-    const { environment, sender, recipient, senderId, send, edit } = await createEditing();
-    const reply = await environment.sendText(recipient, senderId, 'Why?', (await send()).id);
+  it('emits messagesChanged for the replies that quote its target', async () => {
+    const { environment, sender, recipient, senderId, sendOriginal, editMessage } =
+      await createEditScenario();
+    const reply = await environment.sendText(
+      recipient,
+      senderId,
+      'Why?',
+      (await sendOriginal()).id,
+    );
     const changedIds = [];
     sender.services.events.on('messagesChanged', ({ ids }) => changedIds.push(...ids));
 
-    await edit();
+    await editMessage();
 
     expect(changedIds).toContain(reply.id);
   });
 
   it('does not mark a message whose text is unchanged', async () => {
-    const { send, edit, getSent } = await createEditing();
-    await send();
+    const { sendOriginal, editMessage, getSent } = await createEditScenario();
+    await sendOriginal();
 
-    await edit(` ${ORIGINAL}\n`);
+    await editMessage(` ${ORIGINAL}\n`);
 
     expect((await getSent()).revision).toBe(0);
   });
@@ -150,24 +160,24 @@ describe('an edit', () => {
     ['empty', '\u200B'],
     ['tooLong', 'a'.repeat(10_001)],
   ])('is refused as %s', async (reason, input) => {
-    const { send, edit } = await createEditing();
-    await send();
+    const { sendOriginal, editMessage } = await createEditScenario();
+    await sendOriginal();
 
-    await expect(edit(input)).rejects.toMatchObject({ reason });
+    await expect(editMessage(input)).rejects.toMatchObject({ reason });
   });
 
   it('is refused after the trial', async () => {
-    const { environment, send, edit } = await createEditing();
+    const { environment, sendOriginal, editMessage } = await createEditScenario();
     await environment.advance(TRIAL_DURATION_MS - MINUTE_MS);
-    await send();
+    await sendOriginal();
     await environment.advance(MINUTE_MS);
 
-    await expect(edit()).rejects.toMatchObject({ reason: 'subscriptionRequired' });
+    await expect(editMessage()).rejects.toMatchObject({ reason: 'subscriptionRequired' });
   });
 
   it("is refused for the peer's message", async () => {
-    const { recipient, send, getReceived } = await createEditing();
-    await send();
+    const { recipient, sendOriginal, getReceived } = await createEditScenario();
+    await sendOriginal();
 
     const result = recipient.services.messages.editMessage(await getReceived(), EDITED);
 
@@ -180,27 +190,27 @@ describe('an edit of a caption', () => {
     [EDITED, EDITED],
     ['', null],
   ])('to %j sets it to %j', async (input, expectedBody) => {
-    const { sendCaption, edit, getReceived } = await createEditing();
+    const { sendCaption, editMessage, getReceived } = await createEditScenario();
     await sendCaption();
 
-    await edit(input);
+    await editMessage(input);
 
     expect(await getReceived()).toMatchObject({ body: expectedBody, media: { state: 'ready' } });
   });
 
   it('has the limit of a caption', async () => {
-    const { sendCaption, edit } = await createEditing();
+    const { sendCaption, editMessage } = await createEditScenario();
     await sendCaption();
 
-    await expect(edit('a'.repeat(2_001))).rejects.toMatchObject({ reason: 'tooLong' });
+    await expect(editMessage('a'.repeat(2_001))).rejects.toMatchObject({ reason: 'tooLong' });
   });
 
   it('waits for the upload', async () => {
-    const { environment, sendCaption, edit, getReceived } = await createEditing();
+    const { environment, sendCaption, editMessage, getReceived } = await createEditScenario();
     environment.relay.injectFault({ operation: UPLOAD, effect: 'disconnect' });
     await sendCaption();
 
-    await edit();
+    await editMessage();
     expect(await getReceived()).toBeUndefined();
 
     await environment.advance(MINUTE_MS);
@@ -210,29 +220,29 @@ describe('an edit of a caption', () => {
 
 describe('an edit of an "After read" message', () => {
   it('leaves it unread', async () => {
-    const { send, edit, getReceived } = await createEditing('afterRead');
-    await send();
+    const { sendOriginal, editMessage, getReceived } = await createEditScenario('afterRead');
+    await sendOriginal();
 
-    await edit();
+    await editMessage();
 
     expect(await getReceived()).toMatchObject({ body: EDITED, status: 'delivered', readAt: null });
   });
 
   it('is refused once it has been read', async () => {
-    const { send, read, edit } = await createEditing('afterRead');
-    await send();
-    await read();
+    const { sendOriginal, readMessage, editMessage } = await createEditScenario('afterRead');
+    await sendOriginal();
+    await readMessage();
 
-    await expect(edit()).rejects.toMatchObject({ reason: 'notEditable' });
+    await expect(editMessage()).rejects.toMatchObject({ reason: 'notEditable' });
   });
 
-  it('is not applied or confirmed if it crosses the reveal', async () => {
-    const { environment, sender, send, read, edit, getSent, getReceived } =
-      await createEditing('afterRead');
-    await send();
+  it('is not applied or confirmed if it is concurrent with the reveal', async () => {
+    const { environment, sender, sendOriginal, readMessage, editMessage, getSent, getReceived } =
+      await createEditScenario('afterRead');
+    await sendOriginal();
     await environment.setOnline(sender, false);
-    await edit();
-    await read();
+    await editMessage();
+    await readMessage();
 
     await environment.setOnline(sender, true);
 
@@ -241,11 +251,11 @@ describe('an edit of an "After read" message', () => {
   });
 
   it('is not applied to media that has been opened', async () => {
-    const { environment, sender, recipient, sendCaption, edit, getReceived } =
-      await createEditing('afterRead');
+    const { environment, sender, recipient, sendCaption, editMessage, getReceived } =
+      await createEditScenario('afterRead');
     await sendCaption();
     await environment.setOnline(sender, false);
-    await edit();
+    await editMessage();
     await recipient.services.messages.saveProgress(await getReceived(), 0);
 
     await environment.setOnline(sender, true);
@@ -254,13 +264,14 @@ describe('an edit of an "After read" message', () => {
   });
 });
 
-describe('an edit that crosses', () => {
-  it('a later edit loses', async () => {
-    const { environment, recipient, send, edit, getSent, getReceived } = await createEditing();
-    await send();
+describe('a concurrent edit', () => {
+  it('is ignored if it arrives after a later edit', async () => {
+    const { environment, recipient, sendOriginal, editMessage, getSent, getReceived } =
+      await createEditScenario();
+    await sendOriginal();
     await environment.setOnline(recipient, false);
-    await edit('first edit');
-    await edit();
+    await editMessage('first edit');
+    await editMessage();
 
     reverseQueue(environment, recipient.deviceId);
     await environment.setOnline(recipient, true);
@@ -269,12 +280,13 @@ describe('an edit that crosses', () => {
     expect((await getSent()).isEditPending).toBe(false);
   });
 
-  it("its target wins, with the target's deadline", async () => {
-    const { environment, recipient, senderId, send, edit } = await createEditing();
+  it("keeps the target's deadline if it arrives before its target", async () => {
+    const { environment, recipient, senderId, sendOriginal, editMessage } =
+      await createEditScenario();
     await environment.setOnline(recipient, false);
-    const { sentAt, expiresAt } = await send();
+    const { sentAt, expiresAt } = await sendOriginal();
     await environment.advance(10 * MINUTE_MS);
-    await edit();
+    await editMessage();
 
     reverseQueue(environment, recipient.deviceId);
     await environment.setOnline(recipient, true);
@@ -284,11 +296,12 @@ describe('an edit that crosses', () => {
     ]);
   });
 
-  it('the first send replaces it', async () => {
-    const { environment, sender, send, edit, getReceived } = await createEditing();
+  it('replaces an unsent message', async () => {
+    const { environment, sender, sendOriginal, editMessage, getReceived } =
+      await createEditScenario();
     await environment.setOnline(sender, false);
-    await send();
-    await edit();
+    await sendOriginal();
+    await editMessage();
     environment.relay.acceptedEnvelopes.length = 0;
 
     await environment.setOnline(sender, true);
@@ -298,14 +311,15 @@ describe('an edit that crosses', () => {
     expect((await getReceived()).body).toBe(EDITED);
   });
 
-  it('a failure goes with the resend, and not before', async () => {
-    const { environment, sender, send, edit, getSent, getReceived } = await createEditing();
+  it('is sent only with the resend of a failed message', async () => {
+    const { environment, sender, sendOriginal, editMessage, getSent, getReceived } =
+      await createEditScenario();
     environment.relay.injectFault(REFUSE_SENDS);
-    const message = await send();
+    const message = await sendOriginal();
     await exhaustRetries(environment);
     environment.relay.clearFaults();
 
-    await edit();
+    await editMessage();
     expect(await getReceived()).toBeUndefined();
 
     await sender.services.messages.resend(message);
@@ -314,12 +328,12 @@ describe('an edit that crosses', () => {
     expect((await getSent()).isEditPending).toBe(false);
   });
 
-  it('the late receipt of a failed message is sent', async () => {
-    const { environment, sender, recipient, send, edit, getSent, getReceived } =
-      await createEditing();
+  it('is sent when a failed message gets a late receipt', async () => {
+    const { environment, sender, recipient, sendOriginal, editMessage, getSent, getReceived } =
+      await createEditScenario();
     await environment.setOnline(recipient, false);
-    await failAfterAcceptance(environment, sender, send);
-    await edit();
+    await failAfterAcceptance(environment, sender, sendOriginal);
+    await editMessage();
     expect((await getSent()).status).toBe('failed');
 
     await environment.setOnline(recipient, true);
@@ -327,12 +341,12 @@ describe('an edit that crosses', () => {
     expect((await getReceived()).body).toBe(EDITED);
   });
 
-  it('a resend moves both copies', async () => {
-    const { environment, sender, recipient, send, edit, getSent, getReceived } =
-      await createEditing();
+  it('gives both copies the sentAt of a resend', async () => {
+    const { environment, sender, recipient, sendOriginal, editMessage, getSent, getReceived } =
+      await createEditScenario();
     await environment.setOnline(recipient, false);
-    await failAfterAcceptance(environment, sender, send);
-    await edit();
+    await failAfterAcceptance(environment, sender, sendOriginal);
+    await editMessage();
     await environment.setOnline(sender, false);
     await environment.setOnline(recipient, true);
     await sender.services.messages.resend(await getSent());
@@ -342,22 +356,24 @@ describe('an edit that crosses', () => {
     expect(await getReceived()).toMatchObject({ body: EDITED, sentAt: (await getSent()).sentAt });
   });
 
-  it("the recipient's deletion is not stored", async () => {
-    const { recipient, senderId, send, edit, getReceived } = await createEditing();
-    await send();
+  it('is not stored if the recipient has deleted its target', async () => {
+    const { recipient, senderId, sendOriginal, editMessage, getReceived } =
+      await createEditScenario();
+    await sendOriginal();
     await recipient.services.messages.deleteForMe(await getReceived());
 
-    await edit();
+    await editMessage();
 
     expect(await recipient.listMessages(senderId)).toEqual([]);
     expect(recipient.platform.databaseFile.includes(EDITED)).toBe(false);
   });
 
-  it('a deletion for both is not stored', async () => {
-    const { environment, sender, recipient, send, edit } = await createEditing();
+  it('is not stored if it arrives after a deletion request', async () => {
+    const { environment, sender, recipient, sendOriginal, editMessage } =
+      await createEditScenario();
     await environment.setOnline(recipient, false);
-    const message = await send();
-    await edit();
+    const message = await sendOriginal();
+    await editMessage();
     await sender.services.messages.deleteForBoth(message);
     await environment.waitUntilIdle();
 
@@ -367,12 +383,13 @@ describe('an edit that crosses', () => {
     expect(recipient.platform.databaseFile.includes(EDITED)).toBe(false);
   });
 
-  it('the deadline is stored on neither device', async () => {
-    const { environment, sender, recipient, send, edit } = await createEditing('5m');
+  it("is stored on neither device after the target's deadline", async () => {
+    const { environment, sender, recipient, sendOriginal, editMessage } =
+      await createEditScenario('5m');
     await environment.setOnline(recipient, false);
-    await send();
+    await sendOriginal();
     await environment.advance(4 * MINUTE_MS);
-    await edit();
+    await editMessage();
     await environment.advance(MINUTE_MS);
 
     await environment.setOnline(recipient, true);
@@ -382,11 +399,12 @@ describe('an edit that crosses', () => {
     }
   });
 
-  it('a new session is sent again', async () => {
-    const { environment, sender, recipient, send, edit, getReceived } = await createEditing();
-    await send();
+  it('is sent again in a new session', async () => {
+    const { environment, sender, recipient, sendOriginal, editMessage, getReceived } =
+      await createEditScenario();
+    await sendOriginal();
     await environment.setOnline(recipient, false);
-    await edit();
+    await editMessage();
     environment.relay.state.deleteEnvelopes(() => true);
     environment.relay.state.deletePairing(sender.deviceId, recipient.deviceId);
     await environment.setOnline(recipient, true);
@@ -396,14 +414,15 @@ describe('an edit that crosses', () => {
     expect((await getReceived()).body).toBe(EDITED);
   });
 
-  it('a removal and a new pairing does not bring its target back', async () => {
-    const { environment, sender, recipient, senderId, send, edit } = await createEditing();
-    await send();
+  it('does not restore its target after a removal and a new pairing', async () => {
+    const { environment, sender, recipient, senderId, sendOriginal, editMessage } =
+      await createEditScenario();
+    await sendOriginal();
     await recipient.services.contacts.removeContact(senderId);
     await environment.waitUntilIdle();
     await environment.pairDevices(sender, recipient);
 
-    await edit();
+    await editMessage();
 
     expect(await recipient.listMessages(await recipient.getContactId(sender))).toEqual([]);
   });

@@ -22,7 +22,7 @@ describe('the times of events that arrive late', () => {
 
     await environment.setOnline(device, true);
 
-    expect(await device.services.contacts.listContacts()).toMatchObject(expectedTimes);
+    expect(await device.listContacts()).toMatchObject(expectedTimes);
   });
 
   it('keeps the later activity when an earlier message arrives last', async () => {
@@ -52,8 +52,6 @@ describe('the times of events that arrive late', () => {
 
     await environment.setOnline(initiator, true);
 
-    expect(await initiator.services.contacts.listContacts()).toMatchObject([
-      { pairedAt, lastActivityAt: pairedAt },
-    ]);
+    expect(await initiator.listContacts()).toMatchObject([{ pairedAt, lastActivityAt: pairedAt }]);
   });
 });

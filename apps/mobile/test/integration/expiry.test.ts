@@ -40,7 +40,7 @@ describe('timers', () => {
     expect(await listCopies(sender, recipient)).toEqual([]);
   });
 
-  it('announces the removal at the deadline, between two sweeps', async () => {
+  it('emits messagesChanged at the deadline, between two sweeps', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const { id } = await environment.sendText(sender, recipientId, 'hello');
     await recipient.services.messages.markRead(senderId, [id]);
@@ -113,7 +113,7 @@ describe('timers', () => {
     expect([sender, recipient].map(hasMarker)).toEqual([false, false]);
   });
 
-  it('forgets the ID of an expired message after 15 days', async () => {
+  it('deletes the ID of an expired message after 15 days', async () => {
     const { environment, sender, recipient, recipientId } = await createConversation('5m');
     const { id } = await environment.sendText(sender, recipientId, 'hello');
     await environment.advance(5 * MINUTE_MS);
@@ -197,7 +197,7 @@ describe('a deadline while the disk is full', () => {
     if (sql === 'COMMIT') throw new Error('database or disk is full');
   }
 
-  it('still announces the message, so that an open chat removes it', async () => {
+  it('still emits messagesChanged, so that an open chat removes it', async () => {
     const { environment, sender, recipient, senderId, recipientId } =
       await createConversation('5m');
     const { id } = await environment.sendText(sender, recipientId, 'hello');

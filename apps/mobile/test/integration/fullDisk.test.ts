@@ -5,7 +5,7 @@ import { setAppState } from './helpers';
 import { describeStorage } from './storageInspection';
 
 /** The recipient holds one message, and its disk is full. */
-async function createFullRecipient() {
+async function createRecipientWithFullDisk() {
   const conversation = await createConversation('1d');
   const { environment, sender, recipient, senderId, recipientId } = conversation;
   const { id } = await environment.sendText(sender, recipientId, 'earlier');
@@ -15,7 +15,8 @@ async function createFullRecipient() {
 
 describe('a message for a full disk', () => {
   it('waits on the relay, and arrives once there is space', async () => {
-    const { environment, sender, recipient, senderId, recipientId } = await createFullRecipient();
+    const { environment, sender, recipient, senderId, recipientId } =
+      await createRecipientWithFullDisk();
     await environment.sendText(sender, recipientId, 'waiting');
     expect(environment.relay.getEnvelopes(recipient.deviceId)).toHaveLength(1);
 
@@ -27,7 +28,7 @@ describe('a message for a full disk', () => {
   });
 
   it('is reported after a restart', async () => {
-    const { environment, sender, recipient, recipientId } = await createFullRecipient();
+    const { environment, sender, recipient, recipientId } = await createRecipientWithFullDisk();
     await environment.sendText(sender, recipientId, 'waiting');
 
     await recipient.restart();
@@ -37,7 +38,7 @@ describe('a message for a full disk', () => {
   });
 
   it('shows a notification that names the cause', async () => {
-    const { environment, sender, recipient, recipientId } = await createFullRecipient();
+    const { environment, sender, recipient, recipientId } = await createRecipientWithFullDisk();
     await setAppState(environment, recipient, 'background');
     await environment.sendText(sender, recipientId, 'waiting');
 
@@ -47,7 +48,7 @@ describe('a message for a full disk', () => {
     expect(recipient.platform.notifier.isShowingDiskFull).toBe(true);
   });
 
-  it('stays announced although another identity has nothing waiting', async () => {
+  it('keeps its notification although another identity has no stored envelope', async () => {
     const { environment, owner, first } = await createAliasChats();
     owner.platform.disk.setFull(true);
     await setAppState(environment, owner, 'background');
@@ -59,8 +60,8 @@ describe('a message for a full disk', () => {
     expect(owner.platform.notifier.isShowingDiskFull).toBe(true);
   });
 
-  it('is not announced when none is waiting', async () => {
-    const { environment, recipient } = await createFullRecipient();
+  it('shows no notification when the relay holds no envelope', async () => {
+    const { environment, recipient } = await createRecipientWithFullDisk();
     await setAppState(environment, recipient, 'background');
 
     await recipient.platform.push.fireWake();
@@ -77,22 +78,22 @@ describe('on a full disk', () => {
     ],
     ['renaming a contact', ({ contacts }, contactId) => contacts.setLocalName(contactId, 'Name')],
     ['changing the nickname', ({ profile }) => profile.setNickname('Name')],
-  ])('%s names the cause', async (_name, runAction) => {
-    const { recipient, senderId } = await createFullRecipient();
+  ])('%s rejects with DiskFullError', async (_name, runAction) => {
+    const { recipient, senderId } = await createRecipientWithFullDisk();
 
     await expect(runAction(recipient.services, senderId)).rejects.toThrow(DiskFullError);
   });
 
-  it('creating a code names the cause', async () => {
-    const { recipient } = await createFullRecipient();
+  it('creating a code fails as diskFull', async () => {
+    const { recipient } = await createRecipientWithFullDisk();
 
     const creation = recipient.services.pairing.createCode(null);
 
     await expect(creation).rejects.toMatchObject({ reason: 'diskFull' });
   });
 
-  it('joining names the cause and leaves the code unused', async () => {
-    const { environment, recipient } = await createFullRecipient();
+  it('joining fails as diskFull before the code is claimed', async () => {
+    const { environment, recipient } = await createRecipientWithFullDisk();
     const initiator = await environment.createDevice();
     const { code } = await initiator.services.pairing.createCode(null);
 
@@ -100,7 +101,7 @@ describe('on a full disk', () => {
 
     await expect(claim).rejects.toMatchObject({ reason: 'diskFull' });
     await environment.waitUntilIdle();
-    expect(await initiator.services.contacts.listContacts()).toEqual([]);
+    expect(await initiator.listContacts()).toEqual([]);
   });
 
   it.each([
@@ -108,7 +109,7 @@ describe('on a full disk', () => {
     ['clearing the chat', ({ messages }, key) => messages.clearChat(key.contactId, 'me')],
     ['removing the contact', ({ contacts }, key) => contacts.removeContact(key.contactId)],
   ])('%s erases it', async (_name, runAction) => {
-    const { recipient, key } = await createFullRecipient();
+    const { recipient, key } = await createRecipientWithFullDisk();
 
     await runAction(recipient.services, key);
 
@@ -116,7 +117,7 @@ describe('on a full disk', () => {
   });
 
   it('a deletion leaves the reserve for the next one', async () => {
-    const { recipient, senderId, key } = await createFullRecipient();
+    const { recipient, senderId, key } = await createRecipientWithFullDisk();
     await recipient.services.messages.deleteForMe(key);
 
     await expect(recipient.services.contacts.setTimer(senderId, '5m')).rejects.toThrow(
@@ -126,7 +127,7 @@ describe('on a full disk', () => {
   });
 
   it('an expired message is erased', async () => {
-    const { environment, recipient } = await createFullRecipient();
+    const { environment, recipient } = await createRecipientWithFullDisk();
 
     await environment.advance(DAY_MS);
     await environment.advance(MINUTE_MS);
@@ -134,14 +135,22 @@ describe('on a full disk', () => {
     expect(recipient.platform.databaseFile.includes('earlier')).toBe(false);
   });
 
-  it('a wipe erases everything and purges the relay', async () => {
-    const { environment, recipient } = await createFullRecipient();
+  it('a wipe erases the identity', async () => {
+    const { environment, recipient } = await createRecipientWithFullDisk();
 
     await recipient.runtime.wipeIdentity();
     await environment.waitUntilIdle();
 
     expect(recipient.runtime.getState()).toEqual({ phase: 'firstLaunch' });
     expect(describeStorage(recipient)).toMatchObject({ privateKey: null, database: null });
+  });
+
+  it('a wipe purges the relay', async () => {
+    const { environment, recipient } = await createRecipientWithFullDisk();
+
+    await recipient.runtime.wipeIdentity();
+    await environment.waitUntilIdle();
+
     expect(environment.relay.state.pairings).toEqual([]);
   });
 });

@@ -14,7 +14,7 @@ export const REFUSE_SENDS = {
 /** The relay stores every envelope, as it does for a recipient on another relay process. */
 export const SKIP_OFFERS = { operation: 'envelope:new', effect: 'stall', count: Infinity } as const;
 
-/** A device then learns of an ended pairing only when the relay refuses what it sends. */
+/** A device then detects an ended pairing only when the relay refuses what it sends. */
 export const STALL_PAIRING_CHECKS = {
   operation: 'GET /pairings',
   effect: 'stall',

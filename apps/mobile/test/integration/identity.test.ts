@@ -25,16 +25,30 @@ describe('start-up', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps the identity, nickname and appearance across a restart', async () => {
+  it('keeps the identity across a restart', async () => {
     const device = await createTestEnvironment().createDevice();
     const { deviceId } = device;
-    await device.services.profile.setNickname('Kite');
-    await device.runtime.setAppearance('light');
 
     await device.restart();
 
     expect(device.deviceId).toBe(deviceId);
+  });
+
+  it('keeps the nickname across a restart', async () => {
+    const device = await createTestEnvironment().createDevice();
+    await device.services.profile.setNickname('Kite');
+
+    await device.restart();
+
     expect(device.services.profile.getNickname()).toBe('Kite');
+  });
+
+  it('keeps the appearance across a restart', async () => {
+    const device = await createTestEnvironment().createDevice();
+    await device.runtime.setAppearance('light');
+
+    await device.restart();
+
     expect(device.runtime.getAppearance()).toBe('light');
   });
 

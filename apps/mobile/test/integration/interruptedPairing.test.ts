@@ -15,10 +15,8 @@ async function createOpenCode() {
   return { environment, initiator, joiner, code, join };
 }
 
-const listContacts = (device) => device.services.contacts.listContacts();
-
 describe('a cancelled code', () => {
-  it('yields no contact if its holder joins before the relay has been told', async () => {
+  it('yields no contact if its holder joins before the relay has the cancellation', async () => {
     const { environment, initiator, joiner, code, join } = await createOpenCode();
     await environment.setOnline(initiator, false);
     await initiator.services.pairing.cancelCode(code);
@@ -26,8 +24,8 @@ describe('a cancelled code', () => {
 
     await environment.setOnline(initiator, true);
 
-    expect(await listContacts(initiator)).toEqual([]);
-    expect(await listContacts(joiner)).toMatchObject([{ hasEnded: true }]);
+    expect(await initiator.listContacts()).toEqual([]);
+    expect(await joiner.listContacts()).toMatchObject([{ hasEnded: true }]);
   });
 
   it('yields no contact if it is cancelled while its claim is being read', async () => {
@@ -45,7 +43,7 @@ describe('a cancelled code', () => {
     await join();
     await environment.waitUntilIdle();
 
-    expect(await listContacts(initiator)).toEqual([]);
+    expect(await initiator.listContacts()).toEqual([]);
   });
 
   it('still pairs if it had expired, with a claim, before the user went back', async () => {
@@ -57,7 +55,7 @@ describe('a cancelled code', () => {
 
     await environment.setOnline(initiator, true);
 
-    expect(await listContacts(initiator)).toHaveLength(1);
+    expect(await initiator.listContacts()).toHaveLength(1);
   });
 });
 
@@ -74,23 +72,23 @@ describe('a claim whose response is lost', () => {
   it.each(['Wren', null])('is finished on reconnection, as %j', async (nickname) => {
     const { environment, initiator, joiner } = await loseClaimResponse(nickname);
     await environment.advance(HOUR_MS);
-    await environment.sendText(initiator, (await listContacts(initiator))[0].id, 'hello');
+    await environment.sendText(initiator, (await initiator.listContacts())[0].id, 'hello');
 
     await joiner.start();
     await environment.waitUntilIdle();
 
-    const [contact] = await listContacts(joiner);
+    const [contact] = await joiner.listContacts();
     expect([contact.nickname, await joiner.listBodies(contact.id)]).toEqual(['Kite', ['hello']]);
   });
 
-  it('ends for the initiator if the joiner stays away for 7 days', async () => {
+  it('ends for the initiator if the joiner stays offline for 7 days', async () => {
     const { environment, initiator } = await loseClaimResponse('Wren');
     await environment.advance(7 * DAY_MS);
 
     await initiator.restart();
     await environment.waitUntilIdle();
 
-    expect(await listContacts(initiator)).toMatchObject([{ hasEnded: true }]);
+    expect(await initiator.listContacts()).toMatchObject([{ hasEnded: true }]);
   });
 });
 
@@ -107,7 +105,7 @@ it('does not repeat a claim that never reached the relay', async () => {
 });
 
 describe('after a key mismatch', () => {
-  it.each(['Wren', null])('the initiator is told that %j did not pair', async (nickname) => {
+  it.each(['Wren', null])('the initiator has no live contact for %j', async (nickname) => {
     const { environment, initiator, join } = await createOpenCode();
     environment.relay.injectFault({
       operation: 'DELETE /pairings/:deviceId',
@@ -118,7 +116,7 @@ describe('after a key mismatch', () => {
     await environment.advance(SECOND_MS);
 
     expect(environment.relay.state.pairings).toEqual([]);
-    expect((await listContacts(initiator)).filter(({ hasEnded }) => !hasEnded)).toEqual([]);
+    expect((await initiator.listContacts()).filter(({ hasEnded }) => !hasEnded)).toEqual([]);
   });
 
   it('an earlier pairing from the same code stays', async () => {
@@ -158,7 +156,7 @@ describe('a removal by the peer', () => {
     expect(await sender.listBodies(recipientId)).toEqual(['deletionUnconfirmed']);
   });
 
-  it('ends the chat at once on a phone that is online', async () => {
+  it('ends the chat immediately on a phone that is online', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
 
     await recipient.services.contacts.removeContact(senderId);
@@ -168,7 +166,7 @@ describe('a removal by the peer', () => {
   });
 });
 
-it('names the relay when it hangs', async () => {
+it('fails as relayUnreachable when the request times out', async () => {
   const { environment, initiator } = await createOpenCode();
   environment.relay.injectFault({ operation: 'POST /codes', effect: 'stall' });
   const failure = initiator.services.pairing.createCode('Kite').catch((error) => error);

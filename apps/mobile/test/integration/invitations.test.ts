@@ -16,7 +16,6 @@ async function createOpenInvitation(nickname: string | null = 'Kite', lifetimeDa
   return { environment, creator, joiner, lookupId, link, invitation, join };
 }
 
-const listContacts = (device) => device.services.contacts.listContacts();
 const listInvitations = (device) => device.services.pairing.listInvitations();
 
 describe('joining', () => {
@@ -29,8 +28,8 @@ describe('joining', () => {
     await join(joinerName);
     await environment.waitUntilIdle();
 
-    expect(await listContacts(joiner)).toMatchObject([{ nickname: creatorName }]);
-    expect(await listContacts(creator)).toMatchObject([{ nickname: joinerName }]);
+    expect(await joiner.listContacts()).toMatchObject([{ nickname: creatorName }]);
+    expect(await creator.listContacts()).toMatchObject([{ nickname: joinerName }]);
   });
 
   it('delivers what the joiner wrote on day 6 while the creator was off', async () => {
@@ -44,7 +43,7 @@ describe('joining', () => {
     await creator.start();
     await environment.waitUntilIdle();
 
-    const [contact] = await listContacts(creator);
+    const [contact] = await creator.listContacts();
     expect(await creator.listBodies(contact.id)).toEqual(['hello']);
     expect(contact.pairedAt).toBe(joinedAt);
   });
@@ -62,7 +61,7 @@ describe('joining', () => {
       await creator.start();
       await environment.waitUntilIdle();
 
-      const contacts = await listContacts(creator);
+      const contacts = await creator.listContacts();
       expect(contacts).toMatchObject([{ nickname: joinerName, hasEnded: true }]);
       expect(await creator.listBodies(contacts[0].id)).toEqual(['goodbye']);
     },
@@ -86,7 +85,7 @@ describe('joining', () => {
     expect(invitation.initiatorId).not.toBe(creator.deviceId);
   });
 
-  it('works once', async () => {
+  it('accepts one claim only', async () => {
     const { environment, join } = await createOpenInvitation();
     await join();
     await environment.waitUntilIdle();
@@ -112,7 +111,7 @@ describe('joining', () => {
 
     await environment.advance(SECOND_MS);
 
-    expect(await listContacts(creator)).toMatchObject([{ nickname: 'Wren' }]);
+    expect(await creator.listContacts()).toMatchObject([{ nickname: 'Wren' }]);
   });
 
   it('erases the secret from both phones', async () => {
@@ -127,19 +126,19 @@ describe('joining', () => {
   });
 });
 
-describe('a relay that puts itself in between', () => {
-  it('cannot stand in for the creator', async () => {
+describe('a relay that substitutes keys', () => {
+  it('cannot impersonate the creator', async () => {
     const { environment, joiner, join } = await createOpenInvitation();
-    const impostor = await environment.createDevice();
-    await impostor.services.pairing.createInvitation('Kite', 7);
-    const [genuineRow, impostorRow] = environment.relay.state.codes;
-    genuineRow.initiator = impostorRow.initiator;
+    const otherDevice = await environment.createDevice();
+    await otherDevice.services.pairing.createInvitation('Kite', 7);
+    const [creatorRow, otherRow] = environment.relay.state.codes;
+    creatorRow.initiator = otherRow.initiator;
 
     await expect(join()).rejects.toMatchObject({ reason: 'keyMismatch' });
-    expect(await listContacts(joiner)).toEqual([]);
+    expect(await joiner.listContacts()).toEqual([]);
   });
 
-  it('cannot stand in for the joiner, and the creator sees the invitation fail', async () => {
+  it('makes the invitation fail if it impersonates the joiner', async () => {
     const { environment, creator, join } = await createOpenInvitation();
     creator.kill();
     await join();
@@ -149,7 +148,7 @@ describe('a relay that puts itself in between', () => {
     await creator.start();
     await environment.waitUntilIdle();
 
-    expect(await listContacts(creator)).toEqual([]);
+    expect(await creator.listContacts()).toEqual([]);
     expect(await listInvitations(creator)).toMatchObject([{ link: null }]);
   });
 });
@@ -171,7 +170,9 @@ describe('an open invitation', () => {
     await join();
     await environment.waitUntilIdle();
 
-    expect(await listContacts(creator)).toMatchObject([{ localName: 'Harbour', nickname: 'Wren' }]);
+    expect(await creator.listContacts()).toMatchObject([
+      { localName: 'Harbour', nickname: 'Wren' },
+    ]);
     expect(await listInvitations(creator)).toEqual([]);
   });
 
@@ -191,8 +192,8 @@ describe('an open invitation', () => {
 
     await environment.setOnline(creator, true);
 
-    expect(await listContacts(creator)).toEqual([]);
-    expect(await listContacts(joiner)).toMatchObject([{ hasEnded: true }]);
+    expect(await creator.listContacts()).toEqual([]);
+    expect(await joiner.listContacts()).toMatchObject([{ hasEnded: true }]);
   });
 
   it('is refused after its lifetime', async () => {
@@ -203,7 +204,7 @@ describe('an open invitation', () => {
     await expect(join()).rejects.toMatchObject({ reason: 'notFound' });
   });
 
-  it('takes its secret and its alias with it when it expires', async () => {
+  it('has its secret and its alias erased when it expires', async () => {
     const { environment, creator, invitation } = await createOpenInvitation(null, 1);
 
     await environment.advance(DAY_MS + HOUR_MS);

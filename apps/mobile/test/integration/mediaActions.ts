@@ -27,14 +27,16 @@ export async function pickFiles(device: TestDevice, selections: SelectedFile[]) 
   return device.services.media.pickItems('library');
 }
 
-export async function prepareFile(device: TestDevice, selection: SelectedFile) {
+export async function stageFile(device: TestDevice, selection: SelectedFile) {
   const [item] = await pickFiles(device, [selection]);
   const signal = new AbortController().signal;
   const options = { quality: 'standard', signal, onProgress: () => undefined } as const;
   return device.services.media.stageItem(item, options);
 }
 
-/** Lets the devices settle, and returns the key of the last sent message on each device. */
+/**
+ * Waits until the devices are idle, and returns the key of the last sent message on each device.
+ */
 async function deliverLastMessage(conversation: Conversation) {
   const { environment, sender, senderId, recipientId: contactId } = conversation;
   const { id, media } = (await sender.listMessages(contactId)).at(-1);
@@ -59,7 +61,7 @@ export async function sendAttachment(conversation: Conversation, attachment: Sta
 export async function sendFiles(conversation: Conversation, selections: SelectedFile[]) {
   const { sender, recipientId: contactId } = conversation;
   const attachments = [];
-  for (const selection of selections) attachments.push(await prepareFile(sender, selection));
+  for (const selection of selections) attachments.push(await stageFile(sender, selection));
   await sender.services.media.sendStagedAttachments({ ...NO_TEXT, contactId, attachments });
   return deliverLastMessage(conversation);
 }

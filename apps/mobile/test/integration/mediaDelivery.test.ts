@@ -17,7 +17,7 @@ async function listLabels(device, contactId) {
 
 describe('the order of files', () => {
   /** A small file waits for a large one, whose upload has stalled. */
-  async function sendBehindStalledFile() {
+  async function sendAfterStalledFile() {
     const conversation = await createConversation('1h');
     const { relay } = conversation.environment;
     relay.injectFault({ operation: UPLOAD, effect: 'stall', fragmentIndex: 1 });
@@ -41,7 +41,7 @@ describe('the order of files', () => {
   });
 
   it('is kept across a restart', async () => {
-    const { environment, sender, recipient, senderId } = await sendBehindStalledFile();
+    const { environment, sender, recipient, senderId } = await sendAfterStalledFile();
 
     await sender.restart();
     await environment.waitUntilIdle();
@@ -49,8 +49,8 @@ describe('the order of files', () => {
     expect(await listLabels(recipient, senderId)).toEqual(['large', 'small']);
   });
 
-  it('lets a file go once the earlier one is cancelled', async () => {
-    const { environment, sender, recipient, senderId, largeKey } = await sendBehindStalledFile();
+  it('sends a file once the earlier one is cancelled', async () => {
+    const { environment, sender, recipient, senderId, largeKey } = await sendAfterStalledFile();
 
     await sender.services.media.cancelTransfer(largeKey);
     await environment.waitUntilIdle();
@@ -58,7 +58,7 @@ describe('the order of files', () => {
     expect(await listLabels(recipient, senderId)).toEqual(['small']);
   });
 
-  it('lets a file go once the earlier one has failed', async () => {
+  it('sends a file once the earlier one has failed', async () => {
     const conversation = await createConversation('1h');
     const { environment, sender, recipientId } = conversation;
     const fault = { operation: UPLOAD, fragmentIndex: 1, count: Infinity } as const;
@@ -72,7 +72,7 @@ describe('the order of files', () => {
   });
 
   it('does not delay the cancellation of a waiting file', async () => {
-    const { environment, sender, small } = await sendBehindStalledFile();
+    const { environment, sender, small } = await sendAfterStalledFile();
 
     await sender.services.media.cancelTransfer(small.outgoingKey);
     await environment.waitUntilIdle();
@@ -81,7 +81,7 @@ describe('the order of files', () => {
   });
 
   it('does not delay a file to another contact', async () => {
-    const { environment, sender } = await sendBehindStalledFile();
+    const { environment, sender } = await sendAfterStalledFile();
     const other = await environment.createDevice();
     await environment.pairDevices(sender, other);
     const senderId = await other.getContactId(sender);
@@ -94,7 +94,7 @@ describe('the order of files', () => {
 });
 
 describe('the status of a file', () => {
-  async function sendIntoDownloadFault(fault) {
+  async function sendWithDownloadFault(fault) {
     const conversation = await createConversation('5m');
     conversation.environment.relay.injectFault({ operation: DOWNLOAD, ...fault });
     await sendFile(conversation, SMALL_FILE);
@@ -105,7 +105,7 @@ describe('the status of a file', () => {
     ['stalls', { effect: 'stall', count: Infinity }],
     ['is damaged', { effect: 'alterResponse', alter: (bytes) => flipBit(bytes, 0) }],
   ])('is never delivered if its download %s', async (_description, fault) => {
-    const { environment, sender, recipientId } = await sendIntoDownloadFault(fault);
+    const { environment, sender, recipientId } = await sendWithDownloadFault(fault);
     expect(await listStatuses(sender, recipientId)).toEqual(['sent']);
 
     await environment.advance(6 * MINUTE_MS);
@@ -114,7 +114,7 @@ describe('the status of a file', () => {
   });
 
   it('becomes delivered when a retried download is verified', async () => {
-    const { environment, sender, recipientId } = await sendIntoDownloadFault({
+    const { environment, sender, recipientId } = await sendWithDownloadFault({
       effect: 'disconnect',
     });
 
@@ -126,7 +126,7 @@ describe('the status of a file', () => {
 
 describe('the relay’s fragments', () => {
   /** Deletes a file for both during its upload. The relay stores the PUT after the DELETE. */
-  async function landFragmentAfterDeletion() {
+  async function storeFragmentAfterDeletion() {
     const conversation = await createConversation();
     const { environment, sender } = conversation;
     const { relay } = environment;
@@ -141,8 +141,8 @@ describe('the relay’s fragments', () => {
     return { ...conversation, mediaId };
   }
 
-  it('are removed when one lands after Delete for both', async () => {
-    const { environment, mediaId } = await landFragmentAfterDeletion();
+  it('are removed when one is stored after Delete for both', async () => {
+    const { environment, mediaId } = await storeFragmentAfterDeletion();
 
     await environment.advance(3 * MINUTE_MS);
 
@@ -150,7 +150,7 @@ describe('the relay’s fragments', () => {
   });
 
   it('are removed at the next start if the app was closed meanwhile', async () => {
-    const { environment, sender, mediaId } = await landFragmentAfterDeletion();
+    const { environment, sender, mediaId } = await storeFragmentAfterDeletion();
     sender.kill();
     await environment.advance(HOUR_MS);
 

@@ -4,6 +4,7 @@ import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { flipBit } from '../flipBit';
+import { exhaustRetries } from './helpers';
 import {
   DOWNLOAD,
   getMessage,
@@ -122,7 +123,7 @@ describe('an interrupted download', () => {
       effect: 'disconnect',
       count: 1 + RETRY_DELAYS_MS.length,
     });
-    for (const delayMs of RETRY_DELAYS_MS) await environment.advance(delayMs);
+    await exhaustRetries(environment);
     expect((await getMedia()).transferError).toBe('network');
 
     await environment.setOnline(recipient, false);
@@ -224,7 +225,7 @@ describe('missing media on screen', () => {
   it('does not count as unread, since it can never be opened', async () => {
     const { recipient } = await showMissingMedia();
 
-    const [contact] = await recipient.services.contacts.listContacts();
+    const [contact] = await recipient.listContacts();
     expect(contact.unreadCount).toBe(0);
   });
 
@@ -249,10 +250,15 @@ describe('a disk that fills during a download', () => {
     return download;
   }
 
-  it('is reported, and the partial file is deleted', async () => {
-    const { recipient, getMedia } = await fillDisk();
+  it('sets the transfer error diskFull', async () => {
+    const { getMedia } = await fillDisk();
 
     expect((await getMedia()).transferError).toBe('diskFull');
+  });
+
+  it('leaves no fragment', async () => {
+    const { recipient } = await fillDisk();
+
     expect(listFragmentFiles(recipient)).toEqual([]);
   });
 

@@ -10,7 +10,7 @@ import {
   listFragmentFiles,
   listRequestedIndexes,
   listTemporaryFiles,
-  prepareFile,
+  stageFile,
   readOpenedFile,
   sendAttachment,
   sendFile,
@@ -27,8 +27,8 @@ describe('file sizes', () => {
       const bytes = randomBytes(sizeBytes);
       const { incomingKey } = await sendFile(conversation, { bytes });
 
-      const received = await readOpenedFile(conversation.recipient, incomingKey);
-      expect(hashBytes(received)).toBe(hashBytes(bytes));
+      const receivedBytes = await readOpenedFile(conversation.recipient, incomingKey);
+      expect(hashBytes(receivedBytes)).toBe(hashBytes(bytes));
     },
   );
 
@@ -45,7 +45,7 @@ describe('file sizes', () => {
 });
 
 describe('file names', () => {
-  it.each([
+  describe.each([
     ['报告 #1 100%.pdf', '报告 #1 100%.pdf', '报告 #1 100%.pdf'],
     ['../../a.db', '../../a.db', '_.._a.db'],
     ['a.pdf/../../b', 'a.pdf/../../b', 'a.pdf_.._.._b.bin'],
@@ -59,16 +59,27 @@ describe('file names', () => {
     ],
     [`${'报'.repeat(100)}.txt`, `${'报'.repeat(100)}.txt`, `${'报'.repeat(66)}.txt`],
     [null, null, 'Document.bin'],
-  ])('shows %s as text and opens it under a safe name', async (fileName, shownName, safeName) => {
-    const conversation = await createConversation();
-    const { recipient } = conversation;
-    const { incomingKey } = await sendFile(conversation, { ...DOCUMENT, fileName });
-    const mediaId = (await getMessage(recipient, incomingKey)).media.id;
-    const { path } = await recipient.services.media.openMedia(incomingKey);
+  ])('%s', (fileName, expectedDisplayName, expectedPathName) => {
+    it('is displayed as plain text', async () => {
+      const conversation = await createConversation();
 
-    expect((await getMessage(recipient, incomingKey)).media.fileName).toBe(shownName);
-    expect(recipient.platform.files.listFiles()).toEqual([`/media/${mediaId}/0`, path]);
-    expect(path.replace(/^\/temporary\/[0-9a-f-]{36}\//, '')).toBe(safeName);
+      const { incomingKey } = await sendFile(conversation, { ...DOCUMENT, fileName });
+
+      const { media } = await getMessage(conversation.recipient, incomingKey);
+      expect(media.fileName).toBe(expectedDisplayName);
+    });
+
+    it('opens under a sanitized name in its own directory', async () => {
+      const conversation = await createConversation();
+      const { recipient } = conversation;
+      const { incomingKey } = await sendFile(conversation, { ...DOCUMENT, fileName });
+      const mediaId = (await getMessage(recipient, incomingKey)).media.id;
+
+      const { path } = await recipient.services.media.openMedia(incomingKey);
+
+      expect(recipient.platform.files.listFiles()).toEqual([`/media/${mediaId}/0`, path]);
+      expect(path.replace(/^\/temporary\/[0-9a-f-]{36}\//, '')).toBe(expectedPathName);
+    });
   });
 
   it("deletes a document's directory when its viewer closes", async () => {
@@ -103,9 +114,9 @@ describe('metadata', () => {
     const { incomingKey } = await sendFile(conversation, selection);
 
     const { media } = await getMessage(conversation.recipient, incomingKey);
-    const received = await readOpenedFile(conversation.recipient, incomingKey);
+    const receivedBytes = await readOpenedFile(conversation.recipient, incomingKey);
     expect(media.fileName).toBeNull();
-    expect(received.toString('latin1')).not.toMatch(/Secret|Exif|48\.858/);
+    expect(receivedBytes.toString('latin1')).not.toMatch(/Secret|Exif|48\.858/);
     expect(Buffer.from(media.thumbnail, 'base64').toString('latin1')).not.toMatch(/Secret|Exif/);
   });
 
@@ -141,7 +152,7 @@ describe('plaintext', () => {
 
   it('is deleted once the attachment is prepared', async () => {
     const { sender } = await createConversation();
-    await prepareFile(sender, DOCUMENT);
+    await stageFile(sender, DOCUMENT);
 
     expect(listTemporaryFiles(sender)).toEqual([]);
   });
@@ -179,7 +190,7 @@ describe('a refused send', () => {
 
   it('leaves no fragment after a kill between encryption and the commit', async () => {
     const { sender } = await createConversation();
-    await prepareFile(sender, DOCUMENT);
+    await stageFile(sender, DOCUMENT);
     expect(listFragmentFiles(sender)).toHaveLength(1);
 
     await sender.restart();

@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { FRAGMENT_BYTES } from '../../src/model/media';
-import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { HOUR_MS, MINUTE_MS } from '../../src/model/timer';
 import { WINDOW_SIZE } from '../../src/services/media/fragmentWindow';
 import { createConversation } from '../createTestEnvironment';
-import { STALL_PAIRING_CHECKS } from './helpers';
+import { exhaustRetries, STALL_PAIRING_CHECKS } from './helpers';
 import {
   getMessage,
   hashBytes,
@@ -36,7 +35,7 @@ async function failSend(fault) {
     ...fault,
   });
   const keys = await sendFile(conversation, LARGE_FILE);
-  for (const delayMs of RETRY_DELAYS_MS) await environment.advance(delayMs);
+  await exhaustRetries(environment);
   environment.relay.clearFaults();
   return { ...conversation, ...keys };
 }
@@ -84,7 +83,7 @@ describe('a stalled upload', () => {
     );
   });
 
-  it('continues at once when the network changes', async () => {
+  it('continues immediately when the network changes', async () => {
     const { environment, sender, outgoingKey } = await startStalledUpload();
     await environment.setOnline(sender, true);
 
@@ -140,7 +139,7 @@ describe('upload retries', () => {
     const { environment, sender } = conversation;
     await environment.setOnline(sender, false);
     const { outgoingKey } = await sendFile(conversation, SMALL_FILE);
-    for (const delayMs of RETRY_DELAYS_MS) await environment.advance(delayMs);
+    await exhaustRetries(environment);
     await environment.setOnline(sender, true);
 
     expect((await getMessage(sender, outgoingKey)).status).toBe('delivered');
@@ -155,7 +154,7 @@ describe('upload retries', () => {
     });
   });
 
-  it('fails at once when the quota is exceeded', async () => {
+  it('fails immediately when the quota is exceeded', async () => {
     const conversation = await createConversation();
     const fault = { operation: UPLOAD, effect: 'refuse', code: 'media_quota_exceeded' };
     conversation.environment.relay.injectFault(fault);

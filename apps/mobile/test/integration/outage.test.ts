@@ -6,7 +6,7 @@ import { createConversation } from '../createTestEnvironment';
 import { exhaustRetries, listStatuses } from './helpers';
 import { sendFile } from './mediaActions';
 
-/** Three messages and an upload have used their retries, and the relay is back. */
+/** Three messages and an upload have exhausted their retries, and the relay is reachable again. */
 async function createFailedMessages() {
   const conversation = await createConversation();
   const { environment, sender, recipientId } = conversation;
@@ -21,11 +21,16 @@ async function createFailedMessages() {
   return conversation;
 }
 
-describe('a relay outage that outlasts the retries', () => {
-  it('leaves the messages failed, and counts them', async () => {
-    const { sender, recipient, senderId, recipientId } = await createFailedMessages();
+describe('a relay outage that is longer than the retries', () => {
+  it('counts the messages as failed', async () => {
+    const { sender, recipientId } = await createFailedMessages();
 
     expect(await sender.getContact(recipientId)).toMatchObject({ failedCount: 4, pendingCount: 0 });
+  });
+
+  it('sends no failed message when the relay is reachable again', async () => {
+    const { recipient, senderId } = await createFailedMessages();
+
     expect(await recipient.listBodies(senderId)).toEqual([]);
   });
 
@@ -52,7 +57,7 @@ describe('a relay outage that outlasts the retries', () => {
 });
 
 describe('a message that fails while later ones have retries left', () => {
-  /** The relay returns as soon as the original has failed. */
+  /** The relay becomes reachable as soon as the original has failed. */
   async function failOriginal() {
     const conversation = await createConversation();
     const { environment, sender, recipientId } = conversation;

@@ -21,17 +21,34 @@ function claimCode(device, code, nickname: string | null = 'Wren') {
 }
 
 describe('pairing', () => {
-  it('gives both devices the same fingerprint and the chosen nicknames', async () => {
+  it('gives both devices the same fingerprint', async () => {
     const { environment, initiator, joiner, code } = await createOpenCode('Kite');
 
     await claimCode(joiner, code, null);
     await environment.waitUntilIdle();
 
-    const { fingerprint, nickname } = await joiner.getContact(await joiner.getContactId(initiator));
-    const [joinerContact] = await initiator.services.contacts.listContacts();
-    expect(nickname).toBe('Kite');
-    expect(joinerContact.fingerprint).toBe(fingerprint);
-    expect(getContactName(joinerContact)).toBe(`Anonymous · ${fingerprint.slice(0, 4)}`);
+    const [initiatorContact] = await joiner.listContacts();
+    const [joinerContact] = await initiator.listContacts();
+    expect(joinerContact.fingerprint).toBe(initiatorContact.fingerprint);
+  });
+
+  it('gives the joiner the initiator’s nickname', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode('Kite');
+
+    await claimCode(joiner, code, null);
+    await environment.waitUntilIdle();
+
+    expect((await joiner.getContact(await joiner.getContactId(initiator))).nickname).toBe('Kite');
+  });
+
+  it('names a joiner without a nickname by its fingerprint', async () => {
+    const { environment, initiator, joiner, code } = await createOpenCode('Kite');
+
+    await claimCode(joiner, code, null);
+    await environment.waitUntilIdle();
+
+    const [contact] = await initiator.listContacts();
+    expect(getContactName(contact)).toBe(`Anonymous · ${contact.fingerprint.slice(0, 4)}`);
   });
 
   it('leaves no nickname on the relay', async () => {
@@ -45,7 +62,7 @@ describe('pairing', () => {
     ]);
   });
 
-  it('tells the initiator which code was claimed', async () => {
+  it('emits paired with the claimed code', async () => {
     const { environment, initiator, joiner, code, qrPayload } = await createOpenCode();
     const listener = jest.fn();
     initiator.services.events.on('paired', listener);
@@ -84,7 +101,7 @@ describe('pairing', () => {
     const claim = joiner.services.pairing.claimCode({ code, initiatorId: 'a'.repeat(64) }, null);
 
     await expect(claim).rejects.toMatchObject({ reason: 'keyMismatch' });
-    expect(await joiner.services.contacts.listContacts()).toEqual([]);
+    expect(await joiner.listContacts()).toEqual([]);
   });
 
   it('pairs exactly one of two simultaneous joiners', async () => {
@@ -99,7 +116,7 @@ describe('pairing', () => {
 
     const outcomes = results.map((result) => result.reason?.reason ?? 'paired');
     expect(outcomes.sort()).toEqual(['alreadyUsed', 'paired']);
-    expect(await initiator.services.contacts.listContacts()).toHaveLength(1);
+    expect(await initiator.listContacts()).toHaveLength(1);
   });
 
   it('pairs when the joiner retries after a lost response', async () => {
@@ -114,7 +131,7 @@ describe('pairing', () => {
     expect(await joiner.listBodies(await joiner.getContactId(initiator))).toEqual(['hello']);
   });
 
-  it('holds the initiator’s message until a new code completes an abandoned claim', async () => {
+  it('keeps the initiator’s message pending until a new code completes an abandoned claim', async () => {
     const { environment, initiator, joiner, code } = await createOpenCode();
     environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
     await claimCode(joiner, code).catch(() => undefined);

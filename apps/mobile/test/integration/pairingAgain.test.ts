@@ -87,7 +87,7 @@ describe('pairing again after a removal', () => {
     expect((await readOpenedFile(recipient, key)).toString()).toBe('content');
   });
 
-  it('resumes that upload at the next connection if it uses its retries', async () => {
+  it('resumes that upload at the next connection if it exhausts its retries', async () => {
     const conversation = await createConversation();
     const { environment, sender, recipient, senderId, recipientId } = conversation;
     await environment.setOnline(recipient, false);
@@ -191,9 +191,7 @@ describe('pairing again after a connection expiry was set', () => {
     await environment.advance(HOUR_MS);
 
     for (const device of [sender, recipient]) {
-      expect(await device.services.contacts.listContacts()).toMatchObject([
-        { pairingExpiresAt: null },
-      ]);
+      expect(await device.listContacts()).toMatchObject([{ pairingExpiresAt: null }]);
     }
   });
 

@@ -12,7 +12,7 @@ async function createLockedDevice(configure?: (appLock: AppLock) => Promise<unkn
   await configure?.(device.services.appLock);
   await device.restart();
 
-  /** Waits out each delay but the last, and resolves to the delay after each failure. */
+  /** Advances past each delay except the last, and resolves to the delay after each failure. */
   async function failAttempts(count: number): Promise<number[]> {
     const { appLock } = device.services;
     const delaysMs: number[] = [];
@@ -81,7 +81,7 @@ describe('passcode', () => {
 });
 
 describe('failed attempts', () => {
-  it('have growing delays from the fifth', async () => {
+  it('have increasing delays from the fifth', async () => {
     const { failAttempts } = await createLockedDevice();
 
     expect((await failAttempts(10)).slice(3)).toEqual([
@@ -95,7 +95,7 @@ describe('failed attempts', () => {
     ]);
   });
 
-  it('delay the right passcode too', async () => {
+  it('delay the correct passcode too', async () => {
     const { appLock, failAttempts } = await createLockedDevice();
     await failAttempts(5);
 
@@ -148,7 +148,7 @@ describe('failed attempts', () => {
     expect(device.services.appLock.getPasscodeStatus().failureCount).toBe(1);
   });
 
-  it('are forgotten after the right passcode', async () => {
+  it('are reset by the correct passcode', async () => {
     const { appLock, failAttempts } = await createLockedDevice();
     await failAttempts(4);
 

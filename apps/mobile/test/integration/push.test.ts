@@ -63,12 +63,21 @@ describe('a push token that has expired on the relay', () => {
 });
 
 describe('a wake', () => {
-  it('fetches, notifies, sends the receipt and disconnects', async () => {
-    const { environment, sender, recipient, recipientId, notifier } =
-      await createNotifiedRecipient();
+  it('shows a notification for a new message', async () => {
+    const { notifier } = await createNotifiedRecipient();
 
     expect(notifier.isShowing).toBe(true);
+  });
+
+  it('sends the delivered receipt', async () => {
+    const { sender, recipientId } = await createNotifiedRecipient();
+
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
+  });
+
+  it('closes the socket afterwards', async () => {
+    const { environment, recipient } = await createNotifiedRecipient();
+
     expect(environment.relay.hasSocket(recipient.deviceId)).toBe(false);
   });
 
@@ -99,7 +108,7 @@ describe('a wake', () => {
     expect(showNewMessage).not.toHaveBeenCalled();
   });
 
-  it('ends and disconnects when the relay does not answer', async () => {
+  it('ends and disconnects when the relay does not respond', async () => {
     const { environment, recipient } = await createConversation();
     await setAppState(environment, recipient, 'background');
     environment.relay.injectFault({ operation: 'envelope:pull', effect: 'stall' });

@@ -101,7 +101,7 @@ describe('an opened long message', () => {
     expect(await listCopies()).toEqual([]);
   });
 
-  it('leaves both devices 24 hours after its first opening, also with a late receipt', async () => {
+  it('expires on both devices 24 hours after its first opening, also with a late receipt', async () => {
     const { environment, sender, messages, key, listCopies } = await receiveTexts([LONG_TEXT]);
     await environment.setOnline(sender, false);
     await messages.saveProgress(key, 0.1);
@@ -154,7 +154,7 @@ describe('an unread message', () => {
   });
 
   it.each(['sender', 'recipient'])(
-    'is not called unread after it was read while the %s was offline',
+    'gets no expiredUnread notice after it was read while the %s was offline',
     async (offlineRole) => {
       const conversation = await receiveTexts(['hello'], '5m');
       const { environment, senderId, messages, key, listCopies } = conversation;
@@ -167,7 +167,7 @@ describe('an unread message', () => {
     },
   );
 
-  it('loses its notice when a late read receipt arrives', async () => {
+  it('has its notice deleted when a late read receipt arrives', async () => {
     const { environment, sender, senderId, messages, key, listCopies } = await receiveTexts(
       ['hello'],
       '5m',

@@ -14,7 +14,7 @@ const conversations: typeof releasedConversations = JSON.parse(
 );
 
 async function findContactId(device: TestDevice, nickname: string): Promise<string | undefined> {
-  const contacts = await device.services.contacts.listContacts();
+  const contacts = await device.listContacts();
   return contacts.find((contact) => contact.nickname === nickname)?.id;
 }
 
@@ -64,15 +64,13 @@ describe('released data, opened offline', () => {
   it('keeps every contact', async () => {
     const owner = await restoreOfflineOwner();
 
-    expect(await owner.services.contacts.listContacts()).toMatchObject(
-      conversations.map(({ contact }) => contact),
-    );
+    expect(await owner.listContacts()).toMatchObject(conversations.map(({ contact }) => contact));
   });
 
   it('leaves every contact with the device key', async () => {
     const owner = await restoreOfflineOwner();
 
-    expect(await owner.services.contacts.listContacts()).toMatchObject(
+    expect(await owner.listContacts()).toMatchObject(
       conversations.map(() => ({ identityId: owner.deviceId, isAlias: false })),
     );
   });
@@ -132,10 +130,15 @@ describe('released data, opened offline', () => {
     expect(await readFile(owner, 'Peer', 'ready.txt')).toBe('Contents of ready.txt');
   });
 
-  it('keeps the nickname and the appearance', async () => {
+  it('keeps the nickname', async () => {
     const owner = await restoreOfflineOwner();
 
     expect(owner.services.profile.getNickname()).toBe('Owner');
+  });
+
+  it('keeps the appearance', async () => {
+    const owner = await restoreOfflineOwner();
+
     expect(owner.runtime.getAppearance()).toBe('dark');
   });
 
@@ -211,7 +214,7 @@ describe('released data, back online', () => {
     expect(await findMessage(peer, 'Owner', 'deleted by an unsealed request')).toBeUndefined();
   });
 
-  it('sends a reaction that had used its retries', async () => {
+  it('sends a reaction that had exhausted its retries', async () => {
     const { other: peer } = await restoreConversation('peer');
 
     expect(await findMessage(peer, 'Owner', 'reply')).toMatchObject({ peerReaction: '❤️' });
@@ -233,13 +236,22 @@ describe('released data, back online', () => {
     expect(await findMessage(owner, 'Peer', 'on the relay')).toMatchObject({ direction: 'in' });
   });
 
-  it('opens delayed envelopes with their skipped keys, except a deleted one', async () => {
+  async function deliverDelayedEnvelopes(): Promise<TestDevice> {
     const { environment, owner } = await restoreConversation('peer');
-
     scenario.delayedEnvelopes.forEach((envelope) => environment.relay.deliverEnvelope(envelope));
     await environment.waitUntilIdle();
+    return owner;
+  }
+
+  it('opens a delayed envelope with its skipped key', async () => {
+    const owner = await deliverDelayedEnvelopes();
 
     expect(await findMessage(owner, 'Peer', 'delayed')).toMatchObject({ direction: 'in' });
+  });
+
+  it('does not store a delayed message that was deleted', async () => {
+    const owner = await deliverDelayedEnvelopes();
+
     expect(await findMessage(owner, 'Peer', 'delayed and deleted')).toBeUndefined();
   });
 

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../src/model/timer';
 import { createConversation } from '../createTestEnvironment';
 import { exhaustRetries, REFUSE_SENDS, reverseQueue } from './helpers';
 
-describe('replies', () => {
+describe('a reply', () => {
   it('quotes the original on both devices', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const { id } = await environment.sendText(sender, recipientId, 'question');
@@ -30,18 +30,35 @@ describe('replies', () => {
     expect((await recipient.listMessages(senderId))[1].quote.body).toBeNull();
   });
 
-  it('loses its quote, and is announced, when the original expires', async () => {
-    const { environment, sender, recipient, senderId, recipientId } = await createConversation();
-    const { id } = await environment.sendText(sender, recipientId, 'question');
-    await recipient.services.messages.markRead(senderId, [id]);
-    const reply = await environment.sendText(recipient, senderId, 'answer', id);
-    const changedIds = [];
-    sender.services.events.on('messagesChanged', ({ ids }) => changedIds.push(...ids));
+  describe('whose original expires', () => {
+    async function replyToReadMessage() {
+      const conversation = await createConversation();
+      const { environment, sender, recipient, senderId, recipientId } = conversation;
+      const { id } = await environment.sendText(sender, recipientId, 'question');
+      await recipient.services.messages.markRead(senderId, [id]);
+      const reply = await environment.sendText(recipient, senderId, 'answer', id);
+      return { ...conversation, originalId: id, reply };
+    }
 
-    await environment.advance(MINUTE_MS);
+    it('has no quote', async () => {
+      const { environment, sender, recipientId, originalId } = await replyToReadMessage();
 
-    expect(await sender.listMessages(recipientId)).toMatchObject([{ replyToId: id, quote: null }]);
-    expect(changedIds).toContain(reply.id);
+      await environment.advance(MINUTE_MS);
+
+      expect(await sender.listMessages(recipientId)).toMatchObject([
+        { replyToId: originalId, quote: null },
+      ]);
+    });
+
+    it('is included in messagesChanged', async () => {
+      const { environment, sender, reply } = await replyToReadMessage();
+      const changedIds = [];
+      sender.services.events.on('messagesChanged', ({ ids }) => changedIds.push(...ids));
+
+      await environment.advance(MINUTE_MS);
+
+      expect(changedIds).toContain(reply.id);
+    });
   });
 });
 
@@ -71,7 +88,7 @@ describe('reactions', () => {
     expect(await sender.listMessages(recipientId)).toMatchObject([{ peerReaction: null }]);
   });
 
-  it('shows a reaction that overtakes its refused message', async () => {
+  it('shows a reaction that arrives before its refused message', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     await environment.setOnline(sender, false);
     const message = await environment.sendText(sender, recipientId, 'hello');

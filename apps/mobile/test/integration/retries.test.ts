@@ -48,7 +48,7 @@ describe('retries', () => {
     expect(await listStatuses(sender, recipientId)).toEqual(['pending']);
   });
 
-  it('does not let a new message overtake one that waits for a retry', async () => {
+  it('sends a new message after one that waits for a retry', async () => {
     const { environment, sender, recipient, recipientId } = await createConversation();
     environment.relay.injectFault({ ...REFUSE_SENDS, count: 1 });
     const first = await environment.sendText(sender, recipientId, 'one');
@@ -98,7 +98,7 @@ describe('retries', () => {
     expect(await listStatuses(sender, recipientId)).toEqual(['delivered']);
   });
 
-  it('keeps one copy, in the same order on both devices, after a needless resend', async () => {
+  it('keeps one copy, in the same order on both devices, after a redundant resend', async () => {
     const { environment, sender, recipient, senderId, recipientId } = await createConversation();
     const { relay } = environment;
     await environment.setOnline(recipient, false);

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { FRAGMENT_BYTES } from '../../src/model/media';
 import { createConversation } from '../createTestEnvironment';
 import { readMediaFixture } from '../fakes/mediaFakes';
-import { DOWNLOAD, prepareFile, sendFile, UPLOAD } from './mediaActions';
+import { DOWNLOAD, stageFile, sendFile, UPLOAD } from './mediaActions';
 
 const FILE = { bytes: randomBytes(2 * FRAGMENT_BYTES) };
 
@@ -17,7 +17,7 @@ describe('the screen', () => {
       return bytes;
     };
 
-    await prepareFile(sender, { kind: 'video', bytes: readMediaFixture('location.mp4') });
+    await stageFile(sender, { kind: 'video', bytes: readMediaFixture('location.mp4') });
 
     expect(wasKeptOn).toBe(true);
   });

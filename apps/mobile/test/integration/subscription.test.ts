@@ -30,7 +30,7 @@ describe('a build without a store', () => {
     expect(subscription.canSend()).toBe(true);
   });
 
-  it('leaves the whole trial to an update that connects one', async () => {
+  it('starts the trial only when an update connects one', async () => {
     const { environment, device, billing } = await createDeviceWithoutStore();
 
     device.platform.billing = billing;
@@ -94,14 +94,22 @@ describe('the trial', () => {
 });
 
 describe('after the trial', () => {
-  it('refuses to send and keeps the draft', async () => {
+  it('refuses to send', async () => {
     const { environment, sender, recipientId } = await createConversation();
     await environment.advance(TRIAL_DURATION_MS);
-    await sender.services.contacts.saveDraft(recipientId, { text: 'hello', replyToId: null });
 
     await expect(environment.sendText(sender, recipientId, 'hello')).rejects.toMatchObject({
       reason: 'subscriptionRequired',
     });
+  });
+
+  it('keeps the draft of a refused message', async () => {
+    const { environment, sender, recipientId } = await createConversation();
+    await environment.advance(TRIAL_DURATION_MS);
+    await sender.services.contacts.saveDraft(recipientId, { text: 'hello', replyToId: null });
+
+    await expect(environment.sendText(sender, recipientId, 'hello')).rejects.toThrow();
+
     expect((await sender.services.contacts.getDraft(recipientId)).text).toBe('hello');
   });
 
@@ -150,7 +158,7 @@ describe('after the trial', () => {
     expect(device.services.subscription.canSend()).toBe(true);
   });
 
-  it('tells a lapsed subscription from an ended trial, also after a restart', async () => {
+  it('distinguishes a lapsed subscription from an ended trial, also after a restart', async () => {
     const { environment, device, subscription } = await createDeviceAfterTrial();
     await subscription.subscribe();
     device.platform.billing.status = { active: false, productId: null, expiresAt: null };
@@ -189,7 +197,7 @@ describe('after the trial', () => {
     expect(device.services.subscription.canSend()).toBe(true);
   });
 
-  it('notices a lapsed subscription when the app becomes active', async () => {
+  it('detects a lapsed subscription when the app becomes active', async () => {
     const { environment, device, subscription } = await createDeviceAfterTrial();
     await subscription.subscribe();
     device.platform.billing.status = { active: false, productId: null, expiresAt: null };

@@ -4,15 +4,29 @@
 import { createAliasChats, createConversation } from '../createTestEnvironment';
 
 describe('two peers of one phone', () => {
-  it('see different IDs and fingerprints, and no name', async () => {
+  async function getPeerContacts() {
     const { owner, first, second } = await createAliasChats();
+    const firstContact = await first.peer.getContact(first.ownerId);
+    const secondContact = await second.peer.getContact(second.ownerId);
+    return { owner, firstContact, secondContact };
+  }
 
-    const firstView = await first.peer.getContact(first.ownerId);
-    const secondView = await second.peer.getContact(second.ownerId);
+  it('see different device IDs, neither of them the device key’s', async () => {
+    const { owner, firstContact, secondContact } = await getPeerContacts();
 
-    expect(new Set([owner.deviceId, firstView.deviceId, secondView.deviceId]).size).toBe(3);
-    expect(firstView.fingerprint).not.toBe(secondView.fingerprint);
-    expect([firstView.nickname, secondView.nickname]).toEqual([null, null]);
+    expect(new Set([owner.deviceId, firstContact.deviceId, secondContact.deviceId]).size).toBe(3);
+  });
+
+  it('see different fingerprints', async () => {
+    const { firstContact, secondContact } = await getPeerContacts();
+
+    expect(firstContact.fingerprint).not.toBe(secondContact.fingerprint);
+  });
+
+  it('see no nickname', async () => {
+    const { firstContact, secondContact } = await getPeerContacts();
+
+    expect([firstContact.nickname, secondContact.nickname]).toEqual([null, null]);
   });
 
   it('see no counter or timer that the other chat has changed', async () => {
@@ -40,7 +54,7 @@ describe('two peers of one phone', () => {
     expect(new Set(dates).size).toBe(2);
   });
 
-  it('are served by different push tokens', async () => {
+  it('are paired with identities that have different push tokens', async () => {
     const { environment, owner, first, second } = await createAliasChats();
 
     const tokens = [owner.deviceId, first.aliasId, second.aliasId].map((deviceId) =>
@@ -62,34 +76,40 @@ it('claims a code whose link names one of its aliases as it claims any other', a
   await expect(claim).rejects.toMatchObject({ reason: 'keyMismatch' });
 });
 
-describe.each(['initiator', 'joiner'] as const)('a contact who meets an alias as %s', (role) => {
-  it('gets a second chat, and no "already connected"', async () => {
-    const { environment, sender, recipient, senderId } = await createConversation();
+describe.each(['initiator', 'joiner'] as const)(
+  'a contact who pairs with an alias as %s',
+  (role) => {
+    it('gets a second chat, and no "already connected"', async () => {
+      const { environment, sender, recipient, senderId } = await createConversation();
 
-    const { contactId, ownerId } = await environment.pairWithAlias(sender, recipient, role);
-    await environment.sendText(sender, contactId, 'anonymous');
+      const { contactId, ownerId } = await environment.pairWithAlias(sender, recipient, role);
+      await environment.sendText(sender, contactId, 'anonymous');
 
-    expect(await recipient.listBodies(ownerId)).toEqual(['anonymous']);
-    expect(await recipient.listBodies(senderId)).toEqual([]);
-  });
+      expect(await recipient.listBodies(ownerId)).toEqual(['anonymous']);
+      expect(await recipient.listBodies(senderId)).toEqual([]);
+    });
 
-  it('learns neither the old name nor the old chat’s deletions after a removal', async () => {
-    const { environment, sender, recipient, recipientId } = await createConversation();
-    const message = await environment.sendText(sender, recipientId, 'old');
-    await environment.setOnline(sender, false);
-    await sender.services.messages.deleteForBoth(message);
-    await sender.services.contacts.removeContact(recipientId);
-    const fault = { operation: 'envelope:send', effect: 'stall', count: Infinity } as const;
-    environment.relay.injectFault({ ...fault, deviceId: sender.deviceId });
-    await environment.setOnline(sender, true);
+    it('learns neither the old name nor the old chat’s deletions after a removal', async () => {
+      const { environment, sender, recipient, recipientId } = await createConversation();
+      const message = await environment.sendText(sender, recipientId, 'old');
+      await environment.setOnline(sender, false);
+      await sender.services.messages.deleteForBoth(message);
+      await sender.services.contacts.removeContact(recipientId);
+      const fault = { operation: 'envelope:send', effect: 'stall', count: Infinity } as const;
+      environment.relay.injectFault({ ...fault, deviceId: sender.deviceId });
+      await environment.setOnline(sender, true);
 
-    const { aliasId, ownerId } = await environment.pairWithAlias(sender, recipient, role);
+      const { aliasId, ownerId } = await environment.pairWithAlias(sender, recipient, role);
 
-    const sentEnvelopes = environment.relay.acceptedEnvelopes.filter(
-      ({ from }) => from === aliasId,
-    );
-    // A joiner sends `sessionInit`.
-    expect(sentEnvelopes).toHaveLength(role === 'joiner' ? 1 : 0);
-    expect(await recipient.getContact(ownerId)).toMatchObject({ nickname: null, localName: null });
-  });
-});
+      const sentEnvelopes = environment.relay.acceptedEnvelopes.filter(
+        ({ from }) => from === aliasId,
+      );
+      // A joiner sends `sessionInit`.
+      expect(sentEnvelopes).toHaveLength(role === 'joiner' ? 1 : 0);
+      expect(await recipient.getContact(ownerId)).toMatchObject({
+        nickname: null,
+        localName: null,
+      });
+    });
+  },
+);

@@ -31,7 +31,7 @@ async function createForgeableConversation() {
   const deliverFrame = (frame: Uint8Array) =>
     relay.deliverEnvelope(encryptOuterLayer(sharedKey, { ...template, id: randomUUID() }, frame));
 
-  /** Asks for MAX_SKIP keys in the current chain and again in a new one, and then fails. */
+  /** Requires MAX_SKIP keys in the current chain and again in a new one, and then fails. */
   function deliverSkipRequest() {
     const { messageNumber } = decodeFrame(decryptOuterLayer(sharedKey, template)).header;
     const header = {
@@ -81,7 +81,7 @@ describe('a large gap', () => {
   });
 });
 
-describe('an envelope that asks for the most skipped keys twice', () => {
+describe('an envelope that requires MAX_SKIP keys in two chains', () => {
   it('lets timers and database writes run while the keys are derived', async () => {
     const { recipient, senderId, ...peer } = await createForgeableConversation();
     const skipGapInSteps = jest.spyOn(chainGap, 'skipGapInSteps');
@@ -96,7 +96,7 @@ describe('an envelope that asks for the most skipped keys twice', () => {
     await peer.waitForEmptyQueue();
   });
 
-  it('costs no more keys when it is repeated', async () => {
+  it('derives no more keys when it is repeated', async () => {
     const { deliverSkipRequest, waitForEmptyQueue } = await createForgeableConversation();
     const skipGapInSteps = jest.spyOn(chainGap, 'skipGapInSteps');
 
@@ -144,7 +144,7 @@ describe('a later frame version', () => {
 describe('a programming error while an envelope is opened', () => {
   const error = new TypeError('undefined is not a function');
 
-  async function sendIntoError() {
+  async function sendWithOpenError() {
     const conversation = await createConversation('1d');
     conversation.environment.relay.injectFault(SKIP_OFFERS);
     jest.spyOn(ratchet, 'deriveReceivingKey').mockImplementationOnce(() => {
@@ -155,13 +155,13 @@ describe('a programming error while an envelope is opened', () => {
   }
 
   it('is reported', async () => {
-    const { recipient } = await sendIntoError();
+    const { recipient } = await sendWithOpenError();
 
     expect(recipient.taskErrors).toEqual([error]);
   });
 
   it('leaves the envelope on the relay for the next start', async () => {
-    const { environment, sender, recipient, recipientId } = await sendIntoError();
+    const { environment, sender, recipient, recipientId } = await sendWithOpenError();
     expect(await listStatuses(sender, recipientId)).toEqual(['sent']);
 
     await recipient.restart();
@@ -187,7 +187,7 @@ describe('a programming error while an envelope is opened', () => {
   });
 
   it('does not keep a wake running until its timeout', async () => {
-    const { environment, recipient } = await sendIntoError();
+    const { environment, recipient } = await sendWithOpenError();
     jest.spyOn(ratchet, 'deriveReceivingKey').mockImplementation(() => {
       throw error;
     });
@@ -200,8 +200,8 @@ describe('a programming error while an envelope is opened', () => {
     expect(onWakeEnd).toHaveBeenCalled();
   });
 
-  it('does not stop the envelopes behind it', async () => {
-    const { environment, sender, recipient, senderId, recipientId } = await sendIntoError();
+  it('does not stop the later envelopes', async () => {
+    const { environment, sender, recipient, senderId, recipientId } = await sendWithOpenError();
     jest.spyOn(ratchet, 'deriveReceivingKey').mockImplementationOnce(() => {
       throw error;
     });

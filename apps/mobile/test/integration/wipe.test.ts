@@ -11,7 +11,7 @@ const ERASED_STORAGE = { privateKey: null, database: null, files: [], preference
 const WIPE_WRITE_COUNT = 13;
 const WRITE_INDEXES = [...Array(WIPE_WRITE_COUNT).keys()];
 
-async function createUsedDevice() {
+async function createDeviceWithData() {
   const conversation = await createConversation('1d');
   const { environment, sender, recipientId } = conversation;
   await environment.sendText(sender, recipientId, 'hello');
@@ -41,7 +41,7 @@ async function createUnconfirmedDeletion() {
 
 describe('wipe', () => {
   it('erases everything but the trial date', async () => {
-    const { environment, sender } = await createUsedDevice();
+    const { environment, sender } = await createDeviceWithData();
 
     await sender.runtime.wipeIdentity();
     await environment.advance(DAY_MS);
@@ -50,14 +50,21 @@ describe('wipe', () => {
     expect(describeStorage(sender)).toEqual(ERASED_STORAGE);
   });
 
-  it('cancels the notification and the app lock', async () => {
-    const { sender } = await createUsedDevice();
-    await sender.services.appLock.setDelayMs(0);
+  it('cancels the notification', async () => {
+    const { sender } = await createDeviceWithData();
     sender.platform.notifier.isShowing = true;
 
     await sender.runtime.wipeIdentity();
 
     expect(sender.platform.notifier.isShowing).toBe(false);
+  });
+
+  it('removes the enrollment of the app lock', async () => {
+    const { sender } = await createDeviceWithData();
+    await sender.services.appLock.setDelayMs(0);
+
+    await sender.runtime.wipeIdentity();
+
     expect(sender.platform.authenticator.isEnrolled).toBe(false);
   });
 
@@ -71,7 +78,7 @@ describe('wipe', () => {
   });
 
   it('makes the relay refuse messages to the old identity', async () => {
-    const { environment, sender, recipient, senderId } = await createUsedDevice();
+    const { environment, sender, recipient, senderId } = await createDeviceWithData();
     const { deviceId } = sender;
     environment.relay.injectFault(STALL_PAIRING_CHECKS);
     await sender.runtime.wipeIdentity();
@@ -84,7 +91,7 @@ describe('wipe', () => {
   });
 
   it('purges the relay after a restart if it was done offline', async () => {
-    const { environment, sender } = await createUsedDevice();
+    const { environment, sender } = await createDeviceWithData();
     await environment.setOnline(sender, false);
     await sender.runtime.wipeIdentity();
     await sender.restart();
@@ -96,7 +103,7 @@ describe('wipe', () => {
   });
 
   it('retries a purge that the relay refused', async () => {
-    const { environment, sender } = await createUsedDevice();
+    const { environment, sender } = await createDeviceWithData();
     const { relay } = environment;
     relay.injectFault({ operation: 'DELETE /device', effect: 'refuse', code: 'unavailable' });
 
@@ -107,7 +114,7 @@ describe('wipe', () => {
   });
 
   it('does not wait for a stalled request', async () => {
-    const { environment, sender, recipientId } = await createUsedDevice();
+    const { environment, sender, recipientId } = await createDeviceWithData();
     environment.relay.injectFault({ operation: 'envelope:send', effect: 'stall' });
     await environment.sendText(sender, recipientId, 'stalled');
 
@@ -117,7 +124,7 @@ describe('wipe', () => {
   });
 
   it('reports a pending purge until the relay has accepted it', async () => {
-    const { environment, sender } = await createUsedDevice();
+    const { environment, sender } = await createDeviceWithData();
     await environment.setOnline(sender, false);
     await sender.runtime.wipeIdentity();
     await sender.restart();
@@ -130,7 +137,7 @@ describe('wipe', () => {
   });
 
   it('keeps the ID of a pending purge out of plaintext storage', async () => {
-    const { environment, sender } = await createUsedDevice();
+    const { environment, sender } = await createDeviceWithData();
     const { deviceId } = sender;
     await environment.setOnline(sender, false);
 
@@ -140,7 +147,7 @@ describe('wipe', () => {
   });
 
   it('purges every identity that was wiped offline', async () => {
-    const { environment, sender, recipient } = await createUsedDevice();
+    const { environment, sender, recipient } = await createDeviceWithData();
     const { relay } = environment;
     const fault = { operation: 'DELETE /device', effect: 'refuse', code: 'unavailable' } as const;
     relay.injectFault({ ...fault, count: Infinity });
@@ -214,7 +221,7 @@ describe('a wipe with unconfirmed deletion requests', () => {
     expect(counts).toEqual({ keptCount: 1, lostCount: 1 });
   });
 
-  it('forgets a request once the peer has confirmed it', async () => {
+  it('stops counting a request once the peer has confirmed it', async () => {
     const { environment, sender, recipient } = await createUnconfirmedDeletion();
 
     await environment.setOnline(recipient, true);
@@ -225,7 +232,7 @@ describe('a wipe with unconfirmed deletion requests', () => {
 
 describe('a failing wipe', () => {
   it('makes WIPE_WRITE_COUNT writes', async () => {
-    const { sender } = await createUsedDevice();
+    const { sender } = await createDeviceWithData();
     const onWrite = jest.spyOn(sender, 'onWrite');
 
     await sender.runtime.wipeIdentity();
@@ -234,7 +241,7 @@ describe('a failing wipe', () => {
   });
 
   it.each(WRITE_INDEXES)('erases the key and the content when write %i fails', async (index) => {
-    const { environment, sender } = await createUsedDevice();
+    const { environment, sender } = await createDeviceWithData();
     failWrites(sender, (_methodName, writeIndex) => writeIndex === index);
 
     await sender.runtime.wipeIdentity();
@@ -248,7 +255,7 @@ describe('a failing wipe', () => {
   it.each(WRITE_INDEXES.slice(1))(
     'finishes at the next start when killed after %i writes',
     async (writeCount) => {
-      const { environment, sender } = await createUsedDevice();
+      const { environment, sender } = await createDeviceWithData();
       sender.killAfterWrites(writeCount);
       await sender.runtime.wipeIdentity();
       expect(sender.isKilled).toBe(true);
@@ -267,7 +274,7 @@ describe('a failing wipe', () => {
     ['deletePath', 'files', { files: [expect.any(String)] }],
     ['removeItem', 'preferences', {}],
   ])('erases everything else while %s fails', async (failingMethod, remnant, expectedStorage) => {
-    const { sender } = await createUsedDevice();
+    const { sender } = await createDeviceWithData();
     failWrites(sender, (methodName) => methodName === failingMethod);
 
     await sender.runtime.wipeIdentity();
@@ -282,7 +289,7 @@ describe('a failing wipe', () => {
   });
 
   it('purges the relay while the keystore fails', async () => {
-    const { environment, sender } = await createUsedDevice();
+    const { environment, sender } = await createDeviceWithData();
     failWrites(sender, (methodName) => /PrivateKey|PendingPurges/.test(methodName));
 
     await sender.runtime.wipeIdentity();
@@ -292,7 +299,7 @@ describe('a failing wipe', () => {
   });
 
   it('finishes on a retry after every write has failed', async () => {
-    const { sender } = await createUsedDevice();
+    const { sender } = await createDeviceWithData();
     failWrites(sender, () => true);
     await sender.runtime.wipeIdentity();
     failWrites(sender, () => false);

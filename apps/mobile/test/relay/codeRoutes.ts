@@ -15,10 +15,10 @@ function addCode(context: RouteContext, code: string, lifetimeMs: number, maxOpe
   const { state, now, caller, json } = context;
   refuseIfWiped(context);
   const openCodes = state.codes.filter(
-    (stored) =>
-      stored.initiator.deviceId === caller.deviceId &&
-      !stored.joiner &&
-      stored.code.length === code.length,
+    (storedCode) =>
+      storedCode.initiator.deviceId === caller.deviceId &&
+      !storedCode.joiner &&
+      storedCode.code.length === code.length,
   );
   if (openCodes.length >= maxOpenCount) {
     throw new Refusal('too_many_codes');
@@ -70,38 +70,38 @@ function isLiveClaim({ state, caller }: RouteContext, { initiator, joiner }: Sto
 function recordClaim(context: RouteContext, nickname: string | null, proof: string | null) {
   const { state, now, caller, parameters, emit } = context;
   refuseIfWiped(context);
-  const stored = state.codes.find(({ code }) => code === parameters.code);
-  if (stored && isLiveClaim(context, stored)) {
-    return stored.initiator;
+  const storedCode = state.codes.find(({ code }) => code === parameters.code);
+  if (storedCode && isLiveClaim(context, storedCode)) {
+    return storedCode.initiator;
   }
-  if (!stored || stored.expiresAt <= now) {
+  if (!storedCode || storedCode.expiresAt <= now) {
     throw new Refusal('code_not_found');
   }
-  const initiatorId = stored.initiator.deviceId;
+  const initiatorId = storedCode.initiator.deviceId;
   if (initiatorId === caller.deviceId) {
     throw new Refusal('own_code');
   }
-  if (stored.joiner) {
+  if (storedCode.joiner) {
     throw new Refusal('code_already_used');
   }
   if (state.isPaired(caller.deviceId, initiatorId)) {
     throw new Refusal('already_paired', initiatorId);
   }
   state.deletePairCodes(caller.deviceId, initiatorId);
-  stored.joiner = { ...caller, nickname };
-  stored.proof = proof;
-  stored.purgeAt = now + RETENTION_MS;
+  storedCode.joiner = { ...caller, nickname };
+  storedCode.proof = proof;
+  storedCode.purgeAt = now + RETENTION_MS;
   state.pairings.push([initiatorId, caller.deviceId]);
-  emit(initiatorId, 'code:claimed', { code: stored.code });
-  return stored.initiator;
+  emit(initiatorId, 'code:claimed', { code: storedCode.code });
+  return storedCode.initiator;
 }
 
 function getClaimedCode(context: RouteContext): StoredCode {
-  const stored = context.state.codes.find(({ code }) => code === context.parameters.code);
-  if (!stored || !isLiveClaim(context, stored)) {
+  const storedCode = context.state.codes.find(({ code }) => code === context.parameters.code);
+  if (!storedCode || !isLiveClaim(context, storedCode)) {
     throw new Refusal('code_not_found');
   }
-  return stored;
+  return storedCode;
 }
 
 export function getClaim(context: RouteContext) {
@@ -109,16 +109,16 @@ export function getClaim(context: RouteContext) {
 }
 
 export function confirmClaim(context: RouteContext) {
-  const stored = getClaimedCode(context);
-  stored.initiator = { ...stored.initiator, nickname: null };
+  const storedCode = getClaimedCode(context);
+  storedCode.initiator = { ...storedCode.initiator, nickname: null };
 }
 
 function getOwnCode({ state, caller, parameters }: RouteContext): StoredCode {
-  const stored = state.codes.find(({ code }) => code === parameters.code);
-  if (stored?.initiator.deviceId !== caller.deviceId) {
+  const storedCode = state.codes.find(({ code }) => code === parameters.code);
+  if (storedCode?.initiator.deviceId !== caller.deviceId) {
     throw new Refusal('code_not_found');
   }
-  return stored;
+  return storedCode;
 }
 
 export function getCode(context: RouteContext) {
@@ -127,19 +127,19 @@ export function getCode(context: RouteContext) {
 }
 
 export function cancelCode(context: RouteContext) {
-  const stored = getOwnCode(context);
-  if (stored.joiner) {
+  const storedCode = getOwnCode(context);
+  if (storedCode.joiner) {
     throw new Refusal('code_already_used');
   }
-  context.state.codes = context.state.codes.filter((code) => code !== stored);
+  context.state.codes = context.state.codes.filter((code) => code !== storedCode);
 }
 
 export function collectClaim(context: RouteContext) {
-  const stored = getOwnCode(context);
-  if (!stored.joiner) {
+  const storedCode = getOwnCode(context);
+  if (!storedCode.joiner) {
     throw new Refusal('code_not_claimed');
   }
-  stored.isCollected = true;
-  stored.joiner = { ...stored.joiner, nickname: null };
-  stored.purgeAt = stored.expiresAt;
+  storedCode.isCollected = true;
+  storedCode.joiner = { ...storedCode.joiner, nickname: null };
+  storedCode.purgeAt = storedCode.expiresAt;
 }

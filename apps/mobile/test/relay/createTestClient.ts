@@ -58,6 +58,9 @@ export function createTestClient(relay: { relayUrl?: string; transport?: RelayTr
       return waitForEvent('connected');
     },
 
+    async pullEnvelopes() {
+      return (await socket.pullEnvelopes(100)).envelopes;
+    },
     async createCode(nickname: string | null = null) {
       return (await http.createCode({ nickname, prekeyBundle: PREKEY_BUNDLE })).code;
     },

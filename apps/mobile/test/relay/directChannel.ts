@@ -47,14 +47,14 @@ export class DirectChannel {
   private async offerEnvelope(envelope: Envelope): Promise<boolean> {
     if (this.isStoring) return false;
     return new Promise((resolve) => {
-      const finish = (ack?: unknown) => {
+      const resolveOffer = (ack?: unknown) => {
         cancelTimer();
-        this.timeouts.delete(finish);
+        this.timeouts.delete(resolveOffer);
         resolve((ack as { accepted?: unknown } | undefined)?.accepted === true);
       };
-      const cancelTimer = this.clock.schedule(ANSWER_TIMEOUT_MS, finish);
-      this.timeouts.add(finish);
-      this.sendOffer(envelope, finish);
+      const cancelTimer = this.clock.schedule(ANSWER_TIMEOUT_MS, resolveOffer);
+      this.timeouts.add(resolveOffer);
+      this.sendOffer(envelope, resolveOffer);
     });
   }
 }

@@ -110,13 +110,13 @@ function deleteMedia(context: RouteContext) {
 }
 
 function getDeviceReport({ state, caller: { deviceId } }: RouteContext): DeviceReport {
-  const summarizeEnvelopes = (field: 'from' | 'to') =>
-    summarizeItems(
+  const aggregateEnvelopes = (field: 'from' | 'to') =>
+    aggregateItems(
       state.envelopes.filter(({ envelope }) => envelope[field] === deviceId),
       ({ envelope }: StoredEnvelope) => decodeBase64(envelope.ciphertext).length,
     );
-  const summarizeMedia = (field: 'ownerId' | 'recipientId') =>
-    summarizeItems(
+  const aggregateMedia = (field: 'ownerId' | 'recipientId') =>
+    aggregateItems(
       state.media.filter((media) => media[field] === deviceId),
       ({ fragments }) => [...fragments.values()].reduce((sum, { length }) => sum + length, 0),
     );
@@ -130,14 +130,14 @@ function getDeviceReport({ state, caller: { deviceId } }: RouteContext): DeviceR
       firstExpiresAt: null,
       lastExpiresAt: null,
     },
-    codes: summarizeItems(
+    codes: aggregateItems(
       state.codes.filter((code) => getCodeDeviceIds(code).includes(deviceId)),
       ({ initiator }) => decodeBase64(initiator.prekeyBundle).length,
     ),
-    incomingEnvelopes: summarizeEnvelopes('to'),
-    outgoingEnvelopes: summarizeEnvelopes('from'),
-    incomingMedia: summarizeMedia('recipientId'),
-    outgoingMedia: summarizeMedia('ownerId'),
+    incomingEnvelopes: aggregateEnvelopes('to'),
+    outgoingEnvelopes: aggregateEnvelopes('from'),
+    incomingMedia: aggregateMedia('recipientId'),
+    outgoingMedia: aggregateMedia('ownerId'),
     pushToken: {
       count: token ? 1 : 0,
       sizeBytes: token?.length ?? 0,
@@ -147,7 +147,7 @@ function getDeviceReport({ state, caller: { deviceId } }: RouteContext): DeviceR
   };
 }
 
-function summarizeItems<Item extends { purgeAt: number }>(
+function aggregateItems<Item extends { purgeAt: number }>(
   items: Item[],
   getSizeBytes: (item: Item) => number,
 ): StoredItems {

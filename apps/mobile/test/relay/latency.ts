@@ -1,8 +1,8 @@
 import { waitForNextTask } from '../waitUntil';
 
 /**
- * One-way delays, counted in event-loop tasks because the tests' clocks move only when told to.
- * The app's local work takes about one task, so it overtakes the network as it does on a phone.
+ * One-way delays, counted in event-loop tasks because the tests' clocks advance only explicitly.
+ * The app's local work takes about one task, so it finishes before a packet arrives, as on a phone.
  */
 export interface Latency {
   httpTaskCount: number;

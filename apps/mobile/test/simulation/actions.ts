@@ -11,7 +11,14 @@ export type Action =
   | { type: 'setPairingLifetime'; lifetime: PairingLifetime }
   | { type: 'reorderQueue' | 'refuseSends' | 'allowSends' | 'waitForRetries' }
   | { type: 'injectFault'; operation: RecordedRequest['operation']; fault: FaultEffect }
-  | { type: 'closeSocket' | 'freezeSocket' | 'toggleNetwork' | 'toggleRelay' | 'toggleBackground' }
+  | {
+      type:
+        | 'closeSocket'
+        | 'makeSocketUnresponsive'
+        | 'toggleNetwork'
+        | 'toggleRelay'
+        | 'toggleBackground';
+    }
   | { type: 'restart' | 'exhaustRetries' }
   | { type: 'killAfterWrites'; writeCount: number }
   | { type: 'shiftClock'; deltaMs: number }
@@ -54,7 +61,7 @@ export const SEQUENCES: ['actor' | 'peer', Action][][] = [
     ['actor', { type: 'waitForRetries' }],
     ['actor', { type: 'allowSends' }],
   ],
-  // Two edits overtake their message on the relay.
+  // Two edits are delivered before their message.
   [
     ['peer', { type: 'toggleNetwork' }],
     ['actor', SEND],
@@ -63,7 +70,7 @@ export const SEQUENCES: ['actor' | 'peer', Action][][] = [
     ['peer', { type: 'reorderQueue' }],
     ['peer', { type: 'toggleNetwork' }],
   ],
-  // An edit crosses the reveal of its message.
+  // An edit is concurrent with the reveal of its message.
   [
     ['actor', { type: 'send', timer: 'afterRead' }],
     ['actor', { type: 'toggleNetwork' }],
@@ -71,7 +78,7 @@ export const SEQUENCES: ['actor' | 'peer', Action][][] = [
     ['peer', { type: 'readAll' }],
     ['actor', { type: 'toggleNetwork' }],
   ],
-  // A reaction overtakes its refused message.
+  // A reaction is delivered before its refused message.
   [
     ['actor', { type: 'toggleNetwork' }],
     ['actor', SEND],

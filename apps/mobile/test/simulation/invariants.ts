@@ -53,7 +53,9 @@ export class InvariantChecker {
     });
   }
 
-  /** The invariants that hold once every fault is gone and the devices have caught up. */
+  /**
+   * The invariants that hold once every fault has been removed and the devices have synchronized.
+   */
   checkConvergence(observation: Observation): void {
     for (const model of observation.models) {
       checkPresence(observation, model, model.senderIndex);
@@ -73,7 +75,10 @@ export class InvariantChecker {
     const copy = findCopy(observation, model, deviceIndex);
 
     if (copy) {
-      assert(!this.removedBodies[deviceIndex].has(model.body), `${label} has returned`);
+      assert(
+        !this.removedBodies[deviceIndex].has(model.body),
+        `${label} was restored after its deletion`,
+      );
       assert(
         STATUS_RANKS[copy.status] >= STATUS_RANKS[previousStatus ?? 'pending'],
         `${label} moved backwards from ${previousStatus} to ${copy.status}`,
@@ -90,7 +95,7 @@ export class InvariantChecker {
 function checkPresence(observation: Observation, model: MessageModel, deviceIndex: number): void {
   const label = describeCopy(model, deviceIndex);
   if (findCopy(observation, model, deviceIndex)) {
-    // A new pairing delivers again a message whose receipt went with the previous one.
+    // A new pairing delivers again a message whose receipt was deleted with the previous one.
     const canReturn = model.detachedOn.has(deviceIndex) && !model.isDeletedForBoth;
     assert(canReturn || !model.deletedOn.has(deviceIndex), `${label} survived its deletion`);
     assert(observation.now < model.getLatestDeadline(), `${label} survived its deadline`);

@@ -14,7 +14,9 @@ export function getOriginalBody({ body }: { body: string | null }): string {
 export class MessageModel {
   /** The indexes of the devices whose copy a user has deleted. */
   readonly deletedOn = new Set<number>();
-  /** The indexes of the devices whose copy went with a contact. A new pairing can bring it back. */
+  /**
+   * The indexes of the devices whose copy was deleted with a contact. A new pairing can restore it.
+   */
   readonly detachedOn = new Set<number>();
   /** False if it was deleted before the relay accepted it, or its pairing was interrupted. */
   mustArrive = true;

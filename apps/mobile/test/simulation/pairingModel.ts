@@ -6,7 +6,7 @@ export class PairingModel {
   readonly contactIds: (string | null)[];
   /** True once a contact has been removed or has disappeared. */
   wasInterrupted = false;
-  /** A claim that was cut short can leave only the initiator paired. */
+  /** An interrupted claim can leave only the initiator paired. */
   unfinishedClaimCount = 0;
   /** The earliest deadline that a user has set. */
   expiresAt = Infinity;

@@ -13,7 +13,7 @@ export interface Step {
 }
 
 export interface Schedule {
-  /** For each device. Unequal delays let HTTP and the socket overtake each other. */
+  /** For each device. Unequal delays reorder HTTP and socket packets. */
   latencies: Latency[];
   /** For each device, whether it pairs without a name. */
   usesAlias: boolean[];
@@ -61,7 +61,7 @@ const action = fc.oneof(
   }),
   createAction(2, 'exhaustRetries'),
   createAction(1, 'closeSocket'),
-  createAction(1, 'freezeSocket'),
+  createAction(1, 'makeSocketUnresponsive'),
   createAction(2, 'toggleNetwork'),
   createAction(1, 'toggleRelay'),
   createAction(2, 'toggleBackground'),

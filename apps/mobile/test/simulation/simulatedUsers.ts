@@ -90,7 +90,7 @@ export class SimulatedUsers {
     this.detachMessages(deviceIndex);
   }
 
-  /** Notes a contact that has expired, is hidden, or comes from a new pairing. */
+  /** Records a contact that has expired, is hidden, or comes from a new pairing. */
   recordContact(deviceIndex: number, contact: Contact | undefined): void {
     const previousId = this.pairing.contactIds[deviceIndex];
     if (previousId !== null && previousId !== contact?.id) this.detachMessages(deviceIndex);

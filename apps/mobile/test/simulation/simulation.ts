@@ -45,8 +45,8 @@ export class Simulation {
         await this.runStep(step);
       }
       await this.resendOnBothDevices();
-      await this.recover();
-      const observation = await this.observe();
+      await this.removeAllFaults();
+      const observation = await this.createObservation();
       this.checker.checkConvergence(observation);
       this.checkIdleState(observation);
     } finally {
@@ -86,7 +86,7 @@ export class Simulation {
     for (let taskIndex = 0; taskIndex < (taskCount ?? 0); taskIndex += 1) {
       await waitForNextTask();
     }
-    this.checker.checkStep(await this.observe());
+    this.checker.checkStep(await this.createObservation());
   }
 
   private async applyAction(deviceIndex: number, action: Action): Promise<unknown> {
@@ -133,7 +133,7 @@ export class Simulation {
         return this.exhaustRetries(deviceIndex);
       case 'closeSocket':
         return relay.closeSockets(deviceId);
-      case 'freezeSocket':
+      case 'makeSocketUnresponsive':
         return relay.makeSocketsUnresponsive(deviceId);
       case 'toggleNetwork':
         return network.setConnected(!network.isConnected());
@@ -195,23 +195,24 @@ export class Simulation {
   }
 
   /** Removes every fault. The clocks stay wrong. */
-  private async recover(): Promise<void> {
+  private async removeAllFaults(): Promise<void> {
     const { relay, devices } = this.environment;
     relay.clearFaults();
     relay.setReachable(true);
     for (const [deviceIndex, device] of devices.entries()) {
       device.killAfterWrites(Infinity);
-      // Stands in for Socket.IO's heartbeat, which ends a frozen socket that is otherwise idle.
+      // Simulates Socket.IO's heartbeat, which closes an unresponsive socket that is otherwise
+      // idle.
       relay.closeSockets(this.users.deviceIds[deviceIndex]);
       device.platform.appState.setState('active');
       if (!device.platform.network.isConnected()) {
         device.platform.network.setConnected(true);
       }
     }
-    const advance: Action = { type: 'advanceTime', durationMs: RECOVERY_STEP_MS };
+    const advanceAction: Action = { type: 'advanceTime', durationMs: RECOVERY_STEP_MS };
     // The first step times out a stalled request, and the second ends the backoff that follows.
-    await this.runStep({ deviceIndex: 0, action: advance, taskCount: null });
-    await this.runStep({ deviceIndex: 0, action: advance, taskCount: null });
+    await this.runStep({ deviceIndex: 0, action: advanceAction, taskCount: null });
+    await this.runStep({ deviceIndex: 0, action: advanceAction, taskCount: null });
     await this.resendOnBothDevices();
   }
 
@@ -237,7 +238,7 @@ export class Simulation {
     }
   }
 
-  private async observe(): Promise<Observation> {
+  private async createObservation(): Promise<Observation> {
     const conversations: Message[][] = [];
     const contacts: (Contact | undefined)[] = [];
     for (const [deviceIndex, device] of this.environment.devices.entries()) {

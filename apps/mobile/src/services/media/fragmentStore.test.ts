@@ -20,7 +20,7 @@ describe('FragmentStore', () => {
     await expect(verification).rejects.toMatchObject({ reason: 'damaged' });
   });
 
-  it('refuses a file that shrank after it was measured', async () => {
+  it('refuses a file that was truncated after it was measured', async () => {
     const { store, path } = await createStoreWithFile();
 
     const encryption = store.encryptFile({ path, sizeBytes: 11 });

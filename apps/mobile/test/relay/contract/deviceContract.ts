@@ -66,7 +66,7 @@ export function describeDeviceContract(relay: ContractRelay) {
       });
     });
 
-    it('is gone, except what it sent, after a purge with keepSentEnvelopes', async () => {
+    it('is deleted, except the sent envelopes, after a purge with keepSentEnvelopes', async () => {
       const client = await createClientWithData();
 
       await client.http.deleteDevice({ keepSentEnvelopes: true });
@@ -77,7 +77,7 @@ export function describeDeviceContract(relay: ContractRelay) {
       });
     });
 
-    it('is gone after a purge', async () => {
+    it('is deleted after a purge', async () => {
       const client = await createClientWithData();
 
       await purgeClient(client);
@@ -132,7 +132,7 @@ export function describeDeviceContract(relay: ContractRelay) {
       await expectRefusal(client.http.registerPushToken(randomUUID()), 'unauthenticated');
     });
 
-    it('loses its socket', async () => {
+    it('has its socket closed', async () => {
       const { sender } = await relay.createPair();
       const disconnected = sender.waitForEvent('disconnected');
 

@@ -28,10 +28,6 @@ export function describeDirectDeliveryContract(relay: ContractRelay) {
       return envelope;
     }
 
-    async function pullAll() {
-      return (await recipient.socket.pullEnvelopes(100)).envelopes;
-    }
-
     async function sendDeclinedEnvelope() {
       answerOffer = async () => false;
       const envelope = await sendEnvelope();
@@ -43,16 +39,16 @@ export function describeDirectDeliveryContract(relay: ContractRelay) {
       const envelope = await sendEnvelope();
 
       expect(offers).toEqual([envelope]);
-      expect(await pullAll()).toEqual([]);
+      expect(await recipient.pullEnvelopes()).toEqual([]);
     });
 
-    it('stores and announces a declined envelope', async () => {
-      const announced = recipient.waitForEvent('envelopeNew');
+    it('stores a declined envelope and emits envelopeNew', async () => {
+      const event = recipient.waitForEvent('envelopeNew');
 
       const envelope = await sendDeclinedEnvelope();
 
-      expect(await announced).toEqual(envelope);
-      expect(await pullAll()).toEqual([envelope]);
+      expect(await event).toEqual(envelope);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it('stores an envelope that is not answered', async () => {
@@ -60,7 +56,7 @@ export function describeDirectDeliveryContract(relay: ContractRelay) {
 
       const envelope = await sendEnvelope();
 
-      expect(await pullAll()).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it('stores an envelope whose recipient disconnects before its answer', async () => {
@@ -72,18 +68,18 @@ export function describeDirectDeliveryContract(relay: ContractRelay) {
       const envelope = await sendEnvelope();
 
       await recipient.connectSocket();
-      expect(await pullAll()).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
-    it('stores later envelopes behind a declined one', async () => {
+    it('stores later envelopes after a declined one', async () => {
       const envelopes = [await sendDeclinedEnvelope(), await sendEnvelope()];
 
-      expect(await pullAll()).toEqual(envelopes);
+      expect(await recipient.pullEnvelopes()).toEqual(envelopes);
     });
 
     it('offers again after a pull that returns nothing', async () => {
       await recipient.socket.deleteEnvelopes([(await sendDeclinedEnvelope()).id]);
-      await pullAll();
+      await recipient.pullEnvelopes();
 
       const envelope = await sendEnvelope();
 

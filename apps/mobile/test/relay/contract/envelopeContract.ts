@@ -4,10 +4,6 @@ import { DAY_MS } from '../../../src/model/timer';
 import { createEnvelope, type TestClient } from '../createTestClient';
 import { type ContractRelay, expectRefusal } from './contractRelay';
 
-async function pullAll({ socket }: TestClient) {
-  return (await socket.pullEnvelopes(100)).envelopes;
-}
-
 export function describeEnvelopeContract(relay: ContractRelay) {
   describe('envelopes', () => {
     let sender: TestClient;
@@ -37,13 +33,13 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await recipient.connectSocket();
 
-      expect(await pullAll(recipient)).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it('returns pipelined envelopes in the order of sending, whatever their sentAt', async () => {
       const envelopes = await Promise.all([3, 1, 2].map((sentAt) => sendEnvelope({ sentAt })));
 
-      expect(await pullAll(recipient)).toEqual(envelopes);
+      expect(await recipient.pullEnvelopes()).toEqual(envelopes);
     });
 
     it('reports whether more envelopes follow a page', async () => {
@@ -61,7 +57,7 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await sender.socket.sendEnvelope(envelope);
 
-      expect(await pullAll(recipient)).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it('stores an envelope again if it is repeated after its deletion', async () => {
@@ -70,7 +66,7 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await sender.socket.sendEnvelope(envelope);
 
-      expect(await pullAll(recipient)).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it('deletes only the listed envelopes', async () => {
@@ -78,7 +74,7 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await recipient.socket.deleteEnvelopes([first.id]);
 
-      expect(await pullAll(recipient)).toEqual([second]);
+      expect(await recipient.pullEnvelopes()).toEqual([second]);
     });
 
     it('ignores a deletion by the sender', async () => {
@@ -86,13 +82,13 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await sender.socket.deleteEnvelopes([envelope.id]);
 
-      expect(await pullAll(recipient)).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it('accepts a ciphertext of 64 KiB', async () => {
       const envelope = await sendEnvelope({ ciphertext: randomBytes(65_536).toString('base64') });
 
-      expect(await pullAll(recipient)).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it.each([
@@ -119,7 +115,7 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await sender.http.deletePairing(recipient.deviceId);
 
-      expect(await pullAll(recipient)).toEqual([envelope]);
+      expect(await recipient.pullEnvelopes()).toEqual([envelope]);
     });
 
     it('deletes the envelopes to a device that unpairs', async () => {
@@ -127,7 +123,7 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await recipient.http.deletePairing(sender.deviceId);
 
-      expect(await pullAll(recipient)).toEqual([]);
+      expect(await recipient.pullEnvelopes()).toEqual([]);
     });
 
     it('purges an envelope after 7 days', async () => {
@@ -135,7 +131,7 @@ export function describeEnvelopeContract(relay: ContractRelay) {
 
       await relay.advanceClock(7 * DAY_MS);
 
-      expect(await pullAll(recipient)).toEqual([]);
+      expect(await recipient.pullEnvelopes()).toEqual([]);
     });
   });
 }

@@ -49,16 +49,28 @@ export function describeInvitationContract(relay: ContractRelay) {
       await expectRefusal(joiner.http.getClaim(lookupId), 'code_not_found');
     });
 
-    it('announces the end of the pairing, and lists it no longer', async () => {
+    it('lists the pairing of a claim', async () => {
       await joiner.http.claimInvitation(lookupId, { proof });
+
       expect(await initiator.http.listPairings()).toEqual({ peerIds: [joiner.deviceId] });
+    });
+
+    it('omits an ended pairing from the list', async () => {
+      await joiner.http.claimInvitation(lookupId, { proof });
+
+      await joiner.http.deletePairing(initiator.deviceId);
+
+      expect(await initiator.http.listPairings()).toEqual({ peerIds: [] });
+    });
+
+    it('emits pairingEnded when the peer unpairs', async () => {
+      await joiner.http.claimInvitation(lookupId, { proof });
       await initiator.connectSocket();
       const event = initiator.waitForEvent('pairingEnded');
 
       await joiner.http.deletePairing(initiator.deviceId);
 
-      await event;
-      expect(await initiator.http.listPairings()).toEqual({ peerIds: [] });
+      await expect(event).resolves.toBeUndefined();
     });
   });
 }

@@ -40,7 +40,7 @@ export function describePairingContract(relay: ContractRelay) {
       });
     });
 
-    it("announces a claim on the initiator's socket", async () => {
+    it("emits codeClaimed on the initiator's socket", async () => {
       await initiator.connectSocket();
       const event = initiator.waitForEvent('codeClaimed');
 

@@ -30,7 +30,7 @@ export function describeSharedSocketContract(relay: ContractRelay) {
       await expect(second.socket.pullEnvelopes(9)).resolves.toMatchObject({ accepted: true });
     });
 
-    it('move to a new WebSocket when its namespaces are used up', async () => {
+    it('move to a new WebSocket when its namespaces are exhausted', async () => {
       const { transport, first, second } = await connectTwoIdentities();
       const listener = { onConnect() {}, onClose() {}, onEvent() {} };
       for (let count = 2; count < NAMESPACE_COUNT; count += 1) {

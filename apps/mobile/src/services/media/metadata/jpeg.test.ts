@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import fc from 'fast-check';
-import { InMemoryFileSystem } from '../../../../test/fakes/inMemoryFileSystem';
-import { readMediaFixture, writeTemporaryFile } from '../../../../test/fakes/mediaFakes';
+import { readMediaFixture } from '../../../../test/fakes/mediaFakes';
+import { removeMetadataInMemory } from '../../../../test/removeMetadataInMemory';
 import { BLOCK_BYTES, UnsupportedFileError } from './fileCopier';
 import { removeJpegMetadata } from './jpeg';
 
@@ -9,12 +9,7 @@ const QUANTIZATION_TABLE = Buffer.from('ffdb0043', 'hex');
 const END_MARKER = Buffer.from('ffd9', 'hex');
 const START_AND_SCAN_HEADER = Buffer.from('ffd8ffda0002', 'hex');
 
-async function cleanJpeg(bytes) {
-  const files = new InMemoryFileSystem();
-  const inputPath = await writeTemporaryFile(files, bytes);
-  await removeJpegMetadata(files, { inputPath, outputPath: `${inputPath}.jpg` });
-  return Buffer.from(await files.readFile(`${inputPath}.jpg`));
-}
+const cleanJpeg = (bytes) => removeMetadataInMemory(removeJpegMetadata, bytes);
 
 const createJpeg = (...parts) => Buffer.concat([START_AND_SCAN_HEADER, ...parts, END_MARKER]);
 

@@ -6,8 +6,8 @@ import {
   METADATA_SAMPLE,
   VIDEO_SAMPLE_BYTE,
 } from '../../../../test/createSyntheticMp4';
-import { InMemoryFileSystem } from '../../../../test/fakes/inMemoryFileSystem';
-import { readMediaFixture, writeTemporaryFile } from '../../../../test/fakes/mediaFakes';
+import { readMediaFixture } from '../../../../test/fakes/mediaFakes';
+import { removeMetadataInMemory } from '../../../../test/removeMetadataInMemory';
 import { UnsupportedFileError } from './fileCopier';
 import { removeMp4Metadata } from './mp4';
 
@@ -16,12 +16,7 @@ const METADATA_PATTERN = /Secret|48\.858|Lavf|FFMP|udta|loci|uuid|prft|xmpmeta/;
 /** 2024-05-06T07:08:09Z in seconds since 1904. */
 const CREATION_TIME = Buffer.from('e25e3259', 'hex');
 
-async function cleanMp4(bytes) {
-  const files = new InMemoryFileSystem();
-  const inputPath = await writeTemporaryFile(files, bytes);
-  await removeMp4Metadata(files, { inputPath, outputPath: `${inputPath}.mp4` });
-  return Buffer.from(await files.readFile(`${inputPath}.mp4`));
-}
+const cleanMp4 = (bytes) => removeMetadataInMemory(removeMp4Metadata, bytes);
 
 /** The range of the first box of `type`, found without the parser under test. */
 function findBoxRange(bytes, type) {

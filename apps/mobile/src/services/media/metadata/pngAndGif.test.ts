@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import fc from 'fast-check';
-import { InMemoryFileSystem } from '../../../../test/fakes/inMemoryFileSystem';
-import { readMediaFixture, writeTemporaryFile } from '../../../../test/fakes/mediaFakes';
+import { readMediaFixture } from '../../../../test/fakes/mediaFakes';
+import { removeMetadataInMemory } from '../../../../test/removeMetadataInMemory';
 import { BLOCK_BYTES, UnsupportedFileError } from './fileCopier';
 import { removeGifMetadata } from './gif';
 import { removePngMetadata } from './png';
@@ -10,38 +10,37 @@ const METADATA_PATTERN = /Secret|xmp|Exif/i;
 const GIF = Buffer.from(readMediaFixture('animated.gif'));
 const PNG = Buffer.from(readMediaFixture('gps.png'));
 
-async function cleanFile(removeMetadata, bytes) {
-  const files = new InMemoryFileSystem();
-  const inputPath = await writeTemporaryFile(files, bytes);
-  await removeMetadata(files, { inputPath, outputPath: `${inputPath}.clean` });
-  return Buffer.from(await files.readFile(`${inputPath}.clean`));
-}
-
 describe.each([
   ['PNG', removePngMetadata, PNG],
   ['GIF', removeGifMetadata, GIF],
 ])('cleaning a %s', (_format, removeMetadata, input) => {
   it('removes its metadata and the data after its end', async () => {
-    const output = await cleanFile(removeMetadata, Buffer.concat([input, Buffer.from('Secret')]));
+    const output = await removeMetadataInMemory(
+      removeMetadata,
+      Buffer.concat([input, Buffer.from('Secret')]),
+    );
 
     expect(input.toString('latin1')).toMatch(METADATA_PATTERN);
     expect(output.toString('latin1')).not.toMatch(METADATA_PATTERN);
   });
 
   it('leaves a clean file unchanged', async () => {
-    const output = await cleanFile(removeMetadata, input);
+    const output = await removeMetadataInMemory(removeMetadata, input);
 
-    expect(await cleanFile(removeMetadata, output)).toEqual(output);
+    expect(await removeMetadataInMemory(removeMetadata, output)).toEqual(output);
   });
 
   it('refuses another format', async () => {
-    const cleaning = cleanFile(removeMetadata, readMediaFixture('progressive.jpg'));
+    const cleaning = removeMetadataInMemory(removeMetadata, readMediaFixture('progressive.jpg'));
 
     await expect(cleaning).rejects.toThrow(UnsupportedFileError);
   });
 
   it('refuses a truncated file', async () => {
-    const cleaning = cleanFile(removeMetadata, input.subarray(0, input.indexOf('Secret')));
+    const cleaning = removeMetadataInMemory(
+      removeMetadata,
+      input.subarray(0, input.indexOf('Secret')),
+    );
 
     await expect(cleaning).rejects.toThrow(UnsupportedFileError);
   });
@@ -51,7 +50,7 @@ describe.each([
       fc.nat(input.length - 1),
       fc.nat(255),
       async (offset, byte) => {
-        const result = await cleanFile(removeMetadata, input.with(offset, byte)).catch(
+        const result = await removeMetadataInMemory(removeMetadata, input.with(offset, byte)).catch(
           (error) => error,
         );
         expect([Buffer, UnsupportedFileError]).toContain(result.constructor);
@@ -66,13 +65,13 @@ describe('removePngMetadata', () => {
     const offset = PNG.indexOf('IDAT');
     const chunk = PNG.subarray(offset, offset + PNG.readUInt32BE(offset - 4) + 8);
 
-    expect((await cleanFile(removePngMetadata, PNG)).includes(chunk)).toBe(true);
+    expect((await removeMetadataInMemory(removePngMetadata, PNG)).includes(chunk)).toBe(true);
   });
 });
 
 describe('removeGifMetadata', () => {
   it('keeps the loop count and the delay of each frame', async () => {
-    const output = (await cleanFile(removeGifMetadata, GIF)).toString('hex');
+    const output = (await removeMetadataInMemory(removeGifMetadata, GIF)).toString('hex');
 
     expect(output).toContain(`${Buffer.from('NETSCAPE2.0').toString('hex')}0301000000`);
     expect(output.match(/21f904..1e00/g)).toHaveLength(2);
@@ -84,6 +83,6 @@ describe('removeGifMetadata', () => {
     const subBlocks = Buffer.alloc(2 * BLOCK_BYTES, 0xff);
     const input = Buffer.concat([header, descriptor, subBlocks, Buffer.from('003b', 'hex')]);
 
-    expect((await cleanFile(removeGifMetadata, input)).equals(input)).toBe(true);
+    expect((await removeMetadataInMemory(removeGifMetadata, input)).equals(input)).toBe(true);
   });
 });
