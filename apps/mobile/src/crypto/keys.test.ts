@@ -18,7 +18,7 @@ const identities = {
   deviceA: createIdentity(decodeHex(vectors.deviceA.privateKeyHex)),
   deviceB: createIdentity(decodeHex(vectors.deviceB.privateKeyHex)),
 };
-const { deviceA, deviceB } = identities;
+const { deviceA } = identities;
 
 describe.each([
   ['deviceA', 'deviceB'],
