@@ -44,7 +44,7 @@ function getIosPeriodicDescription(): string {
   return t`iOS chooses when Mayfly checks. That can be hours later, after a message has expired, and never once you swipe Mayfly away.`;
 }
 
-/** However it is closed, the selected mode applies, so the question is asked only once. */
+/** However it is closed, the selected mode applies, so the sheet opens by itself only once. */
 export function DeliverySheet({ onClose }: { onClose: () => void }): ReactNode {
   const modes = useDeliveryStore((state) => state.modes);
   const currentMode = useDeliveryStore((state) => state.mode);

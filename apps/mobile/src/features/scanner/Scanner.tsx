@@ -52,7 +52,7 @@ export function Scanner({
           compact
           variant="text"
           label={camera.status === 'denied' ? t`Open settings` : t`Try the camera again`}
-          onPress={camera.recover}
+          onPress={camera.restoreAccess}
         />
       </View>
     );

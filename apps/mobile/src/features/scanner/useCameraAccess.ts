@@ -8,7 +8,7 @@ interface CameraAccess {
   status: CameraStatus;
   reportFailure: () => void;
   /** Opens the system settings after a denial, and starts the camera again after a failure. */
-  recover: () => void;
+  restoreAccess: () => void;
 }
 
 /** Requests the camera permission when the caller mounts. */
@@ -27,7 +27,7 @@ export function useCameraAccess(): CameraAccess {
     );
   }, [permissions, runSystemPrompt, status]);
 
-  // Only a return from the settings asks again: Android's own prompt also changes the app state.
+  // Only a return from the settings repeats the request: Android's own prompt also changes the app state.
   useEffect(() => {
     if (!isInSystemSettings) return;
     return appState.onChange((state) => {
@@ -37,10 +37,10 @@ export function useCameraAccess(): CameraAccess {
     });
   }, [appState, isInSystemSettings]);
 
-  const recover = (): void => {
+  const restoreAccess = (): void => {
     if (status === 'failed') return setStatus('requesting');
     setIsInSystemSettings(true);
     runAction(permissions.openSystemSettings());
   };
-  return { status, reportFailure: () => setStatus('failed'), recover };
+  return { status, reportFailure: () => setStatus('failed'), restoreAccess };
 }

@@ -28,7 +28,7 @@ it.each([
   expect(device.services.profile.getNickname()).toBe(expectedNickname);
 });
 
-it('refuses 33 letters and names the limit', () => {
+it('rejects 33 letters and names the limit', () => {
   typeNickname('a'.repeat(33));
 
   expect(screen.getByText('Use 32 characters or fewer.')).toBeOnTheScreen();

@@ -16,19 +16,33 @@ beforeEach(async () => {
   [{ link }] = await creator.services.pairing.listInvitations();
 });
 
-async function join() {
+async function claimInvitation() {
   const joiner = await environment.createDevice();
   await joiner.services.pairing.claimCode(findInvitation(link), 'Wren');
   await environment.waitUntilIdle();
 }
 
-it('shares a message that holds the link', async () => {
+it('shares a message that contains the link', async () => {
   const shareText = jest.spyOn(creator.platform.sharing, 'shareText');
   await waitPastDoubleTap();
 
   await pressButtons('Share link');
 
   expect(shareText).toHaveBeenCalledWith(expect.stringContaining(link));
+});
+
+it('shares only the link of an invitation without a name', async () => {
+  const shareText = jest.spyOn(creator.platform.sharing, 'shareText');
+  await pressButtons('Back', 'Pair');
+  fireEvent.press(await screen.findByRole('radio', { name: /Without name/ }));
+  await pressButtons('Send an invitation for later');
+  fireEvent.press(await screen.findByRole('radio', { name: '7 days' }));
+  await screen.findByText(/7 days left · Without name/);
+  await waitPastDoubleTap();
+
+  await pressButtons('Share link');
+
+  expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/^mayfly:\/\/invite\/\w+$/));
 });
 
 it('stays open, and is listed in Chats, after Back', async () => {
@@ -38,19 +52,19 @@ it('stays open, and is listed in Chats, after Back', async () => {
   expect(await screen.findByText('Invitation · 6 days left')).toBeOnTheScreen();
 });
 
-it('leaves Chats once it is revoked', async () => {
+it('is removed from Chats once it is revoked', async () => {
   await pressButtons('Revoke', 'Revoke');
 
   expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
 });
 
 it('shows Paired when someone joins', async () => {
-  await act(join);
+  await act(claimInvitation);
 
   expect(await screen.findByText(/Paired with .Wren/)).toBeOnTheScreen();
 });
 
-it('says when it has expired', async () => {
+it('shows the expired state after its lifetime', async () => {
   await act(() => environment.advance(7 * DAY_MS));
 
   expect(screen.getByText('Invitation expired')).toBeOnTheScreen();

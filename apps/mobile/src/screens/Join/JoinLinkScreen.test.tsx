@@ -80,7 +80,7 @@ it('keeps the link through First launch', async () => {
   expect(await screen.findByText(HEADING)).toBeOnTheScreen();
 });
 
-it('asks before it uses the link of a pairing code', async () => {
+it('requires confirmation for the link of a pairing code', async () => {
   const { qrPayload } = await creator.services.pairing.createCode('Kite');
   await renderApp(joiner);
   await openLink(qrPayload);
@@ -91,7 +91,7 @@ it('asks before it uses the link of a pairing code', async () => {
   expect(await screen.findByText(/Paired with .Kite/)).toBeOnTheScreen();
 });
 
-it('says that a link is incomplete', async () => {
+it('reports that a link is incomplete', async () => {
   await renderApp(joiner);
 
   await openLink(link.slice(0, -10));
@@ -99,7 +99,7 @@ it('says that a link is incomplete', async () => {
   expect(await screen.findByText(/That link is incomplete/)).toBeOnTheScreen();
 });
 
-it('says that an invitation was revoked', async () => {
+it('reports that an invitation was revoked', async () => {
   const [{ lookupId }] = await creator.services.pairing.listInvitations();
   await creator.services.pairing.cancelCode(lookupId);
   await renderApp(joiner);

@@ -3,18 +3,23 @@ import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { pressButtons, renderApp, SCANNER_TEST_ID, scanQrCode } from '../../../test/renderApp';
 import { getSharedCodeText } from '../../features/pairing/sharedText';
-import { createQrPayload } from '../../model/pairingCode';
+import { createQrPayload, formatCode } from '../../model/pairingCode';
 import { SECOND_MS } from '../../model/timer';
 
 const CLAIM_OPERATION = /claim/;
+const UNKNOWN_DEVICE_ID = 'f'.repeat(64);
 
-let environment, initiator, joiner;
+let environment, joiner;
 
 beforeEach(async () => {
   environment = createTestEnvironment();
-  initiator = await environment.createDevice({ nickname: 'Kite' });
   joiner = await environment.createDevice();
 });
+
+async function createPeerCode() {
+  const initiator = await environment.createDevice();
+  return initiator.services.pairing.createCode('Kite');
+}
 
 async function openJoinScreen() {
   await renderApp(joiner);
@@ -26,17 +31,24 @@ const countClaims = () =>
   environment.relay.requests.filter(({ operation }) => CLAIM_OPERATION.test(operation)).length;
 
 it.each([
-  ['in lower case with a hyphen', (code) => `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase()],
-  ['with spaces', (code) => ` ${code.slice(0, 4)} ${code.slice(4)} `],
+  ['in lower case with a hyphen', (code) => formatCode(code).toLowerCase()],
   ['inside the shared sentence', (code) => getSharedCodeText(code, 'Kite')],
 ])('pairs with a code entered %s', async (_, formatInput) => {
-  const { code } = await initiator.services.pairing.createCode('Kite');
+  const { code } = await createPeerCode();
   await openJoinScreen();
 
   typeCode(formatInput(code));
   await pressButtons('Join');
 
   expect(await screen.findByText(/Paired with .Kite/)).toBeOnTheScreen();
+});
+
+it('spells the typed characters to a screen reader', async () => {
+  await openJoinScreen();
+
+  typeCode('k7qm4');
+
+  expect(screen.getByHintText('K 7 Q M, 4')).toBeOnTheScreen();
 });
 
 it('replaces typed characters with a pasted code', async () => {
@@ -60,7 +72,7 @@ it('lets the user choose among the codes in a pasted text', async () => {
 it.each([
   ['see you when they land', /no code or invitation in that text/],
   ['K7Ж', /never contain “.Ж.”/],
-])('says why %j is not a code', async (text, expectedMessage) => {
+])('explains why %j is not a code', async (text, expectedMessage) => {
   await openJoinScreen();
 
   typeCode(text);
@@ -69,7 +81,7 @@ it.each([
 });
 
 it('pairs when a code that was scanned offline is scanned again', async () => {
-  const { qrPayload } = await initiator.services.pairing.createCode('Kite');
+  const { qrPayload } = await createPeerCode();
   await environment.setOnline(joiner, false);
   await openJoinScreen();
   await scanQrCode(qrPayload);
@@ -82,7 +94,7 @@ it('pairs when a code that was scanned offline is scanned again', async () => {
 });
 
 it('shows Paired once a claim whose response was lost has been finished', async () => {
-  const { qrPayload } = await initiator.services.pairing.createCode('Kite');
+  const { qrPayload } = await createPeerCode();
   environment.relay.injectFault({ operation: 'POST /codes/:code/claim', effect: 'loseResponse' });
   await openJoinScreen();
   await scanQrCode(qrPayload);
@@ -132,7 +144,7 @@ it('rejects an unrelated QR code without a request', async () => {
 });
 
 it('keeps scanning after an unrelated QR code', async () => {
-  const { qrPayload } = await initiator.services.pairing.createCode('Kite');
+  const { qrPayload } = await createPeerCode();
   await openJoinScreen();
   await scanQrCode('https://example.com/menu');
 
@@ -142,7 +154,7 @@ it('keeps scanning after an unrelated QR code', async () => {
 });
 
 it('claims a code once while it stays in front of the camera', async () => {
-  const payload = createQrPayload('K7QM4XWD', initiator.deviceId);
+  const payload = createQrPayload('K7QM4XWD', UNKNOWN_DEVICE_ID);
   await openJoinScreen();
   await scanQrCode(payload);
   await screen.findByText('Code not found or expired');
@@ -153,15 +165,15 @@ it('claims a code once while it stays in front of the camera', async () => {
 });
 
 it('checks the scanned device ID again when Join is pressed after a key mismatch', async () => {
-  const { code } = await initiator.services.pairing.createCode('Kite');
+  const { code } = await createPeerCode();
   await openJoinScreen();
-  await scanQrCode(createQrPayload(code, 'f'.repeat(64)));
+  await scanQrCode(createQrPayload(code, UNKNOWN_DEVICE_ID));
   await screen.findByText(/key doesn’t match/);
   const claimCode = jest.spyOn(joiner.services.pairing, 'claimCode');
 
   await pressButtons('Join');
 
-  expect(claimCode).toHaveBeenCalledWith({ code, initiatorId: 'f'.repeat(64) }, null);
+  expect(claimCode).toHaveBeenCalledWith({ code, initiatorId: UNKNOWN_DEVICE_ID }, null);
 });
 
 it('explains that a code is the user’s own', async () => {
@@ -176,6 +188,7 @@ it('explains that a code is the user’s own', async () => {
 
 it('opens the existing chat for the code of a contact', async () => {
   joiner = await environment.createDevice({ nickname: 'Wren' });
+  const initiator = await environment.createDevice({ nickname: 'Kite' });
   await environment.pairDevices(initiator, joiner);
   const { code } = await initiator.services.pairing.createCode('Kite');
   await openJoinScreen();

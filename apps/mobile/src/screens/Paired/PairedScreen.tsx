@@ -13,7 +13,7 @@ import { Heading } from '../../components/text/Heading';
 import { Text } from '../../components/text/Text';
 import { DeliverySheet } from '../../features/delivery/DeliverySheet';
 import { FingerprintCard } from '../../features/verification/FingerprintCard';
-import { VerifyButton } from '../../features/verification/VerifyButton';
+import { VerifiedStatus } from '../../features/verification/VerifiedStatus';
 import { formatNameInSentence } from '../../i18n/format';
 import { useContact, useDeliveryStore, usePlatform } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
@@ -40,7 +40,7 @@ export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): Reac
   const footer = (
     <DoubleTapGuard>
       {contact.isVerified ? (
-        <VerifyButton contact={contact} />
+        <VerifiedStatus />
       ) : (
         <Button
           variant="text"

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
-import { pressButtons, renderApp } from '../../../test/renderApp';
+import { pressButtons, renderApp, waitPastDoubleTap } from '../../../test/renderApp';
 import { parseCodeInput } from '../../model/codeInput';
-import { CODE_LIFETIME_MS } from '../../model/pairingCode';
+import { CODE_LIFETIME_MS, formatCode } from '../../model/pairingCode';
 import { MINUTE_MS } from '../../model/timer';
 
 let environment, initiator, joiner, code;
@@ -13,8 +13,12 @@ beforeEach(async () => {
   initiator = await environment.createDevice({ nickname: 'Kite' });
   await renderApp(initiator);
   await pressButtons('Pair', 'Create code');
-  code = parseCodeInput((await screen.findByTestId('pairing-code')).props.children).code;
+  code = await readShownCode();
 });
+
+async function readShownCode() {
+  return parseCodeInput((await screen.findByTestId('pairing-code')).props.children).code;
+}
 
 const claimCode = () => joiner.services.pairing.claimCode({ code, initiatorId: null }, null);
 
@@ -22,6 +26,37 @@ it('counts down on the app’s clock', async () => {
   await act(() => environment.advance(2 * MINUTE_MS));
 
   expect(screen.getByText('08:00')).toBeOnTheScreen();
+});
+
+it('spells the code to a screen reader', () => {
+  const [firstGroup, secondGroup] = [code.slice(0, 4), code.slice(4)].map((group) =>
+    [...group].join(' '),
+  );
+
+  expect(screen.getByLabelText(`${firstGroup}, ${secondGroup}`)).toBeOnTheScreen();
+});
+
+it('keeps the code when the phone’s language changes', async () => {
+  await act(async () => initiator.platform.appState.setState('background'));
+  initiator.platform.localization.phoneLocale.languageCodes = ['ru'];
+
+  await act(async () => initiator.platform.appState.setState('active'));
+
+  await screen.findByText('Ваш код для связи');
+  expect(await readShownCode()).toBe(code);
+});
+
+it('shares only the code when it was created without a name', async () => {
+  const shareText = jest.spyOn(initiator.platform.sharing, 'shareText');
+  await pressButtons('Back');
+  fireEvent.press(await screen.findByRole('radio', { name: /Without name/ }));
+  await pressButtons('Create code');
+  const aliasCode = await readShownCode();
+  await waitPastDoubleTap();
+
+  await pressButtons('Share code');
+
+  expect(shareText).toHaveBeenCalledWith(formatCode(aliasCode));
 });
 
 it('offers a new code after expiry', async () => {
@@ -50,9 +85,7 @@ it('shows the code again after a restart', async () => {
 
   await renderApp(initiator);
 
-  expect(await screen.findByTestId('pairing-code')).toHaveTextContent(code.slice(0, 4), {
-    exact: false,
-  });
+  expect(await readShownCode()).toBe(code);
 });
 
 it.each([

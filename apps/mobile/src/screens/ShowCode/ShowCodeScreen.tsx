@@ -31,6 +31,11 @@ export function ShowCodeScreen({ navigation, route }: ScreenProps<'ShowCode'>): 
   // Not on unmount: a shared code must stay valid when the user closes the app.
   useEffect(() => navigation.addListener('beforeRemove', cancelCode), [navigation, cancelCode]);
 
+  // A change of the phone's locale remounts the screen, which must then show the same code.
+  useEffect(() => {
+    if (status.kind === 'open') navigation.setParams({ restoredCode: status });
+  }, [navigation, status]);
+
   useEffect(() => {
     if (status.kind === 'paired') resetToContact(navigation, 'Paired', status.contactId);
   }, [navigation, status]);

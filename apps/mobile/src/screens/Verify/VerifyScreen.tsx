@@ -11,12 +11,13 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { Text } from '../../components/text/Text';
 import { FingerprintCard } from '../../features/verification/FingerprintCard';
-import { VerifyButton } from '../../features/verification/VerifyButton';
-import { formatNameInSentence } from '../../i18n/format';
+import { getContactNameParts } from '../../i18n/contactName';
 import type { Contact } from '../../model/contact';
+import { isolateBidi } from '../../model/text';
 import { useContact, useContactsStore, usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { ComparisonButtons } from './ComparisonButtons';
 import { MismatchSheet } from './MismatchSheet';
 import { VerificationScanner } from './VerificationScanner';
 
@@ -52,9 +53,10 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
     }
   };
 
+  const { name, suffix } = getContactNameParts(contact);
   const footer = (
     <>
-      <VerifyButton contact={contact} />
+      <ComparisonButtons contact={contact} onMismatch={() => setMode('mismatch')} />
       {mode === 'scanning' ? (
         <Button icon={QrCodeIcon} label={t`Show my code`} onPress={() => setMode('showing')} />
       ) : (
@@ -66,7 +68,7 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
   return (
     <Screen>
       <AppBar
-        title={t`Verify ${{ name: formatNameInSentence(contact) }}`}
+        title={{ name: t`Verify ${{ name: isolateBidi(name) }}`, suffix }}
         onBack={navigation.goBack}
       />
       <ScreenBody footer={footer} contentStyle={styles.content}>
@@ -86,14 +88,6 @@ export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): Reac
         <Text variant="caption" color="textSecondary" align="center">
           {describeOwnFingerprint(contact)}
         </Text>
-        {!contact.isVerified && (
-          <Button
-            compact
-            variant="text"
-            label={t`They don’t match`}
-            onPress={() => setMode('mismatch')}
-          />
-        )}
       </ScreenBody>
       {mode === 'mismatch' && (
         <MismatchSheet contact={contact} onClose={() => setMode('showing')} />
