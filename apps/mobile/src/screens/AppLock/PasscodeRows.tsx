@@ -75,7 +75,7 @@ function BiometricsRow({ status }: { status: PasscodeStatus }): ReactNode {
     return (
       <ListRow
         title={t`Biometrics`}
-        value="Off"
+        value={t`Off`}
         description={t`They would bypass your duress passcode.`}
       />
     );
@@ -84,7 +84,7 @@ function BiometricsRow({ status }: { status: PasscodeStatus }): ReactNode {
     return (
       <ListRow
         title={t`Biometrics`}
-        value="Off"
+        value={t`Off`}
         description={t`This phone has none that Mayfly can use.`}
       />
     );
