@@ -123,6 +123,8 @@ export function Navigator(): ReactNode {
           <Stack.Screen
             name="AttachmentPreview"
             component={AttachmentPreviewScreen}
+            // No `LocaleBoundary`: unmounting this screen deletes the picked files.
+            layout={({ children }) => <BrandTheme>{children}</BrandTheme>}
             options={createAnimationOptions('fade')}
           />
           <Stack.Screen

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createConversation } from '../../../test/createTestEnvironment';
 import { readMediaFixture } from '../../../test/fakes/mediaFakes';
@@ -21,6 +22,19 @@ it('tells a screen reader which item is selected', async () => {
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Photo 2' })));
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Photo 2');
+});
+
+it('keeps the picked items when the language changes', async () => {
+  const conversation = await createConversation();
+  const { environment, sender, recipientId } = conversation;
+  await openPreview(conversation, [PHOTO, PHOTO]);
+
+  await act(() => sender.runtime.setLanguageChoice('es'));
+  await act(() => environment.waitUntilIdle());
+  await pressButtons(t`Send`);
+  await act(() => environment.waitUntilIdle());
+
+  expect(await sender.listMessages(recipientId)).toHaveLength(2);
 });
 
 it('prepares an item again on "Try again" after a full disk', async () => {
