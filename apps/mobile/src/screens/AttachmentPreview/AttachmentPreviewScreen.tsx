@@ -96,7 +96,7 @@ export function AttachmentPreviewScreen({
                 item={item}
                 shown={preview.shown}
                 onRemove={hasSeveralItems ? removeSelectedItem : closeScreen}
-                onRetry={() => preview.retryItem(selectedId)}
+                onRetry={preview.retryItems}
               />
               {hasSeveralItems && (
                 <ItemStrip items={items} selectedId={selectedId} onSelect={preview.selectItem} />

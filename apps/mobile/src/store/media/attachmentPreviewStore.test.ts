@@ -187,9 +187,9 @@ describe('a disk that fills during encryption', () => {
     ['video', VIDEO],
     ['document', DOCUMENT],
   ])('keeps the %s for a retry', async (_name, selection) => {
-    const { retryItem, send, listReceivedMessages } = await openPreviewOnFullDisk(selection);
+    const { retryItems, send, listReceivedMessages } = await openPreviewOnFullDisk(selection);
 
-    retryItem(0);
+    retryItems();
     await send('');
 
     expect(await listReceivedMessages()).toHaveLength(1);

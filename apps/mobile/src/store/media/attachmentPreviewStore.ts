@@ -32,7 +32,8 @@ export interface AttachmentPreviewState {
   start: () => Unsubscribe;
   selectItem: (id: number) => void;
   removeItem: (id: number) => void;
-  retryItem: (id: number) => void;
+  /** Prepares every item again that failed on a full disk. */
+  retryItems: () => void;
   setQuality: (quality: PhotoQuality) => void;
   /** Waits for the preparation and sends the items that did not fail. A rejection keeps them. */
   send: (caption: string) => Promise<void>;
@@ -192,16 +193,8 @@ export function createAttachmentPreviewStore(
         updateFiles();
       },
 
-      retryItem(id) {
-        const item = findItem(id);
-        if (!item || !canRetryItem(item)) return;
-        replaceItem({
-          id,
-          picked: item.picked,
-          staged: item.staged,
-          phase: 'preparing',
-          progress: 0,
-        });
+      retryItems() {
+        set({ items: get().items.map((item) => (canRetryItem(item) ? resetItem(item) : item)) });
         updateFiles();
       },
 
@@ -224,8 +217,11 @@ export function createAttachmentPreviewStore(
   });
 }
 
+function resetItem({ id, picked, staged }: PreviewItem): PreviewItem {
+  return { id, picked, staged, phase: 'preparing', progress: 0 };
+}
+
 /** Marks a prepared photo to be prepared again. */
 function invalidatePhoto(item: PreviewItem): PreviewItem {
-  const { id, picked, staged } = item;
-  return staged?.original ? { id, picked, staged, phase: 'preparing', progress: 0 } : item;
+  return item.staged?.original ? resetItem(item) : item;
 }
