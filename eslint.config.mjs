@@ -146,13 +146,15 @@ export default defineConfig(
           useTsTypes: true,
           // No letters, an identifier, or the app's name.
           ignore: ['^[^a-zA-Z]*$', '^[a-z][\\w-]*$', '^Mayfly$'],
-          ignoreNames: ['key', 'testID', 'd', { regex: { pattern: '_PATH$' } }],
+          ignoreNames: ['key', 'testID', 'd', 'transform', { regex: { pattern: '(Path|_PATH|_ROUTES)$' } }],
           ignoreFunctions: [
             'Error',
             'StyleSheet.create',
             'createThemedStyles',
             'useRequiredContext',
+            'formatDateTime',
             'navigation.*',
+            'StackActions.*',
             'resetToContact',
           ],
         },

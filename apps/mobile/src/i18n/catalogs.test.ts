@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../model/language';
+import { messages as arabicMessages } from './generated/ar';
 import { messages as sourceMessages } from './generated/en';
 
 /** A compiled message is a list of strings and `[name, type, cases]` arguments. */
@@ -22,7 +23,7 @@ function listPluralCategories(language) {
 }
 
 describe.each(LANGUAGES)('the catalog for %s', (language) => {
-  const { messages } = require(`./generated/${language}`);
+  const { messages } = jest.requireActual(`./generated/${language}`);
   const ids = Object.keys(sourceMessages);
 
   it('has the placeholders of each source message', () => {
@@ -43,4 +44,12 @@ describe.each(LANGUAGES)('the catalog for %s', (language) => {
     expect(plurals).not.toHaveLength(0);
     expect(plurals.filter(({ cases }) => categories.some((name) => !(name in cases)))).toEqual([]);
   });
+});
+
+// Android ignores `writingDirection`, and takes a paragraph's direction from its first letter.
+it('has no Arabic message whose first letter makes it left to right', () => {
+  const leadingTexts = Object.values(arabicMessages).map((tokens) => tokens[0]);
+  const translatedTexts = leadingTexts.filter((text) => /\p{Script=Arabic}/u.test(text));
+
+  expect(translatedTexts.filter((text) => /^[^\p{L}\u200f]*[a-z]/iu.test(text))).toEqual([]);
 });

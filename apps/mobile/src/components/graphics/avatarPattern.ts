@@ -25,9 +25,9 @@ export function createAvatarPattern(deviceId: string): AvatarPattern {
     for (let column = 0; column < AVATAR_GRID_SIZE; column++) {
       const sourceColumn = Math.min(column, AVATAR_GRID_SIZE - 1 - column);
       const digit = parseInt(deviceId.charAt(row * UNIQUE_COLUMN_COUNT + sourceColumn), 16);
-      const cell = `M${column} ${row}h1v1h-1z`;
-      if (digit % 3 === 1) pattern.strongPath += cell;
-      if (digit % 3 === 2) pattern.weakPath += cell;
+      const cellPath = `M${column} ${row}h1v1h-1z`;
+      if (digit % 3 === 1) pattern.strongPath += cellPath;
+      if (digit % 3 === 2) pattern.weakPath += cellPath;
     }
   }
   return pattern;
