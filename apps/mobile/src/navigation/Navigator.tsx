@@ -46,7 +46,7 @@ interface LayoutProps {
   children: ReactElement;
 }
 
-/** Remounts a screen in a new language or format, memoized parts included. The stack stays as it is. */
+/** Remounts a screen in a new locale, memoized parts included. The stack stays as it is. */
 function LocaleBoundary({ children }: { children: ReactNode }): ReactNode {
   const localeKey = useAppStore(({ locale }) => `${locale.formatTag} ${locale.uses24HourClock}`);
   return <Fragment key={localeKey}>{children}</Fragment>;

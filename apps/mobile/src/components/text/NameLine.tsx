@@ -15,7 +15,9 @@ export function NameLine({ name, suffix, role, ...textProps }: NameLineProps): R
       </Text>
       {suffix !== null && (
         <>
-          <Text {...textProps}> · </Text>
+          <Text {...textProps} style={styles.separator}>
+            {' · '}
+          </Text>
           <Text {...textProps} style={styles.suffix}>
             {suffix}
           </Text>
@@ -28,6 +30,7 @@ export function NameLine({ name, suffix, role, ...textProps }: NameLineProps): R
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   name: { flexShrink: 1, overflow: 'hidden' },
+  separator: { flexShrink: 0 },
   // A suffix of more than four characters wraps if it must.
   suffix: { flexShrink: 0, maxWidth: '80%' },
 });
