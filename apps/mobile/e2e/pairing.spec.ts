@@ -40,7 +40,7 @@ test('acceptance 4: a code expires after 10 minutes', async ({ createDevice, adv
   await expect(initiator.getControl('New code')).toBeVisible();
 });
 
-test('acceptance 5: a claimed code is refused to a third device', async ({ createDevice }) => {
+test('acceptance 5: a claimed code is rejected for a third device', async ({ createDevice }) => {
   const [initiator, joiner, thirdDevice] = await Promise.all([
     createDevice(),
     createDevice(),

@@ -30,7 +30,7 @@ export function ComparisonButtons({ contact, onMismatch }: ComparisonButtonsProp
     haptics.play('success');
     AccessibilityInfo.announceForAccessibility(t`Verified`);
   };
-  const style = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
+  const style = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
       <Button variant="outlined" label={t`They don’t match`} onPress={onMismatch} style={style} />
@@ -46,4 +46,5 @@ export function ComparisonButtons({ contact, onMismatch }: ComparisonButtonsProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
