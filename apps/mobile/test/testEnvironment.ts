@@ -66,8 +66,8 @@ export class TestEnvironment {
     const [initiator, joiner] = role === 'joiner' ? [peer, owner] : [owner, peer];
     const getNickname = (device: TestDevice) => (device === owner ? null : 'Peer');
     const { code } = await initiator.services.pairing.createCode(getNickname(initiator));
-    const invitation = { code, initiatorId: null };
-    const claim = await joiner.services.pairing.claimCode(invitation, getNickname(joiner));
+    const offer = { code, initiatorId: null };
+    const claim = await joiner.services.pairing.claimCode(offer, getNickname(joiner));
     await this.waitUntilIdle();
 
     const joinerContact = (await joiner.getContact(claim.contactId))!;

@@ -19,26 +19,26 @@ export async function startDevelopmentRelay(): Promise<DevelopmentRelay> {
     cwd: RELAY_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const terminate = () => child.kill('SIGTERM');
-  process.once('exit', terminate);
-  const exited = once(child, 'exit').finally(() => process.off('exit', terminate));
+  const terminateRelay = () => child.kill('SIGTERM');
+  process.once('exit', terminateRelay);
+  const exit = once(child, 'exit').finally(() => process.off('exit', terminateRelay));
 
-  const ready = new Promise<string>((resolveUrl) => {
+  const readyUrl = new Promise<string>((resolveUrl) => {
     createInterface({ input: child.stdout }).on('line', (line) => {
       if (line.startsWith(READY_PREFIX)) {
         resolveUrl(line.slice(READY_PREFIX.length));
       }
     });
   });
-  const failed = exited.then(([exitCode]) => {
+  const earlyExit = exit.then(([exitCode]) => {
     throw new Error(`The relay exited before it was ready: exitCode=${exitCode}`);
   });
 
   return {
-    url: await Promise.race([ready, failed]),
+    url: await Promise.race([readyUrl, earlyExit]),
     async stop() {
-      terminate();
-      await exited;
+      terminateRelay();
+      await exit;
     },
   };
 }

@@ -38,14 +38,14 @@ export class SimulatedUsers {
 
   async readAll(deviceIndex: number): Promise<void> {
     const { platform, services } = this.environment.devices[deviceIndex];
-    const incoming = (await this.listMessages(deviceIndex)).filter(
+    const incomingMessages = (await this.listMessages(deviceIndex)).filter(
       ({ direction }) => direction === 'in',
     );
-    if (incoming.length === 0) return;
-    const ids = incoming.map(({ id }) => id);
-    await services.messages.markRead(incoming[0].contactId, ids);
+    if (incomingMessages.length === 0) return;
+    const ids = incomingMessages.map(({ id }) => id);
+    await services.messages.markRead(incomingMessages[0].contactId, ids);
     if (platform.appState.getState() === 'active') {
-      for (const message of incoming) {
+      for (const message of incomingMessages) {
         this.getModel(message).readAt ??= this.environment.clock.getTime();
       }
     }
@@ -53,12 +53,12 @@ export class SimulatedUsers {
 
   async resendFailed(deviceIndex: number): Promise<void> {
     const { messages } = this.environment.devices[deviceIndex].services;
-    const failed = (await this.listMessages(deviceIndex)).filter(
+    const failedMessages = (await this.listMessages(deviceIndex)).filter(
       ({ status }) => status === 'failed',
     );
-    if (failed.length === 0) return;
-    await messages.resendAll(failed[0].contactId);
-    failed.forEach(
+    if (failedMessages.length === 0) return;
+    await messages.resendAll(failedMessages[0].contactId);
+    failedMessages.forEach(
       (message) => (this.getModel(message).resentAt = this.environment.clock.getTime()),
     );
   }
