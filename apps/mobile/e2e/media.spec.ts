@@ -24,7 +24,7 @@ const readPhoto = () => readMediaFixture('gps-orientation-6.jpg', 'image/jpeg');
 
 /** The bytes, the size and two pixels of the photo in the open viewer. */
 function inspectOpenPhoto(device: Device) {
-  const image = device.page.getByRole('img', { name: 'Photo' });
+  const image = device.page.getByRole('img', { name: 'Photo', exact: true });
   return image.evaluate(async (element: HTMLImageElement) => {
     const blob = await (await fetch(element.src)).blob();
     const bitmap = await createImageBitmap(blob);
@@ -148,13 +148,13 @@ test('the viewer closes when the sender deletes the message for both', async ({
 }) => {
   await sendFile(initiator, 'Photos and videos', await readPhoto());
   await joiner.tap('Photo');
-  await expect(joiner.page.getByRole('img', { name: 'Photo' })).toBeAttached();
+  await expect(joiner.page.getByRole('img', { name: 'Photo', exact: true })).toBeAttached();
 
   await initiator.longPress('Photo');
   await initiator.tap('Delete for both');
 
   await expect(joiner.getText('No messages')).toBeVisible();
-  await expect(joiner.page.getByRole('img', { name: 'Photo' })).not.toBeAttached();
+  await expect(joiner.page.getByRole('img', { name: 'Photo', exact: true })).not.toBeAttached();
 });
 
 test('dragging the position slider seeks a video', async ({ pair: { initiator } }) => {
@@ -221,7 +221,7 @@ test('a conversation with links and every kind of media contacts only the relay'
   await sendVoiceMessage(initiator, 1);
 
   await joiner.tap('Play voice message', 'Photo');
-  await expect(joiner.page.getByRole('img', { name: 'Photo' })).toBeAttached();
+  await expect(joiner.page.getByRole('img', { name: 'Photo', exact: true })).toBeAttached();
   await initiator.tap('Video');
   await waitUntilVideoPlays(initiator);
   await initiator.tap('Close', 'notes.pdf', 'Open with…', 'Close');

@@ -16,7 +16,9 @@ test('a voice message arrives, plays to its end, and only then counts down', asy
   ).toBeVisible();
 });
 
-test('sliding left discards the recording', async ({ pair: { initiator } }) => {
+test('sliding towards the start of the row discards the recording', async ({
+  pair: { initiator },
+}) => {
   const dragPointer = await holdMicrophone(initiator, 1);
 
   await dragPointer(-160, 0);

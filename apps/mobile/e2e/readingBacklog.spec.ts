@@ -33,7 +33,7 @@ const PHOTO: Card = {
     ),
   controlName: 'Photo',
   async read(recipient) {
-    await expect(recipient.page.getByRole('img', { name: 'Photo' })).toBeAttached();
+    await expect(recipient.page.getByRole('img', { name: 'Photo', exact: true })).toBeAttached();
     await expect(recipient.getText('The bridge')).toBeVisible();
     await recipient.waitPastReadDelay();
     await recipient.tap('Close');
