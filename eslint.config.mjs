@@ -146,7 +146,7 @@ export default defineConfig(
           useTsTypes: true,
           // No letters, an identifier, or the app's name.
           ignore: ['^[^a-zA-Z]*$', '^[a-z][\\w-]*$', '^Mayfly$'],
-          ignoreNames: ['key', 'testID', 'd', 'transform', { regex: { pattern: '(Path|_PATH|_ROUTES)$' } }],
+          ignoreNames: ['key', 'testID', 'd', 'transform', { regex: { pattern: '(Path|_PATH)$' } }],
           ignoreFunctions: [
             'Error',
             'StyleSheet.create',

@@ -11,7 +11,7 @@ import { LinkStoreContext, useIdentityStores, useRequiredContext } from '../stor
 type Navigation = NavigationContainerRef<RouteParams>;
 
 /** Paired replaces these, because leaving them loses nothing. ShowCode opens it by itself. */
-const REPLACEABLE_ROUTES: string[] = ['Chats', 'Pair', 'Join', 'JoinLink'];
+const REPLACEABLE_ROUTES: (keyof RouteParams)[] = ['Chats', 'Pair', 'Join', 'JoinLink'];
 
 /** Opens the pairing screens that no tap in the app leads to. */
 export function usePairingRoutes(navigation: Navigation): void {
