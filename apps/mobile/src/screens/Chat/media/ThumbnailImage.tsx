@@ -16,6 +16,7 @@ export function ThumbnailImage({
   return (
     <Image
       aria-hidden
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- a data URI
       source={{ uri: `data:image/jpeg;base64,${thumbnail}` }}
       resizeMode={resizeMode}
       style={StyleSheet.absoluteFill}

@@ -29,6 +29,7 @@ function selectLevels(levels: number[], fit: WaveformProps['fit'], barCount: num
 
 function createBarPath(level: number, barIndex: number): string {
   const height = MIN_BAR_HEIGHT + (level / 100) * (HEIGHT - MIN_BAR_HEIGHT);
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- SVG path data
   return `M${barIndex * BAR_PITCH} ${(HEIGHT - height) / 2}h${BAR_WIDTH}v${height}h-${BAR_WIDTH}z`;
 }
 
