@@ -4,6 +4,7 @@ import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { readMediaFixture } from '../../../test/fakes/mediaFakes';
 import { sendAttachment, sendFiles } from '../../../test/integration/mediaActions';
 import { pressButtons, renderApp, runAccessibilityAction } from '../../../test/renderApp';
+import { FRAGMENT_BYTES } from '../../model/media';
 import { isolateBidi } from '../../model/text';
 import { MINUTE_MS, SECOND_MS } from '../../model/timer';
 import { ANNOUNCEMENT_DEBOUNCE_MS } from './unread/useArrivalAnnouncement';
@@ -130,6 +131,22 @@ describe('a bubble’s label', () => {
     await advanceClock(4 * MINUTE_MS + SECOND_MS);
 
     expect(screen.getByLabelText(/hello.*Disappears in less than a minute$/)).toBeOnTheScreen();
+  });
+
+  it('omits the progress of a download', async () => {
+    await receiveFiles(DOCUMENT);
+    const { messages: service } = device.services;
+    const page = await service.loadInitialPage(peerId);
+    const [message] = page.messages;
+    const progress = { state: 'downloading', nextFragmentIndex: 3, sizeBytes: 9 * FRAGMENT_BYTES };
+    const messages = [{ ...message, media: { ...message.media, ...progress } }];
+    jest.spyOn(service, 'loadInitialPage').mockResolvedValue({ ...page, messages });
+
+    await openChat();
+
+    await screen.findByText('Receiving · 3 of 9 MB');
+    const expectedLabel = `plan.pdf, ${FROM_PEER}, Transfer in progress, Unread, Disappears after it’s opened`;
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   it('replaces the countdown, which changes every second', async () => {

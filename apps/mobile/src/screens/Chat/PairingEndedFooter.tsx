@@ -9,7 +9,6 @@ import { useComposerStore } from '../../store/conversation/context';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { useChat } from './chatContext';
 import { ComposerBar } from './composer/ComposerBar';
-import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** The footer does not scroll, and it must leave space for the messages. */
 const MAX_FOOTER_FONT_SCALE = 1.4;
@@ -21,7 +20,7 @@ export function PairingEndedFooter(): ReactNode {
   const draft = useComposerStore((state) => state.draft);
   const copyText = useCopyText();
   const title = t`This connection has ended`;
-  useAnnouncement(useIsScreenVisible() ? title : null);
+  useAnnouncement(title);
   return (
     <>
       {draft.trim() !== '' && (

@@ -15,6 +15,8 @@ interface BubbleCardProps {
   title: string;
   /** One line each. */
   details: string[];
+  /** Replaces `details` in the accessibility label, where a frequent change would be repeated. */
+  stableDetails?: string[];
   isError?: boolean;
   onPress: (() => void) | null;
 }
@@ -22,9 +24,10 @@ interface BubbleCardProps {
 /** A placeholder for content that a bubble does not show itself. */
 export function BubbleCard(props: BubbleCardProps): ReactNode {
   const { direction, icon, leading, title, details, isError, onPress } = props;
+  const { stableDetails = details } = props;
   const { colors } = useTheme();
   const bubbleColors = BUBBLE_COLORS[direction];
-  const accessibilityProps = useBubbleAccessibility(title, ...details);
+  const accessibilityProps = useBubbleAccessibility(title, ...stableDetails);
   // Without `onPress`, the label goes on the texts, so that a `leading` button stays focusable.
   const textGroupProps = { accessible: true, role: 'group', ...accessibilityProps } as const;
 

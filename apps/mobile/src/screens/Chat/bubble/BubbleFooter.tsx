@@ -77,7 +77,14 @@ export function FooterSpacer({ message }: { message: Message }): ReactNode {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP },
-  inline: { position: 'absolute', end: INSET, bottom: spacing.sm },
+  // With both insets, a long label wraps as its spacer does.
+  inline: {
+    position: 'absolute',
+    start: BUBBLE_PADDING,
+    end: INSET,
+    bottom: spacing.sm,
+    pointerEvents: 'none',
+  },
   below: { paddingStart: BUBBLE_PADDING, paddingEnd: INSET, paddingTop: 4, paddingBottom: 8 },
   overlay: {
     position: 'absolute',

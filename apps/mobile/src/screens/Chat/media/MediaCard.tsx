@@ -74,6 +74,9 @@ export function MediaCard({
       }
       title={getTitle(kind, media)}
       details={listDetails(message, media, transfer)}
+      stableDetails={
+        transfer.type === 'active' && !media.pause ? [t`Transfer in progress`] : undefined
+      }
       isError={isError}
       onPress={onPress}
     />
