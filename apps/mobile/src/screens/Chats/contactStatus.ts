@@ -27,9 +27,8 @@ export function getContactStatus(contact: Contact, now: number): ContactStatus {
   const unreadText =
     unreadCount > 0 && plural(unreadCount, { one: '# new message', other: '# new messages' });
   if (contact.failedCount > 0 && !contact.hasEnded) {
-    const failureText = formatMessageStatus('failed');
     return {
-      text: unreadText ? `${failureText} · ${unreadText}` : failureText,
+      text: unreadText ? t`Not sent · ${unreadText}` : t`Not sent`,
       color: 'textError',
     };
   }
