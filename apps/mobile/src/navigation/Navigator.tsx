@@ -8,7 +8,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { LicenseScreen, LicensesScreen } from '../screens/About/LicensesScreen';
@@ -46,16 +46,9 @@ interface LayoutProps {
   children: ReactElement;
 }
 
-/** Remounts a screen in a new locale, memoized parts included. The stack stays as it is. */
-function LocaleBoundary({ children }: { children: ReactNode }): ReactNode {
-  const localeKey = useAppStore(({ locale }) => `${locale.formatTag} ${locale.uses24HourClock}`);
-  return <Fragment key={localeKey}>{children}</Fragment>;
-}
-
 function renderLayout({ route, children }: LayoutProps): ReactElement {
-  const screen = <LocaleBoundary>{children}</LocaleBoundary>;
   const showsMessages = MESSAGE_ROUTES.includes(route.name);
-  return showsMessages ? <HiddenInBackground>{screen}</HiddenInBackground> : screen;
+  return showsMessages ? <HiddenInBackground>{children}</HiddenInBackground> : children;
 }
 
 function renderBrandLayout(props: LayoutProps): ReactElement {
@@ -123,8 +116,6 @@ export function Navigator(): ReactNode {
           <Stack.Screen
             name="AttachmentPreview"
             component={AttachmentPreviewScreen}
-            // No `LocaleBoundary`: unmounting this screen deletes the picked files.
-            layout={({ children }) => <BrandTheme>{children}</BrandTheme>}
             options={createAnimationOptions('fade')}
           />
           <Stack.Screen

@@ -10,14 +10,13 @@ import { StartupFailureScreen } from '../screens/Startup/StartupFailureScreen';
 import { StartupScreen } from '../screens/Startup/StartupScreen';
 import { WipeIncompleteScreen } from '../screens/Startup/WipeIncompleteScreen';
 import { IdentityStoresContext } from '../store/context';
-import { useAppStore } from '../store/hooks';
+import { useAppStore, useLocaleKey } from '../store/hooks';
 import { BrandTheme, ThemeProvider, type ThemeName } from '../theme';
 import { LockGate } from './LockGate';
 import { Navigator } from './Navigator';
 
 export function Root(): ReactNode {
-  // `t` reads the active locale without a subscription, so a new language renders from here.
-  useAppStore((state) => state.locale.language);
+  useLocaleKey();
   return (
     <BrandTheme>
       <DirectionView style={styles.root}>

@@ -11,7 +11,7 @@ export type RouteParams = {
   /** `expiredContactId`: the contact whose expiry has just closed the user's screen. */
   Chats: { expiredContactId?: string } | undefined;
   Pair: undefined;
-  /** `restoredCode`: the open code from before a restart or a remount. */
+  /** `restoredCode`: the open code from before a restart. */
   ShowCode: { nickname: string | null; restoredCode?: CreatedCode };
   Join: { nickname: string | null };
   /** `prefersNickname`: the choice that the user has already made on Pair. */

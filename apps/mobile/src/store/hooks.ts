@@ -18,6 +18,14 @@ export function useAppStore<Value>(selector: (state: AppStoreState) => Value): V
   return useStore(useRequiredContext(AppStoreContext, 'AppStoreContext'), selector);
 }
 
+/**
+ * Re-renders the caller when the locale changes, which `t` and the `format…` functions do not.
+ * Every screen calls it, and so does a memoized component with text.
+ */
+export function useLocaleKey(): string {
+  return useAppStore(({ locale }) => `${locale.formatTag} ${locale.uses24HourClock}`);
+}
+
 export function useContactsStore<Value>(selector: (state: ContactsState) => Value): Value {
   return useStore(useIdentityStores().contacts, selector);
 }

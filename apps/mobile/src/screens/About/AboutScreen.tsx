@@ -7,12 +7,13 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { AppName } from '../../components/text/AppName';
 import { Text } from '../../components/text/Text';
 import { formatNumber } from '../../i18n/format';
-import { usePlatform } from '../../store/hooks';
+import { useLocaleKey, usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import credits from './generated/credits.json';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
+  useLocaleKey();
   const relayHost = usePlatform().relayUrl.split('/')[2];
   return (
     <ListScreen title={t`About`} onBack={navigation.goBack}>

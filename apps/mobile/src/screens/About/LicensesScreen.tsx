@@ -8,11 +8,13 @@ import { DirectionView } from '../../components/layout/DirectionView';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
+import { useLocaleKey } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import credits from './generated/credits.json';
 
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNode {
+  useLocaleKey();
   return (
     <Screen>
       <AppBar title={t`Libraries`} onBack={navigation.goBack} />
@@ -33,6 +35,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
 
 /** A licence stays in English, and so left to right. */
 export function LicenseScreen({ navigation, route }: ScreenProps<'License'>): ReactNode {
+  useLocaleKey();
   const { name } = route.params;
   const entry = [...credits.fonts, ...credits.libraries].find((other) => other.name === name);
   const paragraphs = entry?.paragraphIndexes.map((index) => credits.paragraphs[index]) ?? [];

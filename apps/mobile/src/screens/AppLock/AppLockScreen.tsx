@@ -12,7 +12,7 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import { LOCK_DELAYS_MS, type LockMethod } from '../../model/appLock';
 import type { AuthenticationResult } from '../../platform';
-import { useAppLockStore } from '../../store/hooks';
+import { useAppLockStore, useLocaleKey } from '../../store/hooks';
 import { useIsContentHidden } from '../../store/useIsContentHidden';
 import { BrandTheme, spacing } from '../../theme';
 import { PasscodePrompt } from '../Lock/PasscodePrompt';
@@ -40,6 +40,7 @@ function describeFailedChange(result: 'rejected' | 'unavailable'): string {
 
 /** Asks for the passcode first, and again after the app has been hidden. */
 export function AppLockScreen(props: ScreenProps<'AppLock'>): ReactNode {
+  useLocaleKey();
   const hasPasscode = useAppLockStore((state) => state.method === 'passcode');
   const verifyPasscode = useAppLockStore((state) => state.verifyPasscode);
   const isHidden = useIsContentHidden();

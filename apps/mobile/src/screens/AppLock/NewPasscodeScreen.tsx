@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useShowToast } from '../../components/feedback/Toast';
+import { useLocaleKey } from '../../store/hooks';
 import { NewPasscodeEntry } from '../Lock/NewPasscodeEntry';
 import type { ScreenProps } from '../routes';
 
 export function NewPasscodeScreen({ navigation, route }: ScreenProps<'NewPasscode'>): ReactNode {
+  useLocaleKey();
   const showToast = useShowToast();
   const { kind } = route.params;
   const handleSaved = (): void => {

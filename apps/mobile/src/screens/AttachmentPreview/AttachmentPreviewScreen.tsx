@@ -9,7 +9,7 @@ import { useShowToast } from '../../components/feedback/Toast';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { formatFileSize, formatNameInSentence, formatNumber } from '../../i18n/format';
-import { useAppStore, useContact, usePlatform } from '../../store/hooks';
+import { useContact, useLocaleKey, usePlatform } from '../../store/hooks';
 import { canRetryItem, type PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { useAttachmentPreview } from '../../store/media/hooks';
 import { spacing } from '../../theme';
@@ -36,8 +36,7 @@ export function AttachmentPreviewScreen({
   route,
   navigation,
 }: ScreenProps<'AttachmentPreview'>): ReactNode {
-  // Re-renders in a new locale. The navigator does not remount this screen.
-  useAppStore((state) => state.locale);
+  useLocaleKey();
   const contact = useContact(route.params.contactId);
   const { haptics } = usePlatform();
   const preview = useAttachmentPreview(route.params);

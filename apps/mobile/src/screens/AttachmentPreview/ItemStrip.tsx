@@ -8,6 +8,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { ProgressRing } from '../../components/feedback/ProgressRing';
 import { Icon } from '../../components/graphics/Icon';
 import { formatNumber, joinPhrases } from '../../i18n/format';
+import { useLocaleKey } from '../../store/hooks';
 import type { PreviewItem } from '../../store/media/attachmentPreviewStore';
 import { createThemedStyles, spacing } from '../../theme';
 import { ThumbnailImage } from '../Chat/media/ThumbnailImage';
@@ -63,6 +64,7 @@ export function ItemStrip({ items, selectedId, onSelect }: ItemStripProps): Reac
 }
 
 const TileContent = memo(function TileContent({ item }: { item: PreviewItem }): ReactNode {
+  useLocaleKey();
   const styles = useStyles();
   const { kind } = item.picked;
   if (item.phase === 'failed') return <Icon icon={CircleAlert} color="textError" />;

@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { getContactName, getContactNameParts } from '../../i18n/contactName';
 import type { Contact } from '../../model/contact';
 import { ConversationProvider, useMessageListStore } from '../../store/conversation/context';
-import { useContact } from '../../store/hooks';
+import { useContact, useLocaleKey } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
 import { ChatContext, type Chat, type ChatSheet } from './chatContext';
 import { ChatHeader } from './ChatHeader';
@@ -25,6 +25,7 @@ import { useArrivalAnnouncement } from './unread/useArrivalAnnouncement';
 import { useDelayedUnreadCount } from './unread/useDelayedUnreadCount';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNode {
+  useLocaleKey();
   const contact = useContact(route.params.contactId);
 
   // iOS 26 goes back on a swipe from anywhere, which would take over swipe to reply.

@@ -17,7 +17,7 @@ import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { AppName } from '../../components/text/AppName';
 import { sortContacts } from '../../store/contactsStore';
-import { useContactsStore } from '../../store/hooks';
+import { useContactsStore, useLocaleKey } from '../../store/hooks';
 import { useOpenInvitations } from '../../store/useOpenInvitations';
 import { sizes, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
@@ -30,6 +30,7 @@ import { WaitingSection } from './WaitingSection';
 type ChatsProps = Pick<ScreenProps<'Chats'>, 'navigation'>;
 
 export function ChatsScreen({ navigation, route }: ScreenProps<'Chats'>): ReactNode {
+  useLocaleKey();
   const expiredContactId = route.params?.expiredContactId;
   return (
     <Screen hasBottomInset={false}>

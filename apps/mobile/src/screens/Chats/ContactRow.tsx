@@ -13,6 +13,7 @@ import { formatRelativeTime } from '../../i18n/formatTime';
 import { getContactNameParts } from '../../i18n/contactName';
 import type { Contact } from '../../model/contact';
 import { SECOND_MS } from '../../model/timer';
+import { useLocaleKey } from '../../store/hooks';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { getContactStatus } from './contactStatus';
@@ -28,6 +29,7 @@ export const ContactRow = memo(function ContactRow({
   contact,
   onPress,
 }: ContactRowProps): ReactNode {
+  useLocaleKey();
   const styles = useStyles();
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   const status = getContactStatus(contact, now);

@@ -16,7 +16,7 @@ import { FingerprintCard } from '../../features/verification/FingerprintCard';
 import { formatDate } from '../../i18n/formatTime';
 import { getContactName } from '../../i18n/contactName';
 import { isolateBidi } from '../../model/text';
-import { useContact, useContactsStore } from '../../store/hooks';
+import { useContact, useContactsStore, useLocaleKey } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { IdentityHeader } from './IdentityHeader';
@@ -26,6 +26,7 @@ export function ContactDetailsScreen({
   navigation,
   route,
 }: ScreenProps<'ContactDetails'>): ReactNode {
+  useLocaleKey();
   const { contactId } = route.params;
   const contact = useContact(contactId);
   const setLocalName = useContactsStore((state) => state.setLocalName);

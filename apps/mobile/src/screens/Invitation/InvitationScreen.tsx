@@ -9,7 +9,7 @@ import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { Text } from '../../components/text/Text';
-import { useContact, usePairingStore } from '../../store/hooks';
+import { useContact, useLocaleKey, usePairingStore } from '../../store/hooks';
 import { useOpenInvitations } from '../../store/useOpenInvitations';
 import { sizes, spacing } from '../../theme';
 import { resetToContact } from '../resetToContact';
@@ -17,6 +17,7 @@ import type { ScreenProps } from '../routes';
 import { OpenInvitationView } from './OpenInvitationView';
 
 export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'>): ReactNode {
+  useLocaleKey();
   const { lookupId } = route.params;
   const invitation = useOpenInvitations().find((item) => item.lookupId === lookupId);
   const contactId = usePairingStore((state) => state.invitedContactIds[lookupId]);

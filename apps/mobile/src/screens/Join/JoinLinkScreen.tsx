@@ -20,12 +20,14 @@ import { PairingOfflineBanner } from '../../features/pairing/PairingOfflineBanne
 import { isInvitation } from '../../model/invitation';
 import type { PairingFailure } from '../../model/pairingCode';
 import { isolateBidi } from '../../model/text';
+import { useLocaleKey } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { useJoin } from './useJoin';
 
 /** Any app or page can open a link, so no request is sent to the relay until the user taps Join. */
 export function JoinLinkScreen({ navigation, route }: ScreenProps<'JoinLink'>): ReactNode {
+  useLocaleKey();
   const { offer, prefersNickname } = route.params;
   const [nickname, setPrefersNickname] = useNameChoice(prefersNickname);
   const { isClaiming, claimOffer } = useJoin(navigation, nickname);

@@ -13,6 +13,7 @@ import { Scanner } from '../../features/scanner/Scanner';
 import { spellCharacters } from '../../i18n/spellCharacters';
 import { formatCode } from '../../model/pairingCode';
 import { isolateBidi } from '../../model/text';
+import { useLocaleKey } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { CodeInput } from './CodeInput';
@@ -22,6 +23,7 @@ import { useJoinForm } from './useJoinForm';
 const MAX_CHOICE_COUNT = 20;
 
 export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
+  useLocaleKey();
   const form = useJoinForm(props);
   // Android decodes frames on the JavaScript thread, which would delay each keystroke.
   const [isTyping, setIsTyping] = useState(false);

@@ -8,7 +8,7 @@ import { getContactNameParts } from '../../i18n/contactName';
 import { formatCountdown } from '../../i18n/formatTime';
 import type { Message } from '../../model/message';
 import { TIMER_DURATIONS_MS } from '../../model/timer';
-import { useContact } from '../../store/hooks';
+import { useContact, useLocaleKey } from '../../store/hooks';
 import { useAlbumViewer } from '../../store/media/hooks';
 import { spacing } from '../../theme';
 import { Countdown } from '../Chat/bubble/Countdown';
@@ -20,6 +20,7 @@ import { useCloseWhenRevoked } from './useCloseWhenRevoked';
 import { ViewerPage } from './ViewerPage';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactNode {
+  useLocaleKey();
   const contact = useContact(route.params.contactId);
   const viewer = useAlbumViewer(route.params);
   const { phase, pages, currentId } = viewer;

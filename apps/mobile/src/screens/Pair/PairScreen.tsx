@@ -13,12 +13,13 @@ import { describeInvitationFailure } from '../../features/pairing/pairingMessage
 import { PairingOfflineBanner } from '../../features/pairing/PairingOfflineBanner';
 import { formatTimer } from '../../i18n/formatTime';
 import type { InvitationLifetimeDays } from '../../model/invitation';
-import { usePairingStore } from '../../store/hooks';
+import { useLocaleKey, usePairingStore } from '../../store/hooks';
 import { getPairingFailure } from '../../store/pairingCodeStore';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 
 export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
+  useLocaleKey();
   const [nickname, setPrefersNickname] = useNameChoice();
   const createInvitation = usePairingStore((state) => state.createInvitation);
   const [step, setStep] = useState<'idle' | 'choosingLifetime' | 'creating'>('idle');

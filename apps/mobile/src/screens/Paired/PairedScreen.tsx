@@ -15,7 +15,7 @@ import { DeliverySheet } from '../../features/delivery/DeliverySheet';
 import { FingerprintCard } from '../../features/verification/FingerprintCard';
 import { VerifiedStatus } from '../../features/verification/VerifiedStatus';
 import { formatNameInSentence } from '../../i18n/format';
-import { useContact, useDeliveryStore, usePlatform } from '../../store/hooks';
+import { useContact, useDeliveryStore, useLocaleKey, usePlatform } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 
@@ -23,6 +23,7 @@ import type { ScreenProps } from '../routes';
 const MAX_INLINE_NAME_LENGTH = 10;
 
 export function PairedScreen({ navigation, route }: ScreenProps<'Paired'>): ReactNode {
+  useLocaleKey();
   const { contactId } = route.params;
   const styles = useStyles();
   const contact = useContact(contactId);

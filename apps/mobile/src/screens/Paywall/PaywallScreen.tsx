@@ -14,7 +14,7 @@ import { Text } from '../../components/text/Text';
 import { usePurchase } from '../../features/subscription/usePurchase';
 import { getSubscriptionPhase, type SubscriptionPhase } from '../../model/subscription';
 import { MINUTE_MS } from '../../model/timer';
-import { useSubscriptionStore } from '../../store/hooks';
+import { useLocaleKey, useSubscriptionStore } from '../../store/hooks';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
@@ -41,6 +41,7 @@ function getBenefits(): Bullet[] {
 }
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+  useLocaleKey();
   const subscription = useSubscriptionStore((state) => state.subscription);
   const now = useCurrentTime(MINUTE_MS);
   const phase = subscription && getSubscriptionPhase(subscription, now);

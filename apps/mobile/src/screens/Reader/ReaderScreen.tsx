@@ -10,7 +10,7 @@ import { Text } from '../../components/text/Text';
 import { getContactNameParts } from '../../i18n/contactName';
 import type { Message } from '../../model/message';
 import { MINUTE_MS } from '../../model/timer';
-import { useContact } from '../../store/hooks';
+import { useContact, useLocaleKey } from '../../store/hooks';
 import { useReader } from '../../store/media/hooks';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { spacing } from '../../theme';
@@ -23,6 +23,7 @@ import { ReaderText } from './ReaderText';
 
 /** Shows an "After read" text that is too long for one countdown. */
 export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactNode {
+  useLocaleKey();
   const contact = useContact(route.params.contactId);
   const { reading, recordProgress, recordFinish } = useReader(route.params);
   // After a return from the background, the deadline is known before the sweep has run.

@@ -10,7 +10,7 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { BulletList, type Bullet } from '../../components/text/BulletList';
 import { Text } from '../../components/text/Text';
 import { MINUTE_MS } from '../../model/timer';
-import { useIsOffline } from '../../store/hooks';
+import { useIsOffline, useLocaleKey } from '../../store/hooks';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { useRelayReport } from '../../store/useRelayReport';
 import { spacing } from '../../theme';
@@ -48,6 +48,7 @@ function getHiddenFacts(): Bullet[] {
 }
 
 export function RelayDataScreen({ navigation }: ScreenProps<'RelayData'>): ReactNode {
+  useLocaleKey();
   const { status, refresh } = useRelayReport();
   const isOffline = useIsOffline();
   const now = useCurrentTime(MINUTE_MS);

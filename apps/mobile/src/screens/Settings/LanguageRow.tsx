@@ -27,7 +27,7 @@ export function LanguageRow(): ReactNode {
           title={t`Language`}
           options={options}
           selectedValue={languageChoice}
-          // A change remounts this screen, so the sheet closes first.
+          // A change can mirror the layout, so the sheet closes first.
           onContinue={(value) => runAction(setLanguageChoice(value))}
           onClose={() => setIsOpen(false)}
         />

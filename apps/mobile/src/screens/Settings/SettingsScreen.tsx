@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { ListRow, SectionLabel } from '../../components/controls/ListRow';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { useAppLockStore } from '../../store/hooks';
+import { useAppLockStore, useLocaleKey } from '../../store/hooks';
 import { formatLockMethod } from '../AppLock/lockLabels';
 import type { ScreenProps } from '../routes';
 import { AppearanceRow } from './AppearanceRow';
@@ -14,6 +14,7 @@ import { SubscriptionRows } from './SubscriptionRows';
 import { WipeSheet } from './WipeSheet';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  useLocaleKey();
   const [isWipeSheetOpen, setIsWipeSheetOpen] = useState(false);
   const lockMethod = useAppLockStore((state) => state.method);
   return (

@@ -7,6 +7,7 @@ import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { describeCodeFailure } from '../../features/pairing/pairingMessages';
 import type { PairingFailure } from '../../model/pairingCode';
+import { useLocaleKey } from '../../store/hooks';
 import { usePairingCode } from '../../store/usePairingCode';
 import { resetToContact } from '../resetToContact';
 import type { ScreenProps } from '../routes';
@@ -24,17 +25,13 @@ function getFailureContent(reason: PairingFailure) {
 }
 
 export function ShowCodeScreen({ navigation, route }: ScreenProps<'ShowCode'>): ReactNode {
+  useLocaleKey();
   const { nickname, restoredCode } = route.params;
   const { status, createCode, cancelCode } = usePairingCode(nickname, restoredCode);
   const createNewCode = (): void => void createCode();
 
   // Not on unmount: a shared code must stay valid when the user closes the app.
   useEffect(() => navigation.addListener('beforeRemove', cancelCode), [navigation, cancelCode]);
-
-  // A change of the phone's locale remounts the screen, which must then show the same code.
-  useEffect(() => {
-    if (status.kind === 'open') navigation.setParams({ restoredCode: status });
-  }, [navigation, status]);
 
   useEffect(() => {
     if (status.kind === 'paired') resetToContact(navigation, 'Paired', status.contactId);

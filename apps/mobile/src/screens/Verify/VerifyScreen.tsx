@@ -14,7 +14,7 @@ import { FingerprintCard } from '../../features/verification/FingerprintCard';
 import { getContactNameParts } from '../../i18n/contactName';
 import type { Contact } from '../../model/contact';
 import { isolateBidi } from '../../model/text';
-import { useContact, useContactsStore, usePlatform } from '../../store/hooks';
+import { useContact, useContactsStore, useLocaleKey, usePlatform } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { ComparisonButtons } from './ComparisonButtons';
@@ -35,6 +35,7 @@ function describeOwnFingerprint({ identityId, deviceId, isAlias }: Contact): str
 }
 
 export function VerifyScreen({ navigation, route }: ScreenProps<'Verify'>): ReactNode {
+  useLocaleKey();
   const { contactId } = route.params;
   const contact = useContact(contactId);
   const getVerificationPayload = useContactsStore((state) => state.getVerificationPayload);

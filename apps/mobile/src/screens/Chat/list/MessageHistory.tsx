@@ -7,6 +7,7 @@ import { formatTimerInSentence } from '../../../i18n/formatTime';
 import type { Contact } from '../../../model/contact';
 import type { Timer } from '../../../model/timer';
 import { useMessageListStore } from '../../../store/conversation/context';
+import { useLocaleKey } from '../../../store/hooks';
 import { MessageList } from './MessageList';
 
 function describeEmptyChat(timer: Timer): string {
@@ -24,6 +25,7 @@ export function MessageHistory(props: { contact: Contact; unreadCount: number })
   const isEmpty = useMessageListStore((state) => state.messages.length === 0);
   const windowVersion = useMessageListStore((state) => state.windowVersion);
   const loadInitialPage = useMessageListStore((state) => state.loadInitialPage);
+  const localeKey = useLocaleKey();
 
   if (status === 'loading') return <LoadingState label={t`Loading messages`} />;
   if (status === 'failed') {
@@ -42,5 +44,6 @@ export function MessageHistory(props: { contact: Contact; unreadCount: number })
       : describeEmptyChat(contact.defaultTimer);
     return <EmptyState icon={LockKeyhole} title={t`No messages`} description={description} />;
   }
-  return <MessageList key={windowVersion} unreadCount={unreadCount} />;
+  // The list memoizes its rows, so it remounts in a new locale.
+  return <MessageList key={`${windowVersion} ${localeKey}`} unreadCount={unreadCount} />;
 }

@@ -49,6 +49,17 @@ it.each([
   },
 );
 
+it('keeps a recording when the language changes', async () => {
+  const { sender, recordOneSecond, listSentKinds } = await openSenderChat();
+  await runAccessibilityAction('Record voice message', 'activate');
+  await recordOneSecond();
+
+  await act(() => sender.runtime.setLanguageChoice('es'));
+  await pressButtons('Enviar');
+
+  await waitFor(async () => expect(await listSentKinds()).toEqual(['voice']));
+});
+
 describe('a recording that a screen reader starts', () => {
   it.each([
     ['Send', ['voice']],

@@ -16,7 +16,7 @@ import type { Navigation } from '../../routes';
 import { useChat } from '../chatContext';
 
 function describePairingExpiry(expiresAt: number | null, now: number): string {
-  if (expiresAt === null) return t`Off`;
+  if (expiresAt === null) return t({ message: 'Off', context: 'Connection expiry' });
   const timeLeft = formatTimeLeftInWords(expiresAt - now);
   return t`Ends in ${timeLeft}`;
 }
