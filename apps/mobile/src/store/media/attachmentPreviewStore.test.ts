@@ -258,8 +258,9 @@ describe('quality', () => {
 });
 
 describe('the selected item', () => {
-  async function leaveApp() {
+  async function leaveApp(lockDelayMs = null) {
     const preview = await openPreview([PHOTO]);
+    await preview.sender.services.appLock.setDelayMs(lockDelayMs);
     await preview.environment.waitUntilIdle();
     await setAppState(preview.environment, preview.sender, 'background');
     return preview;
@@ -275,6 +276,24 @@ describe('the selected item', () => {
     const { environment, sender, store } = await leaveApp();
 
     await setAppState(environment, sender, 'active');
+
+    expect(store.getState().shown).toEqual({ id: 0, uri: expect.any(String) });
+  });
+
+  it('has no plaintext after a return to the locked app', async () => {
+    const { environment, sender } = await leaveApp(0);
+
+    await setAppState(environment, sender, 'active');
+
+    expect(listTemporaryFiles(sender)).toEqual([]);
+  });
+
+  it('is shown again once the app is unlocked', async () => {
+    const { environment, sender, store } = await leaveApp(0);
+    await setAppState(environment, sender, 'active');
+
+    await sender.services.appLock.unlock();
+    await environment.waitUntilIdle();
 
     expect(store.getState().shown).toEqual({ id: 0, uri: expect.any(String) });
   });

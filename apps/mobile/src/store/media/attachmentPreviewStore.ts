@@ -49,7 +49,7 @@ export function canRetryItem(item: PreviewItem): boolean {
 }
 
 export function createAttachmentPreviewStore(
-  { media }: Pick<Services, 'media'>,
+  { appLock, events, media }: Pick<Services, 'appLock' | 'events' | 'media'>,
   appState: AppStateMonitor,
   { contactId, pickedItems, replyToId }: AttachmentSource,
 ): StoreApi<AttachmentPreviewState> {
@@ -115,7 +115,7 @@ export function createAttachmentPreviewStore(
     }
 
     async function showSelectedItem(): Promise<void> {
-      if (appState.getState() === 'background') return closeShownFile();
+      if (appState.getState() === 'background' || appLock.isLocked()) return closeShownFile();
       const { selectedId: id, shown, phase } = get();
       if (shown?.id === id) return;
       await closeShownFile();
@@ -166,8 +166,10 @@ export function createAttachmentPreviewStore(
       start() {
         updateFiles();
         const unsubscribeFromAppState = appState.onChange(updateFiles);
+        events.on('lockChanged', updateFiles);
         return () => {
           unsubscribeFromAppState();
+          events.off('lockChanged', updateFiles);
           controller.abort();
           void mutex.runExclusive(discardUnsentItems);
         };
