@@ -115,7 +115,8 @@ function OpenSheet({ title, description, label, onClose, children }: SheetProps)
           >
             <SheetScrollView>
               <View style={styles.content} onAccessibilityEscape={() => closeSheet()}>
-                <SheetHeader title={title} description={description} label={label} />
+                {/* A new title is a new step, which takes the focus again. */}
+                <SheetHeader key={title} title={title} description={description} label={label} />
                 <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
               </View>
             </SheetScrollView>

@@ -293,3 +293,16 @@ describe('the screen reader’s focus', () => {
     await waitFor(() => expect(focusedLabels).toEqual([expect.stringContaining('first')]));
   });
 });
+
+it('moves the screen reader’s focus to the title of a sheet’s second step', async () => {
+  const focusedTitles: string[] = [];
+  device.platform.screenReader.moveFocus = (heading) =>
+    focusedTitles.push(heading.props.children?.props.children);
+  await openChat();
+  await pressButtons('Chat menu', /^Connection expiry/);
+  await waitFor(() => expect(focusedTitles).toContain('End this connection'));
+
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'In 1 hour' })));
+
+  await waitFor(() => expect(focusedTitles.at(-1)).toBe('End in 1 hour?'));
+});
