@@ -44,7 +44,7 @@ test('what the relay holds', async ({ pair: { initiator, joiner } }) => {
   await initiator.tap('Back', 'Settings', 'What the relay holds');
   await expect(initiator.getText('Connections')).toBeVisible();
   await captureVariants(initiator, 'relay-data');
-  await initiator.getRow('Push token').scrollIntoViewIfNeeded();
+  await initiator.getRow('Push tokens').scrollIntoViewIfNeeded();
   await initiator.captureScreenshot('relay-data-push-token');
 
   await initiator.configure({ isOnline: false });
