@@ -15,7 +15,7 @@ export interface DeviceSettings {
   hasStore: boolean;
   arePeriodicWakesAllowed: boolean;
   isBatteryOptimized: boolean;
-  /** `slow` holds each request until this setting changes. */
+  /** `slow` blocks each request until this setting changes. */
   billingResult: 'success' | 'slow' | BillingFailure;
   /** The store account owns a subscription that this phone has not restored yet. */
   hasEarlierPurchase: boolean;
@@ -25,16 +25,16 @@ export interface DeviceSettings {
   deniedPermissions: (PermissionName | 'library')[];
   /** `simulated` sees only `cameraImageUrl`. `crashing` throws when the scanner renders. */
   camera: 'simulated' | 'webcam' | 'broken' | 'crashing';
-  /** An image that is held in front of the camera. */
+  /** The image that the simulated camera captures. */
   cameraImageUrl: string | null;
   /** A link that another app opens. Each new object counts as one opening. */
   openedLink: { url: string } | null;
   isKeyStoreFailing: boolean;
-  /** Holds each keystore call until this setting changes. */
+  /** Blocks each keystore call until this setting changes. */
   isKeyStoreSlow: boolean;
   /** Every SQL statement that contains this text fails. */
   failingSql: string | null;
-  /** Holds every SQL statement that contains this text until this setting changes. */
+  /** Blocks every SQL statement that contains this text until this setting changes. */
   slowSql: string | null;
   /** Fails the writes of the database, the preferences and the files. */
   isDiskFull: boolean;
@@ -51,7 +51,7 @@ export interface DeviceState extends DeviceSettings {
   /** The foreground service's notification, or null while the service is stopped. */
   ongoingNotification: string | null;
   diskReserve: 'none' | 'allocated' | 'released';
-  /** The last thing that the app handed to the operating system. */
+  /** The last request that the app made to the operating system. */
   systemEvent: {
     kind: 'copy' | 'share' | 'openFile' | 'openUrl' | 'settings';
     text: string;

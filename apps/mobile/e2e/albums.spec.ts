@@ -21,7 +21,7 @@ test('an album of 8 is sent in 3 taps besides the selection, and arrives as one 
   browser,
 }) => {
   const photos = await drawPhotos(browser, 8);
-  const taps = await initiator.page.evaluateHandle(() => {
+  const pointerEvents = await initiator.page.evaluateHandle(() => {
     const events: Event[] = [];
     document.addEventListener('pointerdown', (event) => events.push(event), true);
     return events;
@@ -31,7 +31,7 @@ test('an album of 8 is sent in 3 taps besides the selection, and arrives as one 
   await initiator.tap('Send');
 
   await expect(joiner.getTestId('message-bubble')).toHaveText([/^8 photosTap to view$/]);
-  expect(await taps.evaluate((events) => events.length)).toBe(3);
+  expect(await pointerEvents.evaluate((events) => events.length)).toBe(3);
 });
 
 test('only the items that were shown count down, from when the viewer closes', async ({
@@ -104,15 +104,17 @@ test('an item that cannot be read does not fail the rest', async ({
   pair: { initiator, joiner },
   browser,
 }) => {
-  const broken = { ...createDocument('broken.jpg', 'text'), mimeType: 'image/jpeg' };
+  const invalidPhoto = { ...createDocument('broken.jpg', 'text'), mimeType: 'image/jpeg' };
 
-  await sendFile(initiator, LIBRARY, [broken, ...(await drawPhotos(browser, 2))]);
+  await sendFile(initiator, LIBRARY, [invalidPhoto, ...(await drawPhotos(browser, 2))]);
 
   await expect(initiator.getText('1 of 3 couldn’t be sent.')).toBeVisible();
   await expect(joiner.getBubble('2 photos')).toBeVisible();
 });
 
-test('several documents arrive singly, in their order', async ({ pair: { initiator, joiner } }) => {
+test('several documents arrive as separate messages, in order', async ({
+  pair: { initiator, joiner },
+}) => {
   const documents = ['a.pdf', 'b.pdf'].map((name) => createDocument(name, '%PDF'));
 
   await sendFile(initiator, 'Document', documents);

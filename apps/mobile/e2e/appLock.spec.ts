@@ -6,7 +6,7 @@ import { createDocument } from './harness/media';
 
 const LOCK_HEADING = /^Mayfly is locked/;
 
-test('the lock holds across an offline restart until the phone confirms the user', async ({
+test('the lock persists across an offline restart until the phone confirms the user', async ({
   createDevice,
 }) => {
   const device = await createDevice('Kite');
@@ -62,7 +62,7 @@ test('a message is neither shown nor read while the app is locked', async ({
   await expect(initiator.getStatusIcon('Behind the lock', 'Read')).toBeVisible();
 });
 
-test('a long stay in a picker locks the app and keeps the picked file', async ({
+test('100 seconds in a picker lock the app and keep the picked file', async ({
   pair: { initiator },
   advanceClock,
 }) => {

@@ -29,7 +29,9 @@ test('the app asks about new messages after the first pairing only', async ({ cr
   await expect(device.getSheet(SHEET)).toBeHidden();
 });
 
-test('Chats offers the question to a user who left before it', async ({ createDevice }) => {
+test('Chats offers the delivery sheet if the app was killed before showing it', async ({
+  createDevice,
+}) => {
   const [device, peer] = await Promise.all([createDevice('Kite'), createDevice('Wren')]);
   await peer.enterCode(await device.createCode());
   await expect(device.getControl('Open chat')).toBeVisible();

@@ -48,7 +48,7 @@ test('an edited "After read" message stays masked, and is final once read', asyn
   await expect(initiator.getControl('Save edit')).toBeDisabled();
 });
 
-test('the sender is told of an edit that crossed the read', async ({
+test('the sender sees a warning if the message is read before its edit arrives', async ({
   pair: { initiator, joiner },
 }) => {
   await joiner.configure({ isScreenReaderEnabled: true });

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { FRAGMENT_BYTES } from '../src/model/media';
 import { MINUTE_MS, SECOND_MS } from '../src/model/timer';
 import { expect, test, type Device } from './harness/fixtures';
+import { getOpenPhoto } from './harness/images';
 import { isTextStored } from './harness/storage';
 import {
   createDocument,
@@ -24,7 +25,7 @@ const readPhoto = () => readMediaFixture('gps-orientation-6.jpg', 'image/jpeg');
 
 /** The bytes, the size and two pixels of the photo in the open viewer. */
 function inspectOpenPhoto(device: Device) {
-  const image = device.page.getByRole('img', { name: 'Photo', exact: true });
+  const image = getOpenPhoto(device);
   return image.evaluate(async (element: HTMLImageElement) => {
     const blob = await (await fetch(element.src)).blob();
     const bitmap = await createImageBitmap(blob);
@@ -148,13 +149,13 @@ test('the viewer closes when the sender deletes the message for both', async ({
 }) => {
   await sendFile(initiator, 'Photos and videos', await readPhoto());
   await joiner.tap('Photo');
-  await expect(joiner.page.getByRole('img', { name: 'Photo', exact: true })).toBeAttached();
+  await expect(getOpenPhoto(joiner)).toBeAttached();
 
   await initiator.longPress('Photo');
   await initiator.tap('Delete for both');
 
   await expect(joiner.getText('No messages')).toBeVisible();
-  await expect(joiner.page.getByRole('img', { name: 'Photo', exact: true })).not.toBeAttached();
+  await expect(getOpenPhoto(joiner)).not.toBeAttached();
 });
 
 test('dragging the position slider seeks a video', async ({ pair: { initiator } }) => {
@@ -221,7 +222,7 @@ test('a conversation with links and every kind of media contacts only the relay'
   await sendVoiceMessage(initiator, 1);
 
   await joiner.tap('Play voice message', 'Photo');
-  await expect(joiner.page.getByRole('img', { name: 'Photo', exact: true })).toBeAttached();
+  await expect(getOpenPhoto(joiner)).toBeAttached();
   await initiator.tap('Video');
   await waitUntilVideoPlays(initiator);
   await initiator.tap('Close', 'notes.pdf', 'Open with…', 'Close');

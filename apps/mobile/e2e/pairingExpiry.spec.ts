@@ -8,7 +8,7 @@ async function setPairingLifetime(device: Device, label: string): Promise<void> 
   await expect(device.getText(/^This connection ends in/)).toBeVisible();
 }
 
-test('the earlier of two deadlines wins on both phones', async ({
+test('the earlier of two deadlines applies on both phones', async ({
   pair: { initiator, joiner },
 }) => {
   await initiator.configure({ isOnline: false });
@@ -20,7 +20,7 @@ test('the earlier of two deadlines wins on both phones', async ({
   await expect(joiner.getText('This connection ends in 23 hours')).toBeVisible();
 });
 
-test('an expired pairing leaves an offline phone and a closed app', async ({
+test('an expired pairing is deleted from an offline phone and a killed app', async ({
   pair: { initiator, joiner },
   advanceClock,
 }) => {
@@ -39,7 +39,10 @@ test('an expired pairing leaves an offline phone and a closed app', async ({
   }
 });
 
-test('an expired pairing leaves the relay', async ({ pair: { initiator }, advanceClock }) => {
+test('an expired pairing is deleted from the relay', async ({
+  pair: { initiator },
+  advanceClock,
+}) => {
   await setPairingLifetime(initiator, '1 hour');
 
   await advanceClock(HOUR_MS);

@@ -4,7 +4,7 @@ import { expect, test } from './harness/fixtures';
 import {
   choosePasscode,
   enablePasscode,
-  leaveAndReturn,
+  suspendAndResumeApp,
   PASSCODE_HEADING,
   typeDigits,
 } from './harness/lock';
@@ -57,7 +57,7 @@ test('the lock’s settings ask for the passcode', async ({ createDevice }) => {
 test('Forgot passcode leads only to a wipe', async ({ createDevice }) => {
   const device = await createDevice('Kite');
   await enablePasscode(device);
-  await leaveAndReturn(device);
+  await suspendAndResumeApp(device);
 
   await device.tap('Forgot passcode', 'Erase everything');
 
@@ -76,7 +76,7 @@ test('offline, the duress passcode opens an empty app and leaves nothing in stor
   const secrets = ['Kite', 'Wren', 'harbour', initiator.deviceId, joiner.deviceId];
   expect(await isTextStored(initiator, 'harbour')).toBe(true);
   await initiator.configure({ isOnline: false });
-  await leaveAndReturn(initiator);
+  await suspendAndResumeApp(initiator);
 
   await typeDigits(initiator, DURESS_PASSCODE);
 

@@ -22,7 +22,10 @@ test('a reaction made offline reaches the peer after a restart', async ({
   await expect(getReaction(initiator)).toBeVisible();
 });
 
-test('a reaction goes with its message', async ({ pair: { initiator, joiner }, advanceClock }) => {
+test('a reaction is deleted with its message', async ({
+  pair: { initiator, joiner },
+  advanceClock,
+}) => {
   await joiner.longPress('See you at noon');
   await joiner.tap('React with 👍');
   await expect(getReaction(initiator)).toBeVisible();

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../src/model/timer';
 import { expect, test, type Device } from './harness/fixtures';
+import { getOpenPhoto } from './harness/images';
 import { createDocument, readMediaFixture, sendFile, sendVoiceMessage } from './harness/media';
 import { createLongText, expectUnreadCount, getCountdowns, scrollView } from './harness/reading';
 
@@ -33,7 +34,7 @@ const PHOTO: Card = {
     ),
   controlName: 'Photo',
   async read(recipient) {
-    await expect(recipient.page.getByRole('img', { name: 'Photo', exact: true })).toBeAttached();
+    await expect(getOpenPhoto(recipient)).toBeAttached();
     await expect(recipient.getText('The bridge')).toBeVisible();
     await recipient.waitPastReadDelay();
     await recipient.tap('Close');

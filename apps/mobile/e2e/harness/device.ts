@@ -75,7 +75,7 @@ export class Device {
     return () => (isBlocked = false);
   }
 
-  /** Holds the current screen of `other` in front of this phone's camera. */
+  /** Sets a screenshot of `other` as this device's camera image. */
   async pointCameraAt(other: Device): Promise<void> {
     const image = await other.page.screenshot({ scale: 'css' });
     await this.configure({ cameraImageUrl: `data:image/png;base64,${image.toString('base64')}` });
@@ -128,7 +128,7 @@ export class Device {
 
   // Actions
 
-  /** Taps each control in turn. Of several matches, a sheet's is the last. */
+  /** Taps the controls in order. Of several matches, a sheet's is the last. */
   async tap(...names: string[]): Promise<void> {
     for (const name of names) {
       await this.getControl(name).last().click();
@@ -190,9 +190,9 @@ export class Device {
   /** From Paired to the chat. After a first pairing, keeps the default for new messages. */
   async openPairedChat(): Promise<void> {
     await this.tap('Open chat');
-    const question = this.getSheet('New messages');
-    await expect(question.or(this.getControl('Chat menu'))).toBeVisible();
-    if (await question.isVisible()) await this.confirm('New messages', 'Done');
+    const deliverySheet = this.getSheet('New messages');
+    await expect(deliverySheet.or(this.getControl('Chat menu'))).toBeVisible();
+    if (await deliverySheet.isVisible()) await this.confirm('New messages', 'Done');
   }
 
   /** From Chats to the chat. */

@@ -36,7 +36,7 @@ export async function enableDeviceLock(device: Device, delayLabel: string): Prom
   await device.configure({ authenticationResult: 'rejected' });
 }
 
-export async function leaveAndReturn(device: Device): Promise<void> {
+export async function suspendAndResumeApp(device: Device): Promise<void> {
   await device.configure({ appState: 'background' });
   await device.configure({ appState: 'active' });
 }

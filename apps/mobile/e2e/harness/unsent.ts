@@ -3,7 +3,7 @@ import { RETRY_DELAYS_MS } from '../../src/model/retry';
 import { SECOND_MS } from '../../src/model/timer';
 import type { Device } from './device';
 
-/** Sends several `texts` to "Wren" with the relay blocked, until they fail. Returns the unblock. */
+/** Sends several `texts` to "Wren" until they fail. The returned function unblocks the relay. */
 export async function failMessages(
   device: Device,
   texts: string[],

@@ -8,9 +8,9 @@ const LIBRARY = 'Photos and videos';
 test('albums', async ({ pair: { initiator, joiner }, browser }) => {
   test.slow();
   await sendFile(joiner, LIBRARY, await drawPhotos(browser, 8));
-  const broken = { ...createDocument('broken.jpg', 'text'), mimeType: 'image/jpeg' };
+  const invalidPhoto = { ...createDocument('broken.jpg', 'text'), mimeType: 'image/jpeg' };
   await initiator.setTimer('1 day');
-  await pickFile(initiator, LIBRARY, [broken, ...(await drawPhotos(browser, 6))]);
+  await pickFile(initiator, LIBRARY, [invalidPhoto, ...(await drawPhotos(browser, 6))]);
   await expect(initiator.getText('This file can’t be read')).toBeVisible();
   await initiator.captureScreenshot('album-preview-failed-item');
   await initiator.tap('Remove it');

@@ -116,7 +116,7 @@ test('transfers', async ({ pair: { initiator, joiner }, browser, relayUrl }) => 
   await joiner.configure({ isDiskFull: false });
   await joiner.captureScreenshot('chat-transfer-errors');
 
-  // Requests that are never answered hold each transfer where it is.
+  // Requests without a response stall each transfer.
   await joiner.page.route(/\/media\/.+\/[5-8]\?/, () => undefined);
   await sendFile(
     joiner,
@@ -152,7 +152,7 @@ test('attachment errors', async ({ pair: { initiator } }) => {
   await initiator.captureScreenshot('attachment-too-large');
   await initiator.tap('Back to chat');
 
-  // A frame that never decodes holds the preparation at its last step.
+  // A frame that never decodes blocks the preparation at its last step.
   await initiator.page.evaluate(
     () => (window.createImageBitmap = () => new Promise(() => undefined)),
   );

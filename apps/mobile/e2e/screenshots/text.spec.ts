@@ -20,7 +20,7 @@ test('editing', async ({ pair: { initiator, joiner } }) => {
   await captureVariants(initiator, 'edit-composer');
 });
 
-test('an edit that crosses the read', async ({ pair: { initiator, joiner } }) => {
+test('an edit that arrives after the read', async ({ pair: { initiator, joiner } }) => {
   await joiner.configure({ isScreenReaderEnabled: true });
   await initiator.send('Meet at nine');
   await expect(getMaskedBubbles(joiner)).toBeVisible();
