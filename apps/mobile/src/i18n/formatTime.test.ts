@@ -11,6 +11,7 @@ import {
   formatTimeLeftInWords,
   formatUpperBound,
 } from './formatTime';
+import { activateLocale, getLocale } from './locale';
 
 const SUNDAY_NOON = new Date(2027, 0, 10, 12).getTime();
 
@@ -142,4 +143,21 @@ describe('in each language', () => {
 
     expect(formatTimeLeftInWords(minuteCount * MINUTE_MS)).toBe(expected);
   });
+});
+
+it("uses the phone's new time zone once the locale is activated again", () => {
+  const { DateTimeFormat } = Intl;
+  const noonUtc = Date.UTC(2027, 0, 10, 12);
+  formatClockTime(noonUtc);
+  const dateTimeFormat = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locales, options) => new DateTimeFormat(locales, { ...options, timeZone: 'Asia/Kathmandu' }),
+    );
+
+  activateLocale(getLocale());
+  const clockTime = formatClockTime(noonUtc);
+  dateTimeFormat.mockRestore();
+
+  expect(clockTime).toBe('17:45');
 });

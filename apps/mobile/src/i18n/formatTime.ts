@@ -3,7 +3,7 @@ import { plural, t } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Timer } from '../model/timer';
 import { formatNumber } from './format';
-import { getLocale } from './locale';
+import { getDateFormat, getLocale } from './locale';
 
 interface Duration {
   count: number;
@@ -18,7 +18,7 @@ const TIMER_DURATIONS: Record<Exclude<Timer, 'afterRead'>, Duration> = {
 };
 
 function formatDateTime(time: number, options: Intl.DateTimeFormatOptions): string {
-  return i18n.date(new Date(time), options);
+  return getDateFormat(options).format(time);
 }
 
 /** "14:02" or "2:02 PM". */
@@ -31,6 +31,11 @@ export function formatClockTime(time: number): string {
 /** "3 Jan 2027". */
 export function formatDate(time: number): string {
   return formatDateTime(time, { day: 'numeric', month: 'short', year: 'numeric' });
+}
+
+/** "Monday 4 Jan". */
+export function formatWeekdayAndDate(time: number): string {
+  return formatDateTime(time, { weekday: 'long', day: 'numeric', month: 'short' });
 }
 
 /** "now", "12m", "1h", "Tue", "3 Jan". */

@@ -10,10 +10,13 @@ import { messages as ru } from './generated/ru';
 const CATALOGS: Record<Language, Messages> = { en, es, ru, ar };
 
 let activeLocale: Locale | null = null;
+/** A formatter keeps the time zone of its creation, and Lingui's own cache is never cleared. */
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** Applies to every later `t`, `plural` and `format…` call in the process. */
 export function activateLocale(locale: Locale): void {
   activeLocale = locale;
+  dateFormats.clear();
   i18n.loadAndActivate({
     locale: locale.language,
     // Hermes on Android skips a tag without ICU data, such as ru-US, and Lingui's fallback is `en`.
@@ -25,6 +28,13 @@ export function activateLocale(locale: Locale): void {
 export function getLocale(): Locale {
   if (activeLocale === null) throw new Error('getLocale was called before activateLocale');
   return activeLocale;
+}
+
+export function getDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = JSON.stringify(options);
+  const dateFormat = dateFormats.get(key) ?? new Intl.DateTimeFormat(i18n.locales, options);
+  dateFormats.set(key, dateFormat);
+  return dateFormat;
 }
 
 export function isRightToLeft(): boolean {

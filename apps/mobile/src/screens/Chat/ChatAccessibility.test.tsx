@@ -7,7 +7,7 @@ import { pressButtons, renderApp, runAccessibilityAction } from '../../../test/r
 import { FRAGMENT_BYTES } from '../../model/media';
 import { isolateBidi } from '../../model/text';
 import { MINUTE_MS, SECOND_MS } from '../../model/timer';
-import { ANNOUNCEMENT_DEBOUNCE_MS } from './unread/useArrivalAnnouncement';
+import { ANNOUNCEMENT_DEBOUNCE_MS } from '../useArrivalAnnouncement';
 
 const FROM_PEER = `from ${isolateBidi('Kite')}`;
 const PHOTO = { kind: 'image', bytes: readMediaFixture('progressive.jpg') } as const;
@@ -228,6 +228,16 @@ describe('an announcement', () => {
     await openChat();
 
     expect(await listAnnouncements()).toEqual([]);
+  });
+
+  it('is made on Chats, for the arrival alone', async () => {
+    await receiveText('a');
+    await renderApp(device);
+    await screen.findByRole('button', { name: /Kite/ });
+
+    await act(() => receiveText('b'));
+
+    expect(await listAnnouncements()).toEqual(['New message']);
   });
 
   it('is not made behind another screen', async () => {

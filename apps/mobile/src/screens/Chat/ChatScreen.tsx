@@ -10,6 +10,7 @@ import type { Contact } from '../../model/contact';
 import { ConversationProvider, useMessageListStore } from '../../store/conversation/context';
 import { useContact, useLocaleKey } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
+import { useArrivalAnnouncement } from '../useArrivalAnnouncement';
 import { ChatContext, type Chat, type ChatSheet } from './chatContext';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './composer/Composer';
@@ -21,7 +22,6 @@ import { PairingExpiryBanner } from './PairingExpiryBanner';
 import { ActiveSheet } from './sheets/ActiveSheet';
 import { InteractionArea } from './unread/InteractionArea';
 import { UnreadBar } from './unread/UnreadBar';
-import { useArrivalAnnouncement } from './unread/useArrivalAnnouncement';
 import { useDelayedUnreadCount } from './unread/useDelayedUnreadCount';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNode {

@@ -1,7 +1,6 @@
-import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatClockTime } from '../../i18n/formatTime';
+import { formatClockTime, formatWeekdayAndDate } from '../../i18n/formatTime';
 import type { MessageKind, Quote } from '../../model/message';
 
 export function getKindLabel(kind: MessageKind): string {
@@ -43,7 +42,7 @@ function formatDay(time: number, now: number): string {
   const dayCount = differenceInCalendarDays(now, time);
   if (dayCount === 0) return t`Today`;
   if (dayCount === 1) return t`Yesterday`;
-  return i18n.date(new Date(time), { weekday: 'long', day: 'numeric', month: 'short' });
+  return formatWeekdayAndDate(time);
 }
 
 /** "Today · 14:02", "Monday 4 Jan · 09:30". */

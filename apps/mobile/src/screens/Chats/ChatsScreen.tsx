@@ -21,6 +21,7 @@ import { useContactsStore, useLocaleKey } from '../../store/hooks';
 import { useOpenInvitations } from '../../store/useOpenInvitations';
 import { sizes, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { ArrivalAnnouncer } from './ArrivalAnnouncer';
 import { ContactRow } from './ContactRow';
 import { DeliveryBanner } from './DeliveryBanner';
 import { PairingExpiredBanner } from './PairingExpiredBanner';
@@ -96,6 +97,7 @@ function ContactList({ navigation }: ChatsProps): ReactNode {
   const buttonOffset = insets.bottom + spacing.lg;
   return (
     <>
+      <ArrivalAnnouncer contacts={contacts} />
       <FlashList
         data={contacts}
         keyExtractor={(contact) => contact.id}

@@ -12,7 +12,7 @@ import type { ProgressRecorder } from '../../store/media/progressRecorder';
 import { useAppState } from '../../store/useAppState';
 import { spacing } from '../../theme';
 import { getTextDirection } from '../Chat/bubble/textLayout';
-import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { DocumentSummary, FailureState, ProgressState } from './MediaStates';
 import { VideoPlayback } from './VideoPlayback';
 import { ZoomableImage } from './ZoomableImage';

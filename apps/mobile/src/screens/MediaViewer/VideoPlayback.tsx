@@ -13,7 +13,7 @@ import type { VideoPlayerHandle } from '../../platform';
 import { usePlatform } from '../../store/hooks';
 import { createThemedStyles, spacing } from '../../theme';
 import { Scrubber } from '../Chat/media/Scrubber';
-import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 
 type PlaybackPhase = 'playing' | 'paused' | 'ended';
 

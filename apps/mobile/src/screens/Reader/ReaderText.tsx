@@ -5,7 +5,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import { LinkedText } from '../Chat/bubble/LinkedText';
 import { getTextDirection } from '../Chat/bubble/textLayout';
 import { LinkSheet } from '../Chat/sheets/LinkSheet';
-import { useIsScreenVisible } from '../Chat/useIsScreenVisible';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 
 const TEXT_PADDING = spacing.xxl;
 

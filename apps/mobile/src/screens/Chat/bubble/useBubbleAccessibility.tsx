@@ -7,6 +7,7 @@ import { MINUTE_MS } from '../../../model/timer';
 import { useRequiredContext } from '../../../store/context';
 import { useMessageListStore } from '../../../store/conversation/context';
 import { useCurrentTime } from '../../../store/useCurrentTime';
+import { durationsMs } from '../../../theme';
 import { useChat } from '../chatContext';
 import { describeSender, describeState } from './describeMessage';
 import { useEditStatus } from './EditStatus';
@@ -42,7 +43,8 @@ export function BubbleAccessibilityProvider(props: {
   const isFocusRequested = useMessageListStore(({ focusRequestId }) =>
     rowMessages.some(({ id }) => id === focusRequestId),
   );
-  const focusRef = useAccessibilityFocus(isFocusRequested);
+  // VoiceOver skips a transparent view, and revealed text fades in.
+  const focusRef = useAccessibilityFocus(isFocusRequested, durationsMs.fade);
   const value = useMemo(
     () => ({ senderLabel, stateLabel, actionProps, focusRef }),
     [senderLabel, stateLabel, actionProps, focusRef],

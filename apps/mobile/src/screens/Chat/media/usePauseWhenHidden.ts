@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useVoicePlayerStore, useVoiceRecorderStore } from '../../../store/conversation/context';
-import { useIsScreenVisible } from '../useIsScreenVisible';
+import { useIsScreenVisible } from '../../useIsScreenVisible';
 
 /** Suspends voice playback and stops a recording when the chat leaves the screen. */
 export function usePauseWhenHidden(): void {

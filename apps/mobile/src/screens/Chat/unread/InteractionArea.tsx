@@ -5,7 +5,7 @@ import {
   useEditStore,
   useRevealStore,
 } from '../../../store/conversation/context';
-import { useIsScreenVisible } from '../useIsScreenVisible';
+import { useIsScreenVisible } from '../../useIsScreenVisible';
 
 interface InteractionAreaProps {
   /** A sheet is in front of the chat. */

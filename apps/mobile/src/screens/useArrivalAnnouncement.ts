@@ -1,15 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useServices } from '../../../store/context';
-import { useIsScreenVisible } from '../useIsScreenVisible';
+import { useServices } from '../store/context';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Arrivals that are less than this apart are announced together. */
 export const ANNOUNCEMENT_DEBOUNCE_MS = 1000;
 
 /**
- * Announces how many messages arrived while the chat was visible, without their content or sender.
- * It follows `unreadCount`, since the list does not load an arrival beyond its current page.
+ * Announces how many messages arrived while the screen was visible, without their content or sender.
+ * It follows `unreadCount`, since a chat does not load an arrival beyond its current page.
  */
 export function useArrivalAnnouncement(unreadCount: number): void {
   const { clock } = useServices();

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsLocked } from '../../store/hooks';
-import { useAppState } from '../../store/useAppState';
+import { useIsLocked } from '../store/hooks';
+import { useAppState } from '../store/useAppState';
 
 /** True while this screen is in front, with the app active and unlocked. */
 export function useIsScreenVisible(): boolean {
