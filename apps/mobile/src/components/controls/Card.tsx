@@ -50,7 +50,9 @@ function Card({
   );
 }
 
-export function ButtonCard(content: CardContent & Pick<PressableProps, 'aria-label'>): ReactNode {
+export function ButtonCard(
+  content: CardContent & Pick<PressableProps, 'accessibilityHint'>,
+): ReactNode {
   return <Card {...content} role="button" />;
 }
 

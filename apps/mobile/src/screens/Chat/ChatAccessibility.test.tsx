@@ -145,7 +145,7 @@ describe('a bubble’s label', () => {
     await openChat();
 
     await screen.findByText('Receiving · 3 of 9 MB');
-    const expectedLabel = `plan.pdf, ${FROM_PEER}, Transfer in progress, Unread, Disappears after it’s opened`;
+    const expectedLabel = `plan.pdf, Transfer in progress, ${FROM_PEER}, Unread, Disappears after it’s opened`;
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 

@@ -67,7 +67,7 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactNode {
             <ButtonCard
               key={code}
               title={isolateBidi(formatCode(code))}
-              aria-label={spellCharacters(code)}
+              accessibilityHint={spellCharacters(code)}
               onPress={() => form.chooseCode(code)}
             />
           ))}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
+import { joinPhrases } from '../../../i18n/format';
 import type { Direction } from '../../../model/message';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { BUBBLE_COLORS, CARD_PADDING } from './bubbleColors';
@@ -27,7 +28,8 @@ export function BubbleCard(props: BubbleCardProps): ReactNode {
   const { stableDetails = details } = props;
   const { colors } = useTheme();
   const bubbleColors = BUBBLE_COLORS[direction];
-  const accessibilityProps = useBubbleAccessibility(title, ...stableDetails);
+  // Voice control finds a button by its visible text, so the sender does not interrupt that.
+  const accessibilityProps = useBubbleAccessibility(joinPhrases([title, ...stableDetails]));
   // Without `onPress`, the label goes on the texts, so that a `leading` button stays focusable.
   const textGroupProps = { accessible: true, role: 'group', ...accessibilityProps } as const;
 
