@@ -63,7 +63,8 @@ async def run_every_batch(connection, envelopes):
 async def test_batches_use_indexes_after_the_tables_grow(database, is_analyzed):
     envelopes = [build_envelope(f"{n:064}", create_uuid()) for n in range(1, BATCH_SIZE + 1)]
     await database.connection.execute(DISABLE_AUTOVACUUM)
-    await database.connection.execute("VACUUM FULL ANALYZE envelopes, pairings")
+    # Not VACUUM FULL: it keeps deleted rows while any database has an older transaction open.
+    await database.connection.execute("TRUNCATE envelopes, pairings; ANALYZE envelopes, pairings")
     service = Database(database.url, pool_size=2)
     try:
         # PostgreSQL may fix a prepared statement's plan after five executions.
