@@ -51,3 +51,11 @@ export const EMPTY_DRAFT: Draft = { text: '', replyToId: null };
 export function getDeviceFingerprint(deviceId: string): string {
   return deviceId.slice(0, 20);
 }
+
+/** Most recent activity first. */
+export function sortContacts(contacts: Iterable<Contact>): Contact[] {
+  return [...contacts].sort(
+    (first, second) =>
+      second.lastActivityAt - first.lastActivityAt || second.pairedAt - first.pairedAt,
+  );
+}

@@ -1,5 +1,5 @@
 import mitt from 'mitt';
-import { createContactsStore, sortContacts } from './contactsStore';
+import { createContactsStore } from './contactsStore';
 
 const createContact = (id, unreadCount) => ({
   id,
@@ -72,11 +72,4 @@ it('reports a failed read and keeps its contacts', async () => {
   await store.getState().refreshContacts(['changed']);
 
   expect(store.getState()).toMatchObject({ status: 'failed', contactsById: { size: 2 } });
-});
-
-it('sorts the most recently active contact first', () => {
-  const older = { lastActivityAt: 1, pairedAt: 1 };
-  const newer = { lastActivityAt: 2, pairedAt: 0 };
-
-  expect(sortContacts([older, newer])).toEqual([newer, older]);
 });

@@ -66,11 +66,3 @@ export function createContactsStore({ contacts, events }: Services): StoreApi<Co
   void store.getState().loadContacts();
   return store;
 }
-
-/** Most recent activity first. */
-export function sortContacts(contacts: Iterable<Contact>): Contact[] {
-  return [...contacts].sort(
-    (first, second) =>
-      second.lastActivityAt - first.lastActivityAt || second.pairedAt - first.pairedAt,
-  );
-}

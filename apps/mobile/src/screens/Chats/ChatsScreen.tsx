@@ -16,7 +16,7 @@ import { Logo } from '../../components/graphics/Logo';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { AppName } from '../../components/text/AppName';
-import { sortContacts } from '../../store/contactsStore';
+import { sortContacts } from '../../model/contact';
 import { useContactsStore, useLocaleKey } from '../../store/hooks';
 import { useOpenInvitations } from '../../store/useOpenInvitations';
 import { sizes, spacing } from '../../theme';
