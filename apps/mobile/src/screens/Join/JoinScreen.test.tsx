@@ -64,7 +64,7 @@ it('lets the user choose among the codes in a pasted text', async () => {
   await openJoinScreen();
 
   typeCode('not K7QM-4XWD but HAVR-CZX2');
-  await pressButtons('H A V R, C Z X 2');
+  await pressButtons(/HAVR-CZX2/);
 
   expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('HAVRCZX2');
 });
